@@ -1,0 +1,25 @@
+import type { ComponentType } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import type { ServicePlatform } from '@/services/ServicePlatform';
+import type { OverlayUniforms } from '@/services/video/OverlayUniforms';
+
+/** Shows the frames of the platform's `videoDecoder`. The picture fills the view, so the caller sets its aspect ratio. */
+export interface VideoViewProps {
+  uniforms: OverlayUniforms;
+  style?: StyleProp<ViewStyle>;
+}
+
+export interface QrScannerProps {
+  /** Called repeatedly for as long as a code is in view. */
+  onCodeScanned(text: string): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The service interfaces, plus what only screens need. */
+export interface AppPlatform extends ServicePlatform {
+  VideoView: ComponentType<VideoViewProps>;
+  QrScanner: ComponentType<QrScannerProps>;
+  /** Extra props for a draggable list and the style of its drag handles. A phone needs none. */
+  dragListOverrides?: { listProps: { enabled: boolean }; handleStyle: ViewStyle };
+}

@@ -1,0 +1,12 @@
+import { createContext, useContext } from 'react';
+
+import type { AppPlatform } from '@/hooks/AppPlatform';
+import type { AppRuntime } from '@/services/createAppRuntime';
+
+export const RuntimeContext = createContext<AppRuntime<AppPlatform> | null>(null);
+
+export function useRuntime(): AppRuntime<AppPlatform> {
+  const runtime = useContext(RuntimeContext);
+  if (runtime === null) throw new Error('useRuntime was called outside a RuntimeContext provider');
+  return runtime;
+}

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+import type { Subscribe } from '@/services/events/EventChannel';
+
+export const PRODUCT_IDS = ['yearly', 'lifetime'] as const;
+export type ProductId = (typeof PRODUCT_IDS)[number];
+
+export interface Product {
+  id: ProductId;
+  /** The recurring or one-time price, formatted by the store. */
+  localizedPrice: string;
+  /** Null when the store offers this user no trial. */
+  trialDays: number | null;
+}
+
+export const entitlementSchema = z.object({
+  pro: z.boolean(),
+  product: z.enum(PRODUCT_IDS).nullable(),
+  expiresAt: z.iso.datetime().nullable(),
+  /** Null until the store has answered once. */
+  checkedAt: z.iso.datetime().nullable(),
+});
+export type Entitlement = z.infer<typeof entitlementSchema>;
+
+export type PurchaseResult =
+  { status: 'purchased'; entitlement: Entitlement } | { status: 'pending' } | { status: 'cancelled' };
+
+/** The app store. Every call rejects with ERR_STORE_UNREACHABLE or ERR_STORE_REFUSED. */
+export interface Billing {
+  getProducts(): Promise<Product[]>;
+  purchase(product: ProductId): Promise<PurchaseResult>;
+  restore(): Promise<Entitlement>;
+  getEntitlement(): Promise<Entitlement>;
+  onEntitlementChange: Subscribe<Entitlement>;
+}

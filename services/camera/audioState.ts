@@ -1,0 +1,15 @@
+import { z } from 'zod';
+
+/** The level of digital silence. Every reported level is at least this. */
+export const SILENCE_DB = -120;
+
+/** dBFS over the last 100 ms: `averageDb` is the RMS level and `peakDb` the largest sample. */
+export const audioLevelSchema = z.object({ averageDb: z.number(), peakDb: z.number() });
+export type AudioLevel = z.infer<typeof audioLevelSchema>;
+
+export const audioInputSchema = z.object({
+  kind: z.enum(['builtIn', 'wired', 'usb', 'bluetooth', 'other']).catch('other'),
+  /** The product name that the operating system reports. */
+  name: z.string(),
+});
+export type AudioInput = z.infer<typeof audioInputSchema>;

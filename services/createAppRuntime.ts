@@ -1,0 +1,70 @@
+import { EntitlementService } from '@/services/billing/EntitlementService';
+import { CameraController } from '@/services/CameraController';
+import { MAX_DEVICE_NAME_LENGTH } from '@/services/device/DeviceInfo';
+import { Localization } from '@/services/i18n/Localization';
+import { MonitorController } from '@/services/MonitorController';
+import { PairedDeviceRepository } from '@/services/pairing/PairedDeviceRepository';
+import { Preferences } from '@/services/preferences/Preferences';
+import { PrompterController } from '@/services/prompter/PrompterController';
+import { ScriptLibrary } from '@/services/scripts/ScriptLibrary';
+import type { ServicePlatform } from '@/services/ServicePlatform';
+import { createAppStores, type AppStores } from '@/stores/createAppStores';
+
+/** One app instance. It lives outside React, because Android can unmount React during a recording. */
+export interface AppRuntime<Platform extends ServicePlatform = ServicePlatform> {
+  platform: Platform;
+  stores: AppStores;
+  preferences: Preferences;
+  localization: Localization;
+  pairedDevices: PairedDeviceRepository;
+  entitlements: EntitlementService;
+  scriptLibrary: ScriptLibrary;
+  prompterController: PrompterController;
+  cameraController: CameraController;
+  monitorController: MonitorController;
+  /** Loads stored data once. Screens render after it resolves; after a rejection, call it again to retry. */
+  load(): Promise<void>;
+}
+
+export function createAppRuntime<Platform extends ServicePlatform>(platform: Platform): AppRuntime<Platform> {
+  const stores = createAppStores({
+    id: platform.random.createUuid(),
+    name: platform.deviceInfo.modelName.slice(0, MAX_DEVICE_NAME_LENGTH),
+  });
+  const context = { platform, stores };
+  const preferences = new Preferences(context);
+  const localization = new Localization(context);
+  const pairedDevices = new PairedDeviceRepository(context);
+  const entitlements = new EntitlementService(context);
+  const scriptLibrary = new ScriptLibrary(context);
+  const cameraController = new CameraController(context, { preferences, localization, pairedDevices });
+  const monitorController = new MonitorController(context, pairedDevices);
+  const prompterController = new PrompterController(context, preferences, monitorController);
+
+  let loading: Promise<void> | null = null;
+
+  async function loadStoredData(): Promise<void> {
+    try {
+      await Promise.all([preferences.load(), pairedDevices.load(), entitlements.load(), scriptLibrary.load()]);
+    } catch (error) {
+      loading = null;
+      throw error;
+    }
+    // Neither delays the first screen, and neither rejects.
+    void entitlements.refresh();
+    void cameraController.recoverRecordings();
+  }
+
+  return {
+    ...context,
+    preferences,
+    localization,
+    pairedDevices,
+    entitlements,
+    scriptLibrary,
+    prompterController,
+    cameraController,
+    monitorController,
+    load: () => (loading ??= loadStoredData()),
+  };
+}

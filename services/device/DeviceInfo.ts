@@ -1,0 +1,15 @@
+export const PHONE_PLATFORMS = ['android', 'ios'] as const;
+export type PhonePlatform = (typeof PHONE_PLATFORMS)[number];
+
+export const MAX_DEVICE_NAME_LENGTH = 40;
+
+export interface DeviceInfo {
+  readonly platform: PhonePlatform;
+  /** The phone's name until the user changes it, such as "Pixel 9". */
+  readonly modelName: string;
+  readonly appVersion: string;
+  /** The store page on which a subscriber manages the plan. */
+  readonly subscriptionManagementUrl: string;
+  /** BCP 47 tags in the user's order of preference. */
+  getPreferredLanguageTags(): string[];
+}

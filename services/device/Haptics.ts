@@ -1,0 +1,5 @@
+export type HapticEffect = 'record' | 'photo' | 'step' | 'drag';
+
+export interface Haptics {
+  playEffect(effect: HapticEffect): void;
+}

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+import { FRAME_RATES, RESOLUTIONS } from '@/services/camera/cameraSettings';
+import { MAX_DEVICE_NAME_LENGTH } from '@/services/device/DeviceInfo';
+import { TRANSPORTS } from '@/services/transport/Link';
+
+// Each field has a default, so a record that an earlier release stored stays valid when a field is added.
+
+export const deviceNameSchema = z.string().trim().min(1).max(MAX_DEVICE_NAME_LENGTH);
+
+export const localDeviceSchema = z.object({ id: z.uuid(), name: deviceNameSchema });
+export type LocalDevice = z.infer<typeof localDeviceSchema>;
+
+export const IDLE_TIMEOUTS_MIN = [1, 2, 5, 10, 30] as const;
+
+export const appPrefsSchema = z.object({
+  /** Null follows the phone's language. */
+  language: z.string().nullable().default(null),
+  defaultResolution: z.enum(RESOLUTIONS).default('1080p'),
+  defaultFps: z.literal(FRAME_RATES).default(30),
+  idleTimeoutMin: z.literal(IDLE_TIMEOUTS_MIN).default(2),
+  cameraTransport: z.enum(TRANSPORTS).default('wifi'),
+  /** Apple requires consent before free storage is shown on another device. Null until the user answers. */
+  sharesFreeStorage: z.boolean().nullable().default(null),
+});
+export type AppPrefs = z.infer<typeof appPrefsSchema>;
+
+export const ZEBRA_THRESHOLD_RANGE = { min: 70, max: 100 } as const;
+export const PEAK_COLORS = ['green', 'red', 'blue', 'yellow'] as const;
+export const SAFE_AREAS = ['off', '90', '80'] as const;
+export const CROP_GUIDES = ['off', '9:16', '4:5', '1:1', '16:9'] as const;
+
+export const overlayPrefsSchema = z.object({
+  zebra: z.boolean().default(false),
+  zebraThreshold: z.int().min(ZEBRA_THRESHOLD_RANGE.min).max(ZEBRA_THRESHOLD_RANGE.max).default(95),
+  peaking: z.boolean().default(false),
+  peakColor: z.enum(PEAK_COLORS).default('green'),
+  histogram: z.boolean().default(false),
+  falseColor: z.boolean().default(false),
+  grid: z.boolean().default(false),
+  safeArea: z.enum(SAFE_AREAS).default('off'),
+  cropGuide: z.enum(CROP_GUIDES).default('off'),
+  isVideoFlipped: z.boolean().default(false),
+});
+export type OverlayPrefs = z.infer<typeof overlayPrefsSchema>;

@@ -1,0 +1,13 @@
+import { z } from 'zod';
+
+export const MAX_TITLE_LENGTH = 80;
+export const MAX_BODY_LENGTH = 50_000;
+
+export const scriptSchema = z.object({
+  id: z.uuid(),
+  title: z.string().min(1).max(MAX_TITLE_LENGTH),
+  body: z.string().max(MAX_BODY_LENGTH),
+  position: z.int(),
+  updatedAt: z.iso.datetime(),
+});
+export type Script = z.infer<typeof scriptSchema>;

@@ -1,0 +1,34 @@
+import type { PhonePlatform } from '@/services/device/DeviceInfo';
+import type { Subscribe } from '@/services/events/EventChannel';
+import type { ControlMessage } from '@/services/session/controlMessages';
+import type { Transport } from '@/services/transport/Link';
+
+export interface Peer {
+  deviceId: string;
+  name: string;
+  platform: PhonePlatform;
+}
+
+/** A validated message with the `seq` that its sender gave it. */
+export type ReceivedMessage = ControlMessage & { seq: number };
+
+/** Both authenticated, encrypted streams to one peer. It answers pings and detects silence itself. */
+export interface PeerConnection {
+  readonly peer: Peer;
+  readonly transport: Transport;
+  /** Starts emitting events, first those that arrived since authentication. Subscribe before calling it. */
+  startReceiving(): void;
+  /** Returns the message's `seq`. Does nothing after the connection has closed. */
+  sendMessage(message: ControlMessage): number;
+  sendVideoBody(body: Uint8Array): void;
+  /** Converts this phone's `Clock` time to the connection-relative time that travels on the link. */
+  toLinkTimeMs(monotonicMs: number): number;
+  /** Converts the peer's link time to this phone's `Clock` time. Null before the first pong. */
+  fromPeerLinkTimeMs(peerLinkTimeMs: number): number | null;
+  /** Sends what is queued, closes both streams and emits `onClose`. */
+  close(): void;
+  onMessage: Subscribe<ReceivedMessage>;
+  onVideoBody: Subscribe<Uint8Array>;
+  /** Emitted exactly once, whichever side or fault closed the connection. */
+  onClose: Subscribe;
+}
