@@ -7,7 +7,7 @@ export interface EncodedPacket {
   /** One H.264 Annex B access unit. A keyframe starts with its SPS and PPS. */
   accessUnit: Uint8Array;
   isKeyframe: boolean;
-  /** On the time base of `Clock.getMonotonicMs`. */
+  /** On the time base of `Clock.getMonotonicMs`. A resubmitted frame has the time of its resubmission. */
   captureTimeMs: number;
   rotationDegrees: RotationDegrees;
 }
@@ -19,12 +19,15 @@ export interface StreamFormat {
   fps: number;
 }
 
+export const MAX_FRAME_CREDITS = 3;
+
 /** An H.264 encoder that encodes one frame per credit and skips the frames that arrive without one. */
 export interface VideoSource {
   /** Replaces any running stream. It starts with no credits, and its first packet is a keyframe. */
   startStream(format: StreamFormat, bitrateBps: number): Promise<void>;
   /** No packet of the stopped stream is emitted after this resolves. */
   stopStream(): Promise<void>;
+  /** Does nothing while the source holds `MAX_FRAME_CREDITS` unspent credits. */
   grantFrameCredit(): void;
   setBitrate(bitrateBps: number): void;
   /** Makes the next encoded frame a keyframe. */
