@@ -1,0 +1,74 @@
+import {
+  fitRectangle,
+  getUprightAspectRatio,
+  getViewToFrameMatrix,
+  mapPointToFrame,
+} from '@/services/overlays/pictureGeometry';
+
+describe('getUprightAspectRatio', () => {
+  test.each([
+    [0, 2],
+    [90, 0.5],
+    [180, 2],
+    [270, 0.5],
+  ])('a 2:1 frame rotated by %i degrees has the ratio %d', (rotationDegrees, expectedRatio) => {
+    expect(getUprightAspectRatio({ width: 200, height: 100, rotationDegrees })).toBe(expectedRatio);
+  });
+});
+
+describe('fitRectangle', () => {
+  test('letterboxes a landscape picture in portrait bounds', () => {
+    expect(fitRectangle({ width: 320, height: 580 }, 16 / 9)).toEqual({ x: 0, y: 200, width: 320, height: 180 });
+  });
+
+  test('pillarboxes a portrait picture in landscape bounds', () => {
+    expect(fitRectangle({ width: 580, height: 320 }, 9 / 16)).toEqual({ x: 200, y: 0, width: 180, height: 320 });
+  });
+
+  test('fills bounds of the same aspect ratio', () => {
+    expect(fitRectangle({ width: 360, height: 640 }, 9 / 16)).toEqual({ x: 0, y: 0, width: 360, height: 640 });
+  });
+});
+
+describe('mapPointToFrame', () => {
+  const picture = { x: 100, y: 50, width: 400, height: 800 };
+  // A quarter of the picture's width from its left, and an eighth of its height from its top.
+  const tapPoint = { x: 200, y: 150 };
+
+  test.each([
+    [0, { x: 0.25, y: 0.125 }],
+    [90, { x: 0.125, y: 0.75 }],
+    [180, { x: 0.75, y: 0.875 }],
+    [270, { x: 0.875, y: 0.25 }],
+  ])('inverts a rotation of %i degrees', (rotationDegrees, expectedPoint) => {
+    expect(mapPointToFrame(tapPoint, picture, getViewToFrameMatrix(rotationDegrees, false))).toEqual(expectedPoint);
+  });
+
+  test.each([
+    [0, { x: 0.75, y: 0.125 }],
+    [90, { x: 0.125, y: 0.25 }],
+    [180, { x: 0.25, y: 0.875 }],
+    [270, { x: 0.875, y: 0.75 }],
+  ])('inverts a flip and a rotation of %i degrees', (rotationDegrees, expectedPoint) => {
+    expect(mapPointToFrame(tapPoint, picture, getViewToFrameMatrix(rotationDegrees, true))).toEqual(expectedPoint);
+  });
+
+  test('accepts a corner of the picture', () => {
+    expect(mapPointToFrame({ x: 500, y: 850 }, picture, getViewToFrameMatrix(0, false))).toEqual({ x: 1, y: 1 });
+  });
+
+  test.each([
+    { x: 99, y: 400 },
+    { x: 501, y: 400 },
+    { x: 300, y: 49 },
+    { x: 300, y: 851 },
+  ])('returns null for %j in the letterbox', (point) => {
+    expect(mapPointToFrame(point, picture, getViewToFrameMatrix(0, false))).toBeNull();
+  });
+
+  test('returns null for an empty picture', () => {
+    const emptyPicture = { x: 0, y: 0, width: 0, height: 0 };
+
+    expect(mapPointToFrame({ x: 0, y: 0 }, emptyPicture, getViewToFrameMatrix(0, false))).toBeNull();
+  });
+});
