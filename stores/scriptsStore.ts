@@ -2,13 +2,19 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Script } from '@/services/scripts/Script';
 
+/** `failed` lasts until every pending change has been written. */
+export type SaveState = 'saved' | 'saving' | 'failed';
+
 export interface ScriptsState {
-  /** In the order of `position`. */
+  /** In the order of `position`, with changes that storage does not hold yet. */
   scripts: Script[];
+  saveState: SaveState;
+  /** Stored records that are damaged or from a newer release. Reset when the user dismisses the notice. */
+  unreadableRecordCount: number;
 }
 
 export type ScriptsStore = StoreApi<ScriptsState>;
 
 export function createScriptsStore(): ScriptsStore {
-  return createStore<ScriptsState>(() => ({ scripts: [] }));
+  return createStore<ScriptsState>(() => ({ scripts: [], saveState: 'saved', unreadableRecordCount: 0 }));
 }

@@ -11,3 +11,6 @@ export const scriptSchema = z.object({
   updatedAt: z.iso.datetime(),
 });
 export type Script = z.infer<typeof scriptSchema>;
+
+export const scriptContentSchema = scriptSchema.pick({ title: true, body: true });
+export type ScriptContent = z.infer<typeof scriptContentSchema>;

@@ -1,0 +1,115 @@
+import { scriptContentSchema, type Script, type ScriptContent } from '@/services/scripts/Script';
+import { insertScript } from '@/services/scripts/scriptOrder';
+import { ScriptPersistence } from '@/services/scripts/ScriptPersistence';
+import type { ServiceContext } from '@/services/ServiceContext';
+
+export interface ScriptDeletion {
+  script: Script;
+  index: number;
+}
+
+/**
+ * Edits the scripts store. A change applies at once; a failed write sets `saveState` and is retried with the next save.
+ * Methods throw on an unknown id and on content outside the limits of `scriptSchema`.
+ */
+export class ScriptLibrary {
+  private readonly persistence: ScriptPersistence;
+
+  constructor(private readonly context: ServiceContext) {
+    this.persistence = new ScriptPersistence(context);
+    context.platform.appLifecycle.onForegroundChange(() => void this.saveChanges());
+  }
+
+  get scripts(): Script[] {
+    return this.context.stores.scripts.getState().scripts;
+  }
+
+  load(): Promise<void> {
+    return this.persistence.load();
+  }
+
+  /** Writes every pending change now. Never rejects. */
+  saveChanges(): Promise<void> {
+    return this.persistence.saveChanges();
+  }
+
+  /** Returns the id of the new script. */
+  createScript(content: ScriptContent, index = 0): string {
+    const script = this.buildScript(content);
+    this.saveScripts(insertScript(this.scripts, script, index));
+    return script.id;
+  }
+
+  /** Cheap enough for every keystroke: the write follows after a short delay. */
+  updateScript(id: string, changes: Partial<ScriptContent>): void {
+    const current = this.scripts[this.getIndex(id)];
+    const content = scriptContentSchema.parse({ ...current, ...changes });
+    const updated = { ...current, ...content, updatedAt: this.getTimestamp() };
+    this.context.stores.scripts.setState({ scripts: this.scripts.map((item) => (item === current ? updated : item)) });
+    this.persistence.markChanged([id]);
+    this.persistence.scheduleSave();
+  }
+
+  duplicateScript(id: string, title: string): void {
+    const index = this.getIndex(id);
+    this.createScript({ title, body: this.scripts[index].body }, index + 1);
+  }
+
+  moveScript(id: string, targetIndex: number): void {
+    const index = this.getIndex(id);
+    if (targetIndex === index) return;
+    const others = this.scripts.filter((item) => item.id !== id);
+    this.saveScripts(insertScript(others, this.scripts[index], targetIndex));
+  }
+
+  deleteScript(id: string): ScriptDeletion {
+    const index = this.getIndex(id);
+    const script = this.scripts[index];
+    this.context.stores.scripts.setState({ scripts: this.scripts.filter((item) => item !== script) });
+    this.persistence.markChanged([id]);
+    void this.saveChanges();
+    return { script, index };
+  }
+
+  /** `deletions` is in the order of the `deleteScript` calls. */
+  undoDeletions(deletions: ScriptDeletion[]): void {
+    for (const { script, index } of [...deletions].reverse()) {
+      if (this.scripts.some((item) => item.id === script.id)) continue;
+      this.saveScripts(insertScript(this.scripts, script, index));
+    }
+  }
+
+  /** Appends each of `contents` that no script equals in title and body, and returns how many it appended. */
+  addMissingScripts(contents: ScriptContent[]): number {
+    let { scripts } = this;
+    const missing = contents.filter(
+      ({ title, body }) => !scripts.some((item) => item.title === title && item.body === body),
+    );
+    for (const content of missing) scripts = insertScript(scripts, this.buildScript(content), scripts.length);
+    this.saveScripts(scripts);
+    return missing.length;
+  }
+
+  /** The id is always new, so a restored script overwrites no record, readable or not. */
+  private buildScript(content: ScriptContent): Omit<Script, 'position'> {
+    const id = this.context.platform.random.createUuid();
+    return { id, ...scriptContentSchema.parse(content), updatedAt: this.getTimestamp() };
+  }
+
+  private getIndex(id: string): number {
+    const index = this.scripts.findIndex((script) => script.id === id);
+    if (index === -1) throw new RangeError(`no script has id ${id}`);
+    return index;
+  }
+
+  private getTimestamp(): string {
+    return this.context.platform.clock.getDate().toISOString();
+  }
+
+  private saveScripts(scripts: Script[]): void {
+    const unchanged = new Set(this.scripts);
+    this.context.stores.scripts.setState({ scripts });
+    this.persistence.markChanged(scripts.filter((script) => !unchanged.has(script)).map((script) => script.id));
+    void this.saveChanges();
+  }
+}

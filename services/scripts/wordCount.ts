@@ -1,0 +1,86 @@
+/** Weights are integers, so that a sum is exact: 68 = 1.7 × 40 = 4 × 17. */
+export const WORD_WEIGHT = 68;
+const HAN_OR_HIRAGANA_WEIGHT = 40;
+const THAI_OR_KATAKANA_WEIGHT = 17;
+
+// Unicode gives no script to 〆, to the long vowel sign ー or to the halfwidth katakana signs.
+const HAN_OR_HIRAGANA = '\\p{Script=Han}\\p{Script=Hiragana}〆';
+const KATAKANA = '\\p{Script=Katakana}ーｰ';
+const THAI = '\\p{Script=Thai}';
+// Thai sara am (U+0E33) and the halfwidth voicing signs (U+FF9E, U+FF9F) are letters that attach as marks do.
+const THAI_MARK = '\\u0E31\\u0E33-\\u0E3A\\u0E47-\\u0E4E';
+const MARK = '\\p{M}\\uFF9E\\uFF9F';
+
+function createTokenPattern(quantifier: '{1}' | '+'): RegExp {
+  const alternatives = [
+    `[^\\s${HAN_OR_HIRAGANA}${KATAKANA}${THAI}]+`,
+    `([${HAN_OR_HIRAGANA}]${quantifier})[${MARK}]*`,
+    `([${KATAKANA}]${quantifier})[${MARK}]*`,
+    `(${THAI}${quantifier}[${THAI_MARK}]*)[${MARK}]*`,
+  ];
+  return new RegExp(alternatives.join('|'), 'gu');
+}
+
+const TOKEN_PATTERN = createTokenPattern('{1}');
+/** Merges adjacent tokens of one writing system. The total weight is the same, in a tenth of the matches. */
+const TOKEN_RUN_PATTERN = createTokenPattern('+');
+const LETTER_OR_DIGIT_PATTERN = /[\p{L}\p{N}]/u;
+
+/** A space-separated word, or one character of a writing system without spaces, with its combining marks. */
+export interface Token {
+  start: number;
+  end: number;
+  /** `WORD_WEIGHT` for a whole word, and 0 for punctuation, symbols and emoji that stand alone. */
+  weight: number;
+}
+
+export interface WordLimit {
+  wordStart: number;
+  wordEnd: number;
+}
+
+function getTokenWeight(match: RegExpExecArray): number {
+  if (match[1] !== undefined) return HAN_OR_HIRAGANA_WEIGHT * Array.from(match[1]).length;
+  if (match[2] !== undefined) return THAI_OR_KATAKANA_WEIGHT * Array.from(match[2]).length;
+  // Thai writes vowels and tones as marks, so each mark counts as a character.
+  if (match[3] !== undefined) return THAI_OR_KATAKANA_WEIGHT * match[3].length;
+  return LETTER_OR_DIGIT_PATTERN.test(match[0]) ? WORD_WEIGHT : 0;
+}
+
+function convertToWordCount(weight: number): number {
+  return weight === 0 ? 0 : Math.max(1, Math.round(weight / WORD_WEIGHT));
+}
+
+/** Yields tokens that cover all of `text` but its whitespace. Offsets are in UTF-16 code units. */
+export function* tokenizeText(text: string): Generator<Token> {
+  for (const match of text.matchAll(TOKEN_PATTERN)) {
+    yield { start: match.index, end: match.index + match[0].length, weight: getTokenWeight(match) };
+  }
+}
+
+export function countWords(text: string): number {
+  let totalWeight = 0;
+  for (const match of text.matchAll(TOKEN_RUN_PATTERN)) totalWeight += getTokenWeight(match);
+  return convertToWordCount(totalWeight);
+}
+
+/** Returns the range of word number `wordCount`, or null when no word follows it. Reads no further than that word. */
+export function findWordLimit(text: string, wordCount: number): WordLimit | null {
+  let totalWeight = 0;
+  let wordNumber = 0;
+  const word = { wordStart: 0, wordEnd: 0 };
+  for (const token of tokenizeText(text)) {
+    if (token.weight === 0) continue;
+    totalWeight += token.weight;
+    const tokenWordNumber = convertToWordCount(totalWeight);
+    if (tokenWordNumber > wordCount) return word;
+    if (tokenWordNumber > wordNumber) word.wordStart = token.start;
+    word.wordEnd = token.end;
+    wordNumber = tokenWordNumber;
+  }
+  return null;
+}
+
+export function getReadingTimeMs(wordCount: number, speedWpm: number): number {
+  return (wordCount / speedWpm) * 60_000;
+}
