@@ -1,0 +1,103 @@
+import { sumBytes, type Receipt } from '@/services/video/SendWindow';
+import type { StreamFormat } from '@/services/video/VideoSource';
+
+const MAX_BITRATE_BPS_AT_30_FPS = { 720: 4_000_000, 1080: 8_000_000 };
+const HIGH_FRAME_RATE_FACTOR = 1.5;
+const MIN_BITRATE_FRACTION = 0.2;
+
+const DECREASE_QUEUE_DELAY_MS = 40;
+const DECREASE_WINDOW_MS = 200;
+const DECREASE_TO_DELIVERED_FRACTION = 0.75;
+const MIN_DECREASE_FACTOR = 0.5;
+
+const INCREASE_QUEUE_DELAY_FRAMES = 0.75;
+const INCREASE_WINDOW_MS = 250;
+const INCREASE_MIN_DELIVERED_FRACTION = 0.7;
+const INCREASE_FACTOR = 1.25;
+
+function getDurationMs(receipts: Receipt[]): number {
+  return receipts[receipts.length - 1].receivedAtMs - receipts[0].receivedAtMs;
+}
+
+function getDeliveredBps(receipts: Receipt[]): number {
+  // The first receipt's bytes crossed the link before the measured interval began.
+  return (sumBytes(receipts.slice(1)) * 8 * 1000) / getDurationMs(receipts);
+}
+
+/** Keeps the encoder's bitrate just below what the link delivers. */
+export class BitrateController {
+  /** The highest bitrate that the link is believed to carry. Infinity when it carries the ceiling. */
+  private linkLimitBps = Infinity;
+  private format: StreamFormat = { shortSidePx: 720, fps: 30 };
+  private isThermalThrottled = false;
+  /** Consecutive receipts that all show a queue. */
+  private delayedReceipts: Receipt[] = [];
+  /** Receipts since the last decision. */
+  private recentReceipts: Receipt[] = [];
+
+  get bitrateBps(): number {
+    const floorBps = this.formatMaxBps * MIN_BITRATE_FRACTION;
+    return Math.round(Math.max(floorBps, Math.min(this.linkLimitBps, this.ceilingBps)));
+  }
+
+  get isCongested(): boolean {
+    return this.bitrateBps < this.ceilingBps / 2;
+  }
+
+  private get formatMaxBps(): number {
+    return MAX_BITRATE_BPS_AT_30_FPS[this.format.shortSidePx] * (this.format.fps > 30 ? HIGH_FRAME_RATE_FACTOR : 1);
+  }
+
+  private get ceilingBps(): number {
+    return this.isThermalThrottled ? this.formatMaxBps / 2 : this.formatMaxBps;
+  }
+
+  /** The link limit carries over, so that a restarted stream does not flood a link known to be slow. */
+  setFormat(format: StreamFormat): void {
+    this.format = format;
+    this.clearReceipts();
+  }
+
+  setThermalThrottled(isThrottled: boolean): void {
+    const isEntering = isThrottled && !this.isThermalThrottled;
+    if (isEntering) this.linkLimitBps /= 2;
+    this.isThermalThrottled = isThrottled;
+  }
+
+  addReceipt(receipt: Receipt): void {
+    this.recentReceipts.push(receipt);
+    if (receipt.queueDelayMs > DECREASE_QUEUE_DELAY_MS) this.delayedReceipts.push(receipt);
+    else this.delayedReceipts = [];
+
+    // After a brief stall the delayed receipts arrive together, so they span too little time to lower the bitrate.
+    if (this.delayedReceipts.length > 0 && getDurationMs(this.delayedReceipts) >= DECREASE_WINDOW_MS) {
+      this.decreaseBitrate();
+    } else if (getDurationMs(this.recentReceipts) >= INCREASE_WINDOW_MS) {
+      if (this.hasSpareCapacity()) this.increaseBitrate();
+      this.recentReceipts = [receipt];
+    }
+  }
+
+  private decreaseBitrate(): void {
+    const sustainableBps = getDeliveredBps(this.delayedReceipts) * DECREASE_TO_DELIVERED_FRACTION;
+    this.linkLimitBps = Math.min(this.bitrateBps, Math.max(sustainableBps, this.bitrateBps * MIN_DECREASE_FACTOR));
+    this.clearReceipts();
+  }
+
+  private increaseBitrate(): void {
+    const increasedBps = this.bitrateBps * INCREASE_FACTOR;
+    this.linkLimitBps = increasedBps < this.ceilingBps ? increasedBps : Infinity;
+  }
+
+  private hasSpareCapacity(): boolean {
+    const minQueueDelayMs = Math.min(...this.recentReceipts.map(({ queueDelayMs }) => queueDelayMs));
+    if (minQueueDelayMs >= (INCREASE_QUEUE_DELAY_FRAMES * 1000) / this.format.fps) return false;
+    // A static scene uses little of its bitrate, which proves nothing about the link.
+    return getDeliveredBps(this.recentReceipts) >= this.bitrateBps * INCREASE_MIN_DELIVERED_FRACTION;
+  }
+
+  private clearReceipts(): void {
+    this.delayedReceipts = [];
+    this.recentReceipts = [];
+  }
+}

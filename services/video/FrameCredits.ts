@@ -1,0 +1,62 @@
+import { MAX_FRAME_CREDITS, type VideoSource } from '@/services/video/VideoSource';
+
+export const CREDIT_CHECK_INTERVAL_MS = 500;
+const MIN_EXPECTED_FRAME_FRACTION = 0.75;
+/** Time for a grant to reach the encoder's thread before the next frame does. */
+const GRANT_MARGIN_MS = 8;
+const ENCODE_DELAY_DECAY_PER_FRAME = 0.95;
+
+/**
+ * Keeps one stream's encoder supplied with as few credits as its frame rate needs.
+ * A credit cannot be revoked, so each spare one puts another frame in the queue of a link that has just slowed.
+ */
+export class FrameCredits {
+  private outstandingCount = 0;
+  private peakEncodeDelayMs = 0;
+  private spentCountSinceCheck = 0;
+  private wasWithheldSinceCheck = false;
+  private isWithheld = false;
+
+  constructor(
+    private readonly source: VideoSource,
+    private readonly fps: number,
+  ) {}
+
+  grantCredits(): void {
+    this.isWithheld = false;
+    const framesInEncoder = Math.ceil(((this.peakEncodeDelayMs + GRANT_MARGIN_MS) * this.fps) / 1000);
+    while (this.outstandingCount < Math.min(framesInEncoder, MAX_FRAME_CREDITS)) {
+      this.outstandingCount++;
+      this.source.grantFrameCredit();
+    }
+  }
+
+  withholdCredits(): void {
+    this.isWithheld = true;
+    this.wasWithheldSinceCheck = true;
+  }
+
+  recordSpentCredit(): void {
+    this.outstandingCount = Math.max(0, this.outstandingCount - 1);
+    this.spentCountSinceCheck++;
+  }
+
+  recordEncodeDelay(encodeDelayMs: number): void {
+    this.peakEncodeDelayMs = Math.max(encodeDelayMs, this.peakEncodeDelayMs * ENCODE_DELAY_DECAY_PER_FRAME);
+  }
+
+  /**
+   * Call every `CREDIT_CHECK_INTERVAL_MS`. A lost native event takes its credit with it, which slows or stops the
+   * encoder. A source that was merely idle ignores the replacements once it holds `MAX_FRAME_CREDITS`.
+   */
+  replaceLostCredit(): void {
+    const expectedCount = (this.fps * CREDIT_CHECK_INTERVAL_MS) / 1000;
+    if (!this.wasWithheldSinceCheck && this.spentCountSinceCheck < expectedCount * MIN_EXPECTED_FRAME_FRACTION) {
+      // The next frame could refer to a packet that was lost with its event.
+      if (this.spentCountSinceCheck === 0) this.source.requestKeyframe();
+      this.source.grantFrameCredit();
+    }
+    this.spentCountSinceCheck = 0;
+    this.wasWithheldSinceCheck = this.isWithheld;
+  }
+}

@@ -1,0 +1,98 @@
+import { EventChannel } from '@/services/events/EventChannel';
+import type { CancelTimer, Clock } from '@/services/time/Clock';
+import type { FrameSize, LumaImage, VideoDecoder } from '@/services/video/VideoDecoder';
+import { parseFakeAccessUnit, type FakePicture } from '@/test/video/fakeAccessUnit';
+
+/** Decodes the packets of `FakeVideoSource`, one at a time, and fails on a frame whose reference is missing. */
+export class FakeVideoDecoder implements VideoDecoder {
+  /** 0 draws within `decodePacket`; 50 makes a decoder that manages 20 fps. */
+  decodeDurationMs = 0;
+  /** While true, frames are drawn but their events are lost. */
+  losesDrawEvents = false;
+
+  isLumaEnabled = false;
+  drawnFrameCount = 0;
+  displayedPicture: FakePicture | null = null;
+  lastKeyframe: Uint8Array | null = null;
+
+  private isSurfaceAttached = true;
+  /** Null until a keyframe arrives. */
+  private referenceFrameIndex: number | null = null;
+  private queue: { sequenceNumber: number; picture: FakePicture }[] = [];
+  private cancelDecode: CancelTimer | null = null;
+  private readonly surfaceChanges = new EventChannel<boolean>();
+  private readonly drawnFrames = new EventChannel<FrameSize & { sequenceNumber: number }>();
+  private readonly lumaImages = new EventChannel<LumaImage>();
+  private readonly errors = new EventChannel<Error>();
+  readonly onSurfaceChange = this.surfaceChanges.subscribe;
+  readonly onFrameDrawn = this.drawnFrames.subscribe;
+  readonly onLumaImage = this.lumaImages.subscribe;
+  readonly onError = this.errors.subscribe;
+
+  constructor(private readonly clock: Clock) {}
+
+  get queuedPacketCount(): number {
+    return this.queue.length;
+  }
+
+  get listenerCount(): number {
+    const channels = [this.surfaceChanges, this.drawnFrames, this.lumaImages, this.errors];
+    return channels.reduce((total, channel) => total + channel.listenerCount, 0);
+  }
+
+  hasSurface(): boolean {
+    return this.isSurfaceAttached;
+  }
+
+  decodePacket(sequenceNumber: number, isKeyframe: boolean, accessUnit: Uint8Array): void {
+    if (!this.isSurfaceAttached || (!isKeyframe && this.referenceFrameIndex === null)) return;
+    const picture = parseFakeAccessUnit(accessUnit);
+    if (!isKeyframe && picture.frameIndex - 1 !== this.referenceFrameIndex) {
+      this.emitError(new Error(`frameIndex ${picture.frameIndex} does not follow ${this.referenceFrameIndex}`));
+      return;
+    }
+
+    if (isKeyframe) this.lastKeyframe = accessUnit;
+    this.referenceFrameIndex = picture.frameIndex;
+    this.queue.push({ sequenceNumber, picture });
+    if (this.queue.length === 1) this.decodeNextPacket();
+  }
+
+  reset(): void {
+    this.cancelDecode?.();
+    this.queue = [];
+    this.referenceFrameIndex = null;
+  }
+
+  setLumaEnabled(isEnabled: boolean): void {
+    this.isLumaEnabled = isEnabled;
+  }
+
+  setSurfaceAttached(isAttached: boolean): void {
+    this.isSurfaceAttached = isAttached;
+    this.reset();
+    this.surfaceChanges.emit(isAttached);
+  }
+
+  emitError(error = new Error('decoder failed')): void {
+    this.reset();
+    this.errors.emit(error);
+  }
+
+  emitLumaImage(image: LumaImage): void {
+    if (this.isLumaEnabled) this.lumaImages.emit(image);
+  }
+
+  private decodeNextPacket(): void {
+    if (this.decodeDurationMs === 0) this.drawFrame();
+    else this.cancelDecode = this.clock.startTimeout(this.decodeDurationMs, () => this.drawFrame());
+  }
+
+  private drawFrame(): void {
+    const [{ sequenceNumber, picture }] = this.queue.splice(0, 1);
+    this.drawnFrameCount++;
+    this.displayedPicture = picture;
+    this.drawnFrames.emit({ sequenceNumber, width: picture.width, height: picture.height });
+    if (this.queue.length > 0) this.decodeNextPacket();
+  }
+}

@@ -1,0 +1,126 @@
+import { EventChannel } from '@/services/events/EventChannel';
+import type { CancelTimer, Clock } from '@/services/time/Clock';
+import {
+  MAX_FRAME_CREDITS,
+  type EncodedPacket,
+  type RotationDegrees,
+  type StreamFormat,
+  type VideoSource,
+} from '@/services/video/VideoSource';
+import { createFakeAccessUnit } from '@/test/video/fakeAccessUnit';
+
+const KEYFRAME_SIZE_FACTOR = 4;
+/** An encoder meets its bitrate only on average. These factors have a mean of 1. */
+const FRAME_SIZE_FACTORS = [1, 0.85, 1.2, 0.95, 1.1, 0.8, 1.1];
+
+/** An encoder whose packet sizes follow the requested bitrate. */
+export class FakeVideoSource implements VideoSource {
+  /** Lower these two to make a long simulation cheap. `maxFps` applies from the next `startStream`. */
+  maxPacketBytes = Infinity;
+  maxFps = Infinity;
+  encodeDelayMs = 0;
+  rotationDegrees: RotationDegrees = 0;
+  /** While true, no frame reaches the encoder, as during an interruption. */
+  isPaused = false;
+  /** The encoder drops this many of the next frames and reports each. */
+  pendingDropCount = 0;
+  /** This many of the next packets are encoded, but their events are lost. */
+  pendingLostEventCount = 0;
+
+  /** Null while no stream runs. */
+  streamFormat: StreamFormat | null = null;
+  bitrateBps = 0;
+  creditCount = 0;
+  packetCount = 0;
+  keyframeCount = 0;
+
+  private isPortrait = false;
+  private isKeyframeDue = false;
+  private readonly streamTimers = new Set<CancelTimer>();
+  private readonly packets = new EventChannel<EncodedPacket>();
+  private readonly droppedFrames = new EventChannel();
+  readonly onPacket = this.packets.subscribe;
+  readonly onFrameDropped = this.droppedFrames.subscribe;
+
+  constructor(protected readonly clock: Clock) {}
+
+  get streamListenerCount(): number {
+    return this.packets.listenerCount + this.droppedFrames.listenerCount;
+  }
+
+  async startStream(format: StreamFormat, bitrateBps: number): Promise<void> {
+    this.endStream();
+    this.streamFormat = format;
+    this.bitrateBps = bitrateBps;
+    this.isKeyframeDue = true;
+    const frameIntervalMs = 1000 / Math.min(format.fps, this.maxFps);
+    this.streamTimers.add(this.clock.startInterval(frameIntervalMs, () => this.captureFrame(format)));
+  }
+
+  async stopStream(): Promise<void> {
+    this.endStream();
+  }
+
+  grantFrameCredit(): void {
+    this.creditCount = Math.min(MAX_FRAME_CREDITS, this.creditCount + 1);
+  }
+
+  setBitrate(bitrateBps: number): void {
+    this.bitrateBps = bitrateBps;
+  }
+
+  requestKeyframe(): void {
+    this.isKeyframeDue = true;
+  }
+
+  /** Swaps the frame's width and height, as a mirrored screen does when it rotates. */
+  setPortrait(isPortrait: boolean): void {
+    this.isPortrait = isPortrait;
+    this.isKeyframeDue = true;
+  }
+
+  private endStream(): void {
+    for (const cancelTimer of this.streamTimers) cancelTimer();
+    this.streamTimers.clear();
+    this.streamFormat = null;
+    this.creditCount = 0;
+  }
+
+  private captureFrame(format: StreamFormat): void {
+    if (this.isPaused || this.creditCount === 0) return;
+    this.creditCount--;
+    if (this.pendingDropCount > 0) {
+      this.pendingDropCount--;
+      this.droppedFrames.emit();
+      return;
+    }
+
+    const packet = this.encodeFrame(format);
+    if (this.pendingLostEventCount > 0) this.pendingLostEventCount--;
+    else if (this.encodeDelayMs > 0) this.emitPacketLater(packet);
+    else this.packets.emit(packet);
+  }
+
+  private encodeFrame({ shortSidePx, fps }: StreamFormat): EncodedPacket {
+    const isKeyframe = this.isKeyframeDue;
+    this.isKeyframeDue = false;
+    if (isKeyframe) this.keyframeCount++;
+    const frameIndex = this.packetCount++;
+
+    const sizeFactor = isKeyframe ? KEYFRAME_SIZE_FACTOR : FRAME_SIZE_FACTORS[frameIndex % FRAME_SIZE_FACTORS.length];
+    const byteCount = Math.min(this.maxPacketBytes, Math.round((this.bitrateBps / 8 / fps) * sizeFactor));
+    const longSidePx = (shortSidePx * 16) / 9;
+    const [width, height] = this.isPortrait ? [shortSidePx, longSidePx] : [longSidePx, shortSidePx];
+    const captureTimeMs = this.clock.getMonotonicMs();
+    const accessUnit = createFakeAccessUnit({ frameIndex, width, height, captureTimeMs }, isKeyframe, byteCount);
+    return { accessUnit, isKeyframe, captureTimeMs, rotationDegrees: this.rotationDegrees };
+  }
+
+  private emitPacketLater(packet: EncodedPacket): void {
+    const cancelTimer = this.clock.startTimeout(this.encodeDelayMs, () => {
+      this.streamTimers.delete(cancelTimer);
+      this.packets.emit(packet);
+    });
+    this.streamTimers.add(cancelTimer);
+  }
+}
