@@ -1,0 +1,53 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+
+import { createInstance, type i18n as I18n } from 'i18next';
+
+import { DEFAULT_LANGUAGE_CODE, matchLanguageCode, type LanguageCode } from '@/services/i18n/languages';
+import { TRANSLATION_LOADERS } from '@/services/i18n/translationLoaders';
+import type { ServiceContext } from '@/services/ServiceContext';
+
+const NAMESPACE = 'translation';
+
+/** Keeps `i18n` in the language that the user chose, or else in the phone's. */
+export class Localization {
+  readonly i18n: I18n = createInstance();
+
+  constructor(private readonly context: ServiceContext) {
+    // With no backend and `initAsync` off, `init` and `changeLanguage` take effect before they return.
+    void this.i18n.init({
+      initAsync: false,
+      resources: {},
+      lng: DEFAULT_LANGUAGE_CODE,
+      fallbackLng: DEFAULT_LANGUAGE_CODE,
+      load: 'currentOnly',
+      // Native text is not markup, so escaping would show "&amp;" in a phone's name.
+      interpolation: { escapeValue: false },
+    });
+    this.loadTranslation(DEFAULT_LANGUAGE_CODE);
+    this.applyLanguage();
+
+    context.stores.prefs.subscribe((prefs, previousPrefs) => {
+      if (prefs.app.language !== previousPrefs.app.language) this.applyLanguage();
+    });
+    // Android keeps the app running while the user changes the phone's language.
+    context.platform.appLifecycle.onForegroundChange((isForeground) => {
+      if (isForeground) this.applyLanguage();
+    });
+  }
+
+  private applyLanguage(): void {
+    const { platform, stores } = this.context;
+    const { language } = stores.prefs.getState().app;
+    const languageTags = language === null ? platform.deviceInfo.getPreferredLanguageTags() : [language];
+    const languageCode = matchLanguageCode(languageTags);
+    if (languageCode === this.i18n.language) return;
+    this.loadTranslation(languageCode);
+    void this.i18n.changeLanguage(languageCode);
+  }
+
+  private loadTranslation(languageCode: LanguageCode): void {
+    if (this.i18n.hasResourceBundle(languageCode, NAMESPACE)) return;
+    this.i18n.addResourceBundle(languageCode, NAMESPACE, TRANSLATION_LOADERS[languageCode]?.() ?? {});
+  }
+}

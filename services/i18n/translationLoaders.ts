@@ -1,0 +1,8 @@
+import type { ResourceKey } from 'i18next';
+
+import type { LanguageCode } from '@/services/i18n/languages';
+
+/** Metro bundles every file but evaluates each one only when its loader is called. */
+export const TRANSLATION_LOADERS: Partial<Record<LanguageCode, () => ResourceKey>> = {
+  en: () => require('@/locales/en.json'),
+};

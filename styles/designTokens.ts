@@ -1,0 +1,102 @@
+export const lightColors = {
+  primary: '#5145CD',
+  onPrimary: '#FFFFFF',
+  primaryContainer: '#E4DFFF',
+  onPrimaryContainer: '#1B1263',
+  surface: '#FCF8FF',
+  onSurface: '#1C1B20',
+  onSurfaceVariant: '#47464F',
+  surfaceContainer: '#F0ECF6',
+  surfaceContainerHighest: '#E5E1EC',
+  sheet: '#F7F2FC',
+  outline: '#787680',
+  outlineVariant: '#C8C5D0',
+  success: '#146C2E',
+  caution: '#7A5200',
+  cautionSurface: '#FFE2B8',
+  onCautionSurface: '#3D2800',
+  error: '#BA1A1A',
+  onError: '#FFFFFF',
+};
+
+export type ColorRole = keyof typeof lightColors;
+export type Colors = Record<ColorRole, string>;
+
+export const darkColors: Colors = {
+  primary: '#C6C0FF',
+  onPrimary: '#251A80',
+  primaryContainer: '#3D33A8',
+  onPrimaryContainer: '#E4DFFF',
+  surface: '#131318',
+  onSurface: '#E5E1E9',
+  onSurfaceVariant: '#C8C5D0',
+  surfaceContainer: '#201F26',
+  surfaceContainerHighest: '#34333C',
+  sheet: '#18171D',
+  outline: '#928F99',
+  outlineVariant: '#47464F',
+  success: '#7EDC93',
+  caution: '#FFC860',
+  cautionSurface: '#4A3200',
+  onCautionSurface: '#FFE2B8',
+  error: '#FFB4AB',
+  onError: '#690005',
+};
+
+/** Colors on and around the picture. They are the same in both themes. */
+export const liveColors = {
+  background: '#000000',
+  onBackground: '#FFFFFF',
+  scrim: 'rgba(0, 0, 0, 0.7)',
+  sheet: darkColors.sheet,
+  control: '#26252C',
+  recording: '#FF3B30',
+  /** Darker than `recording`, so that white text on it has a contrast of 4.5:1. */
+  recordingSurface: '#D92D24',
+  amber: darkColors.caution,
+  onAmber: lightColors.onCautionSurface,
+} as const;
+
+/** The dark roles on black, for Scan, the live screens and the teleprompter. */
+export const liveThemeColors: Colors = {
+  ...darkColors,
+  surface: liveColors.background,
+  onSurface: liveColors.onBackground,
+};
+
+export const BACKDROP_COLOR = 'rgba(0, 0, 0, 0.56)';
+
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const radius = { badge: 6, control: 12, card: 16, sheet: 24, full: 999 } as const;
+
+export const motion = { pressMs: 150, sheetMs: 250 } as const;
+
+export const fontFamilies = {
+  regular: 'Inter_400Regular',
+  medium: 'Inter_500Medium',
+  semibold: 'Inter_600SemiBold',
+  bold: 'Inter_700Bold',
+} as const;
+
+export type FontWeight = keyof typeof fontFamilies;
+
+export const typography = {
+  display: { fontFamily: fontFamilies.semibold, fontSize: 76, lineHeight: 88 },
+  headline: { fontFamily: fontFamilies.bold, fontSize: 28, lineHeight: 34 },
+  title: { fontFamily: fontFamilies.semibold, fontSize: 22, lineHeight: 28 },
+  subtitle: { fontFamily: fontFamilies.semibold, fontSize: 16, lineHeight: 24 },
+  body: { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 24 },
+  bodySmall: { fontFamily: fontFamilies.regular, fontSize: 14, lineHeight: 20 },
+  labelLarge: { fontFamily: fontFamilies.semibold, fontSize: 14, lineHeight: 20 },
+  label: { fontFamily: fontFamilies.semibold, fontSize: 12, lineHeight: 16 },
+  caption: { fontFamily: fontFamilies.regular, fontSize: 12, lineHeight: 16 },
+} as const;
+
+export type TextVariant = keyof typeof typography;
+
+export const MIN_TOUCH_SIZE = 48;
+export const MAX_CONTENT_WIDTH = 600;
+export const DISABLED_OPACITY = 0.38;
+export const MAX_FONT_SCALE = 2;
+export const MAX_LIVE_FONT_SCALE = 1.3;
