@@ -1,0 +1,35 @@
+import { getPictureStatus } from '@/services/overlays/pictureStatus';
+
+function getStatus(facts) {
+  return getPictureStatus({
+    connectionState: 'live',
+    captureState: 'active',
+    hasFrame: true,
+    isStale: false,
+    ...facts,
+  });
+}
+
+test('is live while frames arrive', () => {
+  expect(getStatus({})).toBe('live');
+});
+
+test('is waiting, not stale, before the first frame', () => {
+  expect(getStatus({ hasFrame: false, isStale: true })).toBe('waiting');
+});
+
+test('is stale when frames stop for no known reason', () => {
+  expect(getStatus({ isStale: true })).toBe('stale');
+});
+
+test('prefers the capture state to staleness', () => {
+  expect(getStatus({ captureState: 'screenLocked', isStale: true })).toBe('screenLocked');
+});
+
+test('prefers a lost link to the last known capture state', () => {
+  expect(getStatus({ connectionState: 'reconnecting', captureState: 'resting' })).toBe('reconnecting');
+});
+
+test.each(['connecting', 'authenticated'])('is restarting while the connection is %s', (connectionState) => {
+  expect(getStatus({ connectionState })).toBe('restarting');
+});
