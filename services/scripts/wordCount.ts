@@ -13,7 +13,7 @@ const MARK = '\\p{M}\\uFF9E\\uFF9F';
 
 function createTokenPattern(quantifier: '{1}' | '+'): RegExp {
   const alternatives = [
-    `[^\\s${HAN_OR_HIRAGANA}${KATAKANA}${THAI}]+`,
+    `[^\\s${HAN_OR_HIRAGANA}${KATAKANA}${THAI}]+[${MARK}]*`,
     `([${HAN_OR_HIRAGANA}]${quantifier})[${MARK}]*`,
     `([${KATAKANA}]${quantifier})[${MARK}]*`,
     `(${THAI}${quantifier}[${THAI_MARK}]*)[${MARK}]*`,

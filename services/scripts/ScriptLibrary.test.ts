@@ -1,0 +1,254 @@
+import * as fc from 'fast-check';
+
+import { loadScriptLibrary } from '@/test/scripts/loadScriptLibrary';
+
+async function createLibrary(...titles) {
+  const setup = await loadScriptLibrary();
+  const ids = titles.map((title, index) => setup.library.createScript({ title, body: `Body of ${title}` }, index));
+  await setup.library.saveChanges();
+  return { ...setup, ids };
+}
+
+function getTitles(scripts) {
+  return scripts.map(({ title }) => title);
+}
+
+async function loadStoredScripts(storage) {
+  return (await loadScriptLibrary(storage)).library.scripts;
+}
+
+describe('editing', () => {
+  test('stores a script as one versioned record', async () => {
+    const { storage, ids } = await createLibrary('A');
+
+    expect(JSON.parse(storage.items.get(`scripts/${ids[0]}`))).toEqual({
+      version: 1,
+      data: { id: ids[0], title: 'A', body: 'Body of A', position: 0, updatedAt: '2027-01-15T12:00:00.000Z' },
+    });
+  });
+
+  test('puts a new script first', async () => {
+    const { library } = await createLibrary('A', 'B');
+
+    library.createScript({ title: 'C', body: '' });
+
+    expect(getTitles(library.scripts)).toEqual(['C', 'A', 'B']);
+  });
+
+  test('puts a duplicate after its original', async () => {
+    const { library, ids } = await createLibrary('A', 'B');
+
+    library.duplicateScript(ids[0], 'A copy');
+
+    expect(library.scripts).toMatchObject([{ title: 'A' }, { title: 'A copy', body: 'Body of A' }, { title: 'B' }]);
+  });
+
+  test('accepts a title of 80 characters and a body of 50,000', async () => {
+    const { library, ids } = await createLibrary('A');
+    const content = { title: 'x'.repeat(80), body: 'x'.repeat(50_000) };
+
+    library.updateScript(ids[0], content);
+
+    expect(library.scripts).toMatchObject([content]);
+  });
+
+  test.each([
+    ['an empty title', { title: '' }],
+    ['a title of 81 characters', { title: 'x'.repeat(81) }],
+    ['a body of 50,001 characters', { body: 'x'.repeat(50_001) }],
+  ])('rejects %s and keeps the script', async (_description, changes) => {
+    const { library, ids } = await createLibrary('A');
+
+    expect(() => library.updateScript(ids[0], changes)).toThrow();
+    expect(library.scripts).toMatchObject([{ title: 'A', body: 'Body of A' }]);
+  });
+});
+
+describe('saving', () => {
+  test('saves within 500 ms while typing continues', async () => {
+    const { library, storage, clock, ids } = await createLibrary('A');
+
+    library.updateScript(ids[0], { body: 'H' });
+    await clock.advanceTime(400);
+    library.updateScript(ids[0], { body: 'Hi' });
+    await clock.advanceTime(100);
+
+    expect(await loadStoredScripts(storage)).toMatchObject([{ body: 'Hi' }]);
+  });
+
+  test('saves at once when the app leaves the foreground', async () => {
+    const { library, storage, clock, foregroundChanges, ids } = await createLibrary('A');
+    library.updateScript(ids[0], { body: 'Typed' });
+
+    foregroundChanges.emit(false);
+    await clock.advanceTime(0);
+
+    expect(await loadStoredScripts(storage)).toMatchObject([{ body: 'Typed' }]);
+  });
+
+  test('stays in saveState "saving" when an edit arrives during a write', async () => {
+    const { library, storage, store, ids } = await createLibrary('A');
+    jest.spyOn(storage, 'setItem').mockImplementationOnce(async () => library.updateScript(ids[0], { body: 'Second' }));
+    library.updateScript(ids[0], { body: 'First' });
+
+    await library.saveChanges();
+
+    expect(store.getState().saveState).toBe('saving');
+  });
+
+  test('keeps the text and reports saveState "failed" when a write fails', async () => {
+    const { library, storage, store, ids } = await createLibrary('A');
+    storage.failsWrites = true;
+    library.updateScript(ids[0], { body: 'Typed' });
+
+    await library.saveChanges();
+
+    expect(store.getState()).toMatchObject({ saveState: 'failed', scripts: [{ body: 'Typed' }] });
+  });
+
+  test('writes every failed change on a retry', async () => {
+    const { library, storage, store, ids } = await createLibrary('A', 'B');
+    storage.failsWrites = true;
+    library.updateScript(ids[0], { body: 'Typed' });
+    library.deleteScript(ids[1]);
+    await library.saveChanges();
+
+    storage.failsWrites = false;
+    await library.saveChanges();
+
+    expect(store.getState().saveState).toBe('saved');
+    expect(await loadStoredScripts(storage)).toMatchObject([{ body: 'Typed' }]);
+  });
+
+  test('saves the other scripts when one write fails', async () => {
+    const { library, storage, ids } = await createLibrary('A', 'B');
+    jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('database is full'));
+    library.updateScript(ids[0], { title: 'A2' });
+    library.updateScript(ids[1], { title: 'B2' });
+
+    await library.saveChanges();
+
+    expect(getTitles(await loadStoredScripts(storage))).toEqual(['A', 'B2']);
+  });
+});
+
+describe.each([
+  ['a truncated record', (text) => text.slice(0, 40)],
+  ['a record from a newer release', (text) => text.replace('"version":1', '"version":2')],
+  ['a record under the key of another id', (text) => text.replace(/"id":".{8}/, '"id":"00000000')],
+])('%s', (_description, changeRecord) => {
+  async function loadWithUnreadableRecord() {
+    const { storage, ids } = await createLibrary('A', 'B');
+    const key = `scripts/${ids[0]}`;
+    const record = changeRecord(storage.items.get(key));
+    storage.items.set(key, record);
+    return { ...(await loadScriptLibrary(storage)), key, record };
+  }
+
+  test('is counted while the other scripts load', async () => {
+    const { store } = await loadWithUnreadableRecord();
+
+    expect(store.getState()).toMatchObject({ unreadableRecordCount: 1, scripts: [{ title: 'B' }] });
+  });
+
+  test('is unchanged after a backup of its script is restored', async () => {
+    const { library, storage, key, record } = await loadWithUnreadableRecord();
+
+    library.addMissingScripts([{ title: 'A', body: 'Body of A' }]);
+    await library.saveChanges();
+
+    expect(storage.items.get(key)).toBe(record);
+  });
+});
+
+describe('reordering', () => {
+  test('writes one record for a move', async () => {
+    const { library, storage, ids } = await createLibrary('A', 'B', 'C', 'D');
+    const setItem = jest.spyOn(storage, 'setItem');
+
+    library.moveScript(ids[0], 2);
+    await library.saveChanges();
+
+    expect(setItem).toHaveBeenCalledTimes(1);
+    expect(getTitles(await loadStoredScripts(storage))).toEqual(['B', 'C', 'A', 'D']);
+  });
+
+  test('stores the order that any sequence of moves gives', async () => {
+    const moves = fc.array(fc.tuple(fc.nat(3), fc.nat(3)), { maxLength: 30 });
+    await fc.assert(
+      fc.asyncProperty(moves, async (indexPairs) => {
+        const expectedTitles = ['A', 'B', 'C', 'D'];
+        const { library, storage } = await createLibrary(...expectedTitles);
+
+        for (const [sourceIndex, targetIndex] of indexPairs) {
+          library.moveScript(library.scripts[sourceIndex].id, targetIndex);
+          expectedTitles.splice(targetIndex, 0, ...expectedTitles.splice(sourceIndex, 1));
+        }
+        await library.saveChanges();
+
+        expect(getTitles(await loadStoredScripts(storage))).toEqual(expectedTitles);
+      }),
+    );
+  });
+
+  test.each([
+    [0, ['A', 'B', 'C', 'D']],
+    [1, ['A', 'B', 'C', 'D']],
+    [2, ['A', 'C', 'B', 'D']],
+    [3, ['A', 'C', 'B', 'D']],
+  ])('keeps the old or the new order when renumbering stops after %i writes', async (writeCount, expectedTitles) => {
+    const { library, storage } = await createLibrary('A', 'B', 'C', 'D');
+    // Each move halves the gap after A, and 20 moves use it up.
+    for (let moveCount = 0; moveCount < 20; moveCount++) library.moveScript(library.scripts[2].id, 1);
+    await library.saveChanges();
+    const setItem = jest.spyOn(storage, 'setItem').mockResolvedValue();
+
+    library.moveScript(library.scripts[2].id, 1);
+    await library.saveChanges();
+    for (const [key, record] of setItem.mock.calls.slice(0, writeCount)) storage.items.set(key, record);
+
+    expect(getTitles(await loadStoredScripts(storage))).toEqual(expectedTitles);
+  });
+});
+
+describe('deleting', () => {
+  test('removes the record', async () => {
+    const { library, storage, clock, ids } = await createLibrary('A');
+
+    library.deleteScript(ids[0]);
+    await clock.advanceTime(0);
+
+    expect(storage.items.size).toBe(0);
+  });
+
+  test('undoes several deletions into their former order', async () => {
+    const { library, storage, clock, ids } = await createLibrary('A', 'B', 'C', 'D');
+    const deletions = [library.deleteScript(ids[1]), library.deleteScript(ids[2])];
+    await clock.advanceTime(0);
+
+    library.undoDeletions(deletions);
+    await clock.advanceTime(0);
+
+    expect(getTitles(await loadStoredScripts(storage))).toEqual(['A', 'B', 'C', 'D']);
+  });
+
+  test('restores unsaved text when the undo precedes the write', async () => {
+    const { library, storage, clock, ids } = await createLibrary('A');
+    library.updateScript(ids[0], { body: 'Typed' });
+
+    library.undoDeletions([library.deleteScript(ids[0])]);
+    await clock.advanceTime(0);
+
+    expect(await loadStoredScripts(storage)).toMatchObject([{ id: ids[0], body: 'Typed' }]);
+  });
+
+  test('ignores a repeated undo', async () => {
+    const { library, ids } = await createLibrary('A');
+    const deletion = library.deleteScript(ids[0]);
+
+    library.undoDeletions([deletion]);
+    library.undoDeletions([deletion]);
+
+    expect(getTitles(library.scripts)).toEqual(['A']);
+  });
+});

@@ -1,0 +1,24 @@
+import { EventChannel } from '@/services/events/EventChannel';
+import { ScriptLibrary } from '@/services/scripts/ScriptLibrary';
+import { createScriptsStore } from '@/stores/scriptsStore';
+import { FakeClock } from '@/test/FakeClock';
+import { MemoryStorage } from '@/test/MemoryStorage';
+import { nodeRandom } from '@/test/nodeRandom';
+
+/** A library without the rest of the runtime. Pass an earlier library's `storage` to imitate a restart. */
+export async function loadScriptLibrary(storage = new MemoryStorage()) {
+  const clock = new FakeClock();
+  const foregroundChanges = new EventChannel<boolean>();
+  const loggedOperations: string[] = [];
+  const store = createScriptsStore();
+  const platform = {
+    storage,
+    clock,
+    random: nodeRandom,
+    appLifecycle: { onForegroundChange: foregroundChanges.subscribe },
+    logError: (operation: string) => loggedOperations.push(operation),
+  };
+  const library = new ScriptLibrary({ platform, stores: { scripts: store } });
+  await library.load();
+  return { library, store, storage, clock, foregroundChanges, loggedOperations };
+}
