@@ -1,0 +1,128 @@
+import { findLineIndexAtOffset, getLineOffset, type LineLayout } from '@/services/prompter/lineLayout';
+import type { PrompterScript } from '@/services/prompter/prompterScript';
+import { getLinePosition, type Timeline } from '@/services/prompter/timeline';
+import { getReadingTimeMs } from '@/services/scripts/wordCount';
+import type { ServiceContext } from '@/services/ServiceContext';
+import type { CancelTimer } from '@/services/time/Clock';
+import { isAtScriptEnd, type PrompterState } from '@/stores/prompterStore';
+
+const LEAD_IN_SEC = 2;
+
+/** Moves the reading position through the lines. It alone writes the position and the timeline. */
+export class Playback {
+  private cancelLineTimer: CancelTimer | null = null;
+  private cancelLeadInTimer: CancelTimer | null = null;
+
+  constructor(private readonly context: ServiceContext) {}
+
+  /** The same script keeps its character offset; another script starts paused at its beginning. */
+  setContent(script: PrompterScript | null, layout: LineLayout): void {
+    const { script: previousScript, characterOffset } = this.getState();
+    if (script?.id === previousScript?.id) {
+      this.publishState({ script, layout, characterOffset }, this.getLineFraction());
+      return;
+    }
+    this.pause();
+    this.publishState({ script, layout, characterOffset: 0 }, 0);
+  }
+
+  play(): void {
+    this.countDownLeadIn(0);
+  }
+
+  playAfterLeadIn(): void {
+    this.countDownLeadIn(LEAD_IN_SEC);
+  }
+
+  pause(): void {
+    this.cancelLeadInTimer?.();
+    this.updateState({ isPlaying: false, leadInRemainingSec: 0 });
+  }
+
+  seekToOffset(characterOffset: number): void {
+    this.publishState({ characterOffset }, 0);
+  }
+
+  seekToLine(lineIndex: number): void {
+    this.seekToOffset(getLineOffset(this.getState().layout, Math.max(0, lineIndex)));
+  }
+
+  rewindIfAtEnd(): void {
+    if (isAtScriptEnd(this.getState())) this.seekToOffset(0);
+  }
+
+  setDragging(isDragging: boolean): void {
+    this.updateState({ isDragging });
+  }
+
+  setWaitingForSpeech(isWaitingForSpeech: boolean): void {
+    if (isWaitingForSpeech !== this.getState().isWaitingForSpeech) this.updateState({ isWaitingForSpeech });
+  }
+
+  applySpeedChange(): void {
+    this.updateState({});
+  }
+
+  private countDownLeadIn(leadInRemainingSec: number): void {
+    this.cancelLeadInTimer?.();
+    if (leadInRemainingSec > 0) {
+      const countDown = (): void => this.countDownLeadIn(leadInRemainingSec - 1);
+      this.cancelLeadInTimer = this.context.platform.clock.startTimeout(1000, countDown);
+    }
+    this.updateState({ isPlaying: true, leadInRemainingSec });
+  }
+
+  private getState(): PrompterState {
+    return this.context.stores.prompter.getState();
+  }
+
+  /** The elapsed part of the current line's duration. It exceeds 1 when the line timer is late. */
+  private getLineFraction(): number {
+    const { timeline, lineIndex } = this.getState();
+    return Math.max(0, getLinePosition(timeline, this.context.platform.clock.getMonotonicMs()) - lineIndex);
+  }
+
+  private updateState(changes: Partial<PrompterState>): void {
+    this.publishState(changes, this.getLineFraction());
+  }
+
+  /** Applies `changes` and starts a new timeline, `lineFraction` into the line at the character offset. */
+  private publishState(changes: Partial<PrompterState>, lineFraction: number): void {
+    const { platform, stores } = this.context;
+    const state = { ...this.getState(), ...changes };
+    const lineCount = state.layout.lines.length;
+    const lineIndex = findLineIndexAtOffset(state.layout, state.characterOffset);
+    const isPlaying = state.isPlaying && lineIndex < lineCount;
+    // A script of only emoji or punctuation has no words; each of its lines counts as one.
+    const wordsPerLine = state.script?.wordCount ? state.script.wordCount / lineCount : 1;
+    const timeline: Timeline = {
+      linePosition: Math.min(lineCount, lineIndex + lineFraction),
+      originMs: platform.clock.getMonotonicMs(),
+      lineCount,
+      lineDurationMs: getReadingTimeMs(wordsPerLine, stores.prefs.getState().prompter.speedWpm),
+      isAdvancing: isPlaying && state.leadInRemainingSec === 0 && !state.isDragging && !state.isWaitingForSpeech,
+    };
+    stores.prompter.setState({ ...changes, isPlaying, lineIndex, timeline });
+    this.scheduleNextLine();
+  }
+
+  /** Each delay is measured from the timeline's origin, so late timers do not add up. */
+  private scheduleNextLine(): void {
+    this.cancelLineTimer?.();
+    const { timeline } = this.getState();
+    if (!timeline.isAdvancing) return;
+    const delayMs = Math.max(0, 1 - this.getLineFraction()) * timeline.lineDurationMs;
+    this.cancelLineTimer = this.context.platform.clock.startTimeout(delayMs, () => this.advanceLine());
+  }
+
+  private advanceLine(): void {
+    const { layout, lineIndex: previousLineIndex } = this.getState();
+    const lineIndex = previousLineIndex + 1;
+    if (lineIndex === layout.lines.length) {
+      this.seekToLine(lineIndex);
+      return;
+    }
+    this.context.stores.prompter.setState({ lineIndex, characterOffset: getLineOffset(layout, lineIndex) });
+    this.scheduleNextLine();
+  }
+}

@@ -1,0 +1,305 @@
+import { getRemainingSec, isAtScriptEnd } from '@/stores/prompterStore';
+import { FakeClock } from '@/test/FakeClock';
+import { createTestPrompter, getReadingLineText } from '@/test/prompter/createTestPrompter';
+import { createNumberedWords } from '@/test/prompter/scriptSamples';
+
+/** One word a line, so that each line takes 1 s at 60 wpm. */
+const TEN_LINES = createNumberedWords(10).replaceAll(' ', '\n');
+
+function openPrompter(options = {}) {
+  const prompter = createTestPrompter({ bodies: [TEN_LINES], prefs: { speedWpm: 60 }, ...options });
+  prompter.controller.openPrompter();
+  return prompter;
+}
+
+async function playPrompter(durationMs, options) {
+  const prompter = openPrompter(options);
+  prompter.controller.togglePlayback();
+  await prompter.clock.advanceTime(durationMs);
+  return prompter;
+}
+
+/** Fires each timer on the first frame after it falls due. */
+class FrameAlignedClock extends FakeClock {
+  constructor(refreshRateHz) {
+    super();
+    this.frameMs = 1000 / refreshRateHz;
+  }
+
+  startTimeout(delayMs, callback) {
+    return super.startTimeout((Math.floor(delayMs / this.frameMs) + 1) * this.frameMs, callback);
+  }
+}
+
+describe('playback', () => {
+  test('opens paused on the first line', async () => {
+    const { stores, clock } = openPrompter();
+
+    await clock.advanceTime(5000);
+
+    expect(getReadingLineText(stores)).toBe('word1');
+  });
+
+  test.each([
+    [999, 'word1'],
+    [1000, 'word2'],
+    [4500, 'word5'],
+  ])('after %i ms at one line per second, the reading line is %s', async (elapsedMs, expectedText) => {
+    const { stores } = await playPrompter(elapsedMs);
+
+    expect(getReadingLineText(stores)).toBe(expectedText);
+  });
+
+  test.each([
+    [60, 24],
+    [60, 96],
+    [120, 24],
+    [120, 96],
+  ])('field case: 300 words at 150 wpm take 120 s at %i Hz and %i pt', async (refreshRateHz, fontPt) => {
+    const clock = new FrameAlignedClock(refreshRateHz);
+    const { getState } = await playPrompter(119_900, {
+      bodies: [createNumberedWords(300)],
+      prefs: { speedWpm: 150, fontPt },
+      clock,
+    });
+    expect(isAtScriptEnd(getState())).toBe(false);
+
+    await clock.advanceTime(200);
+
+    expect(isAtScriptEnd(getState())).toBe(true);
+  });
+
+  test('resumes with the rest of the line duration after a pause', async () => {
+    const { controller, stores, clock } = await playPrompter(1600);
+    controller.togglePlayback();
+    await clock.advanceTime(30_000);
+
+    controller.togglePlayback();
+    await clock.advanceTime(450);
+
+    expect(getReadingLineText(stores)).toBe('word3');
+  });
+
+  test('applies a new speed from the current position', async () => {
+    const { controller, stores, clock } = await playPrompter(2000);
+
+    controller.changePrefs({ speedWpm: 120 });
+    await clock.advanceTime(2000);
+
+    expect(getReadingLineText(stores)).toBe('word7');
+  });
+
+  test('reports the time left', async () => {
+    const { getState } = await playPrompter(3000);
+
+    expect(getRemainingSec(getState())).toBe(7);
+  });
+
+  test('stops at the end of the script', async () => {
+    const { getState } = await playPrompter(10_000);
+
+    expect(getState()).toMatchObject({ isPlaying: false, lineIndex: 10 });
+  });
+
+  test('plays from the beginning after the end', async () => {
+    const { controller, getState } = await playPrompter(10_000);
+
+    controller.togglePlayback();
+
+    expect(getState()).toMatchObject({ isPlaying: true, lineIndex: 0 });
+  });
+
+  test('plays a script that has no words at one word a line', async () => {
+    const { stores } = await playPrompter(1000, { bodies: ['🎬\n👋\n❤️'] });
+
+    expect(getReadingLineText(stores)).toBe('👋');
+  });
+
+  test('pauses when the app leaves the foreground', async () => {
+    const { foreground, getState } = await playPrompter(1000);
+
+    foreground.emit(false);
+
+    expect(getState().isPlaying).toBe(false);
+  });
+
+  test('leaves no timer after closing', async () => {
+    const { controller, clock } = await playPrompter(1500);
+
+    controller.closePrompter();
+
+    expect(clock.timerCount).toBe(0);
+  });
+});
+
+describe('position', () => {
+  test('field case: the same word stays on the reading line from 32 to 72 pt and through a rotation', () => {
+    const { controller, stores } = openPrompter({ bodies: [createNumberedWords(300)] });
+    controller.stepLine(20);
+    const [word] = getReadingLineText(stores).split(' ');
+
+    controller.changePrefs({ fontPt: 72 });
+    expect(getReadingLineText(stores)).toBe(word);
+    controller.setColumnWidth(900);
+
+    expect(getReadingLineText(stores).split(' ')).toContain(word);
+  });
+
+  test('does not drift over repeated size changes', () => {
+    const { controller, getState } = openPrompter({ bodies: [createNumberedWords(300)] });
+    controller.stepLine(21);
+
+    for (const stepCount of [-1, -1, 5, 9, -12]) controller.stepFontSize(stepCount);
+
+    expect(getState().lineIndex).toBe(21);
+  });
+
+  test('holds the script during a drag', async () => {
+    const { controller, stores, clock, getState } = await playPrompter(6000);
+
+    controller.dragScript(getState().layout.lines[2].topDp + 10);
+    await clock.advanceTime(3000);
+
+    expect(getReadingLineText(stores)).toBe('word3');
+  });
+
+  test('field case: dragging back while playing continues from where it was released', async () => {
+    const { controller, stores, clock, getState } = await playPrompter(6000);
+
+    controller.dragScript(getState().layout.lines[2].topDp);
+    controller.endDrag();
+    await clock.advanceTime(1000);
+
+    expect(getReadingLineText(stores)).toBe('word4');
+  });
+
+  test('stays on the first line when stepping back from it', () => {
+    const { controller, stores } = openPrompter();
+
+    controller.stepLine(-1);
+
+    expect(getReadingLineText(stores)).toBe('word1');
+  });
+
+  test('reopens where it was closed', async () => {
+    const { controller, stores } = await playPrompter(3000);
+
+    controller.closePrompter();
+    controller.openPrompter();
+
+    expect(getReadingLineText(stores)).toBe('word4');
+  });
+});
+
+describe('scripts', () => {
+  test('starts another script paused at its beginning', async () => {
+    const { controller, getState } = await playPrompter(3000, { bodies: [TEN_LINES, TEN_LINES] });
+
+    controller.selectScript('script1');
+
+    expect(getState()).toMatchObject({ script: { id: 'script1' }, lineIndex: 0, isPlaying: false });
+  });
+
+  test('falls back to the first script when the last used one is deleted', () => {
+    const { getState } = openPrompter({ prefs: { lastScriptId: 'deleted' } });
+
+    expect(getState().script.id).toBe('script0');
+  });
+
+  test('shows a script that is created while it is open', async () => {
+    const { stores, clock } = openPrompter({ bodies: [] });
+
+    stores.scripts.setState({ scripts: [{ id: 'new', title: 'New', body: 'Hello' }] });
+    await clock.advanceTime(300);
+
+    expect(getReadingLineText(stores)).toBe('Hello');
+  });
+
+  test('field case: 510 Han characters with no space wrap, and count as 300 words', () => {
+    const { getState } = openPrompter({ bodies: ['字'.repeat(510)] });
+
+    expect(getState()).toMatchObject({ script: { wordCount: 300 }, timeline: { lineCount: 51 } });
+  });
+
+  test.each([
+    [150, false],
+    [151, true],
+  ])('for a free script of %i words, isTruncated is %s', (wordCount, isTruncated) => {
+    const { getState } = openPrompter({ bodies: [createNumberedWords(wordCount)], isPro: false });
+
+    expect(getState().script).toMatchObject({ text: createNumberedWords(150), isTruncated });
+  });
+
+  test('continues at word 150 when Pro is bought at the limit', async () => {
+    const { stores } = await playPrompter(151_000, { bodies: [createNumberedWords(300)], isPro: false });
+
+    stores.entitlement.setState({ pro: true });
+
+    expect(getReadingLineText(stores)).toContain('word150');
+  });
+
+  test('applies the free limit in Rehearse', () => {
+    const { controller, getState } = createTestPrompter({ bodies: ['', createNumberedWords(300)], isPro: false });
+
+    controller.startRehearsal('script1');
+
+    expect(getState().script).toMatchObject({ wordCount: 150, isTruncated: true });
+  });
+
+  test('does not carry the position of a rehearsal to the monitor', () => {
+    const { controller, stores } = createTestPrompter({ bodies: [TEN_LINES] });
+    controller.startRehearsal('script0');
+    controller.stepLine(4);
+
+    controller.endRehearsal();
+    controller.openPrompter();
+
+    expect(getReadingLineText(stores)).toBe('word1');
+  });
+});
+
+describe('preferences', () => {
+  test.each([
+    [-99, { speedWpm: 60, fontPt: 24 }],
+    [99, { speedWpm: 300, fontPt: 96 }],
+  ])('clamps %i steps of speed and size to %j', (stepCount, expectedPrefs) => {
+    const { controller, stores } = openPrompter();
+
+    controller.stepSpeed(stepCount);
+    controller.stepFontSize(stepCount);
+
+    expect(stores.prefs.getState().prompter).toMatchObject(expectedPrefs);
+  });
+
+  test('mirrors the text when beam-splitter mode is switched on', () => {
+    const { controller, stores } = openPrompter();
+
+    controller.setBeamSplitter(true);
+
+    expect(stores.prefs.getState().prompter.mirrored).toBe(true);
+  });
+
+  test('keeps a vertical-only flip when beam-splitter mode is switched on again', () => {
+    const { controller, stores } = openPrompter({ prefs: { isFlippedVertically: true } });
+
+    controller.setBeamSplitter(true);
+
+    expect(stores.prefs.getState().prompter.mirrored).toBe(false);
+  });
+});
+
+describe('screen', () => {
+  test('field case: stays on for 25 min with no touch', async () => {
+    const { keepAwakeTags } = await playPrompter(25 * 60_000);
+
+    expect([...keepAwakeTags]).toEqual(['prompter']);
+  });
+
+  test('may sleep after closing', () => {
+    const { controller, keepAwakeTags } = openPrompter();
+
+    controller.closePrompter();
+
+    expect([...keepAwakeTags]).toEqual([]);
+  });
+});

@@ -1,0 +1,29 @@
+import { getStorageRemainingSec } from '@/services/camera/recordingRules';
+import type { SessionState } from '@/stores/sessionStore';
+
+export type CapacityResource = 'storage' | 'battery' | 'freeTime';
+
+export interface CapacityShortfall {
+  resource: CapacityResource;
+  requiredSec: number;
+  availableSec: number;
+}
+
+/** Returns the resource that would end the recording first, or null when all that are known last `requiredSec`. */
+export function findCapacityShortfall(
+  requiredSec: number,
+  { cameraStatus, settings, freeEndsAtMs }: Pick<SessionState, 'cameraStatus' | 'settings' | 'freeEndsAtMs'>,
+  nowMs: number,
+): CapacityShortfall | null {
+  const storageFreeMb = cameraStatus?.storageFreeMb ?? null;
+  const capacities: Omit<CapacityShortfall, 'requiredSec'>[] = [
+    {
+      resource: 'storage',
+      availableSec: storageFreeMb === null ? Infinity : getStorageRemainingSec(storageFreeMb, settings),
+    },
+    { resource: 'battery', availableSec: cameraStatus?.batteryRemainingSec ?? Infinity },
+    { resource: 'freeTime', availableSec: freeEndsAtMs === null ? Infinity : Math.max(0, freeEndsAtMs - nowMs) / 1000 },
+  ];
+  const smallest = capacities.reduce((first, second) => (second.availableSec < first.availableSec ? second : first));
+  return smallest.availableSec < requiredSec ? { ...smallest, requiredSec } : null;
+}

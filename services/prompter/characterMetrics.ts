@@ -1,0 +1,77 @@
+/** A line may break where one side allows it or a space stands, unless one side forbids it. */
+type BreakRule = 'allowed' | 'forbidden' | 'neutral';
+
+export interface CharacterMetrics {
+  widthEm: number;
+  isSpace: boolean;
+  breakBefore: BreakRule;
+  breakAfter: BreakRule;
+}
+
+export const SPACE_WIDTH_EM = 0.25;
+
+/** Advance widths of Inter SemiBold, rounded to 0.05 em. An accented letter has the width of its base letter. */
+const INTER_WIDTHS_EM: [widthEm: number, characters: string][] = [
+  [0.25, 'ijlіıł\u00A0\u202F'],
+  [0.3, '!,.:IІ‘’¡'],
+  [0.35, "'();[]`t|"],
+  [0.4, '/1\\fr'],
+  [0.45, '-_{}гґ°'],
+  [0.5, '"^зт“”„–'],
+  [0.55, '*?Laksxzавкхя¿'],
+  [0.65, '#$&+034689<=>BPRSTZg~БВЗРТУЬЯдцъß«»£'],
+  [0.7, 'DKXYКХЧ€'],
+  [0.75, 'ACGHNOQUVАИЛНОПСЦЭфЄĐØ'],
+  [0.8, 'мы'],
+  [0.85, 'wДФЪжшщю'],
+  [0.9, 'MmМЫæ'],
+  [1, '%@WШЩÆœŒ—…ЖЮ'],
+];
+
+/** Average advance widths of the system fonts that draw what Inter lacks. */
+const SYSTEM_WIDTHS_EM: [widthEm: number, pattern: RegExp][] = [
+  [0, /[\p{Mn}\p{Me}\p{Cf}\p{Emoji_Modifier}]/u],
+  [0.3, /\p{Mc}/u],
+  [0.5, /\p{Script=Arabic}/u],
+  [0.7, /\p{Script=Devanagari}/u],
+  [0.95, /\p{Script=Hangul}/u],
+  [1, /[\p{Script=Han}\u3000-\u30FF\uFF01-\uFF60]/u],
+  [1.25, /\p{Extended_Pictographic}/u],
+];
+
+/** Also the width of the Inter characters that the table omits, and the average for Thai. */
+const DEFAULT_WIDTH_EM = 0.6;
+
+const BREAK_RULES: [pattern: RegExp, before: BreakRule, after: BreakRule][] = [
+  [/[、。，．：；！？）］｝〉》」』】〕・ー々ぁぃぅぇぉっゃゅょァィゥェォッャュョ]/u, 'forbidden', 'allowed'],
+  [/[\p{Ps}¿¡]/u, 'neutral', 'forbidden'],
+  [/[\p{Pe}\p{M}.,:;!?%…”،؛؟।]/u, 'forbidden', 'neutral'],
+  [/[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]/u, 'allowed', 'allowed'],
+  // Thai has no spaces between words. These vowels open or close a syllable.
+  [/[เแโใไ]/u, 'allowed', 'forbidden'],
+  [/[ะำๆฯ]/u, 'forbidden', 'allowed'],
+  [/[าๅ]/u, 'forbidden', 'neutral'],
+  [/[-–—]/u, 'neutral', 'allowed'],
+];
+
+/** Whitespace other than the no-break spaces. */
+const SPACE_PATTERN = /[^\S\u00A0\u202F]/;
+
+function estimateWidthEm(character: string): number {
+  const [baseCharacter] = character.normalize('NFD');
+  const entry =
+    INTER_WIDTHS_EM.find(([, characters]) => characters.includes(baseCharacter)) ??
+    SYSTEM_WIDTHS_EM.find(([, pattern]) => pattern.test(character));
+  return entry?.[0] ?? DEFAULT_WIDTH_EM;
+}
+
+/** `character` is one code point. */
+export function getCharacterMetrics(character: string): CharacterMetrics {
+  const rule = BREAK_RULES.find(([pattern]) => pattern.test(character));
+  return {
+    widthEm: estimateWidthEm(character),
+    isSpace: SPACE_PATTERN.test(character),
+    breakBefore: rule?.[1] ?? 'neutral',
+    breakAfter: rule?.[2] ?? 'neutral',
+  };
+}

@@ -1,0 +1,76 @@
+import { createTestPrompter } from '@/test/prompter/createTestPrompter';
+import { createNumberedWords } from '@/test/prompter/scriptSamples';
+
+function openAtLineFive() {
+  const prompter = createTestPrompter({ bodies: [createNumberedWords(100)] });
+  prompter.controller.openPrompter();
+  prompter.controller.stepLine(5);
+  return { ...prompter, releaseKeys: prompter.controller.captureKeys() };
+}
+
+describe('field case: a presentation remote', () => {
+  test.each([
+    ['PageUp', 4],
+    ['PageDown', 6],
+  ])('%s steps from line 5 to line %i', (keyCode, expectedLineIndex) => {
+    const { keys, getState } = openAtLineFive();
+
+    keys.emit(keyCode);
+
+    expect(getState().lineIndex).toBe(expectedLineIndex);
+  });
+
+  test('F5 and Escape in turn play and pause, and the teleprompter stays open', () => {
+    const { keys, getState } = openAtLineFive();
+
+    keys.emit('F5');
+    expect(getState().isPlaying).toBe(true);
+    keys.emit('Escape');
+
+    expect(getState()).toMatchObject({ isPlaying: false, isOpen: true });
+  });
+});
+
+test.each([
+  ['Space', { isPlaying: true }],
+  ['ArrowUp', { lineIndex: 4 }],
+  ['ArrowDown', { lineIndex: 6 }],
+  ['Home', { lineIndex: 0 }],
+  ['KeyQ', { lineIndex: 5, isPlaying: false }],
+])('%s at line 5 results in %j', (keyCode, expectedState) => {
+  const { keys, getState } = openAtLineFive();
+
+  keys.emit(keyCode);
+
+  expect(getState()).toMatchObject(expectedState);
+});
+
+test.each([
+  ['ArrowLeft', 130],
+  ['Minus', 130],
+  ['ArrowRight', 150],
+  ['Equal', 150],
+])('%s changes 140 wpm to %i', (keyCode, expectedWpm) => {
+  const { keys, stores } = openAtLineFive();
+
+  keys.emit(keyCode);
+
+  expect(stores.prefs.getState().prompter.speedWpm).toBe(expectedWpm);
+});
+
+test('a playback key does nothing while the teleprompter is closed', () => {
+  const { controller, keys, getState } = openAtLineFive();
+  controller.closePrompter();
+
+  keys.emit('Space');
+
+  expect(getState().isPlaying).toBe(false);
+});
+
+test('releasing the keys leaves no listener', () => {
+  const { keys, releaseKeys } = openAtLineFive();
+
+  releaseKeys();
+
+  expect(keys.listenerCount).toBe(0);
+});

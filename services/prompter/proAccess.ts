@@ -1,0 +1,6 @@
+import type { AppStores } from '@/stores/createAppStores';
+
+/** True when this phone owns Pro, or the other phone of the current session does. */
+export function hasProAccess({ entitlement, session }: AppStores): boolean {
+  return entitlement.getState().pro || session.getState().proActive;
+}
