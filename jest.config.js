@@ -1,6 +1,15 @@
 const phonePreset = require('jest-expo/jest-preset');
 
-const ES_MODULE_PACKAGES = ['@noble', '@exodus'];
+const ES_MODULE_PACKAGES = [
+  '@noble',
+  '@exodus',
+  'htmlparser2',
+  'entities',
+  'domhandler',
+  'domutils',
+  'domelementtype',
+  'dom-serializer',
+];
 
 const [packagePattern, ...otherPatterns] = phonePreset.transformIgnorePatterns;
 const sharedConfig = {

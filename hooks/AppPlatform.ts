@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { BackHandlerStatic, StyleProp, ViewStyle } from 'react-native';
 
 import type { ServicePlatform } from '@/services/ServicePlatform';
 import type { OverlayUniforms } from '@/services/video/OverlayUniforms';
@@ -20,6 +20,9 @@ export interface QrScannerProps {
 export interface AppPlatform extends ServicePlatform {
   VideoView: ComponentType<VideoViewProps>;
   QrScanner: ComponentType<QrScannerProps>;
+  backHandler: Pick<BackHandlerStatic, 'addEventListener'>;
+  /** Extra `View` props for a layout direction. A phone needs none. */
+  getDirectionProps?(direction: 'ltr' | 'rtl'): object;
   /** Extra props for a draggable list and the style of its drag handles. A phone needs none. */
   dragListOverrides?: { listProps: { enabled: boolean }; handleStyle: ViewStyle };
 }

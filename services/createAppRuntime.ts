@@ -8,6 +8,8 @@ import { Preferences } from '@/services/preferences/Preferences';
 import { PrompterController } from '@/services/prompter/PrompterController';
 import { ScriptLibrary } from '@/services/scripts/ScriptLibrary';
 import type { ServicePlatform } from '@/services/ServicePlatform';
+import { startSessionEffects } from '@/services/session/sessionEffects';
+import { SoundCheck } from '@/services/session/SoundCheck';
 import { createAppStores, type AppStores } from '@/stores/createAppStores';
 
 /** One app instance. It lives outside React, because Android can unmount React during a recording. */
@@ -37,9 +39,11 @@ export function createAppRuntime<Platform extends ServicePlatform>(platform: Pla
   const pairedDevices = new PairedDeviceRepository(context);
   const entitlements = new EntitlementService(context);
   const scriptLibrary = new ScriptLibrary(context);
-  const cameraController = new CameraController(context, { preferences, localization, pairedDevices });
-  const monitorController = new MonitorController(context, pairedDevices);
+  const soundCheck = new SoundCheck(context);
+  const cameraController = new CameraController(context, { preferences, localization, pairedDevices, soundCheck });
+  const monitorController = new MonitorController(context, pairedDevices, soundCheck);
   const prompterController = new PrompterController(context, preferences, monitorController);
+  startSessionEffects(context);
 
   let loading: Promise<void> | null = null;
 

@@ -106,3 +106,15 @@ export function addNotice(store: SessionStore, notice: SessionNotice): void {
 export function dismissNotice(store: SessionStore, kind: SessionNotice['kind']): void {
   store.setState(({ notices }) => ({ notices: notices.filter((notice) => notice.kind !== kind) }));
 }
+
+export function isSessionInProgress({ connectionState }: SessionState): boolean {
+  return connectionState === 'live' || connectionState === 'reconnecting';
+}
+
+/** Clears the session. Home still confirms a recording that Disconnect stopped. */
+export function resetSession(store: SessionStore): void {
+  const notices = store
+    .getState()
+    .notices.filter((notice) => notice.kind === 'recordingEnded' && notice.recording.endReason === 'link');
+  store.setState({ ...store.getInitialState(), notices });
+}

@@ -1,4 +1,5 @@
 import type { CaptureFormat, Resolution } from '@/services/camera/cameraSettings';
+import type { CameraStatus } from '@/services/session/sessionTypes';
 
 export const MIN_STORAGE_TO_START_MB = 500;
 export const MIN_STORAGE_TO_CONTINUE_MB = 200;
@@ -16,4 +17,22 @@ export function getVideoBitrateBps({ resolution, fps }: CaptureFormat): number {
 export function getStorageRemainingSec(storageFreeMb: number, format: CaptureFormat): number {
   const usableBits = Math.max(0, storageFreeMb - MIN_STORAGE_TO_CONTINUE_MB) * 8_000_000;
   return Math.floor(usableBits / (getVideoBitrateBps(format) + AUDIO_BITRATE_BPS));
+}
+
+export type ProtectionReason = 'thermal' | 'storage' | 'battery';
+
+/** Why a recording that needs `minStorageMb` must not run, or null when it may. */
+export function getProtectionReason(
+  { thermalLevel, storageFreeMb, batteryPercent }: CameraStatus,
+  isBatteryRising: boolean,
+  minStorageMb: number,
+): ProtectionReason | null {
+  if (thermalLevel === 3) return 'thermal';
+  if (storageFreeMb !== null && storageFreeMb < minStorageMb) return 'storage';
+  if (batteryPercent !== null && batteryPercent <= EMPTY_BATTERY_PERCENT && !isBatteryRising) return 'battery';
+  return null;
+}
+
+export function isThermalThrottled(status: CameraStatus | null): boolean {
+  return status !== null && status.thermalLevel >= 2;
 }

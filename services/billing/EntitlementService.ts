@@ -1,0 +1,67 @@
+import { entitlementSchema, type Entitlement, type ProductId, type PurchaseResult } from '@/services/billing/Billing';
+import { TaskQueue } from '@/services/events/TaskQueue';
+import { getPlatformErrorCode } from '@/services/PlatformError';
+import type { ServiceContext } from '@/services/ServiceContext';
+import { loadRecord } from '@/services/storage/loadRecord';
+import { serializeRecord, type RecordFormat } from '@/services/storage/storedRecord';
+
+const STORAGE_KEY = 'entitlement';
+const RECORD_FORMAT: RecordFormat<Entitlement> = { version: 1, schema: entitlementSchema };
+
+/** Keeps the cached entitlement, which only a successful store answer changes. */
+export class EntitlementService {
+  private readonly writeQueue = new TaskQueue();
+
+  constructor(private readonly context: ServiceContext) {
+    const { billing, appLifecycle } = context.platform;
+    billing.onEntitlementChange((entitlement) => void this.updateCache(entitlement));
+    appLifecycle.onForegroundChange((isForeground) => {
+      if (isForeground) void this.refresh();
+    });
+  }
+
+  async load(): Promise<void> {
+    const { platform, stores } = this.context;
+    const cachedEntitlement = await loadRecord(platform, STORAGE_KEY, RECORD_FORMAT);
+    const hasStoreAnswered = stores.entitlement.getState().checkedAt !== null;
+    if (cachedEntitlement !== null && !hasStoreAnswered) stores.entitlement.setState(cachedEntitlement);
+  }
+
+  /** Never rejects. */
+  async refresh(): Promise<void> {
+    const { platform, stores } = this.context;
+    const entitlementAtStart = stores.entitlement.getState();
+    try {
+      const entitlement = await platform.billing.getEntitlement();
+      // A purchase that completed during this query is newer than its answer.
+      if (stores.entitlement.getState() === entitlementAtStart) await this.updateCache(entitlement);
+    } catch (error) {
+      // The app is made to be used offline, so an unreachable store is not a fault.
+      if (getPlatformErrorCode(error) !== 'ERR_STORE_UNREACHABLE') platform.logError('billing.getEntitlement', error);
+    }
+  }
+
+  /** Grants Pro when the store completes the purchase, even if the caller has stopped waiting. */
+  async purchase(productId: ProductId): Promise<PurchaseResult> {
+    const result = await this.context.platform.billing.purchase(productId);
+    if (result.status === 'purchased') await this.updateCache(result.entitlement);
+    return result;
+  }
+
+  async restore(): Promise<Entitlement> {
+    const entitlement = await this.context.platform.billing.restore();
+    await this.updateCache(entitlement);
+    return entitlement;
+  }
+
+  private async updateCache(entitlement: Entitlement): Promise<void> {
+    const { storage, logError } = this.context.platform;
+    this.context.stores.entitlement.setState(entitlement);
+    try {
+      await this.writeQueue.enqueue(() => storage.setItem(STORAGE_KEY, serializeRecord(RECORD_FORMAT, entitlement)));
+    } catch (error) {
+      // The store still holds the purchase, and the next refresh writes it again.
+      logError(`storage.setItem ${STORAGE_KEY}`, error);
+    }
+  }
+}

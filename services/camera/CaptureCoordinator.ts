@@ -1,0 +1,122 @@
+import { getTierLimits } from '@/services/billing/proFeatures';
+import { PreviewStream } from '@/services/camera/PreviewStream';
+import { isThermalThrottled } from '@/services/camera/recordingRules';
+import { SensorControl } from '@/services/camera/SensorControl';
+import { TaskQueue } from '@/services/events/TaskQueue';
+import type { ServiceContext } from '@/services/ServiceContext';
+import type { CaptureState } from '@/services/session/sessionTypes';
+import type { PeerConnection } from '@/services/transport/PeerConnection';
+import type { StreamFormat } from '@/services/video/VideoSource';
+import { isSessionInProgress, type SessionState } from '@/stores/sessionStore';
+import { watchSelection } from '@/stores/watchSelection';
+
+const CAMERA_PREVIEW_SHORT_SIDE_PX = 720;
+const MIRRORING_FPS = 30;
+
+/** The reasons why no picture flows, in the order in which they are reported. */
+const PAUSE_REASONS = ['resting', 'screenLocked', 'interrupted', 'failed'] as const satisfies CaptureState[];
+type PauseReason = (typeof PAUSE_REASONS)[number];
+
+function getStreamFormat({ mode, proActive, settings }: SessionState): StreamFormat {
+  if (mode === 'mirror') return { shortSidePx: getTierLimits(proActive).mirrorShortSidePx, fps: MIRRORING_FPS };
+  return { shortSidePx: CAMERA_PREVIEW_SHORT_SIDE_PX, fps: settings.fps };
+}
+
+/** Makes the sensor and the preview stream follow the session, one hardware call at a time. */
+export class CaptureCoordinator {
+  private readonly hardwareQueue = new TaskQueue();
+  private readonly pauseReasons = new Set<PauseReason>();
+  private readonly sensor: SensorControl;
+  private readonly previewStream: PreviewStream;
+  private connection: PeerConnection | null = null;
+
+  constructor(private readonly context: ServiceContext) {
+    const { camera, screenCapture } = context.platform;
+    const { session } = context.stores;
+    this.sensor = new SensorControl(camera);
+    this.previewStream = new PreviewStream(context);
+
+    camera.onSensorValues((sensorValues) => session.setState({ sensorValues }));
+    camera.onInterruptionChange((isInterrupted) => this.setPaused('interrupted', isInterrupted));
+    screenCapture.onLockChange((isLocked) => this.setPaused('screenLocked', isLocked));
+    watchSelection(
+      session,
+      (state) => [
+        isSessionInProgress(state),
+        state.captureState,
+        state.settings,
+        state.proActive,
+        state.recordingPhase,
+        isThermalThrottled(state.cameraStatus),
+      ],
+      () => {
+        if (session.getState().role === 'camera') void this.synchronizeHardware();
+      },
+    );
+  }
+
+  /** Frames go only to the connection of a live session. */
+  setConnection(connection: PeerConnection | null): void {
+    this.connection = connection;
+    void this.synchronizeHardware();
+  }
+
+  setPaused(reason: PauseReason, isPaused: boolean): void {
+    if (isPaused) this.pauseReasons.add(reason);
+    else this.pauseReasons.delete(reason);
+    const { session } = this.context.stores;
+    const captureState = PAUSE_REASONS.find((candidate) => this.pauseReasons.has(candidate)) ?? 'active';
+    if (session.getState().role === 'camera') session.setState({ captureState });
+  }
+
+  clearPauseReasons(): void {
+    this.pauseReasons.clear();
+  }
+
+  /** Resolves with false when the camera did not accept the current settings. Never rejects. */
+  synchronizeHardware(): Promise<boolean> {
+    return this.runExclusively(async (isSensorReady) => isSensorReady);
+  }
+
+  /** Synchronizes the hardware, then runs `task` before any further change reaches it. */
+  runExclusively<Result>(task: (isSensorReady: boolean) => Promise<Result>): Promise<Result> {
+    return this.hardwareQueue.enqueue(async () => {
+      const isSensorReady = await this.tryOperation('synchronizeSensor', () => this.synchronizeSensor());
+      const isStreamReady = await this.tryOperation('synchronizeStream', () => this.synchronizeStream());
+      this.setPaused('failed', !isSensorReady || !isStreamReady);
+      return task(isSensorReady);
+    });
+  }
+
+  private async synchronizeSensor(): Promise<void> {
+    const session = this.context.stores.session.getState();
+    const { mode, settings, recordingPhase } = session;
+    const isRecording = recordingPhase === 'recording' || recordingPhase === 'saving';
+    const isWatched = isSessionInProgress(session) && !this.pauseReasons.has('resting');
+    if (mode === 'camera' && (isWatched || isRecording)) return this.sensor.applySettings(settings, isRecording);
+
+    // A stopped camera does not report the end of an interruption.
+    this.setPaused('interrupted', false);
+    return this.sensor.stopCapture();
+  }
+
+  private async synchronizeStream(): Promise<void> {
+    if (this.connection === null || this.pauseReasons.has('resting')) return this.previewStream.stop();
+
+    const { camera, screenCapture } = this.context.platform;
+    const session = this.context.stores.session.getState();
+    const source = session.mode === 'camera' ? camera : screenCapture;
+    const sender = await this.previewStream.ensureRunning(source, this.connection, getStreamFormat(session));
+    sender.setThermalThrottled(isThermalThrottled(session.cameraStatus));
+  }
+
+  private async tryOperation(name: string, operation: () => Promise<void>): Promise<boolean> {
+    try {
+      await operation();
+      return true;
+    } catch (error) {
+      this.context.platform.logError(name, error);
+      return false;
+    }
+  }
+}

@@ -1,0 +1,134 @@
+import { isFeatureLocked } from '@/services/billing/proFeatures';
+import type { SavedPhoto } from '@/services/camera/CameraDevice';
+import type { FramePoint } from '@/services/camera/cameraSettings';
+import type { CaptureCoordinator } from '@/services/camera/CaptureCoordinator';
+import { Countdown } from '@/services/camera/Countdown';
+import { IdleTimer } from '@/services/camera/IdleTimer';
+import type { Recorder } from '@/services/camera/Recorder';
+import type { SettingsAuthority } from '@/services/camera/SettingsAuthority';
+import { EventChannel } from '@/services/events/EventChannel';
+import { getPlatformErrorCode } from '@/services/PlatformError';
+import type { ServiceContext } from '@/services/ServiceContext';
+import type { Command } from '@/services/session/controlMessages';
+import type { CountdownAction, RefusalReason } from '@/services/session/sessionTypes';
+import { isSessionInProgress } from '@/stores/sessionStore';
+
+/** Carries out commands on the camera, and lets it rest when none arrives. */
+export class CommandExecutor {
+  private readonly savedPhotos = new EventChannel<SavedPhoto>();
+  private readonly countdown: Countdown;
+  private readonly restTimer: IdleTimer;
+  /** A start that has to wait compares this before and after, so that a later Stop overrides it. */
+  private stopCount = 0;
+
+  readonly onPhotoSaved = this.savedPhotos.subscribe;
+
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly capture: CaptureCoordinator,
+    private readonly settings: SettingsAuthority,
+    private readonly recorder: Recorder,
+  ) {
+    this.countdown = new Countdown(context);
+    this.restTimer = new IdleTimer(
+      context,
+      () => this.canRest(),
+      () => capture.setPaused('resting', true),
+    );
+  }
+
+  /** Resolves with the reason for a refusal, or with null. Never rejects. */
+  async executeCommand(command: Command): Promise<RefusalReason | null> {
+    this.restTimer.restart();
+    this.capture.setPaused('resting', false);
+    if (command.type === 'camera.wake') {
+      await this.capture.synchronizeHardware();
+      return null;
+    }
+    if (this.context.stores.session.getState().mode === 'mirror') return 'unsupported';
+
+    switch (command.type) {
+      case 'settings.set':
+        return this.settings.changeSettings(command.payload);
+      case 'focus.set':
+        return this.focusAtPoint(command.payload);
+      case 'record.start':
+        return this.startRecording();
+      case 'record.stop':
+        return this.stopRecording();
+      case 'record.retake':
+        return this.retakeRecording();
+      case 'photo.take':
+        return this.takePhoto();
+      case 'countdown.cancel':
+        this.countdown.cancel();
+        return null;
+    }
+  }
+
+  private canRest(): boolean {
+    const session = this.context.stores.session.getState();
+    const isFilming = session.role === 'camera' && session.mode === 'camera' && isSessionInProgress(session);
+    return isFilming && session.recordingPhase === 'idle';
+  }
+
+  private async startRecording(): Promise<RefusalReason | null> {
+    const { settings, recordingPhase } = this.context.stores.session.getState();
+    if (recordingPhase === 'starting' || recordingPhase === 'recording') return null;
+    if (settings.timerSec === 0) return this.recorder.startRecording();
+
+    const stopCount = this.stopCount;
+    const refusalReason = await this.recorder.findRefusalReason();
+    if (refusalReason !== null || stopCount !== this.stopCount) return refusalReason;
+    return (await this.waitForTimer('record')) ? this.recorder.startRecording() : null;
+  }
+
+  private async stopRecording(): Promise<null> {
+    this.stopCount += 1;
+    this.countdown.cancel();
+    await this.recorder.stopRecording('user');
+    return null;
+  }
+
+  private async retakeRecording(): Promise<RefusalReason | null> {
+    const saving = this.stopRecording();
+    const stopCount = this.stopCount;
+    await saving;
+    return stopCount === this.stopCount ? this.startRecording() : null;
+  }
+
+  private async takePhoto(): Promise<RefusalReason | null> {
+    if (!(await this.waitForTimer('photo'))) return null;
+    return this.callCamera('camera.takePhoto', async () => {
+      this.savedPhotos.emit(await this.context.platform.camera.takePhoto());
+    });
+  }
+
+  private async focusAtPoint(point: FramePoint): Promise<RefusalReason | null> {
+    const { proActive, capabilities } = this.context.stores.session.getState();
+    if (isFeatureLocked('focus', proActive)) return 'proRequired';
+    if (!capabilities?.hasPointFocus) return 'unsupported';
+    const refusalReason = await this.settings.changeSettings({ focus: null });
+    if (refusalReason !== null) return refusalReason;
+    return this.callCamera('camera.focusAtPoint', () => this.context.platform.camera.focusAtPoint(point));
+  }
+
+  /** Resolves with false when the countdown is cancelled, or when the same action is already counting down. */
+  private async waitForTimer(action: CountdownAction): Promise<boolean> {
+    const { settings, countdown } = this.context.stores.session.getState();
+    if (countdown?.action === action) return false;
+    return settings.timerSec === 0 || (await this.countdown.start(action, settings.timerSec * 1000)) === 'elapsed';
+  }
+
+  private async callCamera(operation: string, call: () => Promise<void>): Promise<RefusalReason | null> {
+    if (this.context.stores.session.getState().captureState === 'interrupted') return 'unavailable';
+    if (!(await this.capture.synchronizeHardware())) return 'failed';
+    try {
+      await call();
+      return null;
+    } catch (error) {
+      this.context.platform.logError(operation, error);
+      return getPlatformErrorCode(error) === 'ERR_GALLERY_FAILED' ? 'gallery' : 'failed';
+    }
+  }
+}

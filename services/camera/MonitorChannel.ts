@@ -1,0 +1,83 @@
+import type { CommandExecutor } from '@/services/camera/CommandExecutor';
+import { StatePublisher } from '@/services/camera/StatePublisher';
+import { CleanupList } from '@/services/events/CleanupList';
+import type { ServiceContext } from '@/services/ServiceContext';
+import { isCommand, type Command } from '@/services/session/controlMessages';
+import type { SessionEndReason } from '@/services/session/sessionTypes';
+import { shareEntitlement } from '@/services/session/shareEntitlement';
+import type { PeerConnection, ReceivedMessage } from '@/services/transport/PeerConnection';
+
+interface MonitorChannelListener {
+  onSessionRequest(sessionId: string | null): void;
+  onEntitlementChange(): void;
+  onLeave(): void;
+  onClose(): void;
+}
+
+/** The camera's end of one connection to a monitor. It carries out commands only after `startSession`. */
+export class MonitorChannel {
+  /** Null until the monitor's `entitlement` message arrives. */
+  isMonitorPro: boolean | null = null;
+  private state: 'authenticated' | 'requested' | 'live' = 'authenticated';
+  private readonly publisher: StatePublisher;
+  private readonly cleanup = new CleanupList();
+
+  constructor(
+    private readonly context: ServiceContext,
+    readonly connection: PeerConnection,
+    private readonly commands: CommandExecutor,
+    private readonly listener: MonitorChannelListener,
+  ) {
+    this.publisher = new StatePublisher(context, connection);
+  }
+
+  open(): void {
+    this.cleanup.add(
+      this.connection.onMessage((message) => this.handleMessage(message)),
+      this.connection.onClose(() => {
+        this.cleanup.runAll();
+        this.listener.onClose();
+      }),
+      shareEntitlement(this.context.stores.entitlement, this.connection),
+    );
+    this.connection.startReceiving();
+  }
+
+  startSession(): void {
+    this.state = 'live';
+    this.cleanup.add(
+      () => this.publisher.stop(),
+      this.commands.onPhotoSaved((photo) => this.connection.sendMessage({ type: 'photo.saved', payload: photo })),
+    );
+    this.publisher.start();
+  }
+
+  /** Tells the monitor how the last recording and the session ended, then closes. */
+  endSession(reason: SessionEndReason): void {
+    this.publisher.sendRecordState();
+    this.connection.sendMessage({ type: 'session.end', payload: { reason } });
+    this.connection.close();
+  }
+
+  private handleMessage(message: ReceivedMessage): void {
+    if (message.type === 'entitlement') {
+      this.isMonitorPro = message.payload.pro;
+      this.listener.onEntitlementChange();
+    } else if (message.type === 'session.start' && this.state === 'authenticated' && this.isMonitorPro !== null) {
+      this.state = 'requested';
+      this.listener.onSessionRequest(message.payload.sessionId);
+    } else if (message.type === 'session.end' && this.state === 'live') {
+      this.listener.onLeave();
+    } else if (isCommand(message) && this.state === 'live') {
+      void this.answerCommand(message, message.seq);
+    }
+  }
+
+  private async answerCommand(command: Command, commandSeq: number): Promise<void> {
+    const isLive = this.context.stores.session.getState().connectionState === 'live';
+    const refusalReason = isLive ? await this.commands.executeCommand(command) : 'unavailable';
+    if (command.type === 'settings.set' || command.type === 'focus.set') this.publisher.sendSettingsState();
+    else this.publisher.sendRecordState();
+    this.connection.sendMessage({ type: 'command.result', payload: { commandSeq, refusalReason } });
+  }
+}

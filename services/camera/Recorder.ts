@@ -1,0 +1,126 @@
+import { getTierLimits } from '@/services/billing/proFeatures';
+import type { SavedVideo, Watermark } from '@/services/camera/CameraDevice';
+import type { CaptureCoordinator } from '@/services/camera/CaptureCoordinator';
+import {
+  getVideoBitrateBps,
+  MIN_STORAGE_TO_CONTINUE_MB,
+  MIN_STORAGE_TO_START_MB,
+} from '@/services/camera/recordingRules';
+import type { StatusWatcher } from '@/services/camera/StatusWatcher';
+import { TaskQueue } from '@/services/events/TaskQueue';
+import type { ServiceContext } from '@/services/ServiceContext';
+import type { Recording, RecordingEndReason, RefusalReason } from '@/services/session/sessionTypes';
+import { addNotice, isSessionInProgress } from '@/stores/sessionStore';
+import { watchSelection } from '@/stores/watchSelection';
+
+const WATERMARK: Watermark = { text: 'Viewpair', fontSizeFraction: 0.04, marginFraction: 0.035, opacity: 0.8 };
+
+type ActiveRecording = Omit<Recording, 'durationSec' | 'galleryUri' | 'endReason'>;
+
+/** Starts, protects and saves recordings. It never looks at the link, so a lost link cannot stop one. */
+export class Recorder {
+  private readonly queue = new TaskQueue();
+  private activeRecording: ActiveRecording | null = null;
+
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly capture: CaptureCoordinator,
+    private readonly statusWatcher: StatusWatcher,
+  ) {
+    context.platform.camera.onRecordingAborted(({ cause, video }) => this.finishRecording(cause, video));
+    watchSelection(
+      context.stores.session,
+      (session) => [session.cameraStatus, session.recordingPhase],
+      () => this.protectRecording(),
+    );
+  }
+
+  /** Changes nothing while a recording is running. */
+  startRecording(): Promise<RefusalReason | null> {
+    return this.queue.enqueue(async () => {
+      if (this.activeRecording !== null) return null;
+      const refusalReason = await this.findRefusalReason();
+      if (refusalReason !== null) return refusalReason;
+
+      const { session } = this.context.stores;
+      session.setState({ recordingPhase: 'starting' });
+      const hasStarted = await this.capture.runExclusively(async (isReady) => isReady && this.openFile());
+      if (hasStarted) return null;
+      session.setState({ recordingPhase: 'idle' });
+      return 'failed';
+    });
+  }
+
+  /** Resolves when the file is saved. Changes nothing without a recording, and never rejects. */
+  stopRecording(endReason: RecordingEndReason): Promise<void> {
+    return this.queue.enqueue(async () => {
+      if (this.activeRecording === null) return;
+      const { camera, logError } = this.context.platform;
+      this.context.stores.session.setState({ recordingPhase: 'saving' });
+      try {
+        this.finishRecording(endReason, await camera.stopRecording());
+      } catch (error) {
+        logError('camera.stopRecording', error);
+        this.finishRecording('error', null);
+      }
+    });
+  }
+
+  async findRefusalReason(): Promise<RefusalReason | null> {
+    await this.statusWatcher.refreshStatus();
+    const session = this.context.stores.session.getState();
+    if (!isSessionInProgress(session) || session.captureState === 'interrupted') return 'unavailable';
+    return this.statusWatcher.getProtectionReason(MIN_STORAGE_TO_START_MB);
+  }
+
+  private async openFile(): Promise<boolean> {
+    const { camera, clock, random, logError } = this.context.platform;
+    const { session } = this.context.stores;
+    const { settings, proActive, takeNumber } = session.getState();
+    const { isWatermarked } = getTierLimits(proActive);
+    try {
+      const watermark = isWatermarked ? WATERMARK : null;
+      await camera.startRecording({ videoBitrateBps: getVideoBitrateBps(settings), watermark });
+    } catch (error) {
+      logError('camera.startRecording', error);
+      return false;
+    }
+
+    this.activeRecording = {
+      id: random.createUuid(),
+      takeNumber: takeNumber + 1,
+      startedAt: clock.getDate().toISOString(),
+      resolution: settings.resolution,
+      watermarked: isWatermarked,
+    };
+    session.setState({
+      recordingPhase: 'recording',
+      recordingStartedAtMs: clock.getMonotonicMs(),
+      takeNumber: this.activeRecording.takeNumber,
+    });
+    return true;
+  }
+
+  private protectRecording(): void {
+    if (this.activeRecording === null) return;
+    const reason = this.statusWatcher.getProtectionReason(MIN_STORAGE_TO_CONTINUE_MB);
+    if (reason !== null) void this.stopRecording(reason);
+  }
+
+  /** Only the first call for a recording counts: native code can abort it while `stopRecording` is on its way. */
+  private finishRecording(endReason: RecordingEndReason, video: SavedVideo | null): void {
+    if (this.activeRecording === null) return;
+    const { session } = this.context.stores;
+    const nowMs = this.context.platform.clock.getMonotonicMs();
+    const durationMs = video?.durationMs ?? nowMs - (session.getState().recordingStartedAtMs ?? nowMs);
+    const recording: Recording = {
+      ...this.activeRecording,
+      durationSec: Math.round(durationMs / 1000),
+      galleryUri: video?.galleryUri ?? null,
+      endReason,
+    };
+    this.activeRecording = null;
+    session.setState({ recordingPhase: 'idle', recordingStartedAtMs: null, lastRecording: recording });
+    addNotice(session, { kind: 'recordingEnded', recording });
+  }
+}

@@ -1,0 +1,101 @@
+import type { NotificationText } from '@/services/camera/CameraDevice';
+import type { PermissionName } from '@/services/device/Permissions';
+import { TaskQueue } from '@/services/events/TaskQueue';
+import type { Localization } from '@/services/i18n/Localization';
+import { getPlatformErrorCode } from '@/services/PlatformError';
+import type { ServiceContext } from '@/services/ServiceContext';
+import type { CaptureMode } from '@/services/session/sessionTypes';
+import type { SourcePreparation } from '@/stores/cameraRoleStore';
+
+/** Gallery access is settled here, so that no recording ends with nowhere to go. */
+const CAMERA_MODE_PERMISSIONS: PermissionName[] = ['camera', 'microphone', 'gallery'];
+
+/** Obtains permissions and consent, and holds the camera or the screen open for the whole camera role. */
+export class SourcePreparer {
+  private readonly queue = new TaskQueue();
+  private openSource: { close(): Promise<void> } | null = null;
+  /** Identifies the newest request. An older one that a system prompt delayed must not change the state. */
+  private requestCount = 0;
+
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly localization: Localization,
+  ) {}
+
+  /** Resolves with true when the source is open and this is still the newest request. Never rejects. */
+  prepareSource(mode: CaptureMode): Promise<boolean> {
+    void this.closeSource();
+    const requestNumber = this.requestCount;
+    return this.queue.enqueue(async () => {
+      if (requestNumber !== this.requestCount) return false;
+      const preparation = await this.tryOpenSource(mode);
+      if (requestNumber !== this.requestCount) return false;
+      this.context.stores.cameraRole.setState({ preparation });
+      return preparation.status === 'ready';
+    });
+  }
+
+  closeSource(): Promise<void> {
+    this.requestCount += 1;
+    this.context.stores.cameraRole.setState({ preparation: { status: 'preparing' } });
+    return this.queue.enqueue(async () => {
+      const source = this.openSource;
+      if (source === null) return;
+      this.openSource = null;
+      this.context.stores.session.setState({ capabilities: null });
+      await source.close().catch((error: unknown) => this.context.platform.logError('source.close', error));
+    });
+  }
+
+  /** True when the user has granted, in system settings, the permission that stopped the preparation. */
+  async isDeniedPermissionGranted(): Promise<boolean> {
+    const { preparation } = this.context.stores.cameraRole.getState();
+    if (preparation.status !== 'permissionDenied') return false;
+    return (await this.context.platform.permissions.getStatus(preparation.permission)) === 'granted';
+  }
+
+  private async tryOpenSource(mode: CaptureMode): Promise<SourcePreparation> {
+    try {
+      return await (mode === 'camera' ? this.openCamera() : this.openScreenCapture());
+    } catch (error) {
+      if (getPlatformErrorCode(error) === 'ERR_CAPTURE_REFUSED') return { status: 'captureRefused' };
+      this.context.platform.logError(`open ${mode} source`, error);
+      return { status: 'failed' };
+    }
+  }
+
+  private async openCamera(): Promise<SourcePreparation> {
+    const { camera, permissions, deviceInfo } = this.context.platform;
+    const { prefs, session } = this.context.stores;
+    for (const permission of CAMERA_MODE_PERMISSIONS) {
+      if ((await permissions.request(permission)) !== 'granted') return { status: 'permissionDenied', permission };
+    }
+    if (deviceInfo.platform === 'ios' && prefs.getState().app.sharesFreeStorage === null) {
+      return { status: 'storageConsentRequired' };
+    }
+    const capabilities = await camera.open(await this.prepareNotification('camera'));
+    this.openSource = camera;
+    session.setState({ capabilities });
+    return { status: 'ready' };
+  }
+
+  private async openScreenCapture(): Promise<SourcePreparation> {
+    const { screenCapture } = this.context.platform;
+    if (!screenCapture.isSupported) return { status: 'mirroringUnsupported' };
+    await screenCapture.open(await this.prepareNotification('mirror'));
+    this.openSource = screenCapture;
+    return { status: 'ready' };
+  }
+
+  /** Asks once for the notification permission. The foreground service runs without it. */
+  private async prepareNotification(mode: CaptureMode): Promise<NotificationText> {
+    const { permissions } = this.context.platform;
+    const { i18n } = this.localization;
+    if ((await permissions.getStatus('notifications')) === 'undetermined') await permissions.request('notifications');
+    return {
+      channelName: i18n.t('notification.channelName'),
+      title: mode === 'camera' ? i18n.t('notification.cameraTitle') : i18n.t('notification.mirrorTitle'),
+      body: i18n.t('notification.body'),
+    };
+  }
+}

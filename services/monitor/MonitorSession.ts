@@ -1,0 +1,131 @@
+import { CameraChannel } from '@/services/monitor/CameraChannel';
+import type { CameraStateReplica } from '@/services/monitor/CameraStateReplica';
+import { ReconnectLoop } from '@/services/monitor/ReconnectLoop';
+import type { CameraConnector } from '@/services/pairing/CameraConnector';
+import { ConnectError } from '@/services/pairing/ConnectError';
+import type { ServiceContext } from '@/services/ServiceContext';
+import { RECONNECT_WINDOW_MS } from '@/services/session/reconnectTiming';
+import type { SessionEndReason } from '@/services/session/sessionTypes';
+import type { PeerConnection } from '@/services/transport/PeerConnection';
+import { resetSession, type SessionStore } from '@/stores/sessionStore';
+
+/** The monitor's side of a session: joining it, getting it back after a lost link, and leaving it. */
+export class MonitorSession {
+  private readonly store: SessionStore;
+  private readonly reconnectLoop: ReconnectLoop;
+  private channel: CameraChannel | null = null;
+  /** True after Disconnect, while the camera saves its recording. */
+  private isLeaving = false;
+  /** True when the retries ran out, so the camera may still hold the session. */
+  private canResume = false;
+
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly connector: CameraConnector,
+    private readonly replica: CameraStateReplica,
+  ) {
+    this.store = context.stores.session;
+    this.reconnectLoop = new ReconnectLoop(
+      context.platform.clock,
+      (signal) => this.resumeSession(signal),
+      (refusalReason) => {
+        this.closeChannel();
+        this.canResume = refusalReason === null;
+        context.stores.connect.setState({ failureReason: refusalReason });
+        this.showEnded('linkLost');
+      },
+    );
+    context.platform.appLifecycle.onForegroundChange((isForeground) => {
+      const { connectionState } = this.store.getState();
+      const hasLostLink = connectionState === 'reconnecting' || (connectionState === 'ended' && this.canResume);
+      if (isForeground && hasLostLink) this.startReconnecting();
+    });
+  }
+
+  /** Null unless the session is live, so that no command waits for a link. */
+  get liveChannel(): CameraChannel | null {
+    return this.store.getState().connectionState === 'live' && !this.isLeaving ? this.channel : null;
+  }
+
+  /** Resolves when the camera has answered. Rejects with `ConnectError` when the link is lost first. */
+  joinSession(connection: PeerConnection, sessionId: string | null): Promise<void> {
+    this.closeChannel();
+    this.store.setState({ peer: connection.peer, transport: connection.transport });
+    return new Promise((resolve, reject) => {
+      this.channel = new CameraChannel(this.context, connection, this.replica, {
+        onSessionState: () => {
+          this.reconnectLoop.stop();
+          resolve();
+        },
+        onSessionEnd: (reason) => {
+          this.handleSessionEnd(reason);
+          resolve();
+        },
+        onLinkLost: () => {
+          this.handleLinkLost();
+          reject(new ConnectError('timeout', 'the connection closed before session.state arrived'));
+        },
+      });
+      this.channel.requestSession(sessionId);
+    });
+  }
+
+  /** Ends the session on both phones. During a recording, it waits until the camera has saved the file. */
+  disconnect(): void {
+    const channel = this.liveChannel;
+    channel?.connection.sendMessage({ type: 'session.end', payload: { reason: 'monitorLeft' } });
+    if (channel !== null && this.store.getState().recordingPhase !== 'idle') this.isLeaving = true;
+    else this.leaveRole();
+  }
+
+  closeChannel(): void {
+    this.channel?.close();
+    this.channel = null;
+  }
+
+  private leaveRole(): void {
+    const { video } = this.context.stores;
+    this.reconnectLoop.stop();
+    this.closeChannel();
+    this.isLeaving = false;
+    void this.connector.release();
+    resetSession(this.store);
+    video.setState(video.getInitialState());
+  }
+
+  private handleSessionEnd(reason: SessionEndReason): void {
+    if (this.isLeaving) return this.leaveRole();
+    this.reconnectLoop.stop();
+    this.channel = null;
+    this.canResume = false;
+    this.showEnded(reason);
+    this.store.setState({ proActive: false, proSource: null });
+  }
+
+  private handleLinkLost(): void {
+    this.channel = null;
+    if (this.isLeaving) this.leaveRole();
+    else if (this.store.getState().connectionState === 'live') this.startReconnecting();
+  }
+
+  private startReconnecting(): void {
+    this.closeChannel();
+    const reconnectEndsAtMs = this.context.platform.clock.getMonotonicMs() + RECONNECT_WINDOW_MS;
+    this.context.stores.connect.setState({ failureReason: null });
+    this.store.setState({ connectionState: 'reconnecting', reconnectEndsAtMs, endReason: null, countdown: null });
+    this.reconnectLoop.restart();
+  }
+
+  private async resumeSession(signal: AbortSignal): Promise<void> {
+    const { peer, sessionId, transport } = this.store.getState();
+    if (peer === null) return;
+    const options = { signal, isRetry: true, joinsDirectWifi: transport === 'direct' };
+    const connection = await this.connector.connectToPair(peer.deviceId, options);
+    if (signal.aborted) return connection.close();
+    await this.joinSession(connection, sessionId);
+  }
+
+  private showEnded(endReason: SessionEndReason): void {
+    this.store.setState({ connectionState: 'ended', endReason, freeEndsAtMs: null, reconnectEndsAtMs: null });
+  }
+}

@@ -1,0 +1,2 @@
+export const RECONNECT_INTERVAL_MS = 2_000;
+export const RECONNECT_WINDOW_MS = 30_000;

@@ -1,0 +1,17 @@
+import type { Unsubscribe } from '@/services/events/EventChannel';
+import type { PeerConnection } from '@/services/transport/PeerConnection';
+import type { EntitlementStore } from '@/stores/entitlementStore';
+import { watchSelection } from '@/stores/watchSelection';
+
+/** Reports this phone's own purchase now and on each change. Pro that a peer granted is not in `store`. */
+export function shareEntitlement(store: EntitlementStore, connection: PeerConnection): Unsubscribe {
+  const sendEntitlement = (pro: boolean): void => {
+    connection.sendMessage({ type: 'entitlement', payload: { pro } });
+  };
+  sendEntitlement(store.getState().pro);
+  return watchSelection(store, (entitlement) => entitlement.pro, sendEntitlement);
+}
+
+export function getProSource(store: EntitlementStore): 'self' | 'peer' {
+  return store.getState().pro ? 'self' : 'peer';
+}

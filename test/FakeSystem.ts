@@ -1,0 +1,75 @@
+import type { HapticEffect } from '@/services/device/Haptics';
+import type { PermissionName, PermissionStatus } from '@/services/device/Permissions';
+import type { SystemStatus, ThermalLevel } from '@/services/device/SystemStatusProvider';
+import { EventChannel } from '@/services/events/EventChannel';
+import type { PickedDocument, TextDocument } from '@/services/scripts/DocumentExchange';
+
+/** The small operating system services of one phone: their inputs, and what the app did with them. */
+export class FakeSystem {
+  status: SystemStatus = { batteryPercent: 82, isCharging: false, thermalLevel: 0, storageFreeMb: 48_000 };
+  /** A permission that is not listed is granted. */
+  permissionStatuses: Partial<Record<PermissionName, PermissionStatus>> = {};
+  languageTags = ['en-US'];
+  documentToPick: PickedDocument | null = null;
+
+  isDimmed = false;
+  isRotationAllowed = false;
+  openedSettingsCount = 0;
+  readonly keepAwakeTags = new Set<string>();
+  readonly hapticEffects: HapticEffect[] = [];
+  readonly sharedDocuments: TextDocument[] = [];
+  readonly loggedErrors: { operation: string; error: unknown }[] = [];
+
+  private readonly foregroundChanges = new EventChannel<boolean>();
+  private readonly thermalChanges = new EventChannel<ThermalLevel>();
+  private readonly keyPresses = new EventChannel<string>();
+
+  setStatus(changes: Partial<SystemStatus>) {
+    this.status = { ...this.status, ...changes };
+    if (changes.thermalLevel !== undefined) this.thermalChanges.emit(changes.thermalLevel);
+  }
+
+  setForeground(isForeground: boolean) {
+    this.foregroundChanges.emit(isForeground);
+  }
+
+  pressKey(code: string) {
+    this.keyPresses.emit(code);
+  }
+
+  createInterfaces() {
+    const getPermissionStatus = async (name: PermissionName) => this.permissionStatuses[name] ?? 'granted';
+    return {
+      appLifecycle: { onForegroundChange: this.foregroundChanges.subscribe },
+      display: {
+        setKeepAwake: async (tag: string, isEnabled: boolean) => {
+          if (isEnabled) this.keepAwakeTags.add(tag);
+          else this.keepAwakeTags.delete(tag);
+        },
+        setDimmed: async (isDimmed: boolean) => {
+          this.isDimmed = isDimmed;
+        },
+        setRotationAllowed: async (isAllowed: boolean) => {
+          this.isRotationAllowed = isAllowed;
+        },
+      },
+      documents: {
+        pickDocument: async () => this.documentToPick,
+        shareDocument: async (document: TextDocument) => {
+          this.sharedDocuments.push(document);
+        },
+      },
+      haptics: { playEffect: (effect: HapticEffect) => this.hapticEffects.push(effect) },
+      hardwareKeys: { onKeyPress: this.keyPresses.subscribe },
+      logError: (operation: string, error: unknown) => this.loggedErrors.push({ operation, error }),
+      permissions: {
+        getStatus: getPermissionStatus,
+        request: getPermissionStatus,
+        openSystemSettings: async () => {
+          this.openedSettingsCount += 1;
+        },
+      },
+      systemStatus: { getStatus: async () => this.status, onThermalLevelChange: this.thermalChanges.subscribe },
+    };
+  }
+}
