@@ -6,8 +6,16 @@ export type Transport = (typeof TRANSPORTS)[number];
 export const STREAM_NAMES = ['control', 'video'] as const;
 export type StreamName = (typeof STREAM_NAMES)[number];
 
+/** How long the last bytes of a closed stream may take to arrive, before their transport is shut down. */
+export const CLOSE_LINGER_MS = 500;
+
+export interface SocketAddress {
+  host: string;
+  port: number;
+}
+
 export type Endpoint =
-  | { kind: 'address'; host: string; port: number }
+  | ({ kind: 'address' } & SocketAddress)
   /** A Bonjour instance. iOS reaches peer-to-peer and wired peers only by name. */
   | { kind: 'service'; deviceId: string; transport: Transport }
   | { kind: 'usb' };

@@ -25,6 +25,8 @@ export interface PeerConnection {
   toLinkTimeMs(monotonicMs: number): number;
   /** Converts the peer's link time to this phone's `Clock` time. Null before the first pong. */
   fromPeerLinkTimeMs(peerLinkTimeMs: number): number | null;
+  /** The fastest of the last five ping round trips. Null before the first pong. */
+  getMinRoundTripMs(): number | null;
   /** Sends what is queued, closes both streams and emits `onClose`. */
   close(): void;
   onMessage: Subscribe<ReceivedMessage>;

@@ -1,0 +1,116 @@
+import { EventChannel } from '@/services/events/EventChannel';
+import type { ServicePlatform } from '@/services/ServicePlatform';
+import { payloadSchemas, type ControlMessage } from '@/services/session/controlMessages';
+import type { CancelTimer } from '@/services/time/Clock';
+import type { FrameStream } from '@/services/transport/FrameStream';
+import { Heartbeat } from '@/services/transport/Heartbeat';
+import { CLOSE_LINGER_MS, type StreamName, type Transport } from '@/services/transport/Link';
+import { StreamClosedError } from '@/services/transport/StreamClosedError';
+import { decodeMessage, encodeMessage } from '@/services/transport/messageCodec';
+import type { Peer, PeerConnection, ReceivedMessage } from '@/services/transport/PeerConnection';
+
+/** A `PeerConnection` over two streams that have completed their handshakes. */
+export class EncryptedConnection implements PeerConnection {
+  private readonly messages = new EventChannel<ReceivedMessage>();
+  private readonly videoBodies = new EventChannel<Uint8Array>();
+  private readonly closed = new EventChannel();
+  private readonly heartbeat: Heartbeat;
+  private state: 'buffering' | 'receiving' | 'closed' = 'buffering';
+  private lastSeq = 0;
+  private cancelLinger: CancelTimer | null = null;
+
+  readonly onMessage = this.messages.subscribe;
+  readonly onVideoBody = this.videoBodies.subscribe;
+  readonly onClose = this.closed.subscribe;
+
+  constructor(
+    private readonly platform: Pick<ServicePlatform, 'clock' | 'logError'>,
+    private readonly streams: Record<StreamName, FrameStream>,
+    readonly peer: Peer,
+    readonly transport: Transport,
+  ) {
+    this.heartbeat = new Heartbeat(
+      platform.clock,
+      (message) => this.sendMessage(message),
+      () => this.close(),
+    );
+  }
+
+  startReceiving(): void {
+    if (this.state !== 'buffering') return;
+    this.state = 'receiving';
+    this.heartbeat.start();
+    this.streams.control.setReceiver({
+      onFrame: (body) => this.receiveControlBody(body),
+      onEnd: (reason) => this.handleStreamEnd('control', reason),
+    });
+    this.streams.video.setReceiver({
+      onFrame: (body) => this.videoBodies.emit(body),
+      onEnd: (reason) => this.handleStreamEnd('video', reason),
+    });
+  }
+
+  sendMessage({ type, payload }: ControlMessage): number {
+    this.lastSeq += 1;
+    this.streams.control.writeFrame(encodeMessage(type, this.lastSeq, payload));
+    return this.lastSeq;
+  }
+
+  sendVideoBody(body: Uint8Array): void {
+    this.streams.video.writeFrame(body);
+  }
+
+  toLinkTimeMs(monotonicMs: number): number {
+    return this.heartbeat.toLinkTimeMs(monotonicMs);
+  }
+
+  fromPeerLinkTimeMs(peerLinkTimeMs: number): number | null {
+    return this.heartbeat.fromPeerLinkTimeMs(peerLinkTimeMs);
+  }
+
+  getMinRoundTripMs(): number | null {
+    return this.heartbeat.getMinRoundTripMs();
+  }
+
+  close(): void {
+    if (this.state === 'closed') return;
+    this.state = 'closed';
+    this.heartbeat.stop();
+    this.cancelLinger?.();
+    this.streams.control.close();
+    this.streams.video.close();
+    this.closed.emit();
+  }
+
+  private receiveControlBody(body: Uint8Array): void {
+    this.heartbeat.recordActivity();
+    const message = this.decodeControlBody(body);
+    if (message === null) return;
+    if (message.type === 'ping') this.heartbeat.answerPing(message.payload);
+    else if (message.type === 'pong') this.heartbeat.recordPong(message.payload);
+    else this.messages.emit(message);
+  }
+
+  private decodeControlBody(body: Uint8Array): ReceivedMessage | null {
+    try {
+      return decodeMessage(body, payloadSchemas);
+    } catch (error) {
+      // The frame was authentic, so the peer would only send it again after a reconnect.
+      this.platform.logError('connection.decodeMessage', error);
+      return null;
+    }
+  }
+
+  private handleStreamEnd(streamName: StreamName, reason: unknown): void {
+    if (this.state === 'closed') return;
+    if (!(reason instanceof StreamClosedError)) {
+      this.platform.logError(`connection.readFrame ${streamName}`, reason);
+      this.close();
+    } else if (streamName === 'video') {
+      // The close of the video stream can overtake the peer's last control messages, such as `session.end`.
+      this.cancelLinger = this.platform.clock.startTimeout(CLOSE_LINGER_MS, () => this.close());
+    } else {
+      this.close();
+    }
+  }
+}
