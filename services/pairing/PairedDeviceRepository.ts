@@ -1,0 +1,100 @@
+import { z } from 'zod';
+
+import { PHONE_PLATFORMS } from '@/services/device/DeviceInfo';
+import { EventChannel } from '@/services/events/EventChannel';
+import { TaskQueue } from '@/services/events/TaskQueue';
+import { PairingKeychain } from '@/services/pairing/PairingKeychain';
+import { hostSchema, portSchema } from '@/services/pairing/pairingSchemas';
+import { deviceNameSchema } from '@/services/preferences/preferenceSchemas';
+import type { ServiceContext } from '@/services/ServiceContext';
+import { loadRecord } from '@/services/storage/loadRecord';
+import { serializeRecord } from '@/services/storage/storedRecord';
+import type { WifiCredentials } from '@/services/transport/DirectWifi';
+import { TRANSPORTS } from '@/services/transport/Link';
+
+const KEY_PREFIX = 'pairs/';
+
+const storedPairSchema = z.object({
+  id: z.uuid(),
+  name: deviceNameSchema,
+  platform: z.enum(PHONE_PLATFORMS),
+  lastRole: z.enum(['camera', 'monitor']),
+  lastTransport: z.enum(TRANSPORTS),
+  lastSeen: z.iso.datetime(),
+  // mDNS can resolve to an address with a zone, which is not worth keeping across launches.
+  lastAddress: z.object({ host: hostSchema, port: portSchema }).nullable().catch(null),
+  supportsDirectWifi: z.boolean(),
+});
+const PAIR_FORMAT = { version: 1, schema: storedPairSchema };
+
+export type StoredPair = z.infer<typeof storedPairSchema>;
+
+/** The paired phones, one record each. A phone is paired when it has both a record and a shared secret. */
+export class PairedDeviceRepository {
+  private readonly pairsById = new Map<string, StoredPair>();
+  private readonly writeQueue = new TaskQueue();
+  private readonly forgotten = new EventChannel<string>();
+
+  readonly keychain: PairingKeychain;
+  /** Emits the `deviceId` as soon as its secret is deleted. */
+  readonly onForget = this.forgotten.subscribe;
+
+  constructor(private readonly context: ServiceContext) {
+    this.keychain = new PairingKeychain(context);
+  }
+
+  async load(): Promise<void> {
+    const { platform } = this.context;
+    const items = await platform.storage.getItemsByPrefix(KEY_PREFIX);
+    const pairs = await Promise.all(items.map(([key]) => loadRecord(platform, key, PAIR_FORMAT)));
+    for (const pair of pairs) {
+      if (pair) this.pairsById.set(pair.id, pair);
+    }
+    this.publishPairs();
+  }
+
+  getPair(deviceId: string): StoredPair | undefined {
+    return this.pairsById.get(deviceId);
+  }
+
+  /**
+   * Stores a phone that has just authenticated. Rejects only for a new pair, so that a full disk cannot keep
+   * paired phones from connecting.
+   */
+  savePair(pair: StoredPair, wifiCredentials: WifiCredentials | null): Promise<void> {
+    const { storage, logError } = this.context.platform;
+    return this.writeQueue.enqueue(async () => {
+      const isNewPair = !this.pairsById.has(pair.id);
+      if (isNewPair && (await this.keychain.getSharedSecret(pair.id)) === null) {
+        throw new Error(`deviceId ${pair.id} was forgotten during its handshake`);
+      }
+      try {
+        if (wifiCredentials) await this.keychain.setWifiCredentials(pair.id, wifiCredentials);
+        await storage.setItem(KEY_PREFIX + pair.id, serializeRecord(PAIR_FORMAT, pair));
+      } catch (error) {
+        if (isNewPair) throw error;
+        logError('pairedDevices.savePair', error);
+      }
+      this.pairsById.set(pair.id, pair);
+      this.publishPairs();
+    });
+  }
+
+  /** Rejects on a storage failure, and then leaves the phone listed so that the user can try again. */
+  forgetDevice(deviceId: string): Promise<void> {
+    return this.writeQueue.enqueue(async () => {
+      await this.keychain.removeSecrets(deviceId);
+      this.forgotten.emit(deviceId);
+      await this.context.platform.storage.removeItem(KEY_PREFIX + deviceId);
+      this.pairsById.delete(deviceId);
+      this.publishPairs();
+    });
+  }
+
+  private publishPairs(): void {
+    const devices = [...this.pairsById.values()]
+      .sort((first, second) => Date.parse(second.lastSeen) - Date.parse(first.lastSeen))
+      .map(({ platform, lastAddress, ...device }) => device);
+    this.context.stores.pairedDevices.setState({ devices });
+  }
+}

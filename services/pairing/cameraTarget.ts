@@ -1,0 +1,51 @@
+import type { StoredPair } from '@/services/pairing/PairedDeviceRepository';
+import type { PairingKeychain } from '@/services/pairing/PairingKeychain';
+import type { PairingPayload } from '@/services/pairing/pairingPayload';
+import { DEFAULT_PORT } from '@/services/pairing/pairingSchemas';
+import type { WifiCredentials } from '@/services/transport/DirectWifi';
+import type { SocketAddress, Transport } from '@/services/transport/Link';
+
+/** The address that Android normally gives the owner of a Wi-Fi Direct group. */
+const GROUP_OWNER_HOST = '192.168.49.1';
+
+export interface WifiGroup {
+  credentials: WifiCredentials;
+  address: SocketAddress;
+}
+
+/** What the monitor knows about the camera that it is looking for. */
+export interface CameraTarget {
+  deviceId: string;
+  /** The transport on which the camera is expected. It may answer on another. */
+  transport: Transport;
+  /** The camera's address outside its group. */
+  address: SocketAddress | null;
+  /** The group to join. */
+  group: WifiGroup | null;
+  /** Null for a stored pair. */
+  qrSecret: string | null;
+}
+
+export function createScannedTarget(payload: PairingPayload): CameraTarget {
+  const { deviceId, transport, secret: qrSecret, host, port, ssid, passphrase } = payload;
+  if (transport === 'direct' && ssid && passphrase) {
+    const group = { credentials: { ssid, passphrase }, address: { host: host ?? GROUP_OWNER_HOST, port } };
+    return { deviceId, transport, address: null, group, qrSecret };
+  }
+  return { deviceId, transport, address: host === null ? null : { host, port }, group: null, qrSecret };
+}
+
+export async function createPairedTarget(
+  { id: deviceId, lastAddress, lastRole, lastTransport }: StoredPair,
+  keychain: PairingKeychain,
+  joinsDirectWifi: boolean,
+): Promise<CameraTarget> {
+  const transport = joinsDirectWifi ? 'direct' : lastTransport;
+  const credentials = transport === 'direct' ? await keychain.getWifiCredentials(deviceId) : null;
+  const target = { deviceId, transport, address: lastAddress, group: null, qrSecret: null };
+  if (!credentials) return target;
+
+  const wasGroupOwner = lastRole === 'camera' && lastTransport === 'direct';
+  if (wasGroupOwner && lastAddress) return { ...target, address: null, group: { credentials, address: lastAddress } };
+  return { ...target, group: { credentials, address: { host: GROUP_OWNER_HOST, port: DEFAULT_PORT } } };
+}
