@@ -1,0 +1,38 @@
+import { EventChannel } from '@/services/events/EventChannel';
+import { PlatformError } from '@/services/PlatformError';
+import type { DiscoveredPeer, PeerDiscovery } from '@/services/transport/PeerDiscovery';
+
+export class FakeDiscovery implements PeerDiscovery {
+  failsAdvertising = false;
+  advertisedService: { deviceId: string; port: number } | null = null;
+  private readonly peersChange = new EventChannel<DiscoveredPeer[]>();
+
+  constructor(
+    private readonly findPeers: () => DiscoveredPeer[],
+    private readonly onServiceChange: () => void,
+  ) {}
+
+  get isBrowsing() {
+    return this.peersChange.listenerCount > 0;
+  }
+
+  async startAdvertising(deviceId: string, port: number) {
+    if (this.failsAdvertising) throw new PlatformError('ERR_DISCOVERY_FAILED', 'failsAdvertising is true');
+    this.advertisedService = { deviceId, port };
+    this.onServiceChange();
+  }
+
+  stopAdvertising() {
+    this.advertisedService = null;
+    this.onServiceChange();
+  }
+
+  watchPeers(listener: (peers: DiscoveredPeer[]) => void) {
+    listener(this.findPeers());
+    return this.peersChange.subscribe(listener);
+  }
+
+  emitPeers() {
+    if (this.isBrowsing) this.peersChange.emit(this.findPeers());
+  }
+}

@@ -1,0 +1,75 @@
+import { concatBytes } from '@noble/hashes/utils.js';
+
+import { EventChannel } from '@/services/events/EventChannel';
+import { PlatformError } from '@/services/PlatformError';
+import type { UsbPort } from '@/services/transport/UsbPort';
+import type { FakeTransmitter } from '@/test/network/FakeTransmitter';
+
+const MAX_TRANSFER_BYTES = 16_383;
+const PACKET_BYTES = 512;
+
+/** One end of an accessory pipe. Bytes that reach a closed port are lost. */
+export class FakeUsbPort implements UsbPort {
+  isOpen = false;
+  private peer: FakeUsbPort | null = null;
+  private stalledBytes: Uint8Array | null = null;
+  private readonly writeRejections = new Set<(error: Error) => void>();
+  private readonly data = new EventChannel<Uint8Array>();
+  private readonly attachChange = new EventChannel<boolean>();
+  readonly onData = this.data.subscribe;
+  readonly onAttachChange = this.attachChange.subscribe;
+
+  constructor(
+    readonly isSupported: boolean,
+    private readonly transmitter: FakeTransmitter,
+  ) {}
+
+  open() {
+    if (this.isOpen || !this.isSupported) return;
+    this.isOpen = true;
+    if (this.peer) this.attachChange.emit(true);
+  }
+
+  close() {
+    this.isOpen = false;
+  }
+
+  isAttached() {
+    return this.isOpen && this.peer !== null;
+  }
+
+  async write(transfer: Uint8Array) {
+    const { peer } = this;
+    if (!peer || !this.isOpen) throw new PlatformError('ERR_USB_DETACHED', 'the port is not attached');
+    if (transfer.length > MAX_TRANSFER_BYTES) throw new RangeError(`transfer length ${transfer.length} is too large`);
+
+    // A transfer that ends on a packet boundary stays in the reader's buffer until the next one ends.
+    const bytes = this.stalledBytes ? concatBytes(this.stalledBytes, transfer) : transfer;
+    this.stalledBytes = transfer.length % PACKET_BYTES === 0 ? bytes : null;
+    if (this.stalledBytes) return;
+
+    await new Promise<void>((resolve, reject) => {
+      this.writeRejections.add(reject);
+      this.transmitter.enqueue(this, {
+        bytes,
+        deliverSegment: (segment) => {
+          if (peer.isAttached()) peer.data.emit(segment);
+        },
+        onSent: () => {
+          this.writeRejections.delete(reject);
+          resolve();
+        },
+      });
+    });
+  }
+
+  setPeer(peer: FakeUsbPort | null) {
+    if (peer === this.peer) return;
+    this.peer = peer;
+    this.stalledBytes = null;
+    this.transmitter.discardFlow(this);
+    for (const reject of this.writeRejections) reject(new PlatformError('ERR_USB_DETACHED', 'the cable was removed'));
+    this.writeRejections.clear();
+    if (this.isOpen) this.attachChange.emit(peer !== null);
+  }
+}

@@ -1,0 +1,28 @@
+import { createCipheriv, createDecipheriv } from 'node:crypto';
+
+import type { Cipher } from '@/services/transport/Cipher';
+
+const TAG_BYTES = 16;
+
+export const nodeCipher: Cipher = {
+  encrypt(key, nonce, plaintext) {
+    const cipher = createCipheriv('aes-256-gcm', key, nonce);
+    const ciphertext = new Uint8Array(plaintext.length + TAG_BYTES);
+    ciphertext.set(cipher.update(plaintext));
+    cipher.final();
+    ciphertext.set(cipher.getAuthTag(), plaintext.length);
+    return ciphertext;
+  },
+
+  decrypt(key, nonce, ciphertext) {
+    if (ciphertext.length < TAG_BYTES) return null;
+    const decipher = createDecipheriv('aes-256-gcm', key, nonce).setAuthTag(ciphertext.subarray(-TAG_BYTES));
+    const plaintext = decipher.update(ciphertext.subarray(0, -TAG_BYTES));
+    try {
+      decipher.final();
+    } catch {
+      return null;
+    }
+    return new Uint8Array(plaintext.buffer, plaintext.byteOffset, plaintext.length);
+  },
+};
