@@ -1,5 +1,6 @@
 import {
   fitRectangle,
+  getFitTransform,
   getUprightAspectRatio,
   getViewToFrameMatrix,
   mapPointToFrame,
@@ -27,6 +28,34 @@ describe('fitRectangle', () => {
 
   test('fills bounds of the same aspect ratio', () => {
     expect(fitRectangle({ width: 360, height: 640 }, 9 / 16)).toEqual({ x: 0, y: 0, width: 360, height: 640 });
+  });
+});
+
+describe('getFitTransform', () => {
+  test('scales the picture into the space above a sheet', () => {
+    const target = { x: 0, y: 0, width: 360, height: 320 };
+
+    expect(getFitTransform({ width: 360, height: 640 }, target, 9 / 16)).toEqual({
+      translateX: 0,
+      translateY: -160,
+      scale: 0.5,
+    });
+  });
+
+  test('only moves a picture that already fits beside a sheet', () => {
+    const target = { x: 320, y: 0, width: 320, height: 360 };
+
+    expect(getFitTransform({ width: 640, height: 360 }, target, 9 / 16)).toEqual({
+      translateX: 160,
+      translateY: 0,
+      scale: 1,
+    });
+  });
+
+  test('is the identity before the first layout', () => {
+    const emptyBounds = { x: 0, y: 0, width: 0, height: 0 };
+
+    expect(getFitTransform(emptyBounds, emptyBounds, 9 / 16)).toEqual({ translateX: 0, translateY: 0, scale: 1 });
   });
 });
 

@@ -15,6 +15,12 @@ export interface Size {
 
 export interface Rectangle extends Point, Size {}
 
+export interface FitTransform {
+  translateX: number;
+  translateY: number;
+  scale: number;
+}
+
 export type ViewToFrameMatrix = OverlayUniforms['viewToFrame'];
 
 /** Each matrix is the inverse of the clockwise rotation that makes the frame upright. */
@@ -35,6 +41,18 @@ export function fitRectangle(bounds: Size, aspectRatio: number): Rectangle {
   const width = Math.min(bounds.width, bounds.height * aspectRatio);
   const height = Math.min(bounds.height, bounds.width / aspectRatio);
   return { x: (bounds.width - width) / 2, y: (bounds.height - height) / 2, width, height };
+}
+
+/** Moves a picture that is fitted to `viewport` so that it is fitted to `target`, a part of `viewport`. */
+export function getFitTransform(viewport: Size, target: Rectangle, aspectRatio: number): FitTransform {
+  const fullWidth = fitRectangle(viewport, aspectRatio).width;
+  const targetWidth = fitRectangle(target, aspectRatio).width;
+  if (fullWidth === 0 || targetWidth === 0) return { translateX: 0, translateY: 0, scale: 1 };
+  return {
+    translateX: target.x + (target.width - viewport.width) / 2,
+    translateY: target.y + (target.height - viewport.height) / 2,
+    scale: targetWidth / fullWidth,
+  };
 }
 
 /** `isFlipped` mirrors the upright picture horizontally. */

@@ -1,0 +1,1 @@
+export { MonitorLiveScreen as default } from '@/components/monitor/MonitorLiveScreen';

@@ -1,0 +1,110 @@
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { BeamSplitterLayer } from '@/components/monitor/BeamSplitterLayer';
+import { CaptureBar } from '@/components/monitor/controls/CaptureBar';
+import { MonitorStage } from '@/components/monitor/MonitorStage';
+import { Picture } from '@/components/monitor/picture/Picture';
+import { MonitorSheet } from '@/components/monitor/sheets/MonitorSheet';
+import { MessageStack } from '@/components/monitor/status/MessageStack';
+import { useMonitorMessages } from '@/components/monitor/status/useMonitorMessages';
+import { CapacityDialog } from '@/components/prompter/CapacityDialog';
+import { DisconnectDialog } from '@/components/session/DisconnectDialog';
+import { RecordingBorder } from '@/components/session/RecordingBorder';
+import { LiveTheme } from '@/components/ui/LiveTheme';
+import { useLayoutRectangle } from '@/hooks/monitor/useLayoutRectangle';
+import { useMonitorSheets } from '@/hooks/monitor/useMonitorSheets';
+import { useIsBeamSplitterActive } from '@/hooks/prompter/useIsBeamSplitterActive';
+import { useRemoteKeys } from '@/hooks/prompter/useRemoteKeys';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useBackHandler } from '@/hooks/useBackHandler';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
+import { useLogicalInsets } from '@/hooks/useLogicalInsets';
+import { useRotation } from '@/hooks/useRotation';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useSessionStore } from '@/hooks/useStores';
+import { liveColors, MAX_LIVE_FONT_SCALE } from '@/styles/designTokens';
+
+/**
+ * The viewport holds the picture, the stage above it, and any open sheet; the capture bar is beside the viewport.
+ * Both orientations use one element tree, because remounting the picture would restart the decoder.
+ */
+export function MonitorLiveScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { monitorController } = useRuntime();
+  const insets = useLogicalInsets();
+  const isLandscape = useIsLandscape();
+  const isBeamSplitterActive = useIsBeamSplitterActive();
+  const isRecording = useSessionStore((session) => session.recordingPhase === 'recording');
+  const hasEnded = useSessionStore((session) => session.endReason !== null);
+  const sheets = useMonitorSheets();
+  const messageStack = <MessageStack messages={useMonitorMessages()} />;
+  const [viewportBounds, handleViewportLayout] = useLayoutRectangle();
+  const [stageBounds, handleStageLayout] = useLayoutRectangle();
+  const [isConfirmingDisconnect, setIsConfirmingDisconnect] = useState(false);
+
+  function disconnect(): void {
+    setIsConfirmingDisconnect(false);
+    monitorController.disconnect();
+  }
+
+  function requestDisconnect(): void {
+    if (hasEnded) disconnect();
+    else setIsConfirmingDisconnect(true);
+  }
+
+  /** Returns false, so that the touch continues to the control under it. */
+  function reportTouch(): boolean {
+    monitorController.reportActivity();
+    return false;
+  }
+
+  useRotation();
+  useRemoteKeys();
+  useBackHandler(sheets.activeSheet === null ? requestDisconnect : sheets.closeSheet);
+  useAnnouncement(isRecording ? t('session.recording') : null);
+
+  const flexDirection = isLandscape ? 'row' : 'column';
+  const safePadding = { paddingTop: insets.top, paddingStart: insets.start, paddingEnd: insets.end };
+
+  return (
+    <LiveTheme maxFontScale={MAX_LIVE_FONT_SCALE}>
+      <StatusBar style="light" hidden={isLandscape} />
+      <View style={styles.screen} onStartShouldSetResponderCapture={reportTouch}>
+        <View style={[styles.content, { flexDirection }, safePadding]}>
+          <View style={[styles.viewport, { flexDirection }]} onLayout={handleViewportLayout}>
+            <Picture viewportSize={viewportBounds} stageBounds={stageBounds} />
+            <View testID="monitor-stage" style={styles.stage} onLayout={handleStageLayout}>
+              {!isBeamSplitterActive && (
+                <MonitorStage
+                  size={stageBounds}
+                  sheets={sheets}
+                  messageStack={messageStack}
+                  onDisconnect={requestDisconnect}
+                />
+              )}
+            </View>
+            {!isBeamSplitterActive && <MonitorSheet sheets={sheets} />}
+          </View>
+          {!isBeamSplitterActive && <CaptureBar sheets={sheets} />}
+        </View>
+        {isBeamSplitterActive ? <BeamSplitterLayer messageStack={messageStack} /> : <RecordingBorder />}
+      </View>
+      <CapacityDialog />
+      <DisconnectDialog
+        isOpen={isConfirmingDisconnect}
+        onConfirm={disconnect}
+        onClose={() => setIsConfirmingDisconnect(false)}
+      />
+    </LiveTheme>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: liveColors.background },
+  content: { flex: 1 },
+  viewport: { flex: 1, overflow: 'hidden' },
+  stage: { flex: 1 },
+});

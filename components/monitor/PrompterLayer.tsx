@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RetakeButton } from '@/components/monitor/controls/RetakeButton';
+import { AudioMeter } from '@/components/monitor/status/AudioMeter';
+import { FreeTimeChip } from '@/components/monitor/status/FreeTimeChip';
+import { PictureStatusCard } from '@/components/monitor/status/PictureStatusCard';
+import { getCenterChip, TOP_BAR_HEIGHT } from '@/components/monitor/status/TopBar';
+import { PrompterOverlay } from '@/components/prompter/PrompterOverlay';
+import type { MonitorSheets } from '@/hooks/monitor/useMonitorSheets';
+import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
+import { useSessionStore } from '@/hooks/useStores';
+import { spacing } from '@/styles/designTokens';
+
+interface PrompterLayerProps {
+  bottomInset: number;
+  sheets: MonitorSheets;
+  messageStack: ReactElement;
+}
+
+/** The teleprompter, with the monitor's warnings and meters in the space that its text leaves. */
+export function PrompterLayer({ bottomInset, sheets, messageStack }: PrompterLayerProps): ReactElement {
+  const status = usePictureStatus();
+  const centerChip = useSessionStore(getCenterChip);
+  const isSheetOpen = sheets.activeSheet !== null;
+  const hasStatusCard = status !== 'live' && status !== 'stale';
+
+  return (
+    <PrompterOverlay
+      insets={{ top: TOP_BAR_HEIGHT, bottom: bottomInset, left: 0, right: 0 }}
+      areControlsHidden={isSheetOpen || status === 'ended' || status === 'restarting'}
+      onOpenSheet={sheets.openSheet}
+    >
+      <View style={styles.stack}>
+        {messageStack}
+        {hasStatusCard && <PictureStatusCard status={status} isCompact />}
+        {!hasStatusCard && !isSheetOpen && (
+          <View style={styles.row}>
+            <View style={styles.chips}>
+              {centerChip !== 'freeTime' && <FreeTimeChip />}
+              <AudioMeter isNameHidden />
+            </View>
+            <RetakeButton />
+          </View>
+        )}
+      </View>
+    </PrompterOverlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { flexShrink: 1, gap: spacing.sm, pointerEvents: 'box-none' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  chips: { alignItems: 'flex-start', gap: spacing.sm, pointerEvents: 'box-none' },
+});

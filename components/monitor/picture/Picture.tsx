@@ -1,0 +1,68 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { Guides } from '@/components/monitor/picture/Guides';
+import { useActiveOverlays } from '@/hooks/monitor/useActiveOverlays';
+import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useVideoStore } from '@/hooks/useStores';
+import { createOverlayUniforms } from '@/services/overlays/activeOverlays';
+import {
+  fitRectangle,
+  getFitTransform,
+  getUprightAspectRatio,
+  type Rectangle,
+  type Size,
+} from '@/services/overlays/pictureGeometry';
+import { BACKDROP_COLOR, motion } from '@/styles/designTokens';
+
+/** The decoder needs a surface before it can report the first frame's size. */
+const INITIAL_ASPECT_RATIO = 9 / 16;
+const TIMING = { duration: motion.sheetMs };
+
+interface PictureProps {
+  viewportSize: Size;
+  /** The part of the viewport that no sheet covers. */
+  stageBounds: Rectangle;
+}
+
+/** The video and its guides. Beside a sheet it is scaled by a transform, so the decoder's surface keeps its size. */
+export function Picture({ viewportSize, stageBounds }: PictureProps): ReactElement {
+  const { VideoView } = useRuntime().platform;
+  const overlays = useActiveOverlays();
+  const frameLayout = useVideoStore((video) => video.frameLayout);
+  const isStale = usePictureStatus() !== 'live';
+
+  const rotationDegrees = frameLayout?.rotationDegrees ?? 0;
+  const uniforms = useMemo(
+    () => createOverlayUniforms(overlays, { rotationDegrees, isStale }),
+    [overlays, rotationDegrees, isStale],
+  );
+
+  const aspectRatio = frameLayout === null ? INITIAL_ASPECT_RATIO : getUprightAspectRatio(frameLayout);
+  const { width, height } = fitRectangle(viewportSize, aspectRatio);
+  const { translateX, translateY, scale } = getFitTransform(viewportSize, stageBounds, aspectRatio);
+  const transformStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(translateX, TIMING) },
+      { translateY: withTiming(translateY, TIMING) },
+      { scale: withTiming(scale, TIMING) },
+    ],
+  }));
+
+  return (
+    <View style={styles.viewport}>
+      <Animated.View testID="monitor-picture" style={[{ width, height }, transformStyle]}>
+        <VideoView uniforms={uniforms} style={styles.video} />
+        {isStale ? <View style={styles.dimmer} /> : <Guides size={{ width, height }} prefs={overlays} />}
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  video: { flex: 1 },
+  dimmer: { position: 'absolute', inset: 0, backgroundColor: BACKDROP_COLOR },
+});

@@ -1,0 +1,89 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+
+import { FocusReticle } from '@/components/monitor/picture/FocusReticle';
+import { useActiveOverlays } from '@/hooks/monitor/useActiveOverlays';
+import { useIsPro } from '@/hooks/useIsPro';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useSessionStore, useVideoStore } from '@/hooks/useStores';
+import { isFeatureLocked } from '@/services/billing/proFeatures';
+import { clampZoom } from '@/services/controls/zoomScale';
+import {
+  fitRectangle,
+  getUprightAspectRatio,
+  getViewToFrameMatrix,
+  mapPointToFrame,
+  type Point,
+  type Size,
+} from '@/services/overlays/pictureGeometry';
+
+interface PictureGesturesProps {
+  stageSize: Size;
+  isEnabled: boolean;
+}
+
+/** Tap to focus and pinch to zoom. Without Pro they do nothing, so that a stray touch never opens the Paywall. */
+export function PictureGestures({ stageSize, isEnabled }: PictureGesturesProps): ReactElement {
+  const { t } = useTranslation();
+  const { monitorController, stores } = useRuntime();
+  const isPro = useIsPro();
+  const { isVideoFlipped } = useActiveOverlays();
+  const frameLayout = useVideoStore((video) => video.frameLayout);
+  const hasPointFocus = useSessionStore((session) => session.capabilities?.hasPointFocus ?? false);
+  const maxZoom = useSessionStore((session) => session.capabilities?.maxZoom ?? 1);
+  const [reticleOffset, setReticleOffset] = useState<Point | null>(null);
+  const pinchStartZoom = useSharedValue(1);
+
+  const canFocus = isEnabled && hasPointFocus && !isFeatureLocked('focus', isPro);
+  const canZoom = isEnabled && maxZoom > 1 && !isFeatureLocked('zoom', isPro);
+  const stageCenter = { x: stageSize.width / 2, y: stageSize.height / 2 };
+
+  function focusAtPoint({ x, y }: Point): void {
+    if (frameLayout === null) return;
+    const picture = fitRectangle(stageSize, getUprightAspectRatio(frameLayout));
+    const viewToFrame = getViewToFrameMatrix(frameLayout.rotationDegrees, isVideoFlipped);
+    const framePoint = mapPointToFrame({ x, y }, picture, viewToFrame);
+    if (framePoint === null) return;
+    monitorController.focusAtPoint(framePoint);
+    setReticleOffset({ x: x - stageCenter.x, y: y - stageCenter.y });
+  }
+
+  const tapGesture = Gesture.Tap()
+    .withTestId('focus-tap')
+    .enabled(canFocus)
+    .maxDistance(12)
+    .runOnJS(true)
+    .onStart(focusAtPoint);
+  const pinchGesture = Gesture.Pinch()
+    .withTestId('zoom-pinch')
+    .enabled(canZoom)
+    .runOnJS(true)
+    .onStart(() => pinchStartZoom.set(stores.session.getState().settings.zoom))
+    .onUpdate(({ scale }) =>
+      monitorController.changeSettings({ zoom: clampZoom(pinchStartZoom.get() * scale, maxZoom) }),
+    );
+
+  return (
+    <GestureDetector gesture={Gesture.Race(pinchGesture, tapGesture)}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('monitor.picture')}
+        accessibilityHint={canFocus ? t('monitor.focusHint') : undefined}
+        accessibilityActions={canFocus ? [{ name: 'activate' }] : []}
+        onAccessibilityAction={() => focusAtPoint(stageCenter)}
+        collapsable={false}
+        style={styles.surface}
+      >
+        {reticleOffset && <FocusReticle offset={reticleOffset} onTimeout={() => setReticleOffset(null)} />}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+});

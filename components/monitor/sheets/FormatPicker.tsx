@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useOpenPaywall } from '@/hooks/monitor/useOpenPaywall';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useIsPro } from '@/hooks/useIsPro';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useSessionStore } from '@/hooks/useStores';
+import { isResolutionLocked } from '@/services/billing/proFeatures';
+import { FRAME_RATES, RESOLUTIONS, type Resolution } from '@/services/camera/cameraSettings';
+import { spacing } from '@/styles/designTokens';
+
+/** The camera's resolutions, and its frame rates at the selected one. */
+export function FormatPicker(): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const { monitorController } = useRuntime();
+  const openPaywall = useOpenPaywall();
+  const isPro = useIsPro();
+  const formats = useSessionStore((session) => session.capabilities?.formats) ?? [];
+  const selectedResolution = useSessionStore((session) => session.settings.resolution);
+  const selectedFps = useSessionStore((session) => session.settings.fps);
+  const isRecording = useSessionStore((session) => session.recordingPhase !== 'idle');
+
+  const resolutions = RESOLUTIONS.filter((resolution) => formats.some((format) => format.resolution === resolution));
+  const frameRates = FRAME_RATES.filter((fps) =>
+    formats.some((format) => format.resolution === selectedResolution && format.fps === fps),
+  );
+
+  function selectResolution(resolution: Resolution): void {
+    if (isResolutionLocked(resolution, isPro)) openPaywall();
+    else monitorController.changeSettings({ resolution });
+  }
+
+  return (
+    <View style={styles.picker}>
+      <View style={styles.row}>
+        <SegmentedControl
+          label={t('monitor.format.resolution')}
+          options={resolutions.map((value) => ({ value, label: value, hasProBadge: isResolutionLocked(value, isPro) }))}
+          value={selectedResolution}
+          onChange={selectResolution}
+          isDisabled={isRecording}
+          style={styles.group}
+        />
+        <SegmentedControl
+          label={t('monitor.format.frameRate')}
+          options={frameRates.map((fps) => ({
+            value: fps,
+            label: fps === selectedFps ? t('format.fps', { fps }) : formatNumber(fps),
+            accessibilityLabel: t('format.fps', { fps }),
+          }))}
+          value={selectedFps}
+          onChange={(fps) => monitorController.changeSettings({ fps })}
+          isDisabled={isRecording}
+          style={styles.group}
+        />
+      </View>
+      {isRecording && (
+        <AppText variant="caption" color="onSurfaceVariant" isCentered>
+          {t('session.refused.recording')}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  group: { flexGrow: 1, minWidth: '46%' },
+});

@@ -1,0 +1,80 @@
+import type { ParseKeys } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+
+import { FormatPicker } from '@/components/monitor/sheets/FormatPicker';
+import { MonitoringTools } from '@/components/monitor/sheets/MonitoringTools';
+import { SettingsDrawer } from '@/components/monitor/sheets/SettingsDrawer';
+import { PrompterOptions } from '@/components/prompter/PrompterOptions';
+import { ScriptPicker } from '@/components/prompter/ScriptPicker';
+import { SheetSurface } from '@/components/ui/SheetSurface';
+import type { MonitorSheets, SheetName } from '@/hooks/monitor/useMonitorSheets';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
+import { useLogicalInsets } from '@/hooks/useLogicalInsets';
+import { MAX_CONTENT_WIDTH, motion, radius, spacing } from '@/styles/designTokens';
+
+/** The settings and tools sheets have no title, which leaves more room for the picture that they adjust. */
+const TITLE_KEYS: Partial<Record<SheetName, ParseKeys>> = {
+  format: 'monitor.format.title',
+  scriptPicker: 'prompter.picker.title',
+  prompterOptions: 'prompter.options.title',
+};
+
+function renderContent(name: SheetName, sheets: MonitorSheets): ReactElement {
+  switch (name) {
+    case 'settings':
+      return <SettingsDrawer selectedControl={sheets.selectedControl} onSelectControl={sheets.openRuler} />;
+    case 'tools':
+      return <MonitoringTools />;
+    case 'format':
+      return <FormatPicker />;
+    case 'scriptPicker':
+      return <ScriptPicker onDone={sheets.closeSheet} />;
+    case 'prompterOptions':
+      return <PrompterOptions />;
+  }
+}
+
+/** The open sheet. It takes space from the stage instead of covering it: below in portrait, beside in landscape. */
+export function MonitorSheet({ sheets }: { sheets: MonitorSheets }): ReactElement | null {
+  const { t } = useTranslation();
+  const isLandscape = useIsLandscape();
+  const bottomInset = useLogicalInsets().bottom;
+  const { activeSheet } = sheets;
+  if (activeSheet === null) return null;
+
+  const titleKey = TITLE_KEYS[activeSheet];
+  return (
+    <Animated.View
+      key={activeSheet}
+      testID="monitor-sheet"
+      entering={FadeInDown.duration(motion.sheetMs)}
+      style={isLandscape ? styles.sideSheet : styles.bottomSheet}
+    >
+      <SheetSurface
+        title={titleKey && t(titleKey)}
+        onClose={sheets.closeSheet}
+        style={isLandscape && [styles.sideSurface, { paddingBottom: bottomInset }]}
+      >
+        <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+          {renderContent(activeSheet, sheets)}
+        </ScrollView>
+      </SheetSurface>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bottomSheet: { maxHeight: '58%' },
+  sideSheet: { width: '48%', minWidth: 300, maxWidth: 390 },
+  sideSurface: { flexGrow: 1, borderTopEndRadius: 0, borderBottomStartRadius: radius.sheet },
+  content: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+});

@@ -1,0 +1,141 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { FalseColorLegend } from '@/components/monitor/sheets/FalseColorLegend';
+import { PeakColorPicker } from '@/components/monitor/sheets/PeakColorPicker';
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Slider } from '@/components/ui/Slider';
+import { Switch } from '@/components/ui/Switch';
+import { useActiveOverlays } from '@/hooks/monitor/useActiveOverlays';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useRuntime } from '@/hooks/useRuntime';
+import {
+  CROP_GUIDES,
+  SAFE_AREAS,
+  ZEBRA_THRESHOLD_RANGE,
+  type OverlayPrefs,
+} from '@/services/preferences/preferenceSchemas';
+import { MIN_TOUCH_SIZE, spacing } from '@/styles/designTokens';
+
+interface ToolRowProps {
+  icon: IconName;
+  label: string;
+  isEnabled: boolean;
+  onChange(isEnabled: boolean): void;
+  /** The tool's options, shown while it is enabled. They wrap below the label in a narrow sheet. */
+  children?: ReactNode;
+}
+
+function ToolRow({ icon, label, isEnabled, onChange, children }: ToolRowProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <View style={styles.rowContent}>
+        <View aria-hidden style={styles.heading}>
+          <Icon name={icon} />
+          <AppText style={styles.label}>{label}</AppText>
+        </View>
+        {isEnabled && children}
+      </View>
+      <Switch label={label} value={isEnabled} onChange={onChange} />
+    </View>
+  );
+}
+
+export function MonitoringTools(): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber, formatPercent } = useFormatters();
+  const { preferences } = useRuntime();
+  const overlays = useActiveOverlays();
+  const thresholdText = formatNumber(overlays.zebraThreshold);
+
+  function updateOverlays(changes: Partial<OverlayPrefs>): void {
+    void preferences.updateSection('overlays', changes);
+  }
+
+  return (
+    <View>
+      <ToolRow
+        icon="texture"
+        label={t('monitor.tools.zebra')}
+        isEnabled={overlays.zebra}
+        onChange={(zebra) => updateOverlays({ zebra })}
+      >
+        <View style={styles.threshold}>
+          <Slider
+            {...ZEBRA_THRESHOLD_RANGE}
+            label={t('monitor.tools.zebraLevel')}
+            step={1}
+            value={overlays.zebraThreshold}
+            valueText={thresholdText}
+            onChange={(value) => updateOverlays({ zebraThreshold: Math.round(value) })}
+          />
+          <AppText aria-hidden variant="label" isTabular isCentered style={styles.thresholdValue}>
+            {thresholdText}
+          </AppText>
+        </View>
+      </ToolRow>
+      <ToolRow
+        icon="center-focus-strong"
+        label={t('monitor.tools.peaking')}
+        isEnabled={overlays.peaking}
+        onChange={(peaking) => updateOverlays({ peaking })}
+      >
+        <PeakColorPicker value={overlays.peakColor} onChange={(peakColor) => updateOverlays({ peakColor })} />
+      </ToolRow>
+      <ToolRow
+        icon="bar-chart"
+        label={t('monitor.tools.histogram')}
+        isEnabled={overlays.histogram}
+        onChange={(histogram) => updateOverlays({ histogram })}
+      />
+      <ToolRow
+        icon="gradient"
+        label={t('monitor.tools.falseColor')}
+        isEnabled={overlays.falseColor}
+        onChange={(falseColor) => updateOverlays({ falseColor })}
+      />
+      {overlays.falseColor && <FalseColorLegend />}
+
+      <AppText variant="caption" color="onSurfaceVariant" style={styles.caption}>
+        {t('monitor.tools.safeArea')}
+      </AppText>
+      <SegmentedControl
+        label={t('monitor.tools.safeArea')}
+        options={SAFE_AREAS.map((value) => ({
+          value,
+          label: value === 'off' ? t('common.off') : formatPercent(Number(value)),
+        }))}
+        value={overlays.safeArea}
+        onChange={(safeArea) => updateOverlays({ safeArea })}
+      />
+      <AppText variant="caption" color="onSurfaceVariant" style={styles.caption}>
+        {t('monitor.tools.cropGuide')}
+      </AppText>
+      <SegmentedControl
+        label={t('monitor.tools.cropGuide')}
+        options={CROP_GUIDES.map((value) => ({ value, label: value === 'off' ? t('common.off') : value }))}
+        value={overlays.cropGuide}
+        onChange={(cropGuide) => updateOverlays({ cropGuide })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.xs },
+  rowContent: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  heading: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: MIN_TOUCH_SIZE },
+  label: { flexShrink: 1 },
+  threshold: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, width: 4 * MIN_TOUCH_SIZE },
+  thresholdValue: { minWidth: 40 },
+  caption: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+});

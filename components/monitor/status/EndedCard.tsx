@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StateCard } from '@/components/monitor/status/StateCard';
+import { useSessionMessages } from '@/components/session/useSessionMessages';
+import type { Action } from '@/components/ui/Button';
+import { useOpenPaywall } from '@/hooks/monitor/useOpenPaywall';
+import { useIsPro } from '@/hooks/useIsPro';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useConnectStore, useSessionStore } from '@/hooks/useStores';
+
+interface EndedCardProps {
+  isRestarting: boolean;
+  isCompact: boolean;
+}
+
+/** Why the session ended, or why starting it again failed. */
+export function EndedCard({ isRestarting, isCompact }: EndedCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { monitorController } = useRuntime();
+  const { describeEndReason, describeConnectFailure } = useSessionMessages();
+  const openPaywall = useOpenPaywall();
+  const isPro = useIsPro();
+  const endReason = useSessionStore((session) => session.endReason ?? 'linkLost');
+  const name = useSessionStore((session) => session.peer?.name ?? '');
+  const mayBeRecording = useSessionStore((session) => session.recordingPhase !== 'idle') && endReason === 'linkLost';
+  const failureReason = useConnectStore((connect) => connect.failureReason);
+
+  const { icon, title, message } =
+    failureReason === null ? describeEndReason(endReason) : describeConnectFailure(failureReason);
+  const mainAction: Action = {
+    label: endReason === 'linkLost' ? t('monitor.status.reconnect') : t('monitor.status.startAgain'),
+    isBusy: isRestarting,
+    onPress: () => void monitorController.startAgain(),
+  };
+
+  function getSecondaryAction(): Action {
+    if (isRestarting) return { label: t('common.cancel'), onPress: () => monitorController.cancelConnecting() };
+    if (endReason === 'limit' && !isPro) return { label: t('common.getPro'), onPress: openPaywall };
+    return { label: t('common.close'), onPress: () => monitorController.disconnect() };
+  }
+
+  return (
+    <StateCard
+      icon={icon}
+      title={title}
+      messages={mayBeRecording ? [t('monitor.status.mayBeRecording', { name }), message] : [message]}
+      actions={[mainAction, getSecondaryAction()]}
+      isCompact={isCompact}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/ui/Chip';
+import { useIsConnected } from '@/hooks/monitor/useIsConnected';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useSessionStore } from '@/hooks/useStores';
+
+/** The recording format. It renders nothing while mirroring. */
+export function FormatChip({ onPress }: { onPress(): void }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatNumber, joinDetails } = useFormatters();
+  const isConnected = useIsConnected();
+  const isMirroring = useSessionStore((session) => session.mode === 'mirror');
+  const resolution = useSessionStore((session) => session.settings.resolution);
+  const fps = useSessionStore((session) => session.settings.fps);
+  if (isMirroring) return null;
+
+  return (
+    <Chip
+      label={joinDetails([resolution, formatNumber(fps)])}
+      accessibilityLabel={t('monitor.format.current', { format: joinDetails([resolution, t('format.fps', { fps })]) })}
+      onPress={isConnected ? onPress : undefined}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path, Rect } from 'react-native-svg';
+
+import { useHistogram } from '@/hooks/monitor/useHistogram';
+import { useFormatters } from '@/hooks/useFormatters';
+import { createHistogramPath } from '@/services/overlays/histogramPath';
+import { liveColors, radius, spacing } from '@/styles/designTokens';
+
+const PLOT_SIZE = { width: 100, height: 40 };
+const CLIPPING_BAR = { y: 0, width: 3, height: PLOT_SIZE.height, rx: 1, fill: liveColors.recording };
+
+export function HistogramPanel(): ReactElement {
+  const { t } = useTranslation();
+  const { joinDetails } = useFormatters();
+  const histogram = useHistogram();
+
+  const details = [
+    t('monitor.tools.histogram'),
+    ...(histogram?.isShadowClipped ? [t('monitor.tools.shadowsClipped')] : []),
+    ...(histogram?.isHighlightClipped ? [t('monitor.tools.highlightsClipped')] : []),
+  ];
+
+  return (
+    <View accessible role="img" aria-label={joinDetails(details)} style={styles.panel}>
+      <Svg {...PLOT_SIZE}>
+        {histogram && (
+          <Path
+            d={createHistogramPath(histogram.binHeights, PLOT_SIZE)}
+            fill={liveColors.onBackground}
+            fillOpacity={0.85}
+          />
+        )}
+        {histogram?.isShadowClipped && <Rect {...CLIPPING_BAR} x={0} />}
+        {histogram?.isHighlightClipped && <Rect {...CLIPPING_BAR} x={PLOT_SIZE.width - CLIPPING_BAR.width} />}
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { padding: spacing.sm, borderRadius: radius.control, backgroundColor: liveColors.scrim },
+});

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EndedCard } from '@/components/monitor/status/EndedCard';
+import { StateCard } from '@/components/monitor/status/StateCard';
+import { useSessionMessages } from '@/components/session/useSessionMessages';
+import { useRemainingSec } from '@/hooks/useRemainingSec';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useSessionStore } from '@/hooks/useStores';
+import type { PictureStatus } from '@/services/overlays/pictureStatus';
+
+interface PictureStatusCardProps {
+  status: Exclude<PictureStatus, 'live' | 'stale'>;
+  isCompact: boolean;
+}
+
+export function PictureStatusCard({ status, isCompact }: PictureStatusCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { monitorController } = useRuntime();
+  const { describeCaptureState } = useSessionMessages();
+  const name = useSessionStore((session) => session.peer?.name ?? '');
+  const isRecording = useSessionStore((session) => session.recordingPhase === 'recording');
+  const retryRemainingSec = useRemainingSec(useSessionStore((session) => session.reconnectEndsAtMs));
+
+  if (status === 'ended' || status === 'restarting') {
+    return <EndedCard isRestarting={status === 'restarting'} isCompact={isCompact} />;
+  }
+  if (status === 'waiting') {
+    const messages = [t('monitor.status.connectedTo', { name })];
+    return <StateCard title={t('monitor.status.waiting')} messages={messages} isCompact={isCompact} />;
+  }
+  if (status === 'reconnecting') {
+    const retryMessage = t('monitor.status.retrying', { count: retryRemainingSec });
+    const messages = isRecording ? [t('monitor.status.keepsRecording', { name }), retryMessage] : [retryMessage];
+    return <StateCard title={t('session.reconnecting')} messages={messages} isCompact={isCompact} />;
+  }
+
+  const { icon, title, message } = describeCaptureState(status);
+  const wakeCamera = (): void => monitorController.reportActivity();
+  const actions = {
+    resting: [{ label: t('monitor.status.wake'), onPress: wakeCamera }],
+    failed: [{ label: t('common.retry'), onPress: wakeCamera }],
+    interrupted: [],
+    screenLocked: [],
+  };
+  return <StateCard icon={icon} title={title} messages={[message]} actions={actions[status]} isCompact={isCompact} />;
+}

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { CameraStatusChip } from '@/components/monitor/status/CameraStatusChip';
+import { FormatChip } from '@/components/monitor/status/FormatChip';
+import { FreeTimeChip } from '@/components/monitor/status/FreeTimeChip';
+import { LinkChip } from '@/components/monitor/status/LinkChip';
+import { RecordingTimeChip } from '@/components/session/RecordingTimeChip';
+import { IconButton } from '@/components/ui/IconButton';
+import { useSessionStore } from '@/hooks/useStores';
+import type { SessionState } from '@/stores/sessionStore';
+import { MAX_LIVE_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '@/styles/designTokens';
+
+export const TOP_BAR_HEIGHT = spacing.xs + MIN_TOUCH_SIZE;
+
+/** Below this width the side chips drop their optional text. */
+const MIN_REGULAR_WIDTH = 370;
+/** Below this width, which occurs beside a sheet on a small phone, the side chips are hidden. */
+const MIN_SIDE_CHIPS_WIDTH = 300;
+
+interface TopBarProps {
+  width: number;
+  onDisconnect(): void;
+  onOpenFormat(): void;
+}
+
+/** The most important of these three is in the center of the top bar, and the others are in the second row. */
+export function getCenterChip(session: SessionState): 'recordingTime' | 'freeTime' | 'format' {
+  if (session.recordingStartedAtMs !== null) return 'recordingTime';
+  return session.freeEndsAtMs === null ? 'format' : 'freeTime';
+}
+
+export function TopBar({ width, onDisconnect, onOpenFormat }: TopBarProps): ReactElement {
+  const { t } = useTranslation();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_LIVE_FONT_SCALE);
+  const centerChip = useSessionStore(getCenterChip);
+  const hasEnded = useSessionStore((session) => session.endReason !== null);
+
+  const isCompact = width / fontScale < MIN_REGULAR_WIDTH;
+  const isTooNarrow = width > 0 && width < MIN_SIDE_CHIPS_WIDTH;
+  const hasSideChips = !hasEnded && !isTooNarrow;
+
+  return (
+    <View style={styles.bar}>
+      <View style={[styles.side, !isCompact && styles.equalSide]}>
+        <IconButton icon="close" label={t('session.disconnect')} variant="scrim" diameter={32} onPress={onDisconnect} />
+        {hasSideChips && <LinkChip />}
+      </View>
+      {!hasEnded && centerChip === 'recordingTime' && <RecordingTimeChip />}
+      {!hasEnded && centerChip === 'freeTime' && <FreeTimeChip isCompact={isCompact} />}
+      {!hasEnded && centerChip === 'format' && <FormatChip onPress={onOpenFormat} />}
+      <View style={[styles.side, styles.endSide, !isCompact && styles.equalSide]}>
+        {hasSideChips && <CameraStatusChip isCompact={isCompact} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    top: spacing.xs,
+    start: spacing.xs,
+    end: spacing.xs,
+    height: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    pointerEvents: 'box-none',
+  },
+  side: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', pointerEvents: 'box-none' },
+  endSide: { flexShrink: 0, justifyContent: 'flex-end' },
+  equalSide: { flexBasis: 0 },
+});
