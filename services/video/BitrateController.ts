@@ -3,17 +3,20 @@ import type { StreamFormat } from '@/services/video/VideoSource';
 
 const MAX_BITRATE_BPS_AT_30_FPS = { 720: 4_000_000, 1080: 8_000_000 };
 const HIGH_FRAME_RATE_FACTOR = 1.5;
-const MIN_BITRATE_FRACTION = 0.2;
+const MIN_BITRATE_FRACTION = 0.1;
 
-const DECREASE_QUEUE_DELAY_MS = 40;
-const DECREASE_WINDOW_MS = 200;
-const DECREASE_TO_DELIVERED_FRACTION = 0.75;
-const MIN_DECREASE_FACTOR = 0.5;
+const DECREASE_QUEUE_DELAY_MS = 50;
+const DECREASE_WINDOW_MS = 120;
+const DECREASE_QUEUE_GROWTH_MS = 25;
+const DECREASE_TO_DELIVERED_FRACTION = 0.85;
+const MIN_DECREASE_FACTOR = 0.35;
 
-const INCREASE_QUEUE_DELAY_FRAMES = 0.75;
 const INCREASE_WINDOW_MS = 250;
 const INCREASE_MIN_DELIVERED_FRACTION = 0.7;
 const INCREASE_FACTOR = 1.25;
+const INCREASE_MAX_UTILIZATION = 0.4;
+const FAST_INCREASE_FACTOR = 1.6;
+const FAST_INCREASE_MAX_UTILIZATION = 0.25;
 
 function getDurationMs(receipts: Receipt[]): number {
   return receipts[receipts.length - 1].receivedAtMs - receipts[0].receivedAtMs;
@@ -69,11 +72,10 @@ export class BitrateController {
     if (receipt.queueDelayMs > DECREASE_QUEUE_DELAY_MS) this.delayedReceipts.push(receipt);
     else this.delayedReceipts = [];
 
-    // After a brief stall the delayed receipts arrive together, so they span too little time to lower the bitrate.
-    if (this.delayedReceipts.length > 0 && getDurationMs(this.delayedReceipts) >= DECREASE_WINDOW_MS) {
+    if (this.isLinkOverloaded()) {
       this.decreaseBitrate();
     } else if (getDurationMs(this.recentReceipts) >= INCREASE_WINDOW_MS) {
-      if (this.hasSpareCapacity()) this.increaseBitrate();
+      this.increaseBitrate(this.getIncreaseFactor());
       this.recentReceipts = [receipt];
     }
   }
@@ -84,16 +86,27 @@ export class BitrateController {
     this.clearReceipts();
   }
 
-  private increaseBitrate(): void {
-    const increasedBps = this.bitrateBps * INCREASE_FACTOR;
+  private increaseBitrate(factor: number): void {
+    const increasedBps = this.bitrateBps * factor;
     this.linkLimitBps = increasedBps < this.ceilingBps ? increasedBps : Infinity;
   }
 
-  private hasSpareCapacity(): boolean {
-    const minQueueDelayMs = Math.min(...this.recentReceipts.map(({ queueDelayMs }) => queueDelayMs));
-    if (minQueueDelayMs >= (INCREASE_QUEUE_DELAY_FRAMES * 1000) / this.format.fps) return false;
+  /** True for a queue that grows or persists. After a brief stall, receipts arrive together with falling delays. */
+  private isLinkOverloaded(): boolean {
+    const receipts = this.delayedReceipts;
+    if (receipts.length < 2) return false;
+    const queueGrowthMs = receipts[receipts.length - 1].queueDelayMs - receipts[0].queueDelayMs;
+    return queueGrowthMs > DECREASE_QUEUE_GROWTH_MS || getDurationMs(receipts) >= DECREASE_WINDOW_MS;
+  }
+
+  private getIncreaseFactor(): number {
     // A static scene uses little of its bitrate, which proves nothing about the link.
-    return getDeliveredBps(this.recentReceipts) >= this.bitrateBps * INCREASE_MIN_DELIVERED_FRACTION;
+    if (getDeliveredBps(this.recentReceipts) < this.bitrateBps * INCREASE_MIN_DELIVERED_FRACTION) return 1;
+
+    // With no queue ahead of it, a packet's delay is the part of a frame interval for which it occupies the link.
+    const utilizations = this.recentReceipts.map(({ queueDelayMs }) => (queueDelayMs * this.format.fps) / 1000);
+    if (Math.max(...utilizations) < FAST_INCREASE_MAX_UTILIZATION) return FAST_INCREASE_FACTOR;
+    return Math.min(...utilizations) < INCREASE_MAX_UTILIZATION ? INCREASE_FACTOR : 1;
   }
 
   private clearReceipts(): void {

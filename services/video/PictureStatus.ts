@@ -38,6 +38,7 @@ export class PictureStatus {
   private latenciesMs: number[] = [];
   private highLatencyDurationMs = 0;
   private isCongested = false;
+  private wasFrameExpected = false;
 
   constructor(private readonly context: ServiceContext) {
     this.clock = context.platform.clock;
@@ -72,13 +73,17 @@ export class PictureStatus {
   }
 
   private reportLatency(): void {
+    const isFrameExpected = this.isFrameExpected();
+    const isStalled = this.wasFrameExpected && isFrameExpected && this.store.getState().isStale;
+    this.wasFrameExpected = isFrameExpected;
+
     const latenciesMs = this.latenciesMs.splice(0);
     if (latenciesMs.length > 0) {
       const latencyMs = Math.round(getMedian(latenciesMs));
       this.publishReport(latencyMs, getLinkQuality(latencyMs, this.isCongested));
-      return;
+    } else {
+      this.publishReport(null, isStalled ? 'poor' : 'good');
     }
-    this.publishReport(null, this.store.getState().isStale && this.isFrameExpected() ? 'poor' : 'good');
   }
 
   /** Nothing is drawn while the camera rests or the picture is covered, which is no fault of the link. */

@@ -1,8 +1,8 @@
 import type { Payload } from '@/services/session/controlMessages';
 
-const BASE_RTT_WINDOW_MS = 10_000;
-const MAX_QUEUE_DELAY_MS = 100;
-const MAX_IN_FLIGHT_DURATION_MS = 150;
+const BASE_RTT_WINDOW_MS = 5000;
+const MAX_QUEUE_DELAY_MS = 50;
+const MAX_IN_FLIGHT_DURATION_MS = 80;
 const MIN_IN_FLIGHT_LIMIT_BYTES = 16_000;
 const MAX_DECODER_BACKLOG_MS = 100;
 /** The sender never waits for a decoder that has fewer unconsumed packets than this. */
@@ -27,15 +27,14 @@ export class SendWindow {
   private inFlightPackets: InFlightPacket[] = [];
   private sentSeq = 0;
   private consumedSeq = 0;
+  private baseRttMs = 0;
   /** Ascending in both fields, so the first entry is the minimum of the last `BASE_RTT_WINDOW_MS`. */
   private rttSamples: { measuredAtMs: number; rttMs: number }[] = [];
 
+  constructor(private readonly getMinPingRttMs: () => number | null) {}
+
   get oldestSentAtMs(): number | null {
     return this.inFlightPackets.at(0)?.sentAtMs ?? null;
-  }
-
-  private get baseRttMs(): number {
-    return this.rttSamples.at(0)?.rttMs ?? 0;
   }
 
   /** Returns the packet's sequence number. */
@@ -54,7 +53,7 @@ export class SendWindow {
 
     this.inFlightPackets.splice(0, receivedPackets.length);
     const rttMs = nowMs - newestPacket.sentAtMs;
-    this.addRttSample(rttMs, nowMs);
+    this.updateBaseRtt(rttMs, nowMs);
     return { receivedAtMs: nowMs, byteCount: sumBytes(receivedPackets), queueDelayMs: rttMs - this.baseRttMs };
   }
 
@@ -77,11 +76,13 @@ export class SendWindow {
     return backlogCount >= Math.max(MIN_DECODER_BACKLOG_LIMIT, (fps * MAX_DECODER_BACKLOG_MS) / 1000);
   }
 
-  private addRttSample(rttMs: number, nowMs: number): void {
+  private updateBaseRtt(rttMs: number, nowMs: number): void {
     this.rttSamples = this.rttSamples.filter(
       (sample) => sample.rttMs < rttMs && nowMs - sample.measuredAtMs <= BASE_RTT_WINDOW_MS,
     );
     this.rttSamples.push({ measuredAtMs: nowMs, rttMs });
+    // On a link that stays slow, every packet's round trip includes its transmission time. A ping's does not.
+    this.baseRttMs = Math.min(this.rttSamples[0].rttMs, this.getMinPingRttMs() ?? Infinity);
   }
 }
 

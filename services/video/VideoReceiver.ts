@@ -10,8 +10,8 @@ import type { FrameSize } from '@/services/video/VideoDecoder';
 
 /** Repeats a request that the encoder lost, and keeps a failing decoder from making every frame a keyframe. */
 const KEYFRAME_REQUEST_INTERVAL_MS = 500;
-/** Bounds memory while a decoder draws nothing. */
-const MAX_UNDRAWN_HEADERS = 64;
+/** No H.264 decoder holds back more frames than this. */
+const MAX_UNDRAWN_PACKETS = 16;
 
 /** Passes one connection's packets to the decoder, acknowledges them, and asks for a keyframe when it needs one. */
 export class VideoReceiver {
@@ -21,7 +21,6 @@ export class VideoReceiver {
   private readonly cleanup = new CleanupList();
   private undrawnHeaders: Omit<VideoBody, 'accessUnit'>[] = [];
   private isStarted = false;
-  private hasSurface = false;
   private needsKeyframe = true;
   private keyframeRequestedAtMs = -Infinity;
 
@@ -39,13 +38,12 @@ export class VideoReceiver {
     if (this.isStarted) return;
     this.isStarted = true;
     const { videoDecoder } = this.platform;
-    this.hasSurface = videoDecoder.hasSurface();
     this.needsKeyframe = true;
     this.pictureStatus.start();
     this.cleanup.add(
       this.connection.onVideoBody((bytes) => this.receiveBody(bytes)),
       videoDecoder.onFrameDrawn((frame) => this.handleDrawnFrame(frame.sequenceNumber, frame)),
-      videoDecoder.onSurfaceChange((hasSurface) => this.handleSurfaceChange(hasSurface)),
+      videoDecoder.onSurfaceChange(() => this.handleSurfaceChange()),
       videoDecoder.onError((error) => this.handleDecoderError(error)),
     );
   }
@@ -70,19 +68,24 @@ export class VideoReceiver {
       return;
     }
 
-    if (this.hasSurface && (body.isKeyframe || !this.needsKeyframe)) {
-      this.decodeBody(body);
-    } else {
+    if (body.isKeyframe) this.needsKeyframe = false;
+    if (!this.platform.videoDecoder.hasSurface()) this.needsKeyframe = true;
+    if (this.needsKeyframe) {
       this.acknowledger.markDiscarded(body.sequenceNumber);
       this.requestKeyframe();
+    } else {
+      this.decodeBody(body);
     }
   }
 
   private decodeBody({ accessUnit, ...header }: VideoBody): void {
     const { sequenceNumber, isKeyframe } = header;
-    this.needsKeyframe = false;
     this.undrawnHeaders.push(header);
-    if (this.undrawnHeaders.length > MAX_UNDRAWN_HEADERS) this.undrawnHeaders.shift();
+    if (this.undrawnHeaders.length > MAX_UNDRAWN_PACKETS) {
+      // The decoder may be waiting for a keyframe after an error whose event was lost.
+      this.undrawnHeaders = [header];
+      this.requestKeyframe();
+    }
     this.acknowledger.markReceived(sequenceNumber);
     const decoderInput = isKeyframe ? this.prepareKeyframe(accessUnit) : accessUnit;
     this.platform.videoDecoder.decodePacket(sequenceNumber, isKeyframe, decoderInput);
@@ -113,8 +116,7 @@ export class VideoReceiver {
     });
   }
 
-  private handleSurfaceChange(hasSurface: boolean): void {
-    this.hasSurface = hasSurface;
+  private handleSurfaceChange(): void {
     this.keyframeRequestedAtMs = -Infinity;
     this.restartFromKeyframe();
   }
@@ -132,8 +134,9 @@ export class VideoReceiver {
   }
 
   private requestKeyframe(): void {
-    const nowMs = this.platform.clock.getMonotonicMs();
-    if (!this.hasSurface || nowMs - this.keyframeRequestedAtMs < KEYFRAME_REQUEST_INTERVAL_MS) return;
+    const { clock, videoDecoder } = this.platform;
+    const nowMs = clock.getMonotonicMs();
+    if (!videoDecoder.hasSurface() || nowMs - this.keyframeRequestedAtMs < KEYFRAME_REQUEST_INTERVAL_MS) return;
     this.keyframeRequestedAtMs = nowMs;
     this.connection.sendMessage({ type: 'keyframe.request', payload: {} });
   }

@@ -23,7 +23,7 @@ interface RunningStream {
  */
 export class VideoSender {
   private readonly clock: Clock;
-  private readonly window = new SendWindow();
+  private readonly window = new SendWindow(() => this.connection.getMinRoundTripMs());
   private readonly bitrateController = new BitrateController();
   private readonly receiptTimer: DeadlineTimer;
   private readonly cleanup = new CleanupList();

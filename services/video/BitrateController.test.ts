@@ -1,0 +1,137 @@
+import { BitrateController } from '@/services/video/BitrateController';
+
+/** Feeds one receipt per queue delay, `intervalMs` apart, for a link that delivers `deliveredBps`. */
+function addReceipts(controller: BitrateController, queueDelaysMs: number[], intervalMs: number, deliveredBps: number) {
+  const byteCount = (deliveredBps / 8000) * intervalMs;
+  queueDelaysMs.forEach((queueDelayMs, index) => {
+    controller.addReceipt({ receivedAtMs: index * intervalMs, byteCount, queueDelayMs });
+  });
+}
+
+/** Its bitrate is 1,700,000 bit/s. */
+function createReducedController() {
+  const controller = new BitrateController();
+  addReceipts(controller, [60, 120], 100, 2_000_000);
+  return controller;
+}
+
+test.each([
+  [720, 30, 4_000_000],
+  [720, 60, 6_000_000],
+  [1080, 24, 8_000_000],
+  [1080, 60, 12_000_000],
+] as const)('%ip at %i fps starts at %i bit/s', (shortSidePx, fps, expectedBps) => {
+  const controller = new BitrateController();
+
+  controller.setFormat({ shortSidePx, fps });
+
+  expect(controller.bitrateBps).toBe(expectedBps);
+});
+
+describe('decrease', () => {
+  test.each([
+    { queueDelaysMs: [51, 51], intervalMs: 120, expectedBps: 1_700_000 },
+    { queueDelaysMs: [50, 50], intervalMs: 120, expectedBps: 4_000_000 },
+    { queueDelaysMs: [51, 51], intervalMs: 119, expectedBps: 4_000_000 },
+    { queueDelaysMs: [51, 77], intervalMs: 60, expectedBps: 1_700_000 },
+    { queueDelaysMs: [51, 76], intervalMs: 60, expectedBps: 4_000_000 },
+    { queueDelaysMs: [60, 10, 120], intervalMs: 100, expectedBps: 4_000_000 },
+  ])('delays $queueDelaysMs, $intervalMs ms apart, give $expectedBps', ({ queueDelaysMs, intervalMs, expectedBps }) => {
+    const controller = new BitrateController();
+
+    addReceipts(controller, queueDelaysMs, intervalMs, 2_000_000);
+
+    expect(controller.bitrateBps).toBe(expectedBps);
+  });
+
+  test('one step keeps at least 35% of the bitrate', () => {
+    const controller = new BitrateController();
+
+    addReceipts(controller, [60, 500], 500, 100_000);
+
+    expect(controller.bitrateBps).toBe(1_400_000);
+  });
+
+  test('stops at a tenth of the ceiling', () => {
+    const controller = new BitrateController();
+
+    addReceipts(controller, Array(20).fill(500), 500, 100_000);
+
+    expect(controller.bitrateBps).toBe(400_000);
+  });
+
+  test.each([
+    [2_400_000, false],
+    [2_300_000, true],
+  ])('on a link of %i bit/s, isCongested is %s', (deliveredBps, expected) => {
+    const controller = new BitrateController();
+
+    addReceipts(controller, [60, 120], 100, deliveredBps);
+
+    expect(controller.isCongested).toBe(expected);
+  });
+
+  test('carries over to a new format', () => {
+    const controller = createReducedController();
+
+    controller.setFormat({ shortSidePx: 1080, fps: 30 });
+
+    expect(controller.bitrateBps).toBe(1_700_000);
+  });
+});
+
+describe('increase', () => {
+  test.each([
+    { queueDelaysMs: [8, 8], intervalMs: 250, expectedBps: 2_720_000 },
+    { queueDelaysMs: [8, 9], intervalMs: 250, expectedBps: 2_125_000 },
+    { queueDelaysMs: [13, 40], intervalMs: 250, expectedBps: 2_125_000 },
+    { queueDelaysMs: [14, 40], intervalMs: 250, expectedBps: 1_700_000 },
+    { queueDelaysMs: [0, 0], intervalMs: 249, expectedBps: 1_700_000 },
+  ])('delays $queueDelaysMs, $intervalMs ms apart, give $expectedBps', ({ queueDelaysMs, intervalMs, expectedBps }) => {
+    const controller = createReducedController();
+
+    addReceipts(controller, queueDelaysMs, intervalMs, 1_700_000);
+
+    expect(controller.bitrateBps).toBe(expectedBps);
+  });
+
+  test.each([
+    [1_180_000, 1_700_000],
+    [1_200_000, 2_720_000],
+  ])('needs 70%% of the bitrate in use: %i bit/s gives %i', (deliveredBps, expectedBps) => {
+    const controller = createReducedController();
+
+    addReceipts(controller, [0, 0], 250, deliveredBps);
+
+    expect(controller.bitrateBps).toBe(expectedBps);
+  });
+});
+
+describe('thermal throttling', () => {
+  test('halves the ceiling', () => {
+    const controller = new BitrateController();
+
+    controller.setThermalThrottled(true);
+    addReceipts(controller, [0, 0, 0], 250, 2_000_000);
+
+    expect(controller.bitrateBps).toBe(2_000_000);
+  });
+
+  test('halves a reduced bitrate once, however often it is reported', () => {
+    const controller = createReducedController();
+
+    controller.setThermalThrottled(true);
+    controller.setThermalThrottled(true);
+
+    expect(controller.bitrateBps).toBe(850_000);
+  });
+
+  test('is undone when the phone cools', () => {
+    const controller = new BitrateController();
+    controller.setThermalThrottled(true);
+
+    controller.setThermalThrottled(false);
+
+    expect(controller.bitrateBps).toBe(4_000_000);
+  });
+});

@@ -1,0 +1,246 @@
+import { recordDraws, summarizeDraws } from '@/test/video/drawStatistics';
+import { startVideoStream } from '@/test/video/startVideoStream';
+
+async function startSteadyStream() {
+  const stream = await startVideoStream();
+  const { clock, decoder } = stream;
+  const draws = recordDraws(decoder, clock);
+  await clock.advanceTime(1010);
+
+  async function measurePicture(durationMs: number) {
+    const startMs = clock.getMonotonicMs();
+    await clock.advanceTime(durationMs);
+    return summarizeDraws(draws, startMs, startMs + durationMs);
+  }
+
+  return { ...stream, measurePicture };
+}
+
+describe('flow control', () => {
+  test('a clean link carries every frame at the full bitrate', async () => {
+    const { source, measurePicture } = await startSteadyStream();
+
+    expect((await measurePicture(5000)).fps).toBe(30);
+    expect(source).toMatchObject({ bitrateBps: 4_000_000, keyframeCount: 1 });
+  });
+
+  test('the picture stays live when the link falls to 1.5 Mbit/s', async () => {
+    const { link, measurePicture } = await startSteadyStream();
+
+    link.bitsPerSecond = 1_500_000;
+    const { p95AgeMs, fps } = await measurePicture(5000);
+
+    expect(p95AgeMs).toBeLessThan(200);
+    expect(fps).toBeGreaterThanOrEqual(25);
+  });
+
+  test('skipping frames needs no keyframe', async () => {
+    const { clock, link, source, failedOperations } = await startSteadyStream();
+
+    link.bitsPerSecond = 500_000;
+    await clock.advanceTime(5000);
+
+    expect(source.keyframeCount).toBe(1);
+    expect(failedOperations).toEqual([]);
+  });
+
+  test('the full bitrate returns within 2 s of the link', async () => {
+    const { clock, link, source } = await startSteadyStream();
+    link.bitsPerSecond = 1_500_000;
+    await clock.advanceTime(5000);
+
+    link.bitsPerSecond = 20_000_000;
+    await clock.advanceTime(2000);
+
+    expect(source.bitrateBps).toBe(4_000_000);
+  });
+
+  test('the monitor learns that a slow link has cost bitrate', async () => {
+    const { clock, link, stores } = await startSteadyStream();
+
+    link.bitsPerSecond = 1_500_000;
+    await clock.advanceTime(3000);
+
+    expect(stores.video.getState().linkQuality).toBe('fair');
+  });
+
+  test('delay does not build up on a link slower than the lowest bitrate', async () => {
+    const { clock, link, measurePicture } = await startSteadyStream();
+
+    link.bitsPerSecond = 250_000;
+    await clock.advanceTime(60_000);
+
+    expect((await measurePicture(5000)).p95AgeMs).toBeLessThan(300);
+  });
+
+  test('brief stalls do not lower the bitrate', async () => {
+    const { clock, link, source } = await startSteadyStream();
+    const setBitrate = jest.spyOn(source, 'setBitrate');
+
+    for (let stallIndex = 0; stallIndex < 5; stallIndex++) {
+      link.delayMs = 150;
+      await clock.advanceTime(34);
+      link.delayMs = 2;
+      await clock.advanceTime(966);
+    }
+
+    expect(setBitrate).not.toHaveBeenCalled();
+  });
+
+  test('a long round trip alone costs neither frames nor bitrate', async () => {
+    const { clock, link, source, measurePicture } = await startSteadyStream();
+
+    link.delayMs = 150;
+    await clock.advanceTime(10_000);
+
+    expect((await measurePicture(2000)).fps).toBe(30);
+    expect(source.bitrateBps).toBe(4_000_000);
+  });
+
+  test('delay and the decoder queue stay flat for 10 min of 30 fps into a decoder that manages 20', async () => {
+    const { clock, source, decoder, measurePicture } = await startSteadyStream();
+    source.maxPacketBytes = 100;
+    decoder.decodeDurationMs = 50;
+    let maxQueuedPacketCount = 0;
+    decoder.onFrameDrawn(() => (maxQueuedPacketCount = Math.max(maxQueuedPacketCount, decoder.queuedPacketCount)));
+
+    await clock.advanceTime(590_000);
+    const { p95LatencyMs, fps } = await measurePicture(10_000);
+
+    expect(p95LatencyMs).toBeLessThan(250);
+    expect(fps).toBe(20);
+    expect(maxQueuedPacketCount).toBeLessThanOrEqual(4);
+  });
+
+  test('thermal throttling halves the bitrate of the running encoder', async () => {
+    const { sender, source } = await startSteadyStream();
+
+    sender.setThermalThrottled(true);
+
+    expect(source.bitrateBps).toBe(2_000_000);
+  });
+});
+
+describe('frame credits', () => {
+  test('a fast encoder holds one credit', async () => {
+    const { source } = await startSteadyStream();
+
+    expect(source.creditCount).toBe(1);
+  });
+
+  test('an encoder that takes 90 ms still gets every frame', async () => {
+    const { clock, source, measurePicture } = await startSteadyStream();
+
+    source.encodeDelayMs = 90;
+    await clock.advanceTime(1000);
+
+    expect((await measurePicture(2000)).fps).toBe(30);
+  });
+
+  test('frames that the encoder drops return their credits', async () => {
+    const { source, measurePicture } = await startSteadyStream();
+
+    source.pendingDropCount = 10;
+
+    expect((await measurePicture(1000)).fps).toBe(20);
+  });
+
+  test.each([
+    { lostEventCount: 1, encodeDelayMs: 0 },
+    { lostEventCount: 1, encodeDelayMs: 50 },
+    { lostEventCount: 3, encodeDelayMs: 90 },
+  ])('the frame rate returns after a $encodeDelayMs ms encoder loses $lostEventCount events', async (options) => {
+    const { clock, source, measurePicture } = await startSteadyStream();
+    source.encodeDelayMs = options.encodeDelayMs;
+    await clock.advanceTime(1000);
+
+    source.pendingLostEventCount = options.lostEventCount;
+    await clock.advanceTime(2000);
+
+    expect((await measurePicture(1000)).fps).toBe(30);
+  });
+
+  test('the picture resumes at once after a long interruption', async () => {
+    const { clock, source, measurePicture } = await startSteadyStream();
+    source.isPaused = true;
+    await clock.advanceTime(60_000);
+
+    source.isPaused = false;
+
+    expect((await measurePicture(1000)).fps).toBe(30);
+  });
+
+  test('no credit is replaced while the link is stalled', async () => {
+    const { clock, source, cameraEnd } = await startSteadyStream();
+    cameraEnd.losesVideoBodies = true;
+    await clock.advanceTime(200);
+    const grantFrameCredit = jest.spyOn(source, 'grantFrameCredit');
+
+    await clock.advanceTime(2500);
+
+    expect(grantFrameCredit).not.toHaveBeenCalled();
+  });
+});
+
+describe('the receipt timeout', () => {
+  test.each([
+    [2999, false],
+    [3001, true],
+  ])('%i ms after an unacknowledged packet, isClosed is %s', async (elapsedMs, expected) => {
+    const { clock, source, cameraEnd } = await startSteadyStream();
+    cameraEnd.losesVideoBodies = true;
+    await clock.advanceUntilResolved(new Promise((resolve) => source.onPacket(resolve)));
+
+    await clock.advanceTime(elapsedMs);
+
+    expect(cameraEnd.isClosed).toBe(expected);
+  });
+
+  test('does not apply to the packets of a stopped stream', async () => {
+    const { clock, link, sender, cameraEnd } = await startSteadyStream();
+    link.delayMs = 200;
+    await clock.advanceTime(100);
+
+    await sender.stop();
+    await clock.advanceTime(10_000);
+    await sender.start({ shortSidePx: 720, fps: 30 });
+    await clock.advanceTime(1000);
+
+    expect(cameraEnd.isClosed).toBe(false);
+  });
+});
+
+describe('start and stop', () => {
+  test('a new format replaces the stream while packets are in flight', async () => {
+    const { clock, link, sender, stores, measurePicture } = await startSteadyStream();
+    link.delayMs = 15;
+    await clock.advanceTime(30);
+
+    await sender.start({ shortSidePx: 1080, fps: 60 });
+    await clock.advanceTime(100);
+
+    expect(stores.video.getState().frameLayout).toMatchObject({ width: 1920, height: 1080 });
+    expect((await measurePicture(1000)).fps).toBe(60);
+  });
+
+  test('stopping both ends leaves no listener, timer or stream', async () => {
+    const { clock, sender, receiver, source, decoder, cameraEnd, monitorEnd } = await startVideoStream();
+    await clock.advanceTime(1020);
+
+    await sender.stop();
+    receiver.stop();
+
+    expect(source).toMatchObject({ streamFormat: null, streamListenerCount: 0 });
+    expect([decoder.listenerCount, cameraEnd.listenerCount, monitorEnd.listenerCount]).toEqual([0, 0, 0]);
+    expect(clock.timerCount).toBe(0);
+  });
+
+  test('start rejects when the encoder fails, and leaves no listener', async () => {
+    const { sender, source, cameraEnd } = await startVideoStream();
+    jest.spyOn(source, 'startStream').mockRejectedValue(new Error('encoder failed'));
+
+    await expect(sender.start({ shortSidePx: 720, fps: 30 })).rejects.toThrow('encoder failed');
+
+    expect([source.streamListenerCount, cameraEnd.listenerCount]).toEqual([0, 0]);
+  });
+});
