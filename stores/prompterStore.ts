@@ -60,3 +60,9 @@ export function isAtScriptEnd(state: PrompterState): boolean {
 export function getRemainingSec({ timeline, lineIndex }: PrompterState): number {
   return Math.round(getRemainingMs(timeline, lineIndex) / 1000);
 }
+
+/** Null at the end of the script. */
+export function getReadingLineText({ script, layout, lineIndex }: PrompterState): string | null {
+  const line = layout.lines.at(lineIndex);
+  return script && line ? script.text.slice(line.start, line.end) : null;
+}

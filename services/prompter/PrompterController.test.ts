@@ -1,6 +1,6 @@
-import { getRemainingSec, isAtScriptEnd } from '@/stores/prompterStore';
+import { getReadingLineText, getRemainingSec, isAtScriptEnd } from '@/stores/prompterStore';
 import { FakeClock } from '@/test/FakeClock';
-import { createTestPrompter, getReadingLineText } from '@/test/prompter/createTestPrompter';
+import { createTestPrompter } from '@/test/prompter/createTestPrompter';
 import { createNumberedWords } from '@/test/prompter/scriptSamples';
 
 /** One word a line, so that each line takes 1 s at 60 wpm. */
@@ -33,11 +33,11 @@ class FrameAlignedClock extends FakeClock {
 
 describe('playback', () => {
   test('opens paused on the first line', async () => {
-    const { stores, clock } = openPrompter();
+    const { clock, getState } = openPrompter();
 
     await clock.advanceTime(5000);
 
-    expect(getReadingLineText(stores)).toBe('word1');
+    expect(getReadingLineText(getState())).toBe('word1');
   });
 
   test.each([
@@ -45,9 +45,9 @@ describe('playback', () => {
     [1000, 'word2'],
     [4500, 'word5'],
   ])('after %i ms at one line per second, the reading line is %s', async (elapsedMs, expectedText) => {
-    const { stores } = await playPrompter(elapsedMs);
+    const { getState } = await playPrompter(elapsedMs);
 
-    expect(getReadingLineText(stores)).toBe(expectedText);
+    expect(getReadingLineText(getState())).toBe(expectedText);
   });
 
   test.each([
@@ -70,23 +70,23 @@ describe('playback', () => {
   });
 
   test('resumes with the rest of the line duration after a pause', async () => {
-    const { controller, stores, clock } = await playPrompter(1600);
+    const { controller, clock, getState } = await playPrompter(1600);
     controller.togglePlayback();
     await clock.advanceTime(30_000);
 
     controller.togglePlayback();
     await clock.advanceTime(450);
 
-    expect(getReadingLineText(stores)).toBe('word3');
+    expect(getReadingLineText(getState())).toBe('word3');
   });
 
   test('applies a new speed from the current position', async () => {
-    const { controller, stores, clock } = await playPrompter(2000);
+    const { controller, clock, getState } = await playPrompter(2000);
 
     controller.changePrefs({ speedWpm: 120 });
     await clock.advanceTime(2000);
 
-    expect(getReadingLineText(stores)).toBe('word7');
+    expect(getReadingLineText(getState())).toBe('word7');
   });
 
   test('reports the time left', async () => {
@@ -110,9 +110,9 @@ describe('playback', () => {
   });
 
   test('plays a script that has no words at one word a line', async () => {
-    const { stores } = await playPrompter(1000, { bodies: ['🎬\n👋\n❤️'] });
+    const { getState } = await playPrompter(1000, { bodies: ['🎬\n👋\n❤️'] });
 
-    expect(getReadingLineText(stores)).toBe('👋');
+    expect(getReadingLineText(getState())).toBe('👋');
   });
 
   test('pauses when the app leaves the foreground', async () => {
@@ -134,15 +134,15 @@ describe('playback', () => {
 
 describe('position', () => {
   test('field case: the same word stays on the reading line from 32 to 72 pt and through a rotation', () => {
-    const { controller, stores } = openPrompter({ bodies: [createNumberedWords(300)] });
+    const { controller, getState } = openPrompter({ bodies: [createNumberedWords(300)] });
     controller.stepLine(20);
-    const [word] = getReadingLineText(stores).split(' ');
+    const [word] = getReadingLineText(getState()).split(' ');
 
     controller.changePrefs({ fontPt: 72 });
-    expect(getReadingLineText(stores)).toBe(word);
+    expect(getReadingLineText(getState())).toBe(word);
     controller.setColumnWidth(900);
 
-    expect(getReadingLineText(stores).split(' ')).toContain(word);
+    expect(getReadingLineText(getState()).split(' ')).toContain(word);
   });
 
   test('does not drift over repeated size changes', () => {
@@ -155,39 +155,39 @@ describe('position', () => {
   });
 
   test('holds the script during a drag', async () => {
-    const { controller, stores, clock, getState } = await playPrompter(6000);
+    const { controller, clock, getState } = await playPrompter(6000);
 
     controller.dragScript(getState().layout.lines[2].topDp + 10);
     await clock.advanceTime(3000);
 
-    expect(getReadingLineText(stores)).toBe('word3');
+    expect(getReadingLineText(getState())).toBe('word3');
   });
 
   test('field case: dragging back while playing continues from where it was released', async () => {
-    const { controller, stores, clock, getState } = await playPrompter(6000);
+    const { controller, clock, getState } = await playPrompter(6000);
 
     controller.dragScript(getState().layout.lines[2].topDp);
     controller.endDrag();
     await clock.advanceTime(1000);
 
-    expect(getReadingLineText(stores)).toBe('word4');
+    expect(getReadingLineText(getState())).toBe('word4');
   });
 
   test('stays on the first line when stepping back from it', () => {
-    const { controller, stores } = openPrompter();
+    const { controller, getState } = openPrompter();
 
     controller.stepLine(-1);
 
-    expect(getReadingLineText(stores)).toBe('word1');
+    expect(getReadingLineText(getState())).toBe('word1');
   });
 
   test('reopens where it was closed', async () => {
-    const { controller, stores } = await playPrompter(3000);
+    const { controller, getState } = await playPrompter(3000);
 
     controller.closePrompter();
     controller.openPrompter();
 
-    expect(getReadingLineText(stores)).toBe('word4');
+    expect(getReadingLineText(getState())).toBe('word4');
   });
 });
 
@@ -207,12 +207,12 @@ describe('scripts', () => {
   });
 
   test('shows a script that is created while it is open', async () => {
-    const { stores, clock } = openPrompter({ bodies: [] });
+    const { stores, clock, getState } = openPrompter({ bodies: [] });
 
     stores.scripts.setState({ scripts: [{ id: 'new', title: 'New', body: 'Hello' }] });
     await clock.advanceTime(300);
 
-    expect(getReadingLineText(stores)).toBe('Hello');
+    expect(getReadingLineText(getState())).toBe('Hello');
   });
 
   test('field case: 510 Han characters with no space wrap, and count as 300 words', () => {
@@ -231,11 +231,11 @@ describe('scripts', () => {
   });
 
   test('continues at word 150 when Pro is bought at the limit', async () => {
-    const { stores } = await playPrompter(151_000, { bodies: [createNumberedWords(300)], isPro: false });
+    const { stores, getState } = await playPrompter(151_000, { bodies: [createNumberedWords(300)], isPro: false });
 
     stores.entitlement.setState({ pro: true });
 
-    expect(getReadingLineText(stores)).toContain('word150');
+    expect(getReadingLineText(getState())).toContain('word150');
   });
 
   test('applies the free limit in Rehearse', () => {
@@ -247,14 +247,14 @@ describe('scripts', () => {
   });
 
   test('does not carry the position of a rehearsal to the monitor', () => {
-    const { controller, stores } = createTestPrompter({ bodies: [TEN_LINES] });
+    const { controller, getState } = createTestPrompter({ bodies: [TEN_LINES] });
     controller.startRehearsal('script0');
     controller.stepLine(4);
 
     controller.endRehearsal();
     controller.openPrompter();
 
-    expect(getReadingLineText(stores)).toBe('word1');
+    expect(getReadingLineText(getState())).toBe('word1');
   });
 });
 

@@ -41,7 +41,9 @@ export class PrompterController {
     this.voicePacer = new VoicePacer(context, this.playback);
     this.recording = new ScriptedRecording(context, this.playback, recordingCommands);
 
-    context.stores.session.subscribe(({ sessionId }, previous) => {
+    context.stores.session.subscribe(({ sessionId, endReason }, previous) => {
+      // After a lost link the camera may still be recording, so the reader keeps the script.
+      if (endReason !== previous.endReason && endReason !== null && endReason !== 'linkLost') this.playback.pause();
       if (sessionId === null && previous.sessionId !== null) this.closePrompter();
     });
     context.platform.appLifecycle.onForegroundChange((isForeground) => {

@@ -35,7 +35,7 @@ export class ScriptedRecording {
 
   startRecording(): void {
     this.dismissShortfall();
-    void this.commands.startRecording();
+    this.commands.startRecording();
   }
 
   dismissShortfall(): void {
@@ -47,8 +47,8 @@ export class ScriptedRecording {
     if (!this.canCommandCamera()) return;
     const { session, prompter } = this.context.stores;
     const { recordingPhase, countdown } = session.getState();
-    if (countdown !== null) void this.commands.cancelCountdown();
-    else if (recordingPhase !== 'idle') void this.commands.stopRecording();
+    if (countdown !== null) this.commands.cancelCountdown();
+    else if (recordingPhase !== 'idle') this.commands.stopRecording();
     else if (prompter.getState().capacityShortfall !== null) this.startRecording();
     else this.requestRecording();
   }
@@ -64,7 +64,7 @@ export class ScriptedRecording {
     this.playback.pause();
     this.playback.seekToOffset(takeStart?.characterOffset ?? 0);
     if (isAfterTake) this.startRecording();
-    else void this.commands.retakeRecording();
+    else this.commands.retakeRecording();
   }
 
   private canCommandCamera(): boolean {

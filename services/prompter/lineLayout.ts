@@ -12,6 +12,7 @@ const PARAGRAPH_GAP_EM = 0.5;
 const MAX_LINE_WIDTH_EM = 16;
 /** A word wider than the column is drawn smaller, down to this scale. A longer one is split. */
 const MIN_WORD_SCALE = 0.5;
+const OVERSCAN_LINE_COUNT = 3;
 
 export interface PrompterLine {
   start: number;
@@ -96,4 +97,18 @@ export function getLineOffset({ lines }: LineLayout, lineIndex: number): number 
 
 export function getLineTopDp({ lines, endTopDp }: LineLayout, lineIndex: number): number {
   return lines[lineIndex]?.topDp ?? endTopDp;
+}
+
+/** The lines in a viewport whose reading line shows `lineIndex`, and a few on each side that may scroll in next. */
+export function findRenderedLineIndices(
+  { lines, lineHeightDp }: LineLayout,
+  lineIndex: number,
+  readingLineTopDp: number,
+  viewportHeightDp: number,
+): number[] {
+  const topIndex = lineIndex - Math.ceil(readingLineTopDp / lineHeightDp);
+  const firstIndex = Math.max(0, topIndex - OVERSCAN_LINE_COUNT);
+  const bottomIndex = Math.max(lineIndex, topIndex + Math.ceil(viewportHeightDp / lineHeightDp));
+  const lastIndex = Math.min(lines.length, bottomIndex + OVERSCAN_LINE_COUNT);
+  return Array.from({ length: lastIndex - firstIndex + 1 }, (_, index) => firstIndex + index);
 }

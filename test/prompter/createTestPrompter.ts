@@ -5,12 +5,6 @@ import { createAppStores } from '@/stores/createAppStores';
 import { FakeClock } from '@/test/FakeClock';
 import { MemoryStorage } from '@/test/MemoryStorage';
 
-export function getReadingLineText(stores) {
-  const { script, layout, lineIndex } = stores.prompter.getState();
-  const line = layout.lines[lineIndex];
-  return line ? script.text.slice(line.start, line.end) : null;
-}
-
 /** A teleprompter without a camera, not yet open. Each of `bodies` is a script, with the id "script0" and so on. */
 export function createTestPrompter({ bodies, isPro = true, prefs = {}, clock = new FakeClock() }) {
   const keys = new EventChannel();

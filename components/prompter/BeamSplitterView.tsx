@@ -1,0 +1,89 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { FullScreenScript } from '@/components/prompter/FullScreenScript';
+import { ScriptProgress } from '@/components/prompter/ScriptProgress';
+import { RecordingBorder } from '@/components/session/RecordingBorder';
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { useFlipStyle } from '@/hooks/prompter/useFlipStyle';
+import { useTimeLeftLabel } from '@/hooks/prompter/useTimeLeftLabel';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
+import { useLogicalInsets } from '@/hooks/useLogicalInsets';
+import { useRuntime } from '@/hooks/useRuntime';
+import { usePrompterStore } from '@/hooks/useStores';
+import { liveColors, spacing } from '@/styles/designTokens';
+
+interface BeamSplitterViewProps {
+  status: ReactNode;
+  warnings: ReactNode;
+  countdown: ReactNode;
+  /** Not flipped: they are pressed on the phone, not read in the glass. */
+  actions: ReactNode;
+}
+
+/** Full-screen text on black. Everything that is read through the glass flips together. */
+export function BeamSplitterView({ status, warnings, countdown, actions }: BeamSplitterViewProps): ReactElement {
+  const { t } = useTranslation();
+  const { prompterController } = useRuntime();
+  const isPlaying = usePrompterStore((state) => state.isPlaying);
+  const isLandscape = useIsLandscape();
+  const { top, bottom, start, end } = useLogicalInsets();
+  const flipStyle = useFlipStyle();
+  const timeLeft = useTimeLeftLabel();
+
+  return (
+    <View
+      style={[
+        styles.screen,
+        isLandscape && styles.row,
+        { paddingTop: top, paddingBottom: bottom, paddingStart: start, paddingEnd: end },
+      ]}
+    >
+      <View testID="beam-splitter-content" style={[styles.fill, flipStyle]}>
+        <View style={styles.status}>{status}</View>
+        <FullScreenScript />
+        <View style={styles.footer}>
+          {warnings}
+          <View style={styles.progress}>
+            <AppText variant="labelLarge" color="onSurfaceVariant" isTabular>
+              {timeLeft}
+            </AppText>
+            <ScriptProgress style={styles.fill} />
+          </View>
+        </View>
+        {countdown}
+      </View>
+      <View style={[styles.actions, !isLandscape && styles.row]}>
+        {actions}
+        <IconButton
+          variant="tonal"
+          icon={isPlaying ? 'pause' : 'play-arrow'}
+          label={isPlaying ? t('prompter.pause') : t('prompter.play')}
+          onPress={() => prompterController.togglePlayback()}
+        />
+      </View>
+      <RecordingBorder />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { position: 'absolute', inset: 0, backgroundColor: liveColors.background },
+  row: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  // Its minimum height keeps the reading line still when the recording time appears.
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: 56,
+    padding: spacing.md,
+  },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  actions: { alignItems: 'center', justifyContent: 'center', gap: spacing.lg, padding: spacing.sm },
+});

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Dialog } from '@/components/ui/Dialog';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useRuntime } from '@/hooks/useRuntime';
+import { usePrompterStore } from '@/hooks/useStores';
+
+const MESSAGE_KEYS = {
+  storage: 'prompter.capacity.storage',
+  battery: 'prompter.capacity.battery',
+  freeTime: 'prompter.capacity.freeTime',
+} as const;
+
+export function CapacityDialog(): ReactElement | null {
+  const { t } = useTranslation();
+  const { prompterController } = useRuntime();
+  const { formatDuration, formatClock } = useFormatters();
+  const shortfall = usePrompterStore((state) => state.capacityShortfall);
+  if (shortfall === null) return null;
+
+  const { resource, requiredSec, availableSec } = shortfall;
+  // Two durations within the same minute need their seconds to differ.
+  const formatTime = formatDuration(requiredSec) === formatDuration(availableSec) ? formatClock : formatDuration;
+  return (
+    <Dialog
+      isOpen
+      title={t('prompter.capacity.title')}
+      message={t(MESSAGE_KEYS[resource], { required: formatTime(requiredSec), available: formatTime(availableSec) })}
+      confirmAction={{
+        label: t('prompter.capacity.recordAnyway'),
+        onPress: () => prompterController.recordDespiteShortfall(),
+      }}
+      onClose={() => prompterController.dismissShortfall()}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { usePrompterStore } from '@/hooks/useStores';
+import { spacing } from '@/styles/designTokens';
+
+/** Replaces the text when there is no script, or when the selected one is empty. */
+export function NoScriptState({ onChooseScript }: { onChooseScript(): void }): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const scriptId = usePrompterStore((state) => state.script?.id);
+  // Leaving Rehearse first keeps the editor from opening a second one above it.
+  const openRoute = usePrompterStore((state) => state.isRehearsing) ? router.replace : router.push;
+
+  return (
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      {scriptId === undefined ? (
+        <EmptyState
+          isCompact
+          icon="description"
+          title={t('prompter.noScripts.title')}
+          message={t('prompter.noScripts.message')}
+          actionLayout="row"
+          primaryAction={{ icon: 'add', label: t('prompter.picker.new'), onPress: () => router.push('/script/new') }}
+        />
+      ) : (
+        <EmptyState
+          isCompact
+          icon="description"
+          title={t('prompter.emptyScript')}
+          message={t('prompter.noScripts.message')}
+          actionLayout="row"
+          primaryAction={{ label: t('prompter.picker.edit'), onPress: () => openRoute(`/script/${scriptId}`) }}
+          secondaryAction={{ label: t('prompter.picker.title'), onPress: onChooseScript }}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, padding: spacing.sm, paddingBottom: spacing.lg },
+});

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { ProBadge } from '@/components/ui/ProBadge';
+import { Switch } from '@/components/ui/Switch';
+import { spacing } from '@/styles/designTokens';
+
+interface OptionSwitchProps {
+  label: string;
+  hint?: string;
+  value: boolean;
+  onChange(value: boolean): void;
+  hasProBadge?: boolean;
+}
+
+export function OptionSwitch({ label, hint, value, onChange, hasProBadge }: OptionSwitchProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.texts}>
+        <AppText>{label}</AppText>
+        {hint !== undefined && (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {hint}
+          </AppText>
+        )}
+      </View>
+      {hasProBadge && <ProBadge />}
+      <Switch label={hasProBadge ? t('common.proFeature', { label }) : label} value={value} onChange={onChange} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,127 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { ScriptTitleButton } from '@/components/prompter/ScriptTitleButton';
+import { Stepper } from '@/components/prompter/Stepper';
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { useTimeLeftLabel } from '@/hooks/prompter/useTimeLeftLabel';
+import { useRuntime } from '@/hooks/useRuntime';
+import { usePrefsStore, usePrompterStore } from '@/hooks/useStores';
+import { FONT_PT_RANGE, SPEED_WPM_RANGE } from '@/services/prompter/prompterPrefs';
+import { darkColors, liveColors, radius, spacing } from '@/styles/designTokens';
+
+/** Below this window width, Restart moves to the first row. */
+const MIN_REGULAR_WIDTH_DP = 360;
+
+export type PrompterSheet = 'scriptPicker' | 'prompterOptions';
+
+interface PrompterControlsProps {
+  onOpenSheet(sheet: PrompterSheet): void;
+}
+
+/** The whole panel while paused, and only Pause with the time left while playing. */
+export function PrompterControls(props: PrompterControlsProps): ReactElement {
+  const isPlaying = usePrompterStore((state) => state.isPlaying);
+  return isPlaying ? <PlayingControls /> : <PausedControls {...props} />;
+}
+
+function PlayingControls(): ReactElement {
+  const { t } = useTranslation();
+  const { prompterController } = useRuntime();
+
+  return (
+    <View style={styles.pill}>
+      <IconButton icon="pause" label={t('prompter.pause')} onPress={() => prompterController.togglePlayback()} />
+      <AppText variant="labelLarge" isTabular>
+        {useTimeLeftLabel()}
+      </AppText>
+    </View>
+  );
+}
+
+function PausedControls({ onOpenSheet }: PrompterControlsProps): ReactElement {
+  const { t } = useTranslation();
+  const { prompterController } = useRuntime();
+  const { speedWpm, fontPt, mirrored } = usePrefsStore((prefs) => prefs.prompter);
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH_DP;
+  const restartButton = (
+    <IconButton icon="replay" label={t('prompter.restart')} onPress={() => prompterController.restartScript()} />
+  );
+
+  return (
+    <View style={styles.panel}>
+      <View style={[styles.group, styles.scriptGroup]}>
+        <ScriptTitleButton onPress={() => onOpenSheet('scriptPicker')} />
+        {isNarrow && restartButton}
+        <IconButton
+          icon="flip"
+          label={t('prompter.mirror')}
+          diameter={40}
+          isSelected={mirrored}
+          onPress={() => prompterController.changePrefs({ mirrored: !mirrored })}
+        />
+        <IconButton
+          icon="more-vert"
+          label={t('prompter.options.title')}
+          diameter={40}
+          onPress={() => onOpenSheet('prompterOptions')}
+        />
+      </View>
+      <View style={[styles.group, styles.playbackGroup]}>
+        <IconButton
+          variant="filled"
+          icon="play-arrow"
+          label={t('prompter.play')}
+          onPress={() => prompterController.togglePlayback()}
+        />
+        {!isNarrow && restartButton}
+        <Stepper
+          value={speedWpm}
+          range={SPEED_WPM_RANGE}
+          unitLabel={t('prompter.speedUnit')}
+          decreaseLabel={t('prompter.slower')}
+          increaseLabel={t('prompter.faster')}
+          onStep={(stepCount) => prompterController.stepSpeed(stepCount)}
+        />
+        <View style={styles.divider} />
+        <Stepper
+          value={fontPt}
+          range={FONT_PT_RANGE}
+          unitLabel={t('prompter.sizeUnit')}
+          decreaseLabel={t('prompter.smaller')}
+          increaseLabel={t('prompter.larger')}
+          onStep={(stepCount) => prompterController.stepFontSize(stepCount)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The groups share one row where the panel is wide enough.
+  panel: {
+    alignSelf: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    width: '100%',
+    maxWidth: 720,
+    padding: spacing.sm,
+    borderRadius: radius.card,
+    backgroundColor: liveColors.sheet,
+  },
+  group: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
+  scriptGroup: { flexBasis: 250 },
+  playbackGroup: { flexBasis: 350 },
+  pill: {
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingEnd: spacing.lg,
+    borderRadius: radius.full,
+    backgroundColor: liveColors.sheet,
+  },
+  divider: { width: 1, height: spacing.xl, backgroundColor: darkColors.outlineVariant },
+});

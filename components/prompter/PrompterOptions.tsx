@@ -1,0 +1,158 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { OptionSwitch } from '@/components/prompter/OptionSwitch';
+import { AppText } from '@/components/ui/AppText';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Slider } from '@/components/ui/Slider';
+import { useLensEdge } from '@/hooks/prompter/useLensEdge';
+import { useTimeLeftLabel } from '@/hooks/prompter/useTimeLeftLabel';
+import { useIsPro } from '@/hooks/useIsPro';
+import { useRuntime } from '@/hooks/useRuntime';
+import { usePrefsStore, usePrompterStore, useSessionStore } from '@/hooks/useStores';
+import { isFeatureLocked } from '@/services/billing/proFeatures';
+import { LENS_EDGES } from '@/services/prompter/prompterPrefs';
+import { spacing } from '@/styles/designTokens';
+
+const LENS_EDGE_LABEL_KEYS = {
+  top: 'prompter.options.top',
+  bottom: 'prompter.options.bottom',
+  left: 'prompter.options.left',
+  right: 'prompter.options.right',
+} as const;
+
+/** Shows only what applies: Rehearse has no picture, and a mirrored screen has no recording or microphone. */
+export function PrompterOptions(): ReactElement {
+  const isRehearsing = usePrompterStore((state) => state.isRehearsing);
+  const isCameraMode = useSessionStore((session) => session.mode === 'camera');
+
+  return (
+    <View style={styles.options}>
+      {!isRehearsing && <LensEdgeOption />}
+      {!isRehearsing && isCameraMode && <RecordingOptions />}
+      <BeamSplitterOptions />
+      <PositionSlider />
+    </View>
+  );
+}
+
+function LensEdgeOption(): ReactElement {
+  const { t } = useTranslation();
+  const { lensEdge, setLensEdge } = useLensEdge();
+  const options = LENS_EDGES.map((value) => ({ value, label: t(LENS_EDGE_LABEL_KEYS[value]) }));
+
+  return (
+    <>
+      <AppText variant="label" color="onSurfaceVariant">
+        {t('prompter.options.lensEdge')}
+      </AppText>
+      <SegmentedControl
+        label={t('prompter.options.lensEdge')}
+        options={options}
+        value={lensEdge}
+        onChange={setLensEdge}
+      />
+    </>
+  );
+}
+
+function RecordingOptions(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { prompterController } = useRuntime();
+  const { followsRecording, followsVoice } = usePrefsStore((prefs) => prefs.prompter);
+  const isVoiceLocked = isFeatureLocked('voicePacing', useIsPro());
+
+  function setFollowsVoice(value: boolean): void {
+    if (isVoiceLocked) router.push('/paywall');
+    else prompterController.changePrefs({ followsVoice: value });
+  }
+
+  return (
+    <>
+      <OptionSwitch
+        label={t('prompter.options.followRecording')}
+        hint={t('prompter.options.followRecordingHint')}
+        value={followsRecording}
+        onChange={(value) => prompterController.changePrefs({ followsRecording: value })}
+      />
+      <OptionSwitch
+        label={t('prompter.options.followVoice')}
+        hint={t('prompter.options.followVoiceHint')}
+        hasProBadge={isVoiceLocked}
+        value={followsVoice && !isVoiceLocked}
+        onChange={setFollowsVoice}
+      />
+    </>
+  );
+}
+
+function BeamSplitterOptions(): ReactElement {
+  const { t } = useTranslation();
+  const { prompterController } = useRuntime();
+  const { usesBeamSplitter, mirrored, isFlippedVertically } = usePrefsStore((prefs) => prefs.prompter);
+
+  return (
+    <>
+      <OptionSwitch
+        label={t('prompter.options.beamSplitter')}
+        hint={t('prompter.options.beamSplitterHint')}
+        value={usesBeamSplitter}
+        onChange={(value) => prompterController.setBeamSplitter(value)}
+      />
+      {usesBeamSplitter && (
+        <View style={styles.flips}>
+          <OptionSwitch
+            label={t('prompter.options.flipHorizontally')}
+            value={mirrored}
+            onChange={(value) => prompterController.changePrefs({ mirrored: value })}
+          />
+          <OptionSwitch
+            label={t('prompter.options.flipVertically')}
+            value={isFlippedVertically}
+            onChange={(value) => prompterController.changePrefs({ isFlippedVertically: value })}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+/** Reaches any part of a long script faster than dragging does. */
+function PositionSlider(): ReactElement {
+  const { t } = useTranslation();
+  const { prompterController } = useRuntime();
+  const lineIndex = usePrompterStore((state) => state.lineIndex);
+  const lineCount = usePrompterStore((state) => state.layout.lines.length);
+  const timeLeft = useTimeLeftLabel();
+
+  return (
+    <View>
+      <View style={styles.sliderLabels}>
+        <AppText variant="label" color="onSurfaceVariant">
+          {t('prompter.options.position')}
+        </AppText>
+        <AppText variant="caption" color="onSurfaceVariant" isTabular>
+          {timeLeft}
+        </AppText>
+      </View>
+      <Slider
+        label={t('prompter.options.position')}
+        value={lineIndex}
+        min={0}
+        max={lineCount}
+        step={1}
+        valueText={timeLeft}
+        onChange={(value) => prompterController.seekToLine(Math.round(value))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { gap: spacing.sm },
+  flips: { paddingStart: spacing.lg },
+  sliderLabels: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', marginTop: spacing.sm },
+});

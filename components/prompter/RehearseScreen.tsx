@@ -1,0 +1,89 @@
+import { Redirect } from 'expo-router';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { FullScreenScript } from '@/components/prompter/FullScreenScript';
+import { NoScriptState } from '@/components/prompter/NoScriptState';
+import { PrompterControls, type PrompterSheet } from '@/components/prompter/PrompterControls';
+import { PrompterOptions } from '@/components/prompter/PrompterOptions';
+import { ScriptPicker } from '@/components/prompter/ScriptPicker';
+import { ScriptProgress } from '@/components/prompter/ScriptProgress';
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { IconButton } from '@/components/ui/IconButton';
+import { LiveTheme } from '@/components/ui/LiveTheme';
+import { useFlipStyle } from '@/hooks/prompter/useFlipStyle';
+import { useRemoteKeys } from '@/hooks/prompter/useRemoteKeys';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useLogicalInsets } from '@/hooks/useLogicalInsets';
+import { useRotation } from '@/hooks/useRotation';
+import { useRuntime } from '@/hooks/useRuntime';
+import { usePrompterStore, useScriptsStore } from '@/hooks/useStores';
+import { hasScriptText } from '@/stores/prompterStore';
+import { liveColors, MAX_LIVE_FONT_SCALE, spacing } from '@/styles/designTokens';
+
+/** The teleprompter on one phone, without a camera. */
+export function RehearseScreen({ scriptId }: { scriptId: string }): ReactElement {
+  const isKnownScript = useScriptsStore(({ scripts }) => scripts.some(({ id }) => id === scriptId));
+  if (!isKnownScript) return <Redirect href="/scripts" />;
+
+  return (
+    <LiveTheme maxFontScale={MAX_LIVE_FONT_SCALE}>
+      <Rehearsal scriptId={scriptId} />
+    </LiveTheme>
+  );
+}
+
+function Rehearsal({ scriptId }: { scriptId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { prompterController } = useRuntime();
+  const goBack = useGoBack();
+  const { top, bottom, start, end } = useLogicalInsets();
+  const hasText = usePrompterStore(hasScriptText);
+  const flipStyle = useFlipStyle();
+  const [openSheet, setOpenSheet] = useState<PrompterSheet | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  useRotation();
+  useRemoteKeys();
+
+  useLayoutEffect(() => {
+    prompterController.startRehearsal(scriptId);
+    return () => prompterController.endRehearsal();
+  }, [prompterController, scriptId]);
+
+  return (
+    <View style={[styles.screen, { paddingTop: top, paddingBottom: bottom, paddingStart: start, paddingEnd: end }]}>
+      <View style={styles.header}>
+        <IconButton variant="tonal" icon="close" label={t('common.close')} diameter={36} onPress={goBack} />
+        {hasText && <ScriptProgress style={styles.progress} />}
+      </View>
+      {hasText ? (
+        <>
+          <FullScreenScript style={flipStyle} />
+          <View style={styles.controls}>
+            <PrompterControls onOpenSheet={setOpenSheet} />
+          </View>
+        </>
+      ) : (
+        <NoScriptState onChooseScript={() => setOpenSheet('scriptPicker')} />
+      )}
+      <BottomSheet
+        isOpen={openSheet !== null}
+        title={openSheet === 'scriptPicker' ? t('prompter.picker.title') : t('prompter.options.title')}
+        onClose={closeSheet}
+      >
+        <View style={styles.sheetContent}>
+          {openSheet === 'scriptPicker' ? <ScriptPicker onDone={closeSheet} /> : <PrompterOptions />}
+        </View>
+      </BottomSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: liveColors.background },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.xs, paddingEnd: spacing.lg },
+  progress: { flex: 1 },
+  controls: { padding: spacing.sm },
+  sheetContent: { paddingHorizontal: spacing.lg },
+});

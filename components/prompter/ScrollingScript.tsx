@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { ScriptEndCard } from '@/components/prompter/ScriptEndCard';
+import { ScriptLine } from '@/components/prompter/ScriptLine';
+import { useScriptScroll } from '@/hooks/prompter/useScriptScroll';
+import { useRuntime } from '@/hooks/useRuntime';
+import { usePrompterStore } from '@/hooks/useStores';
+import { findRenderedLineIndices } from '@/services/prompter/lineLayout';
+import { getReadingLineText } from '@/stores/prompterStore';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface ScrollingScriptProps {
+  readingLineTopDp: number;
+  viewportHeightDp: number;
+}
+
+/** The lines in and near the viewport, each as its own text view, and the card that follows the last line. */
+export function ScrollingScript({ readingLineTopDp, viewportHeightDp }: ScrollingScriptProps): ReactElement {
+  const { t } = useTranslation();
+  const { prompterController } = useRuntime();
+  const scriptText = usePrompterStore((state) => state.script?.text ?? '');
+  const layout = usePrompterStore((state) => state.layout);
+  const lineIndex = usePrompterStore((state) => state.lineIndex);
+  const readingLineText = usePrompterStore(getReadingLineText);
+  const { lines, endTopDp, columnWidthDp } = layout;
+  const lineIndices = findRenderedLineIndices(layout, lineIndex, readingLineTopDp, viewportHeightDp);
+  const { scrollTopDp, gesture } = useScriptScroll(lineIndices);
+  const endCardStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: readingLineTopDp + endTopDp - scrollTopDp.get() }],
+  }));
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          role="slider"
+          aria-label={t('prompter.script')}
+          aria-valuetext={readingLineText ?? t('prompter.end')}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            prompterController.stepLine(nativeEvent.actionName === 'increment' ? 1 : -1)
+          }
+          style={StyleSheet.absoluteFill}
+        >
+          {lineIndices
+            .filter((index) => index < lines.length)
+            .map((index) => (
+              <ScriptLine
+                key={index}
+                scriptText={scriptText}
+                line={lines[index]}
+                layout={layout}
+                scrollTopDp={scrollTopDp}
+                readingLineTopDp={readingLineTopDp}
+                viewportHeightDp={viewportHeightDp}
+              />
+            ))}
+        </View>
+      </GestureDetector>
+      {lineIndices.includes(lines.length) && (
+        <Animated.View style={[styles.endCard, { width: columnWidthDp }, endCardStyle]}>
+          <ScriptEndCard />
+        </Animated.View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  endCard: { position: 'absolute', top: 0, alignSelf: 'center', maxWidth: 400 },
+});

@@ -1,0 +1,28 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+
+import type { AppPlatform } from '@/hooks/AppPlatform';
+import { useRuntime } from '@/hooks/useRuntime';
+
+const BACK_AFTER_ESCAPE_MS = 700;
+
+/** Android follows a remote's Escape with Back. The newest handler runs first, so this one precedes the screen's. */
+function suppressBack({ backHandler, clock }: AppPlatform): void {
+  const subscription = backHandler.addEventListener('hardwareBackPress', () => true);
+  clock.startTimeout(BACK_AFTER_ESCAPE_MS, () => subscription.remove());
+}
+
+/** Lets a Bluetooth remote or keyboard control the script and the recording while the calling screen is focused. */
+export function useRemoteKeys(): void {
+  const { prompterController, platform } = useRuntime();
+  useFocusEffect(useCallback(() => prompterController.captureKeys(), [prompterController]));
+  useFocusEffect(
+    useCallback(
+      () =>
+        platform.hardwareKeys.onKeyPress((keyCode) => {
+          if (keyCode === 'Escape') suppressBack(platform);
+        }),
+      [platform],
+    ),
+  );
+}
