@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { BackHandlerStatic, StyleProp, ViewStyle } from 'react-native';
+import type { BackHandlerStatic, StyleProp, TextInputProps, ViewStyle } from 'react-native';
 
 import type { ServicePlatform } from '@/services/ServicePlatform';
 import type { OverlayUniforms } from '@/services/video/OverlayUniforms';
@@ -23,6 +23,8 @@ export interface AppPlatform extends ServicePlatform {
   backHandler: Pick<BackHandlerStatic, 'addEventListener'>;
   /** Extra `View` props for a layout direction. A phone needs none. */
   getDirectionProps?(direction: 'ltr' | 'rtl'): object;
+  /** Replaces a multiline `TextInput` that grows with its text and holds styled children. A phone needs none. */
+  StyledTextInput?: ComponentType<TextInputProps>;
   /** Extra props for a draggable list and the style of its drag handles. A phone needs none. */
   dragListOverrides?: { listProps: { enabled: boolean }; handleStyle: ViewStyle };
 }

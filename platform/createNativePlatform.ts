@@ -1,0 +1,73 @@
+import { BackHandler } from 'react-native';
+
+import type { AppPlatform } from '@/hooks/AppPlatform';
+import { requireBillingModule } from '@/modules/billing';
+import { requireDeviceModule } from '@/modules/device';
+import { requireLinkModule } from '@/modules/link';
+import { requireCaptureModule, requireDecoderModule } from '@/modules/media';
+import { createHaptics } from '@/platform/device/createHaptics';
+import { createHardwareKeys, type PhoneHardwareKeys } from '@/platform/device/createHardwareKeys';
+import { createSystemStatus } from '@/platform/device/createSystemStatus';
+import { getDeviceInfo } from '@/platform/device/getDeviceInfo';
+import { PhoneDisplay } from '@/platform/device/PhoneDisplay';
+import { phoneLifecycle } from '@/platform/device/phoneLifecycle';
+import { phonePermissions } from '@/platform/device/phonePermissions';
+import { phoneRandom } from '@/platform/device/phoneRandom';
+import { createDirectWifi } from '@/platform/link/createDirectWifi';
+import { createLocalNetwork } from '@/platform/link/createLocalNetwork';
+import { createUsbPort } from '@/platform/link/createUsbPort';
+import { NativeDiscovery } from '@/platform/link/NativeDiscovery';
+import { NativeLink } from '@/platform/link/NativeLink';
+import { CameraQrScanner } from '@/platform/media/CameraQrScanner';
+import { createCameraDevice } from '@/platform/media/createCameraDevice';
+import { createScreenCapture } from '@/platform/media/createScreenCapture';
+import { createVideoDecoder } from '@/platform/media/createVideoDecoder';
+import { NativeVideoView } from '@/platform/media/NativeVideoView';
+import { NativeClock } from '@/platform/NativeClock';
+import { phoneDocuments } from '@/platform/phoneDocuments';
+import { phoneSecretStorage, phoneStorage } from '@/platform/phoneStorage';
+import { StoreBilling } from '@/platform/StoreBilling';
+
+export interface NativePlatform extends AppPlatform {
+  hardwareKeys: PhoneHardwareKeys;
+}
+
+function logError(operation: string, error: unknown): void {
+  console.warn(`${operation} failed`, error);
+}
+
+export function createNativePlatform(): NativePlatform {
+  const deviceModule = requireDeviceModule();
+  const linkModule = requireLinkModule();
+  const captureModule = requireCaptureModule();
+  const clock = new NativeClock(deviceModule);
+
+  return {
+    appLifecycle: phoneLifecycle,
+    backHandler: BackHandler,
+    billing: new StoreBilling(requireBillingModule(), clock, logError),
+    camera: createCameraDevice(captureModule),
+    cipher: linkModule,
+    clock,
+    deviceInfo: getDeviceInfo(),
+    directWifi: createDirectWifi(linkModule),
+    discovery: new NativeDiscovery(linkModule, logError),
+    display: new PhoneDisplay(phoneLifecycle, logError),
+    documents: phoneDocuments,
+    haptics: createHaptics(logError),
+    hardwareKeys: createHardwareKeys(),
+    link: new NativeLink(linkModule),
+    localNetwork: createLocalNetwork(linkModule),
+    logError,
+    permissions: phonePermissions,
+    random: phoneRandom,
+    screenCapture: createScreenCapture(captureModule),
+    secretStorage: phoneSecretStorage,
+    storage: phoneStorage,
+    systemStatus: createSystemStatus(deviceModule, captureModule),
+    usbPort: createUsbPort(linkModule),
+    videoDecoder: createVideoDecoder(requireDecoderModule()),
+    VideoView: NativeVideoView,
+    QrScanner: CameraQrScanner,
+  };
+}

@@ -1,0 +1,19 @@
+import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
+
+import type { HapticEffect, Haptics } from '@/services/device/Haptics';
+import type { LogError } from '@/services/ServicePlatform';
+
+const EFFECT_PLAYERS: Record<HapticEffect, () => Promise<void>> = {
+  record: () => impactAsync(ImpactFeedbackStyle.Heavy),
+  photo: () => impactAsync(ImpactFeedbackStyle.Light),
+  drag: () => impactAsync(ImpactFeedbackStyle.Medium),
+  step: () => selectionAsync(),
+};
+
+export function createHaptics(logError: LogError): Haptics {
+  return {
+    playEffect(effect) {
+      EFFECT_PLAYERS[effect]().catch((error: unknown) => logError(`haptics.playEffect ${effect}`, error));
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import Constants from 'expo-constants';
+import { modelName } from 'expo-device';
+import { getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
+
+import type { DeviceInfo, PhonePlatform } from '@/services/device/DeviceInfo';
+
+const GENERIC_MODEL_NAMES: Record<PhonePlatform, string> = { android: 'Android', ios: 'iPhone' };
+
+const SUBSCRIPTION_MANAGEMENT_URLS: Record<PhonePlatform, string> = {
+  android: 'https://play.google.com/store/account/subscriptions',
+  ios: 'https://apps.apple.com/account/subscriptions',
+};
+
+export function getDeviceInfo(): DeviceInfo {
+  const platform = Platform.OS === 'ios' ? 'ios' : 'android';
+  return {
+    platform,
+    modelName: modelName?.trim() || GENERIC_MODEL_NAMES[platform],
+    appVersion: Constants.expoConfig?.version ?? '',
+    subscriptionManagementUrl: SUBSCRIPTION_MANAGEMENT_URLS[platform],
+    getPreferredLanguageTags: () => getLocales().map(({ languageTag }) => languageTag),
+  };
+}

@@ -1,0 +1,18 @@
+import { AppState } from 'react-native';
+
+import { toUnsubscribe } from '@/platform/nativeCalls';
+import type { AppLifecycle } from '@/services/device/AppLifecycle';
+
+export const phoneLifecycle: AppLifecycle = {
+  onForegroundChange(listener) {
+    // iOS is "inactive" under a system prompt or a store sheet, while the app keeps running.
+    let wasForeground = AppState.currentState !== 'background';
+    const subscription = AppState.addEventListener('change', (state) => {
+      const isForeground = state !== 'background';
+      if (isForeground === wasForeground) return;
+      wasForeground = isForeground;
+      listener(isForeground);
+    });
+    return toUnsubscribe(subscription);
+  },
+};

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import type { VideoViewProps } from '@/hooks/AppPlatform';
+import { requireDecoderView } from '@/modules/media';
+import { createOverlayShaderSources } from '@/services/video/overlayShader';
+
+const DecoderView = requireDecoderView();
+const SHADER_SOURCES = createOverlayShaderSources('samplerExternalOES');
+
+export function NativeVideoView({ uniforms, style }: VideoViewProps): ReactElement {
+  return <DecoderView uniforms={uniforms} shaderSources={SHADER_SOURCES} style={style} />;
+}

@@ -1,0 +1,45 @@
+import { File } from 'expo-file-system';
+import { Asset } from 'expo-media-library';
+
+import type { CaptureModule } from '@/modules/media';
+import { createVideoSource } from '@/platform/media/createVideoSource';
+import { mapNativeError, toUnsubscribe } from '@/platform/nativeCalls';
+import type { CameraDevice, SavedPhoto } from '@/services/camera/CameraDevice';
+import { getVideoBitrateBps } from '@/services/camera/recordingRules';
+
+const THUMBNAIL_SIZE_PX = 160;
+
+async function takePhoto(module: CaptureModule): Promise<SavedPhoto> {
+  const { fileUri, thumbnailBase64 } = await mapNativeError(module.capturePhoto(THUMBNAIL_SIZE_PX), 'ERR_PHOTO_FAILED');
+  await mapNativeError(Asset.create(fileUri), 'ERR_GALLERY_FAILED');
+  new File(fileUri).delete();
+  return { thumbnailBase64 };
+}
+
+export function createCameraDevice(module: CaptureModule): CameraDevice {
+  return {
+    ...createVideoSource(module),
+    open: (notification) => mapNativeError(module.openCamera(notification), 'ERR_CAMERA_UNAVAILABLE'),
+    close: () => mapNativeError(module.closeCamera(), 'ERR_CAMERA_UNAVAILABLE'),
+    startCapture: (format) =>
+      mapNativeError(
+        module.startCapture(format.resolution, format.fps, getVideoBitrateBps(format)),
+        'ERR_CAMERA_UNAVAILABLE',
+      ),
+    stopCapture: () => mapNativeError(module.stopCapture(), 'ERR_CAMERA_UNAVAILABLE'),
+    limitFrameRate: (fps) => mapNativeError(module.limitFrameRate(fps), 'ERR_CONTROL_FAILED'),
+    applyControls: (controls) => mapNativeError(module.applyControls(controls), 'ERR_CONTROL_FAILED'),
+    focusAtPoint: ({ x, y }) => mapNativeError(module.focusAtPoint(x, y), 'ERR_CONTROL_FAILED'),
+    startRecording: (options) => mapNativeError(module.startRecording(options), 'ERR_RECORDING_FAILED'),
+    stopRecording: () => mapNativeError(module.stopRecording(), 'ERR_RECORDING_FAILED'),
+    takePhoto: () => takePhoto(module),
+    recoverRecordings: () => mapNativeError(module.recoverRecordings(), 'ERR_GALLERY_FAILED'),
+    onRecordingAborted: (listener) => toUnsubscribe(module.addListener('onRecordingAborted', listener)),
+    onInterruptionChange: (listener) =>
+      toUnsubscribe(module.addListener('onInterruptionChange', ({ isInterrupted }) => listener(isInterrupted))),
+    onSensorValues: (listener) => toUnsubscribe(module.addListener('onSensorValues', listener)),
+    onAudioLevel: (listener) => toUnsubscribe(module.addListener('onAudioLevel', listener)),
+    onAudioInputChange: (listener) =>
+      toUnsubscribe(module.addListener('onAudioInputChange', ({ input }) => listener(input))),
+  };
+}

@@ -1,0 +1,27 @@
+import type { DecoderModule } from '@/modules/media';
+import { toUnsubscribe } from '@/platform/nativeCalls';
+import { EventChannel } from '@/services/events/EventChannel';
+import type { VideoDecoder } from '@/services/video/VideoDecoder';
+
+export function createVideoDecoder(module: DecoderModule): VideoDecoder {
+  const surfaceChanges = new EventChannel<boolean>();
+  let hasSurface = false;
+
+  module.addListener('onSurfaceChange', (event) => {
+    hasSurface = event.hasSurface;
+    surfaceChanges.emit(hasSurface);
+  });
+
+  return {
+    hasSurface: () => hasSurface,
+    decodePacket: (sequenceNumber, isKeyframe, accessUnit) =>
+      module.decodePacket(sequenceNumber, isKeyframe, accessUnit),
+    reset: () => module.resetDecoder(),
+    setLumaEnabled: (isEnabled) => module.setLumaEnabled(isEnabled),
+    onSurfaceChange: surfaceChanges.subscribe,
+    onFrameDrawn: (listener) => toUnsubscribe(module.addListener('onFrameDrawn', listener)),
+    onLumaImage: (listener) => toUnsubscribe(module.addListener('onLumaImage', listener)),
+    onError: (listener) =>
+      toUnsubscribe(module.addListener('onDecoderError', ({ message }) => listener(new Error(message)))),
+  };
+}

@@ -1,0 +1,17 @@
+import type { CaptureModule } from '@/modules/media';
+import { mapNativeError, toUnsubscribe } from '@/platform/nativeCalls';
+import type { VideoSource } from '@/services/video/VideoSource';
+
+/** The encoder that the camera and the screen share. */
+export function createVideoSource(module: CaptureModule): VideoSource {
+  return {
+    startStream: ({ shortSidePx, fps }, bitrateBps) =>
+      mapNativeError(module.startStream(shortSidePx, fps, Math.round(bitrateBps)), 'ERR_ENCODER_FAILED'),
+    stopStream: () => mapNativeError(module.stopStream(), 'ERR_ENCODER_FAILED'),
+    grantFrameCredit: () => module.grantFrameCredit(),
+    setBitrate: (bitrateBps) => module.setBitrate(Math.round(bitrateBps)),
+    requestKeyframe: () => module.requestKeyframe(),
+    onPacket: (listener) => toUnsubscribe(module.addListener('onPacket', listener)),
+    onFrameDropped: (listener) => toUnsubscribe(module.addListener('onFrameDropped', listener)),
+  };
+}

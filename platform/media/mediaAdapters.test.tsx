@@ -1,0 +1,124 @@
+import { render, screen } from '@testing-library/react-native';
+import { Asset } from 'expo-media-library';
+
+import { CameraQrScanner } from '@/platform/media/CameraQrScanner';
+import { createCameraDevice } from '@/platform/media/createCameraDevice';
+import { createScreenCapture } from '@/platform/media/createScreenCapture';
+import { createVideoDecoder } from '@/platform/media/createVideoDecoder';
+import { createVideoSource } from '@/platform/media/createVideoSource';
+import { NativeVideoView } from '@/platform/media/NativeVideoView';
+import { createFakeNativeModule, createRejectingFunction } from '@/test/createFakeNativeModule';
+
+const mockDeleteFile = jest.fn();
+jest.mock('expo', () => ({ requireNativeView: (moduleName) => moduleName }));
+jest.mock('expo-camera', () => ({ CameraView: 'CameraView' }));
+jest.mock('expo-media-library', () => ({ Asset: { create: jest.fn() } }));
+jest.mock('expo-file-system', () => ({ File: jest.fn((uri) => ({ delete: () => mockDeleteFile(uri) })) }));
+
+beforeEach(() => mockDeleteFile.mockClear());
+
+describe('createVideoSource', () => {
+  test('passes the encoder a whole bitrate', () => {
+    const module = createFakeNativeModule({ setBitrate: jest.fn() });
+
+    createVideoSource(module).setBitrate(1_234_567.8);
+
+    expect(module.setBitrate).toHaveBeenCalledWith(1_234_568);
+  });
+
+  test('delivers packets until the listener unsubscribes', () => {
+    const module = createFakeNativeModule({});
+    const listener = jest.fn();
+    const unsubscribe = createVideoSource(module).onPacket(listener);
+
+    module.emit('onPacket', { captureTimeMs: 1 });
+    unsubscribe();
+    module.emit('onPacket', { captureTimeMs: 2 });
+
+    expect(listener.mock.calls).toEqual([[{ captureTimeMs: 1 }]]);
+  });
+});
+
+describe('createCameraDevice', () => {
+  const capturePhoto = async () => ({ fileUri: 'file:///cache/photo.jpg', thumbnailBase64: 'AAAA' });
+
+  test("starts capture with the format's recording bitrate", async () => {
+    const module = createFakeNativeModule({ startCapture: jest.fn() });
+
+    await createCameraDevice(module).startCapture({ resolution: '4K', fps: 60 });
+
+    expect(module.startCapture).toHaveBeenCalledWith('4K', 60, 72_000_000);
+  });
+
+  test("deletes a photo's temporary file after the gallery confirms it", async () => {
+    Asset.create.mockResolvedValue({});
+
+    await createCameraDevice(createFakeNativeModule({ capturePhoto })).takePhoto();
+
+    expect(mockDeleteFile).toHaveBeenCalledWith('file:///cache/photo.jpg');
+  });
+
+  test("keeps a photo's file when the gallery fails", async () => {
+    Asset.create.mockRejectedValue(new Error('disk full'));
+
+    const photo = createCameraDevice(createFakeNativeModule({ capturePhoto })).takePhoto();
+
+    await expect(photo).rejects.toMatchObject({ code: 'ERR_GALLERY_FAILED' });
+    expect(mockDeleteFile).not.toHaveBeenCalled();
+  });
+
+  test('reports a taken microphone as a null input', () => {
+    const module = createFakeNativeModule({});
+    const listener = jest.fn();
+    createCameraDevice(module).onAudioInputChange(listener);
+
+    module.emit('onAudioInputChange', { input: null });
+
+    expect(listener).toHaveBeenCalledWith(null);
+  });
+});
+
+test('createScreenCapture rejects with ERR_CAPTURE_REFUSED when the user declines', async () => {
+  const openScreenCapture = createRejectingFunction('ERR_CAPTURE_REFUSED');
+  const screenCapture = createScreenCapture(
+    createFakeNativeModule({ isScreenCaptureSupported: () => true, openScreenCapture }),
+  );
+
+  await expect(screenCapture.open({})).rejects.toMatchObject({ name: 'PlatformError', code: 'ERR_CAPTURE_REFUSED' });
+});
+
+describe('createVideoDecoder', () => {
+  test('remembers a surface that appeared before anyone subscribed', () => {
+    const module = createFakeNativeModule({});
+    const decoder = createVideoDecoder(module);
+
+    module.emit('onSurfaceChange', { hasSurface: true });
+
+    expect(decoder.hasSurface()).toBe(true);
+  });
+
+  test('reports a decoder failure as an Error', () => {
+    const module = createFakeNativeModule({});
+    const listener = jest.fn();
+    createVideoDecoder(module).onError(listener);
+
+    module.emit('onDecoderError', { message: 'codec reclaimed' });
+
+    expect(listener).toHaveBeenCalledWith(new Error('codec reclaimed'));
+  });
+});
+
+test("NativeVideoView passes the shader for Android's external texture", () => {
+  render(<NativeVideoView uniforms={{}} />);
+
+  expect(screen.root.props.shaderSources.fragment).toContain('samplerExternalOES');
+});
+
+test("CameraQrScanner passes on a scanned code's text", () => {
+  const onCodeScanned = jest.fn();
+  render(<CameraQrScanner onCodeScanned={onCodeScanned} />);
+
+  screen.root.props.onBarcodeScanned({ type: 'qr', data: '{"v":1}' });
+
+  expect(onCodeScanned).toHaveBeenCalledWith('{"v":1}');
+});
