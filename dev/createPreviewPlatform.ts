@@ -1,0 +1,40 @@
+import type { ViewStyle } from 'react-native';
+
+import { BrowserStyledTextInput } from '@/dev/BrowserStyledTextInput';
+import { createBackHandler } from '@/dev/device/createBackHandler';
+import { createDeviceStandIns } from '@/dev/device/createDeviceStandIns';
+import { createPreviewBilling } from '@/dev/device/createPreviewBilling';
+import { createQrScanner } from '@/dev/media/createQrScanner';
+import { createVideoView } from '@/dev/media/createVideoView';
+import { PreviewCamera } from '@/dev/media/PreviewCamera';
+import { PreviewScreenCapture } from '@/dev/media/PreviewScreenCapture';
+import { PreviewVideoDecoder } from '@/dev/media/PreviewVideoDecoder';
+import { Scene } from '@/dev/media/Scene';
+import { createNetworkStandIns } from '@/dev/network/createNetworkStandIns';
+import { nobleCipher } from '@/dev/network/nobleCipher';
+import type { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
+import type { AppPlatform } from '@/hooks/AppPlatform';
+
+export function createPreviewPlatform(environment: PhoneEnvironment): AppPlatform {
+  const scene = new Scene(environment);
+  const videoDecoder = new PreviewVideoDecoder();
+  return {
+    ...createDeviceStandIns(environment),
+    ...createNetworkStandIns(environment),
+    backHandler: createBackHandler(environment),
+    billing: createPreviewBilling(environment),
+    camera: new PreviewCamera(environment, scene),
+    cipher: nobleCipher,
+    clock: environment.clock,
+    // `console.error` would cover the app's own error state with Expo's overlay.
+    logError: (operation, error) => console.warn(`${environment.phone.id} phone: ${operation} failed`, error),
+    screenCapture: new PreviewScreenCapture(environment, scene),
+    videoDecoder,
+    QrScanner: createQrScanner(environment),
+    StyledTextInput: BrowserStyledTextInput,
+    VideoView: createVideoView(videoDecoder),
+    getDirectionProps: (direction) => ({ dir: direction }),
+    // In a browser, the list's own scroll gesture takes the pointer from a drag.
+    dragListOverrides: { listProps: { enabled: false }, handleStyle: { touchAction: 'none' } as ViewStyle },
+  };
+}

@@ -1,0 +1,43 @@
+import '@/dev/phoneDocument.css';
+
+import { registerRootComponent } from 'expo';
+
+import { App } from '@/components/App';
+import { createPreviewPlatform } from '@/dev/createPreviewPlatform';
+import { PreviewPage } from '@/dev/page/PreviewPage';
+import { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
+import { getScreenMetrics } from '@/dev/simulation/screenMetrics';
+import { createSimulation, PHONE_IDS, type PhoneId } from '@/dev/simulation/Simulation';
+import { createAppRuntime } from '@/services/createAppRuntime';
+
+function startPage(): void {
+  window.simulation = createSimulation();
+  registerRootComponent(() => <PreviewPage simulation={window.simulation} />);
+}
+
+function provideSafeAreaInsets(environment: PhoneEnvironment): void {
+  function getInsets(): number[] {
+    return getScreenMetrics(environment.conditions, environment.phone.appProcess.getState().isRotationAllowed).insets;
+  }
+  function applyInsets(insets: number[]): void {
+    document.documentElement.style.setProperty('--phone-insets', insets.map((inset) => `${inset}px`).join(' '));
+  }
+  const onInsetsChange = environment.watchValue(getInsets);
+  onInsetsChange(applyInsets);
+  applyInsets(getInsets());
+}
+
+function startApp(phoneId: PhoneId): void {
+  const environment = new PhoneEnvironment(window.parent.simulation, phoneId);
+  const { appProcess } = environment.phone;
+  appProcess.setState(appProcess.getInitialState());
+  provideSafeAreaInsets(environment);
+  const runtime = createAppRuntime(createPreviewPlatform(environment));
+  appProcess.setState({ runtime });
+  registerRootComponent(() => <App runtime={runtime} />);
+}
+
+// The page and its two iframes load this same bundle.
+const phoneId = PHONE_IDS.find((id) => id === window.name);
+if (phoneId) startApp(phoneId);
+else startPage();

@@ -1,0 +1,94 @@
+import { createDrawingContext } from '@/dev/media/canvas';
+import { SUBJECT_FOCUS, type Scene } from '@/dev/media/Scene';
+import type { CapturedFrame } from '@/dev/media/StreamEncoder';
+import type { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
+import {
+  DEFAULT_CAMERA_SETTINGS,
+  type CameraControls,
+  type FramePoint,
+  type SensorValues,
+} from '@/services/camera/cameraSettings';
+
+const SENSOR_SIZE = { width: 1280, height: 720 };
+/** A phone's sensor is mounted in landscape. */
+const ROTATIONS_DEGREES = { portrait: 90, landscape: 0, reverseLandscape: 180 } as const;
+const AUTO_SHUTTER_NS = 16_666_667;
+/** The values that give a neutral picture at `AUTO_SHUTTER_NS`. */
+const METERED_VALUES = { daylight: { iso: 200, wbKelvin: 5200 }, lamp: { iso: 640, wbKelvin: 3200 } };
+const DISPLAY_GAMMA = 2.2;
+const KELVIN_TINT_EXPONENT = 0.45;
+
+function formatColor(channels: number[]): string {
+  return `rgb(${channels.map((channel) => Math.round(channel * 255)).join(' ')})`;
+}
+
+/** Applies the camera's controls to the scene. */
+export class CameraSensor {
+  private readonly context = createDrawingContext(SENSOR_SIZE);
+  private controls: CameraControls = DEFAULT_CAMERA_SETTINGS;
+  private readonly autoValues = { ...METERED_VALUES.daylight, focus: SUBJECT_FOCUS };
+
+  constructor(
+    private readonly environment: PhoneEnvironment,
+    private readonly scene: Scene,
+  ) {}
+
+  applyControls(controls: CameraControls): void {
+    this.controls = controls;
+    if (controls.focus !== null) this.autoValues.focus = SUBJECT_FOCUS;
+  }
+
+  focusAtPoint({ x, y }: FramePoint): void {
+    const { zoom } = this.controls;
+    this.autoValues.focus = this.scene.getFocusAtPoint({ x: 0.5 + (x - 0.5) / zoom, y: 0.5 + (y - 0.5) / zoom });
+  }
+
+  measureValues(): Record<keyof SensorValues, number> {
+    const { controls, autoValues } = this;
+    const meteredValues = METERED_VALUES[this.environment.conditions.lighting];
+    if (!controls.aeLock) autoValues.iso = meteredValues.iso;
+    if (!controls.awbLock) autoValues.wbKelvin = meteredValues.wbKelvin;
+    return {
+      iso: controls.iso ?? Math.round(autoValues.iso * 2 ** controls.evBias),
+      shutterNs: controls.shutterNs ?? AUTO_SHUTTER_NS,
+      focus: controls.focus ?? autoValues.focus,
+      wbKelvin: controls.wbKelvin ?? autoValues.wbKelvin,
+    };
+  }
+
+  /** The next call draws over the returned canvas. */
+  captureFrame(): CapturedFrame {
+    const { orientation, lighting } = this.environment.conditions;
+    const rotationDegrees = ROTATIONS_DEGREES[orientation];
+    const { iso, shutterNs, focus, wbKelvin } = this.measureValues();
+    const gain = ((iso * shutterNs) / (METERED_VALUES[lighting].iso * AUTO_SHUTTER_NS)) ** (1 / DISPLAY_GAMMA);
+    const redToGreenRatio = (wbKelvin / METERED_VALUES[lighting].wbKelvin) ** KELVIN_TINT_EXPONENT;
+    this.scene.drawFrame(this.context, { focus, rotationDegrees });
+    this.applyZoom(this.controls.zoom);
+    this.applyChannelGains([gain * redToGreenRatio, gain, gain / redToGreenRatio]);
+    return { canvas: this.context.canvas, rotationDegrees };
+  }
+
+  private applyZoom(zoom: number): void {
+    if (zoom === 1) return;
+    const { canvas } = this.context;
+    const [width, height] = [canvas.width * zoom, canvas.height * zoom];
+    this.context.drawImage(canvas, (canvas.width - width) / 2, (canvas.height - height) / 2, width, height);
+  }
+
+  /** `multiply` applies a gain below 1, and `color-dodge` divides by 1 minus its color for a gain above 1. */
+  private applyChannelGains(gains: number[]): void {
+    if (gains.some((gain) => gain < 1))
+      this.blendColor('multiply', formatColor(gains.map((gain) => Math.min(gain, 1))));
+    if (gains.some((gain) => gain > 1)) {
+      this.blendColor('color-dodge', formatColor(gains.map((gain) => 1 - 1 / Math.max(gain, 1))));
+    }
+  }
+
+  private blendColor(operation: GlobalCompositeOperation, color: string): void {
+    this.context.globalCompositeOperation = operation;
+    this.context.fillStyle = color;
+    this.context.fillRect(0, 0, SENSOR_SIZE.width, SENSOR_SIZE.height);
+    this.context.globalCompositeOperation = 'source-over';
+  }
+}

@@ -1,0 +1,215 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+
+import { CameraSensor } from '@/dev/media/CameraSensor';
+import { createDrawingContext, drawCoverImage, getRotatedSize } from '@/dev/media/canvas';
+import { getAudioInput, getAudioLevel } from '@/dev/media/microphone';
+import { Recorder } from '@/dev/media/Recorder';
+import type { Scene } from '@/dev/media/Scene';
+import { StreamEncoder, type CapturedFrame } from '@/dev/media/StreamEncoder';
+import type { PhoneConditions } from '@/dev/simulation/conditions';
+import type { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
+import type { AudioInput, AudioLevel } from '@/services/camera/audioState';
+import type {
+  AbortedRecording,
+  CameraDevice,
+  RecordingOptions,
+  SavedPhoto,
+  SavedVideo,
+} from '@/services/camera/CameraDevice';
+import {
+  DEFAULT_CAMERA_SETTINGS,
+  FRAME_RATES,
+  RESOLUTIONS,
+  type CameraCapabilities,
+  type CameraControls,
+  type CaptureFormat,
+  type FramePoint,
+  type SensorValues,
+} from '@/services/camera/cameraSettings';
+import { CleanupList } from '@/services/events/CleanupList';
+import { EventChannel } from '@/services/events/EventChannel';
+import { PlatformError } from '@/services/PlatformError';
+import type { FrameSize } from '@/services/video/VideoDecoder';
+
+const ALL_FORMATS = RESOLUTIONS.flatMap((resolution) => FRAME_RATES.map((fps) => ({ resolution, fps })));
+const FULL_CAPABILITIES: CameraCapabilities = {
+  formats: ALL_FORMATS,
+  maxZoom: 8,
+  evBiasRange: { min: -2, max: 2 },
+  isoRange: { min: 50, max: 3200 },
+  shutterNsRange: { min: 125_000, max: 250_000_000 },
+  wbKelvinRange: { min: 2500, max: 8000 },
+  hasManualFocus: true,
+  hasPointFocus: true,
+  hasAeLock: true,
+  hasAwbLock: true,
+};
+const CAPABILITIES: Record<PhoneConditions['cameraHardware'], CameraCapabilities> = {
+  full: FULL_CAPABILITIES,
+  basic: {
+    ...FULL_CAPABILITIES,
+    formats: ALL_FORMATS.filter(({ resolution, fps }) => resolution !== '4K' && fps !== 60),
+    maxZoom: 4,
+    isoRange: null,
+    shutterNsRange: null,
+    wbKelvinRange: null,
+    hasManualFocus: false,
+  },
+};
+const PHOTO_SIZE = { width: 1920, height: 1080 };
+const THUMBNAIL_SIZE = { width: 160, height: 90 };
+const SENSOR_VALUES_INTERVAL_MS = 500;
+const AUDIO_LEVEL_INTERVAL_MS = 100;
+
+function encodeUprightJpeg({ canvas, rotationDegrees }: CapturedFrame, size: FrameSize): Promise<Blob> {
+  const context = createDrawingContext(getRotatedSize(size, rotationDegrees));
+  drawCoverImage(context, canvas, rotationDegrees);
+  return context.canvas.convertToBlob({ type: 'image/jpeg', quality: 0.85 });
+}
+
+export class PreviewCamera extends StreamEncoder implements CameraDevice {
+  private readonly abortedRecordings = new EventChannel<AbortedRecording>();
+  private readonly interruptions = new EventChannel<boolean>();
+  private readonly sensorValues = new EventChannel<SensorValues>();
+  private readonly audioLevels = new EventChannel<AudioLevel>();
+  private readonly audioInputs = new EventChannel<AudioInput | null>();
+  private readonly captureCleanups = new CleanupList();
+  private readonly sensor: CameraSensor;
+  private resolution = DEFAULT_CAMERA_SETTINGS.resolution;
+  private recorder: Recorder | null = null;
+
+  readonly onRecordingAborted = this.abortedRecordings.subscribe;
+  readonly onInterruptionChange = this.interruptions.subscribe;
+  readonly onSensorValues = this.sensorValues.subscribe;
+  readonly onAudioLevel = this.audioLevels.subscribe;
+  readonly onAudioInputChange = this.audioInputs.subscribe;
+
+  constructor(
+    environment: PhoneEnvironment,
+    private readonly scene: Scene,
+  ) {
+    super(environment);
+    this.sensor = new CameraSensor(environment, scene);
+    const onInterruptionChange = environment.watchValue(() => this.isInterrupted());
+    onInterruptionChange((isInterrupted) => {
+      this.interruptions.emit(isInterrupted);
+      if (isInterrupted) void this.abortRecording('interrupted');
+    });
+    const onFaultChange = environment.watchValue(() => environment.conditions.fault);
+    onFaultChange((fault) => {
+      if (fault === 'recordingFails') void this.abortRecording('error');
+    });
+  }
+
+  async open(): Promise<CameraCapabilities> {
+    await this.environment.waitWhileFault('cameraOpenHangs');
+    this.environment.throwOnFault('cameraOpenFails', 'ERR_CAMERA_UNAVAILABLE');
+    await this.scene.load();
+    return CAPABILITIES[this.environment.conditions.cameraHardware];
+  }
+
+  async close(): Promise<void> {
+    await this.abortRecording('interrupted');
+    await this.stopCapture();
+    await this.stopStream();
+  }
+
+  async startCapture({ resolution, fps }: CaptureFormat): Promise<void> {
+    const { environment } = this;
+    const onAudioInputChange = environment.watchValue(() => getAudioInput(environment.conditions));
+    this.captureCleanups.runAll();
+    this.resolution = resolution;
+    this.frameLoop.start(fps);
+    this.captureCleanups.add(
+      () => this.frameLoop.stop(),
+      environment.startSensorInterval(SENSOR_VALUES_INTERVAL_MS, () =>
+        this.sensorValues.emit(this.sensor.measureValues()),
+      ),
+      environment.startSensorInterval(AUDIO_LEVEL_INTERVAL_MS, () =>
+        this.audioLevels.emit(getAudioLevel(environment.conditions, environment.clock.getMonotonicMs())),
+      ),
+      onAudioInputChange((input) => this.audioInputs.emit(input)),
+    );
+    this.audioInputs.emit(getAudioInput(environment.conditions));
+  }
+
+  async stopCapture(): Promise<void> {
+    this.captureCleanups.runAll();
+  }
+
+  async limitFrameRate(fps: number): Promise<void> {
+    this.frameLoop.limitFrameRate(fps);
+  }
+
+  async applyControls(controls: CameraControls): Promise<void> {
+    this.sensor.applyControls(controls);
+  }
+
+  async focusAtPoint(point: FramePoint): Promise<void> {
+    this.sensor.focusAtPoint(point);
+  }
+
+  async startRecording(options: RecordingOptions): Promise<void> {
+    this.environment.throwOnFault('recordingFails', 'ERR_RECORDING_FAILED');
+    const firstFrame = this.sensor.captureFrame();
+    const { rotationDegrees } = firstFrame;
+    const recorder = new Recorder(this.environment, { ...options, resolution: this.resolution, rotationDegrees });
+    await recorder.start(firstFrame);
+    this.recorder = recorder;
+  }
+
+  async stopRecording(): Promise<SavedVideo> {
+    const { recorder } = this;
+    if (recorder === null) throw new PlatformError('ERR_RECORDING_FAILED', 'stopRecording found no recording');
+    this.recorder = null;
+    await recorder.finalize();
+    return this.publishFile(recorder.fileIndex);
+  }
+
+  async takePhoto(): Promise<SavedPhoto> {
+    this.environment.throwOnFault('galleryFails', 'ERR_GALLERY_FAILED');
+    const { gallery } = this.environment.phone;
+    const frame = this.sensor.captureFrame();
+    const [photo, thumbnail] = await Promise.all(
+      [PHOTO_SIZE, THUMBNAIL_SIZE].map((size) => encodeUprightJpeg(frame, size)),
+    );
+    const fileIndex = gallery.createFile('photo');
+    gallery.appendToFile(fileIndex, photo);
+    gallery.publishFile(fileIndex);
+    return { thumbnailBase64: toBase64(new Uint8Array(await thumbnail.arrayBuffer())) };
+  }
+
+  async recoverRecordings(): Promise<SavedVideo[]> {
+    return this.environment.phone.gallery
+      .getUnpublishedFileIndexes()
+      .filter((fileIndex) => fileIndex !== this.recorder?.fileIndex)
+      .map((fileIndex) => this.publishFile(fileIndex));
+  }
+
+  protected processFrame(): void {
+    if (this.isInterrupted()) return;
+    let frame: CapturedFrame | undefined;
+    const captureFrame = (): CapturedFrame => (frame ??= this.sensor.captureFrame());
+    this.encodeFrame(captureFrame);
+    this.recorder?.addFrame(captureFrame).catch((error: unknown) => {
+      console.error('Recorder.addFrame failed', error);
+      void this.abortRecording('error');
+    });
+  }
+
+  /** iOS takes the camera from an app that leaves the foreground. Android's foreground service keeps it. */
+  private isInterrupted(): boolean {
+    const { conditions, platform } = this.environment;
+    return conditions.isCameraInterrupted || (platform === 'ios' && conditions.appState !== 'foreground');
+  }
+
+  private publishFile(fileIndex: number): SavedVideo {
+    this.environment.throwOnFault('galleryFails', 'ERR_GALLERY_FAILED');
+    return this.environment.phone.gallery.publishFile(fileIndex);
+  }
+
+  private async abortRecording(cause: AbortedRecording['cause']): Promise<void> {
+    if (this.recorder === null) return;
+    this.abortedRecordings.emit({ cause, video: await this.stopRecording().catch(() => null) });
+  }
+}

@@ -1,0 +1,87 @@
+import { createDrawingContext } from '@/dev/media/canvas';
+import type { OverlayRenderer } from '@/dev/media/OverlayRenderer';
+import { H264_CODEC } from '@/dev/media/StreamEncoder';
+import { EventChannel } from '@/services/events/EventChannel';
+import type { FrameSize, LumaImage, VideoDecoder as PlatformVideoDecoder } from '@/services/video/VideoDecoder';
+
+const LUMA_SIZE = { width: 128, height: 72 };
+const LUMA_INTERVAL_MS = 200;
+
+/** Decodes with WebCodecs. A chunk's timestamp carries its sequence number. */
+export class PreviewVideoDecoder implements PlatformVideoDecoder {
+  private readonly surfaceChanges = new EventChannel<boolean>();
+  private readonly drawnFrames = new EventChannel<FrameSize & { sequenceNumber: number }>();
+  private readonly lumaImages = new EventChannel<LumaImage>();
+  private readonly errors = new EventChannel<Error>();
+  private readonly lumaContext = createDrawingContext(LUMA_SIZE);
+  private decoder: VideoDecoder | null = null;
+  private renderer: OverlayRenderer | null = null;
+  private nextLumaAtMs = Infinity;
+
+  readonly onSurfaceChange = this.surfaceChanges.subscribe;
+  readonly onFrameDrawn = this.drawnFrames.subscribe;
+  readonly onLumaImage = this.lumaImages.subscribe;
+  readonly onError = this.errors.subscribe;
+
+  /** Frames go to the most recently attached renderer. Returns the function that detaches `renderer`. */
+  attachRenderer(renderer: OverlayRenderer): () => void {
+    this.renderer = renderer;
+    this.surfaceChanges.emit(true);
+    return () => {
+      if (this.renderer !== renderer) return;
+      this.renderer = null;
+      this.surfaceChanges.emit(false);
+    };
+  }
+
+  hasSurface(): boolean {
+    return this.renderer !== null;
+  }
+
+  decodePacket(sequenceNumber: number, isKeyframe: boolean, accessUnit: Uint8Array): void {
+    if (isKeyframe) this.decoder ??= this.createDecoder();
+    const type = isKeyframe ? 'key' : 'delta';
+    this.decoder?.decode(new EncodedVideoChunk({ type, timestamp: sequenceNumber, data: accessUnit }));
+  }
+
+  reset(): void {
+    this.decoder?.close();
+    this.decoder = null;
+  }
+
+  setLumaEnabled(isEnabled: boolean): void {
+    this.nextLumaAtMs = isEnabled ? 0 : Infinity;
+  }
+
+  private createDecoder(): VideoDecoder {
+    const decoder = new VideoDecoder({
+      output: (frame) => {
+        this.drawFrame(frame);
+        frame.close();
+      },
+      error: (error) => {
+        this.decoder = null;
+        this.errors.emit(error);
+      },
+    });
+    decoder.configure({ codec: H264_CODEC, optimizeForLatency: true });
+    return decoder;
+  }
+
+  private drawFrame(frame: VideoFrame): void {
+    if (this.renderer === null) return;
+    this.renderer.drawFrame(frame);
+    this.drawnFrames.emit({ sequenceNumber: frame.timestamp, width: frame.displayWidth, height: frame.displayHeight });
+    if (performance.now() < this.nextLumaAtMs) return;
+    this.nextLumaAtMs = performance.now() + LUMA_INTERVAL_MS;
+    this.lumaImages.emit(this.readLumaImage(frame));
+  }
+
+  private readLumaImage(frame: VideoFrame): LumaImage {
+    const { width, height } = LUMA_SIZE;
+    this.lumaContext.filter = 'grayscale(1)';
+    this.lumaContext.drawImage(frame, 0, 0, width, height);
+    const { data } = this.lumaContext.getImageData(0, 0, width, height);
+    return { width, height, pixels: new Uint8Array(width * height).map((_, index) => data[index * 4]) };
+  }
+}

@@ -1,0 +1,102 @@
+import { AppendOnlyStreamTarget, CanvasSource, Mp4OutputFormat, Output, Quality } from 'mediabunny';
+
+import { createDrawingContext, drawCoverImage, getRotatedSize, type DrawingContext } from '@/dev/media/canvas';
+import type { CapturedFrame } from '@/dev/media/StreamEncoder';
+import type { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
+import type { RecordingOptions, Watermark } from '@/services/camera/CameraDevice';
+import type { Resolution } from '@/services/camera/cameraSettings';
+import type { RotationDegrees } from '@/services/video/VideoSource';
+
+/** The frame intervals leave a software encoder time for the live stream too. */
+const RECORDING_FORMATS = {
+  '720p': { width: 1280, height: 720, minFrameIntervalMs: 30 },
+  '1080p': { width: 1920, height: 1080, minFrameIntervalMs: 60 },
+  '4K': { width: 3840, height: 2160, minFrameIntervalMs: 480 },
+};
+const FRAGMENT_DURATION_SEC = 1;
+
+interface RecorderOptions extends RecordingOptions {
+  resolution: Resolution;
+  rotationDegrees: RotationDegrees;
+}
+
+function drawWatermark(context: DrawingContext, { text, fontSizeFraction, marginFraction, opacity }: Watermark): void {
+  const { width, height } = context.canvas;
+  const shortSidePx = Math.min(width, height);
+  context.font = `bold ${shortSidePx * fontSizeFraction}px sans-serif`;
+  context.textAlign = 'right';
+  context.textBaseline = 'bottom';
+  context.fillStyle = `rgb(255 255 255 / ${opacity})`;
+  context.fillText(text, width - shortSidePx * marginFraction, height - shortSidePx * marginFraction);
+}
+
+/** Writes one upright, silent, fragmented MP4 to an unpublished gallery file. */
+export class Recorder {
+  readonly fileIndex: number;
+  private readonly context: DrawingContext;
+  private readonly source: CanvasSource;
+  private readonly output: Output;
+  private startedAtMs = 0;
+  private lastFrameTimeMs = 0;
+  private pendingWrite: Promise<void> | null = null;
+
+  constructor(
+    private readonly environment: PhoneEnvironment,
+    private readonly options: RecorderOptions,
+  ) {
+    const { gallery } = environment.phone;
+    this.fileIndex = gallery.createFile('video');
+    this.context = createDrawingContext(getRotatedSize(RECORDING_FORMATS[options.resolution], options.rotationDegrees));
+    this.source = new CanvasSource(this.context.canvas, {
+      codec: 'avc',
+      quality: new Quality({ bitrate: options.videoBitrateBps }),
+      keyFrameInterval: FRAGMENT_DURATION_SEC,
+    });
+    const file = new WritableStream<Uint8Array>({
+      write: (bytes) => gallery.appendToFile(this.fileIndex, bytes.slice(), this.lastFrameTimeMs),
+    });
+    this.output = new Output({
+      format: new Mp4OutputFormat({ fastStart: 'fragmented', minimumFragmentDuration: FRAGMENT_DURATION_SEC / 2 }),
+      target: new AppendOnlyStreamTarget(file),
+    });
+    this.output.addVideoTrack(this.source);
+  }
+
+  async start(firstFrame: CapturedFrame): Promise<void> {
+    await this.output.start();
+    this.drawFrame(firstFrame);
+    await this.source.add(0);
+    this.startedAtMs = this.environment.clock.getMonotonicMs();
+  }
+
+  /** Skips the frame, without calling `captureFrame`, while the encoder is behind. */
+  async addFrame(captureFrame: () => CapturedFrame): Promise<void> {
+    const { minFrameIntervalMs } = RECORDING_FORMATS[this.options.resolution];
+    if (this.pendingWrite !== null || this.getElapsedMs() - this.lastFrameTimeMs < minFrameIntervalMs) return;
+    this.drawFrame(captureFrame());
+    await this.writeFrame();
+  }
+
+  async finalize(): Promise<void> {
+    await this.pendingWrite;
+    // Repeat the last frame, so that the file lasts until now however many frames were skipped.
+    await this.writeFrame();
+    await this.output.finalize();
+  }
+
+  private getElapsedMs(): number {
+    return this.environment.clock.getMonotonicMs() - this.startedAtMs;
+  }
+
+  private drawFrame({ canvas }: CapturedFrame): void {
+    drawCoverImage(this.context, canvas, this.options.rotationDegrees);
+    if (this.options.watermark) drawWatermark(this.context, this.options.watermark);
+  }
+
+  private async writeFrame(): Promise<void> {
+    this.lastFrameTimeMs = this.getElapsedMs();
+    this.pendingWrite = this.source.add(this.lastFrameTimeMs / 1000);
+    await this.pendingWrite;
+    this.pendingWrite = null;
+  }
+}

@@ -1,0 +1,43 @@
+import '@/dev/page/previewPage.css';
+
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { useFonts } from 'expo-font';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
+
+import { ConditionsPanel } from '@/dev/page/ConditionsPanel';
+import { PhoneFrame } from '@/dev/page/PhoneFrame';
+import { getScreenMetrics, type ScreenMetrics } from '@/dev/simulation/screenMetrics';
+import type { SimulatedPhone, Simulation } from '@/dev/simulation/Simulation';
+
+/** The panel, margins and buttons around the two screens, as previewPage.css lays them out. */
+const RESERVED_WIDTH_PX = 500;
+const RESERVED_HEIGHT_PX = 110;
+
+function useScreenMetrics(phone: SimulatedPhone): ScreenMetrics {
+  const isRotationAllowed = useStore(phone.appProcess, (appProcess) => appProcess.isRotationAllowed);
+  return getScreenMetrics(useStore(phone.conditions), isRotationAllowed);
+}
+
+export function PreviewPage({ simulation }: { simulation: Simulation }): ReactNode {
+  useFonts({ Inter_400Regular, Inter_600SemiBold });
+  const { left, right } = simulation.phones;
+  const page = useWindowDimensions();
+  const leftScreen = useScreenMetrics(left);
+  const rightScreen = useScreenMetrics(right);
+  const widthScale = (page.width - RESERVED_WIDTH_PX) / (leftScreen.width + rightScreen.width);
+  const heightScale = (page.height - RESERVED_HEIGHT_PX) / Math.max(leftScreen.height, rightScreen.height);
+  const scale = Math.max(0.3, Math.min(1, widthScale, heightScale));
+
+  return (
+    <div className="preview-page">
+      <main>
+        <PhoneFrame phone={left} screen={leftScreen} scale={scale} />
+        <PhoneFrame phone={right} screen={rightScreen} scale={scale} />
+      </main>
+      <ConditionsPanel simulation={simulation} />
+    </div>
+  );
+}

@@ -1,0 +1,90 @@
+import { STORE_BEHAVIORS } from '@/dev/FakeBilling';
+import type { LinkConditions, PhoneConditions } from '@/dev/simulation/conditions';
+
+/** One row of the panel. A field without `values` is a checkbox. */
+export type ConditionField<Conditions> = {
+  [Name in keyof Conditions]: { name: Name; label: string; values?: Conditions[Name][]; unit?: string };
+}[keyof Conditions];
+
+export const LINK_FIELDS: ConditionField<LinkConditions>[] = [
+  { name: 'radio', label: 'Wireless link', values: ['up', 'dropped', 'refused', 'cameraBusy'] },
+  { name: 'delayMs', label: 'Delay', values: [2, 20, 100, 300, 800], unit: 'ms' },
+  { name: 'bandwidthMbps', label: 'Bandwidth', values: [100, 20, 1.5, 0.5, 0.2], unit: 'Mbit/s' },
+  { name: 'isCableConnected', label: 'USB cable' },
+  { name: 'maxFps', label: 'Frame limit', values: [60, 30, 15, 5], unit: 'fps' },
+];
+
+export const PHONE_FIELD_GROUPS: Record<string, ConditionField<PhoneConditions>[]> = {
+  Phone: [
+    { name: 'orientation', label: 'Held in', values: ['portrait', 'landscape', 'reverseLandscape'] },
+    { name: 'wifi', label: 'Wi-Fi', values: ['connected', 'noNetwork', 'off'] },
+    { name: 'thermalLevel', label: 'Thermal level', values: [0, 1, 2, 3] },
+    { name: 'storageFreeMb', label: 'Free storage', values: [48_000, 2000, 600, 450, 150], unit: 'MB' },
+    { name: 'batteryPercent', label: 'Battery', values: [100, 82, 40, 15, 5], unit: '%' },
+    { name: 'isCharging', label: 'Charging' },
+  ],
+  'Camera and sound': [
+    { name: 'pictureSource', label: 'Picture', values: ['studio', 'webcam', 'videoFile'] },
+    { name: 'lighting', label: 'Lighting', values: ['daylight', 'lamp'] },
+    { name: 'cameraHardware', label: 'Controls', values: ['full', 'basic'] },
+    { name: 'microphone', label: 'Microphone', values: ['builtIn', 'usb', 'bluetooth', 'call'] },
+    { name: 'sound', label: 'Sound', values: ['speech', 'quiet', 'silent', 'clipping'] },
+    {
+      name: 'scannerTarget',
+      label: 'Scanner sees',
+      values: ['otherPhone', 'nothing', 'unrelatedCode', 'tamperedCode', 'newerVersionCode'],
+    },
+    { name: 'isCameraInterrupted', label: 'Interrupted' },
+  ],
+  System: [
+    { name: 'platform', label: 'Platform', values: ['android', 'ios', 'ios26'] },
+    { name: 'screenSize', label: 'Screen', values: ['small', 'phone', 'tablet'] },
+    { name: 'appState', label: 'App state', values: ['foreground', 'background', 'locked'] },
+    {
+      name: 'deniedPermission',
+      label: 'Denied access',
+      values: [null, 'camera', 'microphone', 'gallery', 'nearbyWifi', 'localNetwork', 'notifications'],
+    },
+    { name: 'allowsScreenCapture', label: 'Allow mirroring' },
+    {
+      name: 'fault',
+      label: 'Fault',
+      values: [
+        null,
+        'storageWriteFails',
+        'storageReadFails',
+        'listenerFails',
+        'directWifiFails',
+        'directWifiHangs',
+        'cameraOpenFails',
+        'cameraOpenHangs',
+        'encoderHangs',
+        'recordingFails',
+        'galleryFails',
+        'scannerCrashes',
+      ],
+    },
+  ],
+  Store: [
+    { name: 'ownedProduct', label: 'Owns Pro', values: [null, 'yearly', 'lifetime'] },
+    { name: 'storeBehavior', label: 'Answer', values: [...STORE_BEHAVIORS] },
+    { name: 'offersTrial', label: 'Offers a trial' },
+  ],
+};
+
+const VALUE_LABELS: Record<string, string> = {
+  null: 'None',
+  ios: 'iPhone',
+  ios26: 'iPhone, iOS 26',
+  usb: 'USB',
+  call: 'On a call',
+};
+
+/** Turns `noNetwork` into "No network". */
+export function formatConditionValue(value: unknown, unit = ''): string {
+  if (typeof value === 'number') return `${value.toLocaleString('en')} ${unit}`.trim();
+  const words = String(value)
+    .replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`)
+    .replace('wifi', 'Wi-Fi');
+  return VALUE_LABELS[String(value)] ?? words[0].toUpperCase() + words.slice(1);
+}

@@ -1,0 +1,94 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Packet } from '@/dev/network/PacketChannel';
+import {
+  DEFAULT_LINK_CONDITIONS,
+  DEFAULT_PHONE_CONDITIONS,
+  type LinkConditions,
+  type PhoneConditions,
+} from '@/dev/simulation/conditions';
+import { Gallery } from '@/dev/simulation/Gallery';
+import { SimulationClock } from '@/dev/simulation/SimulationClock';
+import type { AppRuntime } from '@/services/createAppRuntime';
+import { EventChannel } from '@/services/events/EventChannel';
+import type { WifiCredentials } from '@/services/transport/DirectWifi';
+
+/** Each is also the `name` of the phone's iframe. */
+export const PHONE_IDS = ['left', 'right'] as const;
+export type PhoneId = (typeof PHONE_IDS)[number];
+
+/** What the running app holds of its phone's operating system. Each launch resets it. */
+export interface AppProcessState {
+  runtime: AppRuntime | null;
+  isDimmed: boolean;
+  isRotationAllowed: boolean;
+  isUsbPortOpen: boolean;
+  advertisedService: { deviceId: string; port: number } | null;
+  hostedGroup: WifiCredentials | null;
+  joinedSsid: string | null;
+}
+
+export interface SimulatedPhone {
+  id: PhoneId;
+  conditions: StoreApi<PhoneConditions>;
+  appProcess: StoreApi<AppProcessState>;
+  gallery: Gallery;
+  incomingPackets: EventChannel<Packet>;
+  backPresses: EventChannel;
+  /** Plays the webcam or the video file that `pictureSource` selects. */
+  sourceVideo: HTMLVideoElement;
+}
+
+/** The world around the two apps. The page owns it, and the iframes and Playwright reach it as `window.simulation`. */
+export interface Simulation {
+  clock: SimulationClock;
+  link: StoreApi<LinkConditions>;
+  phones: Record<PhoneId, SimulatedPhone>;
+}
+
+declare global {
+  interface Window {
+    simulation: Simulation;
+  }
+}
+
+/** The conditions survive a reload of the tab, which an edit to a service causes. */
+function createConditionsStore<Conditions extends object>(name: string, defaults: Conditions): StoreApi<Conditions> {
+  const storageKey = `conditions/${name}`;
+  const store = createStore<Conditions>(() => defaults);
+  store.setState(JSON.parse(sessionStorage.getItem(storageKey) ?? '{}'));
+  store.subscribe((conditions) => sessionStorage.setItem(storageKey, JSON.stringify(conditions)));
+  return store;
+}
+
+function createPhone(id: PhoneId): SimulatedPhone {
+  return {
+    id,
+    conditions: createConditionsStore(id, DEFAULT_PHONE_CONDITIONS),
+    appProcess: createStore<AppProcessState>(() => ({
+      runtime: null,
+      isDimmed: false,
+      isRotationAllowed: false,
+      isUsbPortOpen: false,
+      advertisedService: null,
+      hostedGroup: null,
+      joinedSsid: null,
+    })),
+    gallery: new Gallery(),
+    incomingPackets: new EventChannel(),
+    backPresses: new EventChannel(),
+    sourceVideo: Object.assign(document.createElement('video'), { muted: true, loop: true }),
+  };
+}
+
+export function createSimulation(): Simulation {
+  return {
+    clock: new SimulationClock(),
+    link: createConditionsStore('link', DEFAULT_LINK_CONDITIONS),
+    phones: { left: createPhone('left'), right: createPhone('right') },
+  };
+}
+
+export function getPhoneWindow(phoneId: PhoneId): Window | null {
+  return window.parent.document.querySelector<HTMLIFrameElement>(`iframe[name="${phoneId}"]`)?.contentWindow ?? null;
+}

@@ -1,0 +1,95 @@
+import type { StoreBehavior } from '@/dev/FakeBilling';
+import type { ProductId } from '@/services/billing/Billing';
+import type { PermissionName } from '@/services/device/Permissions';
+import type { ThermalLevel } from '@/services/device/SystemStatusProvider';
+
+/** The circumstances of one phone. */
+export interface PhoneConditions {
+  /** `ios26` cannot mirror its screen. A change restarts the app. */
+  platform: 'android' | 'ios' | 'ios26';
+  screenSize: 'small' | 'phone' | 'tablet';
+  /** How the phone is held. The screen follows only where the app allows rotation. */
+  orientation: 'portrait' | 'landscape' | 'reverseLandscape';
+  appState: 'foreground' | 'background' | 'locked';
+  wifi: 'connected' | 'noNetwork' | 'off';
+  thermalLevel: ThermalLevel;
+  storageFreeMb: number;
+  batteryPercent: number;
+  isCharging: boolean;
+  deniedPermission: PermissionName | 'localNetwork' | null;
+  fault: Fault | null;
+  pictureSource: 'studio' | 'webcam' | 'videoFile';
+  /** The lamp is darker and warmer than daylight, which shows once exposure or white balance is not automatic. */
+  lighting: 'daylight' | 'lamp';
+  /** A `basic` camera has no 4K, 60 fps or manual controls. */
+  cameraHardware: 'full' | 'basic';
+  microphone: 'builtIn' | 'usb' | 'bluetooth' | 'call';
+  sound: 'speech' | 'quiet' | 'silent' | 'clipping';
+  isCameraInterrupted: boolean;
+  /** False refuses the consent prompt and ends a running capture. */
+  allowsScreenCapture: boolean;
+  scannerTarget: 'otherPhone' | 'nothing' | 'unrelatedCode' | 'tamperedCode' | 'newerVersionCode';
+  /** A change to `success` approves a pending purchase. */
+  storeBehavior: StoreBehavior;
+  offersTrial: boolean;
+  ownedProduct: ProductId | null;
+}
+
+/** A `…Hangs` call stays pending until the fault is cleared. */
+export type Fault =
+  | 'storageWriteFails'
+  | 'storageReadFails'
+  | 'listenerFails'
+  | 'directWifiFails'
+  | 'directWifiHangs'
+  | 'cameraOpenFails'
+  | 'cameraOpenHangs'
+  | 'encoderHangs'
+  | 'recordingFails'
+  | 'galleryFails'
+  | 'scannerCrashes';
+
+/** What lies between the two phones. */
+export interface LinkConditions {
+  /** Applies to Wi-Fi and direct Wi-Fi. `cameraBusy` answers as a camera that has another monitor. */
+  radio: 'up' | 'dropped' | 'refused' | 'cameraBusy';
+  /** One way. */
+  delayMs: number;
+  bandwidthMbps: number;
+  isCableConnected: boolean;
+  /** Caps the frames that the camera draws, to spare a slow computer. */
+  maxFps: number;
+}
+
+export const DEFAULT_PHONE_CONDITIONS: PhoneConditions = {
+  platform: 'android',
+  screenSize: 'phone',
+  orientation: 'portrait',
+  appState: 'foreground',
+  wifi: 'connected',
+  thermalLevel: 0,
+  storageFreeMb: 48_000,
+  batteryPercent: 82,
+  isCharging: false,
+  deniedPermission: null,
+  fault: null,
+  pictureSource: 'studio',
+  lighting: 'daylight',
+  cameraHardware: 'full',
+  microphone: 'builtIn',
+  sound: 'speech',
+  isCameraInterrupted: false,
+  allowsScreenCapture: true,
+  scannerTarget: 'otherPhone',
+  storeBehavior: 'success',
+  offersTrial: true,
+  ownedProduct: null,
+};
+
+export const DEFAULT_LINK_CONDITIONS: LinkConditions = {
+  radio: 'up',
+  delayMs: 2,
+  bandwidthMbps: 100,
+  isCableConnected: false,
+  maxFps: 30,
+};
