@@ -1,0 +1,94 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { LinkConditions } from '@/dev/simulation/conditions';
+import { Phone } from '@/e2e/support/Phone';
+
+/** Leaves a two-core machine time for the test itself. */
+const TEST_MAX_FPS = 5;
+/** Chromium logs this for every WebGL canvas that it composites without a GPU. */
+const SOFTWARE_RENDERER_NOTE = /GPU stall due to ReadPixels/;
+
+/** The page with both phones. Tests use the left phone as the camera and the right one as the monitor. */
+export class Preview {
+  readonly camera: Phone;
+  readonly monitor: Phone;
+  private readonly problems: string[] = [];
+  private readonly allowedMessages = [SOFTWARE_RENDERER_NOTE];
+
+  constructor(readonly page: Page) {
+    this.camera = new Phone(page, 'left');
+    this.monitor = new Phone(page, 'right');
+  }
+
+  async open(baseUrl: string) {
+    const { page } = this;
+    await this.watchForProblems(new URL(baseUrl).host);
+    const [bundle] = await Promise.all([page.waitForResponse(/\.bundle/, { timeout: 0 }), page.goto('/')]);
+    if (!bundle.ok()) throw new Error(`Metro could not build the preview: ${(await bundle.json()).message}`);
+    await this.setLinkConditions({ maxFps: TEST_MAX_FPS });
+    await Promise.all([this.camera.waitForLaunch(), this.monitor.waitForLaunch()]);
+  }
+
+  /** For a test that causes a failure, which the app then logs. */
+  allowConsoleMessage(pattern: RegExp) {
+    this.allowedMessages.push(pattern);
+  }
+
+  /** Console warnings, errors and requests to other hosts. */
+  getProblems() {
+    return this.problems.filter((problem) => !this.allowedMessages.some((pattern) => pattern.test(problem)));
+  }
+
+  async setLinkConditions(changes: Partial<LinkConditions>) {
+    await this.page.evaluate((changes) => window.simulation.link.setState(changes), changes);
+  }
+
+  /** The `Clock` time of both phones. */
+  getTimeMs() {
+    return this.page.evaluate(() => window.simulation.clock.getMonotonicMs());
+  }
+
+  /** Fast-forwards both phones. The link stays up. */
+  async advanceTime(durationMs: number) {
+    await this.page.evaluate((durationMs) => window.simulation.clock.advanceTime(durationMs), durationMs);
+  }
+
+  /** Stops the timers, sensors and link of both phones. `advanceTime` still works. */
+  async setClockPaused(isPaused: boolean) {
+    await this.page.evaluate((isPaused) => window.simulation.clock.setPaused(isPaused), isPaused);
+  }
+
+  /** Pairs from both Home screens, and waits for the first frame. With `isPro`, the monitor owns Pro. */
+  async pairPhones({ isPro = false } = {}) {
+    if (isPro) await this.monitor.setConditions({ ownedProduct: 'lifetime' });
+    await this.camera.getButton(/^Use as camera/).click();
+    await this.monitor.getButton(/^Use as monitor/).click();
+    await this.monitor.waitForDrawnFrames(1);
+  }
+
+  /** Taps Record on the monitor, and waits until the camera has confirmed it. */
+  async startRecording() {
+    await this.monitor.getButton('Record').click();
+    await expect(this.monitor.recordingTimer).toBeVisible();
+  }
+
+  /** Taps Stop on the monitor, and returns the URL of the video that the camera saved. */
+  async stopRecording() {
+    const videoCount = (await this.camera.getGalleryFiles()).filter(({ kind }) => kind === 'video').length;
+    await this.monitor.getButton('Stop recording').click();
+    return (await this.camera.waitForSavedVideos(videoCount))[videoCount - 1];
+  }
+
+  private async watchForProblems(previewHost: string) {
+    const checkUrl = (url: string) => {
+      if (/^(http|ws)/.test(url) && new URL(url).host !== previewHost) this.problems.push(`request to ${url}`);
+    };
+    this.page.on('request', (request) => checkUrl(request.url()));
+    this.page.on('pageerror', (error) => this.problems.push(`uncaught ${error.stack ?? error.message}`));
+    this.page.on('console', (message) => {
+      if (['warning', 'error'].includes(message.type())) this.problems.push(`${message.type()}: ${message.text()}`);
+    });
+    // No WebSocket reaches Metro, so saving a file does not refresh a page under test.
+    await this.page.routeWebSocket(/./, (socket) => checkUrl(socket.url()));
+  }
+}
