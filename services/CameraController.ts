@@ -89,7 +89,9 @@ export class CameraController {
     if (!this.isInSetup()) return;
     this.context.stores.session.setState({ mode });
     this.stopListening();
-    if (await this.sourcePreparer.prepareSource(mode)) await this.startAdvertising();
+    if (!(await this.sourcePreparer.prepareSource(mode))) return;
+    this.advertiser.setPairingOpen(true);
+    await this.startAdvertising();
   }
 
   async selectTransport(transport: Transport): Promise<void> {

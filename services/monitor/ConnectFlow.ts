@@ -48,10 +48,9 @@ export class ConnectFlow {
   async connectToPair(deviceId: string, joinsDirectWifi?: boolean): Promise<void> {
     const device = this.context.stores.pairedDevices.getState().devices.find(({ id }) => id === deviceId);
     if (device === undefined) return this.showFailure(null, new ConnectError('invalid', `no pair has id ${deviceId}`));
-    const options = { isRetry: false, joinsDirectWifi: joinsDirectWifi ?? device.lastTransport === 'direct' };
     await this.connectToTarget({
       camera: { deviceId, name: device.name },
-      openConnection: (signal) => this.connector.connectToPair(deviceId, { ...options, signal }),
+      openConnection: (signal) => this.connector.connectToPair(deviceId, { signal, joinsDirectWifi }),
     });
   }
 
@@ -70,7 +69,7 @@ export class ConnectFlow {
     this.failedTarget = null;
     this.unrelatedCodeTimer.cancel();
     connect.setState({ camera: null, failureReason: null });
-    if (session.getState().role === null) void this.connector.release();
+    if (session.getState().role === null) this.connector.release();
   }
 
   private canStartAttempt(): boolean {

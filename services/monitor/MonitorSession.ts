@@ -88,7 +88,7 @@ export class MonitorSession {
     this.reconnectLoop.stop();
     this.closeChannel();
     this.isLeaving = false;
-    void this.connector.release();
+    this.connector.release();
     resetSession(this.store);
     video.setState(video.getInitialState());
   }
@@ -117,10 +117,9 @@ export class MonitorSession {
   }
 
   private async resumeSession(signal: AbortSignal): Promise<void> {
-    const { peer, sessionId, transport } = this.store.getState();
+    const { peer, sessionId } = this.store.getState();
     if (peer === null) return;
-    const options = { signal, isRetry: true, joinsDirectWifi: transport === 'direct' };
-    const connection = await this.connector.connectToPair(peer.deviceId, options);
+    const connection = await this.connector.connectToPair(peer.deviceId, { signal, isRetry: true });
     if (signal.aborted) return connection.close();
     await this.joinSession(connection, sessionId);
   }
