@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RecordingChip } from '@/components/session/RecordingChip';
+import { useElapsedSec } from '@/hooks/useElapsedSec';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useSessionStore } from '@/hooks/useStores';
+
+/** The running time of the current recording. It renders nothing when there is none. */
+export function RecordingTimeChip(): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatTimecode } = useFormatters();
+  const startedAtMs = useSessionStore((session) => session.recordingStartedAtMs);
+  const time = formatTimecode(useElapsedSec(startedAtMs));
+  if (startedAtMs === null) return null;
+
+  return <RecordingChip role="timer" aria-label={t('session.recordingTime', { time })} label={time} />;
+}

@@ -1,0 +1,105 @@
+import { useTranslation } from 'react-i18next';
+
+import { CONNECT_FAILURE_KEYS } from '@/components/session/connectFailures';
+import {
+  AUDIO_WARNING_KEYS,
+  CAMERA_WARNING_KEYS,
+  CAPTURE_STATE_KEYS,
+  MICROPHONE_KEYS,
+  RECORDING_END_KEYS,
+  REFUSAL_KEYS,
+  SESSION_END_KEYS,
+  THERMAL_LEVEL_KEYS,
+  type ExplanationKeys,
+  type MessageKeys,
+} from '@/components/session/sessionMessageKeys';
+import type { IconName } from '@/components/ui/Icon';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useSessionStore } from '@/hooks/useStores';
+import type { AudioInput } from '@/services/camera/audioState';
+import type { ThermalLevel } from '@/services/device/SystemStatusProvider';
+import type { ConnectFailureReason } from '@/services/pairing/ConnectError';
+import type { CameraWarning } from '@/services/session/cameraWarnings';
+import type { CaptureState, Recording, SessionEndReason } from '@/services/session/sessionTypes';
+import type { AudioWarning } from '@/stores/audioStore';
+import type { SessionNotice } from '@/stores/sessionStore';
+
+/** The props of a `Banner`. */
+export interface SessionMessage {
+  icon: IconName;
+  tone: 'success' | 'caution';
+  message: string;
+}
+
+/** The props of an `EmptyState`. */
+export interface SessionExplanation {
+  icon: IconName;
+  title: string;
+  message: string;
+}
+
+interface SessionMessages {
+  describeNotice(notice: SessionNotice): SessionMessage;
+  describeWarning(warning: CameraWarning): SessionMessage;
+  describeAudioWarning(warning: AudioWarning): SessionMessage;
+  describeEndReason(reason: SessionEndReason): SessionExplanation;
+  describeCaptureState(captureState: Exclude<CaptureState, 'active'>): SessionExplanation;
+  describeConnectFailure(reason: ConnectFailureReason): SessionExplanation;
+  getMicrophoneName(input: AudioInput): string;
+  getThermalLabel(thermalLevel: ThermalLevel): string;
+}
+
+/** The wording that both phones use for what happens in a session. */
+export function useSessionMessages(): SessionMessages {
+  const { t } = useTranslation();
+  const { formatClock, formatDuration } = useFormatters();
+  const remoteCameraName = useSessionStore(({ role, peer }) => (role === 'monitor' ? peer?.name : undefined));
+
+  function createCaution({ icon, messageKey }: MessageKeys): SessionMessage {
+    return { icon, tone: 'caution', message: t(messageKey) };
+  }
+
+  function createExplanation({ icon, titleKey, messageKey }: ExplanationKeys): SessionExplanation {
+    return { icon, title: t(titleKey), message: t(messageKey) };
+  }
+
+  function describeRecording({ galleryUri, endReason, takeNumber, durationSec }: Recording): SessionMessage {
+    if (galleryUri === null)
+      return createCaution({ icon: 'error-outline', messageKey: 'session.recordingEnded.notInGallery' });
+    if (endReason !== 'user') return createCaution(RECORDING_END_KEYS[endReason]);
+    const duration = formatClock(durationSec);
+    const message =
+      remoteCameraName === undefined
+        ? t('session.takeSaved', { takeNumber, duration })
+        : t('session.takeSavedOn', { takeNumber, duration, name: remoteCameraName });
+    return { icon: 'check-circle', tone: 'success', message };
+  }
+
+  function describeNotice(notice: SessionNotice): SessionMessage {
+    switch (notice.kind) {
+      case 'recordingEnded':
+        return describeRecording(notice.recording);
+      case 'photoSaved':
+        return { icon: 'check-circle', tone: 'success', message: t('session.photoSaved') };
+      case 'commandRefused':
+        return createCaution(REFUSAL_KEYS[notice.reason]);
+      case 'freeTimeWarning': {
+        const message = t('session.freeTimeWarning', { time: formatDuration(notice.remainingSec) });
+        return { icon: 'hourglass-bottom', tone: 'caution', message };
+      }
+    }
+  }
+
+  return {
+    describeNotice,
+    describeWarning: (warning) => createCaution(CAMERA_WARNING_KEYS[warning]),
+    describeAudioWarning: (warning) => createCaution(AUDIO_WARNING_KEYS[warning]),
+    describeEndReason: (reason) => createExplanation(SESSION_END_KEYS[reason]),
+    describeCaptureState: (captureState) => createExplanation(CAPTURE_STATE_KEYS[captureState]),
+    describeConnectFailure: (reason) => createExplanation(CONNECT_FAILURE_KEYS[reason]),
+    // Android reports the phone's model as the product name of a built-in or wired microphone.
+    getMicrophoneName: ({ kind, name }) =>
+      kind === 'builtIn' || kind === 'wired' || name === '' ? t(MICROPHONE_KEYS[kind]) : name,
+    getThermalLabel: (thermalLevel) => t(THERMAL_LEVEL_KEYS[thermalLevel]),
+  };
+}

@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { PressableSurface } from '@/components/ui/PressableSurface';
+import { ProBadge } from '@/components/ui/ProBadge';
+import { useColors } from '@/hooks/useColors';
+import { DISABLED_OPACITY, MIN_TOUCH_SIZE, radius, spacing } from '@/styles/designTokens';
+
+export interface SegmentOption<Value> {
+  value: Value;
+  label: string;
+  accessibilityLabel?: string;
+  icon?: IconName;
+  hasProBadge?: boolean;
+}
+
+interface SegmentedControlProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly SegmentOption<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  isDisabled,
+  style,
+}: SegmentedControlProps<Value>): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, { borderColor: colors.outlineVariant }, isDisabled && styles.disabled, style]}
+    >
+      {options.map((option, index) => {
+        const isSelected = option.value === value;
+        const contentRole = isSelected ? 'onPrimaryContainer' : 'onSurface';
+        const optionLabel = option.accessibilityLabel ?? option.label;
+        return (
+          <PressableSurface
+            key={option.value}
+            role="radio"
+            aria-label={option.hasProBadge ? t('common.proFeature', { label: optionLabel }) : optionLabel}
+            aria-checked={isSelected}
+            disabled={isDisabled}
+            onPress={() => onChange(option.value)}
+            style={[
+              styles.segment,
+              index > 0 && { borderStartWidth: 1, borderColor: colors.outlineVariant },
+              isSelected && { backgroundColor: colors.primaryContainer },
+            ]}
+          >
+            {option.icon && <Icon name={option.icon} size={18} color={colors[contentRole]} />}
+            <AppText
+              variant="labelLarge"
+              weight={isSelected ? 'bold' : 'medium'}
+              color={contentRole}
+              isCentered
+              style={styles.label}
+            >
+              {option.label}
+            </AppText>
+            {option.hasProBadge && <ProBadge />}
+          </PressableSurface>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', borderWidth: 1, borderRadius: radius.control, overflow: 'hidden' },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: spacing.xs,
+  },
+  label: { flexShrink: 1 },
+  disabled: { opacity: DISABLED_OPACITY },
+});

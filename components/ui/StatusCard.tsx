@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { useColors } from '@/hooks/useColors';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { radius, spacing, type ColorRole } from '@/styles/designTokens';
+
+const UNKNOWN_VALUE = '–';
+
+interface StatusCardProps {
+  icon: IconName;
+  label: string;
+  value: string | null;
+  valueColor?: ColorRole;
+  /** Turns the value amber and the icon into a warning sign. */
+  hasWarning?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A small label over a large value. */
+export function StatusCard({ icon, label, value, valueColor, hasWarning, style }: StatusCardProps): ReactElement {
+  const colors = useColors();
+  const isCompact = useIsShortScreen();
+  return (
+    <View
+      accessible
+      style={[styles.card, isCompact && styles.compactCard, { backgroundColor: colors.surfaceContainer }, style]}
+    >
+      <View style={styles.labelRow}>
+        <Icon
+          name={hasWarning ? 'warning' : icon}
+          size={16}
+          color={hasWarning ? colors.caution : colors.onSurfaceVariant}
+        />
+        <AppText variant="caption" color="onSurfaceVariant" style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+      <AppText variant={isCompact ? 'subtitle' : 'title'} color={hasWarning ? 'caution' : valueColor} numberOfLines={2}>
+        {value ?? UNKNOWN_VALUE}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, padding: spacing.lg, borderRadius: radius.card },
+  compactCard: { gap: 0, padding: spacing.md },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  label: { flexShrink: 1 },
+});

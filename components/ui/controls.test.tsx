@@ -1,0 +1,158 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+
+import { ActionSheet } from '@/components/ui/ActionSheet';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { HoldButton } from '@/components/ui/HoldButton';
+import { IconButton } from '@/components/ui/IconButton';
+import { PickerSheet } from '@/components/ui/PickerSheet';
+import { Snackbar } from '@/components/ui/Snackbar';
+import { Switch } from '@/components/ui/Switch';
+import { TextInputDialog } from '@/components/ui/TextInputDialog';
+import { createTestPhone } from '@/test/createTestPhone';
+import { renderScreen } from '@/test/renderScreen';
+
+async function renderControl(element) {
+  return renderScreen(element, await createTestPhone());
+}
+
+test('a busy button ignores a press', async () => {
+  const onPress = jest.fn();
+  const { pressControl } = await renderControl(<Button label="Buy" isBusy onPress={onPress} />);
+
+  await pressControl('Buy');
+
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+test('an icon button tells a screen reader about its Pro badge', async () => {
+  await renderControl(<IconButton icon="timer" label="Timer" hasProBadge onPress={jest.fn()} />);
+
+  expect(screen.getByRole('button', { name: 'Timer, Pro' })).toBeOnTheScreen();
+});
+
+test('a switch reports the opposite of its value', async () => {
+  const onChange = jest.fn();
+  const { pressControl } = await renderControl(<Switch label="Zebra" value onChange={onChange} />);
+
+  await pressControl('Zebra', 'switch');
+
+  expect(onChange).toHaveBeenCalledWith(false);
+});
+
+test.each(['ที่นี่', 'हिन्दी', 'Tiếng Việt'])('text leaves room for the stacked marks of "%s"', async (text) => {
+  await renderControl(<AppText variant="title">{text}</AppText>);
+
+  expect(screen.getByText(text)).toHaveStyle({ lineHeight: 35.2 });
+});
+
+test('a snackbar with an action times out after 8 s', async () => {
+  const onTimeout = jest.fn();
+  const { advanceTime } = await renderControl(
+    <Snackbar message="Deleted" action={{ label: 'Undo', onPress: jest.fn() }} onTimeout={onTimeout} />,
+  );
+
+  await advanceTime(7_999);
+  expect(onTimeout).not.toHaveBeenCalled();
+  await advanceTime(1);
+  expect(onTimeout).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['press', 0],
+  ['longPress', 1],
+  ['accessibilityAction', 1],
+  ['accessibilityTap', 1],
+])('a hold button completes on %s %i times', async (eventName, expectedCallCount) => {
+  const onHoldComplete = jest.fn();
+  await renderControl(<HoldButton icon="lock" label="Unlock" onHoldComplete={onHoldComplete} />);
+
+  fireEvent(screen.getByRole('button', { name: 'Unlock' }), eventName);
+
+  expect(onHoldComplete).toHaveBeenCalledTimes(expectedCallCount);
+});
+
+describe('sheets', () => {
+  function Menu({ onRename = () => {} }) {
+    const [isOpen, setIsOpen] = useState(true);
+    return (
+      <>
+        <AppText>Behind</AppText>
+        <ActionSheet
+          isOpen={isOpen}
+          actions={[{ label: 'Rename', onPress: onRename }]}
+          onClose={() => setIsOpen(false)}
+        />
+      </>
+    );
+  }
+
+  test('an open sheet hides the screen from a screen reader', async () => {
+    await renderControl(<Menu />);
+
+    expect(screen.queryByText('Behind')).toBeNull();
+  });
+
+  test("Android's Back closes a sheet", async () => {
+    const { pressBack } = await renderControl(<Menu />);
+
+    await pressBack();
+
+    expect(screen.getByText('Behind')).toBeOnTheScreen();
+  });
+
+  test('a closed sheet unmounts after its animation', async () => {
+    const { pressControl, advanceTime } = await renderControl(<Menu />);
+    await pressControl('Rename');
+
+    await advanceTime(250);
+
+    expect(screen.queryByText('Rename', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('an action sheet runs the chosen action', async () => {
+    const onRename = jest.fn();
+    const { pressControl } = await renderControl(<Menu onRename={onRename} />);
+
+    await pressControl('Rename');
+
+    expect(onRename).toHaveBeenCalledTimes(1);
+  });
+
+  test('a picker marks the current value', async () => {
+    const options = [24, 30].map((fps) => ({ value: fps, label: `${fps} fps` }));
+    await renderControl(<PickerSheet isOpen options={options} value={30} onChange={jest.fn()} onClose={jest.fn()} />);
+
+    expect(screen.getByRole('radio', { name: '30 fps' })).toBeChecked();
+  });
+});
+
+describe('TextInputDialog', () => {
+  async function submitText(text) {
+    const onSubmit = jest.fn();
+    await renderControl(
+      <TextInputDialog
+        isOpen
+        title="Rename"
+        label="Title"
+        initialValue="Draft"
+        getErrorMessage={(title) => (title === '' ? 'Enter a title.' : null)}
+        onSubmit={onSubmit}
+        onClose={jest.fn()}
+      />,
+    );
+    fireEvent.changeText(screen.getByLabelText('Title'), text);
+    fireEvent(screen.getByLabelText('Title'), 'submitEditing');
+    return onSubmit;
+  }
+
+  test('submits valid text', async () => {
+    expect(await submitText('Trailer')).toHaveBeenCalledWith('Trailer');
+  });
+
+  test('shows the error instead of submitting invalid text', async () => {
+    expect(await submitText('')).not.toHaveBeenCalled();
+    expect(screen.getByText('Enter a title.')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,21 @@
+import { useCallback, useSyncExternalStore } from 'react';
+
+import { useRuntime } from '@/hooks/useRuntime';
+
+const POLL_INTERVAL_MS = 100;
+
+/**
+ * Whole seconds since the `Clock` time `startedAtMs`: negative before it, and 0 when it is null.
+ * The caller renders once per second.
+ */
+export function useElapsedSec(startedAtMs: number | null): number {
+  const { clock } = useRuntime().platform;
+  const isRunning = startedAtMs !== null;
+  const subscribe = useCallback(
+    (onChange: () => void) => (isRunning ? clock.startInterval(POLL_INTERVAL_MS, onChange) : () => {}),
+    [clock, isRunning],
+  );
+  return useSyncExternalStore(subscribe, () =>
+    isRunning ? Math.floor((clock.getMonotonicMs() - startedAtMs) / 1000) : 0,
+  );
+}

@@ -1,0 +1,11 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRuntime } from '@/hooks/useRuntime';
+import { createFormatters, type Formatters } from '@/services/i18n/createFormatters';
+
+export function useFormatters(): Formatters {
+  const { t } = useTranslation();
+  const { clock } = useRuntime().platform;
+  return useMemo(() => createFormatters(t, clock), [t, clock]);
+}
