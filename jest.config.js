@@ -12,6 +12,8 @@ const ES_MODULE_PACKAGES = [
 ];
 
 const [packagePattern, ...otherPatterns] = phonePreset.transformIgnorePatterns;
+const SOURCE_PATTERN = '\\.[jt]sx?$';
+const [babelTransformer, babelOptions] = phonePreset.transform[SOURCE_PATTERN];
 const sharedConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transformIgnorePatterns: [packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`), ...otherPatterns],
@@ -27,12 +29,15 @@ module.exports = {
       displayName: 'services',
       testEnvironment: 'node',
       transform: phonePreset.transform,
-      testMatch: ['<rootDir>/**/*.test.ts', '!<rootDir>/{platform,hooks,components}/**'],
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/(node_modules|platform|hooks|components)/'],
     },
     {
       ...sharedConfig,
       displayName: 'phone',
       preset: 'jest-expo',
+      // Jest lacks Metro's require.context, which loads the routes.
+      transform: { [SOURCE_PATTERN]: [babelTransformer, { ...babelOptions, plugins: ['require-context-hook'] }] },
       resolver: 'react-native-worklets/jest/resolver',
       setupFilesAfterEnv: ['<rootDir>/test/setUpNativeLibraries.ts'],
       testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/{platform,hooks,components}/**/*.test.ts'],

@@ -1,1 +1,11 @@
 import 'react-native-gesture-handler/jestSetup';
+
+import registerRequireContext from 'babel-plugin-require-context-hook/register';
+
+registerRequireContext();
+
+jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);

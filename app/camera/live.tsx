@@ -1,0 +1,1 @@
+export { CameraLiveScreen as default } from '@/components/cameraLive/CameraLiveScreen';

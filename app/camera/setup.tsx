@@ -1,0 +1,1 @@
+export { CameraSetupScreen as default } from '@/components/cameraSetup/CameraSetupScreen';

@@ -1,0 +1,97 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DisconnectDialog } from '@/components/session/DisconnectDialog';
+import { Button, type Action } from '@/components/ui/Button';
+import { HoldButton } from '@/components/ui/HoldButton';
+import { useBackHandler } from '@/hooks/useBackHandler';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useSessionStore } from '@/hooks/useStores';
+import { spacing } from '@/styles/designTokens';
+
+interface CameraActionsProps {
+  isLocked: boolean;
+  onUnlock(): void;
+}
+
+export function CameraActions({ isLocked, onUnlock }: CameraActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const { cameraController } = useRuntime();
+  const isRecording = useSessionStore((session) => session.recordingPhase !== 'idle');
+  const hasEnded = useSessionStore((session) => session.connectionState === 'ended');
+  const isMirroring = useSessionStore((session) => session.mode === 'mirror');
+  const mainAction = useMainAction(isLocked);
+  const [isConfirmingDisconnect, setIsConfirmingDisconnect] = useState(false);
+  // An open confirmation would leave Disconnect one stray touch away after the lock returns.
+  if (isLocked && isConfirmingDisconnect) setIsConfirmingDisconnect(false);
+
+  function disconnectMonitor(): void {
+    setIsConfirmingDisconnect(false);
+    void cameraController.disconnect();
+  }
+
+  useBackHandler(() => {
+    if (hasEnded) disconnectMonitor();
+    else if (!isLocked) setIsConfirmingDisconnect(true);
+  });
+
+  return (
+    <View style={styles.actions}>
+      {mainAction && <Button {...mainAction} />}
+      {!isMirroring && !hasEnded && (
+        <Button
+          variant={mainAction ? 'tonal' : 'filled'}
+          icon="bedtime"
+          label={t('cameraLive.screenOff')}
+          onPress={() => cameraController.setScreenOff(true)}
+        />
+      )}
+      {isLocked ? (
+        <HoldButton icon="lock" label={t('cameraLive.holdToUnlock')} onHoldComplete={onUnlock} />
+      ) : (
+        <Button
+          variant="outlined"
+          icon="link-off"
+          label={t('session.disconnect')}
+          onPress={isRecording ? () => setIsConfirmingDisconnect(true) : disconnectMonitor}
+        />
+      )}
+      <DisconnectDialog
+        isOpen={isConfirmingDisconnect}
+        onConfirm={disconnectMonitor}
+        onClose={() => setIsConfirmingDisconnect(false)}
+      />
+    </View>
+  );
+}
+
+/** The action that the current state calls for, if any. */
+function useMainAction(isLocked: boolean): Action | null {
+  const { t } = useTranslation();
+  const { cameraController } = useRuntime();
+  const recordingPhase = useSessionStore((session) => session.recordingPhase);
+  const hasEnded = useSessionStore((session) => session.connectionState === 'ended');
+  const captureState = useSessionStore((session) => session.captureState);
+  const wakeCamera = (): void => void cameraController.wakeCamera();
+
+  if (isLocked) return null;
+  if (recordingPhase !== 'idle') {
+    const isBusy = recordingPhase === 'saving';
+    return {
+      icon: 'stop',
+      label: t('session.stopRecording'),
+      isBusy,
+      onPress: () => void cameraController.stopRecording(),
+    };
+  }
+  if (hasEnded)
+    return { icon: 'qr-code-2', label: t('cameraLive.showCode'), onPress: () => void cameraController.openSetup() };
+  if (captureState === 'resting') return { icon: 'videocam', label: t('cameraLive.wakeCamera'), onPress: wakeCamera };
+  if (captureState === 'failed') return { icon: 'refresh', label: t('common.retry'), onPress: wakeCamera };
+  return null;
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: spacing.sm },
+});

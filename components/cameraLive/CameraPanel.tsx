@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { CameraActions } from '@/components/cameraLive/CameraActions';
+import { CameraActivity } from '@/components/cameraLive/CameraActivity';
+import { CameraAlerts } from '@/components/cameraLive/CameraAlerts';
+import { CameraStatusCards } from '@/components/cameraLive/CameraStatusCards';
+import { MonitorCard } from '@/components/cameraLive/MonitorCard';
+import { RecordingBorder } from '@/components/session/RecordingBorder';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
+import { useLogicalInsets } from '@/hooks/useLogicalInsets';
+import { useTouchLock } from '@/hooks/useTouchLock';
+import { liveColors, MAX_CONTENT_WIDTH, spacing } from '@/styles/designTokens';
+
+/** Camera live with the screen on: one column in portrait and two in landscape. The actions never scroll away. */
+export function CameraPanel(): ReactElement {
+  const insets = useLogicalInsets();
+  const isLandscape = useIsLandscape();
+  const { isLocked, unlockTouches } = useTouchLock();
+  const safeAreaStyle = {
+    paddingTop: Math.max(insets.top + spacing.sm, spacing.lg),
+    paddingBottom: Math.max(insets.bottom, spacing.lg),
+    paddingStart: Math.max(insets.start, spacing.lg),
+    paddingEnd: Math.max(insets.end, spacing.lg),
+  };
+
+  return (
+    <View style={styles.screen}>
+      <View style={[isLandscape ? styles.landscapeLayout : styles.portraitLayout, safeAreaStyle]}>
+        <ScrollView alwaysBounceVertical={false} style={styles.scrollView} contentContainerStyle={styles.summary}>
+          <MonitorCard />
+          <CameraAlerts isLocked={isLocked} />
+          <CameraActivity />
+          {!isLandscape && <CameraStatusCards />}
+        </ScrollView>
+        <View style={isLandscape && styles.secondColumn}>
+          {isLandscape && (
+            <ScrollView alwaysBounceVertical={false}>
+              <CameraStatusCards />
+            </ScrollView>
+          )}
+          <CameraActions isLocked={isLocked} onUnlock={unlockTouches} />
+        </View>
+      </View>
+      <RecordingBorder />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: liveColors.background },
+  portraitLayout: { flex: 1, alignSelf: 'center', gap: spacing.lg, width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  landscapeLayout: { flex: 1, flexDirection: 'row', gap: spacing.lg },
+  scrollView: { flex: 1 },
+  summary: { flexGrow: 1, gap: spacing.sm },
+  secondColumn: { flex: 1, gap: spacing.sm },
+});

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useSessionMessages } from '@/components/session/useSessionMessages';
+import { StatusCard } from '@/components/ui/StatusCard';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useAudioStore, useSessionStore } from '@/hooks/useStores';
+import { getStorageRemainingSec } from '@/services/camera/recordingRules';
+import { getCameraWarnings } from '@/services/session/cameraWarnings';
+import { spacing } from '@/styles/designTokens';
+
+export function CameraStatusCards(): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatDuration, formatPercent } = useFormatters();
+  const { getMicrophoneName, getThermalLabel } = useSessionMessages();
+  const isLargeText = useIsLargeText();
+  const status = useSessionStore((session) => session.cameraStatus);
+  const mode = useSessionStore((session) => session.mode);
+  const settings = useSessionStore((session) => session.settings);
+  const audioInput = useAudioStore((audio) => audio.input);
+  const hasAudioWarning = useAudioStore((audio) => audio.warning !== null);
+  if (status === null) return null;
+
+  const { batteryPercent, isCharging, storageFreeMb, thermalLevel } = status;
+  const warnings = getCameraWarnings(status, mode, settings);
+  const cardStyle = isLargeText ? styles.fullWidthCard : styles.halfWidthCard;
+
+  return (
+    <View style={styles.grid}>
+      <StatusCard
+        icon={isCharging ? 'battery-charging-full' : 'battery-std'}
+        label={isCharging ? t('cameraLive.charging') : t('cameraLive.battery')}
+        value={batteryPercent === null ? null : formatPercent(batteryPercent)}
+        hasWarning={warnings.includes('batteryLow')}
+        style={cardStyle}
+      />
+      <StatusCard
+        icon="thermostat"
+        label={t('cameraLive.temperature')}
+        value={getThermalLabel(thermalLevel)}
+        valueColor={thermalLevel === 0 ? 'success' : 'onSurface'}
+        hasWarning={warnings.includes('hot') || warnings.includes('tooHot')}
+        style={cardStyle}
+      />
+      {mode === 'camera' && (
+        <>
+          <StatusCard
+            icon="sd-card"
+            label={t('cameraLive.spaceLeft')}
+            value={storageFreeMb === null ? null : formatDuration(getStorageRemainingSec(storageFreeMb, settings))}
+            hasWarning={warnings.includes('storageLow')}
+            style={cardStyle}
+          />
+          <StatusCard
+            icon="mic"
+            label={t('cameraLive.microphone')}
+            value={audioInput === null ? null : getMicrophoneName(audioInput)}
+            hasWarning={hasAudioWarning}
+            style={cardStyle}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  halfWidthCard: { flexGrow: 1, flexBasis: '40%' },
+  fullWidthCard: { flexBasis: '100%' },
+});

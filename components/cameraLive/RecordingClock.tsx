@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RecordingChip } from '@/components/session/RecordingChip';
+import { AppText } from '@/components/ui/AppText';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useColors } from '@/hooks/useColors';
+import { useElapsedSec } from '@/hooks/useElapsedSec';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { useRemainingSec } from '@/hooks/useRemainingSec';
+import { useSessionStore } from '@/hooks/useStores';
+import { spacing } from '@/styles/designTokens';
+
+const PHASE_KEYS = {
+  idle: 'cameraLive.standingBy',
+  starting: 'cameraLive.starting',
+  recording: 'session.recording',
+  saving: 'cameraLive.saving',
+} as const;
+
+/** The recording phase, its running time or countdown, and the take and format. */
+export function RecordingClock(): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber, formatTimecode, joinDetails } = useFormatters();
+  const colors = useColors();
+  const isShortScreen = useIsShortScreen();
+  const phase = useSessionStore((session) => session.recordingPhase);
+  const takeNumber = useSessionStore((session) => session.takeNumber);
+  const resolution = useSessionStore((session) => session.settings.resolution);
+  const fps = useSessionStore((session) => session.settings.fps);
+  const countdown = useSessionStore((session) => session.countdown);
+  const elapsedSec = useElapsedSec(useSessionStore((session) => session.recordingStartedAtMs));
+  const countdownSec = useRemainingSec(countdown?.endsAtMs ?? null);
+
+  const phaseLabel = countdown ? t('cameraLive.countdown') : t(PHASE_KEYS[phase]);
+  const isStandingBy = phase === 'idle' && countdown === null;
+  const formatDetails = [resolution, t('format.fps', { fps })];
+  const details = phase === 'recording' ? [t('session.take', { takeNumber }), ...formatDetails] : formatDetails;
+  useAnnouncement(phaseLabel);
+
+  return (
+    <View style={styles.container}>
+      {phase === 'recording' && countdown === null ? (
+        <RecordingChip label={phaseLabel} />
+      ) : (
+        <View style={[styles.phaseChip, { backgroundColor: colors.surfaceContainerHighest }]}>
+          <AppText variant="subtitle">{phaseLabel}</AppText>
+        </View>
+      )}
+      <AppText
+        role="timer"
+        variant="display"
+        color={isStandingBy ? 'outline' : 'onSurface'}
+        isTabular
+        allowFontScaling={false}
+        style={isShortScreen && styles.smallTime}
+      >
+        {countdown ? formatNumber(countdownSec) : formatTimecode(elapsedSec)}
+      </AppText>
+      <AppText variant="bodySmall" color="onSurfaceVariant" isCentered>
+        {joinDetails(details)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
+  phaseChip: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs, borderRadius: spacing.sm },
+  smallTime: { fontSize: 56, lineHeight: 64 },
+});

@@ -1,0 +1,83 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { useSessionMessages } from '@/components/session/useSessionMessages';
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Icon } from '@/components/ui/Icon';
+import { useBackHandler } from '@/hooks/useBackHandler';
+import { useColors } from '@/hooks/useColors';
+import { useHoldGesture } from '@/hooks/useHoldGesture';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useSessionStore } from '@/hooks/useStores';
+import { liveColors, radius, spacing } from '@/styles/designTokens';
+
+const HINT_TIMEOUT_MS = 2500;
+
+/** Black, except for a brief hint after each touch and the alert for a recording that stopped by itself. */
+export function ScreenOffView(): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { cameraController, platform } = useRuntime();
+  const { describeNotice } = useSessionMessages();
+  const notice = useSessionStore(({ notices }) => notices.find(({ kind }) => kind === 'recordingEnded'));
+  const message = notice && describeNotice(notice);
+  const [hintState, setHintState] = useState<'held' | 'expiring' | 'hidden'>('expiring');
+  const { progress, pressableProps } = useHoldGesture(() => cameraController.setScreenOff(false));
+  const progressStyle = useAnimatedStyle(() => ({ width: `${progress.get() * 100}%` }));
+  useBackHandler(() => setHintState('expiring'));
+
+  useEffect(() => {
+    if (hintState !== 'expiring') return;
+    return platform.clock.startTimeout(HINT_TIMEOUT_MS, () => setHintState('hidden'));
+  }, [platform.clock, hintState]);
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('cameraLive.holdToWake')}
+      {...pressableProps}
+      onPressIn={(event) => {
+        setHintState('held');
+        pressableProps.onPressIn?.(event);
+      }}
+      onPressOut={(event) => {
+        setHintState('expiring');
+        pressableProps.onPressOut?.(event);
+      }}
+      style={styles.screen}
+    >
+      <StatusBar style="light" hidden />
+      {message?.tone === 'caution' && <Banner {...message} style={styles.alert} />}
+      {hintState !== 'hidden' && (
+        <View style={styles.hint}>
+          <Icon name="touch-app" size={32} color={colors.onSurfaceVariant} />
+          <AppText variant="subtitle" color="onSurfaceVariant" isCentered>
+            {t('cameraLive.holdToWake')}
+          </AppText>
+          <View style={[styles.track, { backgroundColor: colors.outlineVariant }]}>
+            <Animated.View style={[styles.progress, { backgroundColor: colors.primary }, progressStyle]} />
+          </View>
+        </View>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxl,
+    padding: spacing.xl,
+    backgroundColor: liveColors.background,
+  },
+  alert: { width: '100%', maxWidth: 420 },
+  hint: { alignItems: 'center', gap: spacing.md },
+  track: { width: 120, height: 4, borderRadius: radius.full, overflow: 'hidden' },
+  progress: { height: '100%' },
+});

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { OptionCard } from '@/components/ui/OptionCard';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useSessionStore } from '@/hooks/useStores';
+import type { CaptureMode } from '@/services/session/sessionTypes';
+import { spacing } from '@/styles/designTokens';
+
+const MODES = [
+  {
+    mode: 'camera',
+    icon: 'photo-camera',
+    titleKey: 'cameraSetup.mode.camera',
+    descriptionKey: 'cameraSetup.mode.cameraDescription',
+  },
+  {
+    mode: 'mirror',
+    icon: 'mobile-screen-share',
+    titleKey: 'cameraSetup.mode.mirror',
+    descriptionKey: 'cameraSetup.mode.mirrorDescription',
+  },
+] as const;
+
+export function ModePicker(): ReactElement {
+  const { t } = useTranslation();
+  const { cameraController } = useRuntime();
+  const selectedMode = useSessionStore((session) => session.mode);
+  const isShortScreen = useIsShortScreen();
+  const isLargeText = useIsLargeText();
+
+  function selectMode(mode: CaptureMode): void {
+    if (mode !== selectedMode) void cameraController.selectMode(mode);
+  }
+
+  // On a short screen, the cards would push the QR code out of view.
+  if (isShortScreen && !isLargeText) {
+    const options = MODES.map(({ mode, icon, titleKey }) => ({ value: mode, icon, label: t(titleKey) }));
+    return (
+      <SegmentedControl
+        label={t('cameraSetup.mode.label')}
+        options={options}
+        value={selectedMode}
+        onChange={selectMode}
+      />
+    );
+  }
+  return (
+    <View role="radiogroup" aria-label={t('cameraSetup.mode.label')} style={[styles.cards, !isLargeText && styles.row]}>
+      {MODES.map(({ mode, icon, titleKey, descriptionKey }) => (
+        <OptionCard
+          key={mode}
+          icon={icon}
+          title={t(titleKey)}
+          description={t(descriptionKey)}
+          isSelected={mode === selectedMode}
+          onPress={() => selectMode(mode)}
+          style={!isLargeText && styles.cardInRow}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: spacing.md },
+  row: { flexDirection: 'row' },
+  cardInRow: { flex: 1 },
+});

@@ -1,0 +1,71 @@
+import type { ParseKeys } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import { WaitingPill } from '@/components/session/WaitingPill';
+import { AppText } from '@/components/ui/AppText';
+import { Spinner } from '@/components/ui/Spinner';
+import { useColors } from '@/hooks/useColors';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useAdvertisingStore, useSessionStore } from '@/hooks/useStores';
+import type { PhonePlatform } from '@/services/device/DeviceInfo';
+import type { Transport } from '@/services/transport/Link';
+import { radius, spacing } from '@/styles/designTokens';
+
+const MIN_TILE_SIZE = 216;
+const MAX_TILE_SIZE = 360;
+const TILE_TO_WINDOW_HEIGHT_RATIO = 0.32;
+/** Leaves the quiet zone that scanners need around the code. */
+const CODE_TO_TILE_RATIO = 0.87;
+
+function getTransportHintKey(transport: Transport, phonePlatform: PhonePlatform): ParseKeys {
+  if (transport === 'wifi') return 'cameraSetup.hint.wifi';
+  if (transport === 'usb') return 'cameraSetup.hint.usb';
+  return phonePlatform === 'ios' ? 'cameraSetup.hint.directIphone' : 'cameraSetup.hint.direct';
+}
+
+export function PairingCode(): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { deviceInfo } = useRuntime().platform;
+  const pairingCode = useAdvertisingStore((advertising) => advertising.pairingCode);
+  const transport = useSessionStore((session) => session.transport);
+  const preferredSize = Math.round(useWindowDimensions().height * TILE_TO_WINDOW_HEIGHT_RATIO);
+  const tileSize = Math.min(MAX_TILE_SIZE, Math.max(MIN_TILE_SIZE, preferredSize));
+  const tileStyle = [styles.tile, { width: tileSize, height: tileSize }];
+
+  return (
+    <View style={styles.container}>
+      {pairingCode === null ? (
+        <View style={[tileStyle, { backgroundColor: colors.surfaceContainerHighest }]}>
+          <Spinner />
+        </View>
+      ) : (
+        <View accessible role="img" aria-label={t('cameraSetup.codeLabel')} style={[tileStyle, styles.codeTile]}>
+          <QRCode value={pairingCode} size={Math.round(tileSize * CODE_TO_TILE_RATIO)} ecl="L" />
+        </View>
+      )}
+      <View>
+        <AppText variant="subtitle" isCentered>
+          {t('cameraSetup.scanTitle')}
+        </AppText>
+        <AppText variant="bodySmall" color="onSurfaceVariant" isCentered>
+          {t('cameraSetup.scanMessage')}
+        </AppText>
+      </View>
+      <WaitingPill label={pairingCode === null ? t('cameraSetup.preparing') : t('session.waitingForMonitor')} />
+      <AppText variant="caption" color="onSurfaceVariant" isCentered>
+        {t(getTransportHintKey(transport, deviceInfo.platform))}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', gap: spacing.md },
+  tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.card },
+  // Scanners expect dark modules on white, in the dark theme too.
+  codeTile: { backgroundColor: 'white' },
+});

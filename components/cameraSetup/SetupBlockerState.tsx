@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SetupActionName, SetupBlocker } from '@/components/cameraSetup/setupBlockers';
+import type { Action } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useOpenSettingsAction } from '@/hooks/useOpenSettingsAction';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useSessionStore } from '@/hooks/useStores';
+import type { Transport } from '@/services/transport/Link';
+
+export function SetupBlockerState({ blocker }: { blocker: SetupBlocker }): ReactElement {
+  const { t } = useTranslation();
+  const { cameraController } = useRuntime();
+  const selectedTransport = useSessionStore((session) => session.transport);
+  const openSettingsAction = useOpenSettingsAction();
+  const title = t(blocker.titleKey);
+  useAnnouncement(title);
+
+  function createTransportAction(transport: Transport, label: string): Action | null {
+    if (transport === selectedTransport) return null;
+    return { label, onPress: () => void cameraController.selectTransport(transport) };
+  }
+
+  const actions: Record<SetupActionName, Action | null> = {
+    openSettings: openSettingsAction,
+    retry: { label: t('common.retry'), onPress: () => void cameraController.retrySetup() },
+    startMirroring: { label: t('cameraSetup.startMirroring'), onPress: () => void cameraController.retrySetup() },
+    useCamera: { label: t('cameraSetup.useCamera'), onPress: () => void cameraController.selectMode('camera') },
+    useWifi: createTransportAction('wifi', t('cameraSetup.useWifi')),
+    useDirectWifi: createTransportAction('direct', t('session.useDirectWifi')),
+    useUsb: createTransportAction('usb', t('cameraSetup.useUsb')),
+  };
+  const [primaryAction, secondaryAction] = blocker.actionNames
+    .map((name) => actions[name])
+    .filter((action) => action !== null);
+
+  return (
+    <EmptyState
+      isCompact
+      icon={blocker.icon}
+      title={title}
+      message={t(blocker.messageKey)}
+      primaryAction={primaryAction}
+      secondaryAction={secondaryAction}
+    />
+  );
+}

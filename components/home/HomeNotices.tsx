@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSessionMessages } from '@/components/session/useSessionMessages';
+import { Banner } from '@/components/ui/Banner';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useCameraRoleStore, useSessionStore } from '@/hooks/useStores';
+
+/** Confirms the videos that were saved outside a session: by Disconnect, or by recovery at launch. */
+export function HomeNotices(): ReactElement {
+  const { t } = useTranslation();
+  const { cameraController } = useRuntime();
+  const { describeNotice } = useSessionMessages();
+  const recoveredCount = useCameraRoleStore(({ recoveredVideos }) => recoveredVideos.length);
+  const notice = useSessionStore(({ notices }) => notices.find(({ kind }) => kind === 'recordingEnded'));
+
+  return (
+    <>
+      {recoveredCount > 0 && (
+        <Banner
+          tone="success"
+          icon="check-circle"
+          message={t('home.recoveredVideos', { count: recoveredCount })}
+          onDismiss={() => cameraController.dismissRecoveredVideos()}
+        />
+      )}
+      {notice && <Banner {...describeNotice(notice)} onDismiss={() => cameraController.dismissNotice(notice.kind)} />}
+    </>
+  );
+}

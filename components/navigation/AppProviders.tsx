@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { I18nextProvider, useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { DirectionView } from '@/components/ui/DirectionView';
+import { ModalHost } from '@/components/ui/ModalHost';
+import { SystemTheme } from '@/components/ui/SystemTheme';
+import type { AppPlatform } from '@/hooks/AppPlatform';
+import { RuntimeContext } from '@/hooks/useRuntime';
+import type { AppRuntime } from '@/services/createAppRuntime';
+import { getLayoutDirection } from '@/services/i18n/languages';
+
+interface AppProvidersProps {
+  runtime: AppRuntime<AppPlatform>;
+  children: ReactNode;
+}
+
+export function AppProviders({ runtime, children }: AppProvidersProps): ReactElement {
+  const { i18n } = runtime.localization;
+  const { language } = useTranslation(undefined, { i18n }).i18n;
+
+  return (
+    <RuntimeContext value={runtime}>
+      <I18nextProvider i18n={i18n}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <KeyboardProvider>
+              <SystemTheme>
+                <DirectionView direction={getLayoutDirection(language)} style={styles.root}>
+                  <ModalHost>{children}</ModalHost>
+                </DirectionView>
+              </SystemTheme>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </I18nextProvider>
+    </RuntimeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});
