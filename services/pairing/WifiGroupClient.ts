@@ -7,7 +7,7 @@ import { CLOSE_LINGER_MS } from '@/services/transport/Link';
 import { findSubnetInterface } from '@/services/transport/localAddresses';
 import type { LocalAddress } from '@/services/transport/LocalNetwork';
 
-/** Each request can show a system dialog, so automatic retries leave this long after an answer before the next. */
+/** Spaces automatic requests: each can show a system dialog, and iOS gets its address some time after joining. */
 const REJOIN_INTERVAL_MS = 10_000;
 
 const REASONS_BY_ERROR_CODE: Partial<Record<PlatformErrorCode, ConnectFailureReason>> = {
@@ -80,7 +80,7 @@ export class WifiGroupClient {
       if (this.request !== request) throw new PlatformError('ERR_JOIN_FAILED', 'the request was cancelled');
       await directWifi.joinGroup(credentials);
       request.status = 'joined';
-      this.nextRejoinAtMs = 0;
+      this.nextRejoinAtMs = clock.getMonotonicMs() + REJOIN_INTERVAL_MS;
       return null;
     } catch (error) {
       const reason = REASONS_BY_ERROR_CODE[getPlatformErrorCode(error)];

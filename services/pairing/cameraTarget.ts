@@ -18,7 +18,7 @@ export interface CameraTarget {
   deviceId: string;
   /** The transport on which the camera is expected. It may answer on another. */
   transport: Transport;
-  /** The camera's address outside its group. */
+  /** Null when there is a group, so that direct Wi-Fi never falls back to the shared network by address. */
   address: SocketAddress | null;
   /** The group to join. */
   group: WifiGroup | null;
@@ -42,10 +42,9 @@ export async function createPairedTarget(
 ): Promise<CameraTarget> {
   const transport = joinsDirectWifi ? 'direct' : lastTransport;
   const credentials = transport === 'direct' ? await keychain.getWifiCredentials(deviceId) : null;
-  const target = { deviceId, transport, address: lastAddress, group: null, qrSecret: null };
-  if (!credentials) return target;
+  if (!credentials) return { deviceId, transport, address: lastAddress, group: null, qrSecret: null };
 
   const wasGroupOwner = lastRole === 'camera' && lastTransport === 'direct';
-  if (wasGroupOwner && lastAddress) return { ...target, address: null, group: { credentials, address: lastAddress } };
-  return { ...target, group: { credentials, address: { host: GROUP_OWNER_HOST, port: DEFAULT_PORT } } };
+  const groupAddress = wasGroupOwner && lastAddress ? lastAddress : { host: GROUP_OWNER_HOST, port: DEFAULT_PORT };
+  return { deviceId, transport, address: null, group: { credentials, address: groupAddress }, qrSecret: null };
 }

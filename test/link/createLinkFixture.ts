@@ -20,9 +20,10 @@ export function createLinkFixture({ cameraPlatform = 'android', monitorPlatform 
 }
 
 /** The same phones, paired by a scan and connected. */
-export async function createPairedFixture({ transport = 'wifi', ...platforms } = {}) {
+export async function createPairedFixture({ transport = 'wifi', delayMs = 0, ...platforms } = {}) {
   const fixture = createLinkFixture(platforms);
   const { camera, monitor, network, clock, waitFor } = fixture;
+  network.delayMs = delayMs;
   if (transport === 'usb') network.connectCable();
   await camera.showCode(transport);
   const payload = camera.getPayload();

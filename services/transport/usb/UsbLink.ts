@@ -39,7 +39,7 @@ export function getUsbLink(platform: UsbPlatform): UsbLink {
 }
 
 /** Multiplexes streams over the single USB pipe. The port is open while a listener, stream or caller retains it. */
-export class UsbLink implements Link {
+class UsbLink implements Link {
   private readonly reader = new UsbChunkReader();
   private readonly writer: UsbChunkWriter;
   private readonly eventsByConnectionId = new Map<number, StreamEvents>();
