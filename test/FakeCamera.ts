@@ -46,6 +46,7 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
   callDurationMs = 0;
   /** The code with which each named method rejects. */
   failures: Partial<Record<keyof CameraDevice, PlatformErrorCode>> = {};
+  audioLevelIntervalMs = 100;
   audioLevel: AudioLevel = { averageDb: -58, peakDb: -48 };
   sensorValues: SensorValues = { iso: 400, shutterNs: 10_000_000, focus: 0.6, wbKelvin: 5200 };
 
@@ -97,7 +98,9 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
     this.captureFormat = format;
     this.audioInputChanges.emit(this.audioInput);
     this.sensorReports.emit(this.sensorValues);
-    this.captureTimers.add(this.clock.startInterval(100, () => this.audioLevels.emit(this.audioLevel)));
+    this.captureTimers.add(
+      this.clock.startInterval(this.audioLevelIntervalMs, () => this.audioLevels.emit(this.audioLevel)),
+    );
   }
 
   async stopCapture() {

@@ -73,7 +73,7 @@ export class CaptureCoordinator {
     this.pauseReasons.clear();
   }
 
-  /** Resolves with false when the camera did not accept the current settings. Never rejects. */
+  /** Resolves with false when the camera is not capturing with the current settings. Never rejects. */
   synchronizeHardware(): Promise<boolean> {
     return this.runExclusively(async (isSensorReady) => isSensorReady);
   }
@@ -81,10 +81,10 @@ export class CaptureCoordinator {
   /** Synchronizes the hardware, then runs `task` before any further change reaches it. */
   runExclusively<Result>(task: (isSensorReady: boolean) => Promise<Result>): Promise<Result> {
     return this.hardwareQueue.enqueue(async () => {
-      const isSensorReady = await this.tryOperation('synchronizeSensor', () => this.synchronizeSensor());
-      const isStreamReady = await this.tryOperation('synchronizeStream', () => this.synchronizeStream());
-      this.setPaused('failed', !isSensorReady || !isStreamReady);
-      return task(isSensorReady);
+      const isSensorSynchronized = await this.tryOperation('synchronizeSensor', () => this.synchronizeSensor());
+      const isStreamSynchronized = await this.tryOperation('synchronizeStream', () => this.synchronizeStream());
+      this.setPaused('failed', !isSensorSynchronized || !isStreamSynchronized);
+      return task(this.sensor.isReady);
     });
   }
 

@@ -18,6 +18,11 @@ export class SensorControl {
 
   constructor(private readonly camera: CameraDevice) {}
 
+  /** True while capture runs with the last settings applied. */
+  get isReady(): boolean {
+    return this.appliedFormat !== null && this.appliedControls !== null;
+  }
+
   async applySettings(settings: CameraSettings, isRecording: boolean): Promise<void> {
     const format = captureFormatSchema.parse(settings);
     if (!shallow(this.appliedFormat, format)) {

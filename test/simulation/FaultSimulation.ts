@@ -1,0 +1,153 @@
+import { createPhones, pairPhones } from '@/test/connectPhones';
+import { restartPhone, type TestPhone } from '@/test/createTestPhone';
+import type { FaultAction, Scenario } from '@/test/simulation/faultSteps';
+import { RecordingAudit } from '@/test/simulation/RecordingAudit';
+
+type Role = 'camera' | 'monitor';
+
+/** Longer than detecting a dead link, one failed connection attempt and a countdown. */
+const RECOVERY_ROUND_MS = 12_000;
+const MAX_RECOVERY_ROUND_COUNT = 4;
+
+class FaultSimulation {
+  readonly audit: RecordingAudit;
+
+  constructor(
+    private readonly phones: Record<Role, TestPhone>,
+    private readonly scenario: Scenario,
+  ) {
+    this.audit = new RecordingAudit(phones.camera.clock);
+    this.prepareCamera();
+  }
+
+  async runAction(action: FaultAction) {
+    const { camera, monitor } = this.phones;
+    const { network, clock } = camera;
+    switch (action.kind) {
+      case 'command':
+        if (action.name === 'stopRecording' || action.name === 'retakeRecording') this.audit.addCause('user');
+        return monitor.runtime.monitorController[action.name]();
+      case 'settings':
+        return monitor.runtime.monitorController.changeSettings(action.changes);
+      case 'dropAfterBytes':
+        // After a first drop, the second one lands inside the handshake.
+        if (action.isDroppedFirst) network.dropStreams();
+        return network.dropAfterBytes(action.byteCount);
+      case 'halfOpen':
+        return network.makeStreamsHalfOpen();
+      case 'outage':
+        this.setLinkAvailable(action.role, false);
+        return void clock.startTimeout(action.durationMs, () => this.setLinkAvailable(action.role, true));
+      case 'status':
+        this.audit.addStatusCauses(camera);
+        return camera.system.setStatus(action.changes);
+      case 'failCall':
+        camera.fakes.camera.failures = { [action.method]: 'ERR_UNEXPECTED' };
+        return;
+      case 'repairCalls':
+        camera.fakes.camera.failures = {};
+        return;
+      case 'interruption':
+        if (action.isInterrupted) this.audit.addCause('interrupted');
+        return camera.fakes.camera.setInterrupted(action.isInterrupted);
+      case 'recorderError':
+        this.audit.addCause('error');
+        return camera.fakes.camera.abortRecording('error');
+      case 'restart':
+        return this.restartApp(action.role);
+      case 'disconnect':
+        this.audit.addCause('link');
+        return void (
+          action.role === 'camera' ? camera.runtime.cameraController : monitor.runtime.monitorController
+        ).disconnect();
+      case 'purchase':
+        this.audit.hasPurchase = true;
+        return void this.phones[action.role].runtime.entitlements.purchase('lifetime');
+      case 'foreground':
+        return this.phones[action.role].system.setForeground(true);
+      case 'reconnect':
+        return this.reconnectPhones();
+      case 'approachDeadline':
+        return clock.advanceTime(
+          Math.max(0, (camera.getSession().freeEndsAtMs ?? 0) - action.remainingMs - clock.getMonotonicMs()),
+        );
+    }
+  }
+
+  /** Removes every fault, then reconnects as a user would until the session is live. */
+  async recoverFromFaults() {
+    const { camera, monitor } = this.phones;
+    camera.fakes.camera.failures = {};
+    camera.fakes.camera.setInterrupted(false);
+    camera.network.dropAfterBytes(Infinity);
+    this.setLinkAvailable('camera', true);
+    this.setLinkAvailable('monitor', true);
+    for (let roundIndex = 0; roundIndex < MAX_RECOVERY_ROUND_COUNT; roundIndex++) {
+      const wasLive = monitor.getSession().connectionState === 'live';
+      this.reconnectPhones();
+      monitor.runtime.monitorController.reportActivity();
+      await camera.clock.advanceTime(RECOVERY_ROUND_MS);
+      const { connectionState, captureState } = camera.getSession();
+      if (wasLive && connectionState === 'live' && captureState === 'active') return;
+    }
+  }
+
+  async restartApp(role: Role) {
+    const phone = this.phones[role];
+    this.audit.checkNativeCalls(phone);
+    this.phones[role] = await restartPhone(phone, { isPro: phone.stores.entitlement.getState().pro });
+    this.setLinkAvailable(role, true);
+    if (role === 'camera') this.prepareCamera();
+  }
+
+  private prepareCamera() {
+    const { camera } = this.phones.camera.fakes;
+    camera.callDurationMs = this.scenario.callDurationMs;
+    camera.audioLevelIntervalMs = 2_000;
+    const stopRecording = camera.stopRecording.bind(camera);
+    camera.stopRecording = () =>
+      stopRecording().catch((error) => {
+        this.audit.addCause('error');
+        throw error;
+      });
+    this.audit.watchCamera(this.phones.camera);
+  }
+
+  private setLinkAvailable(role: Role, isAvailable: boolean) {
+    const { network, networkPhone } = this.phones[role];
+    if (this.scenario.transport !== 'usb') networkPhone.setWifiEnabled(isAvailable);
+    else if (isAvailable) network.connectCable();
+    else network.disconnectCable();
+  }
+
+  private reconnectPhones() {
+    const { camera, monitor } = this.phones;
+    if (camera.getSession().role === null) void camera.runtime.cameraController.openSetup();
+    void monitor.runtime.monitorController.connectToPair(camera.deviceId);
+  }
+}
+
+/** Plays `scenario` on two real controllers, and returns the audit of it. */
+export async function runScenario(scenario: Scenario): Promise<RecordingAudit> {
+  const pair = await createPhones();
+  const { clock, network } = pair;
+  network.delayMs = scenario.linkDelayMs;
+  if (scenario.transport === 'usb') network.connectCable();
+  const phones: Record<Role, TestPhone> = { camera: pair.camera, monitor: pair.monitor };
+  const simulation = new FaultSimulation(phones, scenario);
+  await pairPhones(pair, { transport: scenario.transport });
+  if (scenario.startsRecording) pair.monitor.controller.startRecording();
+
+  for (const { action, waitMs } of scenario.steps) {
+    await simulation.runAction(action);
+    await clock.advanceTime(waitMs);
+  }
+
+  await simulation.recoverFromFaults();
+  simulation.audit.checkAgreement(phones.camera, phones.monitor);
+  // The launch recovers whatever a kill or a failed save left unfinished.
+  await simulation.restartApp('camera');
+  await clock.advanceTime(0);
+  simulation.audit.checkGallery(phones.camera);
+  return simulation.audit;
+}
