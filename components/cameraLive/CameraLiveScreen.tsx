@@ -1,3 +1,4 @@
+import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { CameraPanel } from '@/components/cameraLive/CameraPanel';
@@ -9,5 +10,10 @@ import { useCameraRoleStore } from '@/hooks/useStores';
 export function CameraLiveScreen(): ReactElement {
   const isScreenOff = useCameraRoleStore((cameraRole) => cameraRole.isScreenOff);
   useRotation();
-  return <LiveTheme>{isScreenOff ? <ScreenOffView /> : <CameraPanel />}</LiveTheme>;
+  return (
+    <LiveTheme>
+      <Stack.Screen options={{ navigationBarHidden: isScreenOff, autoHideHomeIndicator: isScreenOff }} />
+      {isScreenOff ? <ScreenOffView /> : <CameraPanel />}
+    </LiveTheme>
+  );
 }

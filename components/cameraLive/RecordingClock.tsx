@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { RecordingChip } from '@/components/session/RecordingChip';
 import { AppText } from '@/components/ui/AppText';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/hooks/useColors';
 import { useElapsedSec } from '@/hooks/useElapsedSec';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -38,7 +37,6 @@ export function RecordingClock(): ReactElement {
   const isStandingBy = phase === 'idle' && countdown === null;
   const formatDetails = [resolution, t('format.fps', { fps })];
   const details = phase === 'recording' ? [t('session.take', { takeNumber }), ...formatDetails] : formatDetails;
-  useAnnouncement(phaseLabel);
 
   return (
     <View style={styles.container}>

@@ -18,6 +18,8 @@ const EMPHASIZED_PALETTE = {
 };
 const MAX_ILLUSTRATION_WIDTH = 132;
 const MAX_CARD_HEIGHT = 208;
+const CARD_TO_WINDOW_HEIGHT_RATIO = 0.21;
+const MIN_TEXT_WIDTH = 160;
 
 interface RoleCardProps {
   icon: IconName;
@@ -39,8 +41,8 @@ export function RoleCard({
 }: RoleCardProps): ReactElement {
   const colors = useColors();
   const window = useWindowDimensions();
-  const illustrationWidth = Math.min(MAX_ILLUSTRATION_WIDTH, window.width * 0.28);
-  const minHeight = Math.min(MAX_CARD_HEIGHT, window.height * 0.19);
+  const illustrationWidth = Math.min(MAX_ILLUSTRATION_WIDTH, (window.width - MIN_TEXT_WIDTH) / 2);
+  const minHeight = Math.min(MAX_CARD_HEIGHT, window.height * CARD_TO_WINDOW_HEIGHT_RATIO);
   const hasIllustration = !useIsLargeText();
   const rotate = useLayoutDirection() === 'rtl' ? '-8deg' : '8deg';
   const palette = isEmphasized
@@ -66,7 +68,7 @@ export function RoleCard({
         </View>
       )}
       <Icon name={icon} size={28} color={palette.icon} />
-      <View style={[styles.texts, hasIllustration && { marginEnd: illustrationWidth }]}>
+      <View style={[styles.texts, hasIllustration && { marginEnd: illustrationWidth + spacing.md }]}>
         <AppText variant="title" style={{ color: palette.title }}>
           {title}
         </AppText>
@@ -87,6 +89,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     overflow: 'hidden',
   },
-  illustration: { position: 'absolute', top: 20, end: spacing.lg, aspectRatio: 0.5 },
+  illustration: { position: 'absolute', top: 20, end: 18, aspectRatio: 0.5 },
   texts: { alignSelf: 'stretch' },
 });

@@ -44,39 +44,59 @@ export function SegmentedControl<Value extends string | number>({
       aria-label={label}
       style={[styles.group, { borderColor: colors.outlineVariant }, isDisabled && styles.disabled, style]}
     >
-      {options.map((option, index) => {
-        const isSelected = option.value === value;
-        const contentRole = isSelected ? 'onPrimaryContainer' : 'onSurface';
-        const optionLabel = option.accessibilityLabel ?? option.label;
-        return (
-          <PressableSurface
-            key={option.value}
-            role="radio"
-            aria-label={option.hasProBadge ? t('common.proFeature', { label: optionLabel }) : optionLabel}
-            aria-checked={isSelected}
-            disabled={isDisabled}
-            onPress={() => onChange(option.value)}
-            style={[
-              styles.segment,
-              index > 0 && { borderStartWidth: 1, borderColor: colors.outlineVariant },
-              isSelected && { backgroundColor: colors.primaryContainer },
-            ]}
-          >
-            {option.icon && <Icon name={option.icon} size={18} color={colors[contentRole]} />}
-            <AppText
-              variant="labelLarge"
-              weight={isSelected ? 'bold' : 'medium'}
-              color={contentRole}
-              isCentered
-              style={styles.label}
-            >
-              {option.label}
-            </AppText>
-            {option.hasProBadge && <ProBadge />}
-          </PressableSurface>
-        );
-      })}
+      {options.map((option, index) => (
+        <Segment
+          key={option.value}
+          option={option}
+          isSelected={option.value === value}
+          isDisabled={isDisabled}
+          hasDivider={index > 0}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
     </View>
+  );
+}
+
+interface SegmentProps {
+  option: SegmentOption<unknown>;
+  isSelected: boolean;
+  isDisabled?: boolean;
+  hasDivider: boolean;
+  onPress(): void;
+}
+
+function Segment({ option, isSelected, isDisabled, hasDivider, onPress }: SegmentProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const contentRole = isSelected ? 'onPrimaryContainer' : 'onSurface';
+  const label = option.accessibilityLabel ?? option.label;
+
+  return (
+    <PressableSurface
+      role="radio"
+      aria-label={option.hasProBadge ? t('common.proFeature', { label }) : label}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[
+        styles.segment,
+        hasDivider && { borderStartWidth: 1, borderColor: colors.outlineVariant },
+        isSelected && { backgroundColor: colors.primaryContainer },
+      ]}
+    >
+      {option.icon && <Icon name={option.icon} size={18} color={colors[contentRole]} />}
+      <AppText
+        variant="labelLarge"
+        weight={isSelected ? 'bold' : 'medium'}
+        color={contentRole}
+        isCentered
+        style={styles.label}
+      >
+        {option.label}
+      </AppText>
+      {option.hasProBadge && <ProBadge />}
+    </PressableSurface>
   );
 }
 

@@ -1,0 +1,150 @@
+import { screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { connectAndRecord, connectPhones, createPhones, showPairingCode } from '@/test/connectPhones';
+import { createPairedPhones } from '@/test/createPairedPhones';
+import { createTestPhone, restartPhone } from '@/test/createTestPhone';
+import { renderApp } from '@/test/renderScreen';
+
+describe('launch', () => {
+  test('opens Home on Retry after the stored data failed to load', async () => {
+    const phone = await createTestPhone();
+    jest.spyOn(phone.runtime, 'load').mockRejectedValueOnce(new Error('storage is unreadable'));
+    const { pressControl } = await renderApp(phone);
+
+    await pressControl('Retry');
+
+    expect(screen.getByText('Use as camera')).toBeOnTheScreen();
+  });
+
+  test('returns to Camera live when React remounts during a recording', async () => {
+    const { camera } = await connectAndRecord();
+
+    await renderApp(camera);
+
+    expect(screen.getByText('Hold to unlock')).toBeOnTheScreen();
+  });
+});
+
+describe('app', () => {
+  test('saves preferences on Retry after a failed write', async () => {
+    const phone = await createTestPhone();
+    phone.fakes.storage.failsWrites = true;
+    await phone.runtime.preferences.updateSection('app', { idleTimeoutMin: 5 });
+    phone.fakes.storage.failsWrites = false;
+    const { pressControl } = await renderApp(phone);
+
+    await pressControl('Retry');
+
+    expect(await phone.fakes.storage.getItem('prefs/app')).toContain('"idleTimeoutMin":5');
+  });
+
+  test('turns right to left without a restart', async () => {
+    const phone = await createTestPhone();
+    const { runAction } = await renderApp(phone);
+
+    await runAction(() => phone.runtime.preferences.updateSection('app', { language: 'ar' }));
+
+    expect(screen.getByText('Viewpair')).toHaveStyle({ writingDirection: 'rtl' });
+  });
+
+  test('explains an unknown route', async () => {
+    const { runAction } = await renderApp(await createTestPhone());
+
+    await runAction(() => router.push('/unknown'));
+
+    expect(screen.getByText('There’s nothing here')).toBeOnTheScreen();
+  });
+
+  test('keeps the link while another route is open above Monitor live', async () => {
+    const { monitor } = await connectPhones();
+    const { runAction, pressControl } = await renderApp(monitor);
+
+    await runAction(() => router.push('/unknown'), 4000);
+    await pressControl('Back');
+
+    expect(screen.getByRole('button', { name: 'Record' })).toBeEnabled();
+  });
+
+  test('allows rotation only until the live screen is left', async () => {
+    const { camera } = await connectPhones();
+    const { pressControl } = await renderApp(camera);
+    expect(camera.system.isRotationAllowed).toBe(true);
+
+    await pressControl('Disconnect');
+
+    expect(camera.system.isRotationAllowed).toBe(false);
+  });
+});
+
+describe('Home', () => {
+  test('explains how it works on the first run', async () => {
+    await renderApp(await createTestPhone());
+
+    expect(screen.getByText('How it works')).toBeOnTheScreen();
+  });
+
+  test('opens Camera setup from "Use as camera"', async () => {
+    const { pressControl } = await renderApp(await createTestPhone());
+
+    await pressControl('Use as camera');
+
+    expect(screen.getByText('Waiting for monitor…')).toBeOnTheScreen();
+  });
+
+  test('reaches Monitor live from "Use as monitor" and a scan', async () => {
+    const phones = await createPhones();
+    const pairingCode = await showPairingCode(phones);
+    const { pressControl, scanCode } = await renderApp(phones.monitor);
+
+    await pressControl('Use as monitor');
+    await scanCode(pairingCode);
+
+    expect(screen.getByRole('button', { name: 'Record' })).toBeEnabled();
+  });
+
+  test('reconnects to the last camera in one tap', async () => {
+    const { monitor } = await createPairedPhones();
+    const { pressControl } = await renderApp(monitor);
+
+    await pressControl('Reconnect');
+
+    expect(screen.getByRole('button', { name: 'Record' })).toBeEnabled();
+  });
+
+  test('cancels a pending connection when the user returns to Home', async () => {
+    const { monitor, network } = await createPairedPhones();
+    network.isolatesClients = true;
+    const { pressControl } = await renderApp(monitor);
+    await pressControl('Reconnect');
+
+    await pressControl('Back');
+
+    expect(monitor.getSession().role).toBeNull();
+  });
+
+  test("shows the last phone's name exactly as typed", async () => {
+    const { monitor } = await createPairedPhones({ camera: { name: '{{x}} <b>R&D</b>' } });
+
+    await renderApp(monitor);
+
+    expect(screen.getByText('{{x}} <b>R&D</b>')).toBeOnTheScreen();
+  });
+
+  test('reports a recording that was recovered after a crash', async () => {
+    const { camera } = await connectAndRecord();
+
+    await renderApp(await restartPhone(camera));
+
+    expect(screen.getByText('1 unfinished video was recovered to your gallery.')).toBeOnTheScreen();
+  });
+
+  test('confirms a recording that Disconnect saved', async () => {
+    const { camera } = await connectAndRecord();
+    const { runAction } = await renderApp(camera);
+
+    await runAction(() => camera.controller.disconnect());
+
+    expect(screen.getByText('The phones were disconnected. Your video was saved.')).toBeOnTheScreen();
+  });
+});

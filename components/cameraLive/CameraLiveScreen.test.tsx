@@ -1,0 +1,141 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { CameraLiveScreen } from '@/components/cameraLive/CameraLiveScreen';
+import { connectAndRecord, connectPhones } from '@/test/connectPhones';
+import { renderScreen } from '@/test/renderScreen';
+
+async function renderCameraLive(phones) {
+  const controls = await renderScreen(<CameraLiveScreen />, phones.camera);
+  const holdButton = (name) => controls.runAction(() => fireEvent(screen.getByRole('button', { name }), 'longPress'));
+  return { ...phones, ...controls, holdButton };
+}
+
+function getButtonLabels() {
+  return screen.getAllByRole('button').map((button) => button.props.accessibilityLabel);
+}
+
+test('counts the recording time', async () => {
+  const { advanceTime } = await renderCameraLive(await connectAndRecord());
+
+  await advanceTime(7_000);
+
+  expect(screen.getByRole('timer')).toHaveTextContent('00:07');
+});
+
+test('shows the take number after a retake', async () => {
+  const { monitor, runAction } = await renderCameraLive(await connectAndRecord());
+
+  await runAction(() => monitor.controller.retakeRecording());
+
+  expect(screen.getByText('Take 2 · 1080p · 30 fps')).toBeOnTheScreen();
+});
+
+test('announces nothing while it records', async () => {
+  const { camera, runAction } = await renderCameraLive(await connectAndRecord());
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await runAction(() => camera.system.setStatus({ thermalLevel: 2 }));
+
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+});
+
+test('announces why a recording stopped', async () => {
+  const { camera, runAction } = await renderCameraLive(await connectAndRecord());
+
+  await runAction(() => camera.system.setStatus({ thermalLevel: 3 }));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'The camera phone is too hot. Your video was saved.',
+  );
+});
+
+test('offers only Disconnect while mirroring', async () => {
+  await renderCameraLive(await connectPhones({ mode: 'mirror' }));
+
+  expect(getButtonLabels()).toEqual(['Disconnect']);
+});
+
+test('wakes a resting camera', async () => {
+  const phones = await connectPhones();
+  await phones.clock.advanceTime(121_000);
+  const { pressControl } = await renderCameraLive(phones);
+  expect(screen.getByText('Camera resting')).toBeOnTheScreen();
+
+  await pressControl('Wake camera');
+
+  expect(screen.getByText('Standing by')).toBeOnTheScreen();
+});
+
+describe('touch lock', () => {
+  test('leaves only "Screen off" and the hold while recording', async () => {
+    await renderCameraLive(await connectAndRecord());
+
+    expect(getButtonLabels()).toEqual(['Screen off', 'Hold to unlock']);
+  });
+
+  test("ignores Android's Back", async () => {
+    const { pressBack } = await renderCameraLive(await connectAndRecord());
+
+    await pressBack();
+
+    expect(getButtonLabels()).toEqual(['Screen off', 'Hold to unlock']);
+  });
+
+  test('allows Stop after a hold', async () => {
+    const { camera, holdButton, pressControl } = await renderCameraLive(await connectAndRecord());
+
+    await holdButton('Hold to unlock');
+    await pressControl('Stop recording');
+
+    expect(camera.getSession().lastRecording.endReason).toBe('user');
+  });
+
+  test('asks before Disconnect stops the recording', async () => {
+    const { holdButton, pressControl } = await renderCameraLive(await connectAndRecord());
+
+    await holdButton('Hold to unlock');
+    await pressControl('Disconnect');
+
+    expect(screen.getByText('The recording will stop, and your video will be saved.')).toBeOnTheScreen();
+  });
+
+  test('locks again after 15 s, even over an open confirmation', async () => {
+    const { holdButton, pressControl, advanceTime } = await renderCameraLive(await connectAndRecord());
+    await holdButton('Hold to unlock');
+    await pressControl('Disconnect');
+
+    await advanceTime(15_000);
+
+    expect(getButtonLabels()).toEqual(['Screen off', 'Hold to unlock']);
+  });
+});
+
+describe('Screen off', () => {
+  test('shows no text once its hint has gone', async () => {
+    const { pressControl, advanceTime } = await renderCameraLive(await connectAndRecord());
+
+    await pressControl('Screen off');
+    await advanceTime(2_500);
+
+    expect(screen.queryAllByText(/./)).toEqual([]);
+  });
+
+  test('wakes on a hold', async () => {
+    const { pressControl, holdButton } = await renderCameraLive(await connectAndRecord());
+    await pressControl('Screen off');
+
+    await holdButton('Hold to wake');
+
+    expect(screen.getByRole('timer')).toBeOnTheScreen();
+  });
+
+  test('shows the alert when heat stops the recording', async () => {
+    const { camera, pressControl, runAction } = await renderCameraLive(await connectAndRecord());
+    await pressControl('Screen off');
+
+    await runAction(() => camera.system.setStatus({ thermalLevel: 3 }));
+
+    expect(screen.getByText('The camera phone is too hot. Your video was saved.')).toBeOnTheScreen();
+  });
+});

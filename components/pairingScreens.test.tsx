@@ -1,0 +1,160 @@
+import { screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { CameraSetupScreen } from '@/components/cameraSetup/CameraSetupScreen';
+import { ScanScreen } from '@/components/scan/ScanScreen';
+import { CONNECT_FAILURE_KEYS } from '@/components/session/connectFailures';
+import { createPhones, showPairingCode } from '@/test/connectPhones';
+import { createPairedPhones } from '@/test/createPairedPhones';
+import { createTestPhone } from '@/test/createTestPhone';
+import { renderScreen } from '@/test/renderScreen';
+
+describe('Camera setup', () => {
+  async function renderSetup(phone) {
+    await phone.clock.advanceUntilResolved(phone.runtime.cameraController.openSetup());
+    return renderScreen(<CameraSetupScreen />, phone);
+  }
+
+  test('leads from "Wi-Fi is off" to USB, which asks for the cable', async () => {
+    const phone = await createTestPhone();
+    phone.networkPhone.setWifiEnabled(false);
+    const { pressControl } = await renderSetup(phone);
+
+    await pressControl('Use USB');
+
+    expect(screen.getByText('Connect cable')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['camera', 'Camera access is off'],
+    ['microphone', 'The microphone is off'],
+    ['gallery', 'Saving to the gallery is off'],
+  ])('explains a denied %s permission', async (permission, expectedTitle) => {
+    const phone = await createTestPhone();
+    phone.system.permissionStatuses[permission] = 'denied';
+
+    await renderSetup(phone);
+
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  });
+
+  test('opens system settings for a denied permission', async () => {
+    const phone = await createTestPhone();
+    phone.system.permissionStatuses.microphone = 'denied';
+    const { pressControl } = await renderSetup(phone);
+
+    await pressControl('Open settings');
+
+    expect(phone.system.openedSettingsCount).toBe(1);
+  });
+
+  test('still offers mirroring without the camera permission', async () => {
+    const phone = await createTestPhone();
+    phone.system.permissionStatuses.camera = 'denied';
+    const { pressControl } = await renderSetup(phone);
+
+    await pressControl('Not now');
+    await pressControl(/Mirror screen/, 'radio');
+
+    expect(screen.getByLabelText('Pairing QR code')).toBeOnTheScreen();
+  });
+
+  test("stores an iPhone owner's refusal to share free storage", async () => {
+    const phone = await createTestPhone({ platform: 'ios' });
+    const { pressControl } = await renderSetup(phone);
+
+    await pressControl('Don’t show');
+
+    expect(phone.stores.prefs.getState().app.sharesFreeStorage).toBe(false);
+  });
+
+  test("leaves the camera role on Android's Back", async () => {
+    const phone = await createTestPhone();
+    const { pressBack } = await renderSetup(phone);
+
+    await pressBack();
+
+    expect(phone.getSession().role).toBeNull();
+  });
+});
+
+describe('Monitor scan', () => {
+  async function renderFirstScan() {
+    const phones = await createPhones();
+    const pairingCode = await showPairingCode(phones);
+    return { ...phones, pairingCode, ...(await renderScreen(<ScanScreen />, phones.monitor)) };
+  }
+
+  test('keeps scanning after an unrelated code', async () => {
+    const { monitor, pairingCode, scanCode } = await renderFirstScan();
+    await scanCode('https://example.com');
+    expect(screen.getByText('That isn’t a Viewpair code')).toBeOnTheScreen();
+
+    await scanCode(pairingCode);
+
+    expect(monitor.getSession().connectionState).toBe('live');
+  });
+
+  test('refuses a tampered code with "Pairing invalid, scan again"', async () => {
+    const { pairingCode, scanCode } = await renderFirstScan();
+
+    await scanCode(JSON.stringify({ ...JSON.parse(pairingCode), secret: `${'A'.repeat(43)}=` }));
+
+    expect(screen.getByText('Pairing invalid, scan again')).toBeOnTheScreen();
+  });
+
+  test('mentions guest networks after a timeout', async () => {
+    const { network, pairingCode, scanCode, advanceTime } = await renderFirstScan();
+    network.isolatesClients = true;
+
+    await scanCode(pairingCode);
+    await advanceTime(10_000);
+
+    expect(screen.getByText(/Guest networks/)).toBeOnTheScreen();
+  });
+
+  test('gives different advice for each of the 13 failure reasons', () => {
+    expect(new Set(Object.values(CONNECT_FAILURE_KEYS).map(({ messageKey }) => messageKey)).size).toBe(13);
+  });
+
+  test('offers direct Wi-Fi when a pair that supports it is unreachable', async () => {
+    const { monitor, network } = await createPairedPhones();
+    network.isolatesClients = true;
+    const { pressControl, advanceTime } = await renderScreen(<ScanScreen />, monitor);
+
+    await pressControl('Connect to Pixel 9');
+    await advanceTime(10_000);
+
+    expect(screen.getByRole('button', { name: 'Use direct Wi-Fi' })).toBeOnTheScreen();
+  });
+
+  test('connects to a pair without the camera permission', async () => {
+    const { monitor } = await createPairedPhones();
+    monitor.system.permissionStatuses.camera = 'denied';
+    const { pressControl } = await renderScreen(<ScanScreen />, monitor);
+
+    await pressControl('Connect to Pixel 9');
+
+    expect(monitor.getSession().connectionState).toBe('live');
+  });
+
+  test('starts scanning when the permission is granted in system settings', async () => {
+    const phone = await createTestPhone();
+    phone.system.permissionStatuses.camera = 'denied';
+    const { runAction } = await renderScreen(<ScanScreen />, phone);
+    expect(screen.queryByTestId('qr-scanner')).toBeNull();
+
+    phone.system.permissionStatuses.camera = 'granted';
+    await runAction(() => phone.system.setForeground(true));
+
+    expect(screen.getByTestId('qr-scanner')).toBeOnTheScreen();
+  });
+
+  test('unmounts the scanner while another screen is focused', async () => {
+    const { runAction } = await renderFirstScan();
+
+    await runAction(() => router.push('/paywall'));
+
+    expect(screen.queryByTestId('qr-scanner', { includeHiddenElements: true })).toBeNull();
+  });
+});
