@@ -1,3 +1,5 @@
+import { Buffer } from 'node:buffer';
+
 import { createLinkFixture, createPairedFixture } from '@/test/link/createLinkFixture';
 
 async function createDisconnectedFixture(options) {
@@ -161,6 +163,26 @@ describe('advice within 10 s', () => {
     monitor.platform.secretStorage.items.set(`sharedSecret.${monitor.deviceId}.${camera.deviceId}`, '{');
 
     await expect(waitFor(monitor.connectToCamera(camera))).rejects.toMatchObject({ reason: 'invalid' });
+  });
+
+  test('reports version when the camera speaks another protocol version', async () => {
+    const { camera, monitor, network, waitFor } = await createDisconnectedFixture();
+    network.transformWrite = ({ sender, bytes }) =>
+      sender === 'camera'
+        ? Buffer.from(Buffer.from(bytes).toString('latin1').replace('"v":1', '"v":2'), 'latin1')
+        : bytes;
+
+    await expect(waitFor(monitor.connectToCamera(camera))).rejects.toMatchObject({ reason: 'version' });
+  });
+
+  test('logs an unexpected platform failure and rejects with ConnectError', async () => {
+    const { camera, monitor, waitFor } = await createDisconnectedFixture();
+    const error = new Error('getifaddrs failed');
+    jest.spyOn(monitor.network.localNetwork, 'getAddresses').mockRejectedValue(error);
+
+    await expect(waitFor(monitor.connectToCamera(camera))).rejects.toMatchObject({ name: 'ConnectError' });
+
+    expect(monitor.loggedErrors).toEqual([error]);
   });
 
   test('connects when the user allows local network access 6 s into the attempt', async () => {

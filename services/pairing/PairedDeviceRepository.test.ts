@@ -87,6 +87,20 @@ describe('forgetDevice', () => {
     expect(monitor.getPairNames()).toEqual([]);
   });
 
+  test.each(['camera', 'monitor'])('is not undone by a handshake in progress on the %s', async (role) => {
+    const fixture = await createPairedFixture({ delayMs: 10 });
+    const { camera, monitor, clock, waitFor } = fixture;
+    await fixture.disconnectMonitor();
+    const connecting = Promise.allSettled([monitor.connectToCamera(camera)]);
+    // Both proofs have been verified, and the monitor's device.info is in flight.
+    await clock.advanceTime(65);
+
+    await fixture[role].pairedDevices.forgetDevice((role === 'camera' ? monitor : camera).deviceId);
+    await waitFor(connecting);
+
+    expect(fixture[role].getPairNames()).toEqual([]);
+  });
+
   test('emits onForget', async () => {
     const { camera, monitor } = await createPairedFixture();
     const onForget = jest.fn();
