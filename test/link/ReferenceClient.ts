@@ -4,7 +4,7 @@ import { createHash, createHmac, hkdfSync, randomBytes, randomUUID } from 'node:
 import type { ByteStream } from '@/services/transport/Link';
 import { nodeCipher } from '@/test/network/nodeCipher';
 
-/** One stream of a monitor, written from docs/protocol.md with no code from services/. */
+/** One stream of a monitor as docs/protocol.md specifies it. It shares no code with services/. */
 export class ReferenceClient {
   isClosed = false;
   sharedSecret: Buffer | null = null;
