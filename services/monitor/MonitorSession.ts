@@ -36,9 +36,9 @@ export class MonitorSession {
       },
     );
     context.platform.appLifecycle.onForegroundChange((isForeground) => {
-      const { connectionState } = this.store.getState();
+      const { role, connectionState } = this.store.getState();
       const hasLostLink = connectionState === 'reconnecting' || (connectionState === 'ended' && this.canResume);
-      if (isForeground && hasLostLink) this.startReconnecting();
+      if (isForeground && role === 'monitor' && hasLostLink) this.startReconnecting();
     });
   }
 

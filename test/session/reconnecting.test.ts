@@ -90,6 +90,17 @@ describe('a lost link', () => {
     expect([camera.getSession().endReason, camera.fakes.camera.captureFormat]).toEqual(['linkLost', null]);
   });
 
+  test('does not end the session of a recording camera that returns to the foreground', async () => {
+    const { camera, monitor, clock } = await connectAndRecord();
+    monitor.networkPhone.setWifiEnabled(false);
+    await clock.advanceTime(5_000);
+
+    camera.system.setForeground(true);
+    await clock.advanceTime(35_000);
+
+    expect(camera.getSession().connectionState).toBe('reconnecting');
+  });
+
   test("keeps the peer's Pro on the monitor, so that its teleprompter plays on", async () => {
     const { monitor, clock } = await connectAndRecord({ camera: { isPro: true } });
 
