@@ -94,6 +94,15 @@ describe('phonePermissions on Android', () => {
     expect(await phonePermissions.request('nearbyWifi')).toBe('granted');
   });
 
+  test.each([
+    [29, 'denied'],
+    [30, 'granted'],
+  ])('at API level %i without the storage permission, gallery is %s', async (apiLevel, expectedStatus) => {
+    mockAndroid(apiLevel, { 'android.permission.WRITE_EXTERNAL_STORAGE': 'denied' });
+
+    expect(await phonePermissions.request('gallery')).toBe(expectedStatus);
+  });
+
   test('needs precise location for nearbyWifi before API level 33', async () => {
     mockAndroid(32, {
       'android.permission.ACCESS_COARSE_LOCATION': 'granted',

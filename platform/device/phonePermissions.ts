@@ -5,6 +5,7 @@ import { Linking, PermissionsAndroid, Platform, type Permission } from 'react-na
 
 import type { PermissionName, Permissions, PermissionStatus } from '@/services/device/Permissions';
 
+const ANDROID_10_API_LEVEL = 29;
 const ANDROID_13_API_LEVEL = 33;
 const ADD_ONLY_ACCESS = true;
 
@@ -46,7 +47,10 @@ function findAccess(name: PermissionName): PermissionAccess | null {
     case 'microphone':
       return createExpoAccess(Camera.getMicrophonePermissionsAsync, Camera.requestMicrophonePermissionsAsync);
     case 'gallery':
-      // From Android 10, an app adds its own files to the gallery without a permission.
+      // On Android, expo-media-library needs a permission to add a photo only at API level 29.
+      if (Platform.OS === 'android' && Platform.Version === ANDROID_10_API_LEVEL) {
+        return createAndroidAccess(['android.permission.WRITE_EXTERNAL_STORAGE']);
+      }
       if (Platform.OS === 'android') return null;
       return createExpoAccess(
         () => MediaLibrary.getPermissionsAsync(ADD_ONLY_ACCESS),
