@@ -38,9 +38,17 @@ describe('editing', () => {
   test('puts a duplicate after its original', async () => {
     const { library, ids } = await createLibrary('A', 'B');
 
-    library.duplicateScript(ids[0], 'A copy');
+    library.duplicateScript(ids[0], (title) => `${title} copy`);
 
     expect(library.scripts).toMatchObject([{ title: 'A' }, { title: 'A copy', body: 'Body of A' }, { title: 'B' }]);
+  });
+
+  test('shortens a title of 80 characters to mark its duplicate', async () => {
+    const { library, ids } = await createLibrary('x'.repeat(80));
+
+    library.duplicateScript(ids[0], (title) => `${title} copy`);
+
+    expect(library.scripts[1].title).toBe(`${'x'.repeat(75)} copy`);
   });
 
   test('accepts a title of 80 characters and a body of 50,000', async () => {

@@ -1,6 +1,7 @@
-import { scriptContentSchema, type Script, type ScriptContent } from '@/services/scripts/Script';
+import { MAX_TITLE_LENGTH, scriptContentSchema, type Script, type ScriptContent } from '@/services/scripts/Script';
 import { insertScript } from '@/services/scripts/scriptOrder';
 import { ScriptPersistence } from '@/services/scripts/ScriptPersistence';
+import { fitToLine } from '@/services/scripts/scriptExcerpts';
 import type { ServiceContext } from '@/services/ServiceContext';
 
 export interface ScriptDeletion {
@@ -50,9 +51,12 @@ export class ScriptLibrary {
     this.persistence.scheduleSave();
   }
 
-  duplicateScript(id: string, title: string): void {
+  /** `formatTitle` marks a title as a copy. The original title is shortened where the mark would not fit. */
+  duplicateScript(id: string, formatTitle: (title: string) => string): void {
     const index = this.getIndex(id);
-    this.createScript({ title, body: this.scripts[index].body }, index + 1);
+    const { title, body } = this.scripts[index];
+    const shortenedTitle = fitToLine(title, MAX_TITLE_LENGTH - formatTitle('').length);
+    this.createScript({ title: formatTitle(shortenedTitle), body }, index + 1);
   }
 
   moveScript(id: string, targetIndex: number): void {
@@ -88,6 +92,10 @@ export class ScriptLibrary {
     for (const content of missing) scripts = insertScript(scripts, this.buildScript(content), scripts.length);
     this.saveScripts(scripts);
     return missing.length;
+  }
+
+  dismissUnreadableNotice(): void {
+    this.context.stores.scripts.setState({ unreadableRecordCount: 0 });
   }
 
   /** The id is always new, so a restored script overwrites no record, readable or not. */

@@ -4,9 +4,9 @@ import { unpackDocxMainPart } from '@/services/scripts/docxArchive';
 import { extractDocxText } from '@/services/scripts/docxText';
 import { assertFileSize } from '@/services/scripts/fileSizeLimit';
 import { extractMarkdownText } from '@/services/scripts/markdownText';
-import { MAX_BODY_LENGTH, type ScriptContent } from '@/services/scripts/Script';
+import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH, type ScriptContent } from '@/services/scripts/Script';
 import { ScriptFileError } from '@/services/scripts/ScriptFileError';
-import { deriveTitle, fitTitle } from '@/services/scripts/scriptTitle';
+import { deriveTitle, fitToLine } from '@/services/scripts/scriptExcerpts';
 
 const EXTENSION_PATTERN = /\.[^.]*$/;
 /** The container of a .doc file, and of a .docx file that has a password. */
@@ -62,5 +62,5 @@ export function parseScriptFile(fileName: string, bytes: Uint8Array): ScriptCont
   if (body.length > MAX_BODY_LENGTH) {
     throw new ScriptFileError('tooLong', `${fileName} is too long: length ${body.length} exceeds ${MAX_BODY_LENGTH}`);
   }
-  return { title: fitTitle(fileName.replace(EXTENSION_PATTERN, '')) || deriveTitle(body), body };
+  return { title: fitToLine(fileName.replace(EXTENSION_PATTERN, ''), MAX_TITLE_LENGTH) || deriveTitle(body), body };
 }

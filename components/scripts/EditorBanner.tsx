@@ -1,0 +1,40 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SaveFailedBanner } from '@/components/scripts/SaveFailedBanner';
+import { Banner } from '@/components/ui/Banner';
+import type { ScriptDraft } from '@/hooks/scripts/useScriptDraft';
+import { useScriptsStore } from '@/hooks/useStores';
+import { FREE_LIMITS } from '@/services/billing/proFeatures';
+import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from '@/services/scripts/Script';
+
+interface EditorBannerProps {
+  refusedField: ScriptDraft['refusedField'];
+  showsFreeLimit: boolean;
+}
+
+/** Only the most urgent message, since the keyboard leaves room for one. */
+export function EditorBanner({ refusedField, showsFreeLimit }: EditorBannerProps): ReactElement | null {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const hasSaveFailed = useScriptsStore((state) => state.saveState === 'failed');
+
+  if (refusedField !== null) {
+    const message =
+      refusedField === 'title'
+        ? t('editor.titleTooLong', { maxLength: MAX_TITLE_LENGTH })
+        : t('editor.bodyTooLong', { maxLength: MAX_BODY_LENGTH });
+    return <Banner isFullBleed icon="error" tone="error" message={message} />;
+  }
+  if (hasSaveFailed) return <SaveFailedBanner isFullBleed />;
+  if (!showsFreeLimit) return null;
+  return (
+    <Banner
+      isFullBleed
+      icon="lock"
+      message={t('editor.freeLimit', { wordNumber: FREE_LIMITS.prompterWordCount })}
+      action={{ label: t('common.getPro'), onPress: () => router.navigate('/paywall') }}
+    />
+  );
+}

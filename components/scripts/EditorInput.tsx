@@ -1,0 +1,34 @@
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { useInputTheme } from '@/hooks/useInputTheme';
+import { useColors } from '@/hooks/useColors';
+import { useLayoutDirection } from '@/hooks/useLayoutDirection';
+import { useRuntime } from '@/hooks/useRuntime';
+
+export interface EditorInputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+/** A borderless field that grows with its text. The editor's scroll view scrolls it. */
+export function EditorInput({ style, ...inputProps }: EditorInputProps): ReactElement {
+  const { StyledTextInput = TextInput } = useRuntime().platform;
+  const colors = useColors();
+  const inputTheme = useInputTheme();
+  const writingDirection = useLayoutDirection();
+
+  return (
+    <StyledTextInput
+      {...inputTheme}
+      {...inputProps}
+      multiline
+      scrollEnabled={false}
+      placeholderTextColor={colors.onSurfaceMuted}
+      style={[styles.input, { color: colors.onSurface, writingDirection }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { paddingHorizontal: 20, textAlignVertical: 'top' },
+});

@@ -1,0 +1,145 @@
+import { useRouter } from 'expo-router';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BodyInput } from '@/components/scripts/BodyInput';
+import { EditorBanner } from '@/components/scripts/EditorBanner';
+import { EditorInput } from '@/components/scripts/EditorInput';
+import { EditorToolbar } from '@/components/scripts/EditorToolbar';
+import { SaveStatus } from '@/components/scripts/SaveStatus';
+import { TransferSnackbar, type TransferNotice } from '@/components/scripts/TransferSnackbar';
+import { DirectionView } from '@/components/ui/DirectionView';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useScriptDraft } from '@/hooks/scripts/useScriptDraft';
+import { useShareDocument } from '@/hooks/scripts/useShareDocument';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useIsPro } from '@/hooks/useIsPro';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { useLayoutDirection } from '@/hooks/useLayoutDirection';
+import { getTierLimits } from '@/services/billing/proFeatures';
+import { createScriptDocument } from '@/services/scripts/scriptTransfer';
+import { getTextDirection } from '@/services/scripts/textDirection';
+import { findWordLimit } from '@/services/scripts/wordCount';
+import { MIN_TOUCH_SIZE, spacing, typography } from '@/styles/designTokens';
+
+interface ScriptEditorScreenProps {
+  /** Null for a new script, which is stored from its first character. */
+  initialScriptId: string | null;
+}
+
+export function ScriptEditorScreen({ initialScriptId }: ScriptEditorScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const goBack = useGoBack();
+  const insets = useSafeAreaInsets();
+  const isShortScreen = useIsShortScreen();
+  const layoutDirection = useLayoutDirection();
+  const { prompterWordCount } = getTierLimits(useIsPro());
+  const { script, title, body, refusedField, changeTitle, changeBody } = useScriptDraft(initialScriptId);
+
+  const bodyInput = useRef<TextInput>(null);
+  const [isTyping, setIsTyping] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const [notice, setNotice] = useState<TransferNotice | null>(null);
+  const shareDocument = useShareDocument(() => setNotice({ kind: 'shareFailed' }));
+
+  if (initialScriptId !== null && !script) {
+    return (
+      <Screen header={<ScreenHeader onBack={goBack} />} isScrollable>
+        <EmptyState
+          icon="description"
+          title={t('editor.notFound.title')}
+          message={t('editor.notFound.message')}
+          primaryAction={{ label: t('common.close'), onPress: goBack }}
+        />
+      </Screen>
+    );
+  }
+
+  const wordLimit = prompterWordCount === null ? null : findWordLimit(body, prompterWordCount);
+  const textDirection = body || title ? getTextDirection(body || title) : layoutDirection;
+  const focusProps = { onFocus: () => setIsTyping(true), onBlur: () => setIsTyping(false) };
+
+  function stopTyping(): void {
+    Keyboard.dismiss();
+    setIsTyping(false);
+  }
+
+  const header = (
+    <ScreenHeader onBack={goBack}>
+      {script && <SaveStatus />}
+      <IconButton
+        icon="share"
+        label={t('scripts.share')}
+        isDisabled={body === ''}
+        onPress={() => script && shareDocument(createScriptDocument(script))}
+      />
+    </ScreenHeader>
+  );
+
+  const footer = (
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+    >
+      {notice && (
+        <View style={styles.snackbar}>
+          <TransferSnackbar notice={notice} onTimeout={() => setNotice(null)} />
+        </View>
+      )}
+      <EditorBanner refusedField={refusedField} showsFreeLimit={wordLimit !== null && !(isTyping && isShortScreen)} />
+      <EditorToolbar
+        body={body}
+        isTyping={isTyping}
+        onDone={stopTyping}
+        onRehearse={() => script && router.navigate(`/rehearse/${script.id}`)}
+      />
+    </KeyboardStickyView>
+  );
+
+  return (
+    <Screen header={header} footer={footer} edges={['top']}>
+      <KeyboardAwareScrollView
+        // The footer rides on the keyboard, with its safe-area padding behind the keys.
+        bottomOffset={footerHeight - insets.bottom + spacing.xl}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.fill}
+      >
+        <DirectionView direction={textDirection} style={styles.fill}>
+          <EditorInput
+            {...focusProps}
+            aria-label={t('editor.title')}
+            placeholder={t('editor.title')}
+            value={title}
+            onChangeText={changeTitle}
+            autoFocus={initialScriptId === null}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => bodyInput.current?.focus()}
+            style={styles.title}
+          />
+          <BodyInput {...focusProps} ref={bodyInput} body={body} wordLimit={wordLimit} onChangeBody={changeBody} />
+        </DirectionView>
+      </KeyboardAwareScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+  // No line height, so that the font's own keeps Thai, Hindi and Vietnamese marks whole.
+  title: {
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: spacing.xs,
+    fontFamily: typography.headline.fontFamily,
+    fontSize: typography.headline.fontSize,
+  },
+  snackbar: { padding: spacing.lg },
+});

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet } from '@/components/ui/ActionSheet';
+import type { Action } from '@/components/ui/Button';
+import { useMoveActions } from '@/hooks/scripts/useMoveActions';
+import { useRuntime } from '@/hooks/useRuntime';
+import type { Script } from '@/services/scripts/Script';
+
+interface ScriptMenuProps {
+  script: Script;
+  isReorderable: boolean;
+  onRename(): void;
+  onShare(): void;
+  onDelete(): void;
+  onClose(): void;
+}
+
+export function ScriptMenu({
+  script,
+  isReorderable,
+  onRename,
+  onShare,
+  onDelete,
+  onClose,
+}: ScriptMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const { scriptLibrary } = useRuntime();
+  const moveActions = useMoveActions(script.id);
+
+  function duplicateScript(): void {
+    scriptLibrary.duplicateScript(script.id, (title) => t('scripts.copyTitle', { title }));
+  }
+
+  const actions: Action[] = [
+    { icon: 'edit', label: t('scripts.rename'), onPress: onRename },
+    { icon: 'content-copy', label: t('scripts.duplicate'), onPress: duplicateScript },
+    { icon: 'share', label: t('scripts.share'), onPress: onShare, isDisabled: script.body === '' },
+    ...(isReorderable ? moveActions : []),
+    { icon: 'delete', label: t('scripts.delete'), onPress: onDelete, isDestructive: true },
+  ];
+
+  return <ActionSheet isOpen title={script.title} actions={actions} onClose={onClose} />;
+}

@@ -1,0 +1,38 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet } from '@/components/ui/ActionSheet';
+import type { Action } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import type { ImportKind } from '@/hooks/scripts/useScriptImport';
+
+interface ScriptsHeaderProps {
+  hasScripts: boolean;
+  onSearch(): void;
+  onImport(kind: ImportKind): void;
+  onBackUp(): void;
+}
+
+export function ScriptsHeader({ hasScripts, onSearch, onImport, onBackUp }: ScriptsHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const actions: Action[] = [
+    { icon: 'file-open', label: t('scripts.importFile'), onPress: () => onImport('script') },
+    { icon: 'save-alt', label: t('scripts.backUp'), onPress: onBackUp, isDisabled: !hasScripts },
+    { icon: 'settings-backup-restore', label: t('scripts.restore'), onPress: () => onImport('backup') },
+  ];
+
+  return (
+    <ScreenHeader title={t('common.tabs.scripts')}>
+      {hasScripts && <IconButton icon="search" label={t('scripts.search.label')} onPress={onSearch} />}
+      <IconButton icon="more-vert" label={t('scripts.moreOptions')} onPress={() => setIsMenuOpen(true)} />
+      <ActionSheet
+        isOpen={isMenuOpen}
+        title={t('common.tabs.scripts')}
+        actions={actions}
+        onClose={() => setIsMenuOpen(false)}
+      />
+    </ScreenHeader>
+  );
+}

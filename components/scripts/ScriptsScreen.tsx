@@ -1,0 +1,162 @@
+import { useRouter } from 'expo-router';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+
+import { ImportRefusalDialog } from '@/components/scripts/ImportRefusalDialog';
+import { RenameScriptDialog } from '@/components/scripts/RenameScriptDialog';
+import { ScriptList } from '@/components/scripts/ScriptList';
+import { ScriptMenu } from '@/components/scripts/ScriptMenu';
+import { ScriptSearchBar } from '@/components/scripts/ScriptSearchBar';
+import { ScriptsHeader } from '@/components/scripts/ScriptsHeader';
+import { StorageBanner } from '@/components/scripts/StorageBanner';
+import { TransferSnackbar, type TransferNotice } from '@/components/scripts/TransferSnackbar';
+import type { Action } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { FloatingButton } from '@/components/ui/FloatingButton';
+import { Screen } from '@/components/ui/Screen';
+import { Snackbar } from '@/components/ui/Snackbar';
+import { Spinner } from '@/components/ui/Spinner';
+import { useScriptImport } from '@/hooks/scripts/useScriptImport';
+import { useShareDocument } from '@/hooks/scripts/useShareDocument';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useScriptsStore } from '@/hooks/useStores';
+import type { Script } from '@/services/scripts/Script';
+import type { ScriptDeletion } from '@/services/scripts/ScriptLibrary';
+import { ScriptSearch } from '@/services/scripts/ScriptSearch';
+import { createBackupDocument, createScriptDocument } from '@/services/scripts/scriptTransfer';
+import { spacing } from '@/styles/designTokens';
+
+export function ScriptsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { scriptLibrary, platform } = useRuntime();
+  const scripts = useScriptsStore((state) => state.scripts);
+
+  // Null while the search bar is closed.
+  const [query, setQuery] = useState<string | null>(null);
+  const deferredQuery = useDeferredValue(query ?? '');
+  const [search] = useState(() => new ScriptSearch());
+  const matches = useMemo(() => search.filterScripts(scripts, deferredQuery), [search, scripts, deferredQuery]);
+  const isReorderable = query === null;
+
+  const [menuScript, setMenuScript] = useState<Script | null>(null);
+  const [scriptToRename, setScriptToRename] = useState<Script | null>(null);
+  // One Undo covers every deletion since the snackbar appeared, so a second deletion cannot make the first final.
+  const [deletions, setDeletions] = useState<ScriptDeletion[]>([]);
+  const [notice, setNotice] = useState<TransferNotice | null>(null);
+  const [overlayHeight, setOverlayHeight] = useState(0);
+
+  const shareDocument = useShareDocument(() => setNotice({ kind: 'shareFailed' }));
+  const { isImporting, refusal, startImport, dismissRefusal } = useScriptImport((result) => {
+    if (result.kind === 'script') router.navigate(`/script/${result.scriptId}`);
+    else setNotice({ kind: 'restored', addedCount: result.addedCount });
+  });
+
+  const newAction: Action = { icon: 'add', label: t('scripts.new'), onPress: () => router.navigate('/script/new') };
+  const openScript = useCallback((script: Script) => router.navigate(`/script/${script.id}`), [router]);
+  const openMenu = useCallback((script: Script) => {
+    Keyboard.dismiss();
+    setMenuScript(script);
+  }, []);
+
+  function undoDeletions(): void {
+    scriptLibrary.undoDeletions(deletions);
+    setDeletions([]);
+  }
+
+  const header =
+    query === null ? (
+      <ScriptsHeader
+        hasScripts={scripts.length > 0}
+        onSearch={() => setQuery('')}
+        onImport={startImport}
+        onBackUp={() => shareDocument(createBackupDocument(scripts, platform.clock.getDate()))}
+      />
+    ) : (
+      <ScriptSearchBar query={query} onChangeQuery={setQuery} onClose={() => setQuery(null)} />
+    );
+
+  const emptyState =
+    scripts.length === 0 ? (
+      <EmptyState
+        icon="description"
+        title={t('scripts.empty.title')}
+        message={t('scripts.empty.message')}
+        primaryAction={newAction}
+        secondaryAction={{ icon: 'file-open', label: t('scripts.import'), onPress: () => startImport('script') }}
+        actionLayout="row"
+      />
+    ) : (
+      <EmptyState
+        icon="search-off"
+        title={t('scripts.search.noMatchTitle')}
+        message={t('scripts.search.noMatchMessage', { query: deferredQuery.trim() })}
+        isCompact
+        style={styles.aboveKeyboard}
+      />
+    );
+
+  return (
+    <Screen header={header} edges={['top']}>
+      <StorageBanner />
+      {matches.length === 0 ? (
+        <ScrollView contentContainerStyle={styles.emptyContent}>{emptyState}</ScrollView>
+      ) : (
+        <ScriptList
+          scripts={matches}
+          isReorderable={isReorderable}
+          bottomInset={overlayHeight}
+          onOpen={openScript}
+          onOpenMenu={openMenu}
+        />
+      )}
+
+      <View style={styles.overlay} onLayout={(event) => setOverlayHeight(event.nativeEvent.layout.height)}>
+        {scripts.length > 0 && query === null && <FloatingButton {...newAction} />}
+        {isImporting && <Snackbar leading={<Spinner size="small" />} message={t('scripts.importing')} />}
+        {notice && <TransferSnackbar notice={notice} onTimeout={() => setNotice(null)} />}
+        {deletions.length > 0 && (
+          <Snackbar
+            message={t('scripts.deleted', { count: deletions.length })}
+            action={{ label: t('scripts.undo'), onPress: undoDeletions }}
+            onTimeout={() => setDeletions([])}
+          />
+        )}
+      </View>
+
+      {menuScript && (
+        <ScriptMenu
+          script={menuScript}
+          isReorderable={isReorderable}
+          onRename={() => setScriptToRename(menuScript)}
+          onShare={() => shareDocument(createScriptDocument(menuScript))}
+          onDelete={() => setDeletions([...deletions, scriptLibrary.deleteScript(menuScript.id)])}
+          onClose={() => setMenuScript(null)}
+        />
+      )}
+      {scriptToRename && <RenameScriptDialog script={scriptToRename} onClose={() => setScriptToRename(null)} />}
+      {refusal && (
+        <ImportRefusalDialog
+          refusal={refusal}
+          onChooseAnother={() => startImport(refusal.kind)}
+          onClose={dismissRefusal}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyContent: { flexGrow: 1, padding: spacing.lg, paddingBottom: 2 * spacing.xxl },
+  aboveKeyboard: { flexGrow: 0, paddingTop: spacing.xl },
+  overlay: {
+    position: 'absolute',
+    start: 0,
+    end: 0,
+    bottom: 0,
+    gap: spacing.md,
+    padding: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+});
