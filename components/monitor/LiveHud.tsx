@@ -1,92 +1,74 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ControlPanel } from '@/components/monitor/controls/ControlPanel';
+import { ControlPanel, LANDSCAPE_PANEL_HEIGHT } from '@/components/monitor/controls/ControlPanel';
 import { RetakeButton } from '@/components/monitor/controls/RetakeButton';
 import { ToolRail } from '@/components/monitor/controls/ToolRail';
-import { AudioMeter } from '@/components/monitor/status/AudioMeter';
-import { HistogramPanel } from '@/components/monitor/status/HistogramPanel';
+import { AUDIO_METER_MAX_WIDTH, AudioMeter } from '@/components/monitor/status/AudioMeter';
+import { HISTOGRAM_WIDTH, HistogramPanel } from '@/components/monitor/status/HistogramPanel';
 import { SecondaryChips } from '@/components/monitor/status/SecondaryChips';
+import { MIN_REGULAR_WIDTH } from '@/components/monitor/status/TopBar';
 import { useActiveOverlays } from '@/hooks/monitor/useActiveOverlays';
 import type { MonitorSheets } from '@/hooks/monitor/useMonitorSheets';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
-import type { Size } from '@/services/overlays/pictureGeometry';
-import { spacing } from '@/styles/designTokens';
+import { MIN_TOUCH_SIZE, spacing } from '@/styles/designTokens';
 
-/** The stage width from which the histogram fits beside the control panel. */
-const MIN_WIDE_STAGE_WIDTH = 640;
+/** From this width in landscape, the meters are beside the control panel instead of under the chips. */
+const MIN_WIDE_WIDTH = 640;
+const RAIL_CLEARANCE = MIN_TOUCH_SIZE + spacing.sm;
+const PANEL_CLEARANCE = LANDSCAPE_PANEL_HEIGHT + spacing.sm;
 
 interface LiveHudProps {
-  size: Size;
+  width: number;
   sheets: MonitorSheets;
   messageStack: ReactElement;
 }
 
 /** The meters and controls along the edges of a live picture. */
-export function LiveHud({ size, sheets, messageStack }: LiveHudProps): ReactElement {
+export function LiveHud({ width, sheets, messageStack }: LiveHudProps): ReactElement {
+  const { histogram } = useActiveOverlays();
   const isLandscape = useIsLandscape();
-  const histogram = useActiveOverlays().histogram && <HistogramPanel />;
-  const chips = <SecondaryChips onOpenFormat={() => sheets.openSheet('format')} />;
-  const toolRail = <ToolRail onOpenTools={() => sheets.openSheet('tools')} />;
-  const controlPanel = <ControlPanel onOpenRuler={sheets.openRuler} />;
+  const isWide = isLandscape && width >= MIN_WIDE_WIDTH;
 
-  if (!isLandscape) {
-    return (
-      <>
-        <View style={styles.body}>
-          <View style={styles.column}>
-            {chips}
-            <View style={styles.meters}>
-              {histogram}
-              <AudioMeter />
-            </View>
-          </View>
-          <View style={styles.portraitRail}>{toolRail}</View>
-        </View>
-        {messageStack}
-        <RetakeButton />
-        {controlPanel}
-      </>
-    );
-  }
-
-  const isWide = size.width >= MIN_WIDE_STAGE_WIDTH;
   return (
-    <>
-      <View style={styles.body}>
-        <View style={styles.column}>
-          {chips}
-          <View style={styles.meters}>{!isWide && histogram}</View>
-          <View style={styles.landscapeFooter}>
-            {messageStack}
-            <View style={styles.row}>
-              <AudioMeter />
-              <RetakeButton />
-            </View>
-          </View>
+    <View style={styles.hud}>
+      <View style={styles.besideRail}>
+        <SecondaryChips onOpenFormat={() => sheets.openSheet('format')} />
+      </View>
+      <View style={[styles.meters, isWide && styles.cornerMeters, isWide && !histogram && styles.abovePanel]}>
+        {histogram && <HistogramPanel />}
+        <AudioMeter isCompact={width < MIN_REGULAR_WIDTH} />
+      </View>
+      <View style={[styles.rail, isLandscape && styles.centeredRail]}>
+        <ToolRail onOpenTools={() => sheets.openSheet('tools')} />
+      </View>
+      <View style={styles.footer}>
+        <View style={[styles.messages, isLandscape && styles.besideRail, isWide && styles.besideAudioMeter]}>
+          {messageStack}
+          <RetakeButton />
         </View>
-        <View style={styles.landscapeRail}>{toolRail}</View>
+        <View
+          style={[styles.panelRow, isLandscape && styles.endPanelRow, isWide && histogram && styles.besideHistogram]}
+        >
+          <ControlPanel onOpenRuler={sheets.openRuler} />
+        </View>
       </View>
-      <View style={styles.row}>
-        {isWide && histogram}
-        {controlPanel}
-      </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, flexDirection: 'row', gap: spacing.sm, pointerEvents: 'box-none' },
-  column: { flex: 1, pointerEvents: 'box-none' },
+  hud: { flex: 1, pointerEvents: 'box-none' },
+  besideRail: { paddingEnd: RAIL_CLEARANCE, pointerEvents: 'box-none' },
   meters: { alignItems: 'flex-start', gap: spacing.sm, pointerEvents: 'box-none' },
-  portraitRail: { paddingTop: spacing.sm, pointerEvents: 'box-none' },
-  landscapeRail: { justifyContent: 'center', pointerEvents: 'box-none' },
-  landscapeFooter: { position: 'absolute', start: 0, end: 0, bottom: 0, gap: spacing.sm, pointerEvents: 'box-none' },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-    pointerEvents: 'box-none',
-  },
+  cornerMeters: { position: 'absolute', start: 0, bottom: 0, flexDirection: 'column-reverse' },
+  abovePanel: { bottom: PANEL_CLEARANCE },
+  rail: { position: 'absolute', end: 0, top: spacing.sm, pointerEvents: 'box-none' },
+  centeredRail: { top: 0, bottom: PANEL_CLEARANCE, justifyContent: 'center' },
+  footer: { position: 'absolute', start: 0, end: 0, bottom: 0, gap: spacing.sm, pointerEvents: 'box-none' },
+  messages: { gap: spacing.sm, pointerEvents: 'box-none' },
+  besideAudioMeter: { paddingStart: AUDIO_METER_MAX_WIDTH + spacing.sm },
+  panelRow: { flexDirection: 'row', justifyContent: 'center', pointerEvents: 'box-none' },
+  endPanelRow: { justifyContent: 'flex-end' },
+  besideHistogram: { paddingStart: HISTOGRAM_WIDTH + spacing.sm },
 });

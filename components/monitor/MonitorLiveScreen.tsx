@@ -67,13 +67,12 @@ export function MonitorLiveScreen(): ReactElement {
   useAnnouncement(isRecording ? t('session.recording') : null);
 
   const flexDirection = isLandscape ? 'row' : 'column';
-  const safePadding = { paddingTop: insets.top, paddingStart: insets.start, paddingEnd: insets.end };
 
   return (
     <LiveTheme maxFontScale={MAX_LIVE_FONT_SCALE}>
       <StatusBar style="light" hidden={isLandscape} />
       <View style={styles.screen} onStartShouldSetResponderCapture={reportTouch}>
-        <View style={[styles.content, { flexDirection }, safePadding]}>
+        <View style={[styles.content, { flexDirection, paddingTop: insets.top, paddingStart: insets.start }]}>
           <View style={[styles.viewport, { flexDirection }]} onLayout={handleViewportLayout}>
             <Picture viewportSize={viewportBounds} stageBounds={stageBounds} />
             <View testID="monitor-stage" style={styles.stage} onLayout={handleStageLayout}>

@@ -54,7 +54,7 @@ export function MonitorStage({ size, sheets, messageStack, onDisconnect }: Monit
         </>
       );
     }
-    return <LiveHud size={size} sheets={sheets} messageStack={messageStack} />;
+    return <LiveHud width={size.width} sheets={sheets} messageStack={messageStack} />;
   }
 
   return (

@@ -38,7 +38,7 @@ export function PrompterLayer({ bottomInset, sheets, messageStack }: PrompterLay
           <View style={styles.row}>
             <View style={styles.chips}>
               {centerChip !== 'freeTime' && <FreeTimeChip />}
-              <AudioMeter isNameHidden />
+              <AudioMeter isCompact />
             </View>
             <RetakeButton />
           </View>

@@ -21,7 +21,7 @@ export function CaptureBar({ sheets }: { sheets: MonitorSheets }): ReactElement 
   const { t } = useTranslation();
   const { monitorController, prompterController } = useRuntime();
   const isLandscape = useIsLandscape();
-  const bottomInset = useLogicalInsets().bottom;
+  const insets = useLogicalInsets();
   const isConnected = useIsConnected();
   const hasCamera = useSessionStore((session) => session.mode === 'camera');
   const isPrompterOpen = usePrompterStore((prompter) => prompter.isOpen);
@@ -31,6 +31,8 @@ export function CaptureBar({ sheets }: { sheets: MonitorSheets }): ReactElement 
     isDrawerOpen ? sheets.closeSheet : () => sheets.openSheet('settings'),
   );
 
+  const safePadding = { paddingBottom: Math.max(spacing.xs, insets.bottom), paddingEnd: insets.end };
+
   function togglePrompter(): void {
     sheets.closeSheet();
     if (isPrompterOpen) prompterController.closePrompter();
@@ -38,7 +40,7 @@ export function CaptureBar({ sheets }: { sheets: MonitorSheets }): ReactElement 
   }
 
   return (
-    <View style={[styles.bar, { paddingBottom: bottomInset }, sheets.activeSheet !== null && styles.besideSheet]}>
+    <View style={[styles.bar, safePadding, sheets.activeSheet !== null && styles.besideSheet]}>
       <View style={[styles.buttons, isLandscape ? styles.column : styles.row]}>
         {hasCamera && (
           <>

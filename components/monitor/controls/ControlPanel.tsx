@@ -11,6 +11,8 @@ import { isFeatureLocked } from '@/services/billing/proFeatures';
 import type { RulerControl } from '@/services/controls/rulerStops';
 import { liveColors, radius, spacing } from '@/styles/designTokens';
 
+export const LANDSCAPE_PANEL_HEIGHT = 56;
+
 /** The zoom slider and, with Pro, the camera's current values. It renders nothing for a camera that has neither. */
 export function ControlPanel({ onOpenRuler }: { onOpenRuler(control: RulerControl): void }): ReactElement | null {
   const isLandscape = useIsLandscape();
@@ -39,10 +41,10 @@ export function ControlPanel({ onOpenRuler }: { onOpenRuler(control: RulerContro
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingHorizontal: spacing.xs, borderRadius: radius.card, backgroundColor: liveColors.scrim },
-  portraitPanel: { alignSelf: 'center', width: '100%', maxWidth: 480 },
+  panel: { flex: 1, paddingHorizontal: spacing.xs, borderRadius: radius.card, backgroundColor: liveColors.scrim },
+  portraitPanel: { maxWidth: 480 },
   portraitValues: { paddingBottom: spacing.xs },
-  landscapePanel: { flex: 1, flexDirection: 'row', maxWidth: 720, marginStart: 'auto', paddingVertical: spacing.xs },
+  landscapePanel: { flexDirection: 'row', alignItems: 'center', maxWidth: 720, height: LANDSCAPE_PANEL_HEIGHT },
   zoomOnlyPanel: { maxWidth: 280 },
   landscapeValues: { flex: 5 },
   landscapeZoom: { flex: 3 },

@@ -44,7 +44,7 @@ export function RetakeButton(): ReactElement | null {
 const styles = StyleSheet.create({
   pill: {
     flexDirection: 'row',
-    alignSelf: 'center',
+    alignSelf: 'flex-end',
     alignItems: 'center',
     maxWidth: '100%',
     borderRadius: radius.full,

@@ -6,7 +6,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import type { Point } from '@/services/overlays/pictureGeometry';
 import { liveColors, motion, spacing } from '@/styles/designTokens';
 
-const SIZE = 84;
+const SIZE = 72;
 const INITIAL_SCALE = 1.35;
 const TIMEOUT_MS = 2000;
 

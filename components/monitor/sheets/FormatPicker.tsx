@@ -44,7 +44,7 @@ export function FormatPicker(): ReactElement {
           value={selectedResolution}
           onChange={selectResolution}
           isDisabled={isRecording}
-          style={styles.group}
+          style={[styles.group, !isPro && styles.badgedGroup]}
         />
         <SegmentedControl
           label={t('monitor.format.frameRate')}
@@ -72,4 +72,5 @@ const styles = StyleSheet.create({
   picker: { gap: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   group: { flexGrow: 1, minWidth: '46%' },
+  badgedGroup: { minWidth: '100%' },
 });

@@ -58,7 +58,10 @@ export function MonitorSheet({ sheets }: { sheets: MonitorSheets }): ReactElemen
         onClose={sheets.closeSheet}
         style={isLandscape && [styles.sideSurface, { paddingBottom: bottomInset }]}
       >
-        <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+        <ScrollView
+          contentContainerStyle={[styles.content, isLandscape && styles.sideContent]}
+          alwaysBounceVertical={false}
+        >
           {renderContent(activeSheet, sheets)}
         </ScrollView>
       </SheetSurface>
@@ -74,7 +77,9 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
-    paddingHorizontal: spacing.lg,
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.lg,
     paddingBottom: spacing.sm,
   },
+  sideContent: { paddingEnd: spacing.xs },
 });

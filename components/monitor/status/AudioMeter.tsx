@@ -11,6 +11,8 @@ import { useAudioStore, useSessionStore } from '@/hooks/useStores';
 import { countLitSegments, METER_SEGMENTS } from '@/services/overlays/audioMeterScale';
 import { darkColors, liveColors } from '@/styles/designTokens';
 
+export const AUDIO_METER_MAX_WIDTH = 210;
+
 /** The only component that renders at the rate of the audio level. */
 function LevelSegments({ isClipping }: { isClipping: boolean }): ReactElement {
   const litCount = useAudioStore(({ level }) => (level === null ? 0 : countLitSegments(level.peakDb)));
@@ -30,8 +32,8 @@ function LevelSegments({ isClipping }: { isClipping: boolean }): ReactElement {
   );
 }
 
-/** The level and name of the camera's microphone. It renders nothing while mirroring. */
-export function AudioMeter({ isNameHidden = false }: { isNameHidden?: boolean }): ReactElement | null {
+/** The level and name of the camera's microphone. With `isCompact`, only an external microphone is named. */
+export function AudioMeter({ isCompact }: { isCompact: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();
   const { getMicrophoneName } = useSessionMessages();
@@ -52,7 +54,7 @@ export function AudioMeter({ isNameHidden = false }: { isNameHidden?: boolean })
       style={styles.chip}
     >
       <LevelSegments isClipping={isClipping} />
-      {!isNameHidden && (
+      {(isClipping || !isCompact || input.kind !== 'builtIn') && (
         <AppText variant="label" numberOfLines={1} style={styles.name}>
           {isClipping ? t('monitor.audio.clipping') : name}
         </AppText>
@@ -62,7 +64,7 @@ export function AudioMeter({ isNameHidden = false }: { isNameHidden?: boolean })
 }
 
 const styles = StyleSheet.create({
-  chip: { flexShrink: 1, maxWidth: 230 },
+  chip: { flexShrink: 1, maxWidth: AUDIO_METER_MAX_WIDTH },
   segments: { flexDirection: 'row', gap: 2, paddingHorizontal: 2 },
   segment: { width: 3, height: 12, borderRadius: 1 },
   name: { flexShrink: 1 },

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,10 +12,15 @@ import { darkColors, liveColors } from '@/styles/designTokens';
 
 const QUALITY_INDICATORS = {
   good: { icon: 'wifi', color: darkColors.success, labelKey: 'monitor.link.good' },
-  fair: { icon: 'wifi-2-bar', color: liveColors.onBackground, labelKey: 'monitor.link.fair' },
-  poor: { icon: 'wifi-1-bar', color: liveColors.amber, labelKey: 'monitor.link.poor' },
+  fair: { icon: 'network-wifi-2-bar', color: liveColors.onBackground, labelKey: 'monitor.link.fair' },
+  poor: { icon: 'network-wifi-1-bar', color: liveColors.amber, labelKey: 'monitor.link.poor' },
   slow: { icon: 'warning', color: liveColors.amber, labelKey: 'monitor.link.slow' },
 } as const;
+
+function formatLatency(latencyMs: number, t: TFunction): string {
+  if (latencyMs < 1000) return t('monitor.link.latency', { latencyMs });
+  return t('format.seconds', { seconds: Math.round(latencyMs / 100) / 10 });
+}
 
 export function LinkChip(): ReactElement {
   const { t } = useTranslation();
@@ -38,7 +44,7 @@ export function LinkChip(): ReactElement {
     );
   }
 
-  const latency = latencyMs === null ? undefined : t('monitor.link.latency', { latencyMs });
+  const latency = latencyMs === null ? undefined : formatLatency(latencyMs, t);
   return (
     <Chip
       icon={isUsb && quality !== 'slow' ? 'usb' : icon}

@@ -19,7 +19,7 @@ function getRecordableSec({ mode, cameraStatus, settings }: SessionState): numbe
 }
 
 /** The second row: the camera's storage, and the chips that the center of the top bar has no room for. */
-export function SecondaryChips({ onOpenFormat }: { onOpenFormat(): void }): ReactElement | null {
+export function SecondaryChips({ onOpenFormat }: { onOpenFormat(): void }): ReactElement {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const centerChip = useSessionStore(getCenterChip);
@@ -46,7 +46,10 @@ export function SecondaryChips({ onOpenFormat }: { onOpenFormat(): void }): Reac
 }
 
 const styles = StyleSheet.create({
+  // The storage chip wraps out of view when the row is too narrow, instead of covering the face.
   row: {
+    maxHeight: MIN_TOUCH_SIZE,
+    overflow: 'hidden',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -14,8 +14,8 @@ import { MAX_LIVE_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '@/styles/designTok
 
 export const TOP_BAR_HEIGHT = spacing.xs + MIN_TOUCH_SIZE;
 
-/** Below this width the side chips drop their optional text. */
-const MIN_REGULAR_WIDTH = 370;
+/** Below this width, chips drop their optional text. */
+export const MIN_REGULAR_WIDTH = 370;
 /** Below this width, which occurs beside a sheet on a small phone, the side chips are hidden. */
 const MIN_SIDE_CHIPS_WIDTH = 300;
 
