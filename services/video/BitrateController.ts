@@ -5,6 +5,7 @@ const MAX_BITRATE_BPS_AT_30_FPS = { 720: 4_000_000, 1080: 8_000_000 };
 const HIGH_FRAME_RATE_FACTOR = 1.5;
 const MIN_BITRATE_FRACTION = 0.1;
 
+// docs/performance.md explains these rules and lists the links on which they were tuned.
 const DECREASE_QUEUE_DELAY_MS = 50;
 const DECREASE_WINDOW_MS = 120;
 const DECREASE_QUEUE_GROWTH_MS = 25;

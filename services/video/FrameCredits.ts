@@ -24,8 +24,8 @@ export class FrameCredits {
 
   grantCredits(): void {
     this.isWithheld = false;
-    const framesInEncoder = Math.ceil(((this.peakEncodeDelayMs + GRANT_MARGIN_MS) * this.fps) / 1000);
-    while (this.outstandingCount < Math.min(framesInEncoder, MAX_FRAME_CREDITS)) {
+    const neededCount = Math.ceil(((this.peakEncodeDelayMs + GRANT_MARGIN_MS) * this.fps) / 1000);
+    while (this.outstandingCount < Math.min(neededCount, MAX_FRAME_CREDITS)) {
       this.outstandingCount++;
       this.source.grantFrameCredit();
     }
@@ -50,13 +50,19 @@ export class FrameCredits {
    * encoder. A source that was merely idle ignores the replacements once it holds `MAX_FRAME_CREDITS`.
    */
   replaceLostCredit(): void {
-    const expectedCount = (this.fps * CREDIT_CHECK_INTERVAL_MS) / 1000;
-    if (!this.wasWithheldSinceCheck && this.spentCountSinceCheck < expectedCount * MIN_EXPECTED_FRAME_FRACTION) {
+    if (!this.wasWithheldSinceCheck && this.isEncoderUnderused()) {
       // The next frame could refer to a packet that was lost with its event.
       if (this.spentCountSinceCheck === 0) this.source.requestKeyframe();
       this.source.grantFrameCredit();
     }
     this.spentCountSinceCheck = 0;
     this.wasWithheldSinceCheck = this.isWithheld;
+  }
+
+  private isEncoderUnderused(): boolean {
+    const outputFps = (this.spentCountSinceCheck * 1000) / CREDIT_CHECK_INTERVAL_MS;
+    // An overloaded encoder also has a low frame rate, but it is full, and another credit would lengthen its queue.
+    const framesInEncoder = (outputFps * this.peakEncodeDelayMs) / 1000;
+    return outputFps < this.fps * MIN_EXPECTED_FRAME_FRACTION && framesInEncoder < MAX_FRAME_CREDITS - 1;
   }
 }

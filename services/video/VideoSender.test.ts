@@ -137,6 +137,18 @@ describe('frame credits', () => {
     expect((await measurePicture(2000)).fps).toBe(30);
   });
 
+  test.each([50, 100, 300])(
+    'delay does not build up in an encoder that needs %i ms for each frame',
+    async (delayMs) => {
+      const { clock, source, measurePicture } = await startSteadyStream();
+
+      Object.assign(source, { encodeDelayMs: delayMs, isPipelined: false });
+      await clock.advanceTime(30_000);
+
+      expect((await measurePicture(3000)).p95LatencyMs).toBeLessThan(5 * delayMs);
+    },
+  );
+
   test('frames that the encoder drops return their credits', async () => {
     const { source, measurePicture } = await startSteadyStream();
 

@@ -19,6 +19,8 @@ export class FakeVideoSource implements VideoSource {
   maxPacketBytes = Infinity;
   maxFps = Infinity;
   encodeDelayMs = 0;
+  /** When false, each frame waits for the previous one, so `encodeDelayMs` also limits the frame rate. */
+  isPipelined = true;
   rotationDegrees: RotationDegrees = 0;
   /** While true, no frame reaches the encoder, as during an interruption. */
   isPaused = false;
@@ -36,6 +38,7 @@ export class FakeVideoSource implements VideoSource {
 
   private isPortrait = false;
   private isKeyframeDue = false;
+  private busyUntilMs = 0;
   private readonly streamTimers = new Set<CancelTimer>();
   private readonly packets = new EventChannel<EncodedPacket>();
   private readonly droppedFrames = new EventChannel();
@@ -117,7 +120,9 @@ export class FakeVideoSource implements VideoSource {
   }
 
   private emitPacketLater(packet: EncodedPacket): void {
-    const cancelTimer = this.clock.startTimeout(this.encodeDelayMs, () => {
+    const nowMs = this.clock.getMonotonicMs();
+    this.busyUntilMs = (this.isPipelined ? nowMs : Math.max(nowMs, this.busyUntilMs)) + this.encodeDelayMs;
+    const cancelTimer = this.clock.startTimeout(this.busyUntilMs - nowMs, () => {
       this.streamTimers.delete(cancelTimer);
       this.packets.emit(packet);
     });
