@@ -19,3 +19,9 @@ body {
   height: 100%;
   pointer-events: none;
 }
+
+/* A phone draws no focus ring around a text field. */
+input,
+textarea {
+  outline: none;
+}

@@ -1,4 +1,10 @@
-import { createDrawingContext, fillRoundedRectangle, getRotatedSize, type DrawingContext } from '@/dev/media/canvas';
+import {
+  createDrawingContext,
+  fillRoundedRectangle,
+  getRotatedSize,
+  resizeCanvas,
+  type DrawingContext,
+} from '@/dev/media/canvas';
 import { SUBJECT_FOCUS, type Scene } from '@/dev/media/Scene';
 import { StreamEncoder, type CapturedFrame } from '@/dev/media/StreamEncoder';
 import type { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
@@ -76,7 +82,7 @@ export class PreviewScreenCapture extends StreamEncoder implements ScreenCapture
     const landscapeSize = { width: Math.round(shortSidePx * SCREEN_ASPECT_RATIO), height: shortSidePx };
     const size = getRotatedSize(landscapeSize, this.environment.conditions.orientation === 'portrait' ? 90 : 0);
     const pixelsPerDp = shortSidePx / SCREEN_SHORT_SIDE_DP;
-    Object.assign(context.canvas, size);
+    resizeCanvas(context.canvas, size);
     this.scene.drawFrame(context, { focus: SUBJECT_FOCUS, rotationDegrees: 0 });
     context.scale(pixelsPerDp, pixelsPerDp);
     drawOtherAppControls(context, size.width / pixelsPerDp, size.height / pixelsPerDp);

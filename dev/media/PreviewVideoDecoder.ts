@@ -1,4 +1,3 @@
-import { createDrawingContext } from '@/dev/media/canvas';
 import type { OverlayRenderer } from '@/dev/media/OverlayRenderer';
 import { H264_CODEC } from '@/dev/media/StreamEncoder';
 import { EventChannel } from '@/services/events/EventChannel';
@@ -7,13 +6,26 @@ import type { FrameSize, LumaImage, VideoDecoder as PlatformVideoDecoder } from 
 const LUMA_SIZE = { width: 128, height: 72 };
 const LUMA_INTERVAL_MS = 200;
 
+/** Samples the Y plane of an I420 frame. */
+async function readLumaImage(frame: VideoFrame): Promise<LumaImage> {
+  const { width, height } = LUMA_SIZE;
+  const [stepX, stepY] = [frame.displayWidth / width, frame.displayHeight / height];
+  const [black, white] = frame.colorSpace.fullRange ? [0, 255] : [16, 235];
+  const planes = new Uint8Array(frame.allocationSize());
+  const [{ stride }] = await frame.copyTo(planes);
+  const pixels = new Uint8ClampedArray(width * height).map((_, index) => {
+    const [x, y] = [Math.floor((index % width) * stepX), Math.floor(Math.floor(index / width) * stepY)];
+    return ((planes[y * stride + x] - black) * 255) / (white - black);
+  });
+  return { width, height, pixels: new Uint8Array(pixels.buffer) };
+}
+
 /** Decodes with WebCodecs. A chunk's timestamp carries its sequence number. */
 export class PreviewVideoDecoder implements PlatformVideoDecoder {
   private readonly surfaceChanges = new EventChannel<boolean>();
   private readonly drawnFrames = new EventChannel<FrameSize & { sequenceNumber: number }>();
   private readonly lumaImages = new EventChannel<LumaImage>();
   private readonly errors = new EventChannel<Error>();
-  private readonly lumaContext = createDrawingContext(LUMA_SIZE);
   private decoder: VideoDecoder | null = null;
   private renderer: OverlayRenderer | null = null;
   private nextLumaAtMs = Infinity;
@@ -64,7 +76,7 @@ export class PreviewVideoDecoder implements PlatformVideoDecoder {
         this.errors.emit(error);
       },
     });
-    decoder.configure({ codec: H264_CODEC, optimizeForLatency: true });
+    decoder.configure({ codec: H264_CODEC, optimizeForLatency: true, hardwareAcceleration: 'prefer-software' });
     return decoder;
   }
 
@@ -74,14 +86,6 @@ export class PreviewVideoDecoder implements PlatformVideoDecoder {
     this.drawnFrames.emit({ sequenceNumber: frame.timestamp, width: frame.displayWidth, height: frame.displayHeight });
     if (performance.now() < this.nextLumaAtMs) return;
     this.nextLumaAtMs = performance.now() + LUMA_INTERVAL_MS;
-    this.lumaImages.emit(this.readLumaImage(frame));
-  }
-
-  private readLumaImage(frame: VideoFrame): LumaImage {
-    const { width, height } = LUMA_SIZE;
-    this.lumaContext.filter = 'grayscale(1)';
-    this.lumaContext.drawImage(frame, 0, 0, width, height);
-    const { data } = this.lumaContext.getImageData(0, 0, width, height);
-    return { width, height, pixels: new Uint8Array(width * height).map((_, index) => data[index * 4]) };
+    void readLumaImage(frame).then((image) => this.lumaImages.emit(image));
   }
 }

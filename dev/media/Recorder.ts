@@ -7,11 +7,11 @@ import type { RecordingOptions, Watermark } from '@/services/camera/CameraDevice
 import type { Resolution } from '@/services/camera/cameraSettings';
 import type { RotationDegrees } from '@/services/video/VideoSource';
 
-/** The frame intervals leave a software encoder time for the live stream too. */
+/** One frame in `frameStride` is recorded, which leaves a software encoder time for the live stream too. */
 const RECORDING_FORMATS = {
-  '720p': { width: 1280, height: 720, minFrameIntervalMs: 30 },
-  '1080p': { width: 1920, height: 1080, minFrameIntervalMs: 60 },
-  '4K': { width: 3840, height: 2160, minFrameIntervalMs: 480 },
+  '720p': { width: 1280, height: 720, frameStride: 1 },
+  '1080p': { width: 1920, height: 1080, frameStride: 2 },
+  '4K': { width: 3840, height: 2160, frameStride: 15 },
 };
 const FRAGMENT_DURATION_SEC = 1;
 
@@ -36,6 +36,7 @@ export class Recorder {
   private readonly context: DrawingContext;
   private readonly source: CanvasSource;
   private readonly output: Output;
+  private sourceFrameCount = 0;
   private startedAtMs = 0;
   private lastFrameTimeMs = 0;
   private pendingWrite: Promise<void> | null = null;
@@ -71,8 +72,9 @@ export class Recorder {
 
   /** Skips the frame, without calling `captureFrame`, while the encoder is behind. */
   async addFrame(captureFrame: () => CapturedFrame): Promise<void> {
-    const { minFrameIntervalMs } = RECORDING_FORMATS[this.options.resolution];
-    if (this.pendingWrite !== null || this.getElapsedMs() - this.lastFrameTimeMs < minFrameIntervalMs) return;
+    const { frameStride } = RECORDING_FORMATS[this.options.resolution];
+    this.sourceFrameCount += 1;
+    if (this.pendingWrite !== null || this.sourceFrameCount % frameStride !== 0) return;
     this.drawFrame(captureFrame());
     await this.writeFrame();
   }

@@ -9,6 +9,11 @@ export function createDrawingContext({ width, height }: FrameSize): DrawingConte
   return context;
 }
 
+/** Assigning a size reallocates the canvas, even when the size is the same. */
+export function resizeCanvas(canvas: HTMLCanvasElement | OffscreenCanvas, { width, height }: FrameSize): void {
+  if (canvas.width !== width || canvas.height !== height) Object.assign(canvas, { width, height });
+}
+
 export function getRotatedSize({ width, height }: FrameSize, rotationDegrees: number): FrameSize {
   return rotationDegrees % 180 === 0 ? { width, height } : { width: height, height: width };
 }

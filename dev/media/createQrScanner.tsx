@@ -9,7 +9,7 @@ import { getPhoneWindow } from '@/dev/simulation/Simulation';
 import type { QrScannerProps } from '@/hooks/AppPlatform';
 
 const VIEWFINDER_SIZE = { width: 780, height: 1688 };
-const CODE_BOX = { x: 220, y: 430, sidePx: 340 };
+const CODE_BOX = { x: 220, y: 450, sidePx: 340 };
 const QUIET_ZONE_PX = 24;
 const SCAN_INTERVAL_MS = 250;
 /** A QR code's path is far longer than that of any icon or illustration. */
@@ -27,8 +27,8 @@ function findDisplayedCode({ otherPhone, conditions }: PhoneEnvironment): SVGSVG
 /** Draws the other phone on a desk, showing `code`, and returns the text that jsQR reads from that picture. */
 function scanPicture(context: CanvasRenderingContext2D, code: OffscreenCanvas | null): string | null {
   fillRoundedRectangle(context, '#5a3d2b', [0, 0, VIEWFINDER_SIZE.width, VIEWFINDER_SIZE.height, 0]);
-  fillRoundedRectangle(context, '#0b0b0e', [160, 190, 460, 940, 64]);
-  fillRoundedRectangle(context, code ? '#8d8996' : '#232229', [172, 202, 436, 916, 52]);
+  fillRoundedRectangle(context, '#0b0b0e', [160, 230, 460, 940, 64]);
+  fillRoundedRectangle(context, code ? '#8d8996' : '#232229', [172, 242, 436, 916, 52]);
   if (code === null) return null;
   const [x, y, sidePx] = [CODE_BOX.x - QUIET_ZONE_PX, CODE_BOX.y - QUIET_ZONE_PX, CODE_BOX.sidePx + 2 * QUIET_ZONE_PX];
   fillRoundedRectangle(context, '#fff', [x, y, sidePx, sidePx, 20]);
@@ -86,7 +86,7 @@ export function createQrScanner(environment: PhoneEnvironment): ComponentType<Qr
     return (
       <View style={style}>
         <div className="native-view">
-          <canvas ref={canvasRef} {...VIEWFINDER_SIZE} style={{ objectFit: 'cover', objectPosition: '50% 25%' }} />
+          <canvas ref={canvasRef} {...VIEWFINDER_SIZE} style={{ objectFit: 'cover', objectPosition: '50% 30%' }} />
         </div>
       </View>
     );

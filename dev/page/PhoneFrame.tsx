@@ -16,7 +16,7 @@ interface PhoneFrameProps {
 
 export function PhoneFrame({ phone, screen, scale }: PhoneFrameProps): ReactNode {
   const { width, height, cornerRadius } = screen;
-  const { platform, appState } = useStore(phone.conditions);
+  const { platform, appState, isKeyboardShown } = useStore(phone.conditions);
   const { runtime, isDimmed } = useStore(phone.appProcess);
   const pictureSourceError = usePictureSource(phone);
 
@@ -39,9 +39,10 @@ export function PhoneFrame({ phone, screen, scale }: PhoneFrameProps): ReactNode
             key={platform}
             name={phone.id}
             title={`${phone.id} phone`}
-            src="/"
+            src={window.location.pathname}
             style={{ opacity: isDimmed ? 0.6 : 1 }}
           />
+          {isKeyboardShown && <div className="keyboard">Keyboard</div>}
           {appState !== 'foreground' && <div className="screen-cover">{APP_STATE_LABELS[appState]}</div>}
         </div>
       </div>

@@ -45,6 +45,7 @@ export const PHONE_FIELD_GROUPS: Record<string, ConditionField<PhoneConditions>[
       label: 'Denied access',
       values: [null, 'camera', 'microphone', 'gallery', 'nearbyWifi', 'localNetwork', 'notifications'],
     },
+    { name: 'isKeyboardShown', label: 'Keyboard' },
     { name: 'allowsScreenCapture', label: 'Allow mirroring' },
     {
       name: 'fault',

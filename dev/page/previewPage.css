@@ -44,6 +44,8 @@
 
   & .screen {
     position: relative;
+    display: flex;
+    flex-direction: column;
     overflow: hidden;
     background: #000;
     box-shadow:
@@ -53,10 +55,17 @@
   }
 
   & iframe {
-    display: block;
-    width: 100%;
-    height: 100%;
+    flex: 1;
+    min-height: 0;
     border: 0;
+  }
+
+  & .keyboard {
+    display: grid;
+    place-items: center;
+    height: min(45%, 336px);
+    background: var(--page);
+    color: var(--secondary-text);
   }
 
   & .screen-cover {

@@ -1,8 +1,8 @@
 import type { CancelTimer, Clock } from '@/services/time/Clock';
 
-/** Both phones share one thread. A longer stall, such as a breakpoint, must not look like a silent peer. */
-const MAX_COUNTED_STALL_MS = 500;
-const MAX_TICK_INTERVAL_MS = 100;
+const MAX_TICK_INTERVAL_MS = 25;
+/** Both phones share one thread. A longer stall, from load or a breakpoint, must not look like a slow or lost link. */
+const MAX_COUNTED_STALL_MS = 125;
 
 interface Timer {
   dueAtMs: number;
@@ -26,6 +26,8 @@ function yieldToEventLoop(): Promise<void> {
 export class SimulationClock implements Clock {
   private nowMs = 0;
   private lastRealTimeMs = performance.now();
+  private lastTickAtMs = 0;
+  private nextTickAtMs = 0;
   private isPaused = false;
   private tickTimeout: ReturnType<typeof setTimeout> | undefined;
   private readonly timers = new Set<Timer>();
@@ -36,7 +38,8 @@ export class SimulationClock implements Clock {
 
   getMonotonicMs(): number {
     const realTimeMs = performance.now();
-    if (!this.isPaused) this.nowMs += Math.min(realTimeMs - this.lastRealTimeMs, MAX_COUNTED_STALL_MS);
+    const elapsedMs = this.isPaused ? 0 : realTimeMs - this.lastRealTimeMs;
+    this.nowMs = Math.min(this.nowMs + elapsedMs, this.lastTickAtMs + MAX_COUNTED_STALL_MS);
     this.lastRealTimeMs = realTimeMs;
     return this.nowMs;
   }
@@ -71,15 +74,15 @@ export class SimulationClock implements Clock {
     const endMs = this.getMonotonicMs() + durationMs;
     while (this.getMonotonicMs() < endMs) {
       this.nowMs = Math.max(this.nowMs, Math.min(this.getNextDueTimeMs(), endMs));
+      this.lastTickAtMs = this.nowMs;
       this.runDueTimers();
       await yieldToEventLoop();
     }
   }
 
   private addTimer(timer: Timer): CancelTimer {
-    const isNextTimer = timer.dueAtMs < this.getNextDueTimeMs();
     this.timers.add(timer);
-    if (isNextTimer) this.scheduleTick();
+    if (timer.dueAtMs < this.nextTickAtMs) this.scheduleTick();
     return () => {
       this.timers.delete(timer);
     };
@@ -90,13 +93,14 @@ export class SimulationClock implements Clock {
   }
 
   private scheduleTick(): void {
-    const untilNextTimerMs = this.isPaused ? Infinity : Math.ceil(this.getNextDueTimeMs() - this.getMonotonicMs());
+    this.nextTickAtMs = Math.min(this.getNextDueTimeMs(), this.lastTickAtMs + MAX_TICK_INTERVAL_MS);
     clearTimeout(this.tickTimeout);
-    this.tickTimeout = setTimeout(() => this.runDueTimers(), Math.min(untilNextTimerMs, MAX_TICK_INTERVAL_MS));
+    this.tickTimeout = setTimeout(() => this.runDueTimers(), Math.ceil(this.nextTickAtMs - this.getMonotonicMs()));
   }
 
   private runDueTimers(): void {
     const nowMs = this.getMonotonicMs();
+    this.lastTickAtMs = nowMs;
     const dueTimers = [...this.timers].filter((timer) => timer.dueAtMs <= nowMs).sort((a, b) => a.dueAtMs - b.dueAtMs);
     try {
       for (const timer of dueTimers) {

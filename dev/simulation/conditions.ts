@@ -11,6 +11,8 @@ export interface PhoneConditions {
   /** How the phone is held. The screen follows only where the app allows rotation. */
   orientation: 'portrait' | 'landscape' | 'reverseLandscape';
   appState: 'foreground' | 'background' | 'locked';
+  /** Shortens the app's window by the height of a keyboard. */
+  isKeyboardShown: boolean;
   wifi: 'connected' | 'noNetwork' | 'off';
   thermalLevel: ThermalLevel;
   storageFreeMb: number;
@@ -66,6 +68,7 @@ export const DEFAULT_PHONE_CONDITIONS: PhoneConditions = {
   screenSize: 'phone',
   orientation: 'portrait',
   appState: 'foreground',
+  isKeyboardShown: false,
   wifi: 'connected',
   thermalLevel: 0,
   storageFreeMb: 48_000,

@@ -23,9 +23,11 @@ const SCREENS: Record<PhoneConditions['screenSize'], Record<'portrait' | 'landsc
 };
 
 export function getScreenMetrics(
-  { screenSize, orientation }: PhoneConditions,
+  { screenSize, orientation, isKeyboardShown }: PhoneConditions,
   isRotationAllowed: boolean,
 ): ScreenMetrics {
   const isLandscape = orientation !== 'portrait' && (isRotationAllowed || screenSize === 'tablet');
-  return SCREENS[screenSize][isLandscape ? 'landscape' : 'portrait'];
+  const screen = SCREENS[screenSize][isLandscape ? 'landscape' : 'portrait'];
+  const [top, right, bottom, left] = screen.insets;
+  return { ...screen, insets: [top, right, isKeyboardShown ? 0 : bottom, left] };
 }
