@@ -66,6 +66,15 @@ describe('app', () => {
     expect(screen.getByRole('button', { name: 'Record' })).toBeEnabled();
   });
 
+  test('locks the script editor to portrait above Monitor live', async () => {
+    const { monitor } = await connectPhones();
+    const { runAction } = await renderApp(monitor);
+
+    await runAction(() => router.push('/script/new'));
+
+    expect(monitor.system.isRotationAllowed).toBe(false);
+  });
+
   test('allows rotation only until the live screen is left', async () => {
     const { camera } = await connectPhones();
     const { pressControl } = await renderApp(camera);

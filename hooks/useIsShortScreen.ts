@@ -1,8 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_REGULAR_HEIGHT = 700;
+import { MIN_REGULAR_WINDOW_HEIGHT } from '@/styles/designTokens';
 
 /** True on a small phone, and on any phone in landscape. */
 export function useIsShortScreen(): boolean {
-  return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  return useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
 }

@@ -26,6 +26,12 @@ function getContrast(foreground, background) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
+function blendOverWhite(rgbaColor) {
+  const [red, green, blue, alpha] = rgbaColor.match(/[\d.]+/g).map(Number);
+  const channels = [red, green, blue].map((channel) => Math.round(channel * alpha + 255 * (1 - alpha)));
+  return `#${Buffer.from(channels).toString('hex')}`;
+}
+
 test('getContrast gives the known 4.54:1 for #767676 on white', () => {
   expect(getContrast('#767676', '#FFFFFF')).toBeCloseTo(4.54);
 });
@@ -53,12 +59,11 @@ test.each([
   expect(getContrast(liveColors[textRole], liveColors[surfaceRole])).toBeGreaterThanOrEqual(4.5);
 });
 
-test.each(['onBackground', 'amber'])(
-  'liveColors.%s on the scrim over a white picture has a contrast of 4.5:1',
-  (role) => {
-    const scrimOpacity = parseFloat(liveColors.scrim.split(',')[3]);
-    const channelDigits = Math.round(255 * (1 - scrimOpacity)).toString(16);
-
-    expect(getContrast(liveColors[role], `#${channelDigits.repeat(3)}`)).toBeGreaterThanOrEqual(4.5);
-  },
-);
+test.each([
+  ['onBackground', 'scrim'],
+  ['onBackground', 'areaScrim'],
+  ['amber', 'scrim'],
+  ['amber', 'areaScrim'],
+])('liveColors.%s on %s over a white picture has a contrast of 4.5:1', (textRole, scrimRole) => {
+  expect(getContrast(liveColors[textRole], blendOverWhite(liveColors[scrimRole]))).toBeGreaterThanOrEqual(4.5);
+});

@@ -49,7 +49,10 @@ export const darkColors: Colors = {
 export const liveColors = {
   background: '#000000',
   onBackground: '#FFFFFF',
-  scrim: 'rgba(0, 0, 0, 0.7)',
+  /** Behind a control. It darkens the picture as much as `areaScrim`, but stays visible on the black letterbox. */
+  scrim: 'rgba(30, 29, 36, 0.8)',
+  /** Over a large area of the picture. */
+  areaScrim: 'rgba(0, 0, 0, 0.7)',
   sheet: darkColors.sheet,
   control: '#26252C',
   recording: '#FF3B30',
@@ -66,6 +69,7 @@ export const liveThemeColors: Colors = {
   onSurface: liveColors.onBackground,
 };
 
+export const FLOATING_SHADOW = '0 4px 12px rgba(0, 0, 0, 0.2)';
 export const BACKDROP_COLOR = 'rgba(0, 0, 0, 0.56)';
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
@@ -102,3 +106,4 @@ export const MAX_CONTENT_WIDTH = 600;
 export const DISABLED_OPACITY = 0.38;
 export const MAX_FONT_SCALE = 2;
 export const MAX_LIVE_FONT_SCALE = 1.3;
+export const MIN_REGULAR_WINDOW_HEIGHT = 700;

@@ -35,8 +35,8 @@ export function CameraPanel(): ReactElement {
         </ScrollView>
         <View style={isLandscape && styles.secondColumn}>
           {isLandscape && (
-            <ScrollView alwaysBounceVertical={false}>
-              <CameraStatusCards />
+            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.summary}>
+              <CameraStatusCards style={styles.landscapeCards} />
             </ScrollView>
           )}
           <CameraActions isLocked={isLocked} onUnlock={unlockTouches} />
@@ -53,5 +53,6 @@ const styles = StyleSheet.create({
   landscapeLayout: { flex: 1, flexDirection: 'row', gap: spacing.lg },
   scrollView: { flex: 1 },
   summary: { flexGrow: 1, gap: spacing.sm },
-  secondColumn: { flex: 1, gap: spacing.sm },
+  secondColumn: { flex: 1, gap: spacing.md },
+  landscapeCards: { flexGrow: 1, maxHeight: 280 },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useSessionMessages } from '@/components/session/useSessionMessages';
 import { StatusCard } from '@/components/ui/StatusCard';
@@ -11,7 +11,7 @@ import { getStorageRemainingSec } from '@/services/camera/recordingRules';
 import { getCameraWarnings } from '@/services/session/cameraWarnings';
 import { spacing } from '@/styles/designTokens';
 
-export function CameraStatusCards(): ReactElement | null {
+export function CameraStatusCards({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
   const { t } = useTranslation();
   const { formatDuration, formatPercent } = useFormatters();
   const { getMicrophoneName, getThermalLabel } = useSessionMessages();
@@ -28,7 +28,7 @@ export function CameraStatusCards(): ReactElement | null {
   const cardStyle = isLargeText ? styles.fullWidthCard : styles.halfWidthCard;
 
   return (
-    <View style={styles.grid}>
+    <View style={[styles.grid, style]}>
       <StatusCard
         icon={isCharging ? 'battery-charging-full' : 'battery-std'}
         label={isCharging ? t('cameraLive.charging') : t('cameraLive.battery')}
@@ -67,7 +67,7 @@ export function CameraStatusCards(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch', gap: spacing.sm },
   halfWidthCard: { flexGrow: 1, flexBasis: '40%' },
   fullWidthCard: { flexBasis: '100%' },
 });

@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { useColors } from '@/hooks/useColors';
 import { useElapsedSec } from '@/hooks/useElapsedSec';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
 import { useRemainingSec } from '@/hooks/useRemainingSec';
 import { useSessionStore } from '@/hooks/useStores';
 import { spacing } from '@/styles/designTokens';
@@ -24,7 +24,7 @@ export function RecordingClock(): ReactElement {
   const { t } = useTranslation();
   const { formatNumber, formatTimecode, joinDetails } = useFormatters();
   const colors = useColors();
-  const isShortScreen = useIsShortScreen();
+  const isSmallPhone = useIsSmallPhone();
   const phase = useSessionStore((session) => session.recordingPhase);
   const takeNumber = useSessionStore((session) => session.takeNumber);
   const resolution = useSessionStore((session) => session.settings.resolution);
@@ -53,7 +53,7 @@ export function RecordingClock(): ReactElement {
         color={isStandingBy ? 'outline' : 'onSurface'}
         isTabular
         allowFontScaling={false}
-        style={isShortScreen && styles.smallTime}
+        style={isSmallPhone && styles.smallTime}
       >
         {countdown ? formatNumber(countdownSec) : formatTimecode(elapsedSec)}
       </AppText>

@@ -14,7 +14,7 @@ import type { PhonePlatform } from '@/services/device/DeviceInfo';
 import type { Transport } from '@/services/transport/Link';
 import { radius, spacing } from '@/styles/designTokens';
 
-const MIN_TILE_SIZE = 216;
+const MIN_TILE_SIZE = 204;
 const MAX_TILE_SIZE = 360;
 const TILE_TO_WINDOW_HEIGHT_RATIO = 0.32;
 /** Leaves the quiet zone that scanners need around the code. */

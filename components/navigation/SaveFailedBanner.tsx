@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '@/components/ui/Banner';
 import { useRuntime } from '@/hooks/useRuntime';
 import { usePrefsStore, usePrompterStore } from '@/hooks/useStores';
-import { MAX_CONTENT_WIDTH, spacing } from '@/styles/designTokens';
+import { FLOATING_SHADOW, MAX_CONTENT_WIDTH, spacing } from '@/styles/designTokens';
 
 /** Floats over any screen while preferences are unsaved. It waits while it would cover the teleprompter. */
 export function SaveFailedBanner(): ReactElement | null {
@@ -25,16 +25,17 @@ function DismissibleBanner(): ReactElement | null {
   return (
     <View style={[styles.container, { top: insets.top }]}>
       <Banner
-        icon="sync-problem"
         message={t('common.settingsNotSaved')}
         action={{ label: t('common.retry'), onPress: () => void preferences.saveChanges() }}
         onDismiss={() => setIsDismissed(true)}
+        style={styles.banner}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  banner: { boxShadow: FLOATING_SHADOW },
   container: {
     position: 'absolute',
     alignSelf: 'center',

@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
   header: { zIndex: 1 },
   panel: {
     flexShrink: 1,
+    marginTop: 'auto',
     borderTopStartRadius: radius.sheet,
     borderTopEndRadius: radius.sheet,
     backgroundColor: liveColors.sheet,

@@ -59,6 +59,8 @@ export function Viewfinder({ isActive }: { isActive: boolean }): ReactElement {
 const styles = StyleSheet.create({
   viewfinder: {
     flex: 1,
+    // Keeps the window in one position, however many paired phones are listed below it.
+    maxHeight: '56%',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xl,
@@ -66,7 +68,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   mask: { position: 'absolute', inset: -MASK_WIDTH },
-  openMask: { borderWidth: MASK_WIDTH, borderColor: liveColors.scrim },
-  closedMask: { backgroundColor: liveColors.scrim },
+  openMask: { borderWidth: MASK_WIDTH, borderColor: liveColors.areaScrim },
+  closedMask: { backgroundColor: liveColors.areaScrim },
   corners: { position: 'absolute', inset: -3 },
 });

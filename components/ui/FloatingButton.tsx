@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Button, type Action } from '@/components/ui/Button';
+import { FLOATING_SHADOW } from '@/styles/designTokens';
 
 interface FloatingButtonProps extends Action {
   style?: StyleProp<ViewStyle>;
@@ -13,5 +14,5 @@ export function FloatingButton({ style, ...action }: FloatingButtonProps): React
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: 'flex-end', minHeight: 56, boxShadow: '0 4px 12px rgba(27, 18, 99, 0.24)' },
+  button: { alignSelf: 'flex-end', minHeight: 56, boxShadow: FLOATING_SHADOW },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -13,7 +13,7 @@ interface OptionCardProps {
   /** With an icon, the card is a tile. Without one, it is a row that starts with a radio mark. */
   icon?: IconName;
   /** Shown at the end of a row, such as a price. */
-  value?: string;
+  trailing?: ReactNode;
   isSelected: boolean;
   isDisabled?: boolean;
   onPress(): void;
@@ -25,7 +25,7 @@ export function OptionCard({
   title,
   description,
   icon,
-  value,
+  trailing,
   isSelected,
   isDisabled,
   onPress,
@@ -60,11 +60,7 @@ export function OptionCard({
           {description}
         </AppText>
       </View>
-      {value !== undefined && (
-        <AppText variant="subtitle" color={contentRole} style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      {trailing}
     </PressableSurface>
   );
 }
@@ -74,6 +70,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   tileText: { alignSelf: 'stretch' },
   rowText: { flex: 1 },
-  value: { maxWidth: '50%' },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { useColors } from '@/hooks/useColors';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
 import { radius, spacing, type ColorRole } from '@/styles/designTokens';
 
 const UNKNOWN_VALUE = '–';
@@ -22,7 +22,7 @@ interface StatusCardProps {
 /** A small label over a large value. */
 export function StatusCard({ icon, label, value, valueColor, hasWarning, style }: StatusCardProps): ReactElement {
   const colors = useColors();
-  const isCompact = useIsShortScreen();
+  const isCompact = useIsSmallPhone();
   return (
     <View
       accessible
@@ -46,8 +46,14 @@ export function StatusCard({ icon, label, value, valueColor, hasWarning, style }
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, padding: spacing.lg, borderRadius: radius.card },
-  compactCard: { gap: 0, padding: spacing.md },
+  card: {
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 14,
+    borderRadius: radius.card,
+  },
+  compactCard: { gap: 0, paddingVertical: spacing.sm },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   label: { flexShrink: 1 },
 });
