@@ -15,7 +15,11 @@ const [packagePattern, ...otherPatterns] = phonePreset.transformIgnorePatterns;
 const SOURCE_PATTERN = '\\.[jt]sx?$';
 const [babelTransformer, babelOptions] = phonePreset.transform[SOURCE_PATTERN];
 const sharedConfig = {
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    // The entry that Metro uses. The package's CommonJS build hides its worklets from the Babel plugin.
+    '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
+  },
   transformIgnorePatterns: [packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`), ...otherPatterns],
   modulePathIgnorePatterns: ['<rootDir>/dev/.*package.json'],
 };
