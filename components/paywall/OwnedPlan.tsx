@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, StyleSheet, View } from 'react-native';
+
+import { PRODUCT_NAME_KEYS } from '@/components/paywall/storeLabels';
+import { StoreOutcomeBanner } from '@/components/paywall/StoreOutcomeBanner';
+import { StoreWaitingBanner } from '@/components/paywall/StoreWaitingBanner';
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import type { StoreRequest } from '@/hooks/paywall/useStoreRequest';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useColors } from '@/hooks/useColors';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useEntitlementStore } from '@/hooks/useStores';
+import { radius, spacing } from '@/styles/designTokens';
+
+export function OwnedPlan({ request }: { request: StoreRequest }): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const goBack = useGoBack();
+  const { deviceInfo } = useRuntime().platform;
+  const productId = useEntitlementStore((entitlement) => entitlement.product);
+  const [hasOpenFailed, setHasOpenFailed] = useState(false);
+  useAnnouncement(t('paywall.owned'));
+
+  function openSubscriptionManagement(): void {
+    setHasOpenFailed(false);
+    Linking.openURL(deviceInfo.subscriptionManagementUrl).catch(() => setHasOpenFailed(true));
+  }
+
+  return (
+    <>
+      <View accessible style={[styles.card, { backgroundColor: colors.primaryContainer }]}>
+        <Icon name="workspace-premium" size={36} color={colors.caution} />
+        <View style={styles.texts}>
+          <AppText variant="subtitle" color="onPrimaryContainer">
+            {t('paywall.owned')}
+          </AppText>
+          {productId !== null && (
+            <AppText variant="bodySmall" color="onPrimaryContainer">
+              {t(PRODUCT_NAME_KEYS[productId])}
+            </AppText>
+          )}
+        </View>
+        <Icon name="check-circle" color={colors.onPrimaryContainer} />
+      </View>
+      <StoreOutcomeBanner request={request} />
+      {hasOpenFailed && <Banner icon="error" tone="error" message={t('paywall.manageFailed')} />}
+      {productId === 'yearly' && (
+        <Button
+          variant="outlined"
+          icon="open-in-new"
+          label={t('paywall.manage')}
+          onPress={openSubscriptionManagement}
+        />
+      )}
+      {request.isWaiting ? (
+        <StoreWaitingBanner onCancel={request.cancelWaiting} />
+      ) : (
+        <Button label={t('common.done')} onPress={goBack} />
+      )}
+      <AppText variant="caption" color="onSurfaceVariant" isCentered>
+        {t('paywall.coversBoth')}
+      </AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg, borderRadius: radius.card },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { describePlan } from '@/components/paywall/describePlan';
+import { PRODUCT_NAME_KEYS } from '@/components/paywall/storeLabels';
+import { AppText } from '@/components/ui/AppText';
+import { OptionCard } from '@/components/ui/OptionCard';
+import type { Product } from '@/services/billing/Billing';
+
+interface PlanCardProps {
+  product: Product;
+  isSelected: boolean;
+  isDisabled: boolean;
+  onPress(): void;
+}
+
+/** The App Store requires the billed price to be more prominent than the trial. */
+export function PlanCard({ product, ...optionProps }: PlanCardProps): ReactElement {
+  const { t } = useTranslation();
+  const color = optionProps.isSelected ? 'onPrimaryContainer' : 'onSurface';
+
+  return (
+    <OptionCard
+      {...optionProps}
+      title={t(PRODUCT_NAME_KEYS[product.id])}
+      description={describePlan(t, product).summary}
+      trailing={
+        <View style={styles.price}>
+          <AppText variant="title" color={color} numberOfLines={1} adjustsFontSizeToFit>
+            {product.localizedPrice}
+          </AppText>
+          {product.id === 'yearly' && (
+            <AppText variant="caption" color={color}>
+              {t('paywall.perYear')}
+            </AppText>
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  price: { alignItems: 'flex-end', maxWidth: '50%' },
+});

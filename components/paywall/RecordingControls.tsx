@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RecordingTimeChip } from '@/components/session/RecordingTimeChip';
+import { IconButton } from '@/components/ui/IconButton';
+import { useIsConnected } from '@/hooks/monitor/useIsConnected';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useSessionStore } from '@/hooks/useStores';
+import { spacing } from '@/styles/designTokens';
+
+/** Keeps Stop one tap away on a screen that covers the monitor during a recording. */
+export function RecordingControls(): ReactElement | null {
+  const { t } = useTranslation();
+  const { monitorController } = useRuntime();
+  const isConnected = useIsConnected();
+  const isRecording = useSessionStore(
+    (session) => session.role === 'monitor' && session.recordingPhase === 'recording',
+  );
+  if (!isRecording) return null;
+
+  return (
+    <View style={styles.controls}>
+      <RecordingTimeChip />
+      <IconButton
+        icon="stop"
+        variant="tonal"
+        label={t('session.stopRecording')}
+        isDisabled={!isConnected}
+        onPress={() => monitorController.stopRecording()}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

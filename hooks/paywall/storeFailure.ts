@@ -1,0 +1,7 @@
+import { getPlatformErrorCode } from '@/services/PlatformError';
+
+export type StoreFailure = 'unreachable' | 'refused';
+
+export function getStoreFailure(error: unknown): StoreFailure {
+  return getPlatformErrorCode(error) === 'ERR_STORE_UNREACHABLE' ? 'unreachable' : 'refused';
+}
