@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { LEGAL_DOCUMENTS } from '@/components/about/legalDocuments';
+import { RecordingControls } from '@/components/paywall/RecordingControls';
+import { RecordingBorder } from '@/components/session/RecordingBorder';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useColors } from '@/hooks/useColors';
+import { useGoBack } from '@/hooks/useGoBack';
+import { radius, spacing } from '@/styles/designTokens';
+
+/** The Paywall links here, so this screen can open during a recording. */
+export function LegalScreen({ documentName }: { documentName: keyof typeof LEGAL_DOCUMENTS }): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const goBack = useGoBack();
+  const { titleKey, sections } = LEGAL_DOCUMENTS[documentName];
+
+  const header = (
+    <ScreenHeader title={t(titleKey)} onBack={goBack}>
+      <View style={styles.headerActions}>
+        <RecordingControls />
+      </View>
+    </ScreenHeader>
+  );
+
+  return (
+    <>
+      <Screen isScrollable header={header} contentStyle={styles.content}>
+        {sections.map((section) => (
+          <View key={section.titleKey} style={[styles.card, { backgroundColor: colors.surfaceContainer }]}>
+            <View style={styles.heading}>
+              <Icon name={section.icon} size={22} color={colors.primary} />
+              <AppText role="heading" variant="subtitle" style={styles.title}>
+                {t(section.titleKey)}
+              </AppText>
+            </View>
+            <AppText variant="bodySmall" color="onSurfaceVariant" selectable>
+              {t(section.bodyKey)}
+            </AppText>
+          </View>
+        ))}
+      </Screen>
+      <RecordingBorder />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  headerActions: { paddingEnd: spacing.md },
+  content: { gap: spacing.md },
+  card: { gap: spacing.sm, padding: spacing.lg, borderRadius: radius.card },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
+});
