@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { TRANSPORT_LABEL_KEYS } from '@/components/session/transports';
+import { ForgetPhoneDialog } from '@/components/settings/ForgetPhoneDialog';
+import { Button } from '@/components/ui/Button';
+import { ListRow } from '@/components/ui/ListRow';
+import { ListSection } from '@/components/ui/ListSection';
+import { useFormatters } from '@/hooks/useFormatters';
+import { usePairedDevicesStore } from '@/hooks/useStores';
+import type { PairedDevice } from '@/stores/pairedDevicesStore';
+import { spacing } from '@/styles/designTokens';
+
+export function PairedPhonesSection(): ReactElement {
+  const { t } = useTranslation();
+  const { formatRelativeDay, joinDetails } = useFormatters();
+  const devices = usePairedDevicesStore((pairedDevices) => pairedDevices.devices);
+  const [deviceToForget, setDeviceToForget] = useState<PairedDevice | null>(null);
+
+  return (
+    <>
+      <ListSection title={t('settings.pairedPhones')}>
+        {devices.length === 0 && (
+          <ListRow icon="qr-code-2" title={t('settings.noPairs.title')} subtitle={t('settings.noPairs.message')} />
+        )}
+        {devices.map((device) => (
+          <ListRow
+            key={device.id}
+            icon="smartphone"
+            title={device.name}
+            subtitle={joinDetails([t(TRANSPORT_LABEL_KEYS[device.lastTransport]), formatRelativeDay(device.lastSeen)])}
+            trailing={
+              <Button
+                variant="text"
+                isCompact
+                label={t('settings.forget')}
+                accessibilityLabel={t('settings.forgetPhone', { name: device.name })}
+                onPress={() => setDeviceToForget(device)}
+                style={styles.forgetButton}
+              />
+            }
+          />
+        ))}
+      </ListSection>
+      {deviceToForget && <ForgetPhoneDialog device={deviceToForget} onClose={() => setDeviceToForget(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The margin cancels the button's padding, so that its label lines up with the end of the divider.
+  forgetButton: { maxWidth: '45%', marginHorizontal: -spacing.md },
+});
