@@ -1,0 +1,5 @@
+package app.viewpair.test
+
+import java.util.HexFormat
+
+fun parseHex(hex: String): ByteArray = HexFormat.of().parseHex(hex)
