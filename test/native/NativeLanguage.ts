@@ -1,0 +1,24 @@
+import type { SgNode } from '@ast-grep/napi';
+
+/** A call by plain name, such as `Function("encrypt") { key, nonce, plaintext -> … }`. */
+export interface NativeCall {
+  calleeName: string;
+  /** The arguments that are string literals. */
+  stringArguments: string[];
+  /** The parameters of the trailing closure, without an Expo `Promise`. */
+  closureParameterCount: number;
+}
+
+/** What the native tests need to know about one language. List each in nativeLanguages.ts. */
+export interface NativeLanguage {
+  name: string;
+  fileExtension: string;
+  /** The platform's key in expo-module.config.json. */
+  configKey: 'android' | 'apple';
+  /** Implements the sample in nativeContracts.test.ts. Tests damage it to show that each check can fail. */
+  sampleModule: string;
+  parseSource(source: string): SgNode;
+  findCalls(root: SgNode): NativeCall[];
+  /** The name of the file's module class as expo-module.config.json spells it, or null when it has none. */
+  findModuleClassName(source: string): string | null;
+}

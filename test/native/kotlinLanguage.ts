@@ -1,0 +1,51 @@
+import { parse, type SgNode } from '@ast-grep/napi';
+
+import type { NativeCall, NativeLanguage } from '@/test/native/NativeLanguage';
+import { findChildren } from '@/test/native/syntaxTree';
+
+const SAMPLE_MODULE = `
+class SampleModule : Module() {
+  override fun definition() = ModuleDefinition {
+    Name("Sample")
+    Events("onTick")
+    Function("setVolume") { channel: Int, level: Int -> mixer.update { gain -> gain * level } }
+    AsyncFunction("loadTrack").Coroutine { path: String -> player.load(path) }.runOnQueue(scope)
+    AsyncFunction("stopTrack") { promise: Promise -> player.stop(promise) }
+    View(SampleView::class) {
+      Prop("tint") { view: SampleView, tint: Int -> view.tint = tint }
+    }
+  }
+}
+`;
+
+/** The grammar wraps `name(…) { … }` in a second call, and `name(…).Coroutine { … }` in a navigation as well. */
+function findClosureParameters(call: SgNode): SgNode[] {
+  const parent = call.parent();
+  const outerCall = parent?.kind() === 'navigation_expression' ? parent.parent() : parent;
+  if (!outerCall) return [];
+  return findChildren(outerCall, 'call_suffix/annotated_lambda/lambda_literal/lambda_parameters/variable_declaration');
+}
+
+function readCall(call: SgNode): NativeCall[] {
+  const strings = findChildren(call, 'call_suffix/value_arguments/value_argument/string_literal/string_content');
+  const parameters = findClosureParameters(call).filter((parameter) => !parameter.text().endsWith(': Promise'));
+  return findChildren(call, 'simple_identifier').map((callee) => ({
+    calleeName: callee.text(),
+    stringArguments: strings.map((node) => node.text()),
+    closureParameterCount: parameters.length,
+  }));
+}
+
+/** The grammar misparses `fun interface`, `..<` and a call of a value named `open`, so the sources avoid them. */
+export const kotlinLanguage: NativeLanguage = {
+  name: 'Kotlin',
+  fileExtension: '.kt',
+  configKey: 'android',
+  sampleModule: SAMPLE_MODULE,
+  parseSource: (source) => parse('kotlin', source).root(),
+  findCalls: (root) => root.findAll({ rule: { kind: 'call_expression' } }).flatMap(readCall),
+  findModuleClassName(source) {
+    const className = source.match(/^class (\w+) : Module\(\)/m)?.[1];
+    return className ? `${source.match(/^package (\S+)/m)?.[1]}.${className}` : null;
+  },
+};
