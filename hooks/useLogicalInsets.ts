@@ -2,7 +2,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
 
-export interface LogicalInsets {
+interface LogicalInsets {
   top: number;
   bottom: number;
   start: number;

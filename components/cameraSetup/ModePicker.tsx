@@ -39,7 +39,7 @@ export function ModePicker(): ReactElement {
 
   // On a short screen, the cards would push the QR code out of view.
   if (isShortScreen && !isLargeText) {
-    const options = MODES.map(({ mode, icon, titleKey }) => ({ value: mode, icon, label: t(titleKey) }));
+    const options = MODES.map(({ mode, titleKey }) => ({ value: mode, label: t(titleKey) }));
     return (
       <SegmentedControl
         label={t('cameraSetup.mode.label')}

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useEntitlementStore } from '@/hooks/useStores';
 import { spacing } from '@/styles/designTokens';
 
@@ -12,20 +14,28 @@ export function HomeHeader(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const ownsPro = useEntitlementStore((entitlement) => entitlement.pro);
+  const isLargeText = useIsLargeText();
+  const proAction = {
+    label: ownsPro ? t('common.pro') : t('common.getPro'),
+    onPress: () => router.navigate('/paywall'),
+  };
 
   return (
     <ScreenHeader
       title={t('common.appName')}
       leading={<Image aria-hidden source={require('@/assets/logo.png')} style={styles.logo} />}
     >
-      <Button
-        isCompact
-        variant={ownsPro ? 'tonal' : 'outlined'}
-        icon={ownsPro ? 'workspace-premium' : undefined}
-        label={ownsPro ? t('common.pro') : t('common.getPro')}
-        onPress={() => router.navigate('/paywall')}
-        style={styles.proButton}
-      />
+      {isLargeText ? (
+        <IconButton {...proAction} icon="workspace-premium" />
+      ) : (
+        <Button
+          {...proAction}
+          isCompact
+          variant={ownsPro ? 'tonal' : 'outlined'}
+          icon={ownsPro ? 'workspace-premium' : undefined}
+          style={styles.proButton}
+        />
+      )}
     </ScreenHeader>
   );
 }

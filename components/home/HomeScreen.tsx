@@ -12,12 +12,11 @@ import { MonitorIllustration } from '@/components/home/MonitorIllustration';
 import { RoleCard } from '@/components/home/RoleCard';
 import { AppText } from '@/components/ui/AppText';
 import { Screen } from '@/components/ui/Screen';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useRuntime } from '@/hooks/useRuntime';
 import { usePairedDevicesStore } from '@/hooks/useStores';
 import { spacing } from '@/styles/designTokens';
-
-const MAX_HEADLINE_FONT_SCALE = 1.3;
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -25,18 +24,16 @@ export function HomeScreen(): ReactElement {
   const { cameraController } = useRuntime();
   const lastUsedDevice = usePairedDevicesStore(({ devices }) => devices.at(0));
   const isShortScreen = useIsShortScreen();
+  const isLargeText = useIsLargeText();
 
   return (
     <Screen isScrollable edges={['top']} header={<HomeHeader />} contentStyle={styles.content}>
       <HomeNotices />
-      <AppText
-        variant={isShortScreen ? 'title' : 'headline'}
-        weight="bold"
-        maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
-        style={styles.headline}
-      >
-        {t('home.headline')}
-      </AppText>
+      {!isLargeText && (
+        <AppText variant={isShortScreen ? 'title' : 'headline'} weight="bold" style={styles.headline}>
+          {t('home.headline')}
+        </AppText>
+      )}
       <RoleCard
         isEmphasized
         icon="photo-camera"

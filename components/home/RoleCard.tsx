@@ -63,8 +63,11 @@ export function RoleCard({
       style={[styles.card, { minHeight, backgroundColor: palette.container }]}
     >
       {hasIllustration && (
-        <View aria-hidden style={[styles.illustration, { width: illustrationWidth, transform: [{ rotate }] }]}>
-          {illustration}
+        <View aria-hidden style={styles.illustrationColumn}>
+          <View style={styles.spacer} />
+          <View style={{ width: illustrationWidth, height: illustrationWidth * 2, transform: [{ rotate }] }}>
+            {illustration}
+          </View>
         </View>
       )}
       <Icon name={icon} size={28} color={palette.icon} />
@@ -89,6 +92,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     overflow: 'hidden',
   },
-  illustration: { position: 'absolute', top: 20, end: 18, aspectRatio: 0.5 },
+  // The card's lower edge crops the phone, however tall the text makes the card.
+  illustrationColumn: { position: 'absolute', top: 20, bottom: -spacing.xxl, end: 18 },
+  spacer: { flex: 1 },
   texts: { alignSelf: 'stretch' },
 });

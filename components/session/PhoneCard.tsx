@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconTile } from '@/components/ui/IconTile';
 import { useColors } from '@/hooks/useColors';
 import { radius, spacing, type ColorRole } from '@/styles/designTokens';
+
+const MIN_NAME_WIDTH = 92;
 
 interface PhoneCardProps {
   name: string;
@@ -24,11 +26,12 @@ export function PhoneCard({
   children,
 }: PhoneCardProps): ReactElement {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={[styles.card, { backgroundColor: colors.surfaceContainer }]}>
       <IconTile icon="smartphone" isMuted={isMuted} />
       <View style={styles.content}>
-        <View accessible style={styles.texts}>
+        <View accessible style={[styles.texts, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
           <AppText variant="subtitle" numberOfLines={2}>
             {name}
           </AppText>
@@ -53,5 +56,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  texts: { flexGrow: 1, flexBasis: 96 },
+  texts: { flexGrow: 1 },
 });

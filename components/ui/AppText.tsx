@@ -8,8 +8,10 @@ import { fontFamilies, typography, type ColorRole, type FontWeight, type TextVar
 /** Arabic, Devanagari, Thai and Vietnamese letters, whose stacked marks a Latin line height clips. */
 const TALL_LETTER_PATTERN = /[\u0620-\u064A\u0904-\u0939\u0E01-\u0E2E\u1EA0-\u1EF9]/;
 const TALL_LINE_HEIGHT_RATIO = 1.6;
+/** Like the system's own titles, these grow less than body text, so that one word still fits on a line. */
+const VARIANT_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { headline: 1.3, title: 1.5 };
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorRole;
   weight?: FontWeight;
@@ -28,6 +30,7 @@ export function AppText({
   weight,
   isCentered,
   isTabular,
+  maxFontSizeMultiplier = VARIANT_MAX_FONT_SCALES[variant],
   style,
   ...textProps
 }: AppTextProps): ReactElement {
@@ -36,7 +39,7 @@ export function AppText({
 
   return (
     <Text
-      maxFontSizeMultiplier={maxFontScale}
+      maxFontSizeMultiplier={Math.min(maxFontScale, maxFontSizeMultiplier ?? maxFontScale)}
       {...textProps}
       style={[
         typography[variant],

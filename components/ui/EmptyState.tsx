@@ -8,7 +8,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { spacing } from '@/styles/designTokens';
 
-export interface EmptyStateProps {
+interface EmptyStateProps {
   icon: IconName;
   title: string;
   message: string;

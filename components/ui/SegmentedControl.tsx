@@ -9,7 +9,10 @@ import { ProBadge } from '@/components/ui/ProBadge';
 import { useColors } from '@/hooks/useColors';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, radius, spacing } from '@/styles/designTokens';
 
-export interface SegmentOption<Value> {
+/** The segments share one row, so larger labels would break inside words. */
+const MAX_LABEL_FONT_SCALE = 1.5;
+
+interface SegmentOption<Value> {
   value: Value;
   label: string;
   accessibilityLabel?: string;
@@ -91,6 +94,7 @@ function Segment({ option, isSelected, isDisabled, hasDivider, onPress }: Segmen
         weight={isSelected ? 'bold' : 'medium'}
         color={contentRole}
         isCentered
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         style={styles.label}
       >
         {option.label}

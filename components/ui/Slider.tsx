@@ -15,7 +15,6 @@ interface SliderProps {
   /** What a screen reader says for `value`, with its unit. */
   valueText: string;
   onChange(value: number): void;
-  onChangeEnd?(value: number): void;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -29,7 +28,6 @@ export function Slider({
   step,
   valueText,
   onChange,
-  onChangeEnd,
   isDisabled,
   style,
 }: SliderProps): ReactElement {
@@ -48,7 +46,6 @@ export function Slider({
         step={step}
         disabled={isDisabled}
         onValueChange={onChange}
-        onSlidingComplete={onChangeEnd}
         tapToSeek
         thumbSize={18}
         thumbTintColor={colors.onSurface}

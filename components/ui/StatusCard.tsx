@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
   },
   compactCard: { gap: 0, paddingVertical: spacing.sm },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  label: { flexShrink: 1 },
+  label: { flex: 1, minWidth: 0 },
 });
