@@ -21,6 +21,14 @@ interface Route {
   port: number;
 }
 
+/** The preview has no third phone to occupy the camera. */
+function refuseHelloAsBusy(stream: ByteStream): void {
+  stream.onData(() => {
+    stream.write(encodeFrame(encodeHandshakeMessage('auth.error', { reason: 'busy' })));
+    stream.close();
+  });
+}
+
 /** TCP between the two iframes. */
 export class PreviewLink implements Link {
   private readonly channels: Record<Transport, PacketChannel>;
@@ -105,12 +113,8 @@ export class PreviewLink implements Link {
     }
     channel.sendPacket({ type: 'accept', streamId });
     const stream = this.createStream(channel, streamId);
-    if (radio === 'cameraBusy') {
-      stream.write(encodeFrame(encodeHandshakeMessage('auth.error', { reason: 'busy' })));
-      stream.close();
-      return;
-    }
-    this.listener.streams.emit(stream);
+    if (radio === 'cameraBusy') refuseHelloAsBusy(stream);
+    else this.listener.streams.emit(stream);
   }
 
   private createStream(channel: PacketChannel, streamId: string): ByteStream {

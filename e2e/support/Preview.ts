@@ -5,26 +5,25 @@ import { Phone } from '@/e2e/support/Phone';
 
 /** Leaves a two-core machine time for the test itself. */
 const TEST_MAX_FPS = 5;
-/** Chromium logs this for every WebGL canvas that it composites without a GPU. */
-const SOFTWARE_RENDERER_NOTE = /GPU stall due to ReadPixels/;
 
 /** The page with both phones. Tests use the left phone as the camera and the right one as the monitor. */
 export class Preview {
   readonly camera: Phone;
   readonly monitor: Phone;
   private readonly problems: string[] = [];
-  private readonly allowedMessages = [SOFTWARE_RENDERER_NOTE];
+  private readonly allowedMessages: RegExp[] = [];
 
   constructor(readonly page: Page) {
     this.camera = new Phone(page, 'left');
     this.monitor = new Phone(page, 'right');
   }
 
-  async open(baseUrl: string) {
-    const { page } = this;
+  async open(baseUrl: string, bundle: Buffer) {
     await this.watchForProblems(new URL(baseUrl).host);
-    const [bundle] = await Promise.all([page.waitForResponse(/\.bundle/, { timeout: 0 }), page.goto('/')]);
-    if (!bundle.ok()) throw new Error(`Metro could not build the preview: ${(await bundle.json()).message}`);
+    await this.page.route(/\/index\.tsx\.bundle/, (route) =>
+      route.fulfill({ body: bundle, contentType: 'text/javascript; charset=utf-8' }),
+    );
+    await this.page.goto('/');
     await this.setLinkConditions({ maxFps: TEST_MAX_FPS });
     await Promise.all([this.camera.waitForLaunch(), this.monitor.waitForLaunch()]);
   }

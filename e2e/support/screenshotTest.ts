@@ -86,7 +86,8 @@ export const test = previewTest.extend<{ captureState: (phone: Phone, name: stri
         const variant = VARIANTS[variantName];
         if (variant.orientation && !(await isRotationAllowed(phone))) continue;
         await applyAppearance(phone, { ...originalAppearance, ...variant });
-        await phone.frame.screenshot({ path: `screenshots/${variantName}/${name}.png` });
+        const screenWithKeyboard = phone.frame.locator('..');
+        await screenWithKeyboard.screenshot({ path: `screenshots/${variantName}/${name}.png` });
       }
       await applyAppearance(phone, originalAppearance);
       await preview.setClockPaused(false);

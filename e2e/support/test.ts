@@ -5,12 +5,29 @@ import { Preview } from '@/e2e/support/Preview';
 
 export { expect };
 
+/** Metro's first build takes minutes on two cores. */
+const BUILD_TIMEOUT_MS = 300_000;
+
+async function fetchBundle(baseUrl: string) {
+  const html = await (await fetch(baseUrl)).text();
+  const bundlePath = /<script src="([^"]+)"/.exec(html)?.[1];
+  if (bundlePath === undefined) throw new Error(`the page at baseUrl ${baseUrl} is not the preview`);
+  const response = await fetch(new URL(bundlePath, baseUrl));
+  if (!response.ok) throw new Error(`Metro could not build the preview: ${(await response.json()).message}`);
+  return Buffer.from(await response.arrayBuffer());
+}
+
 /** Each test gets two fresh installs, and fails on a console warning, an error or a request to another host. */
-export const test = baseTest.extend<{ preview: Preview; camera: Phone; monitor: Phone }>({
-  preview: async ({ page, baseURL }, provide) => {
+export const test = baseTest.extend<{ preview: Preview; camera: Phone; monitor: Phone }, { bundle: Buffer }>({
+  // One download serves every frame of every test, so all of them run the same code.
+  bundle: [
+    async ({}, provide, { project }) => provide(await fetchBundle(project.use.baseURL!)),
+    { scope: 'worker', timeout: BUILD_TIMEOUT_MS },
+  ],
+  preview: async ({ page, baseURL, bundle }, provide) => {
     const preview = new Preview(page);
     try {
-      await preview.open(baseURL!);
+      await preview.open(baseURL!, bundle);
       await provide(preview);
     } finally {
       expect.soft(preview.getProblems()).toEqual([]);
