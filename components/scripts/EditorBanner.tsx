@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { SaveFailedBanner } from '@/components/scripts/SaveFailedBanner';
 import { Banner } from '@/components/ui/Banner';
@@ -20,6 +21,11 @@ export function EditorBanner({ refusedField, showsFreeLimit }: EditorBannerProps
   const router = useRouter();
   const hasSaveFailed = useScriptsStore((state) => state.saveState === 'failed');
 
+  function openPaywall(): void {
+    Keyboard.dismiss();
+    router.navigate('/paywall');
+  }
+
   if (refusedField !== null) {
     const message =
       refusedField === 'title'
@@ -34,7 +40,7 @@ export function EditorBanner({ refusedField, showsFreeLimit }: EditorBannerProps
       isFullBleed
       icon="lock"
       message={t('editor.freeLimit', { wordNumber: FREE_LIMITS.prompterWordCount })}
-      action={{ label: t('common.getPro'), onPress: () => router.navigate('/paywall') }}
+      action={{ label: t('common.getPro'), onPress: openPaywall }}
     />
   );
 }

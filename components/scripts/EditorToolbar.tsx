@@ -15,13 +15,12 @@ const NEAR_LIMIT_LENGTH = 0.9 * MAX_BODY_LENGTH;
 
 interface EditorToolbarProps {
   body: string;
-  /** Makes the bar shorter, with Done in place of Rehearse, to leave room for the text above the keyboard. */
-  isTyping: boolean;
-  onDone(): void;
+  /** Leaves more room for the text, above the keyboard or on a small phone. */
+  isCompact: boolean;
   onRehearse(): void;
 }
 
-export function EditorToolbar({ body, isTyping, onDone, onRehearse }: EditorToolbarProps): ReactElement {
+export function EditorToolbar({ body, isCompact, onRehearse }: EditorToolbarProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -29,11 +28,11 @@ export function EditorToolbar({ body, isTyping, onDone, onRehearse }: EditorTool
 
   return (
     <View style={{ backgroundColor: colors.surfaceContainer, paddingBottom: insets.bottom }}>
-      <View style={[styles.row, isTyping && styles.typingRow]}>
+      <View style={[styles.row, isCompact && styles.compactRow]}>
         <View accessible style={styles.stats}>
           {stats && (
             <>
-              <AppText variant={isTyping ? 'labelLarge' : 'subtitle'} isTabular>
+              <AppText variant={isCompact ? 'labelLarge' : 'subtitle'} isTabular>
                 {t('scripts.wordCount', { count: stats.wordCount })}
               </AppText>
               <AppText variant="caption" color="onSurfaceVariant" isTabular>
@@ -41,16 +40,18 @@ export function EditorToolbar({ body, isTyping, onDone, onRehearse }: EditorTool
               </AppText>
             </>
           )}
-          {body.length >= NEAR_LIMIT_LENGTH && (
-            <AppText variant="caption" color="caution" isTabular>
-              {t('editor.characterCount', { length: body.length, maxLength: MAX_BODY_LENGTH })}
-            </AppText>
-          )}
         </View>
-        {isTyping ? (
-          <Button variant="text" label={t('common.done')} onPress={onDone} />
-        ) : (
-          <Button icon="play-arrow" label={t('editor.rehearse')} isDisabled={body.trim() === ''} onPress={onRehearse} />
+        <Button
+          icon="play-arrow"
+          label={t('editor.rehearse')}
+          isCompact={isCompact}
+          isDisabled={body.trim() === ''}
+          onPress={onRehearse}
+        />
+        {body.length >= NEAR_LIMIT_LENGTH && (
+          <AppText variant="caption" color="caution" isTabular style={styles.characterCount}>
+            {t('editor.characterCount', { length: body.length, maxLength: MAX_BODY_LENGTH })}
+          </AppText>
         )}
       </View>
     </View>
@@ -63,11 +64,12 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingVertical: spacing.md,
     paddingStart: 20,
     paddingEnd: spacing.lg,
   },
-  typingRow: { paddingVertical: 0, paddingEnd: spacing.sm },
+  compactRow: { paddingVertical: spacing.xs },
   stats: { flexGrow: 1, flexBasis: 112 },
+  characterCount: { width: '100%', paddingBottom: spacing.xs },
 });

@@ -45,7 +45,7 @@ export function ImportRefusalDialog({ refusal, onChooseAnother, onClose }: Impor
       {refusal.fileName !== undefined && (
         <View style={[styles.file, { backgroundColor: colors.surfaceContainerHighest }]}>
           <Icon name="insert-drive-file" size={24} color={colors.onSurfaceVariant} />
-          <AppText variant="labelLarge" numberOfLines={1} ellipsizeMode="middle" style={styles.fileName}>
+          <AppText variant="labelLarge" style={styles.fileName}>
             {refusal.fileName}
           </AppText>
         </View>

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,8 +9,10 @@ import { BodyInput } from '@/components/scripts/BodyInput';
 import { EditorBanner } from '@/components/scripts/EditorBanner';
 import { EditorInput } from '@/components/scripts/EditorInput';
 import { EditorToolbar } from '@/components/scripts/EditorToolbar';
+import { PinnedBarTheme } from '@/components/scripts/PinnedBarTheme';
 import { SaveStatus } from '@/components/scripts/SaveStatus';
 import { TransferSnackbar, type TransferNotice } from '@/components/scripts/TransferSnackbar';
+import { Button } from '@/components/ui/Button';
 import { DirectionView } from '@/components/ui/DirectionView';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -26,7 +28,7 @@ import { getTierLimits } from '@/services/billing/proFeatures';
 import { createScriptDocument } from '@/services/scripts/scriptTransfer';
 import { getTextDirection } from '@/services/scripts/textDirection';
 import { findWordLimit } from '@/services/scripts/wordCount';
-import { MIN_TOUCH_SIZE, spacing, typography } from '@/styles/designTokens';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, radius, spacing, typography } from '@/styles/designTokens';
 
 interface ScriptEditorScreenProps {
   /** Null for a new script, which is stored from its first character. */
@@ -39,6 +41,7 @@ export function ScriptEditorScreen({ initialScriptId }: ScriptEditorScreenProps)
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
   const isShortScreen = useIsShortScreen();
+  const isWiderThanColumn = useWindowDimensions().width > MAX_CONTENT_WIDTH;
   const layoutDirection = useLayoutDirection();
   const { prompterWordCount } = getTierLimits(useIsPro());
   const { script, title, body, refusedField, changeTitle, changeBody } = useScriptDraft(initialScriptId);
@@ -71,21 +74,31 @@ export function ScriptEditorScreen({ initialScriptId }: ScriptEditorScreenProps)
     setIsTyping(false);
   }
 
+  function openRehearsal(): void {
+    stopTyping();
+    if (script) router.navigate(`/rehearse/${script.id}`);
+  }
+
   const header = (
     <ScreenHeader onBack={goBack}>
       {script && <SaveStatus />}
-      <IconButton
-        icon="share"
-        label={t('scripts.share')}
-        isDisabled={body === ''}
-        onPress={() => script && shareDocument(createScriptDocument(script))}
-      />
+      {isTyping ? (
+        <Button variant="text" label={t('common.done')} onPress={stopTyping} />
+      ) : (
+        <IconButton
+          icon="share"
+          label={t('scripts.share')}
+          isDisabled={body === ''}
+          onPress={() => script && shareDocument(createScriptDocument(script))}
+        />
+      )}
     </ScreenHeader>
   );
 
   const footer = (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
+      style={isWiderThanColumn && styles.roundedFooter}
       onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
     >
       {notice && (
@@ -94,17 +107,12 @@ export function ScriptEditorScreen({ initialScriptId }: ScriptEditorScreenProps)
         </View>
       )}
       <EditorBanner refusedField={refusedField} showsFreeLimit={wordLimit !== null && !(isTyping && isShortScreen)} />
-      <EditorToolbar
-        body={body}
-        isTyping={isTyping}
-        onDone={stopTyping}
-        onRehearse={() => script && router.navigate(`/rehearse/${script.id}`)}
-      />
+      <EditorToolbar body={body} isCompact={isTyping || isShortScreen} onRehearse={openRehearsal} />
     </KeyboardStickyView>
   );
 
   return (
-    <Screen header={header} footer={footer} edges={['top']}>
+    <Screen header={header} footer={<PinnedBarTheme>{footer}</PinnedBarTheme>} edges={['top']}>
       <KeyboardAwareScrollView
         // The footer rides on the keyboard, with its safe-area padding behind the keys.
         bottomOffset={footerHeight - insets.bottom + spacing.xl}
@@ -141,5 +149,6 @@ const styles = StyleSheet.create({
     fontFamily: typography.headline.fontFamily,
     fontSize: typography.headline.fontSize,
   },
+  roundedFooter: { overflow: 'hidden', borderTopStartRadius: radius.sheet, borderTopEndRadius: radius.sheet },
   snackbar: { padding: spacing.lg },
 });

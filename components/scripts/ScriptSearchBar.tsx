@@ -55,7 +55,5 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     fontFamily: fontFamilies.regular,
     fontSize: typography.body.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { ImportRefusalDialog } from '@/components/scripts/ImportRefusalDialog';
+import { PinnedBarTheme } from '@/components/scripts/PinnedBarTheme';
 import { RenameScriptDialog } from '@/components/scripts/RenameScriptDialog';
 import { ScriptList } from '@/components/scripts/ScriptList';
 import { ScriptMenu } from '@/components/scripts/ScriptMenu';
@@ -99,7 +100,9 @@ export function ScriptsScreen(): ReactElement {
 
   return (
     <Screen header={header} edges={['top']}>
-      <StorageBanner />
+      <PinnedBarTheme>
+        <StorageBanner />
+      </PinnedBarTheme>
       {matches.length === 0 ? (
         <ScrollView contentContainerStyle={styles.emptyContent}>{emptyState}</ScrollView>
       ) : (

@@ -1,5 +1,5 @@
 /** Weights are integers, so that a sum is exact: 68 = 1.7 × 40 = 4 × 17. */
-export const WORD_WEIGHT = 68;
+const WORD_WEIGHT = 68;
 const HAN_OR_HIRAGANA_WEIGHT = 40;
 const THAI_OR_KATAKANA_WEIGHT = 17;
 
@@ -22,7 +22,7 @@ function createTokenPattern(quantifier: '{1}' | '+'): RegExp {
 }
 
 const TOKEN_PATTERN = createTokenPattern('{1}');
-/** Merges adjacent tokens of one writing system. The total weight is the same, in a tenth of the matches. */
+/** Merges adjacent tokens of one writing system. The total weight is the same, in far fewer matches. */
 const TOKEN_RUN_PATTERN = createTokenPattern('+');
 const LETTER_OR_DIGIT_PATTERN = /[\p{L}\p{N}]/u;
 
