@@ -22,6 +22,8 @@ export interface PrompterState {
   leadInRemainingSec: number;
   isDragging: boolean;
   isWaitingForSpeech: boolean;
+  /** From the timer or the start of a recording until shortly after it is saved. It stays true through a retake. */
+  isTakeInProgress: boolean;
   /** Set while the user decides whether to record anyway. */
   capacityShortfall: CapacityShortfall | null;
 }
@@ -44,6 +46,7 @@ export function createPrompterStore(): PrompterStore {
     leadInRemainingSec: 0,
     isDragging: false,
     isWaitingForSpeech: false,
+    isTakeInProgress: false,
     capacityShortfall: null,
   }));
 }

@@ -30,12 +30,13 @@ export function PrompterControls(props: PrompterControlsProps): ReactElement {
 function PlayingControls(): ReactElement {
   const { t } = useTranslation();
   const { prompterController } = useRuntime();
+  const timeLeft = useTimeLeftLabel();
 
   return (
     <View style={styles.pill}>
       <IconButton icon="pause" label={t('prompter.pause')} onPress={() => prompterController.togglePlayback()} />
       <AppText variant="labelLarge" isTabular>
-        {useTimeLeftLabel()}
+        {timeLeft}
       </AppText>
     </View>
   );
@@ -121,7 +122,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingEnd: spacing.lg,
     borderRadius: radius.full,
-    backgroundColor: liveColors.sheet,
+    backgroundColor: liveColors.scrim,
   },
   divider: { width: 1, height: spacing.xl, backgroundColor: darkColors.outlineVariant },
 });

@@ -1,12 +1,13 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { OptionSwitch } from '@/components/prompter/OptionSwitch';
 import { AppText } from '@/components/ui/AppText';
+import { DirectionView } from '@/components/ui/DirectionView';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Slider } from '@/components/ui/Slider';
+import { useOpenPaywall } from '@/hooks/monitor/useOpenPaywall';
 import { useLensEdge } from '@/hooks/prompter/useLensEdge';
 import { useTimeLeftLabel } from '@/hooks/prompter/useTimeLeftLabel';
 import { useIsPro } from '@/hooks/useIsPro';
@@ -48,25 +49,27 @@ function LensEdgeOption(): ReactElement {
       <AppText variant="label" color="onSurfaceVariant">
         {t('prompter.options.lensEdge')}
       </AppText>
-      <SegmentedControl
-        label={t('prompter.options.lensEdge')}
-        options={options}
-        value={lensEdge}
-        onChange={setLensEdge}
-      />
+      <DirectionView direction="ltr">
+        <SegmentedControl
+          label={t('prompter.options.lensEdge')}
+          options={options}
+          value={lensEdge}
+          onChange={setLensEdge}
+        />
+      </DirectionView>
     </>
   );
 }
 
 function RecordingOptions(): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
+  const openPaywall = useOpenPaywall();
   const { prompterController } = useRuntime();
   const { followsRecording, followsVoice } = usePrefsStore((prefs) => prefs.prompter);
   const isVoiceLocked = isFeatureLocked('voicePacing', useIsPro());
 
   function setFollowsVoice(value: boolean): void {
-    if (isVoiceLocked) router.push('/paywall');
+    if (isVoiceLocked) openPaywall();
     else prompterController.changePrefs({ followsVoice: value });
   }
 

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
 import { PrompterControls, type PrompterSheet } from '@/components/prompter/PrompterControls';
@@ -14,8 +14,12 @@ import { spacing } from '@/styles/designTokens';
 
 /** Darker than the shared scrim, so that the dimmed lines keep their contrast over a white picture. */
 const SCRIM_COLOR = 'rgba(0, 0, 0, 0.8)';
-const BAND_LINE_COUNT = 4.4;
+const BAND_LINE_COUNT = 4.5;
 const MIN_BAND_HEIGHT_DP = 168;
+/** On a small screen, the band shrinks to make room for the controls and warnings. */
+const MIN_SHRUNK_BAND_HEIGHT_DP = 84;
+/** Of the window, so that an open sheet does not change the line breaks. */
+const COLUMN_WIDTH_FRACTION = 0.48;
 
 interface PrompterOverlayProps {
   /** What the top bar and the safe area cover. */
@@ -74,7 +78,8 @@ function BandLayout({ edge, insets, text, controls, children }: LayoutProps): Re
   const paddingBottom = isBottom ? insets.bottom : 0;
   const textSize: ViewStyle = {
     height: paddingTop + Math.max(MIN_BAND_HEIGHT_DP, lineHeightDp * BAND_LINE_COUNT) + paddingBottom,
-    maxHeight: controls ? '58%' : '100%',
+    minHeight: paddingTop + MIN_SHRUNK_BAND_HEIGHT_DP + paddingBottom,
+    maxHeight: controls ? '62%' : '100%',
   };
 
   return (
@@ -86,7 +91,11 @@ function BandLayout({ edge, insets, text, controls, children }: LayoutProps): Re
         {hasText && <ScriptProgress style={[styles.bandProgress, isBottom ? { top: 0 } : { bottom: 0 }]} />}
       </View>
       <View
-        style={[styles.fill, sidePadding, isBottom ? { paddingTop: insets.top } : { paddingBottom: insets.bottom }]}
+        style={[
+          styles.bandRemainder,
+          sidePadding,
+          isBottom ? { paddingTop: insets.top } : { paddingBottom: insets.bottom },
+        ]}
       >
         <View style={styles.remainder}>{children}</View>
         {controls && <View style={styles.controls}>{controls}</View>}
@@ -99,14 +108,15 @@ function BandLayout({ edge, insets, text, controls, children }: LayoutProps): Re
 function ColumnLayout({ edge, insets, text, controls, children }: LayoutProps): ReactElement {
   const hasText = usePrompterStore(hasScriptText);
   const isPlaying = usePrompterStore((state) => state.isPlaying);
+  const width = Math.round(useWindowDimensions().width * COLUMN_WIDTH_FRACTION);
   const isEnd = edge === 'end';
   const [startPadding, endPadding] = [{ paddingStart: insets.start }, { paddingEnd: insets.end }];
 
   return (
     <View style={[styles.overlay, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <View style={[styles.column, styles.columnScrim, isEnd ? { end: 0 } : { start: 0 }]} />
+      <View style={[styles.column, styles.columnScrim, { width }, isEnd ? { end: 0 } : { start: 0 }]} />
       <View style={[styles.fill, isEnd ? styles.reversedRow : styles.row]}>
-        <View style={[styles.column, isEnd ? endPadding : startPadding]}>
+        <View style={[styles.column, { width }, isEnd ? endPadding : startPadding]}>
           {text}
           {hasText && (
             <View style={styles.columnFooter}>
@@ -135,9 +145,10 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   reversedRow: { flexDirection: 'row-reverse' },
   reversedColumn: { flexDirection: 'column-reverse' },
-  band: { maxHeight: '100%', backgroundColor: SCRIM_COLOR },
+  bandRemainder: { flexGrow: 1, pointerEvents: 'box-none' },
+  band: { flexShrink: 1, backgroundColor: SCRIM_COLOR },
   bandProgress: { position: 'absolute', start: 0, end: 0 },
-  column: { width: '60%' },
+  column: { maxWidth: '100%' },
   columnScrim: { position: 'absolute', top: 0, bottom: 0, backgroundColor: SCRIM_COLOR },
   columnFooter: {
     flexDirection: 'row',
@@ -147,7 +158,8 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
   },
   remainder: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     justifyContent: 'flex-end',
     gap: spacing.sm,
     padding: spacing.sm,

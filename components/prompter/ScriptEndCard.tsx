@@ -1,61 +1,67 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Banner } from '@/components/ui/Banner';
-import { useRuntime } from '@/hooks/useRuntime';
 import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { useOpenPaywall } from '@/hooks/monitor/useOpenPaywall';
 import { usePrompterStore } from '@/hooks/useStores';
 import { FREE_LIMITS } from '@/services/billing/proFeatures';
-import { darkColors, spacing } from '@/styles/designTokens';
+import { darkColors, radius, spacing } from '@/styles/designTokens';
+
+const MIN_WIDTH_FOR_ICON_DP = 320;
 
 /** Follows the last line: the Pro prompt where the free limit cut the script, and otherwise its end. */
 export function ScriptEndCard(): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
-  const { prompterController } = useRuntime();
+  const openPaywall = useOpenPaywall();
   const isTruncated = usePrompterStore((state) => state.script?.isTruncated);
-  const lineHeightDp = usePrompterStore((state) => state.layout.lineHeightDp);
+  const { lineHeightDp, columnWidthDp } = usePrompterStore((state) => state.layout);
 
+  // Not a Banner: it is mounted several lines early, and a screen reader would announce it over the recording.
   if (isTruncated) {
     return (
       <View style={[styles.row, { minHeight: lineHeightDp }]}>
-        <Banner
-          icon="lock"
-          message={t('prompter.limit.message', { wordCount: FREE_LIMITS.prompterWordCount })}
-          action={{ label: t('common.getPro'), onPress: () => router.push('/paywall') }}
-          style={styles.banner}
-        />
+        <View style={[styles.row, styles.prompt]}>
+          {columnWidthDp >= MIN_WIDTH_FOR_ICON_DP && <Icon name="lock" size={20} color={darkColors.onCautionSurface} />}
+          <AppText variant="bodySmall" color="onCautionSurface" style={styles.message}>
+            {t('prompter.limit.message', { wordCount: FREE_LIMITS.prompterWordCount })}
+          </AppText>
+          <Button
+            variant="text"
+            color="caution"
+            isCompact
+            label={t('common.getPro')}
+            onPress={openPaywall}
+            style={styles.action}
+          />
+        </View>
       </View>
     );
   }
   return (
-    <>
-      <View style={[styles.row, { minHeight: lineHeightDp }]}>
-        <View style={styles.rule} />
-        <AppText variant="title" isCentered style={styles.title}>
-          {t('prompter.end')}
-        </AppText>
-        <View style={styles.rule} />
-      </View>
-      <Button
-        variant="tonal"
-        icon="replay"
-        isCompact
-        label={t('prompter.restart')}
-        onPress={() => prompterController.restartScript()}
-        style={styles.button}
-      />
-    </>
+    <View style={[styles.row, { minHeight: lineHeightDp }]}>
+      <View style={styles.rule} />
+      <AppText variant="title" color="primary" isCentered style={styles.title}>
+        {t('prompter.end')}
+      </AppText>
+      <View style={styles.rule} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.xs },
-  banner: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xs },
+  prompt: {
+    flex: 1,
+    paddingStart: spacing.md,
+    paddingEnd: 0,
+    borderRadius: radius.control,
+    backgroundColor: darkColors.cautionSurface,
+  },
+  message: { flex: 1, paddingVertical: spacing.sm },
+  action: { maxWidth: '40%' },
   rule: { flex: 1, height: 1, backgroundColor: darkColors.outline },
-  title: { flexShrink: 1 },
-  button: { alignSelf: 'center', marginTop: spacing.sm },
+  title: { flexShrink: 1, paddingHorizontal: spacing.xs },
 });

@@ -13,8 +13,8 @@ const TEXT_HEIGHT_EM = 2.2;
 const TEXT_BOX_WIDTH_RATIO = 4;
 const DISTANCES_IN_LINES = [-1, 0, 1, 2];
 const OPACITIES = [0.55, 1, 0.85, 0.62];
-/** A line is invisible once this fraction of its height is outside the viewport, so none rests half cut off. */
-const EDGE_FADE_FRACTION = 0.3;
+/** A line fades out between these fractions of its height outside the viewport, so none rests half cut off. */
+const EDGE_FADE_FRACTIONS = [0.12, 0.28];
 
 interface ScriptLineProps {
   scriptText: string;
@@ -40,7 +40,7 @@ export const ScriptLine = memo(function ScriptLine({
     const distanceDp = topDp - scrollTopDp.get();
     const translateY = readingLineTopDp + distanceDp;
     const overflowDp = Math.max(-translateY, translateY + lineHeightDp - viewportHeightDp);
-    const edgeOpacity = interpolate(overflowDp / lineHeightDp, [0, EDGE_FADE_FRACTION], [1, 0], Extrapolation.CLAMP);
+    const edgeOpacity = interpolate(overflowDp / lineHeightDp, EDGE_FADE_FRACTIONS, [1, 0], Extrapolation.CLAMP);
     const emphasis = interpolate(distanceDp / lineHeightDp, DISTANCES_IN_LINES, OPACITIES, Extrapolation.CLAMP);
     return { opacity: edgeOpacity * emphasis, transform: [{ translateY }] };
   });

@@ -10,11 +10,21 @@ import { usePrompterStore } from '@/hooks/useStores';
 import { darkColors, radius, spacing } from '@/styles/designTokens';
 
 const LEAD_IN_HEIGHT_DP = 30;
+/** In lines. It keeps the previous line visible across a paragraph gap. */
+const TOP_MARGIN_LINES = 0.2;
+/** A short viewport drops the lines above the reading line before those below it. */
+const MIN_LINES_FROM_READING_LINE = 2.2;
 
 interface ScriptViewportProps {
   /** As many whole lines as fit in this height stay visible above the reading line. */
   maxReadingLineTopDp: number;
   style?: StyleProp<ViewStyle>;
+}
+
+function getReadingLineTopDp(maxTopDp: number, lineHeightDp: number, viewportHeightDp: number): number {
+  const availableDp = Math.min(maxTopDp, viewportHeightDp - MIN_LINES_FROM_READING_LINE * lineHeightDp);
+  const lineCount = Math.floor(availableDp / lineHeightDp);
+  return lineCount > 0 ? Math.round((lineCount + TOP_MARGIN_LINES) * lineHeightDp) : 0;
 }
 
 /** The script with its reading line. Only one may be mounted, because its width decides the line breaks. */
@@ -25,7 +35,7 @@ export function ScriptViewport({ maxReadingLineTopDp, style }: ScriptViewportPro
   const { fontPt, columnWidthDp, lineHeightDp } = usePrompterStore((state) => state.layout);
   const leadInRemainingSec = usePrompterStore((state) => (state.isPlaying ? state.leadInRemainingSec : 0));
   const [heightDp, setHeightDp] = useState(0);
-  const readingLineTopDp = Math.floor(maxReadingLineTopDp / lineHeightDp) * lineHeightDp;
+  const readingLineTopDp = getReadingLineTopDp(maxReadingLineTopDp, lineHeightDp, heightDp);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen that another one covers can report an empty layout.
@@ -40,14 +50,14 @@ export function ScriptViewport({ maxReadingLineTopDp, style }: ScriptViewportPro
       <ScrollingScript
         key={`${scriptId}/${fontPt}/${columnWidthDp}`}
         readingLineTopDp={readingLineTopDp}
-        viewportHeightDp={heightDp}
+        viewportHeightDp={Math.max(heightDp, lineHeightDp)}
       />
       <ReadingMarker topDp={readingLineTopDp} />
       {leadInRemainingSec > 0 && (
         <View
           style={[
             styles.leadIn,
-            readingLineTopDp > 0 ? { top: readingLineTopDp - LEAD_IN_HEIGHT_DP } : styles.leadInBelow,
+            readingLineTopDp > 0 ? { top: readingLineTopDp - LEAD_IN_HEIGHT_DP - spacing.xs } : styles.leadInBelow,
           ]}
         >
           <AppText variant="subtitle" color="onPrimary" isTabular>

@@ -1,9 +1,10 @@
 import type { ViewStyle } from 'react-native';
 
 import { usePrefsStore } from '@/hooks/useStores';
+import { getVerticalScale } from '@/services/prompter/prompterPrefs';
 
 export function useFlipStyle(): ViewStyle {
   const scaleX = usePrefsStore(({ prompter }) => (prompter.mirrored ? -1 : 1));
-  const scaleY = usePrefsStore(({ prompter }) => (prompter.usesBeamSplitter && prompter.isFlippedVertically ? -1 : 1));
+  const scaleY = usePrefsStore(({ prompter }) => getVerticalScale(prompter));
   return { transform: [{ scaleX }, { scaleY }] };
 }

@@ -12,8 +12,9 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useRuntime } from '@/hooks/useRuntime';
-import { usePrompterStore } from '@/hooks/useStores';
+import { usePrefsStore, usePrompterStore } from '@/hooks/useStores';
 import { getLineTopDp } from '@/services/prompter/lineLayout';
+import { getVerticalScale } from '@/services/prompter/prompterPrefs';
 import { getLinePosition, getRemainingMs, type Timeline } from '@/services/prompter/timeline';
 
 const MAX_EASING_MS = 420;
@@ -58,6 +59,7 @@ export function useScriptScroll(renderedLineIndices: number[]): ScriptScroll {
   const timeline = usePrompterStore((state) => state.timeline);
   const lineIndex = usePrompterStore((state) => state.lineIndex);
   const isDragging = usePrompterStore((state) => state.isDragging);
+  const verticalScale = usePrefsStore(({ prompter }) => getVerticalScale(prompter));
   const linePosition = useLinePosition(timeline, lineIndex);
   const scrollTopDp = useSharedValue(getLineTopDp(layout, lineIndex));
   /** The position in the script under the finger. Null without a drag. */
@@ -70,6 +72,10 @@ export function useScriptScroll(renderedLineIndices: number[]): ScriptScroll {
   const easingMs = Math.min(MAX_EASING_MS, timeline.lineDurationMs * MAX_EASING_FRACTION);
   const dragScript = (topDp: number): void => prompterController.dragScript(topDp);
   const endDrag = (): void => prompterController.endDrag();
+  const togglePlayback = (): void => prompterController.togglePlayback();
+
+  // A rotation can unmount the view in the middle of a drag.
+  useEffect(() => () => prompterController.endDrag(), [prompterController]);
 
   // The drag ends only once the timeline holds the released position; otherwise the text would first move back.
   useEffect(() => {
@@ -85,19 +91,18 @@ export function useScriptScroll(renderedLineIndices: number[]): ScriptScroll {
     },
   );
 
-  // `y` is relative to the view on every platform, so the text also follows the finger when it is flipped vertically.
+  // Platforms differ in whether relative coordinates follow a flipped view; `absoluteY` never does.
   const drag = Gesture.Pan()
     .activeOffsetY([-DRAG_THRESHOLD_DP, DRAG_THRESHOLD_DP])
-    .onUpdate(({ y }) => {
+    .onUpdate(({ absoluteY }) => {
+      const y = absoluteY * verticalScale;
       const anchorDp = dragAnchorDp.get() ?? scrollTopDp.get() + y;
       dragAnchorDp.set(anchorDp);
       scrollTopDp.set(clamp(anchorDp - y, 0, endTopDp));
       scheduleOnRN(dragScript, scrollTopDp.get());
     })
     .onEnd(() => scheduleOnRN(endDrag));
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .onStart(() => prompterController.togglePlayback());
+  const tap = Gesture.Tap().onStart(() => scheduleOnRN(togglePlayback));
 
   return { scrollTopDp, gesture: Gesture.Race(drag, tap) };
 }

@@ -52,7 +52,7 @@ export class Playback {
   }
 
   setDragging(isDragging: boolean): void {
-    this.updateState({ isDragging });
+    if (isDragging !== this.getState().isDragging) this.updateState({ isDragging });
   }
 
   setWaitingForSpeech(isWaitingForSpeech: boolean): void {

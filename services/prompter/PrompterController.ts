@@ -102,9 +102,8 @@ export class PrompterController {
 
   /** Holds the script, with the line nearest to `scrollTopDp` as the reading line, until `endDrag`. */
   dragScript(scrollTopDp: number): void {
-    const { layout, isDragging } = this.getState();
-    if (!isDragging) this.playback.setDragging(true);
-    this.seekToLine(findNearestLineIndex(layout, scrollTopDp));
+    this.playback.setDragging(true);
+    this.seekToLine(findNearestLineIndex(this.getState().layout, scrollTopDp));
   }
 
   endDrag(): void {

@@ -135,6 +135,18 @@ describe('retake', () => {
     });
   });
 
+  test('keeps the take in progress, so beam-splitter mode does not flash the picture', async () => {
+    const { camera, monitor, prompter, clock } = await recordWithScript(3000);
+    camera.fakes.camera.callDurationMs = 300;
+    const progressValues = new Set();
+    monitor.stores.prompter.subscribe(({ isTakeInProgress }) => progressValues.add(isTakeInProgress));
+
+    prompter.retakeRecording();
+    await clock.advanceTime(2000);
+
+    expect(progressValues).toEqual(new Set([true]));
+  });
+
   test('repeats the latest take after Stop', async () => {
     const phones = await recordWithScript(9000);
     await pressKey(phones, 'KeyR');

@@ -2,8 +2,12 @@ import type { MonitorController } from '@/services/MonitorController';
 import { findCapacityShortfall, type CapacityShortfall } from '@/services/prompter/capacityCheck';
 import type { Playback } from '@/services/prompter/Playback';
 import type { ServiceContext } from '@/services/ServiceContext';
+import type { CancelTimer } from '@/services/time/Clock';
 import { getRemainingSec } from '@/stores/prompterStore';
 import type { SessionState } from '@/stores/sessionStore';
+
+/** The camera reports `idle` for a moment between the two recordings of a retake. */
+const TAKE_END_DELAY_MS = 500;
 
 export type RecordingCommands = Pick<
   MonitorController,
@@ -14,9 +18,14 @@ function getActiveTakeNumber({ recordingPhase, takeNumber }: SessionState): numb
   return recordingPhase === 'recording' ? takeNumber : null;
 }
 
+function isCameraBusy({ recordingPhase, countdown }: SessionState): boolean {
+  return recordingPhase !== 'idle' || countdown?.action === 'record';
+}
+
 /** Ties the script to the camera's recordings: the capacity check, starting and pausing together, and retakes. */
 export class ScriptedRecording {
   private takeStart: { scriptId: string; characterOffset: number } | null = null;
+  private cancelTakeEnd: CancelTimer | null = null;
 
   constructor(
     private readonly context: ServiceContext,
@@ -81,10 +90,19 @@ export class ScriptedRecording {
 
   private handleSessionChange(session: SessionState, previous: SessionState): void {
     if (session.connectionState !== previous.connectionState) this.dismissShortfall();
+    if (isCameraBusy(session) !== isCameraBusy(previous)) this.updateTakeProgress(isCameraBusy(session));
     const takeNumber = getActiveTakeNumber(session);
     if (takeNumber === getActiveTakeNumber(previous)) return;
     if (takeNumber !== null) this.handleTakeStart();
     else if (this.isFollowingRecording()) this.playback.pause();
+  }
+
+  private updateTakeProgress(isBusy: boolean): void {
+    const { platform, stores } = this.context;
+    const publishProgress = (): void => stores.prompter.setState({ isTakeInProgress: isBusy });
+    this.cancelTakeEnd?.();
+    if (isBusy) publishProgress();
+    else this.cancelTakeEnd = platform.clock.startTimeout(TAKE_END_DELAY_MS, publishProgress);
   }
 
   private handleTakeStart(): void {

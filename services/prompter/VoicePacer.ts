@@ -44,6 +44,7 @@ export class VoicePacer {
 
   private isEnabled(): boolean {
     const { stores } = this.context;
+    if (stores.prompter.getState().isRehearsing) return false;
     return stores.prefs.getState().prompter.followsVoice && !isFeatureLocked('voicePacing', hasProAccess(stores));
   }
 

@@ -7,9 +7,9 @@ const LINE_HEIGHT_EM = 1.3;
 const STACKED_MARKS_LINE_HEIGHT_EM = 1.55;
 /** Arabic, Devanagari, Thai and Vietnamese, whose marks would touch the next line at the normal height. */
 const STACKED_MARKS_PATTERN = /[\u0620-\u06D3\u0904-\u0939\u0E01-\u0E2E\u1EA0-\u1EF9]/;
-const PARAGRAPH_GAP_EM = 0.5;
+const PARAGRAPH_GAP_EM = 0.4;
 /** On longer lines, the camera sees the reader's eyes move. */
-const MAX_LINE_WIDTH_EM = 16;
+export const MAX_LINE_WIDTH_EM = 16;
 /** A word wider than the column is drawn smaller, down to this scale. A longer one is split. */
 const MIN_WORD_SCALE = 0.5;
 const OVERSCAN_LINE_COUNT = 3;

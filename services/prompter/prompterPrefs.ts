@@ -16,10 +16,14 @@ export const prompterPrefsSchema = z.object({
   followsRecording: z.boolean().default(true),
   followsVoice: z.boolean().default(false),
   usesBeamSplitter: z.boolean().default(false),
-  /** Applies only with `usesBeamSplitter`. */
   isFlippedVertically: z.boolean().default(false),
 });
 export type PrompterPrefs = z.infer<typeof prompterPrefsSchema>;
+
+/** The vertical flip applies only in beam-splitter mode. */
+export function getVerticalScale({ usesBeamSplitter, isFlippedVertically }: PrompterPrefs): 1 | -1 {
+  return usesBeamSplitter && isFlippedVertically ? -1 : 1;
+}
 
 export interface SteppedRange {
   min: number;
