@@ -42,14 +42,12 @@ export function LiveHud({ width, sheets, messageStack }: LiveHudProps): ReactEle
       <View style={[styles.rail, isLandscape && styles.centeredRail]}>
         <ToolRail onOpenTools={() => sheets.openSheet('tools')} />
       </View>
-      <View style={styles.footer}>
+      <View style={[styles.footer, !isLandscape && styles.portraitFooter]}>
         <View style={[styles.messages, isLandscape && styles.besideRail, isWide && styles.besideAudioMeter]}>
           {messageStack}
           <RetakeButton />
         </View>
-        <View
-          style={[styles.panelRow, isLandscape && styles.endPanelRow, isWide && histogram && styles.besideHistogram]}
-        >
+        <View style={[styles.panelRow, isWide && histogram && styles.besideHistogram]}>
           <ControlPanel onOpenRuler={sheets.openRuler} />
         </View>
       </View>
@@ -65,10 +63,17 @@ const styles = StyleSheet.create({
   abovePanel: { bottom: PANEL_CLEARANCE },
   rail: { position: 'absolute', end: 0, top: spacing.sm, pointerEvents: 'box-none' },
   centeredRail: { top: 0, bottom: PANEL_CLEARANCE, justifyContent: 'center' },
-  footer: { position: 'absolute', start: 0, end: 0, bottom: 0, gap: spacing.sm, pointerEvents: 'box-none' },
+  footer: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '100%',
+    bottom: 0,
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  portraitFooter: { maxWidth: 480 },
   messages: { gap: spacing.sm, pointerEvents: 'box-none' },
   besideAudioMeter: { paddingStart: AUDIO_METER_MAX_WIDTH + spacing.sm },
-  panelRow: { flexDirection: 'row', justifyContent: 'center', pointerEvents: 'box-none' },
-  endPanelRow: { justifyContent: 'flex-end' },
+  panelRow: { flexDirection: 'row', justifyContent: 'flex-end', pointerEvents: 'box-none' },
   besideHistogram: { paddingStart: HISTOGRAM_WIDTH + spacing.sm },
 });

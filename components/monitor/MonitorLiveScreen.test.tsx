@@ -5,6 +5,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { MonitorLiveScreen } from '@/components/monitor/MonitorLiveScreen';
+import { PrompterOverlay } from '@/components/prompter/PrompterOverlay';
 import { createPhones, pairPhones } from '@/test/connectPhones';
 import { FULL_CAPABILITIES } from '@/test/FakeCamera';
 import { renderScreen } from '@/test/renderScreen';
@@ -45,8 +46,8 @@ function fireAccessibilityAction(label, actionName) {
   fireEvent(screen.getByLabelText(label), 'accessibilityAction', { nativeEvent: { actionName } });
 }
 
-async function layOutStage(width, height) {
-  fireEvent(screen.getByTestId('monitor-stage'), 'layout', { nativeEvent: { layout: { x: 0, y: 0, width, height } } });
+async function layOutView(view, width, height) {
+  fireEvent(view, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width, height } } });
   // Gesture Handler installs the callbacks of a new render in an immediate.
   await new Promise(setImmediate);
 }
@@ -202,7 +203,7 @@ describe('remote control', () => {
       overlays: { isVideoFlipped: true },
     });
     // The upright 9:16 picture is 360 × 640, with 100 dp of black on each side.
-    await layOutStage(560, 640);
+    await layOutView(screen.getByTestId('monitor-stage'), 560, 640);
 
     await runAction(() =>
       fireGestureHandler(getByGestureTestId('focus-tap'), [{ state: State.ACTIVE, x: 190, y: 80 }]),
@@ -213,7 +214,7 @@ describe('remote control', () => {
 
   test("a screen reader's activation focuses on the center", async () => {
     const { camera, runAction } = await renderMonitor({ isPro: true });
-    await layOutStage(360, 640);
+    await layOutView(screen.getByTestId('monitor-stage'), 360, 640);
 
     await runAction(() => fireAccessibilityAction('Live picture', 'activate'));
 
@@ -227,6 +228,17 @@ describe('remote control', () => {
     await runAction(() => fireAccessibilityAction('ISO', 'increment'));
 
     expect(screen.getByLabelText('ISO · 500 · Manual')).toBeOnTheScreen();
+  });
+
+  test('a tap on a ruler selects the stop under it', async () => {
+    const { camera, runAction, pressLabel } = await renderMonitor({ isPro: true });
+    await pressLabel('White balance · 5200K · Auto');
+    await layOutView(screen.getByLabelText('White balance'), 200, 52);
+
+    // Three stops of 20 dp to the right of the needle.
+    await runAction(() => fireGestureHandler(getByGestureTestId('ruler-tap'), [{ state: State.ACTIVE, x: 160 }]));
+
+    expect(camera.fakes.camera.controls.wbKelvin).toBe(5500);
   });
 
   test('Auto releases a manual value', async () => {
@@ -402,6 +414,38 @@ describe('without a live picture', () => {
     await pressLabel('Reconnect');
 
     expect(screen.getByText('00:36')).toBeOnTheScreen();
+  });
+});
+
+describe('with the teleprompter', () => {
+  async function renderWithScript(prompterPrefs = {}) {
+    const rendered = await renderMonitor({ isPro: true });
+    const { scriptLibrary, prompterController } = rendered.monitor.runtime;
+    await rendered.runAction(() => {
+      scriptLibrary.createScript({ title: 'Intro', body: 'One two three.' });
+      prompterController.changePrefs(prompterPrefs);
+    });
+    await rendered.pressLabel('Teleprompter');
+    return rendered;
+  }
+
+  test('the settings drawer hides a paused script', async () => {
+    const { pressLabel } = await renderWithScript();
+    expect(screen.UNSAFE_queryByType(PrompterOverlay)).not.toBeNull();
+
+    await pressLabel('Camera settings');
+
+    expect(screen.UNSAFE_queryByType(PrompterOverlay)).toBeNull();
+  });
+
+  test('beam-splitter mode offers Reconnect after a lost link', async () => {
+    const { pressLabel, setWifiEnabled } = await renderWithScript({ usesBeamSplitter: true });
+    await pressLabel('Record');
+    expect(screen.getByTestId('beam-splitter-content')).toBeOnTheScreen();
+
+    await setWifiEnabled(false, 35_000);
+
+    expect(screen.getByLabelText('Reconnect')).toBeOnTheScreen();
   });
 });
 

@@ -14,7 +14,7 @@ import { CapacityDialog } from '@/components/prompter/CapacityDialog';
 import { DisconnectDialog } from '@/components/session/DisconnectDialog';
 import { RecordingBorder } from '@/components/session/RecordingBorder';
 import { LiveTheme } from '@/components/ui/LiveTheme';
-import { useLayoutRectangle } from '@/hooks/monitor/useLayoutRectangle';
+import { useLayoutSize } from '@/hooks/monitor/useLayoutSize';
 import { useMonitorSheets } from '@/hooks/monitor/useMonitorSheets';
 import { useIsBeamSplitterActive } from '@/hooks/prompter/useIsBeamSplitterActive';
 import { useRemoteKeys } from '@/hooks/prompter/useRemoteKeys';
@@ -24,7 +24,7 @@ import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useLogicalInsets } from '@/hooks/useLogicalInsets';
 import { useRotation } from '@/hooks/useRotation';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useSessionStore } from '@/hooks/useStores';
+import { usePrompterStore, useSessionStore } from '@/hooks/useStores';
 import { liveColors, MAX_LIVE_FONT_SCALE } from '@/styles/designTokens';
 
 /**
@@ -36,13 +36,15 @@ export function MonitorLiveScreen(): ReactElement {
   const { monitorController } = useRuntime();
   const insets = useLogicalInsets();
   const isLandscape = useIsLandscape();
-  const isBeamSplitterActive = useIsBeamSplitterActive();
   const isRecording = useSessionStore((session) => session.recordingPhase === 'recording');
   const hasEnded = useSessionStore((session) => session.endReason !== null);
+  const isScriptPlaying = usePrompterStore((prompter) => prompter.isPlaying);
+  // A lost link never ends the take, so a stopped script must reveal the Reconnect button.
+  const isBeamSplitterActive = useIsBeamSplitterActive() && (isScriptPlaying || !hasEnded);
   const sheets = useMonitorSheets();
   const messageStack = <MessageStack messages={useMonitorMessages()} />;
-  const [viewportBounds, handleViewportLayout] = useLayoutRectangle();
-  const [stageBounds, handleStageLayout] = useLayoutRectangle();
+  const [viewportSize, handleViewportLayout] = useLayoutSize();
+  const [stageSize, handleStageLayout] = useLayoutSize();
   const [isConfirmingDisconnect, setIsConfirmingDisconnect] = useState(false);
 
   function disconnect(): void {
@@ -74,11 +76,11 @@ export function MonitorLiveScreen(): ReactElement {
       <View style={styles.screen} onStartShouldSetResponderCapture={reportTouch}>
         <View style={[styles.content, { flexDirection, paddingTop: insets.top, paddingStart: insets.start }]}>
           <View style={[styles.viewport, { flexDirection }]} onLayout={handleViewportLayout}>
-            <Picture viewportSize={viewportBounds} stageBounds={stageBounds} />
+            <Picture viewportSize={viewportSize} stageSize={stageSize} />
             <View testID="monitor-stage" style={styles.stage} onLayout={handleStageLayout}>
               {!isBeamSplitterActive && (
                 <MonitorStage
-                  size={stageBounds}
+                  size={stageSize}
                   sheets={sheets}
                   messageStack={messageStack}
                   onDisconnect={requestDisconnect}

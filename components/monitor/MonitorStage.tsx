@@ -9,6 +9,7 @@ import { HistogramPanel } from '@/components/monitor/status/HistogramPanel';
 import { PictureStatusCard } from '@/components/monitor/status/PictureStatusCard';
 import { TOP_BAR_HEIGHT, TopBar } from '@/components/monitor/status/TopBar';
 import { useActiveOverlays } from '@/hooks/monitor/useActiveOverlays';
+import { useIsSessionOver } from '@/hooks/monitor/useIsSessionOver';
 import type { MonitorSheets } from '@/hooks/monitor/useMonitorSheets';
 import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
@@ -31,9 +32,11 @@ export function MonitorStage({ size, sheets, messageStack, onDisconnect }: Monit
   const status = usePictureStatus();
   const { histogram } = useActiveOverlays();
   const isCountingDown = useSessionStore((session) => session.countdown !== null);
-  // After a lost link the camera may still be recording, so the reader keeps the script.
-  const isSessionOver = useSessionStore(({ endReason }) => endReason !== null && endReason !== 'linkLost');
-  const isPrompterVisible = usePrompterStore((prompter) => prompter.isOpen) && !isSessionOver;
+  const isSessionOver = useIsSessionOver();
+  // A paused script would cover the face while a sheet adjusts the picture.
+  const isPrompterVisible = usePrompterStore(
+    ({ isOpen, isPlaying }) => isOpen && !isSessionOver && (isPlaying || !sheets.isAdjustingPicture),
+  );
 
   function renderHud(): ReactElement {
     if (status !== 'live' && status !== 'stale') {

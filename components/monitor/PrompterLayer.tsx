@@ -37,8 +37,8 @@ export function PrompterLayer({ bottomInset, sheets, messageStack }: PrompterLay
         {!hasStatusCard && !isSheetOpen && (
           <View style={styles.row}>
             <View style={styles.chips}>
-              {centerChip !== 'freeTime' && <FreeTimeChip />}
               <AudioMeter isCompact />
+              {centerChip !== 'freeTime' && <FreeTimeChip isCompact />}
             </View>
             <RetakeButton />
           </View>
@@ -53,10 +53,10 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'flex-end',
+    alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  chips: { alignItems: 'flex-start', gap: spacing.sm, pointerEvents: 'box-none' },
+  chips: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, pointerEvents: 'box-none' },
 });

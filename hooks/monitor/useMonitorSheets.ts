@@ -5,10 +5,12 @@ import type { RulerControl } from '@/services/controls/rulerStops';
 
 export type SheetName = 'settings' | 'tools' | 'format' | 'scriptPicker' | 'prompterOptions';
 
-const SHEETS_NEEDING_LINK: SheetName[] = ['settings', 'tools', 'format'];
+const PICTURE_SHEETS: SheetName[] = ['settings', 'tools', 'format'];
 
 export interface MonitorSheets {
   activeSheet: SheetName | null;
+  /** True while the open sheet changes the picture or its overlays. Losing the link closes such a sheet. */
+  isAdjustingPicture: boolean;
   /** The control whose ruler the settings drawer shows. */
   selectedControl: RulerControl;
   openSheet(name: SheetName): void;
@@ -21,10 +23,12 @@ export function useMonitorSheets(): MonitorSheets {
   const [selectedControl, setSelectedControl] = useState<RulerControl>('evBias');
   const isConnected = useIsConnected();
 
-  if (!isConnected && activeSheet !== null && SHEETS_NEEDING_LINK.includes(activeSheet)) setActiveSheet(null);
+  const isAdjustingPicture = activeSheet !== null && PICTURE_SHEETS.includes(activeSheet);
+  if (isAdjustingPicture && !isConnected) setActiveSheet(null);
 
   return {
     activeSheet,
+    isAdjustingPicture,
     selectedControl,
     openSheet: setActiveSheet,
     openRuler(control) {

@@ -7,6 +7,7 @@ import { TimerButton } from '@/components/monitor/controls/TimerButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { useFeatureGate } from '@/hooks/monitor/useFeatureGate';
 import { useIsConnected } from '@/hooks/monitor/useIsConnected';
+import { useIsSessionOver } from '@/hooks/monitor/useIsSessionOver';
 import type { MonitorSheets } from '@/hooks/monitor/useMonitorSheets';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useLogicalInsets } from '@/hooks/useLogicalInsets';
@@ -23,6 +24,7 @@ export function CaptureBar({ sheets }: { sheets: MonitorSheets }): ReactElement 
   const isLandscape = useIsLandscape();
   const insets = useLogicalInsets();
   const isConnected = useIsConnected();
+  const isSessionOver = useIsSessionOver();
   const hasCamera = useSessionStore((session) => session.mode === 'camera');
   const isPrompterOpen = usePrompterStore((prompter) => prompter.isOpen);
   const isDrawerOpen = sheets.activeSheet === 'settings';
@@ -60,6 +62,7 @@ export function CaptureBar({ sheets }: { sheets: MonitorSheets }): ReactElement 
           label={t('monitor.teleprompter')}
           variant="tonal"
           isSelected={isPrompterOpen}
+          isDisabled={isSessionOver}
           onPress={togglePrompter}
         />
         {hasCamera && (

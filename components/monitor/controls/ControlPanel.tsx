@@ -26,7 +26,7 @@ export function ControlPanel({ onOpenRuler }: { onOpenRuler(control: RulerContro
 
   if (!isLandscape) {
     return (
-      <View style={[styles.panel, styles.portraitPanel]}>
+      <View style={styles.panel}>
         {zoomControl}
         {valueStrip && <View style={styles.portraitValues}>{valueStrip}</View>}
       </View>
@@ -42,10 +42,9 @@ export function ControlPanel({ onOpenRuler }: { onOpenRuler(control: RulerContro
 
 const styles = StyleSheet.create({
   panel: { flex: 1, paddingHorizontal: spacing.xs, borderRadius: radius.card, backgroundColor: liveColors.scrim },
-  portraitPanel: { maxWidth: 480 },
   portraitValues: { paddingBottom: spacing.xs },
   landscapePanel: { flexDirection: 'row', alignItems: 'center', maxWidth: 720, height: LANDSCAPE_PANEL_HEIGHT },
   zoomOnlyPanel: { maxWidth: 280 },
-  landscapeValues: { flex: 5 },
-  landscapeZoom: { flex: 3 },
+  landscapeValues: { flex: 7 },
+  landscapeZoom: { flex: 4 },
 });

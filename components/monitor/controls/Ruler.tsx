@@ -4,8 +4,14 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { RULER_HEIGHT, RulerEdgeFade, RulerScale, STOP_SPACING } from '@/components/monitor/controls/RulerScale';
-import { useLayoutRectangle } from '@/hooks/monitor/useLayoutRectangle';
+import {
+  getScaleWidth,
+  RULER_HEIGHT,
+  RulerEdgeFade,
+  RulerScale,
+  STOP_SPACING,
+} from '@/components/monitor/controls/RulerScale';
+import { useLayoutSize } from '@/hooks/monitor/useLayoutSize';
 import { useRuntime } from '@/hooks/useRuntime';
 import { liveColors, motion, radius, spacing } from '@/styles/designTokens';
 
@@ -24,7 +30,7 @@ interface RulerProps {
 /** A scale that slides under a fixed needle. A drag, a tap on a stop and a screen reader's swipe all adjust it. */
 export function Ruler({ label, stopLabels, selectedIndex, valueText, isManual, onSelect }: RulerProps): ReactElement {
   const { haptics } = useRuntime().platform;
-  const [{ width }, handleLayout] = useLayoutRectangle();
+  const [{ width }, handleLayout] = useLayoutSize();
   const [isDragging, setIsDragging] = useState(false);
   /** The fractional stop index under the needle. */
   const position = useSharedValue(selectedIndex);
@@ -40,7 +46,6 @@ export function Ruler({ label, stopLabels, selectedIndex, valueText, isManual, o
   }
 
   const dragGesture = Gesture.Pan()
-    .withTestId('ruler-drag')
     .activeOffsetX([-spacing.xs, spacing.xs])
     .onStart(() => scheduleOnRN(setIsDragging, true))
     .onChange(({ changeX }) => {
@@ -73,7 +78,7 @@ export function Ruler({ label, stopLabels, selectedIndex, valueText, isManual, o
         onLayout={handleLayout}
         style={styles.ruler}
       >
-        <Animated.View style={[styles.scale, scaleStyle]}>
+        <Animated.View style={[styles.scale, { width: getScaleWidth(stopLabels.length) }, scaleStyle]}>
           <RulerScale stopLabels={stopLabels} highlightedIndex={isManual ? selectedIndex : null} />
         </Animated.View>
         <RulerEdgeFade width={width} />

@@ -17,6 +17,10 @@ interface RulerScaleProps {
   highlightedIndex: number | null;
 }
 
+export function getScaleWidth(stopCount: number): number {
+  return LABEL_WIDTH + (stopCount - 1) * STOP_SPACING;
+}
+
 function createTickPath(positions: number[], tickHeight: number): string {
   return positions
     .map((position) => `M${LABEL_WIDTH / 2 + position * STOP_SPACING} ${TICK_BASELINE} v${-tickHeight}`)
@@ -28,7 +32,7 @@ export function RulerScale({ stopLabels, highlightedIndex }: RulerScaleProps): R
   const indexes = stopLabels.map((_, index) => index);
   const majorIndexes = indexes.filter((index) => stopLabels[index] !== null);
   const halfStopPositions = indexes.slice(1).map((index) => index - 0.5);
-  const size = { width: LABEL_WIDTH + (stopLabels.length - 1) * STOP_SPACING, height: RULER_HEIGHT };
+  const size = { width: getScaleWidth(stopLabels.length), height: RULER_HEIGHT };
 
   return (
     <DirectionView direction="ltr" style={size}>

@@ -54,7 +54,6 @@ function ValueButton({ control, isSelected, onPress }: ValueButtonProps): ReactE
           color={mode === 'manual' ? 'caution' : 'onSurface'}
           isTabular
           numberOfLines={1}
-          adjustsFontSizeToFit
           style={styles.value}
         >
           {valueText}
@@ -88,9 +87,17 @@ export function ValueStrip({ controls, selectedControl, onSelect }: ValueStripPr
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row' },
-  button: { flex: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE, borderRadius: radius.control },
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    borderRadius: radius.control,
+  },
   selected: { backgroundColor: darkColors.primaryContainer },
-  content: { alignItems: 'center' },
+  // As wide as the longest value, so that only a long name widens a button and a changing value moves nothing.
+  content: { alignItems: 'center', minWidth: 52 },
   disabled: { opacity: DISABLED_OPACITY },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: 3, maxWidth: '100%' },
   name: { flexShrink: 1 },

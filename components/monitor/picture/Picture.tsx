@@ -5,16 +5,11 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { Guides } from '@/components/monitor/picture/Guides';
 import { useActiveOverlays } from '@/hooks/monitor/useActiveOverlays';
 import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
+import { useLayoutDirection } from '@/hooks/useLayoutDirection';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useVideoStore } from '@/hooks/useStores';
 import { createOverlayUniforms } from '@/services/overlays/activeOverlays';
-import {
-  fitRectangle,
-  getFitTransform,
-  getUprightAspectRatio,
-  type Rectangle,
-  type Size,
-} from '@/services/overlays/pictureGeometry';
+import { fitRectangle, getFitTransform, getUprightAspectRatio, type Size } from '@/services/overlays/pictureGeometry';
 import { BACKDROP_COLOR, motion } from '@/styles/designTokens';
 
 /** The decoder needs a surface before it can report the first frame's size. */
@@ -23,13 +18,14 @@ const TIMING = { duration: motion.sheetMs };
 
 interface PictureProps {
   viewportSize: Size;
-  /** The part of the viewport that no sheet covers. */
-  stageBounds: Rectangle;
+  /** Of the part that no sheet covers, which is at the viewport's top and start edges. */
+  stageSize: Size;
 }
 
 /** The video and its guides. Beside a sheet it is scaled by a transform, so the decoder's surface keeps its size. */
-export function Picture({ viewportSize, stageBounds }: PictureProps): ReactElement {
+export function Picture({ viewportSize, stageSize }: PictureProps): ReactElement {
   const { VideoView } = useRuntime().platform;
+  const isRightToLeft = useLayoutDirection() === 'rtl';
   const overlays = useActiveOverlays();
   const frameLayout = useVideoStore((video) => video.frameLayout);
   const isStale = usePictureStatus() !== 'live';
@@ -42,6 +38,7 @@ export function Picture({ viewportSize, stageBounds }: PictureProps): ReactEleme
 
   const aspectRatio = frameLayout === null ? INITIAL_ASPECT_RATIO : getUprightAspectRatio(frameLayout);
   const { width, height } = fitRectangle(viewportSize, aspectRatio);
+  const stageBounds = { ...stageSize, x: isRightToLeft ? viewportSize.width - stageSize.width : 0, y: 0 };
   const { translateX, translateY, scale } = getFitTransform(viewportSize, stageBounds, aspectRatio);
   const transformStyle = useAnimatedStyle(() => ({
     transform: [

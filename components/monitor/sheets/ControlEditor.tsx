@@ -7,6 +7,7 @@ import { Ruler } from '@/components/monitor/controls/Ruler';
 import { RULER_HEIGHT } from '@/components/monitor/controls/RulerScale';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { useControlDisplay } from '@/hooks/monitor/useControlDisplay';
 import { useFormatDecimal } from '@/hooks/monitor/useFormatDecimal';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -43,15 +44,19 @@ export function ControlEditor({ control }: { control: RulerControl }): ReactElem
     );
   }
 
-  const isEvBias = control === 'evBias';
+  const resetControl = (): void => monitorController.changeSettings(getAutomaticSettings(control));
   return (
     <View style={styles.row}>
-      <Button
-        label={isEvBias ? t('monitor.controls.reset') : t('monitor.controls.auto')}
-        variant={mode === 'auto' && !isEvBias ? 'tonal' : 'outlined'}
-        isCompact
-        onPress={() => monitorController.changeSettings(getAutomaticSettings(control))}
-      />
+      {control === 'evBias' ? (
+        <IconButton icon="restart-alt" label={t('monitor.controls.reset')} variant="tonal" onPress={resetControl} />
+      ) : (
+        <Button
+          label={t('monitor.controls.auto')}
+          variant={mode === 'auto' ? 'tonal' : 'outlined'}
+          isCompact
+          onPress={resetControl}
+        />
+      )}
       <Ruler
         label={fullName}
         stopLabels={stops.map((stop) => (stop.isMajor ? formatControlValue(control, stop.value, formatDecimal) : null))}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { PressableSurface } from '@/components/ui/PressableSurface';
-import { useLayoutRectangle } from '@/hooks/monitor/useLayoutRectangle';
+import { useLayoutSize } from '@/hooks/monitor/useLayoutSize';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRemainingSec } from '@/hooks/useRemainingSec';
@@ -17,7 +17,7 @@ export function Countdown(): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { monitorController } = useRuntime();
-  const [{ width, height }, handleLayout] = useLayoutRectangle();
+  const [{ width, height }, handleLayout] = useLayoutSize();
   const endsAtMs = useSessionStore((session) => session.countdown?.endsAtMs ?? null);
   // The camera ends the countdown, so 1 stays until its message arrives.
   const secondsText = formatNumber(Math.max(1, useRemainingSec(endsAtMs)));

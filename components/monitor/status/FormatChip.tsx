@@ -7,7 +7,13 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useSessionStore } from '@/hooks/useStores';
 
 /** The recording format. It renders nothing while mirroring. */
-export function FormatChip({ onPress }: { onPress(): void }): ReactElement | null {
+export function FormatChip({
+  isCompact = false,
+  onPress,
+}: {
+  isCompact?: boolean;
+  onPress(): void;
+}): ReactElement | null {
   const { t } = useTranslation();
   const { formatNumber, joinDetails } = useFormatters();
   const isConnected = useIsConnected();
@@ -18,7 +24,7 @@ export function FormatChip({ onPress }: { onPress(): void }): ReactElement | nul
 
   return (
     <Chip
-      label={joinDetails([resolution, formatNumber(fps)])}
+      label={isCompact ? resolution : joinDetails([resolution, formatNumber(fps)])}
       accessibilityLabel={t('monitor.format.current', { format: joinDetails([resolution, t('format.fps', { fps })]) })}
       onPress={isConnected ? onPress : undefined}
     />

@@ -22,7 +22,7 @@ function formatLatency(latencyMs: number, t: TFunction): string {
   return t('format.seconds', { seconds: Math.round(latencyMs / 100) / 10 });
 }
 
-export function LinkChip(): ReactElement {
+export function LinkChip({ isCompact = false }: { isCompact?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();
   const isConnected = useIsConnected();
@@ -38,7 +38,8 @@ export function LinkChip(): ReactElement {
       <Chip
         icon={isUsb ? 'usb-off' : 'wifi-off'}
         iconColor={liveColors.amber}
-        label={t('monitor.link.none')}
+        label={isCompact ? undefined : t('monitor.link.none')}
+        accessibilityLabel={t('monitor.link.none')}
         style={styles.chip}
       />
     );

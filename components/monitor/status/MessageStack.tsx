@@ -3,10 +3,12 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import type { MonitorMessage } from '@/components/monitor/status/useMonitorMessages';
 import { Banner } from '@/components/ui/Banner';
+import { useLayoutSize } from '@/hooks/monitor/useLayoutSize';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { spacing } from '@/styles/designTokens';
 
-/** More would hide the picture. The next message appears when one of these ends. */
-const MAX_VISIBLE_COUNT = 2;
+/** Below this width, which occurs beside the teleprompter, the text needs the room of the icon and the action. */
+const MIN_REGULAR_WIDTH = 270;
 
 function PhotoThumbnail({ base64 }: { base64: string }): ReactElement {
   return (
@@ -15,14 +17,20 @@ function PhotoThumbnail({ base64 }: { base64: string }): ReactElement {
 }
 
 export function MessageStack({ messages }: { messages: MonitorMessage[] }): ReactElement | null {
+  // More would cover the face. The next message appears when a visible one ends.
+  const maxVisibleCount = useIsShortScreen() ? 1 : 2;
+  const [{ width }, handleLayout] = useLayoutSize();
   if (messages.length === 0) return null;
 
+  const isNarrow = width > 0 && width < MIN_REGULAR_WIDTH;
   return (
-    <View style={styles.stack}>
-      {messages.slice(0, MAX_VISIBLE_COUNT).map(({ id, thumbnailBase64, ...bannerProps }) => (
+    <View style={styles.stack} onLayout={handleLayout}>
+      {messages.slice(0, maxVisibleCount).map(({ id, icon, action, thumbnailBase64, ...bannerProps }) => (
         <Banner
           key={id}
           {...bannerProps}
+          icon={isNarrow ? undefined : icon}
+          action={isNarrow ? undefined : action}
           leading={thumbnailBase64 ? <PhotoThumbnail base64={thumbnailBase64} /> : undefined}
         />
       ))}

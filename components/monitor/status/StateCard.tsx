@@ -19,7 +19,7 @@ interface StateCardProps {
   messages: string[];
   /** The first is the main action. */
   actions?: Action[];
-  /** For the space beside the teleprompter or a sheet. */
+  /** For the space beside the teleprompter or a sheet: no graphic, and only the main action. */
   isCompact: boolean;
 }
 
@@ -28,12 +28,18 @@ export function StateCard({ icon, title, messages, actions = [], isCompact }: St
   const isShortScreen = useIsShortScreen();
   const isWide = useIsLandscape() && isShortScreen;
   const hasGraphic = !isCompact && !(isShortScreen && actions.length > 1);
-  const [mainAction, ...otherActions] = actions;
+  const [mainAction, ...otherActions] = isCompact ? actions.slice(0, 1) : actions;
 
   useAnnouncement(title);
 
   return (
-    <View style={[styles.card, isWide && styles.wideCard, (isCompact || isShortScreen) && styles.compactCard]}>
+    <View
+      style={[
+        styles.card,
+        isWide && actions.length > 1 && styles.wideCard,
+        (isCompact || isShortScreen) && styles.compactCard,
+      ]}
+    >
       <ScrollView style={styles.scrollView} contentContainerStyle={styles.content} alwaysBounceVertical={false}>
         {hasGraphic && <View style={styles.graphic}>{icon ? <IconTile icon={icon} size={56} /> : <Spinner />}</View>}
         <AppText role="heading" variant={isCompact ? 'subtitle' : 'title'} isCentered>
@@ -49,13 +55,9 @@ export function StateCard({ icon, title, messages, actions = [], isCompact }: St
       </ScrollView>
       {mainAction && (
         <View style={styles.actions}>
-          <Button
-            {...mainAction}
-            isCompact={isCompact}
-            style={isWide || isCompact ? styles.action : styles.fullWidthAction}
-          />
+          <Button {...mainAction} isCompact={isCompact} style={isWide ? styles.action : styles.fullWidthAction} />
           {otherActions.map((action) => (
-            <Button key={action.label} {...action} variant="text" isCompact={isCompact} style={styles.action} />
+            <Button key={action.label} {...action} variant="text" style={styles.action} />
           ))}
         </View>
       )}

@@ -45,11 +45,15 @@ export function TopBar({ width, onDisconnect, onOpenFormat }: TopBarProps): Reac
     <View style={styles.bar}>
       <View style={[styles.side, !isCompact && styles.equalSide]}>
         <IconButton icon="close" label={t('session.disconnect')} variant="scrim" diameter={32} onPress={onDisconnect} />
-        {hasSideChips && <LinkChip />}
+        {hasSideChips && <LinkChip isCompact={isCompact} />}
       </View>
-      {!hasEnded && centerChip === 'recordingTime' && <RecordingTimeChip />}
-      {!hasEnded && centerChip === 'freeTime' && <FreeTimeChip isCompact={isCompact} />}
-      {!hasEnded && centerChip === 'format' && <FormatChip onPress={onOpenFormat} />}
+      {!hasEnded && (
+        <View style={!isCompact && styles.center}>
+          {centerChip === 'recordingTime' && <RecordingTimeChip />}
+          {centerChip === 'freeTime' && <FreeTimeChip isCompact={isCompact} />}
+          {centerChip === 'format' && <FormatChip isCompact={isCompact} onPress={onOpenFormat} />}
+        </View>
+      )}
       <View style={[styles.side, styles.endSide, !isCompact && styles.equalSide]}>
         {hasSideChips && <CameraStatusChip isCompact={isCompact} />}
       </View>
@@ -66,10 +70,13 @@ const styles = StyleSheet.create({
     height: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: spacing.xs,
     pointerEvents: 'box-none',
   },
-  side: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', pointerEvents: 'box-none' },
-  endSide: { flexShrink: 0, justifyContent: 'flex-end' },
-  equalSide: { flexBasis: 0 },
+  center: { maxWidth: '29%' },
+  side: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', pointerEvents: 'box-none' },
+  endSide: { justifyContent: 'flex-end' },
+  // Equal sides keep the center chip still while the latency changes.
+  equalSide: { minWidth: '35%' },
 });
