@@ -1,0 +1,96 @@
+import type { Phone } from '@/e2e/support/Phone';
+import { expect, test } from '@/e2e/support/test';
+
+async function getBox(monitor: Phone, testId: string) {
+  return (await monitor.screen.getByTestId(testId).boundingBox())!;
+}
+
+function pollAspectRatio(monitor: Phone) {
+  return expect.poll(async () => {
+    const { width, height } = await getBox(monitor, 'monitor-picture');
+    return width / height;
+  });
+}
+
+/** 0 when the picture is inside the stage and as large as the stage allows. */
+function pollFitError(monitor: Phone) {
+  return expect.poll(async () => {
+    const picture = await getBox(monitor, 'monitor-picture');
+    const stage = await getBox(monitor, 'monitor-stage');
+    const smallestMargin = Math.min(
+      picture.x - stage.x,
+      picture.y - stage.y,
+      stage.x + stage.width - picture.x - picture.width,
+      stage.y + stage.height - picture.y - picture.height,
+    );
+    return Math.floor(Math.abs(smallestMargin));
+  });
+}
+
+test('the picture fits and keeps its surface in all four orientation pairs', async ({ preview, camera, monitor }) => {
+  await preview.pairPhones();
+  const surface = await monitor.screen.getByTestId('video-view').locator('canvas').elementHandle();
+
+  for (const [cameraOrientation, monitorOrientation, expectedAspectRatio] of [
+    ['portrait', 'landscape', 9 / 16],
+    ['landscape', 'landscape', 16 / 9],
+    ['landscape', 'portrait', 16 / 9],
+    ['portrait', 'portrait', 9 / 16],
+  ] as const) {
+    await camera.setConditions({ orientation: cameraOrientation });
+    await monitor.setConditions({ orientation: monitorOrientation });
+    await monitor.waitForDrawnFrames(3);
+
+    await pollAspectRatio(monitor).toBeCloseTo(expectedAspectRatio, 2);
+    await pollFitError(monitor).toBe(0);
+  }
+  expect(await surface!.evaluate((canvas) => canvas.isConnected)).toBe(true);
+});
+
+for (const [orientation, language] of [
+  ['portrait', 'en'],
+  ['landscape', 'ar'],
+] as const) {
+  test(`the picture fits beside a sheet in ${orientation} with language ${language}`, async ({ preview, monitor }) => {
+    await preview.pairPhones({ isPro: true });
+    await monitor.setConditions({ orientation });
+
+    await monitor.getButton('Monitoring tools').click();
+    await monitor.evaluateRuntime(
+      ({ preferences }, language) => preferences.updateSection('app', { language }),
+      language,
+    );
+    await monitor.setConditions({ screenSize: 'small' });
+    await monitor.waitForDrawnFrames(3);
+
+    await expect(monitor.screen.getByTestId('monitor-sheet')).toBeVisible();
+    await pollFitError(monitor).toBe(0);
+  });
+}
+
+test('a mirrored screen rotates 10 times in one session', async ({ camera, monitor }) => {
+  await camera.getButton(/^Use as camera/).click();
+  await camera.screen.getByRole('radio', { name: /^Mirror screen/ }).click();
+  await monitor.getButton(/^Use as monitor/).click();
+  await monitor.waitForDrawnFrames(1);
+  const { sessionId } = await monitor.getSession();
+
+  for (let rotationCount = 0; rotationCount < 10; rotationCount += 2) {
+    await camera.setConditions({ orientation: 'landscape' });
+    await pollAspectRatio(monitor).toBeGreaterThan(1.7);
+    await camera.setConditions({ orientation: 'portrait' });
+    await pollAspectRatio(monitor).toBeLessThan(0.6);
+  }
+
+  expect(await monitor.getSession()).toMatchObject({ sessionId, mode: 'mirror', connectionState: 'live' });
+});
+
+test('a touch on the picture wakes a resting camera', async ({ preview, monitor }) => {
+  await preview.pairPhones();
+  await preview.advanceTime(125_000);
+  await expect(monitor.getText('Camera resting')).toBeVisible();
+
+  await monitor.screen.getByRole('img', { name: 'Live picture' }).click({ position: { x: 100, y: 120 } });
+
+  await expect(monitor.getText('Camera resting')).toBeHidden();
+});
