@@ -27,6 +27,7 @@ const OPEN_SOURCE_LIBRARIES: NativeLibrary[] = [
   { name: 'Kotlin and kotlinx.coroutines', license: 'Apache-2.0', platform: 'android' },
   { name: 'Material Components for Android', license: 'Apache-2.0', platform: 'android' },
   { name: 'OkHttp, Okio and zstd-kmp', license: 'Apache-2.0', platform: 'android' },
+  { name: 'Pika', license: 'MIT', platform: 'android' },
   { name: 'Zstandard', license: 'BSD-3-Clause', platform: 'android', copyrightHolder: META },
   { name: 'ZXingObjC', license: 'Apache-2.0', platform: 'ios' },
 ];
