@@ -11,7 +11,7 @@ import type { QrScannerProps } from '@/hooks/AppPlatform';
 const VIEWFINDER_SIZE = { width: 780, height: 1688 };
 const CODE_BOX = { x: 220, y: 450, sidePx: 340 };
 const QUIET_ZONE_PX = 24;
-const SCAN_INTERVAL_MS = 250;
+const SCAN_INTERVAL_MS = 100;
 /** A QR code's path is far longer than that of any icon or illustration. */
 const MIN_CODE_PATH_LENGTH = 5000;
 

@@ -63,8 +63,19 @@ export function ConditionsPanel({ simulation }: { simulation: Simulation }): Rea
     <aside>
       <header>
         <h1>Viewpair preview</h1>
-        <p>The app is real. The camera, link and store are simulated.</p>
+        <p>
+          The app is real. The camera, link and store are simulated. Choose camera on one phone and monitor on the
+          other.
+        </p>
       </header>
+      <details open>
+        <summary>Gallery</summary>
+        <ul className="gallery">
+          {PHONE_IDS.map((id) => (
+            <GalleryList key={id} phone={phones[id]} />
+          ))}
+        </ul>
+      </details>
       <details open>
         <summary>Link and time</summary>
         {LINK_FIELDS.map((field) => (
@@ -101,14 +112,6 @@ export function ConditionsPanel({ simulation }: { simulation: Simulation }): Rea
           ))}
         </details>
       ))}
-      <details open>
-        <summary>Gallery</summary>
-        <ul className="gallery">
-          {PHONE_IDS.map((id) => (
-            <GalleryList key={id} phone={phones[id]} />
-          ))}
-        </ul>
-      </details>
     </aside>
   );
 }

@@ -34,7 +34,10 @@ export function PhoneFrame({ phone, screen, scale }: PhoneFrameProps): ReactNode
   return (
     <section className="phone" aria-label={`${phone.id} phone`}>
       <div style={{ width: width * scale, height: height * scale }}>
-        <div className="screen" style={{ width, height, borderRadius: cornerRadius, scale }}>
+        <div
+          className="screen"
+          style={{ width, height, borderRadius: cornerRadius, transform: scale < 1 ? `scale(${scale})` : undefined }}
+        >
           <iframe
             key={platform}
             name={phone.id}

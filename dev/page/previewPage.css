@@ -89,6 +89,7 @@
     padding: 0 20px;
     overflow-y: auto;
     background: var(--panel);
+    color-scheme: light dark;
     scrollbar-width: thin;
   }
 
@@ -171,11 +172,19 @@
   }
 
   & .gallery {
+    height: 84px;
     margin: 0;
-    padding: 0;
+    padding: 0 10px;
+    overflow-y: auto;
+    border-radius: 8px;
+    background: var(--control);
+    scrollbar-width: thin;
   }
 
   & .gallery:empty::after {
+    display: grid;
+    place-items: center;
+    height: 100%;
     color: var(--secondary-text);
     content: 'Recordings and photos appear here.';
   }

@@ -94,5 +94,5 @@ export const DEFAULT_LINK_CONDITIONS: LinkConditions = {
   delayMs: 2,
   bandwidthMbps: 100,
   isCableConnected: false,
-  maxFps: 30,
+  maxFps: navigator.hardwareConcurrency > 4 ? 30 : 15,
 };
