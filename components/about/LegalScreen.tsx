@@ -20,17 +20,14 @@ export function LegalScreen({ documentName }: { documentName: keyof typeof LEGAL
   const goBack = useGoBack();
   const { titleKey, sections } = LEGAL_DOCUMENTS[documentName];
 
-  const header = (
-    <ScreenHeader title={t(titleKey)} onBack={goBack}>
-      <View style={styles.headerActions}>
-        <RecordingControls />
-      </View>
-    </ScreenHeader>
-  );
-
   return (
     <>
-      <Screen isScrollable header={header} contentStyle={styles.content}>
+      <Screen
+        isScrollable
+        header={<ScreenHeader title={t(titleKey)} onBack={goBack} />}
+        footer={<RecordingControls style={styles.recordingControls} />}
+        contentStyle={styles.content}
+      >
         {sections.map((section) => (
           <View key={section.titleKey} style={[styles.card, { backgroundColor: colors.surfaceContainer }]}>
             <View style={styles.heading}>
@@ -51,7 +48,7 @@ export function LegalScreen({ documentName }: { documentName: keyof typeof LEGAL
 }
 
 const styles = StyleSheet.create({
-  headerActions: { paddingEnd: spacing.md },
+  recordingControls: { alignSelf: 'center', paddingVertical: spacing.sm },
   content: { gap: spacing.md },
   card: { gap: spacing.sm, padding: spacing.lg, borderRadius: radius.card },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

@@ -1,7 +1,9 @@
+import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { BenefitList } from '@/components/paywall/BenefitList';
 import { PaywallHero } from '@/components/paywall/PaywallHero';
@@ -25,6 +27,7 @@ export function PaywallScreen(): ReactElement {
   const goBack = useGoBack();
   const insets = useLogicalInsets();
   const isLandscape = useIsLandscape();
+  const isMotionReduced = useReducedMotion();
   const { width } = useWindowDimensions();
   useCloseOnUpgrade();
 
@@ -37,6 +40,7 @@ export function PaywallScreen(): ReactElement {
 
   return (
     <ThemeContext value={THEME}>
+      <Stack.Screen options={{ animation: isMotionReduced ? 'none' : 'slide_from_bottom' }} />
       <StatusBar style="light" />
       <View style={styles.screen}>
         <View style={[styles.topBar, benefitPadding, { top: insets.top, width: paneWidth }]}>

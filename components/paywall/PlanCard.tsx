@@ -6,6 +6,8 @@ import { describePlan } from '@/components/paywall/describePlan';
 import { PRODUCT_NAME_KEYS } from '@/components/paywall/storeLabels';
 import { AppText } from '@/components/ui/AppText';
 import { OptionCard } from '@/components/ui/OptionCard';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Product } from '@/services/billing/Billing';
 
 interface PlanCardProps {
@@ -18,13 +20,21 @@ interface PlanCardProps {
 /** The App Store requires the billed price to be more prominent than the trial. */
 export function PlanCard({ product, ...optionProps }: PlanCardProps): ReactElement {
   const { t } = useTranslation();
-  const color = optionProps.isSelected ? 'onPrimaryContainer' : 'onSurface';
+  const { joinDetails } = useFormatters();
+  const isLargeText = useIsLargeText();
+  const name = t(PRODUCT_NAME_KEYS[product.id]);
+  const { summary } = describePlan(t, product);
 
+  if (isLargeText) {
+    return <OptionCard {...optionProps} title={joinDetails([name, product.localizedPrice])} description={summary} />;
+  }
+
+  const color = optionProps.isSelected ? 'onPrimaryContainer' : 'onSurface';
   return (
     <OptionCard
       {...optionProps}
-      title={t(PRODUCT_NAME_KEYS[product.id])}
-      description={describePlan(t, product).summary}
+      title={name}
+      description={summary}
       trailing={
         <View style={styles.price}>
           <AppText variant="title" color={color} numberOfLines={1} adjustsFontSizeToFit>

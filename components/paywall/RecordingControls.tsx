@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RecordingTimeChip } from '@/components/session/RecordingTimeChip';
 import { IconButton } from '@/components/ui/IconButton';
@@ -10,7 +10,7 @@ import { useSessionStore } from '@/hooks/useStores';
 import { spacing } from '@/styles/designTokens';
 
 /** Keeps Stop one tap away on a screen that covers the monitor during a recording. */
-export function RecordingControls(): ReactElement | null {
+export function RecordingControls({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
   const { t } = useTranslation();
   const { monitorController } = useRuntime();
   const isConnected = useIsConnected();
@@ -20,7 +20,7 @@ export function RecordingControls(): ReactElement | null {
   if (!isRecording) return null;
 
   return (
-    <View style={styles.controls}>
+    <View style={[styles.controls, style]}>
       <RecordingTimeChip />
       <IconButton
         icon="stop"

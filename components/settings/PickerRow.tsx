@@ -1,13 +1,14 @@
 import { useState, type ReactElement } from 'react';
 
-import type { IconName } from '@/components/ui/Icon';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { PickerSheet, type PickerOption } from '@/components/ui/PickerSheet';
+import { ProBadge } from '@/components/ui/ProBadge';
+import { useColors } from '@/hooks/useColors';
 
 interface PickerRowProps<Value> {
   icon: IconName;
   title: string;
-  subtitle?: string;
   options: PickerOption<Value>[];
   value: Value;
   onChange(value: Value): void;
@@ -16,9 +17,9 @@ interface PickerRowProps<Value> {
 /** A row that shows a setting's value and opens a sheet of its options. */
 export function PickerRow<Value extends string | number | null>({
   icon,
-  subtitle,
   ...pickerProps
 }: PickerRowProps<Value>): ReactElement {
+  const colors = useColors();
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = pickerProps.options.find(({ value }) => value === pickerProps.value);
 
@@ -27,8 +28,13 @@ export function PickerRow<Value extends string | number | null>({
       <ListRow
         icon={icon}
         title={pickerProps.title}
-        subtitle={subtitle}
         value={selectedOption?.label}
+        trailing={
+          <>
+            {selectedOption?.hasProBadge && <ProBadge />}
+            <Icon name="chevron-right" color={colors.outline} />
+          </>
+        }
         onPress={() => setIsOpen(true)}
       />
       <PickerSheet {...pickerProps} isOpen={isOpen} onClose={() => setIsOpen(false)} />

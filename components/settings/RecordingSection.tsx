@@ -35,7 +35,6 @@ export function RecordingSection(): ReactElement {
         <PickerRow
           icon="high-quality"
           title={t('settings.resolution')}
-          subtitle={createResolutionOption(appPrefs.defaultResolution).description}
           options={RESOLUTIONS.map(createResolutionOption)}
           value={appPrefs.defaultResolution}
           onChange={(defaultResolution) => void preferences.updateSection('app', { defaultResolution })}
