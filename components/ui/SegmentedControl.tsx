@@ -38,7 +38,6 @@ export function SegmentedControl<Value extends string | number>({
   isDisabled,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
-  const { t } = useTranslation();
   const colors = useColors();
 
   return (
