@@ -39,6 +39,20 @@ class SubmittedFramesTest {
   }
 
   @Test
+  fun `allows nine frames inside the encoder`() {
+    for (presentationTimeUs in 400L..900L step 100) frames.addFrame(SubmittedFrame(presentationTimeUs, 4.0, 0))
+
+    assertEquals(false, frames.isEncoderStalled)
+  }
+
+  @Test
+  fun `reports a stall at ten frames without a packet`() {
+    for (presentationTimeUs in 400L..1_000L step 100) frames.addFrame(SubmittedFrame(presentationTimeUs, 4.0, 0))
+
+    assertEquals(true, frames.isEncoderStalled)
+  }
+
+  @Test
   fun `drops only the frames that are still inside a released encoder`() {
     frames.takeFrame(100)
 
