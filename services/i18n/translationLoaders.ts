@@ -4,5 +4,7 @@ import type { LanguageCode } from '@/services/i18n/languages';
 
 /** Metro bundles every file but evaluates each one only when its loader is called. */
 export const TRANSLATION_LOADERS: Partial<Record<LanguageCode, () => ResourceKey>> = {
+  ar: () => require('@/locales/ar.json'),
+  de: () => require('@/locales/de.json'),
   en: () => require('@/locales/en.json'),
 };
