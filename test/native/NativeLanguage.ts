@@ -1,6 +1,6 @@
 import type { SgNode } from '@ast-grep/napi';
 
-/** A call by plain name, such as `Function("encrypt") { key, nonce, plaintext -> … }`. */
+/** A call, such as `Function("encrypt") { key, nonce, plaintext -> … }`. */
 export interface NativeCall {
   calleeName: string;
   /** The arguments that are string literals. */
