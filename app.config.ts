@@ -46,6 +46,7 @@ const config: ExpoConfig = {
     './plugins/withAndroid',
     './plugins/withAndroidPrivacy',
     './plugins/withIos',
+    './plugins/withIosLocalization',
   ],
 };
 

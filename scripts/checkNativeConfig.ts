@@ -1,6 +1,7 @@
 import { checkAndroidProject } from '@/scripts/nativeConfig/checkAndroidProject';
 import { checkAutolinking } from '@/scripts/nativeConfig/checkAutolinking';
 import { checkBundles } from '@/scripts/nativeConfig/checkBundles';
+import { checkIosProject } from '@/scripts/nativeConfig/checkIosProject';
 import { generateNativeProjects } from '@/scripts/nativeConfig/generateNativeProjects';
 
 async function checkNativeConfig(): Promise<void> {
@@ -10,6 +11,10 @@ async function checkNativeConfig(): Promise<void> {
   console.log('Checking the Android project');
   await checkAndroidProject(projectDirectory);
   checkAutolinking('android');
+
+  console.log('Checking the iOS project');
+  checkIosProject(projectDirectory);
+  checkAutolinking('apple');
 
   console.log('Exporting the Android and iOS bundles');
   checkBundles();
