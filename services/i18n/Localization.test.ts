@@ -1,11 +1,12 @@
 import { createFormatters } from '@/services/i18n/createFormatters';
+import { getLayoutDirection } from '@/services/i18n/languages';
 import { createTestPhone, restartPhone } from '@/test/createTestPhone';
 
 async function createLocalizedPhone(language = null) {
   const phone = await createTestPhone();
   await phone.runtime.preferences.updateSection('app', { language });
   const { i18n } = phone.runtime.localization;
-  return { ...phone, i18n, formatters: createFormatters(i18n.t, phone.clock) };
+  return { ...phone, i18n, formatters: createFormatters(i18n.t, phone.clock, getLayoutDirection(i18n.language)) };
 }
 
 describe('language', () => {
@@ -68,6 +69,12 @@ describe('formatters', () => {
     const { formatters } = await createLocalizedPhone();
 
     expect(formatters[formatterName](value)).toBe(expectedText);
+  });
+
+  test('joinDetails separates Arabic details with a right-to-left mark', async () => {
+    const { formatters } = await createLocalizedPhone('ar');
+
+    expect(formatters.joinDetails(['1080p', '30'])).toBe('1080p \u200F· 30');
   });
 
   test("formatNumber uses the language's separators", async () => {

@@ -1,9 +1,12 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { TFunction } from 'i18next';
 
+import type { LayoutDirection } from '@/services/i18n/languages';
 import type { Clock } from '@/services/time/Clock';
 
 const MAX_RELATIVE_DAY_COUNT = 30;
+/** The right-to-left mark keeps a Latin detail, such as "1080p", from pulling the next one's number to its side. */
+const DETAIL_SEPARATORS: Record<LayoutDirection, string> = { ltr: ' · ', rtl: ' \u200F· ' };
 
 export interface Formatters {
   formatNumber(value: number, options?: Intl.NumberFormatOptions): string;
@@ -27,7 +30,7 @@ function splitDuration(durationSec: number): { hours: number; minutes: number; s
 }
 
 /** Units and relative days are translations, because Hermes lacks Intl.DurationFormat and Intl.RelativeTimeFormat. */
-export function createFormatters(t: TFunction, clock: Clock): Formatters {
+export function createFormatters(t: TFunction, clock: Clock, direction: LayoutDirection): Formatters {
   // i18next caches its Intl.NumberFormat instances, which are slow to construct on Hermes.
   function formatNumber(value: number, options: Intl.NumberFormatOptions = {}): string {
     return t('format.number', { value, formatParams: { value: options } });
@@ -62,6 +65,6 @@ export function createFormatters(t: TFunction, clock: Clock): Formatters {
     formatTimecode: (durationSec) => formatTime(durationSec, 2),
     formatDuration,
     formatRelativeDay,
-    joinDetails: (details) => details.join(' · '),
+    joinDetails: (details) => details.join(DETAIL_SEPARATORS[direction]),
   };
 }
