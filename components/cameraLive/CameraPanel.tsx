@@ -36,7 +36,7 @@ export function CameraPanel(): ReactElement {
         <View style={isLandscape && styles.secondColumn}>
           {isLandscape && (
             <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.summary}>
-              <CameraStatusCards style={styles.landscapeCards} />
+              <CameraStatusCards />
             </ScrollView>
           )}
           <CameraActions isLocked={isLocked} onUnlock={unlockTouches} />
@@ -54,5 +54,4 @@ const styles = StyleSheet.create({
   scrollView: { flex: 1 },
   summary: { flexGrow: 1, gap: spacing.sm },
   secondColumn: { flex: 1, gap: spacing.md },
-  landscapeCards: { flexGrow: 1, maxHeight: 280 },
 });

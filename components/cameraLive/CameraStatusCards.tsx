@@ -1,21 +1,25 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useSessionMessages } from '@/components/session/useSessionMessages';
 import { StatusCard } from '@/components/ui/StatusCard';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useAudioStore, useSessionStore } from '@/hooks/useStores';
 import { getStorageRemainingSec } from '@/services/camera/recordingRules';
 import { getCameraWarnings } from '@/services/session/cameraWarnings';
 import { spacing } from '@/styles/designTokens';
 
-export function CameraStatusCards({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
+export function CameraStatusCards(): ReactElement | null {
   const { t } = useTranslation();
   const { formatDuration, formatPercent } = useFormatters();
   const { getMicrophoneName, getThermalLabel } = useSessionMessages();
   const isLargeText = useIsLargeText();
+  const isLandscape = useIsLandscape();
+  const fillsColumn = useIsShortScreen() && isLandscape;
   const status = useSessionStore((session) => session.cameraStatus);
   const mode = useSessionStore((session) => session.mode);
   const settings = useSessionStore((session) => session.settings);
@@ -25,10 +29,11 @@ export function CameraStatusCards({ style }: { style?: StyleProp<ViewStyle> }): 
 
   const { batteryPercent, isCharging, storageFreeMb, thermalLevel } = status;
   const warnings = getCameraWarnings(status, mode, settings);
-  const cardStyle = isLargeText ? styles.fullWidthCard : styles.halfWidthCard;
+  const isSingleColumn = isLargeText || (fillsColumn && mode === 'mirror');
+  const cardStyle = isSingleColumn ? styles.fullWidthCard : styles.halfWidthCard;
 
   return (
-    <View style={[styles.grid, style]}>
+    <View style={[styles.grid, fillsColumn && styles.stretched]}>
       <StatusCard
         icon={isCharging ? 'battery-charging-full' : 'battery-std'}
         label={isCharging ? t('cameraLive.charging') : t('cameraLive.battery')}
@@ -68,6 +73,7 @@ export function CameraStatusCards({ style }: { style?: StyleProp<ViewStyle> }): 
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch', gap: spacing.sm },
+  stretched: { flexGrow: 1 },
   halfWidthCard: { flexGrow: 1, flexBasis: '40%' },
   fullWidthCard: { flexBasis: '100%' },
 });

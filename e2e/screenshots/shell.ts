@@ -118,8 +118,14 @@ test('Camera setup: iPhone', async ({ camera, captureState }) => {
   await captureState(camera, 'camera-setup-storage-consent');
 
   await camera.getButton('Show it').click();
+  await selectOption(camera, /^Direct Wi-Fi/);
+  await waitForText(camera, 'Waiting for monitor…');
+  // Every simulated phone supports every transport.
+  await camera.evaluateRuntime(({ stores }) => stores.advertising.setState({ status: 'unsupported' }));
+  await captureState(camera, 'camera-setup-transport-unsupported');
+
   await selectOption(camera, /^Mirror screen/);
-  await waitForText(camera, 'Not available on this phone');
+  await waitForText(camera, /^Screen mirroring needs/);
   await captureState(camera, 'camera-setup-mirroring-unsupported');
 });
 
