@@ -7,4 +7,8 @@ export const TRANSLATION_LOADERS: Partial<Record<LanguageCode, () => ResourceKey
   ar: () => require('@/locales/ar.json'),
   de: () => require('@/locales/de.json'),
   en: () => require('@/locales/en.json'),
+  es: () => require('@/locales/es.json'),
+  fr: () => require('@/locales/fr.json'),
+  it: () => require('@/locales/it.json'),
+  'pt-BR': () => require('@/locales/pt-BR.json'),
 };
