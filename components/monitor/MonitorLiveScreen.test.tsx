@@ -390,6 +390,25 @@ describe('without a live picture', () => {
     expect(camera.getSession().captureState).toBe('active');
   });
 
+  test('Retry restarts a camera that failed', async () => {
+    const { camera, monitor, runAction, pressLabel } = await renderMonitor();
+    camera.fakes.camera.failures = { startCapture: 'ERR_CAMERA_UNAVAILABLE' };
+    await runAction(() => monitor.controller.changeSettings({ fps: 60 }));
+    camera.fakes.camera.failures = {};
+
+    await pressLabel('Retry');
+
+    expect(screen.queryByText('The camera stopped')).toBeNull();
+  });
+
+  test('explains that the camera disconnected', async () => {
+    const { camera, runAction } = await renderMonitor();
+
+    await runAction(() => camera.controller.disconnect());
+
+    expect(screen.getByText(/^The camera phone disconnected/)).toBeOnTheScreen();
+  });
+
   test('says that the camera keeps recording while reconnecting', async () => {
     const { setWifiEnabled } = await renderRecordingMonitor();
 

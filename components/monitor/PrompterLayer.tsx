@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  chips: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, pointerEvents: 'box-none' },
+  chips: { flex: 1, minWidth: 112, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, pointerEvents: 'box-none' },
 });
