@@ -80,11 +80,12 @@ test('teleprompter while recording', async ({ preview, camera, monitor, captureS
   await monitor.getButton('Record').click();
   await expect(monitor.getButton('Pause script')).toBeVisible();
   await preview.advanceTime(4000);
+  await monitor.waitForDrawnFrames(2);
   await freezeScrolling(monitor);
   await captureState(monitor, 'prompter-playing');
 
   await camera.setConditions({ thermalLevel: 2 });
-  await expect(monitor.screen.getByRole('alert')).toBeVisible();
+  await expect(monitor.getText('The camera phone is hot.')).toBeVisible();
   await monitor.evaluateRuntime(({ stores }) => stores.prompter.setState({ leadInRemainingSec: 2 }));
   await seekToLine(monitor, 0);
   await captureState(monitor, 'prompter-lead-in');
