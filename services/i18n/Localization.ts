@@ -1,9 +1,7 @@
-// Hermes has no Intl.PluralRules, which i18next needs.
-import 'intl-pluralrules';
-
 import { createInstance, type i18n as I18n } from 'i18next';
 
 import { DEFAULT_LANGUAGE_CODE, matchLanguageCode, type LanguageCode } from '@/services/i18n/languages';
+import { installPluralRules } from '@/services/i18n/pluralRules';
 import { TRANSLATION_LOADERS } from '@/services/i18n/translationLoaders';
 import type { ServiceContext } from '@/services/ServiceContext';
 
@@ -14,6 +12,7 @@ export class Localization {
   readonly i18n: I18n = createInstance();
 
   constructor(private readonly context: ServiceContext) {
+    installPluralRules();
     // With no backend and `initAsync` off, `init` and `changeLanguage` take effect before they return.
     void this.i18n.init({
       initAsync: false,
