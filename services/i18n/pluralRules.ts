@@ -3,7 +3,7 @@ import PolyfillPluralRules from 'intl-pluralrules/plural-rules';
 /** intl-pluralrules applies a rule to the formatted number, so a grouping separator makes it misread 1,003. */
 class UngroupedPluralRules extends PolyfillPluralRules {
   constructor(locales?: string | string[], options?: Intl.PluralRulesOptions) {
-    super(locales, { ...options, useGrouping: false });
+    super(locales, { ...options, useGrouping: false } as Intl.PluralRulesOptions);
   }
 }
 
