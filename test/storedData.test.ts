@@ -1,0 +1,60 @@
+import { FakeBilling } from '@/dev/FakeBilling';
+import { createTestPhone, restartPhone } from '@/test/createTestPhone';
+import sample from '@/test/storedDataVersion1.json';
+
+const PAIR_ID = '86ce1774-899c-4db2-bd16-c5798254895a';
+const SCRIPT_ID = '5b0c7f0e-3d55-4a8e-9a41-2f6d1c9e7b10';
+
+/** Launches offline, so that no store answer replaces the stored entitlement. */
+async function launchWithSample() {
+  const phone = await createTestPhone();
+  for (const storageName of ['storage', 'secretStorage'] as const) {
+    for (const [key, record] of Object.entries(sample[storageName])) {
+      phone.fakes[storageName].items.set(key, JSON.stringify(record));
+    }
+  }
+  const billing = new FakeBilling(phone.clock);
+  billing.behavior = 'unreachable';
+  return restartPhone(phone, { overrides: { billing } });
+}
+
+describe('data stored in version 1', () => {
+  test.each(['device', 'app', 'overlays', 'prompter'] as const)('opens the %s preferences', async (section) => {
+    const { stores } = await launchWithSample();
+
+    expect(stores.prefs.getState()[section]).toMatchObject(sample.storage[`prefs/${section}`].data);
+  });
+
+  test('opens the entitlement', async () => {
+    const { stores } = await launchWithSample();
+
+    expect(stores.entitlement.getState()).toMatchObject(sample.storage.entitlement.data);
+  });
+
+  test('opens a script', async () => {
+    const { stores } = await launchWithSample();
+
+    expect(stores.scripts.getState().scripts).toMatchObject([sample.storage[`scripts/${SCRIPT_ID}`].data]);
+  });
+
+  test('opens a pair', async () => {
+    const { runtime } = await launchWithSample();
+
+    expect(runtime.pairedDevices.getPair(PAIR_ID)).toMatchObject(sample.storage[`pairs/${PAIR_ID}`].data);
+  });
+
+  test("opens a pair's shared secret", async () => {
+    const { runtime } = await launchWithSample();
+
+    expect(await runtime.pairedDevices.keychain.getSharedSecret(PAIR_ID)).toEqual(new Uint8Array(32).fill(1));
+  });
+
+  test("opens a pair's direct Wi-Fi credentials", async () => {
+    const { runtime } = await launchWithSample();
+
+    expect(await runtime.pairedDevices.keychain.getWifiCredentials(PAIR_ID)).toEqual({
+      ssid: 'DIRECT-vp-Viewpair-000000',
+      passphrase: 'sample-passphrase',
+    });
+  });
+});
