@@ -3,6 +3,8 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const APP_ID = 'app.viewpair';
+/** Both stores need a higher number for each upload. */
+const BUILD_NUMBER = 1;
 const BRAND_COLOR = '#5145CD';
 const LIGHT_SURFACE_COLOR = '#FCF8FF';
 const DARK_SURFACE_COLOR = '#131318';
@@ -21,13 +23,14 @@ const config: ExpoConfig = {
   orientation: 'default',
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: BRAND_COLOR,
     },
   },
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: { bundleIdentifier: APP_ID, buildNumber: String(BUILD_NUMBER), supportsTablet: true },
   plugins: [
     'expo-router',
     'expo-localization',
