@@ -88,15 +88,15 @@ export const fontFamilies = {
 export type FontWeight = keyof typeof fontFamilies;
 
 export const typography = {
-  display: { fontFamily: fontFamilies.semibold, fontSize: 76, lineHeight: 88 },
-  headline: { fontFamily: fontFamilies.bold, fontSize: 28, lineHeight: 34 },
-  title: { fontFamily: fontFamilies.semibold, fontSize: 22, lineHeight: 28 },
-  subtitle: { fontFamily: fontFamilies.semibold, fontSize: 16, lineHeight: 24 },
-  body: { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 24 },
-  bodySmall: { fontFamily: fontFamilies.regular, fontSize: 14, lineHeight: 20 },
-  labelLarge: { fontFamily: fontFamilies.semibold, fontSize: 14, lineHeight: 20 },
-  label: { fontFamily: fontFamilies.semibold, fontSize: 12, lineHeight: 16 },
-  caption: { fontFamily: fontFamilies.regular, fontSize: 12, lineHeight: 16 },
+  display: { weight: 'semibold', fontSize: 76, lineHeight: 88 },
+  headline: { weight: 'bold', fontSize: 28, lineHeight: 34 },
+  title: { weight: 'semibold', fontSize: 22, lineHeight: 28 },
+  subtitle: { weight: 'semibold', fontSize: 16, lineHeight: 24 },
+  body: { weight: 'regular', fontSize: 16, lineHeight: 24 },
+  bodySmall: { weight: 'regular', fontSize: 14, lineHeight: 20 },
+  labelLarge: { weight: 'semibold', fontSize: 14, lineHeight: 20 },
+  label: { weight: 'semibold', fontSize: 12, lineHeight: 16 },
+  caption: { weight: 'regular', fontSize: 12, lineHeight: 16 },
 } as const;
 
 export type TextVariant = keyof typeof typography;

@@ -1,9 +1,8 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { useInputTheme } from '@/hooks/useInputTheme';
 import { useColors } from '@/hooks/useColors';
-import { useLayoutDirection } from '@/hooks/useLayoutDirection';
+import { useInputTheme } from '@/hooks/useInputTheme';
 import { useRuntime } from '@/hooks/useRuntime';
 
 export interface EditorInputProps extends TextInputProps {
@@ -15,7 +14,6 @@ export function EditorInput({ style, ...inputProps }: EditorInputProps): ReactEl
   const { StyledTextInput = TextInput } = useRuntime().platform;
   const colors = useColors();
   const inputTheme = useInputTheme();
-  const writingDirection = useLayoutDirection();
 
   return (
     <StyledTextInput
@@ -24,7 +22,7 @@ export function EditorInput({ style, ...inputProps }: EditorInputProps): ReactEl
       multiline
       scrollEnabled={false}
       placeholderTextColor={colors.onSurfaceMuted}
-      style={[styles.input, { color: colors.onSurface, writingDirection }, style]}
+      style={[inputTheme.style, styles.input, style]}
     />
   );
 }

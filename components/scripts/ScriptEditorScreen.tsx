@@ -29,6 +29,7 @@ import { createScriptDocument } from '@/services/scripts/scriptTransfer';
 import { getTextDirection } from '@/services/scripts/textDirection';
 import { findWordLimit } from '@/services/scripts/wordCount';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, radius, spacing, typography } from '@/styles/designTokens';
+import { getFontStyle } from '@/styles/getFontStyle';
 
 interface ScriptEditorScreenProps {
   /** Null for a new script, which is stored from its first character. */
@@ -131,7 +132,7 @@ export function ScriptEditorScreen({ initialScriptId }: ScriptEditorScreenProps)
             returnKeyType="next"
             submitBehavior="submit"
             onSubmitEditing={() => bodyInput.current?.focus()}
-            style={styles.title}
+            style={[styles.title, getFontStyle(title, 'bold')]}
           />
           <BodyInput {...focusProps} ref={bodyInput} body={body} wordLimit={wordLimit} onChangeBody={changeBody} />
         </DirectionView>
@@ -146,7 +147,6 @@ const styles = StyleSheet.create({
   title: {
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: spacing.xs,
-    fontFamily: typography.headline.fontFamily,
     fontSize: typography.headline.fontSize,
   },
   roundedFooter: { overflow: 'hidden', borderTopStartRadius: radius.sheet, borderTopEndRadius: radius.sheet },

@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useInputTheme } from '@/hooks/useInputTheme';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useColors } from '@/hooks/useColors';
-import { fontFamilies, MIN_TOUCH_SIZE, radius, spacing, typography } from '@/styles/designTokens';
+import { fontFamilies, MIN_TOUCH_SIZE, radius, spacing } from '@/styles/designTokens';
 
 interface ScriptSearchBarProps {
   query: string;
@@ -34,7 +34,7 @@ export function ScriptSearchBar({ query, onChangeQuery, onClose }: ScriptSearchB
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        style={[styles.input, { color: colors.onSurface }]}
+        style={[inputTheme.style, styles.input]}
       />
       {query !== '' && <IconButton icon="close" label={t('scripts.search.clear')} onPress={() => onChangeQuery('')} />}
     </View>
@@ -54,6 +54,5 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
     fontFamily: fontFamilies.regular,
-    fontSize: typography.body.fontSize,
   },
 });

@@ -1,9 +1,10 @@
-import { useContext, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { useContext, type ReactElement, type Ref } from 'react';
+import { StyleSheet, Text, useWindowDimensions, type TextProps } from 'react-native';
 
 import { ThemeContext } from '@/hooks/useColors';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
-import { fontFamilies, typography, type ColorRole, type FontWeight, type TextVariant } from '@/styles/designTokens';
+import { typography, type ColorRole, type FontWeight, type TextVariant } from '@/styles/designTokens';
+import { getFontStyle } from '@/styles/getFontStyle';
 
 /** Arabic, Devanagari, Thai and Vietnamese letters, whose stacked marks a Latin line height clips. */
 const TALL_LETTER_PATTERN = /[\u0620-\u064A\u0904-\u0939\u0E01-\u0E2E\u1EA0-\u1EF9]/;
@@ -11,7 +12,8 @@ const TALL_LINE_HEIGHT_RATIO = 1.6;
 /** Like the system's own titles, these grow less than body text, so that one word still fits on a line. */
 const VARIANT_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { headline: 1.3, title: 1.5 };
 
-interface AppTextProps extends TextProps {
+export interface AppTextProps extends TextProps {
+  ref?: Ref<Text>;
   variant?: TextVariant;
   color?: ColorRole;
   weight?: FontWeight;
@@ -20,35 +22,45 @@ interface AppTextProps extends TextProps {
   isTabular?: boolean;
 }
 
-function hasTallLetters(content: ReactNode): boolean {
-  return typeof content === 'string' && TALL_LETTER_PATTERN.test(content);
+function getLineHeight(text: string, variant: TextVariant): number {
+  const { fontSize, lineHeight } = typography[variant];
+  return TALL_LETTER_PATTERN.test(text) ? fontSize * TALL_LINE_HEIGHT_RATIO : lineHeight;
 }
 
 export function AppText({
   variant = 'body',
   color = 'onSurface',
-  weight,
+  weight = typography[variant].weight,
   isCentered,
   isTabular,
+  allowFontScaling = true,
   maxFontSizeMultiplier = VARIANT_MAX_FONT_SCALES[variant],
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { colors, maxFontScale } = useContext(ThemeContext);
+  const theme = useContext(ThemeContext);
   const writingDirection = useLayoutDirection();
+  const { fontScale } = useWindowDimensions();
+  const text = typeof textProps.children === 'string' ? textProps.children : '';
+  const { fontSize = typography[variant].fontSize, lineHeight = getLineHeight(text, variant) } =
+    StyleSheet.flatten(style) ?? {};
+
+  // Android applies `maxFontSizeMultiplier` to `fontSize` but not to `lineHeight`, so both are capped here instead.
+  const maxFontScale = Math.min(theme.maxFontScale, maxFontSizeMultiplier ?? Infinity);
+  const isCapped = allowFontScaling && fontScale > maxFontScale;
+  const sizeMultiplier = isCapped ? maxFontScale : 1;
 
   return (
     <Text
-      maxFontSizeMultiplier={Math.min(maxFontScale, maxFontSizeMultiplier ?? maxFontScale)}
       {...textProps}
+      allowFontScaling={allowFontScaling && !isCapped}
       style={[
-        typography[variant],
-        { color: colors[color], writingDirection },
-        hasTallLetters(textProps.children) && { lineHeight: typography[variant].fontSize * TALL_LINE_HEIGHT_RATIO },
-        weight && { fontFamily: fontFamilies[weight] },
+        getFontStyle(text, weight),
+        { color: theme.colors[color], writingDirection },
         isCentered && styles.centered,
         isTabular && styles.tabular,
         style,
+        { fontSize: fontSize * sizeMultiplier, lineHeight: lineHeight * sizeMultiplier },
       ]}
     />
   );

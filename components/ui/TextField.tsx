@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/hooks/useColors';
 import { useInputTheme } from '@/hooks/useInputTheme';
-import { fontFamilies, radius, spacing, typography } from '@/styles/designTokens';
+import { fontFamilies, radius, spacing } from '@/styles/designTokens';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
@@ -31,7 +31,7 @@ export function TextField({ label, errorMessage = null, ...inputProps }: TextFie
         {...inputProps}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, { color: colors.onSurface, borderColor }]}
+        style={[inputTheme.style, styles.input, { borderColor }]}
       />
       {errorMessage !== null && (
         <AppText role="alert" variant="caption" color="error">
@@ -50,6 +50,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radius.control,
     fontFamily: fontFamilies.regular,
-    fontSize: typography.body.fontSize,
   },
 });
