@@ -39,6 +39,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Protected guard={sessionScreen === 'monitorLive'}>
             <Stack.Screen name="monitor/live" options={liveScreenOptions} />
           </Stack.Protected>
+          <Stack.Screen name="paywall" options={{ animation: isMotionReduced ? 'none' : 'slide_from_bottom' }} />
         </Stack>
       </ThemeProvider>
     </LocaleProvider>

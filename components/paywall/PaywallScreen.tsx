@@ -1,9 +1,6 @@
-import { Stack } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { BenefitList } from '@/components/paywall/BenefitList';
 import { PaywallHero } from '@/components/paywall/PaywallHero';
@@ -11,6 +8,7 @@ import { RecordingControls } from '@/components/paywall/RecordingControls';
 import { StorePanel } from '@/components/paywall/StorePanel';
 import { RecordingBorder } from '@/components/session/RecordingBorder';
 import { IconButton } from '@/components/ui/IconButton';
+import { SystemBars } from '@/components/ui/SystemBars';
 import { useCloseOnUpgrade } from '@/hooks/paywall/useCloseOnUpgrade';
 import { ThemeContext, type Theme } from '@/hooks/useColors';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -27,7 +25,6 @@ export function PaywallScreen(): ReactElement {
   const goBack = useGoBack();
   const insets = useLogicalInsets();
   const isLandscape = useIsLandscape();
-  const isMotionReduced = useReducedMotion();
   const { width } = useWindowDimensions();
   useCloseOnUpgrade();
 
@@ -40,8 +37,7 @@ export function PaywallScreen(): ReactElement {
 
   return (
     <ThemeContext value={THEME}>
-      <Stack.Screen options={{ animation: isMotionReduced ? 'none' : 'slide_from_bottom' }} />
-      <StatusBar style="light" />
+      <SystemBars />
       <View style={styles.screen}>
         <View style={[styles.topBar, benefitPadding, { top: insets.top, width: paneWidth }]}>
           <IconButton icon="close" variant="scrim" label={t('common.close')} onPress={goBack} />

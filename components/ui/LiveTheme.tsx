@@ -1,6 +1,6 @@
-import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 
+import { SystemBars } from '@/components/ui/SystemBars';
 import { ThemeContext } from '@/hooks/useColors';
 import { liveThemeColors, MAX_FONT_SCALE } from '@/styles/designTokens';
 
@@ -14,7 +14,7 @@ export function LiveTheme({ maxFontScale = MAX_FONT_SCALE, children }: LiveTheme
   const theme = useMemo(() => ({ colors: liveThemeColors, isDark: true, maxFontScale }), [maxFontScale]);
   return (
     <ThemeContext value={theme}>
-      <StatusBar style="light" />
+      <SystemBars />
       {children}
     </ThemeContext>
   );

@@ -1,8 +1,8 @@
-import { StatusBar } from 'expo-status-bar';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { ThemeContext } from '@/hooks/useColors';
+import { SystemBars } from '@/components/ui/SystemBars';
+import { useColors } from '@/hooks/useColors';
 import { useLogicalInsets } from '@/hooks/useLogicalInsets';
 import { MAX_CONTENT_WIDTH, spacing } from '@/styles/designTokens';
 
@@ -17,7 +17,7 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-/** The background, status bar, safe area and centered column of a screen. */
+/** The background, system bars, safe area and centered column of a screen. */
 export function Screen({
   header,
   footer,
@@ -26,7 +26,7 @@ export function Screen({
   contentStyle,
   children,
 }: ScreenProps): ReactElement {
-  const { colors, isDark } = useContext(ThemeContext);
+  const colors = useColors();
   const insets = useLogicalInsets();
   const safeAreaStyle = {
     paddingTop: edges.includes('top') ? insets.top : 0,
@@ -37,7 +37,7 @@ export function Screen({
 
   return (
     <View style={[styles.fill, safeAreaStyle, { backgroundColor: colors.surface }]}>
-      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <SystemBars />
       <View style={styles.column}>
         {header}
         {isScrollable ? (
