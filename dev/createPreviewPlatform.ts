@@ -29,6 +29,7 @@ export function createPreviewPlatform(environment: PhoneEnvironment): AppPlatfor
     // `console.error` would cover the app's own error state with Expo's overlay.
     logError: (operation, error) => console.warn(`${environment.phone.id} phone: ${operation} failed`, error),
     screenCapture: new PreviewScreenCapture(environment, scene),
+    screenReader: { sendAccessibilityEvent: () => {} },
     videoDecoder,
     QrScanner: createQrScanner(environment),
     StyledTextInput: BrowserStyledTextInput,

@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { BackHandlerStatic, StyleProp, TextInputProps, ViewStyle } from 'react-native';
+import type { AccessibilityInfoStatic, BackHandlerStatic, StyleProp, TextInputProps, ViewStyle } from 'react-native';
 
 import type { ServicePlatform } from '@/services/ServicePlatform';
 import type { OverlayUniforms } from '@/services/video/OverlayUniforms';
@@ -21,6 +21,7 @@ export interface AppPlatform extends ServicePlatform {
   VideoView: ComponentType<VideoViewProps>;
   QrScanner: ComponentType<QrScannerProps>;
   backHandler: Pick<BackHandlerStatic, 'addEventListener'>;
+  screenReader: Pick<AccessibilityInfoStatic, 'sendAccessibilityEvent'>;
   /** Extra `View` props for a layout direction. A phone needs none. */
   getDirectionProps?(direction: 'ltr' | 'rtl'): object;
   /** Replaces a multiline `TextInput` that grows with its text and holds styled children. A phone needs none. */

@@ -1,4 +1,4 @@
-import { BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import type { AppPlatform } from '@/hooks/AppPlatform';
 import { requireBillingModule } from '@/modules/billing';
@@ -28,7 +28,7 @@ import { phoneDocuments } from '@/platform/phoneDocuments';
 import { phoneSecretStorage, phoneStorage } from '@/platform/phoneStorage';
 import { StoreBilling } from '@/platform/StoreBilling';
 
-export interface NativePlatform extends AppPlatform {
+interface NativePlatform extends AppPlatform {
   hardwareKeys: PhoneHardwareKeys;
 }
 
@@ -40,7 +40,7 @@ export function createNativePlatform(): NativePlatform {
   const deviceModule = requireDeviceModule();
   const linkModule = requireLinkModule();
   const captureModule = requireCaptureModule();
-  const clock = new NativeClock(deviceModule);
+  const clock = new NativeClock(deviceModule, phoneLifecycle);
 
   return {
     appLifecycle: phoneLifecycle,
@@ -62,6 +62,7 @@ export function createNativePlatform(): NativePlatform {
     permissions: phonePermissions,
     random: phoneRandom,
     screenCapture: createScreenCapture(captureModule),
+    screenReader: AccessibilityInfo,
     secretStorage: phoneSecretStorage,
     storage: phoneStorage,
     systemStatus: createSystemStatus(deviceModule, captureModule),

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot, Stack, usePathname } from 'expo-router';
 import { inMemoryContext } from 'expo-router/internal/testing';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { App } from '@/components/App';
 import { AppProviders } from '@/components/navigation/AppProviders';
@@ -24,6 +24,7 @@ function createScreenRuntime({ runtime, clock }: TestPhone, overrides: Partial<A
         return { remove: () => backListeners.delete(listener) };
       },
     },
+    screenReader: AccessibilityInfo,
     ...overrides,
   };
 
@@ -40,6 +41,10 @@ function createScreenRuntime({ runtime, clock }: TestPhone, overrides: Partial<A
     advanceTime: (durationMs: number) => runAction(() => {}, durationMs),
     pressControl: (name: string | RegExp, role = 'button') =>
       runAction(() => fireEvent.press(screen.getByRole(role, { name }))),
+    holdControl: async (name: string, durationMs = 1000) => {
+      await runAction(() => fireEvent(screen.getByRole('button', { name }), 'pressIn'), 0);
+      await runAction(() => {}, durationMs);
+    },
     pressBack: () => runAction(() => [...backListeners].findLast((listener) => listener())),
     scanCode: (text: string) => runAction(() => screen.getByTestId('qr-scanner').props.onCodeScanned(text)),
   };

@@ -2,7 +2,6 @@ import { useContext, useId, useLayoutEffect } from 'react';
 
 import { ModalRegistryContext } from '@/components/ui/ModalHost';
 import type { ModalContent } from '@/components/ui/ModalLayer';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { ThemeContext } from '@/hooks/useColors';
 
@@ -16,7 +15,6 @@ export function AppModal(props: Omit<ModalContent, 'theme'>): null {
   useLayoutEffect(() => registry.showModal(id, { ...props, theme }), [registry, id, props, theme]);
   useLayoutEffect(() => () => registry.hideModal(id), [registry, id]);
   useBackHandler(props.onClose);
-  useAnnouncement(props.label ?? null);
 
   return null;
 }

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppModal } from '@/components/ui/AppModal';
 import { AppText } from '@/components/ui/AppText';
 import { Button, type Action } from '@/components/ui/Button';
+import { ModalTitle } from '@/components/ui/ModalTitle';
 import { useColors } from '@/hooks/useColors';
 import { radius, spacing } from '@/styles/designTokens';
 
@@ -44,9 +45,7 @@ export function Dialog({
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
         >
-          <AppText role="heading" variant="title">
-            {title}
-          </AppText>
+          <ModalTitle variant="title">{title}</ModalTitle>
           {message !== undefined && <AppText color="onSurfaceVariant">{message}</AppText>}
           {children}
         </ScrollView>

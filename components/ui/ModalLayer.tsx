@@ -60,7 +60,7 @@ export function ModalLayer({
           <View
             style={[
               styles.frame,
-              isSheet ? styles.sheetFrame : styles.dialogFrame,
+              isSheet ? styles.sheetFrame : [styles.dialogFrame, { marginBottom: insets.bottom }],
               { marginTop: insets.top, marginStart: insets.start, marginEnd: insets.end },
             ]}
           >

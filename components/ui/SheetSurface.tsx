@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { AppText } from '@/components/ui/AppText';
+import { ModalTitle } from '@/components/ui/ModalTitle';
 import { useColors } from '@/hooks/useColors';
 import { motion, radius, spacing } from '@/styles/designTokens';
 
@@ -47,9 +47,9 @@ export function SheetSurface({ title, onClose, style, children }: SheetSurfacePr
             <View style={[styles.handle, { backgroundColor: colors.outline }]} />
           </Pressable>
           {title !== undefined && (
-            <AppText role="heading" variant="subtitle" numberOfLines={2} style={styles.title}>
+            <ModalTitle variant="subtitle" numberOfLines={2} style={styles.title}>
               {title}
-            </AppText>
+            </ModalTitle>
           )}
         </View>
       </GestureDetector>

@@ -12,5 +12,6 @@ interface SpinnerProps {
 export function Spinner({ size = 'large', color }: SpinnerProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  return <ActivityIndicator aria-label={t('common.loading')} size={size} color={color ?? colors.primary} />;
+  // Unlike a `View`, an `ActivityIndicator` does not map `aria-label` to its native prop.
+  return <ActivityIndicator accessibilityLabel={t('common.loading')} size={size} color={color ?? colors.primary} />;
 }
