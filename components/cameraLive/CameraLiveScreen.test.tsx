@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { CameraLiveScreen } from '@/components/cameraLive/CameraLiveScreen';
@@ -6,9 +6,7 @@ import { connectAndRecord, connectPhones } from '@/test/connectPhones';
 import { renderScreen } from '@/test/renderScreen';
 
 async function renderCameraLive(phones) {
-  const controls = await renderScreen(<CameraLiveScreen />, phones.camera);
-  const holdButton = (name) => controls.runAction(() => fireEvent(screen.getByRole('button', { name }), 'longPress'));
-  return { ...phones, ...controls, holdButton };
+  return { ...phones, ...(await renderScreen(<CameraLiveScreen />, phones.camera)) };
 }
 
 function getButtonLabels() {
@@ -83,26 +81,26 @@ describe('touch lock', () => {
   });
 
   test('allows Stop after a hold', async () => {
-    const { camera, holdButton, pressControl } = await renderCameraLive(await connectAndRecord());
+    const { camera, holdControl, pressControl } = await renderCameraLive(await connectAndRecord());
 
-    await holdButton('Hold to unlock');
+    await holdControl('Hold to unlock');
     await pressControl('Stop recording');
 
     expect(camera.getSession().lastRecording.endReason).toBe('user');
   });
 
   test('asks before Disconnect stops the recording', async () => {
-    const { holdButton, pressControl } = await renderCameraLive(await connectAndRecord());
+    const { holdControl, pressControl } = await renderCameraLive(await connectAndRecord());
 
-    await holdButton('Hold to unlock');
+    await holdControl('Hold to unlock');
     await pressControl('Disconnect');
 
     expect(screen.getByText('The recording will stop, and your video will be saved.')).toBeOnTheScreen();
   });
 
   test('locks again after 15 s, even over an open confirmation', async () => {
-    const { holdButton, pressControl, advanceTime } = await renderCameraLive(await connectAndRecord());
-    await holdButton('Hold to unlock');
+    const { holdControl, pressControl, advanceTime } = await renderCameraLive(await connectAndRecord());
+    await holdControl('Hold to unlock');
     await pressControl('Disconnect');
 
     await advanceTime(15_000);
@@ -122,10 +120,10 @@ describe('Screen off', () => {
   });
 
   test('wakes on a hold', async () => {
-    const { pressControl, holdButton } = await renderCameraLive(await connectAndRecord());
+    const { pressControl, holdControl } = await renderCameraLive(await connectAndRecord());
     await pressControl('Screen off');
 
-    await holdButton('Hold to wake');
+    await holdControl('Hold to wake');
 
     expect(screen.getByRole('timer')).toBeOnTheScreen();
   });

@@ -12,7 +12,7 @@ export function CameraLiveScreen(): ReactElement {
   useRotation();
   return (
     <LiveTheme>
-      <Stack.Screen options={{ navigationBarHidden: isScreenOff, autoHideHomeIndicator: isScreenOff }} />
+      <Stack.Screen options={{ autoHideHomeIndicator: isScreenOff }} />
       {isScreenOff ? <ScreenOffView /> : <CameraPanel />}
     </LiveTheme>
   );

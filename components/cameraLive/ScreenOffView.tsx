@@ -1,13 +1,13 @@
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { useSessionMessages } from '@/components/session/useSessionMessages';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Icon } from '@/components/ui/Icon';
+import { SystemBars } from '@/components/ui/SystemBars';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useColors } from '@/hooks/useColors';
 import { useHoldGesture } from '@/hooks/useHoldGesture';
@@ -25,34 +25,21 @@ export function ScreenOffView(): ReactElement {
   const { describeNotice } = useSessionMessages();
   const notice = useSessionStore(({ notices }) => notices.find(({ kind }) => kind === 'recordingEnded'));
   const message = notice && describeNotice(notice);
-  const [hintState, setHintState] = useState<'held' | 'expiring' | 'hidden'>('expiring');
-  const { progress, pressableProps } = useHoldGesture(() => cameraController.setScreenOff(false));
-  const progressStyle = useAnimatedStyle(() => ({ width: `${progress.get() * 100}%` }));
-  useBackHandler(() => setHintState('expiring'));
+  const [isHintShown, setIsHintShown] = useState(true);
+  const { isHeld, progressStyle, pressableProps } = useHoldGesture(() => cameraController.setScreenOff(false));
+  if (isHeld && !isHintShown) setIsHintShown(true);
+  useBackHandler(() => setIsHintShown(true));
 
   useEffect(() => {
-    if (hintState !== 'expiring') return;
-    return platform.clock.startTimeout(HINT_TIMEOUT_MS, () => setHintState('hidden'));
-  }, [platform.clock, hintState]);
+    if (isHeld || !isHintShown) return;
+    return platform.clock.startTimeout(HINT_TIMEOUT_MS, () => setIsHintShown(false));
+  }, [platform.clock, isHeld, isHintShown]);
 
   return (
-    <Pressable
-      role="button"
-      aria-label={t('cameraLive.holdToWake')}
-      {...pressableProps}
-      onPressIn={(event) => {
-        setHintState('held');
-        pressableProps.onPressIn?.(event);
-      }}
-      onPressOut={(event) => {
-        setHintState('expiring');
-        pressableProps.onPressOut?.(event);
-      }}
-      style={styles.screen}
-    >
-      <StatusBar style="light" hidden />
+    <Pressable role="button" aria-label={t('cameraLive.holdToWake')} {...pressableProps} style={styles.screen}>
+      <SystemBars isHidden />
       {message?.tone === 'caution' && <Banner {...message} style={styles.alert} />}
-      {hintState !== 'hidden' && (
+      {isHintShown && (
         <View style={styles.hint}>
           <Icon name="touch-app" size={32} color={colors.onSurfaceVariant} />
           <AppText variant="subtitle" color="onSurfaceVariant" isCentered>

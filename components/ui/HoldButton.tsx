@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -13,22 +13,16 @@ interface HoldButtonProps {
   label: string;
   icon: IconName;
   onHoldComplete(): void;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** An outlined button that fills while it is held, and ignores a tap. */
-export function HoldButton({ label, icon, onHoldComplete, style }: HoldButtonProps): ReactElement {
+export function HoldButton({ label, icon, onHoldComplete }: HoldButtonProps): ReactElement {
   const colors = useColors();
-  const { progress, pressableProps } = useHoldGesture(onHoldComplete);
-  const fillStyle = useAnimatedStyle(() => ({ width: `${progress.get() * 100}%` }));
+  const { progressStyle, pressableProps } = useHoldGesture(onHoldComplete);
 
   return (
-    <PressableSurface
-      aria-label={label}
-      {...pressableProps}
-      style={[styles.button, { borderColor: colors.outline }, style]}
-    >
-      <Animated.View style={[styles.fill, { backgroundColor: colors.primaryContainer }, fillStyle]} />
+    <PressableSurface aria-label={label} {...pressableProps} style={[styles.button, { borderColor: colors.outline }]}>
+      <Animated.View style={[styles.fill, { backgroundColor: colors.primaryContainer }, progressStyle]} />
       <Icon name={icon} size={20} color={colors.onSurfaceVariant} />
       <AppText variant="subtitle" color="onSurfaceVariant" isCentered style={styles.label}>
         {label}

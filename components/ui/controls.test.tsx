@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { AppText } from '@/components/ui/AppText';
@@ -42,9 +43,16 @@ test('a switch reports the opposite of its value', async () => {
 });
 
 test.each(['ที่นี่', 'हिन्दी', 'Tiếng Việt'])('text leaves room for the stacked marks of "%s"', async (text) => {
-  await renderControl(<AppText variant="title">{text}</AppText>);
+  await renderControl(<AppText>{text}</AppText>);
 
-  expect(screen.getByText(text)).toHaveStyle({ lineHeight: 35.2 });
+  expect(screen.getByText(text)).toHaveStyle({ lineHeight: 25.6 });
+});
+
+// React Native's Jest preset reports a fontScale of 2.
+test('text caps its line height together with its size', async () => {
+  await renderControl(<AppText maxFontSizeMultiplier={1.5}>Ready</AppText>);
+
+  expect(screen.getByText('Ready')).toHaveStyle({ fontSize: 24, lineHeight: 36 });
 });
 
 test('a snackbar with an action times out after 8 s', async () => {
@@ -59,18 +67,38 @@ test('a snackbar with an action times out after 8 s', async () => {
   expect(onTimeout).toHaveBeenCalledTimes(1);
 });
 
-test.each([
-  ['press', 0],
-  ['longPress', 1],
-  ['accessibilityAction', 1],
-  ['accessibilityTap', 1],
-])('a hold button completes on %s %i times', async (eventName, expectedCallCount) => {
-  const onHoldComplete = jest.fn();
-  await renderControl(<HoldButton icon="lock" label="Unlock" onHoldComplete={onHoldComplete} />);
+describe('HoldButton', () => {
+  async function renderHoldButton() {
+    const onHoldComplete = jest.fn();
+    const controls = await renderControl(<HoldButton icon="lock" label="Unlock" onHoldComplete={onHoldComplete} />);
+    return { ...controls, onHoldComplete, button: screen.getByRole('button', { name: 'Unlock' }) };
+  }
 
-  fireEvent(screen.getByRole('button', { name: 'Unlock' }), eventName);
+  test('completes after 1 s', async () => {
+    const { holdControl, onHoldComplete } = await renderHoldButton();
 
-  expect(onHoldComplete).toHaveBeenCalledTimes(expectedCallCount);
+    await holdControl('Unlock', 1000);
+
+    expect(onHoldComplete).toHaveBeenCalledTimes(1);
+  });
+
+  test('does not complete when it is released early', async () => {
+    const { holdControl, advanceTime, button, onHoldComplete } = await renderHoldButton();
+    await holdControl('Unlock', 999);
+
+    fireEvent(button, 'pressOut');
+    await advanceTime(1000);
+
+    expect(onHoldComplete).not.toHaveBeenCalled();
+  });
+
+  test.each(['accessibilityAction', 'accessibilityTap'])('completes at once on %s', async (eventName) => {
+    const { button, onHoldComplete } = await renderHoldButton();
+
+    fireEvent(button, eventName);
+
+    expect(onHoldComplete).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe('sheets', () => {
@@ -81,6 +109,7 @@ describe('sheets', () => {
         <AppText>Behind</AppText>
         <ActionSheet
           isOpen={isOpen}
+          title="Intro"
           actions={[{ label: 'Rename', onPress: onRename }]}
           onClose={() => setIsOpen(false)}
         />
@@ -92,6 +121,15 @@ describe('sheets', () => {
     await renderControl(<Menu />);
 
     expect(screen.queryByText('Behind')).toBeNull();
+  });
+
+  test("an open sheet takes the screen reader's focus", async () => {
+    const { advanceTime } = await renderControl(<Menu />);
+    AccessibilityInfo.sendAccessibilityEvent.mockClear();
+
+    await advanceTime(250);
+
+    expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(expect.anything(), 'focus');
   });
 
   test("Android's Back closes a sheet", async () => {
