@@ -32,7 +32,8 @@ export function PaywallHero({ width, titleStyle }: PaywallHeroProps): ReactEleme
         style={[styles.image, { height: width / IMAGE_ASPECT_RATIO }]}
       />
       <View aria-hidden style={styles.fade}>
-        <Svg width="100%" height="100%">
+        {/* A viewBox, because Android keeps the first size of a shape that is given in percentages. */}
+        <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
           <Defs>
             <LinearGradient id="paywallHeroFade" x1="0" y1="0" x2="0" y2="1">
               <Stop offset="0" stopColor={surface} stopOpacity={0.5} />
@@ -42,7 +43,7 @@ export function PaywallHero({ width, titleStyle }: PaywallHeroProps): ReactEleme
               <Stop offset="0.99" stopColor={surface} stopOpacity={1} />
             </LinearGradient>
           </Defs>
-          <Rect width="100%" height="100%" fill="url(#paywallHeroFade)" />
+          <Rect width={100} height={100} fill="url(#paywallHeroFade)" />
         </Svg>
       </View>
       <View style={titleStyle}>

@@ -68,7 +68,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   mask: { position: 'absolute', inset: -MASK_WIDTH },
-  openMask: { borderWidth: MASK_WIDTH, borderColor: liveColors.areaScrim },
+  // Unless a view clips, iOS draws its border into a bitmap, which at this size would take 150 MB.
+  openMask: { borderWidth: MASK_WIDTH, borderColor: liveColors.areaScrim, overflow: 'hidden' },
   closedMask: { backgroundColor: liveColors.areaScrim },
   corners: { position: 'absolute', inset: -3 },
 });
