@@ -20,8 +20,7 @@ const MAX_LABEL_FONT_SCALE = 1.3;
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  // A tab's own bottom padding already clears part of the home indicator.
-  const paddingBottom = Math.max(0, insets.bottom - spacing.md);
+  const paddingBottom = Math.max(insets.bottom, spacing.sm);
 
   return (
     <View style={{ paddingBottom, backgroundColor: colors.surfaceContainer }}>
@@ -64,8 +63,8 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     gap: spacing.xs,
-    minHeight: 80,
     paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
     borderRadius: radius.card,
   },
   pressedLayer: { margin: spacing.xs },

@@ -8,6 +8,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/hooks/useColors';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { radius, spacing, type ColorRole } from '@/styles/designTokens';
 
 export type BannerTone = 'neutral' | 'success' | 'caution' | 'error';
@@ -51,17 +52,28 @@ export function Banner({
   const { t } = useTranslation();
   const colors = useColors();
   const roles = TONE_ROLES[tone];
+  const isStacked = useIsLargeText() && action !== undefined;
   useAnnouncement(message);
 
   return (
-    <View style={[styles.banner, !isFullBleed && styles.rounded, { backgroundColor: colors[roles.container] }, style]}>
-      <View accessible role="alert" style={styles.content}>
+    <View
+      style={[
+        styles.banner,
+        isStacked && styles.stackedBanner,
+        !isFullBleed && styles.rounded,
+        { backgroundColor: colors[roles.container] },
+        style,
+      ]}
+    >
+      <View accessible role="alert" style={[styles.content, isStacked ? styles.fullWidth : styles.fill]}>
         {leading ?? (icon && <Icon name={icon} size={22} color={colors[roles.icon]} />)}
-        <AppText variant="bodySmall" color={roles.text} style={styles.message}>
+        <AppText variant="bodySmall" color={roles.text} style={styles.fill}>
           {message}
         </AppText>
       </View>
-      {action && <Button {...action} variant="text" color={roles.action} isCompact style={styles.action} />}
+      {action && (
+        <Button {...action} variant="text" color={roles.action} isCompact style={!isStacked && styles.inlineAction} />
+      )}
       {onDismiss && <IconButton icon="close" label={t('common.dismiss')} diameter={36} onPress={onDismiss} />}
     </View>
   );
@@ -70,14 +82,15 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingHorizontal: spacing.xs },
   rounded: { borderRadius: radius.control },
+  stackedBanner: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   content: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.sm,
     paddingStart: spacing.md,
   },
-  message: { flex: 1 },
-  action: { maxWidth: '40%' },
+  fill: { flex: 1 },
+  fullWidth: { width: '100%' },
+  inlineAction: { maxWidth: '40%' },
 });

@@ -1,16 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button, type Action } from '@/components/ui/Button';
 import { FLOATING_SHADOW } from '@/styles/designTokens';
 
-interface FloatingButtonProps extends Action {
-  style?: StyleProp<ViewStyle>;
-}
-
 /** A screen's main action, raised above its list. The caller positions it. */
-export function FloatingButton({ style, ...action }: FloatingButtonProps): ReactElement {
-  return <Button {...action} style={[styles.button, style]} />;
+export function FloatingButton(action: Action): ReactElement {
+  return <Button {...action} style={styles.button} />;
 }
 
 const styles = StyleSheet.create({

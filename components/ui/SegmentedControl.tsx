@@ -39,6 +39,7 @@ export function SegmentedControl<Value extends string | number>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const colors = useColors();
+  const maxLabelLength = Math.max(...options.map((option) => option.label.length));
 
   return (
     <View
@@ -53,6 +54,8 @@ export function SegmentedControl<Value extends string | number>({
           isSelected={option.value === value}
           isDisabled={isDisabled}
           hasDivider={index > 0}
+          // Yoga would shrink a short word too, and break it across two lines.
+          canShrink={option.label.includes(' ') || option.label.length === maxLabelLength}
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -65,10 +68,11 @@ interface SegmentProps {
   isSelected: boolean;
   isDisabled?: boolean;
   hasDivider: boolean;
+  canShrink: boolean;
   onPress(): void;
 }
 
-function Segment({ option, isSelected, isDisabled, hasDivider, onPress }: SegmentProps): ReactElement {
+function Segment({ option, isSelected, isDisabled, hasDivider, canShrink, onPress }: SegmentProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const contentRole = isSelected ? 'onPrimaryContainer' : 'onSurface';
@@ -83,6 +87,7 @@ function Segment({ option, isSelected, isDisabled, hasDivider, onPress }: Segmen
       onPress={onPress}
       style={[
         styles.segment,
+        canShrink && styles.shrinkable,
         hasDivider && { borderStartWidth: 1, borderColor: colors.outlineVariant },
         isSelected && { backgroundColor: colors.primaryContainer },
       ]}
@@ -94,7 +99,7 @@ function Segment({ option, isSelected, isDisabled, hasDivider, onPress }: Segmen
         color={contentRole}
         isCentered
         maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-        style={styles.label}
+        style={styles.shrinkable}
       >
         {option.label}
       </AppText>
@@ -107,7 +112,6 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row', borderWidth: 1, borderRadius: radius.control, overflow: 'hidden' },
   segment: {
     flexGrow: 1,
-    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -116,6 +120,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     padding: spacing.xs,
   },
-  label: { flexShrink: 1 },
+  shrinkable: { flexShrink: 1 },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { useColors } from '@/hooks/useColors';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
-import { DISABLED_OPACITY, MIN_TOUCH_SIZE, motion, radius } from '@/styles/designTokens';
+import { MIN_TOUCH_SIZE, motion, radius } from '@/styles/designTokens';
 
 const TRACK_WIDTH = 48;
 const TRACK_HEIGHT = 28;
@@ -16,11 +16,10 @@ interface SwitchProps {
   label: string;
   value: boolean;
   onChange(value: boolean): void;
-  isDisabled?: boolean;
 }
 
 /** A Material 3 switch. React Native's own has the Material 2 shape on Android and a touch target under 48 dp. */
-export function Switch({ label, value, onChange, isDisabled }: SwitchProps): ReactElement {
+export function Switch({ label, value, onChange }: SwitchProps): ReactElement {
   const colors = useColors();
   const checkedOffset = useLayoutDirection() === 'rtl' ? -THUMB_TRAVEL : THUMB_TRAVEL;
   const thumbStyle = useAnimatedStyle(() => ({
@@ -32,10 +31,9 @@ export function Switch({ label, value, onChange, isDisabled }: SwitchProps): Rea
       role="switch"
       aria-label={label}
       aria-checked={value}
-      disabled={isDisabled}
       onPress={() => onChange(!value)}
       layerStyle={styles.pressedLayer}
-      style={[styles.touchTarget, isDisabled && styles.disabled]}
+      style={styles.touchTarget}
     >
       <View style={[styles.track, { backgroundColor: value ? colors.primary : colors.surfaceContainerHighest }]}>
         <Animated.View
@@ -51,5 +49,4 @@ const styles = StyleSheet.create({
   pressedLayer: { marginVertical: (MIN_TOUCH_SIZE - TRACK_HEIGHT) / 2 },
   track: { height: TRACK_HEIGHT, padding: (TRACK_HEIGHT - THUMB_SIZE) / 2, borderRadius: radius.full },
   thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: radius.full },
-  disabled: { opacity: DISABLED_OPACITY },
 });
