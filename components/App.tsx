@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 
 import { AppProviders } from '@/components/navigation/AppProviders';
 import { LoadFailedScreen } from '@/components/navigation/LoadFailedScreen';
-import { SaveFailedBanner } from '@/components/navigation/SaveFailedBanner';
+import { UnsavedPreferencesBanner } from '@/components/navigation/UnsavedPreferencesBanner';
 import type { AppPlatform } from '@/hooks/AppPlatform';
 import { useAppLoading } from '@/hooks/useAppLoading';
 import type { AppRuntime } from '@/services/createAppRuntime';
@@ -24,7 +24,7 @@ export function App({ runtime }: { runtime: AppRuntime<AppPlatform> }): ReactEle
   return (
     <AppProviders runtime={runtime}>
       {status === 'failed' ? <LoadFailedScreen onRetry={retryLoading} /> : <ExpoRoot context={routes} />}
-      <SaveFailedBanner />
+      <UnsavedPreferencesBanner />
     </AppProviders>
   );
 }

@@ -7,12 +7,13 @@ import { useColors } from '@/hooks/useColors';
 import type { WordLimit } from '@/services/scripts/wordCount';
 import { fontFamilies, liveColors, spacing } from '@/styles/designTokens';
 
-interface BodyInputProps extends Pick<EditorInputProps, 'ref' | 'onFocus' | 'onBlur'> {
+interface BodyInputProps extends Pick<EditorInputProps, 'ref' | 'onFocus'> {
   body: string;
   /** The word to highlight. The text after it is muted. */
   wordLimit: WordLimit | null;
   /** Returns false to refuse the edit. */
   onChangeBody(body: string): boolean;
+  onBlur(): void;
 }
 
 export function BodyInput({ body, wordLimit, onChangeBody, ...inputProps }: BodyInputProps): ReactElement {
@@ -22,7 +23,10 @@ export function BodyInput({ body, wordLimit, onChangeBody, ...inputProps }: Body
   const [refusalCount, setRefusalCount] = useState(0);
 
   function changeText(text: string): void {
-    if (!onChangeBody(text)) setRefusalCount(refusalCount + 1);
+    if (onChangeBody(text)) return;
+    setRefusalCount(refusalCount + 1);
+    // The replaced input loses the focus without a blur event.
+    inputProps.onBlur();
   }
 
   return (

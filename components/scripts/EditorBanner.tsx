@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { SaveFailedBanner } from '@/components/scripts/SaveFailedBanner';
+import { UnsavedScriptsBanner } from '@/components/scripts/UnsavedScriptsBanner';
 import { Banner } from '@/components/ui/Banner';
 import type { ScriptDraft } from '@/hooks/scripts/useScriptDraft';
 import { useScriptsStore } from '@/hooks/useStores';
@@ -33,7 +33,7 @@ export function EditorBanner({ refusedField, showsFreeLimit }: EditorBannerProps
         : t('editor.bodyTooLong', { maxLength: MAX_BODY_LENGTH });
     return <Banner isFullBleed icon="error" tone="error" message={message} />;
   }
-  if (hasSaveFailed) return <SaveFailedBanner isFullBleed />;
+  if (hasSaveFailed) return <UnsavedScriptsBanner isFullBleed />;
   if (!showsFreeLimit) return null;
   return (
     <Banner

@@ -9,6 +9,8 @@ import { spacing } from '@/styles/designTokens';
 
 /** In screen heights. Only the scripts in this window are counted. */
 const RENDER_WINDOW_SIZE = 7;
+/** More than the distance that starts a scroll, so that the drag gesture never takes a swipe from the list. */
+const DRAG_ACTIVATION_DISTANCE = 16;
 
 interface ScriptListProps {
   scripts: Script[];
@@ -50,6 +52,7 @@ export function ScriptList({ scripts, isReorderable, bottomInset, onOpen, onOpen
       onDragBegin={() => platform.haptics.playEffect('drag')}
       onPlaceholderIndexChange={() => platform.haptics.playEffect('step')}
       onDragEnd={finishDrag}
+      activationDistance={DRAG_ACTIVATION_DISTANCE}
       windowSize={RENDER_WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

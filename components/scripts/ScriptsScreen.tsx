@@ -55,7 +55,13 @@ export function ScriptsScreen(): ReactElement {
   });
 
   const newAction: Action = { icon: 'add', label: t('scripts.new'), onPress: () => router.navigate('/script/new') };
-  const openScript = useCallback((script: Script) => router.navigate(`/script/${script.id}`), [router]);
+  const openScript = useCallback(
+    (script: Script) => {
+      Keyboard.dismiss();
+      router.navigate(`/script/${script.id}`);
+    },
+    [router],
+  );
   const openMenu = useCallback((script: Script) => {
     Keyboard.dismiss();
     setMenuScript(script);

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { SaveFailedBanner } from '@/components/scripts/SaveFailedBanner';
+import { UnsavedScriptsBanner } from '@/components/scripts/UnsavedScriptsBanner';
 import { Banner } from '@/components/ui/Banner';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useScriptsStore } from '@/hooks/useStores';
@@ -15,7 +15,7 @@ export function StorageBanner(): ReactElement | null {
   const hasSaveFailed = useScriptsStore((state) => state.saveState === 'failed');
   const unreadableRecordCount = useScriptsStore((state) => state.unreadableRecordCount);
 
-  if (hasSaveFailed) return <SaveFailedBanner style={styles.banner} />;
+  if (hasSaveFailed) return <UnsavedScriptsBanner style={styles.banner} />;
   if (unreadableRecordCount === 0) return null;
   return (
     <Banner

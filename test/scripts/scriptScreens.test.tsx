@@ -302,10 +302,19 @@ describe('Script editor', () => {
     expect(editor.phone.runtime.scriptLibrary.scripts).toMatchObject([{ [field]: 'a'.repeat(maxLength) }]);
   });
 
+  test('offers Share again after a refused edit has closed the keyboard', async () => {
+    const editor = await renderEditor('Hello');
+    fireEvent(screen.getByLabelText('Script text'), 'focus');
+
+    await typeText(editor, 'Script text', 'a'.repeat(50_001));
+
+    expect(screen.getByRole('button', { name: 'Share' })).toBeOnTheScreen();
+  });
+
   test('writes an Arabic script right to left in the English interface', async () => {
     await renderEditor('iPhone هو الهاتف الذي أصور به');
 
-    expect(screen.getByLabelText('Script text')).toHaveStyle({ writingDirection: 'rtl' });
+    expect(screen.getByLabelText('Script text')).toHaveStyle({ writingDirection: 'rtl', textAlign: 'right' });
   });
 
   test('shares the script as a text file', async () => {

@@ -9,7 +9,7 @@ import { usePrefsStore, usePrompterStore } from '@/hooks/useStores';
 import { FLOATING_SHADOW, MAX_CONTENT_WIDTH, spacing } from '@/styles/designTokens';
 
 /** Floats over any screen while preferences are unsaved. It waits while it would cover the teleprompter. */
-export function SaveFailedBanner(): ReactElement | null {
+export function UnsavedPreferencesBanner(): ReactElement | null {
   const hasSaveFailed = usePrefsStore((prefs) => prefs.hasSaveFailed);
   const isPrompterOpen = usePrompterStore((prompter) => prompter.isOpen);
   return hasSaveFailed && !isPrompterOpen ? <DismissibleBanner /> : null;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, type BannerProps } from '@/components/ui/Banner';
 import { useRuntime } from '@/hooks/useRuntime';
 
-export function SaveFailedBanner(props: Pick<BannerProps, 'isFullBleed' | 'style'>): ReactElement {
+export function UnsavedScriptsBanner(props: Pick<BannerProps, 'isFullBleed' | 'style'>): ReactElement {
   const { t } = useTranslation();
   const { scriptLibrary } = useRuntime();
 
