@@ -1,10 +1,17 @@
 import { NativeClock } from '@/platform/NativeClock';
+import { EventChannel } from '@/services/events/EventChannel';
 import { createFakeNativeModule } from '@/test/createFakeNativeModule';
 
 function createClock() {
-  const module = createFakeNativeModule({ startTimer: jest.fn(), cancelTimer: jest.fn() });
+  const module = createFakeNativeModule({
+    getMonotonicMs: jest.fn(() => 0),
+    startTimer: jest.fn(),
+    cancelTimer: jest.fn(),
+  });
+  const foregroundChanges = new EventChannel<boolean>();
+  const clock = new NativeClock(module, { onForegroundChange: foregroundChanges.subscribe });
   const elapseLastTimer = () => module.emit('onTimerElapsed', { timerId: module.startTimer.mock.lastCall[0] });
-  return { module, clock: new NativeClock(module), callback: jest.fn(), elapseLastTimer };
+  return { module, clock, foregroundChanges, callback: jest.fn(), elapseLastTimer };
 }
 
 test('passes the native timer a whole, non-negative delay', () => {
@@ -47,4 +54,14 @@ test('repeats an interval until its own callback cancels it', () => {
   for (let index = 0; index < 4; index++) elapseLastTimer();
 
   expect(callback).toHaveBeenCalledTimes(2);
+});
+
+test('subtracts the time that the phone slept from a pending timeout', () => {
+  const { module, clock, foregroundChanges, callback } = createClock();
+  clock.startTimeout(600_000, callback);
+
+  module.getMonotonicMs.mockReturnValue(420_000);
+  foregroundChanges.emit(true);
+
+  expect(module.startTimer).toHaveBeenLastCalledWith(1, 180_000);
 });

@@ -1,16 +1,30 @@
 import type { DeviceModule } from '@/modules/device';
+import type { AppLifecycle } from '@/services/device/AppLifecycle';
 import type { CancelTimer, Clock } from '@/services/time/Clock';
+
+interface Timer {
+  dueAtMs: number;
+  callback(): void;
+}
 
 /** Runs timers natively, because Android stops JavaScript's own while the app is in the background. */
 export class NativeClock implements Clock {
-  private readonly callbacks = new Map<number, () => void>();
+  private readonly timers = new Map<number, Timer>();
   private lastTimerId = 0;
 
-  constructor(private readonly module: DeviceModule) {
+  constructor(
+    private readonly module: DeviceModule,
+    appLifecycle: AppLifecycle,
+  ) {
     module.addListener('onTimerElapsed', ({ timerId }) => {
-      const callback = this.callbacks.get(timerId);
-      this.callbacks.delete(timerId);
-      callback?.();
+      const timer = this.timers.get(timerId);
+      this.timers.delete(timerId);
+      timer?.callback();
+    });
+    // Native timers stop while the phone sleeps, and `getMonotonicMs` does not.
+    appLifecycle.onForegroundChange((isForeground) => {
+      if (!isForeground) return;
+      for (const [timerId, { dueAtMs }] of this.timers) this.startNativeTimer(timerId, dueAtMs - this.getMonotonicMs());
     });
   }
 
@@ -24,10 +38,10 @@ export class NativeClock implements Clock {
 
   startTimeout(delayMs: number, callback: () => void): CancelTimer {
     const timerId = ++this.lastTimerId;
-    this.callbacks.set(timerId, callback);
-    this.module.startTimer(timerId, Math.max(0, Math.ceil(delayMs)));
+    this.timers.set(timerId, { dueAtMs: this.getMonotonicMs() + delayMs, callback });
+    this.startNativeTimer(timerId, delayMs);
     return () => {
-      if (this.callbacks.delete(timerId)) this.module.cancelTimer(timerId);
+      if (this.timers.delete(timerId)) this.module.cancelTimer(timerId);
     };
   }
 
@@ -39,5 +53,10 @@ export class NativeClock implements Clock {
     };
     let cancelTimeout = this.startTimeout(intervalMs, runIteration);
     return () => cancelTimeout();
+  }
+
+  /** Replaces a native timer with the same `timerId`. */
+  private startNativeTimer(timerId: number, delayMs: number): void {
+    this.module.startTimer(timerId, Math.max(0, Math.ceil(delayMs)));
   }
 }
