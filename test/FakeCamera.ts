@@ -23,6 +23,10 @@ export class FakeGallery {
   readonly unfinishedVideos: GalleryVideo[] = [];
   photoCount = 0;
   startedRecordingCount = 0;
+
+  finishVideo(video: GalleryVideo) {
+    this.videos.push(...this.unfinishedVideos.splice(this.unfinishedVideos.indexOf(video), 1));
+  }
 }
 
 export const FULL_CAPABILITIES: CameraCapabilities = {
@@ -57,8 +61,11 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
   focusPoint: FramePoint | null = null;
   readonly contractViolations: string[] = [];
 
+  private isInterrupted = false;
   private audioInput: AudioInput | null = { kind: 'builtIn', name: 'Microphone' };
   private openFile: (Omit<GalleryVideo, 'durationMs'> & { startedAtMs: number }) | null = null;
+  /** An aborted recording that is still being saved. */
+  private abortedVideo: GalleryVideo | null = null;
   private readonly captureTimers = new CleanupList();
   private readonly abortedRecordings = new EventChannel<AbortedRecording>();
   private readonly interruptionChanges = new EventChannel<boolean>();
@@ -125,6 +132,7 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
 
   async startRecording({ watermark }: RecordingOptions) {
     await this.runCall('startRecording', this.captureFormat !== null && !this.isRecording);
+    if (this.isInterrupted) throw new PlatformError('ERR_RECORDING_FAILED', 'the camera is interrupted');
     this.openFile = {
       ...this.captureFormat!,
       galleryUri: `gallery://videos/${++this.gallery.startedRecordingCount}`,
@@ -133,11 +141,12 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
     };
   }
 
+  /** As on a phone, it takes over an aborted recording that is still being saved, which then has no event. */
   async stopRecording() {
-    const video = this.closeFile();
-    if (video) this.gallery.unfinishedVideos.push(video);
+    const video = this.abortedVideo ?? this.closeFile();
+    this.abortedVideo = null;
     await this.runCall('stopRecording', video !== null);
-    this.gallery.videos.push(...this.gallery.unfinishedVideos.splice(this.gallery.unfinishedVideos.indexOf(video!), 1));
+    this.gallery.finishVideo(video!);
     return video!;
   }
 
@@ -157,15 +166,24 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
   /** As on a phone, an interruption finalizes a running recording natively. */
   setInterrupted(isInterrupted: boolean) {
     if (isInterrupted) this.abortRecording('interrupted');
+    this.isInterrupted = isInterrupted;
     this.isPaused = isInterrupted;
     this.interruptionChanges.emit(isInterrupted);
   }
 
+  /** The event follows the save, which takes `callDurationMs`. */
   abortRecording(cause: AbortedRecording['cause']) {
     const video = this.closeFile();
     if (video === null) return;
-    this.gallery.videos.push(video);
-    this.abortedRecordings.emit({ cause, video });
+    this.abortedVideo = video;
+    const finishSave = () => {
+      if (this.abortedVideo !== video) return;
+      this.abortedVideo = null;
+      this.gallery.finishVideo(video);
+      this.abortedRecordings.emit({ cause, video });
+    };
+    if (this.callDurationMs === 0) finishSave();
+    else this.clock.startTimeout(this.callDurationMs, finishSave);
   }
 
   setAudioInput(input: AudioInput | null) {
@@ -175,15 +193,16 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
 
   /** Imitates a killed app, which leaves its recording unfinished. */
   kill() {
-    const video = this.closeFile();
-    if (video) this.gallery.unfinishedVideos.push(video);
+    this.closeFile();
   }
 
   private closeFile(): GalleryVideo | null {
     if (this.openFile === null) return null;
-    const { startedAtMs, ...video } = this.openFile;
+    const { startedAtMs, ...file } = this.openFile;
+    const video = { ...file, durationMs: this.clock.getMonotonicMs() - startedAtMs };
     this.openFile = null;
-    return { ...video, durationMs: this.clock.getMonotonicMs() - startedAtMs };
+    this.gallery.unfinishedVideos.push(video);
+    return video;
   }
 
   private releaseSensor() {
@@ -197,8 +216,9 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
       this.contractViolations.push(method);
       throw new PlatformError('ERR_UNEXPECTED', `${method} was called in the wrong state`);
     }
-    if (this.callDurationMs > 0)
+    if (this.callDurationMs > 0) {
       await new Promise<void>((resolve) => this.clock.startTimeout(this.callDurationMs, resolve));
+    }
     const code = this.failures[method];
     if (code) throw new PlatformError(code, `${method} failed`);
   }

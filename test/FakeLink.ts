@@ -56,10 +56,10 @@ export class FakeLink implements Link {
     if (this.findRoute(endpoint) === 'unreachable') throw new PlatformError('ERR_NETWORK_UNREACHABLE', message);
 
     const roundTripMs = Math.min(2 * this.medium.delayMs, timeoutMs);
-    await this.waitFor(roundTripMs);
+    await this.waitForDuration(roundTripMs);
     const route = this.findRoute(endpoint);
     if (typeof route === 'string' || roundTripMs === timeoutMs) {
-      await this.waitFor(timeoutMs - roundTripMs);
+      await this.waitForDuration(timeoutMs - roundTripMs);
       throw new PlatformError('ERR_CONNECT_TIMEOUT', message);
     }
 
@@ -85,7 +85,7 @@ export class FakeLink implements Link {
     return [...this.medium.openStreams].filter((stream) => stream.transmitter === this.transmitter);
   }
 
-  private waitFor(durationMs: number) {
+  private waitForDuration(durationMs: number) {
     return new Promise<void>((resolve) => this.medium.clock.startTimeout(durationMs, resolve));
   }
 }

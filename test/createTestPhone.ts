@@ -92,10 +92,14 @@ export async function createTestPhone<PhoneClock extends Clock = FakeClock>(
 
 export type TestPhone = Awaited<ReturnType<typeof createTestPhone<FakeClock>>>;
 
-/** Kills the app and launches it again on the same storage and gallery. It gets a new IP address. */
-export function restartPhone(phone: TestPhone, options: TestPhoneOptions = {}): Promise<TestPhone> {
+/** Kills the app and launches it again on the same storage, gallery and USB cable. It gets a new IP address. */
+export async function restartPhone(phone: TestPhone, options: TestPhoneOptions = {}): Promise<TestPhone> {
   phone.launch.processClock.kill();
   phone.fakes.camera.kill();
   phone.network.removePhone(phone.networkPhone);
-  return createTestPhone({ ...phone.launch.options, ...options }, phone.launch.disk);
+  const relaunchedPhone = await createTestPhone({ ...phone.launch.options, ...options }, phone.launch.disk);
+  for (const { usbPort } of phone.network.phones) {
+    usbPort.replacePeer(phone.networkPhone.usbPort, relaunchedPhone.networkPhone.usbPort);
+  }
+  return relaunchedPhone;
 }

@@ -11,6 +11,8 @@ const PACKET_BYTES = 512;
 /** One end of an accessory pipe. Bytes that reach a closed port are lost. */
 export class FakeUsbPort implements UsbPort {
   isOpen = false;
+  /** A phone shows its USB access dialog once per opening. */
+  openCount = 0;
   private peer: FakeUsbPort | null = null;
   private stalledBytes: Uint8Array | null = null;
   private readonly writeRejections = new Set<(error: Error) => void>();
@@ -27,6 +29,7 @@ export class FakeUsbPort implements UsbPort {
   open() {
     if (this.isOpen || !this.isSupported) return;
     this.isOpen = true;
+    this.openCount += 1;
     if (this.peer) this.attachChange.emit(true);
   }
 
@@ -61,6 +64,13 @@ export class FakeUsbPort implements UsbPort {
         },
       });
     });
+  }
+
+  /** The pipe outlives the peer's app, so this end gets no event when that app restarts. */
+  replacePeer(killedPort: FakeUsbPort, relaunchedPort: FakeUsbPort) {
+    if (this.peer !== killedPort) return;
+    this.peer = relaunchedPort;
+    relaunchedPort.setPeer(this);
   }
 
   setPeer(peer: FakeUsbPort | null) {
