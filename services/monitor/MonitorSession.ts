@@ -18,6 +18,7 @@ export class MonitorSession {
   private isLeaving = false;
   /** True when the retries ran out, so the camera may still hold the session. */
   private canResume = false;
+  private isCoveredByJoinDialog = false;
 
   constructor(
     private readonly context: ServiceContext,
@@ -35,11 +36,7 @@ export class MonitorSession {
         this.showEnded('linkLost');
       },
     );
-    context.platform.appLifecycle.onForegroundChange((isForeground) => {
-      const { role, connectionState } = this.store.getState();
-      const hasLostLink = connectionState === 'reconnecting' || (connectionState === 'ended' && this.canResume);
-      if (isForeground && role === 'monitor' && hasLostLink) this.startReconnecting();
-    });
+    context.platform.appLifecycle.onForegroundChange((isForeground) => this.handleForegroundChange(isForeground));
   }
 
   /** Null unless the session is live, so that no command waits for a link. */
@@ -47,7 +44,7 @@ export class MonitorSession {
     return this.store.getState().connectionState === 'live' && !this.isLeaving ? this.channel : null;
   }
 
-  /** Resolves when the camera has answered. Rejects with `ConnectError` when the link is lost first. */
+  /** Resolves when the camera has answered. Rejects with `ConnectError` when there is no session to show. */
   joinSession(connection: PeerConnection, sessionId: string | null): Promise<void> {
     this.closeChannel();
     this.store.setState({ peer: connection.peer, transport: connection.transport });
@@ -58,6 +55,10 @@ export class MonitorSession {
           resolve();
         },
         onSessionEnd: (reason) => {
+          this.channel = null;
+          if (this.store.getState().connectionState === 'authenticated') {
+            return reject(new ConnectError('refused', `session.end with reason ${reason} preceded session.state`));
+          }
           this.handleSessionEnd(reason);
           resolve();
         },
@@ -94,9 +95,8 @@ export class MonitorSession {
   }
 
   private handleSessionEnd(reason: SessionEndReason): void {
-    if (this.isLeaving) return this.leaveRole();
+    if (this.isLeaving || reason === 'monitorLeft') return this.leaveRole();
     this.reconnectLoop.stop();
-    this.channel = null;
     this.canResume = false;
     this.showEnded(reason);
     this.store.setState({ proActive: false, proSource: null });
@@ -104,8 +104,19 @@ export class MonitorSession {
 
   private handleLinkLost(): void {
     this.channel = null;
-    if (this.isLeaving) this.leaveRole();
-    else if (this.store.getState().connectionState === 'live') this.startReconnecting();
+    // The camera may not have received the Disconnect, and would then record on unattended.
+    this.isLeaving = false;
+    if (this.store.getState().connectionState === 'live') this.startReconnecting();
+  }
+
+  /** Android counts its Wi-Fi join dialog as the background. New retries after it would reopen it without end. */
+  private handleForegroundChange(isForeground: boolean): void {
+    if (!isForeground) this.isCoveredByJoinDialog = this.connector.isJoinPending;
+    if (!isForeground || this.isCoveredByJoinDialog) return;
+
+    const { role, connectionState } = this.store.getState();
+    const hasLostLink = connectionState === 'reconnecting' || (connectionState === 'ended' && this.canResume);
+    if (role === 'monitor' && hasLostLink) this.startReconnecting();
   }
 
   private startReconnecting(): void {

@@ -56,7 +56,7 @@ export class CameraAdvertiser {
     this.groupHost = new WifiGroupHost(platform, pairedDevices.keychain);
     this.listeners = new CameraListeners(context, {
       onStream: (stream) => (this.selection ? void this.acceptor.acceptStream(stream) : stream.close()),
-      onFailure: () => this.reopenListeners(),
+      onFailure: () => this.reopenTcpListener(),
     });
   }
 
@@ -101,7 +101,7 @@ export class CameraAdvertiser {
       usbPort.onAttachChange(() => this.requestUpdate()),
       // iOS can invalidate a suspended app's listener without reporting a failure.
       appLifecycle.onForegroundChange((isForeground) => {
-        if (isForeground) this.reopenListeners();
+        if (isForeground) this.reopenTcpListener();
       }),
     );
   }
@@ -112,9 +112,10 @@ export class CameraAdvertiser {
     await permissions.request('nearbyWifi').catch((error: unknown) => logError('permissions.request', error));
   }
 
-  private reopenListeners(): void {
+  /** The USB port stays open: Android asks for access at each opening, and its dialog counts as the background. */
+  private reopenTcpListener(): void {
     void this.tasks.enqueue(() => {
-      this.listeners.close();
+      this.listeners.closeTcpListener();
       return this.updateRoute();
     });
   }

@@ -88,8 +88,9 @@ describe('reconnecting', () => {
 
   test('connects when neither phone can write to storage', async () => {
     const { camera, monitor, waitFor } = await createDisconnectedFixture();
-    for (const { platform } of [camera, monitor])
+    for (const { platform } of [camera, monitor]) {
       platform.storage.failsWrites = platform.secretStorage.failsWrites = true;
+    }
 
     const { connection } = await waitFor(monitor.connectToCamera(camera));
 

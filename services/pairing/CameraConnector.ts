@@ -20,7 +20,7 @@ import type { PeerConnection } from '@/services/transport/PeerConnection';
 import type { DiscoveredPeer } from '@/services/transport/PeerDiscovery';
 import { getUsbLink } from '@/services/transport/usb/UsbLink';
 
-export interface PairConnectOptions {
+interface PairConnectOptions {
   signal: AbortSignal;
   /** Makes one pass over the candidates, and waits for no join request. */
   isRetry?: boolean;
@@ -33,7 +33,6 @@ export class CameraConnector {
   private readonly dialer: CameraDialer;
   private readonly groupClient: WifiGroupClient;
   private readonly readyCameras: ReadyCameraWatcher;
-  private readonly readyCameraSubscribers = new Set<object>();
   private discoveredPeers: DiscoveredPeer[] = [];
   private unsubscribeFromPeers: Unsubscribe | null = null;
   private releaseUsbPort: Unsubscribe | null = null;
@@ -45,6 +44,11 @@ export class CameraConnector {
     this.dialer = new CameraDialer(context.platform, new MonitorHandshake(context, pairedDevices));
     this.groupClient = new WifiGroupClient(context.platform);
     this.readyCameras = new ReadyCameraWatcher(context);
+  }
+
+  /** True while the system may be showing its dialog for joining direct Wi-Fi. */
+  get isJoinPending(): boolean {
+    return this.groupClient.isJoinPending;
   }
 
   connectByPayload(payload: PairingPayload, signal: AbortSignal): Promise<PeerConnection> {
@@ -66,15 +70,8 @@ export class CameraConnector {
     this.releaseUsbPort = null;
   }
 
-  /** Keeps `readyTransports` current until every caller has unsubscribed. */
   watchReadyCameras(): Unsubscribe {
-    const subscribers = this.readyCameraSubscribers;
-    const subscriber = {};
-    if (subscribers.size === 0) this.readyCameras.start();
-    subscribers.add(subscriber);
-    return () => {
-      if (subscribers.delete(subscriber) && subscribers.size === 0) this.readyCameras.stop();
-    };
+    return this.readyCameras.watchCameras();
   }
 
   // The transports are retained before `target` is awaited, so that a `release` during that wait is not undone.

@@ -1,7 +1,7 @@
 import { CleanupList } from '@/services/events/CleanupList';
 import { DEFAULT_PORT } from '@/services/pairing/pairingSchemas';
 import type { ServiceContext } from '@/services/ServiceContext';
-import type { ByteStream, Link, ListenOptions, Transport } from '@/services/transport/Link';
+import type { ByteStream, Link, LinkListener, ListenOptions, Transport } from '@/services/transport/Link';
 import { getUsbLink } from '@/services/transport/usb/UsbLink';
 
 interface ListenerCallbacks {
@@ -9,10 +9,12 @@ interface ListenerCallbacks {
   onFailure(): void;
 }
 
+type OpenListener = Pick<LinkListener, 'port' | 'close'>;
+
 /** The camera's TCP listener, USB listener and mDNS service. The caller serializes its calls. */
 export class CameraListeners {
-  private readonly cleanups = new CleanupList();
-  private binding: { transport: Transport; port: number } | null = null;
+  private tcpListener: (OpenListener & { transport: Transport }) | null = null;
+  private usbListener: OpenListener | null = null;
   private isDiscoverable = false;
 
   constructor(
@@ -22,26 +24,25 @@ export class CameraListeners {
 
   /** Resolves with the TCP port. Keeps the listeners that are already open for `transport`. */
   async open(transport: Transport): Promise<number> {
-    if (this.binding?.transport === transport) return this.binding.port;
-    this.close();
+    if (this.tcpListener?.transport !== transport) this.closeTcpListener();
+    if (transport !== 'usb') this.closeUsbListener();
 
     const { platform } = this.context;
     const includesPeerToPeer = transport === 'direct' && platform.directWifi.hostingMethod === 'peerToPeer';
     const options = { preferredPort: DEFAULT_PORT, includesPeerToPeer };
     // USB needs the TCP listener too, because a cable to an iPhone is a wired network interface.
-    const port = await this.openListener(platform.link, options);
-    if (transport === 'usb') await this.openListener(getUsbLink(platform), options);
-    this.binding = { transport, port };
-    return port;
+    this.tcpListener ??= { ...(await this.openListener(platform.link, options)), transport };
+    if (transport === 'usb') this.usbListener ??= await this.openListener(getUsbLink(platform), options);
+    return this.tcpListener.port;
   }
 
   async setDiscoverable(isDiscoverable: boolean): Promise<void> {
-    if (!this.binding || isDiscoverable === this.isDiscoverable) return;
+    if (!this.tcpListener || isDiscoverable === this.isDiscoverable) return;
     this.isDiscoverable = isDiscoverable;
     const { discovery, logError } = this.context.platform;
     if (!isDiscoverable) return discovery.stopAdvertising();
     try {
-      await discovery.startAdvertising(this.context.stores.prefs.getState().device.id, this.binding.port);
+      await discovery.startAdvertising(this.context.stores.prefs.getState().device.id, this.tcpListener.port);
     } catch (error) {
       // The QR code and the last address work without mDNS.
       logError('discovery.startAdvertising', error);
@@ -50,16 +51,28 @@ export class CameraListeners {
 
   /** Accepted streams stay open. */
   close(): void {
-    if (this.isDiscoverable) this.context.platform.discovery.stopAdvertising();
-    this.isDiscoverable = false;
-    this.binding = null;
-    this.cleanups.runAll();
+    this.closeTcpListener();
+    this.closeUsbListener();
   }
 
-  private async openListener(link: Link, options: ListenOptions): Promise<number> {
+  /** Also stops the mDNS service. */
+  closeTcpListener(): void {
+    if (this.isDiscoverable) this.context.platform.discovery.stopAdvertising();
+    this.isDiscoverable = false;
+    this.tcpListener?.close();
+    this.tcpListener = null;
+  }
+
+  private closeUsbListener(): void {
+    this.usbListener?.close();
+    this.usbListener = null;
+  }
+
+  private async openListener(link: Link, options: ListenOptions): Promise<OpenListener> {
     const listener = await link.listen(options);
     const { onStream, onFailure } = this.callbacks;
-    this.cleanups.add(listener.onStream(onStream), listener.onFailure(onFailure), () => listener.close());
-    return listener.port;
+    const cleanups = new CleanupList();
+    cleanups.add(listener.onStream(onStream), listener.onFailure(onFailure), () => listener.close());
+    return { port: listener.port, close: () => cleanups.runAll() };
   }
 }

@@ -1,4 +1,5 @@
 import { CleanupList } from '@/services/events/CleanupList';
+import type { Unsubscribe } from '@/services/events/EventChannel';
 import { createHelloBody, decodePayload, helloIdentitySchema } from '@/services/pairing/handshakeMessages';
 import { listDiscoveredCandidates } from '@/services/pairing/listCandidates';
 import { PlatformError } from '@/services/PlatformError';
@@ -16,16 +17,25 @@ const USB_PROBE_TIMEOUT_MS = 900;
 /** Publishes which paired cameras are advertising. Nothing here is authenticated, so the result is only a hint. */
 export class ReadyCameraWatcher {
   private readonly cleanups = new CleanupList();
+  private readonly subscribers = new Set<object>();
   private discoveredPeers: DiscoveredPeer[] = [];
   private addresses: LocalAddress[] = [];
   private usbCameraId: string | null = null;
-  private isWatching = false;
 
   constructor(private readonly context: ServiceContext) {}
 
-  start(): void {
+  /** Keeps `readyTransports` current until every caller has unsubscribed. */
+  watchCameras(): Unsubscribe {
+    const subscriber = {};
+    this.subscribers.add(subscriber);
+    if (this.subscribers.size === 1) this.start();
+    return () => {
+      if (this.subscribers.delete(subscriber) && this.subscribers.size === 0) this.stop();
+    };
+  }
+
+  private start(): void {
     const { platform, stores } = this.context;
-    this.isWatching = true;
     this.cleanups.add(
       // If this phone is the USB host, the camera sees no cable, and shows no QR code, until this port is open.
       getUsbLink(platform).retainPort(),
@@ -37,8 +47,7 @@ export class ReadyCameraWatcher {
     void this.updateUsbCamera();
   }
 
-  stop(): void {
-    this.isWatching = false;
+  private stop(): void {
     this.cleanups.runAll();
     this.context.stores.connect.setState({ readyTransports: {} });
   }
@@ -82,7 +91,7 @@ export class ReadyCameraWatcher {
   }
 
   private publishTransports(): void {
-    if (!this.isWatching) return;
+    if (this.subscribers.size === 0) return;
     const { connect, pairedDevices } = this.context.stores;
     const network = { addresses: this.addresses, discoveredPeers: this.discoveredPeers };
     const readyTransports: ConnectState['readyTransports'] = {};

@@ -31,6 +31,10 @@ export class WifiGroupClient {
 
   constructor(private readonly platform: Pick<ServicePlatform, 'clock' | 'directWifi' | 'logError' | 'permissions'>) {}
 
+  get isJoinPending(): boolean {
+    return this.request?.status === 'pending';
+  }
+
   hasJoined(group: WifiGroup): boolean {
     return this.getRequest(group)?.status === 'joined';
   }

@@ -11,7 +11,7 @@ import { encodeFrame } from '@/services/transport/FrameStream';
 export type HandshakeRole = 'camera' | 'monitor';
 
 /** What both phones know after the `hello` messages of one stream. */
-export interface KeyMaterial {
+interface KeyMaterial {
   /** The QR secret while pairing, and the shared secret otherwise. */
   secret: Uint8Array;
   transcriptHash: Uint8Array;
