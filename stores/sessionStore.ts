@@ -111,10 +111,16 @@ export function isSessionInProgress({ connectionState }: SessionState): boolean 
   return connectionState === 'live' || connectionState === 'reconnecting';
 }
 
-/** Clears the session. Home still confirms a recording that Disconnect stopped. */
+export function isCameraInSession(session: SessionState): boolean {
+  return session.role === 'camera' && isSessionInProgress(session);
+}
+
+/** Home confirms a recording that Disconnect stopped, and reports one that did not reach the gallery. */
+function isShownOnHome(notice: SessionNotice): boolean {
+  if (notice.kind !== 'recordingEnded') return false;
+  return notice.recording.endReason === 'link' || notice.recording.galleryUri === null;
+}
+
 export function resetSession(store: SessionStore): void {
-  const notices = store
-    .getState()
-    .notices.filter((notice) => notice.kind === 'recordingEnded' && notice.recording.endReason === 'link');
-  store.setState({ ...store.getInitialState(), notices });
+  store.setState({ ...store.getInitialState(), notices: store.getState().notices.filter(isShownOnHome) });
 }

@@ -8,9 +8,10 @@ import {
 } from '@/services/camera/recordingRules';
 import type { StatusWatcher } from '@/services/camera/StatusWatcher';
 import { TaskQueue } from '@/services/events/TaskQueue';
+import { getPlatformErrorCode } from '@/services/PlatformError';
 import type { ServiceContext } from '@/services/ServiceContext';
 import type { Recording, RecordingEndReason, RefusalReason } from '@/services/session/sessionTypes';
-import { addNotice, isSessionInProgress } from '@/stores/sessionStore';
+import { addNotice, isCameraInSession } from '@/stores/sessionStore';
 import { watchSelection } from '@/stores/watchSelection';
 
 const WATERMARK: Watermark = { text: 'Viewpair', fontSizeFraction: 0.04, marginFraction: 0.035, opacity: 0.8 };
@@ -61,6 +62,7 @@ export class Recorder {
         this.finishRecording(endReason, await camera.stopRecording());
       } catch (error) {
         logError('camera.stopRecording', error);
+        if (getPlatformErrorCode(error) === 'ERR_RECORDING_FAILED') await this.waitForQueuedEvents();
         this.finishRecording('error', null);
       }
     });
@@ -69,7 +71,7 @@ export class Recorder {
   async findRefusalReason(): Promise<RefusalReason | null> {
     await this.statusWatcher.refreshStatus();
     const session = this.context.stores.session.getState();
-    if (!isSessionInProgress(session) || session.captureState === 'interrupted') return 'unavailable';
+    if (!isCameraInSession(session) || session.captureState === 'interrupted') return 'unavailable';
     return this.statusWatcher.getProtectionReason(MIN_STORAGE_TO_START_MB);
   }
 
@@ -99,6 +101,11 @@ export class Recorder {
       takeNumber: this.activeRecording.takeNumber,
     });
     return true;
+  }
+
+  /** On iOS a rejection overtakes earlier events, such as the `onRecordingAborted` of a file that was just saved. */
+  private waitForQueuedEvents(): Promise<void> {
+    return new Promise((resolve) => this.context.platform.clock.startTimeout(0, resolve));
   }
 
   private protectRecording(): void {

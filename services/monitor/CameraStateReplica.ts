@@ -1,5 +1,6 @@
 import type { ServiceContext } from '@/services/ServiceContext';
 import type { ControlMessage, Payload } from '@/services/session/controlMessages';
+import type { Recording } from '@/services/session/sessionTypes';
 import { getProSource } from '@/services/session/shareEntitlement';
 import type { SoundCheck } from '@/services/session/SoundCheck';
 import { addNotice } from '@/stores/sessionStore';
@@ -35,8 +36,9 @@ export class CameraStateReplica {
         this.context.platform.haptics.playEffect('photo');
         return addNotice(session, { kind: 'photoSaved', thumbnailBase64: payload.thumbnailBase64 });
       case 'command.result':
-        if (payload.refusalReason !== null)
+        if (payload.refusalReason !== null) {
           addNotice(session, { kind: 'commandRefused', reason: payload.refusalReason });
+        }
     }
   }
 
@@ -57,6 +59,8 @@ export class CameraStateReplica {
     const { session } = this.context.stores;
     const nowMs = clock.getMonotonicMs();
     const wasRecording = session.getState().recordingPhase === 'recording';
+    // Before the phase changes, so that a running recording clears the alert about its predecessor.
+    if (lastRecording !== null) this.reportRecording(lastRecording);
     session.setState({
       recordingPhase: phase,
       recordingStartedAtMs: elapsedMs === null ? null : nowMs - elapsedMs,
@@ -65,9 +69,11 @@ export class CameraStateReplica {
       lastRecording,
     });
     if (wasRecording !== (phase === 'recording')) haptics.playEffect('record');
+  }
 
-    if (lastRecording === null || lastRecording.id === this.reportedRecordingId) return;
-    this.reportedRecordingId = lastRecording.id;
-    addNotice(session, { kind: 'recordingEnded', recording: lastRecording });
+  private reportRecording(recording: Recording): void {
+    if (recording.id === this.reportedRecordingId) return;
+    this.reportedRecordingId = recording.id;
+    addNotice(this.context.stores.session, { kind: 'recordingEnded', recording });
   }
 }

@@ -1,6 +1,7 @@
+import { PlatformError } from '@/services/PlatformError';
+import { watchSelection } from '@/stores/watchSelection';
 import { connectAndRecord, connectPhones, createPhones, ROUND_TRIP_MS, showPairingCode } from '@/test/connectPhones';
 import { restartPhone } from '@/test/createTestPhone';
-import { watchSelection } from '@/stores/watchSelection';
 
 describe('connecting', () => {
   test("passes through the spec's states on both phones", async () => {
@@ -30,6 +31,19 @@ describe('connecting', () => {
     await phones.clock.advanceUntilResolved(phones.monitor.controller.connectByCode(await showPairingCode(phones)));
 
     expect(phones.monitor.getSession().connectionState).toBe('live');
+  });
+
+  test('a monitor leaves its role when the session ends just before it joins', async () => {
+    const { camera, monitor, clock, network } = await connectPhones();
+    const { runtime, stores, getSession } = await restartPhone(monitor);
+    network.delayMs = 50;
+    stores.session.subscribe(({ connectionState }) => {
+      if (connectionState === 'authenticated') void camera.controller.disconnect();
+    });
+
+    await clock.advanceUntilResolved(runtime.monitorController.connectToPair(camera.deviceId));
+
+    expect([getSession().role, stores.connect.getState().failureReason]).toEqual([null, 'refused']);
   });
 
   test('a cancelled attempt leaves no stream open', async () => {
@@ -67,6 +81,20 @@ describe('a lost link', () => {
     await clock.advanceTime(2_000);
 
     expect(monitor.getSession().connectionState).toBe('live');
+  });
+
+  test("ends after 30 s although Android's Wi-Fi join dialog counts as leaving the foreground", async () => {
+    const { camera, monitor, clock } = await connectPhones({ transport: 'direct' });
+    jest.spyOn(monitor.networkPhone.directWifi, 'joinGroup').mockImplementation(async () => {
+      monitor.system.setForeground(false);
+      clock.startTimeout(2_000, () => monitor.system.setForeground(true));
+      throw new PlatformError('ERR_JOIN_FAILED', 'the user declined to join');
+    });
+
+    camera.networkPhone.setWifiEnabled(false);
+    await clock.advanceTime(60_000);
+
+    expect(monitor.getSession().connectionState).toBe('ended');
   });
 
   test('drops a command instead of queueing it', async () => {
@@ -142,6 +170,20 @@ describe('a recording that outlasts the retries', () => {
     ]);
   });
 
+  test('a suspended monitor reconnects although its overdue timers follow the foreground event', async () => {
+    const { monitor, clock, network } = await connectAndRecord();
+    monitor.system.setForeground(false);
+    monitor.launch.processClock.suspend();
+    network.makeStreamsHalfOpen();
+    await clock.advanceTime(120_000);
+
+    monitor.system.setForeground(true);
+    monitor.launch.processClock.resume();
+    await clock.advanceTime(1_000);
+
+    expect([monitor.getSession().connectionState, monitor.stores.video.getState().isStale]).toEqual(['live', false]);
+  });
+
   test('Reconnect reports a recording that ended in the meantime', async () => {
     const { camera, monitor, clock } = await loseLinkWhileRecording();
     camera.system.setStatus({ batteryPercent: 4 });
@@ -153,98 +195,51 @@ describe('a recording that outlasts the retries', () => {
   });
 });
 
-describe('a restarted app', () => {
+describe.each(['wifi', 'usb'] as const)('a restarted app over %s', (transport) => {
   test('the monitor rejoins a running recording in one tap', async () => {
-    const { camera, monitor, clock } = await connectAndRecord();
+    const { camera, monitor, clock } = await connectAndRecord({ transport });
 
     const relaunchedMonitor = await restartPhone(monitor);
     await clock.advanceUntilResolved(relaunchedMonitor.runtime.monitorController.connectToPair(camera.deviceId));
 
-    expect(relaunchedMonitor.getSession()).toMatchObject({ connectionState: 'live', recordingPhase: 'recording' });
+    expect(relaunchedMonitor.getSession()).toMatchObject({
+      connectionState: 'live',
+      recordingPhase: 'recording',
+      transport,
+    });
+  });
+
+  test('the monitor shows no alert about an earlier take while the next one is recording', async () => {
+    const { camera, monitor, clock } = await connectAndRecord({ transport });
+    camera.fakes.camera.abortRecording('interrupted');
+    monitor.controller.startRecording();
+    await clock.advanceTime(ROUND_TRIP_MS);
+
+    const relaunchedMonitor = await restartPhone(monitor);
+    await clock.advanceUntilResolved(relaunchedMonitor.runtime.monitorController.connectToPair(camera.deviceId));
+
+    expect(relaunchedMonitor.getSession().notices).toEqual([]);
+  });
+
+  test('"Start again" shows the picture of a restarted camera', async () => {
+    const { camera, monitor, clock } = await connectPhones({ transport });
+    const relaunchedCamera = await restartPhone(camera);
+    void relaunchedCamera.runtime.cameraController.openSetup();
+    await clock.advanceTime(10_000);
+
+    void monitor.controller.startAgain();
+    await clock.advanceTime(5_000);
+
+    expect([monitor.getSession().transport, monitor.stores.video.getState().isStale]).toEqual([transport, false]);
   });
 
   test('an automatic retry starts no session on a restarted camera', async () => {
-    const { camera, monitor, clock } = await connectPhones();
+    const { camera, monitor, clock } = await connectPhones({ transport });
 
     const relaunchedCamera = await restartPhone(camera);
     void relaunchedCamera.runtime.cameraController.openSetup();
     await clock.advanceTime(10_000);
 
     expect([relaunchedCamera.getSession().sessionId, monitor.getSession().endReason]).toEqual([null, 'cameraLeft']);
-  });
-});
-
-describe('Disconnect', () => {
-  test('on the monitor saves the recording with endReason "link" and confirms it', async () => {
-    const { monitor, clock } = await connectAndRecord();
-
-    monitor.controller.disconnect();
-    await clock.advanceTime(ROUND_TRIP_MS);
-
-    expect(monitor.getSession()).toMatchObject({
-      role: null,
-      notices: [{ recording: { endReason: 'link', galleryUri: 'gallery://videos/1' } }],
-    });
-  });
-
-  test('on the monitor leaves the camera listening', async () => {
-    const { camera, monitor, clock } = await connectPhones();
-    monitor.controller.disconnect();
-    await clock.advanceTime(ROUND_TRIP_MS);
-    expect(camera.getSession().endReason).toBe('monitorLeft');
-
-    await clock.advanceUntilResolved(monitor.controller.connectToPair(camera.deviceId));
-
-    expect(monitor.getSession().connectionState).toBe('live');
-  });
-
-  test('on the camera saves the recording and tells the monitor', async () => {
-    const { camera, monitor, clock } = await connectAndRecord();
-
-    void camera.controller.disconnect();
-    await clock.advanceTime(ROUND_TRIP_MS);
-
-    expect(monitor.getSession()).toMatchObject({ endReason: 'cameraLeft', lastRecording: { endReason: 'link' } });
-  });
-
-  test('on both phones leaves no timer, stream, listener or open camera', async () => {
-    const { camera, monitor, clock, network } = await connectAndRecord();
-
-    void camera.controller.disconnect();
-    await clock.advanceTime(ROUND_TRIP_MS);
-    monitor.controller.disconnect();
-    await clock.advanceTime(10_000);
-
-    expect([clock.timerCount, network.openStreamCount, network.openListenerCount]).toEqual([0, 0, 0]);
-    expect(camera.fakes.camera.isOpen).toBe(false);
-  });
-
-  test('restores the brightness and lets the screen sleep', async () => {
-    const { camera, clock } = await connectPhones();
-    camera.controller.setScreenOff(true);
-
-    await clock.advanceUntilResolved(camera.controller.disconnect());
-
-    expect(camera.system).toMatchObject({ isDimmed: false, keepAwakeTags: new Set() });
-  });
-});
-
-describe('Forget', () => {
-  test('on the monitor ends its session', async () => {
-    const { camera, monitor, clock } = await connectPhones();
-
-    await monitor.runtime.pairedDevices.forgetDevice(camera.deviceId);
-    await clock.advanceTime(ROUND_TRIP_MS);
-
-    expect([monitor.getSession().role, camera.getSession().endReason]).toEqual([null, 'monitorLeft']);
-  });
-
-  test('on the camera closes the link and refuses the retry', async () => {
-    const { camera, monitor, clock } = await connectPhones();
-
-    await camera.runtime.pairedDevices.forgetDevice(monitor.deviceId);
-    await clock.advanceTime(1_000);
-
-    expect(monitor.stores.connect.getState().failureReason).toBe('invalid');
   });
 });
