@@ -26,7 +26,7 @@ export class CameraChannel {
     private readonly replica: CameraStateReplica,
     private readonly listener: CameraChannelListener,
   ) {
-    this.settings = new SettingsCoalescer(context.stores.session, connection);
+    this.settings = new SettingsCoalescer(context, connection);
   }
 
   /** A `sessionId` resumes only that session. Null joins the camera's session, or starts one. */

@@ -1,18 +1,27 @@
 import type { CameraSettings } from '@/services/camera/cameraSettings';
+import type { ServiceContext } from '@/services/ServiceContext';
+import { RestartableTimer } from '@/services/time/RestartableTimer';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
-import type { SessionStore } from '@/stores/sessionStore';
+import { addNotice, type SessionStore } from '@/stores/sessionStore';
+
+/** Twice the time that a camera may take to reopen in another format. */
+const RESULT_TIMEOUT_MS = 10_000;
 
 /** Keeps one `settings.set` in flight, and shows the newest value until the camera has answered. */
 export class SettingsCoalescer {
+  private readonly store: SessionStore;
+  private readonly resultTimer: RestartableTimer;
   private confirmedSettings: CameraSettings;
   private inFlight: { seq: number; changes: Partial<CameraSettings> } | null = null;
   private queuedChanges: Partial<CameraSettings> | null = null;
 
   constructor(
-    private readonly store: SessionStore,
+    { platform, stores }: ServiceContext,
     private readonly connection: PeerConnection,
   ) {
-    this.confirmedSettings = store.getState().settings;
+    this.store = stores.session;
+    this.resultTimer = new RestartableTimer(platform.clock);
+    this.confirmedSettings = this.store.getState().settings;
   }
 
   changeSettings(changes: Partial<CameraSettings>): void {
@@ -27,12 +36,14 @@ export class SettingsCoalescer {
 
   completeCommand(commandSeq: number): void {
     if (this.inFlight?.seq !== commandSeq) return;
+    this.resultTimer.cancel();
     this.inFlight = null;
     this.sendQueuedChanges();
   }
 
   /** Commands are never queued across a lost link. */
   discardChanges(): void {
+    this.resultTimer.cancel();
     this.inFlight = null;
     this.queuedChanges = null;
     this.showSettings();
@@ -42,9 +53,16 @@ export class SettingsCoalescer {
     if (this.inFlight === null && this.queuedChanges !== null) {
       const changes = this.queuedChanges;
       this.queuedChanges = null;
-      this.inFlight = { seq: this.connection.sendMessage({ type: 'settings.set', payload: changes }), changes };
+      const seq = this.connection.sendMessage({ type: 'settings.set', payload: changes });
+      this.inFlight = { seq, changes };
+      this.resultTimer.restart(RESULT_TIMEOUT_MS, () => this.failCommand(seq));
     }
     this.showSettings();
+  }
+
+  private failCommand(commandSeq: number): void {
+    addNotice(this.store, { kind: 'commandRefused', reason: 'failed' });
+    this.completeCommand(commandSeq);
   }
 
   private showSettings(): void {
