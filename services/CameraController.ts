@@ -73,12 +73,13 @@ export class CameraController {
   async openSetup(): Promise<void> {
     const { session, prefs } = this.context.stores;
     const { role, connectionState } = session.getState();
+    // The ended session may have used another transport than the selected one.
+    const transport = prefs.getState().app.cameraTransport;
     if (role === 'camera' && connectionState === 'ended') {
-      session.setState({ connectionState: 'advertising', sessionId: null, endReason: null, notices: [] });
+      session.setState({ connectionState: 'advertising', transport, sessionId: null, endReason: null, notices: [] });
     }
     if (role !== null) return;
 
-    const transport = prefs.getState().app.cameraTransport;
     session.setState({ ...session.getInitialState(), role: 'camera', connectionState: 'advertising', transport });
     this.settings.resetToDefaults();
     this.statusWatcher.start();

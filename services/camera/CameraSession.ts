@@ -10,7 +10,7 @@ import type { SessionEndReason } from '@/services/session/sessionTypes';
 import { getProSource } from '@/services/session/shareEntitlement';
 import { RestartableTimer } from '@/services/time/RestartableTimer';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
-import { isSessionInProgress, type SessionStore } from '@/stores/sessionStore';
+import { isCameraInSession, type SessionStore } from '@/stores/sessionStore';
 import { watchSelection } from '@/stores/watchSelection';
 
 /** Begins, resumes and ends sessions on the camera, which decides their tier and their free deadline. */
@@ -57,8 +57,9 @@ export class CameraSession {
       onClose: () => this.handleClose(),
     });
     this.channel = channel;
-    if (this.store.getState().connectionState === 'advertising')
+    if (this.store.getState().connectionState === 'advertising') {
       this.store.setState({ connectionState: 'authenticated' });
+    }
     channel.open();
   }
 
@@ -85,8 +86,7 @@ export class CameraSession {
   }
 
   private isInProgress(): boolean {
-    const session = this.store.getState();
-    return session.role === 'camera' && isSessionInProgress(session);
+    return isCameraInSession(this.store.getState());
   }
 
   private answerRequest(channel: MonitorChannel, requestedSessionId: string | null): void {

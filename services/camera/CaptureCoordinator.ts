@@ -7,7 +7,7 @@ import type { ServiceContext } from '@/services/ServiceContext';
 import type { CaptureState } from '@/services/session/sessionTypes';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
 import type { StreamFormat } from '@/services/video/VideoSource';
-import { isSessionInProgress, type SessionState } from '@/stores/sessionStore';
+import { isCameraInSession, type SessionState } from '@/stores/sessionStore';
 import { watchSelection } from '@/stores/watchSelection';
 
 const CAMERA_PREVIEW_SHORT_SIDE_PX = 720;
@@ -29,6 +29,7 @@ export class CaptureCoordinator {
   private readonly sensor: SensorControl;
   private readonly previewStream: PreviewStream;
   private connection: PeerConnection | null = null;
+  private queuedSynchronization: Promise<boolean> | null = null;
 
   constructor(private readonly context: ServiceContext) {
     const { camera, screenCapture } = context.platform;
@@ -42,7 +43,7 @@ export class CaptureCoordinator {
     watchSelection(
       session,
       (state) => [
-        isSessionInProgress(state),
+        isCameraInSession(state),
         state.captureState,
         state.settings,
         state.proActive,
@@ -64,36 +65,48 @@ export class CaptureCoordinator {
   setPaused(reason: PauseReason, isPaused: boolean): void {
     if (isPaused) this.pauseReasons.add(reason);
     else this.pauseReasons.delete(reason);
-    const { session } = this.context.stores;
-    const captureState = PAUSE_REASONS.find((candidate) => this.pauseReasons.has(candidate)) ?? 'active';
-    if (session.getState().role === 'camera') session.setState({ captureState });
+    this.publishCaptureState();
   }
 
   clearPauseReasons(): void {
     this.pauseReasons.clear();
+    this.publishCaptureState();
   }
 
   /** Resolves with false when the camera is not capturing with the current settings. Never rejects. */
   synchronizeHardware(): Promise<boolean> {
-    return this.runExclusively(async (isSensorReady) => isSensorReady);
+    // Callers share a pass that has not begun, because each pass can take seconds while the camera fails to open.
+    this.queuedSynchronization ??= this.hardwareQueue.enqueue(() => {
+      this.queuedSynchronization = null;
+      return this.applySessionState();
+    });
+    return this.queuedSynchronization;
   }
 
   /** Synchronizes the hardware, then runs `task` before any further change reaches it. */
   runExclusively<Result>(task: (isSensorReady: boolean) => Promise<Result>): Promise<Result> {
-    return this.hardwareQueue.enqueue(async () => {
-      const isSensorSynchronized = await this.tryOperation('synchronizeSensor', () => this.synchronizeSensor());
-      const isStreamSynchronized = await this.tryOperation('synchronizeStream', () => this.synchronizeStream());
-      this.setPaused('failed', !isSensorSynchronized || !isStreamSynchronized);
-      return task(this.sensor.isReady);
-    });
+    return this.hardwareQueue.enqueue(async () => task(await this.applySessionState()));
+  }
+
+  private publishCaptureState(): void {
+    const { session } = this.context.stores;
+    const captureState = PAUSE_REASONS.find((reason) => this.pauseReasons.has(reason)) ?? 'active';
+    if (session.getState().role === 'camera') session.setState({ captureState });
+  }
+
+  private async applySessionState(): Promise<boolean> {
+    const isSensorSynchronized = await this.tryOperation('synchronizeSensor', () => this.synchronizeSensor());
+    const isStreamSynchronized = await this.tryOperation('synchronizeStream', () => this.synchronizeStream());
+    this.setPaused('failed', !isSensorSynchronized || !isStreamSynchronized);
+    return this.sensor.isReady;
   }
 
   private async synchronizeSensor(): Promise<void> {
     const session = this.context.stores.session.getState();
     const { mode, settings, recordingPhase } = session;
     const isRecording = recordingPhase === 'recording' || recordingPhase === 'saving';
-    const isWatched = isSessionInProgress(session) && !this.pauseReasons.has('resting');
-    if (mode === 'camera' && (isWatched || isRecording)) return this.sensor.applySettings(settings, isRecording);
+    const needsPreview = isCameraInSession(session) && !this.pauseReasons.has('resting');
+    if (mode === 'camera' && (needsPreview || isRecording)) return this.sensor.applySettings(settings, isRecording);
 
     // A stopped camera does not report the end of an interruption.
     this.setPaused('interrupted', false);

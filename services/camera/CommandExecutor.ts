@@ -11,7 +11,7 @@ import { getPlatformErrorCode } from '@/services/PlatformError';
 import type { ServiceContext } from '@/services/ServiceContext';
 import type { Command } from '@/services/session/controlMessages';
 import type { CountdownAction, RefusalReason } from '@/services/session/sessionTypes';
-import { isSessionInProgress } from '@/stores/sessionStore';
+import { isCameraInSession } from '@/stores/sessionStore';
 
 /** Carries out commands on the camera, and lets it rest when none arrives. */
 export class CommandExecutor {
@@ -68,8 +68,7 @@ export class CommandExecutor {
 
   private canRest(): boolean {
     const session = this.context.stores.session.getState();
-    const isFilming = session.role === 'camera' && session.mode === 'camera' && isSessionInProgress(session);
-    return isFilming && session.recordingPhase === 'idle';
+    return isCameraInSession(session) && session.mode === 'camera' && session.recordingPhase === 'idle';
   }
 
   private async startRecording(): Promise<RefusalReason | null> {

@@ -1,4 +1,5 @@
 import type { NotificationText } from '@/services/camera/CameraDevice';
+import type { CameraCapabilities } from '@/services/camera/cameraSettings';
 import type { PermissionName } from '@/services/device/Permissions';
 import { TaskQueue } from '@/services/events/TaskQueue';
 import type { Localization } from '@/services/i18n/Localization';
@@ -10,10 +11,16 @@ import type { SourcePreparation } from '@/stores/cameraRoleStore';
 /** Gallery access is settled here, so that no recording ends with nowhere to go. */
 const CAMERA_MODE_PERMISSIONS: PermissionName[] = ['camera', 'microphone', 'gallery'];
 
+interface OpenSource {
+  /** Null for the screen. */
+  capabilities: CameraCapabilities | null;
+  close(): Promise<void>;
+}
+
 /** Obtains permissions and consent, and holds the camera or the screen open for the whole camera role. */
 export class SourcePreparer {
   private readonly queue = new TaskQueue();
-  private openSource: { close(): Promise<void> } | null = null;
+  private openSource: OpenSource | null = null;
   /** Identifies the newest request. An older one that a system prompt delayed must not change the state. */
   private requestCount = 0;
 
@@ -30,6 +37,7 @@ export class SourcePreparer {
       if (requestNumber !== this.requestCount) return false;
       const preparation = await this.tryOpenSource(mode);
       if (requestNumber !== this.requestCount) return false;
+      this.context.stores.session.setState({ capabilities: this.openSource?.capabilities ?? null });
       this.context.stores.cameraRole.setState({ preparation });
       return preparation.status === 'ready';
     });
@@ -42,7 +50,6 @@ export class SourcePreparer {
       const source = this.openSource;
       if (source === null) return;
       this.openSource = null;
-      this.context.stores.session.setState({ capabilities: null });
       await source.close().catch((error: unknown) => this.context.platform.logError('source.close', error));
     });
   }
@@ -66,7 +73,7 @@ export class SourcePreparer {
 
   private async openCamera(): Promise<SourcePreparation> {
     const { camera, permissions, deviceInfo } = this.context.platform;
-    const { prefs, session } = this.context.stores;
+    const { prefs } = this.context.stores;
     for (const permission of CAMERA_MODE_PERMISSIONS) {
       if ((await permissions.request(permission)) !== 'granted') return { status: 'permissionDenied', permission };
     }
@@ -74,8 +81,7 @@ export class SourcePreparer {
       return { status: 'storageConsentRequired' };
     }
     const capabilities = await camera.open(await this.prepareNotification('camera'));
-    this.openSource = camera;
-    session.setState({ capabilities });
+    this.openSource = { capabilities, close: () => camera.close() };
     return { status: 'ready' };
   }
 
@@ -83,7 +89,7 @@ export class SourcePreparer {
     const { screenCapture } = this.context.platform;
     if (!screenCapture.isSupported) return { status: 'mirroringUnsupported' };
     await screenCapture.open(await this.prepareNotification('mirror'));
-    this.openSource = screenCapture;
+    this.openSource = { capabilities: null, close: () => screenCapture.close() };
     return { status: 'ready' };
   }
 

@@ -23,8 +23,9 @@ export class StatePublisher {
         () => this.sendAudioInput(),
       ),
       audio.subscribe(({ level }, previous) => {
-        if (level !== null && level !== previous.level)
+        if (level !== null && level !== previous.level) {
           this.connection.sendMessage({ type: 'audio.level', payload: level });
+        }
       }),
     );
     this.publishSelection(
@@ -109,7 +110,8 @@ export class StatePublisher {
   private sendAudioInput(): void {
     const { input, warning } = this.context.stores.audio.getState();
     // Null means "interrupted" on the link, so an input that is not known yet is not sent.
-    if (input !== null || warning === 'interrupted')
+    if (input !== null || warning === 'interrupted') {
       this.connection.sendMessage({ type: 'audio.input', payload: { input } });
+    }
   }
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 export const RESOLUTIONS = ['720p', '1080p', '4K'] as const;
 export const FRAME_RATES = [24, 30, 60] as const;
-export const TIMER_DURATIONS_SEC = [0, 3, 10] as const;
+const TIMER_DURATIONS_SEC = [0, 3, 10] as const;
 
 export const captureFormatSchema = z.object({ resolution: z.enum(RESOLUTIONS), fps: z.literal(FRAME_RATES) });
 export type CaptureFormat = z.infer<typeof captureFormatSchema>;

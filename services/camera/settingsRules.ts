@@ -13,8 +13,8 @@ const NS_PER_SEC = 1e9;
 const THROTTLED_FPS = 30;
 const FALLBACK_ISO = 100;
 const FOCUS_RANGE: ValueRange = { min: 0, max: 1 };
-export const EV_BIAS_RANGE: ValueRange = { min: -2, max: 2 };
-export const WB_KELVIN_RANGE: ValueRange = { min: 2500, max: 8000 };
+const EV_BIAS_RANGE: ValueRange = { min: -2, max: 2 };
+const WB_KELVIN_RANGE: ValueRange = { min: 2500, max: 8000 };
 
 type GatedSetting = Exclude<keyof CameraSettings, 'resolution'>;
 
@@ -57,7 +57,7 @@ export function mergeSettings(
   return merged;
 }
 
-export function clampToRange(value: number, { min, max }: ValueRange): number {
+function clampToRange(value: number, { min, max }: ValueRange): number {
   return Math.min(Math.max(value, min), max);
 }
 
@@ -67,7 +67,7 @@ function clampManualValue(value: number | null, cameraRange: ValueRange | null, 
   return clampToRange(clampToRange(value, appRange ?? cameraRange), cameraRange);
 }
 
-export interface SettingsLimits {
+interface SettingsLimits {
   capabilities: CameraCapabilities;
   isPro: boolean;
   isThrottled: boolean;

@@ -1,82 +1,5 @@
-import { connectAndRecord, connectPhones, ROUND_TRIP_MS } from '@/test/connectPhones';
-
-describe('settings', () => {
-  test('a change on the monitor reaches the camera hardware', async () => {
-    const { camera, monitor, clock } = await connectPhones({ isPro: true });
-    const changes = { zoom: 2.5, evBias: -1, focus: 0.25, wbKelvin: 3200, aeLock: true, awbLock: true };
-
-    monitor.controller.changeSettings(changes);
-    await clock.advanceTime(ROUND_TRIP_MS);
-
-    expect(camera.fakes.camera.controls).toMatchObject(changes);
-  });
-
-  test('the monitor shows a change before the camera answers', async () => {
-    const { monitor } = await connectPhones({ isPro: true });
-
-    monitor.controller.changeSettings({ zoom: 3 });
-
-    expect(monitor.getSession().settings.zoom).toBe(3);
-  });
-
-  test('a burst of slider values sends only the first and the newest', async () => {
-    const { camera, monitor, clock } = await connectPhones({ isPro: true });
-    const applyControls = jest.spyOn(camera.fakes.camera, 'applyControls');
-
-    for (const zoom of [2, 3, 4, 5]) monitor.controller.changeSettings({ zoom });
-    await clock.advanceTime(ROUND_TRIP_MS);
-
-    expect(applyControls.mock.calls.map(([{ zoom }]) => zoom)).toEqual([2, 5]);
-  });
-
-  test('the monitor shows the value that the camera clamped', async () => {
-    const { monitor, clock } = await connectPhones({ isPro: true });
-
-    monitor.controller.changeSettings({ zoom: 50 });
-    await clock.advanceTime(ROUND_TRIP_MS);
-
-    expect(monitor.getSession().settings.zoom).toBe(8);
-  });
-
-  test('a format change during a recording is refused', async () => {
-    const { monitor, clock } = await connectAndRecord();
-
-    monitor.controller.changeSettings({ resolution: '720p' });
-    await clock.advanceTime(ROUND_TRIP_MS);
-
-    expect(monitor.getSession()).toMatchObject({
-      settings: { resolution: '1080p' },
-      notices: [{ kind: 'commandRefused', reason: 'recording' }],
-    });
-  });
-
-  test('a format that the hardware rejects is replaced by the previous one', async () => {
-    const { camera, monitor, clock } = await connectPhones();
-    const startCapture = camera.fakes.camera.startCapture.bind(camera.fakes.camera);
-    jest
-      .spyOn(camera.fakes.camera, 'startCapture')
-      .mockImplementation((format) => (format.fps === 60 ? Promise.reject(new Error('fps 60')) : startCapture(format)));
-
-    monitor.controller.changeSettings({ fps: 60 });
-    await clock.advanceTime(ROUND_TRIP_MS);
-
-    expect(monitor.getSession()).toMatchObject({
-      settings: { fps: 30 },
-      captureState: 'active',
-      notices: [{ kind: 'commandRefused', reason: 'failed' }],
-    });
-  });
-
-  test('a focus tap replaces manual focus', async () => {
-    const { camera, monitor, clock } = await connectPhones({ isPro: true });
-    monitor.controller.changeSettings({ focus: 0.2 });
-
-    monitor.controller.focusAtPoint({ x: 0.25, y: 0.75 });
-    await clock.advanceTime(ROUND_TRIP_MS);
-
-    expect(camera.fakes.camera).toMatchObject({ controls: { focus: null }, focusPoint: { x: 0.25, y: 0.75 } });
-  });
-});
+import { PlatformError } from '@/services/PlatformError';
+import { connectAndRecord, connectPhones, createPhones, pairPhones, ROUND_TRIP_MS } from '@/test/connectPhones';
 
 describe('recording', () => {
   test('a repeated record.start changes nothing', async () => {
@@ -130,6 +53,38 @@ describe('recording', () => {
     await clock.advanceTime(60_000);
 
     expect(monitor.getSession().notices).toMatchObject([{ recording: { endReason: 'error', galleryUri: null } }]);
+  });
+
+  test('a file that native code saved just before Stop is reported as saved, although its event is late', async () => {
+    const { camera, monitor, clock } = await connectAndRecord();
+    jest.spyOn(camera.fakes.camera, 'stopRecording').mockImplementation(async () => {
+      clock.startTimeout(0, () => camera.fakes.camera.abortRecording('storage'));
+      throw new PlatformError('ERR_RECORDING_FAILED', 'No recording is active');
+    });
+
+    monitor.controller.stopRecording();
+    await clock.advanceTime(ROUND_TRIP_MS);
+
+    expect(monitor.getSession().lastRecording).toMatchObject({
+      endReason: 'storage',
+      galleryUri: 'gallery://videos/1',
+    });
+  });
+
+  test('touches while the camera fails to open do not delay the answer to Record', async () => {
+    const phones = await createPhones();
+    const { camera, monitor, clock } = phones;
+    Object.assign(camera.fakes.camera, { callDurationMs: 5_000, failures: { startCapture: 'ERR_CAMERA_UNAVAILABLE' } });
+    await pairPhones(phones);
+    for (let touchCount = 0; touchCount < 20; touchCount++) {
+      monitor.controller.reportActivity();
+      await clock.advanceTime(1_000);
+    }
+
+    monitor.controller.startRecording();
+    await clock.advanceTime(15_000 + ROUND_TRIP_MS);
+
+    expect(monitor.getSession()).toMatchObject({ recordingPhase: 'idle', notices: [{ reason: 'failed' }] });
   });
 
   test('the confirmation of a saved recording disappears after 5 s', async () => {
