@@ -1,6 +1,8 @@
 import { createPhones, pairPhones } from '@/test/connectPhones';
 import { restartPhone, type TestPhone } from '@/test/createTestPhone';
 import type { FaultAction, Scenario } from '@/test/simulation/faultSteps';
+import { findDisagreements } from '@/test/simulation/findDisagreements';
+import { FreeLimitAudit } from '@/test/simulation/FreeLimitAudit';
 import { RecordingAudit } from '@/test/simulation/RecordingAudit';
 
 type Role = 'camera' | 'monitor';
@@ -10,13 +12,14 @@ const RECOVERY_ROUND_MS = 12_000;
 const MAX_RECOVERY_ROUND_COUNT = 4;
 
 class FaultSimulation {
-  readonly audit: RecordingAudit;
+  readonly recordingAudit: RecordingAudit;
+  readonly freeLimitAudit = new FreeLimitAudit();
 
   constructor(
     private readonly phones: Record<Role, TestPhone>,
     private readonly scenario: Scenario,
   ) {
-    this.audit = new RecordingAudit(phones.camera.clock);
+    this.recordingAudit = new RecordingAudit(phones.camera.clock);
     this.prepareCamera();
   }
 
@@ -25,7 +28,7 @@ class FaultSimulation {
     const { network, clock } = camera;
     switch (action.kind) {
       case 'command':
-        if (action.name === 'stopRecording' || action.name === 'retakeRecording') this.audit.addCause('user');
+        if (action.name === 'stopRecording' || action.name === 'retakeRecording') this.recordingAudit.addCause('user');
         return monitor.runtime.monitorController[action.name]();
       case 'settings':
         return monitor.runtime.monitorController.changeSettings(action.changes);
@@ -39,7 +42,7 @@ class FaultSimulation {
         this.setLinkAvailable(action.role, false);
         return void clock.startTimeout(action.durationMs, () => this.setLinkAvailable(action.role, true));
       case 'status':
-        this.audit.addStatusCauses(camera);
+        this.recordingAudit.addStatusCauses(camera);
         return camera.system.setStatus(action.changes);
       case 'failCall':
         camera.fakes.camera.failures = { [action.method]: 'ERR_UNEXPECTED' };
@@ -48,20 +51,22 @@ class FaultSimulation {
         camera.fakes.camera.failures = {};
         return;
       case 'interruption':
-        if (action.isInterrupted) this.audit.addCause('interrupted');
+        if (action.isInterrupted) this.recordingAudit.addCause('interrupted');
         return camera.fakes.camera.setInterrupted(action.isInterrupted);
       case 'recorderError':
-        this.audit.addCause('error');
+        this.recordingAudit.addCause('error');
         return camera.fakes.camera.abortRecording('error');
       case 'restart':
         return this.restartApp(action.role);
+      case 'suspension':
+        return this.suspendApp(action);
       case 'disconnect':
-        this.audit.addCause('link');
+        this.recordingAudit.addCause('link');
         return void (
           action.role === 'camera' ? camera.runtime.cameraController : monitor.runtime.monitorController
         ).disconnect();
       case 'purchase':
-        this.audit.hasPurchase = true;
+        this.freeLimitAudit.hasPurchase = true;
         return void this.phones[action.role].runtime.entitlements.purchase('lifetime');
       case 'foreground':
         return this.phones[action.role].system.setForeground(true);
@@ -94,10 +99,28 @@ class FaultSimulation {
 
   async restartApp(role: Role) {
     const phone = this.phones[role];
-    this.audit.checkNativeCalls(phone);
+    this.recordingAudit.checkNativeCalls(phone);
     this.phones[role] = await restartPhone(phone, { isPro: phone.stores.entitlement.getState().pro });
     this.setLinkAvailable(role, true);
     if (role === 'camera') this.prepareCamera();
+  }
+
+  /** As iOS does: it interrupts the camera, drops the link and delivers every overdue timer on the return. */
+  private async suspendApp({ role, durationMs, isForegroundEventFirst }: Extract<FaultAction, { kind: 'suspension' }>) {
+    const { clock, fakes, launch, system } = this.phones[role];
+    if (role === 'camera') this.recordingAudit.addCause('interrupted');
+    system.setForeground(false);
+    fakes.camera.setInterrupted(true);
+    this.setLinkAvailable(role, false);
+    launch.processClock.suspend();
+
+    await clock.advanceTime(durationMs);
+
+    this.setLinkAvailable(role, true);
+    if (isForegroundEventFirst) system.setForeground(true);
+    launch.processClock.resume();
+    if (!isForegroundEventFirst) system.setForeground(true);
+    fakes.camera.setInterrupted(false);
   }
 
   private prepareCamera() {
@@ -107,10 +130,11 @@ class FaultSimulation {
     const stopRecording = camera.stopRecording.bind(camera);
     camera.stopRecording = () =>
       stopRecording().catch((error) => {
-        this.audit.addCause('error');
+        this.recordingAudit.addCause('error');
         throw error;
       });
-    this.audit.watchCamera(this.phones.camera);
+    this.recordingAudit.watchCamera(this.phones.camera);
+    this.freeLimitAudit.watchCamera(this.phones.camera);
   }
 
   private setLinkAvailable(role: Role, isAvailable: boolean) {
@@ -127,27 +151,31 @@ class FaultSimulation {
   }
 }
 
-/** Plays `scenario` on two real controllers, and returns the audit of it. */
-export async function runScenario(scenario: Scenario): Promise<RecordingAudit> {
+/** Plays `scenario` on two real controllers, and returns the rules that they violated. */
+export async function runScenario(scenario: Scenario): Promise<string[]> {
   const pair = await createPhones();
   const { clock, network } = pair;
   network.delayMs = scenario.linkDelayMs;
   if (scenario.transport === 'usb') network.connectCable();
   const phones: Record<Role, TestPhone> = { camera: pair.camera, monitor: pair.monitor };
   const simulation = new FaultSimulation(phones, scenario);
+  const { recordingAudit, freeLimitAudit } = simulation;
   await pairPhones(pair, { transport: scenario.transport });
+  if (scenario.failsSaves) await simulation.runAction({ kind: 'failCall', method: 'stopRecording' });
   if (scenario.startsRecording) pair.monitor.controller.startRecording();
 
   for (const { action, waitMs } of scenario.steps) {
     await simulation.runAction(action);
     await clock.advanceTime(waitMs);
+    recordingAudit.checkProtection(phones.camera, waitMs);
   }
 
   await simulation.recoverFromFaults();
-  simulation.audit.checkAgreement(phones.camera, phones.monitor);
+  recordingAudit.checkProtection(phones.camera, RECOVERY_ROUND_MS);
+  const disagreements = findDisagreements(phones.camera, phones.monitor);
   // The launch recovers whatever a kill or a failed save left unfinished.
   await simulation.restartApp('camera');
   await clock.advanceTime(0);
-  simulation.audit.checkGallery(phones.camera);
-  return simulation.audit;
+  recordingAudit.checkGallery(phones.camera);
+  return [...recordingAudit.violations, ...freeLimitAudit.violations, ...disagreements];
 }

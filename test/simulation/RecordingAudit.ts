@@ -1,20 +1,14 @@
-import { isDeepStrictEqual } from 'node:util';
-
-import { cameraControlsSchema, DEFAULT_CAMERA_SETTINGS } from '@/services/camera/cameraSettings';
 import type { RecordingEndReason } from '@/services/session/sessionTypes';
 import { watchSelection } from '@/stores/watchSelection';
 import type { TestPhone } from '@/test/createTestPhone';
 import type { FakeClock } from '@/test/FakeClock';
 
-/** A cause that ended this long before a recording began can still stop it, through queued native calls. */
+/** The longest time from a cause to its stop, through the status poll and queued native calls. */
 const CAUSE_DELAY_MS = 3_000;
-const AUTOMATIC_CONTROLS = cameraControlsSchema.parse(DEFAULT_CAMERA_SETTINGS);
 
-/** Checks what the camera does against what the simulation did to it. */
+/** Checks how each recording ends against what the simulation did to the camera. */
 export class RecordingAudit {
   readonly violations: string[] = [];
-  readonly endReasons: RecordingEndReason[] = [];
-  hasPurchase = false;
   private readonly lastCauseTimesMs = new Map<RecordingEndReason, number>();
 
   constructor(private readonly clock: FakeClock) {}
@@ -37,10 +31,20 @@ export class RecordingAudit {
       (session) => session.recordingPhase,
       (phase, previousPhase) => {
         if (phase === 'starting') requestedAtMs = this.clock.getMonotonicMs();
-        if (phase === 'idle' && previousPhase !== 'starting') this.checkEndReason(camera, requestedAtMs);
+        if (phase !== 'idle' || previousPhase === 'starting') return;
+        this.checkEndReason(camera, requestedAtMs);
+        this.checkReportedFile(camera);
       },
     );
-    camera.stores.session.subscribe(() => this.checkFreeLimits(camera));
+  }
+
+  /** Call it when the camera's status has not changed for `unchangedMs`. */
+  checkProtection({ fakes, system: { status } }: TestPhone, unchangedMs: number) {
+    const isBatteryEmpty = status.batteryPercent! <= 5 && !status.isCharging;
+    const mustStop = status.thermalLevel === 3 || status.storageFreeMb < 200 || isBatteryEmpty;
+    if (mustStop && unchangedMs >= CAUSE_DELAY_MS && fakes.camera.isRecording) {
+      this.violations.push(`a recording continues at ${JSON.stringify(status)}`);
+    }
   }
 
   checkGallery({ gallery }: TestPhone) {
@@ -48,29 +52,6 @@ export class RecordingAudit {
     const isComplete =
       savedUris.length === gallery.startedRecordingCount && new Set(savedUris).size === savedUris.length;
     if (!isComplete) this.violations.push(`${gallery.startedRecordingCount} recordings were saved as [${savedUris}]`);
-  }
-
-  checkAgreement(camera: TestPhone, monitor: TestPhone) {
-    const [cameraSession, monitorSession] = [camera.getSession(), monitor.getSession()];
-    const fields = [
-      'connectionState',
-      'sessionId',
-      'proActive',
-      'settings',
-      'recordingPhase',
-      'takeNumber',
-      'lastRecording',
-    ] as const;
-    for (const field of fields) {
-      if (isDeepStrictEqual(cameraSession[field], monitorSession[field])) continue;
-      this.violations.push(`${field} differs: ${JSON.stringify([cameraSession[field], monitorSession[field]])}`);
-    }
-    for (const field of ['recordingStartedAtMs', 'freeEndsAtMs'] as const) {
-      const differenceMs = (monitorSession[field] ?? 0) - (cameraSession[field] ?? 0);
-      if (Math.abs(differenceMs) > 500) this.violations.push(`${field} differs by ${differenceMs} ms`);
-    }
-    if (monitorSession.connectionState !== 'live') this.violations.push(`monitor is ${monitorSession.connectionState}`);
-    if (monitor.stores.video.getState().isStale) this.violations.push('the picture is stale after reconnecting');
   }
 
   checkNativeCalls({ fakes }: TestPhone) {
@@ -82,25 +63,15 @@ export class RecordingAudit {
     const { endReason } = lastRecording!;
     this.addStatusCauses(camera);
     if (freeEndsAtMs !== null && this.clock.getMonotonicMs() >= freeEndsAtMs) this.addCause('limit');
-    this.endReasons.push(endReason);
     const hasCause = (this.lastCauseTimesMs.get(endReason) ?? -Infinity) >= requestedAtMs - CAUSE_DELAY_MS;
     if (!hasCause) this.violations.push(`endReason ${endReason} has no cause`);
   }
 
-  private checkFreeLimits({ fakes, gallery, getSession }: TestPhone) {
-    if (this.hasPurchase) return;
-    const { controls, captureFormat } = fakes.camera;
-    const { proActive, countdown, connectionState, freeEndsAtMs } = getSession();
-    const proFeatures = {
-      proActive,
-      timer: countdown !== null,
-      resolution4K: captureFormat?.resolution === '4K',
-      manualControls: controls !== null && !isDeepStrictEqual(controls, AUTOMATIC_CONTROLS),
-      noWatermark: gallery.videos.some((video) => !video.isWatermarked),
-      noTimeLimit: connectionState === 'live' && this.clock.getMonotonicMs() > (freeEndsAtMs ?? -1),
-    };
-    for (const [name, isActive] of Object.entries(proFeatures)) {
-      if (isActive) this.violations.push(`a free session has ${name}`);
-    }
+  private checkReportedFile({ fakes, gallery, getSession }: TestPhone) {
+    const reportedUri = getSession().lastRecording!.galleryUri;
+    const fileUri = `gallery://videos/${gallery.startedRecordingCount}`;
+    const expectedUri = gallery.videos.some(({ galleryUri }) => galleryUri === fileUri) ? fileUri : null;
+    if (reportedUri !== expectedUri) this.violations.push(`galleryUri is ${reportedUri} instead of ${expectedUri}`);
+    if (fakes.camera.isRecording) this.violations.push(`${fileUri} is still open after its recording ended`);
   }
 }

@@ -63,6 +63,13 @@ const nativeFault = fc.oneof(
 
 const userEvent = fc.record({ kind: fc.constantFrom('restart', 'disconnect', 'purchase', 'foreground'), role });
 
+const suspension = fc.record({
+  kind: fc.constant('suspension'),
+  role,
+  durationMs: fc.constantFrom(2_000, 40_000),
+  isForegroundEventFirst: fc.boolean(),
+});
+
 /** Short waits overlap a step with the previous one's messages and native calls. */
 const waitMs = fc.oneof(fc.nat(60), fc.nat(600), fc.nat(5_000));
 
@@ -73,6 +80,7 @@ const action = fc.oneof(
   { weight: 8, arbitrary: statusChange },
   { weight: 6, arbitrary: nativeFault },
   { weight: 6, arbitrary: userEvent },
+  { weight: 2, arbitrary: suspension },
   { weight: 10, arbitrary: fc.record({ kind: fc.constant('reconnect') }) },
   { weight: 1, arbitrary: fc.record({ kind: fc.constant('approachDeadline'), remainingMs: fc.nat(3_000) }) },
 );
@@ -82,6 +90,7 @@ export const scenarioArbitrary = fc.record({
   linkDelayMs: fc.constantFrom(0, 5, 40),
   callDurationMs: fc.constantFrom(0, 20, 300),
   startsRecording: fc.constantFrom(true, true, true, false),
+  failsSaves: fc.constantFrom(false, false, false, true),
   steps: fc.array(fc.record({ action, waitMs }), { minLength: 1, maxLength: 25, size: 'max' }),
 });
 

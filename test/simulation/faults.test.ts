@@ -12,8 +12,7 @@ test(
   () =>
     fc.assert(
       fc.asyncProperty(scenarioArbitrary, async (scenario) => {
-        const audit = await runScenario(scenario);
-        expect(audit.violations).toEqual([]);
+        expect(await runScenario(scenario)).toEqual([]);
       }),
       { numRuns: SEQUENCE_COUNT, seed: SEED, includeErrorInReport: true },
     ),

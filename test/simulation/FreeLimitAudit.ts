@@ -1,0 +1,42 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { cameraControlsSchema, DEFAULT_CAMERA_SETTINGS } from '@/services/camera/cameraSettings';
+import { watchSelection } from '@/stores/watchSelection';
+import type { TestPhone } from '@/test/createTestPhone';
+
+const FREE_SESSION_MS = 600_000;
+const AUTOMATIC_CONTROLS = cameraControlsSchema.parse(DEFAULT_CAMERA_SETTINGS);
+
+/** Checks that the camera grants no Pro feature before a purchase. */
+export class FreeLimitAudit {
+  readonly violations = new Set<string>();
+  hasPurchase = false;
+  private expectedDeadlineMs = 0;
+
+  watchCamera(camera: TestPhone) {
+    watchSelection(
+      camera.stores.session,
+      (session) => session.sessionId,
+      () => (this.expectedDeadlineMs = camera.clock.getMonotonicMs() + FREE_SESSION_MS),
+    );
+    camera.stores.session.subscribe(() => this.checkFeatures(camera));
+  }
+
+  private checkFeatures({ clock, fakes, gallery, getSession }: TestPhone) {
+    if (this.hasPurchase) return;
+    const { controls, captureFormat } = fakes.camera;
+    const { proActive, countdown, connectionState, freeEndsAtMs } = getSession();
+    const proFeatures = {
+      proActive,
+      timer: countdown !== null,
+      resolution4K: captureFormat?.resolution === '4K',
+      manualControls: controls !== null && !isDeepStrictEqual(controls, AUTOMATIC_CONTROLS),
+      noWatermark: gallery.videos.some((video) => !video.isWatermarked),
+      movedDeadline: connectionState === 'live' && freeEndsAtMs !== this.expectedDeadlineMs,
+      noTimeLimit: connectionState === 'live' && clock.getMonotonicMs() > this.expectedDeadlineMs,
+    };
+    for (const [name, isActive] of Object.entries(proFeatures)) {
+      if (isActive) this.violations.add(`a free session has ${name}`);
+    }
+  }
+}
