@@ -1,4 +1,6 @@
+import { getActiveOverlays } from '@/services/overlays/activeOverlays';
 import { connectAndRecord, connectPhones, createPhones, ROUND_TRIP_MS, showPairingCode } from '@/test/connectPhones';
+import { nodeCipher } from '@/test/network/nodeCipher';
 
 describe('acceptance 1: pairing', () => {
   test('draws the live picture within 5 s of the scan', async () => {
@@ -106,20 +108,41 @@ describe('acceptance 5: Pro sharing', () => {
 });
 
 describe('acceptance 8: clean overlays', () => {
-  async function recordCameraCalls(overlays: { grid: boolean; zebra: boolean }) {
-    const { camera, monitor, clock } = await connectPhones({ isPro: true });
-    const methods = ['startCapture', 'applyControls', 'startRecording'] as const;
-    const spies = methods.map((method) => jest.spyOn(camera.fakes.camera, method));
+  /** Records for 5 s, and returns the saved file with every message that the camera received since pairing. */
+  async function recordWithOverlays(overlays: { grid: boolean; zebra: boolean }) {
+    const cipher = { ...nodeCipher, decrypt: jest.fn(nodeCipher.decrypt) };
+    const { camera, monitor, clock } = await connectPhones({ isPro: true, camera: { overrides: { cipher } } });
+    cipher.decrypt.mockClear();
+
     await monitor.runtime.preferences.updateSection('overlays', overlays);
     monitor.controller.startRecording();
     await clock.advanceTime(5_000);
-    return spies.flatMap((spy) => spy.mock.calls.flat());
+    monitor.controller.stopRecording();
+    await clock.advanceTime(ROUND_TRIP_MS);
+
+    const messages = cipher.decrypt.mock.results.map(({ value }) => JSON.parse(Buffer.from(value).toString()));
+    return { monitor, messages, videos: camera.gallery.videos };
   }
 
-  test('the grid and zebra send nothing to the recorder', async () => {
-    const calls = await recordCameraCalls({ grid: true, zebra: true });
+  test('the grid and zebra are active on the monitor', async () => {
+    const { monitor } = await recordWithOverlays({ grid: true, zebra: true });
 
-    expect(calls).toEqual([{ videoBitrateBps: 16_000_000, watermark: null }]);
+    const overlays = getActiveOverlays(monitor.stores.prefs.getState().overlays, monitor.getSession().proActive);
+    expect(overlays).toMatchObject({ grid: true, zebra: true });
+  });
+
+  test('the camera receives the same messages with and without them', async () => {
+    const withOverlays = await recordWithOverlays({ grid: true, zebra: true });
+    const withoutOverlays = await recordWithOverlays({ grid: false, zebra: false });
+
+    expect(withOverlays.messages).toContainEqual(expect.objectContaining({ type: 'record.start', payload: {} }));
+    expect(withOverlays.messages).toEqual(withoutOverlays.messages);
+  });
+
+  test('the 5 s file is saved without a watermark', async () => {
+    const { videos } = await recordWithOverlays({ grid: true, zebra: true });
+
+    expect(videos).toMatchObject([{ durationMs: 5_000, isWatermarked: false }]);
   });
 });
 
