@@ -47,6 +47,6 @@ export class Localization {
 
   private loadTranslation(languageCode: LanguageCode): void {
     if (this.i18n.hasResourceBundle(languageCode, NAMESPACE)) return;
-    this.i18n.addResourceBundle(languageCode, NAMESPACE, TRANSLATION_LOADERS[languageCode]?.() ?? {});
+    this.i18n.addResourceBundle(languageCode, NAMESPACE, TRANSLATION_LOADERS[languageCode]());
   }
 }

@@ -19,7 +19,7 @@ const keyReferences = readKeyReferences();
 
 describe.each(LANGUAGES.map(({ code }) => code))('locales/%s.json', (code) => {
   test('is the file that the app loads for its language', () => {
-    expect(TRANSLATION_LOADERS[code]?.()).toEqual(readTranslation(code));
+    expect(TRANSLATION_LOADERS[code]()).toEqual(readTranslation(code));
   });
 
   test('has every English key', () => {
