@@ -18,6 +18,7 @@ export function BeamSplitterLayer({ messageStack }: { messageStack: ReactElement
   const { t } = useTranslation();
   const { prompterController } = useRuntime();
   const isConnected = useIsConnected();
+  const hasCamera = useSessionStore((session) => session.mode === 'camera');
   const isRecording = useSessionStore((session) => session.recordingPhase === 'recording');
   const takeNumber = useSessionStore((session) => session.takeNumber);
   const isCountingDown = useSessionStore((session) => session.countdown !== null);
@@ -35,16 +36,18 @@ export function BeamSplitterLayer({ messageStack }: { messageStack: ReactElement
       warnings={messageStack}
       countdown={isCountingDown ? <Countdown /> : null}
       actions={
-        <>
-          <IconButton
-            icon="replay"
-            label={t('monitor.retake')}
-            variant="tonal"
-            isDisabled={!isConnected || !isRecording}
-            onPress={() => prompterController.retakeRecording()}
-          />
-          <RecordButton />
-        </>
+        hasCamera && (
+          <>
+            <IconButton
+              icon="replay"
+              label={t('monitor.retake')}
+              variant="tonal"
+              isDisabled={!isConnected || !isRecording}
+              onPress={() => prompterController.retakeRecording()}
+            />
+            <RecordButton />
+          </>
+        )
       }
     />
   );

@@ -5,7 +5,6 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { MonitorLiveScreen } from '@/components/monitor/MonitorLiveScreen';
-import { PrompterOverlay } from '@/components/prompter/PrompterOverlay';
 import { createPhones, pairPhones } from '@/test/connectPhones';
 import { FULL_CAPABILITIES } from '@/test/FakeCamera';
 import { renderScreen } from '@/test/renderScreen';
@@ -29,7 +28,12 @@ async function renderMonitor({ isPro = false, mode, cameraFake = {}, overlays = 
   const pressLabel = (label) => controls.runAction(() => fireEvent.press(screen.getByLabelText(label)));
   const setWifiEnabled = (isEnabled, durationMs) =>
     controls.runAction(() => phones.monitor.networkPhone.setWifiEnabled(isEnabled), durationMs);
-  return { ...phones, ...controls, onCommit, pressLabel, setWifiEnabled };
+  const fireGesture = async (testId, events) => {
+    // Gesture Handler installs the callbacks of a new render in an immediate.
+    await new Promise(setImmediate);
+    await controls.runAction(() => fireGestureHandler(getByGestureTestId(testId), events));
+  };
+  return { ...phones, ...controls, onCommit, pressLabel, setWifiEnabled, fireGesture };
 }
 
 async function renderRecordingMonitor(options) {
@@ -46,10 +50,8 @@ function fireAccessibilityAction(label, actionName) {
   fireEvent(screen.getByLabelText(label), 'accessibilityAction', { nativeEvent: { actionName } });
 }
 
-async function layOutView(view, width, height) {
+function layOutView(view, width, height) {
   fireEvent(view, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width, height } } });
-  // Gesture Handler installs the callbacks of a new render in an immediate.
-  await new Promise(setImmediate);
 }
 
 describe('recording', () => {
@@ -70,15 +72,18 @@ describe('recording', () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Recording');
   });
 
-  test('stops in one press while the settings drawer is open', async () => {
-    const { pressLabel, advanceTime } = await renderRecordingMonitor({ isPro: true });
-    await pressLabel('Camera settings');
-    await advanceTime(2000);
+  test.each(['Camera settings', 'Monitoring tools', /^Video format/])(
+    'stops in one press while %s is open',
+    async (label) => {
+      const { pressLabel, advanceTime } = await renderRecordingMonitor({ isPro: true });
+      await pressLabel(label);
+      await advanceTime(2000);
 
-    await pressLabel('Stop recording');
+      await pressLabel('Stop recording');
 
-    expect(screen.getByText('Take 1 saved on Pixel 9 · 0:02')).toBeOnTheScreen();
-  });
+      expect(screen.getByText('Take 1 saved on Pixel 9 · 0:02')).toBeOnTheScreen();
+    },
+  );
 
   test('Retake starts the next take', async () => {
     const { pressLabel } = await renderRecordingMonitor();
@@ -186,35 +191,31 @@ describe('remote control', () => {
   });
 
   test('a pinch multiplies the zoom at its start', async () => {
-    const { camera, monitor, runAction } = await renderMonitor({ isPro: true });
+    const { camera, monitor, runAction, fireGesture } = await renderMonitor({ isPro: true });
     await runAction(() => monitor.controller.changeSettings({ zoom: 2 }));
 
-    await runAction(() =>
-      fireGestureHandler(getByGestureTestId('zoom-pinch'), [{ scale: 1 }, { scale: 1.2 }, { scale: 1.5 }]),
-    );
+    await fireGesture('zoom-pinch', [{ scale: 1 }, { scale: 1.2 }, { scale: 1.5 }]);
 
     expect(camera.fakes.camera.controls.zoom).toBe(3);
   });
 
   test('a tap focuses through letterboxing, rotation and the flip', async () => {
-    const { camera, runAction } = await renderMonitor({
+    const { camera, fireGesture } = await renderMonitor({
       isPro: true,
       cameraFake: { rotationDegrees: 90 },
       overlays: { isVideoFlipped: true },
     });
     // The upright 9:16 picture is 360 × 640, with 100 dp of black on each side.
-    await layOutView(screen.getByTestId('monitor-stage'), 560, 640);
+    layOutView(screen.getByTestId('monitor-stage'), 560, 640);
 
-    await runAction(() =>
-      fireGestureHandler(getByGestureTestId('focus-tap'), [{ state: State.ACTIVE, x: 190, y: 80 }]),
-    );
+    await fireGesture('focus-tap', [{ state: State.ACTIVE, x: 190, y: 80 }]);
 
     expect(camera.fakes.camera.focusPoint).toEqual({ x: 0.125, y: 0.25 });
   });
 
   test("a screen reader's activation focuses on the center", async () => {
     const { camera, runAction } = await renderMonitor({ isPro: true });
-    await layOutView(screen.getByTestId('monitor-stage'), 360, 640);
+    layOutView(screen.getByTestId('monitor-stage'), 360, 640);
 
     await runAction(() => fireAccessibilityAction('Live picture', 'activate'));
 
@@ -231,12 +232,12 @@ describe('remote control', () => {
   });
 
   test('a tap on a ruler selects the stop under it', async () => {
-    const { camera, runAction, pressLabel } = await renderMonitor({ isPro: true });
+    const { camera, fireGesture, pressLabel } = await renderMonitor({ isPro: true });
     await pressLabel('White balance · 5200K · Auto');
-    await layOutView(screen.getByLabelText('White balance'), 200, 52);
+    layOutView(screen.getByLabelText('White balance'), 200, 52);
 
     // Three stops of 20 dp to the right of the needle.
-    await runAction(() => fireGestureHandler(getByGestureTestId('ruler-tap'), [{ state: State.ACTIVE, x: 160 }]));
+    await fireGesture('ruler-tap', [{ state: State.ACTIVE, x: 160 }]);
 
     expect(camera.fakes.camera.controls.wbKelvin).toBe(5500);
   });
@@ -364,12 +365,19 @@ describe('without a live picture', () => {
     expect(screen.getByText('Waiting for the picture…')).toBeOnTheScreen();
   });
 
-  test('marks a stale picture', async () => {
+  test('draws a stale picture in grayscale', async () => {
     const { camera, runAction } = await renderMonitor();
 
     await runAction(() => (camera.fakes.camera.isPaused = true), 2000);
 
     expect(getUniforms().saturation).toBe(0);
+  });
+
+  test('says that a stale picture is frozen', async () => {
+    const { camera, runAction } = await renderMonitor();
+
+    await runAction(() => (camera.fakes.camera.isPaused = true), 2000);
+
     expect(screen.getByText('Picture frozen. Waiting for the camera…')).toBeOnTheScreen();
   });
 
@@ -409,6 +417,28 @@ describe('without a live picture', () => {
     expect(screen.getByText(/^The camera phone disconnected/)).toBeOnTheScreen();
   });
 
+  test('says why "Start again" failed', async () => {
+    const { camera, runAction, pressLabel, advanceTime } = await renderMonitor();
+    await runAction(() => camera.controller.disconnect(), 1000);
+
+    await pressLabel('Start again');
+    await advanceTime(10_000);
+
+    expect(screen.getByText('The camera isn’t ready')).toBeOnTheScreen();
+  });
+
+  test('"Start again" connects after a failed attempt, once the camera is ready', async () => {
+    const { camera, monitor, runAction, pressLabel, advanceTime } = await renderMonitor();
+    await runAction(() => camera.controller.disconnect(), 1000);
+    await pressLabel('Start again');
+    await advanceTime(10_000);
+    await runAction(() => void camera.controller.openSetup());
+
+    await pressLabel('Start again');
+
+    expect(monitor.getSession().connectionState).toBe('live');
+  });
+
   test('says that the camera keeps recording while reconnecting', async () => {
     const { setWifiEnabled } = await renderRecordingMonitor();
 
@@ -433,38 +463,6 @@ describe('without a live picture', () => {
     await pressLabel('Reconnect');
 
     expect(screen.getByText('00:36')).toBeOnTheScreen();
-  });
-});
-
-describe('with the teleprompter', () => {
-  async function renderWithScript(prompterPrefs = {}) {
-    const rendered = await renderMonitor({ isPro: true });
-    const { scriptLibrary, prompterController } = rendered.monitor.runtime;
-    await rendered.runAction(() => {
-      scriptLibrary.createScript({ title: 'Intro', body: 'One two three.' });
-      prompterController.changePrefs(prompterPrefs);
-    });
-    await rendered.pressLabel('Teleprompter');
-    return rendered;
-  }
-
-  test('the settings drawer hides a paused script', async () => {
-    const { pressLabel } = await renderWithScript();
-    expect(screen.UNSAFE_queryByType(PrompterOverlay)).not.toBeNull();
-
-    await pressLabel('Camera settings');
-
-    expect(screen.UNSAFE_queryByType(PrompterOverlay)).toBeNull();
-  });
-
-  test('beam-splitter mode offers Reconnect after a lost link', async () => {
-    const { pressLabel, setWifiEnabled } = await renderWithScript({ usesBeamSplitter: true });
-    await pressLabel('Record');
-    expect(screen.getByTestId('beam-splitter-content')).toBeOnTheScreen();
-
-    await setWifiEnabled(false, 35_000);
-
-    expect(screen.getByLabelText('Reconnect')).toBeOnTheScreen();
   });
 });
 

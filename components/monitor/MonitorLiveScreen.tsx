@@ -24,7 +24,7 @@ import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useLogicalInsets } from '@/hooks/useLogicalInsets';
 import { useRotation } from '@/hooks/useRotation';
 import { useRuntime } from '@/hooks/useRuntime';
-import { usePrompterStore, useSessionStore } from '@/hooks/useStores';
+import { useSessionStore } from '@/hooks/useStores';
 import { liveColors, MAX_LIVE_FONT_SCALE } from '@/styles/designTokens';
 
 /**
@@ -38,9 +38,7 @@ export function MonitorLiveScreen(): ReactElement {
   const isLandscape = useIsLandscape();
   const isRecording = useSessionStore((session) => session.recordingPhase === 'recording');
   const hasEnded = useSessionStore((session) => session.endReason !== null);
-  const isScriptPlaying = usePrompterStore((prompter) => prompter.isPlaying);
-  // A lost link never ends the take, so a stopped script must reveal the Reconnect button.
-  const isBeamSplitterActive = useIsBeamSplitterActive() && (isScriptPlaying || !hasEnded);
+  const isBeamSplitterActive = useIsBeamSplitterActive();
   const sheets = useMonitorSheets();
   const messageStack = <MessageStack messages={useMonitorMessages()} />;
   const [viewportSize, handleViewportLayout] = useLayoutSize();
@@ -91,7 +89,8 @@ export function MonitorLiveScreen(): ReactElement {
           </View>
           {!isBeamSplitterActive && <CaptureBar sheets={sheets} />}
         </View>
-        {isBeamSplitterActive ? <BeamSplitterLayer messageStack={messageStack} /> : <RecordingBorder />}
+        {isBeamSplitterActive && <BeamSplitterLayer messageStack={messageStack} />}
+        <RecordingBorder />
       </View>
       <CapacityDialog />
       <DisconnectDialog

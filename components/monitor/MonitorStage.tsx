@@ -16,6 +16,7 @@ import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useLogicalInsets } from '@/hooks/useLogicalInsets';
 import { usePrompterStore, useSessionStore } from '@/hooks/useStores';
 import type { Size } from '@/services/overlays/pictureGeometry';
+import { hasPicture } from '@/services/overlays/pictureStatus';
 import { spacing } from '@/styles/designTokens';
 
 interface MonitorStageProps {
@@ -39,7 +40,7 @@ export function MonitorStage({ size, sheets, messageStack, onDisconnect }: Monit
   );
 
   function renderHud(): ReactElement {
-    if (status !== 'live' && status !== 'stale') {
+    if (!hasPicture(status)) {
       return (
         <>
           <View style={styles.cardArea}>

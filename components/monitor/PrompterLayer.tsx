@@ -10,6 +10,7 @@ import { PrompterOverlay } from '@/components/prompter/PrompterOverlay';
 import type { MonitorSheets } from '@/hooks/monitor/useMonitorSheets';
 import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
 import { useSessionStore } from '@/hooks/useStores';
+import { hasPicture } from '@/services/overlays/pictureStatus';
 import { spacing } from '@/styles/designTokens';
 
 interface PrompterLayerProps {
@@ -23,18 +24,17 @@ export function PrompterLayer({ bottomInset, sheets, messageStack }: PrompterLay
   const status = usePictureStatus();
   const centerChip = useSessionStore(getCenterChip);
   const isSheetOpen = sheets.activeSheet !== null;
-  const hasStatusCard = status !== 'live' && status !== 'stale';
 
   return (
     <PrompterOverlay
-      insets={{ top: TOP_BAR_HEIGHT, bottom: bottomInset, left: 0, right: 0 }}
+      insets={{ top: TOP_BAR_HEIGHT, bottom: bottomInset }}
       areControlsHidden={isSheetOpen || status === 'ended' || status === 'restarting'}
       onOpenSheet={sheets.openSheet}
     >
       <View style={styles.stack}>
         {messageStack}
-        {hasStatusCard && <PictureStatusCard status={status} isCompact />}
-        {!hasStatusCard && !isSheetOpen && (
+        {!hasPicture(status) && <PictureStatusCard status={status} isCompact />}
+        {hasPicture(status) && !isSheetOpen && (
           <View style={styles.row}>
             <View style={styles.chips}>
               <AudioMeter isCompact />

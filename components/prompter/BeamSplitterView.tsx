@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { FullScreenScript } from '@/components/prompter/FullScreenScript';
 import { ScriptProgress } from '@/components/prompter/ScriptProgress';
-import { RecordingBorder } from '@/components/session/RecordingBorder';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { useFlipStyle } from '@/hooks/prompter/useFlipStyle';
@@ -64,7 +63,6 @@ export function BeamSplitterView({ status, warnings, countdown, actions }: BeamS
           onPress={() => prompterController.togglePlayback()}
         />
       </View>
-      <RecordingBorder />
     </View>
   );
 }

@@ -13,30 +13,25 @@ export function NoScriptState({ onChooseScript }: { onChooseScript(): void }): R
   const router = useRouter();
   const scriptId = usePrompterStore((state) => state.script?.id);
   // Leaving Rehearse first keeps the editor from opening a second one above it.
-  const openRoute = usePrompterStore((state) => state.isRehearsing) ? router.replace : router.push;
+  const openRoute = usePrompterStore((state) => state.isRehearsing) ? router.replace : router.navigate;
+  const openEditor = (): void => openRoute(`/script/${scriptId ?? 'new'}`);
+  const hasScript = scriptId !== undefined;
 
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      {scriptId === undefined ? (
-        <EmptyState
-          isCompact
-          icon="description"
-          title={t('prompter.noScripts.title')}
-          message={t('prompter.noScripts.message')}
-          actionLayout="row"
-          primaryAction={{ icon: 'add', label: t('prompter.picker.new'), onPress: () => router.push('/script/new') }}
-        />
-      ) : (
-        <EmptyState
-          isCompact
-          icon="description"
-          title={t('prompter.emptyScript')}
-          message={t('prompter.noScripts.message')}
-          actionLayout="row"
-          primaryAction={{ label: t('prompter.picker.edit'), onPress: () => openRoute(`/script/${scriptId}`) }}
-          secondaryAction={{ label: t('prompter.picker.title'), onPress: onChooseScript }}
-        />
-      )}
+      <EmptyState
+        isCompact
+        icon="description"
+        title={hasScript ? t('prompter.emptyScript') : t('prompter.noScripts.title')}
+        message={t('prompter.noScripts.message')}
+        actionLayout="row"
+        primaryAction={
+          hasScript
+            ? { label: t('prompter.picker.edit'), onPress: openEditor }
+            : { icon: 'add', label: t('prompter.picker.new'), onPress: openEditor }
+        }
+        secondaryAction={hasScript ? { label: t('prompter.picker.title'), onPress: onChooseScript } : undefined}
+      />
     </ScrollView>
   );
 }

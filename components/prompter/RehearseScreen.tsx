@@ -41,8 +41,8 @@ function Rehearsal({ scriptId }: { scriptId: string }): ReactElement {
   const { top, bottom, start, end } = useLogicalInsets();
   const hasText = usePrompterStore(hasScriptText);
   const flipStyle = useFlipStyle();
-  const [openSheet, setOpenSheet] = useState<PrompterSheet | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [activeSheet, setActiveSheet] = useState<PrompterSheet | null>(null);
+  const closeSheet = (): void => setActiveSheet(null);
   useRotation();
   useRemoteKeys();
 
@@ -61,19 +61,19 @@ function Rehearsal({ scriptId }: { scriptId: string }): ReactElement {
         <>
           <FullScreenScript style={flipStyle} />
           <View style={styles.controls}>
-            <PrompterControls onOpenSheet={setOpenSheet} />
+            <PrompterControls onOpenSheet={setActiveSheet} />
           </View>
         </>
       ) : (
-        <NoScriptState onChooseScript={() => setOpenSheet('scriptPicker')} />
+        <NoScriptState onChooseScript={() => setActiveSheet('scriptPicker')} />
       )}
       <BottomSheet
-        isOpen={openSheet !== null}
-        title={openSheet === 'scriptPicker' ? t('prompter.picker.title') : t('prompter.options.title')}
+        isOpen={activeSheet !== null}
+        title={activeSheet === 'scriptPicker' ? t('prompter.picker.title') : t('prompter.options.title')}
         onClose={closeSheet}
       >
         <View style={styles.sheetContent}>
-          {openSheet === 'scriptPicker' ? <ScriptPicker onDone={closeSheet} /> : <PrompterOptions />}
+          {activeSheet === 'scriptPicker' ? <ScriptPicker onDone={closeSheet} /> : <PrompterOptions />}
         </View>
       </BottomSheet>
     </View>

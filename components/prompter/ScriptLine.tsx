@@ -3,7 +3,8 @@ import { StyleSheet, Text } from 'react-native';
 import Animated, { Extrapolation, interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import type { LineLayout, PrompterLine } from '@/services/prompter/lineLayout';
-import { fontFamilies, liveColors } from '@/styles/designTokens';
+import { liveColors } from '@/styles/designTokens';
+import { getFontStyle } from '@/styles/getFontStyle';
 
 /** Android takes a text's direction from its first letter, which in a wrapped line may be that of a foreign name. */
 const DIRECTION_MARKS = { ltr: '\u200E', rtl: '\u200F' } as const;
@@ -34,6 +35,7 @@ export const ScriptLine = memo(function ScriptLine({
   viewportHeightDp,
 }: ScriptLineProps): ReactElement {
   const [scale, setScale] = useState(1);
+  const text = scriptText.slice(start, end).replace(/\s+/g, ' ');
   const textHeightDp = Math.round(fontPt * TEXT_HEIGHT_EM);
 
   const scrollStyle = useAnimatedStyle(() => {
@@ -59,10 +61,11 @@ export const ScriptLine = memo(function ScriptLine({
         onLayout={({ nativeEvent }) => setScale(Math.min(1, columnWidthDp / nativeEvent.layout.width))}
         style={[
           styles.text,
+          getFontStyle(text, 'semibold'),
           { fontSize: fontPt, lineHeight: textHeightDp, writingDirection: direction, transform: [{ scale }] },
         ]}
       >
-        {DIRECTION_MARKS[direction] + scriptText.slice(start, end).replace(/\s+/g, ' ')}
+        {DIRECTION_MARKS[direction] + text}
       </Text>
     </Animated.View>
   );
@@ -70,5 +73,5 @@ export const ScriptLine = memo(function ScriptLine({
 
 const styles = StyleSheet.create({
   box: { position: 'absolute', alignSelf: 'center', alignItems: 'center', pointerEvents: 'none' },
-  text: { fontFamily: fontFamilies.semibold, color: liveColors.onBackground, textAlign: 'center' },
+  text: { color: liveColors.onBackground, textAlign: 'center' },
 });

@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ScriptTitle } from '@/components/prompter/ScriptTitle';
 import { ScriptStats } from '@/components/scripts/ScriptStats';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -52,9 +52,7 @@ export function ScriptPicker({ onDone }: { onDone(): void }): ReactElement {
                 color={isSelected ? darkColors.primary : darkColors.outline}
               />
               <View style={styles.texts}>
-                <AppText variant="subtitle" numberOfLines={1}>
-                  {title}
-                </AppText>
+                <ScriptTitle title={title} variant="subtitle" />
                 <ScriptStats body={body} />
               </View>
             </PressableSurface>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ScriptTitle } from '@/components/prompter/ScriptTitle';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { PressableSurface } from '@/components/ui/PressableSurface';
@@ -28,9 +29,7 @@ export function ScriptTitleButton({ onPress }: { onPress(): void }): ReactElemen
       style={styles.button}
     >
       <View style={styles.titleRow}>
-        <AppText variant="labelLarge" numberOfLines={1} style={styles.title}>
-          {title}
-        </AppText>
+        <ScriptTitle title={title} variant="labelLarge" />
         <Icon name="expand-more" size={20} />
       </View>
       <View style={styles.details}>
@@ -38,7 +37,7 @@ export function ScriptTitleButton({ onPress }: { onPress(): void }): ReactElemen
           {timeLeft}
         </AppText>
         {isTruncated && (
-          <AppText variant="caption" color="caution" style={styles.title}>
+          <AppText variant="caption" color="caution" style={styles.limitLabel}>
             {limitLabel}
           </AppText>
         )}
@@ -56,6 +55,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  title: { flexShrink: 1 },
+  limitLabel: { flexShrink: 1 },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -6,13 +6,12 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { ScriptEndCard } from '@/components/prompter/ScriptEndCard';
 import { ScriptLine } from '@/components/prompter/ScriptLine';
+import { createAdjustableProps } from '@/components/ui/createAdjustableProps';
 import { useScriptScroll } from '@/hooks/prompter/useScriptScroll';
 import { useRuntime } from '@/hooks/useRuntime';
 import { usePrompterStore } from '@/hooks/useStores';
 import { findRenderedLineIndices } from '@/services/prompter/lineLayout';
 import { getReadingLineText } from '@/stores/prompterStore';
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface ScrollingScriptProps {
   readingLineTopDp: number;
@@ -33,21 +32,16 @@ export function ScrollingScript({ readingLineTopDp, viewportHeightDp }: Scrollin
   const endCardStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: readingLineTopDp + endTopDp - scrollTopDp.get() }],
   }));
+  const adjustableProps = createAdjustableProps(
+    t('prompter.script'),
+    readingLineText ?? t('prompter.end'),
+    (stepCount) => prompterController.stepLine(stepCount),
+  );
 
   return (
     <>
       <GestureDetector gesture={gesture}>
-        <View
-          accessible
-          role="slider"
-          aria-label={t('prompter.script')}
-          aria-valuetext={readingLineText ?? t('prompter.end')}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) =>
-            prompterController.stepLine(nativeEvent.actionName === 'increment' ? 1 : -1)
-          }
-          style={StyleSheet.absoluteFill}
-        >
+        <View {...adjustableProps} style={StyleSheet.absoluteFill}>
           {lineIndices
             .filter((index) => index < lines.length)
             .map((index) => (

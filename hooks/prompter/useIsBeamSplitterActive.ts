@@ -1,10 +1,12 @@
-import { usePrefsStore, usePrompterStore } from '@/hooks/useStores';
+import { usePrefsStore, usePrompterStore, useSessionStore } from '@/hooks/useStores';
 import { hasScriptText } from '@/stores/prompterStore';
 
 /** True while the script replaces the monitor's picture. The picture returns between recordings. */
 export function useIsBeamSplitterActive(): boolean {
   const usesBeamSplitter = usePrefsStore((prefs) => prefs.prompter.usesBeamSplitter);
   const showsScript = usePrompterStore((state) => state.isOpen && !state.isRehearsing && hasScriptText(state));
-  const isReading = usePrompterStore((state) => state.isPlaying || state.isTakeInProgress);
+  const hasSessionEnded = useSessionStore((session) => session.endReason !== null);
+  // A lost link never ends the take, so a stopped script must reveal the Reconnect button.
+  const isReading = usePrompterStore((state) => state.isPlaying || (state.isTakeInProgress && !hasSessionEnded));
   return usesBeamSplitter && showsScript && isReading;
 }

@@ -92,7 +92,7 @@ export function useScriptScroll(renderedLineIndices: number[]): ScriptScroll {
   );
 
   // Platforms differ in whether relative coordinates follow a flipped view; `absoluteY` never does.
-  const drag = Gesture.Pan()
+  const dragGesture = Gesture.Pan()
     .activeOffsetY([-DRAG_THRESHOLD_DP, DRAG_THRESHOLD_DP])
     .onUpdate(({ absoluteY }) => {
       const y = absoluteY * verticalScale;
@@ -102,7 +102,9 @@ export function useScriptScroll(renderedLineIndices: number[]): ScriptScroll {
       scheduleOnRN(dragScript, scrollTopDp.get());
     })
     .onEnd(() => scheduleOnRN(endDrag));
-  const tap = Gesture.Tap().onStart(() => scheduleOnRN(togglePlayback));
+  const tapGesture = Gesture.Tap()
+    .maxDistance(DRAG_THRESHOLD_DP)
+    .onStart(() => scheduleOnRN(togglePlayback));
 
-  return { scrollTopDp, gesture: Gesture.Race(drag, tap) };
+  return { scrollTopDp, gesture: Gesture.Race(dragGesture, tapGesture) };
 }

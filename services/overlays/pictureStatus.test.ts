@@ -1,12 +1,12 @@
 import { getPictureStatus } from '@/services/overlays/pictureStatus';
 
-function getStatus(facts) {
+function getStatus(overrides) {
   return getPictureStatus({
     connectionState: 'live',
     captureState: 'active',
     hasFrame: true,
     isStale: false,
-    ...facts,
+    ...overrides,
   });
 }
 

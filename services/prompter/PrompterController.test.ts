@@ -260,15 +260,25 @@ describe('scripts', () => {
 
 describe('preferences', () => {
   test.each([
-    [-99, { speedWpm: 60, fontPt: 24 }],
-    [99, { speedWpm: 300, fontPt: 96 }],
-  ])('clamps %i steps of speed and size to %j', (stepCount, expectedPrefs) => {
+    [-99, 60],
+    [99, 300],
+  ])('clamps %i steps of speed to %i wpm', (stepCount, expectedWpm) => {
     const { controller, stores } = openPrompter();
 
     controller.stepSpeed(stepCount);
+
+    expect(stores.prefs.getState().prompter.speedWpm).toBe(expectedWpm);
+  });
+
+  test.each([
+    [-99, 24],
+    [99, 96],
+  ])('clamps %i steps of text size to %i pt', (stepCount, expectedPt) => {
+    const { controller, stores } = openPrompter();
+
     controller.stepFontSize(stepCount);
 
-    expect(stores.prefs.getState().prompter).toMatchObject(expectedPrefs);
+    expect(stores.prefs.getState().prompter.fontPt).toBe(expectedPt);
   });
 
   test('mirrors the text when beam-splitter mode is switched on', () => {

@@ -9,10 +9,10 @@ const KEY_BINDINGS: [action: KeyAction, keyCodes: string[]][] = [
   ['togglePlayback', ['Space', 'F5', 'Escape']],
   ['previousLine', ['ArrowUp', 'PageUp']],
   ['nextLine', ['ArrowDown', 'PageDown']],
-  ['slower', ['ArrowLeft', 'Minus', 'NumpadSubtract']],
-  ['faster', ['ArrowRight', 'Equal', 'NumpadAdd']],
+  ['slower', ['ArrowLeft', 'Minus']],
+  ['faster', ['ArrowRight', 'Equal']],
   ['restart', ['Home']],
-  ['toggleRecording', ['KeyR', 'Enter', 'NumpadEnter', 'Period', 'KeyB']],
+  ['toggleRecording', ['KeyR', 'Enter', 'Period', 'KeyB']],
   ['retake', ['KeyT', 'Backspace']],
 ];
 

@@ -99,6 +99,14 @@ describe('on the monitor', () => {
     expect(getRenderedLines()).toEqual(['Second text']);
   });
 
+  test('the settings drawer hides a paused script', async () => {
+    const { pressControl } = await openTeleprompter({ isPro: true });
+
+    await pressControl('Camera settings');
+
+    expect(screen.queryByTestId('script-viewport')).toBeNull();
+  });
+
   test('"Pause when I pause" opens the Paywall in a free session', async () => {
     const { pressControl, getPathname } = await openTeleprompter();
 
@@ -174,6 +182,26 @@ describe('beam-splitter mode', () => {
 
     expect(screen.queryByTestId('beam-splitter-content')).toBeNull();
   });
+
+  test('offers Reconnect when the script ends after a lost link', async () => {
+    const { monitor, pressControl, runAction } = await openTeleprompter({
+      bodies: ['One two three.'],
+      prefs: { usesBeamSplitter: true },
+    });
+    await pressControl('Record');
+
+    await runAction(() => monitor.networkPhone.setWifiEnabled(false), 35_000);
+
+    expect(screen.getByLabelText('Reconnect')).toBeOnTheScreen();
+  });
+
+  test('has no Record or Retake button while mirroring', async () => {
+    const { pressControl } = await openTeleprompter({ mode: 'mirror', prefs: { usesBeamSplitter: true } });
+
+    await pressControl('Play script');
+
+    expect(screen.getAllByRole('button').map((button) => button.props.accessibilityLabel)).toEqual(['Pause script']);
+  });
 });
 
 describe('Rehearse', () => {
@@ -203,6 +231,12 @@ describe('Rehearse', () => {
     fireEvent(screen.getByLabelText('Script'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
 
     expect(screen.getByLabelText('Script')).toHaveAccessibilityValue({ text: 'the wrong camera.' });
+  });
+
+  test('the script has the role that iOS makes adjustable', async () => {
+    await rehearseScript(SCRIPT_SAMPLES.english);
+
+    expect(screen.getByLabelText('Script')).toHaveProp('accessibilityRole', 'adjustable');
   });
 
   test('a remote key plays the script', async () => {

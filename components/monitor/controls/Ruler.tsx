@@ -11,11 +11,10 @@ import {
   RulerScale,
   STOP_SPACING,
 } from '@/components/monitor/controls/RulerScale';
+import { createAdjustableProps } from '@/components/ui/createAdjustableProps';
 import { useLayoutSize } from '@/hooks/monitor/useLayoutSize';
 import { useRuntime } from '@/hooks/useRuntime';
 import { liveColors, motion, radius, spacing } from '@/styles/designTokens';
-
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface RulerProps {
   label: string;
@@ -67,14 +66,7 @@ export function Ruler({ label, stopLabels, selectedIndex, valueText, isManual, o
   return (
     <GestureDetector gesture={Gesture.Race(dragGesture, tapGesture)}>
       <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label={label}
-        aria-valuetext={valueText}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          selectStop(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
-        }
+        {...createAdjustableProps(label, valueText, (stepCount) => selectStop(selectedIndex + stepCount))}
         onLayout={handleLayout}
         style={styles.ruler}
       >

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { DirectionView } from '@/components/ui/DirectionView';
 import { Icon } from '@/components/ui/Icon';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { useControlDisplay } from '@/hooks/monitor/useControlDisplay';
@@ -49,15 +50,18 @@ function ValueButton({ control, isSelected, onPress }: ValueButtonProps): ReactE
           {mode === 'locked' && <Icon name="lock" size={11} color={liveColors.amber} />}
           {mode === 'manual' && <View style={styles.manualMarker} />}
         </View>
-        <AppText
-          variant="labelLarge"
-          color={mode === 'manual' ? 'caution' : 'onSurface'}
-          isTabular
-          numberOfLines={1}
-          style={styles.value}
-        >
-          {valueText}
-        </AppText>
+        {/* In a right-to-left view, Android would draw "+0.3" as "0.3+". */}
+        <DirectionView direction="ltr">
+          <AppText
+            variant="labelLarge"
+            color={mode === 'manual' ? 'caution' : 'onSurface'}
+            isTabular
+            numberOfLines={1}
+            style={styles.value}
+          >
+            {valueText}
+          </AppText>
+        </DirectionView>
       </View>
     </PressableSurface>
   );
@@ -102,5 +106,5 @@ const styles = StyleSheet.create({
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: 3, maxWidth: '100%' },
   name: { flexShrink: 1 },
   manualMarker: { width: 4, height: 4, borderRadius: radius.full, backgroundColor: liveColors.amber },
-  value: { fontSize: 15, writingDirection: 'ltr' },
+  value: { fontSize: 15 },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { FocusReticle } from '@/components/monitor/picture/FocusReticle';
 import { useActiveOverlays } from '@/hooks/monitor/useActiveOverlays';
@@ -20,6 +21,8 @@ import {
   type Size,
 } from '@/services/overlays/pictureGeometry';
 
+const MAX_TAP_DISTANCE_DP = 12;
+
 interface PictureGesturesProps {
   stageSize: Size;
   isEnabled: boolean;
@@ -28,12 +31,13 @@ interface PictureGesturesProps {
 /** Tap to focus and pinch to zoom. Without Pro they do nothing, so that a stray touch never opens the Paywall. */
 export function PictureGestures({ stageSize, isEnabled }: PictureGesturesProps): ReactElement {
   const { t } = useTranslation();
-  const { monitorController, stores } = useRuntime();
+  const { monitorController } = useRuntime();
   const isPro = useIsPro();
   const { isVideoFlipped } = useActiveOverlays();
   const frameLayout = useVideoStore((video) => video.frameLayout);
   const hasPointFocus = useSessionStore((session) => session.capabilities?.hasPointFocus ?? false);
   const maxZoom = useSessionStore((session) => session.capabilities?.maxZoom ?? 1);
+  const zoom = useSessionStore((session) => session.settings.zoom);
   const [reticleOffset, setReticleOffset] = useState<Point | null>(null);
   const pinchStartZoom = useSharedValue(1);
 
@@ -51,20 +55,20 @@ export function PictureGestures({ stageSize, isEnabled }: PictureGesturesProps):
     setReticleOffset({ x: x - stageCenter.x, y: y - stageCenter.y });
   }
 
+  function changeZoom(requestedZoom: number): void {
+    monitorController.changeSettings({ zoom: clampZoom(requestedZoom, maxZoom) });
+  }
+
   const tapGesture = Gesture.Tap()
     .withTestId('focus-tap')
     .enabled(canFocus)
-    .maxDistance(12)
-    .runOnJS(true)
-    .onStart(focusAtPoint);
+    .maxDistance(MAX_TAP_DISTANCE_DP)
+    .onStart(({ x, y }) => scheduleOnRN(focusAtPoint, { x, y }));
   const pinchGesture = Gesture.Pinch()
     .withTestId('zoom-pinch')
     .enabled(canZoom)
-    .runOnJS(true)
-    .onStart(() => pinchStartZoom.set(stores.session.getState().settings.zoom))
-    .onUpdate(({ scale }) =>
-      monitorController.changeSettings({ zoom: clampZoom(pinchStartZoom.get() * scale, maxZoom) }),
-    );
+    .onStart(() => pinchStartZoom.set(zoom))
+    .onUpdate(({ scale }) => scheduleOnRN(changeZoom, pinchStartZoom.get() * scale));
 
   return (
     <GestureDetector gesture={Gesture.Race(pinchGesture, tapGesture)}>

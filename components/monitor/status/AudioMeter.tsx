@@ -11,8 +11,6 @@ import { useAudioStore, useSessionStore } from '@/hooks/useStores';
 import { countLitSegments, METER_SEGMENTS } from '@/services/overlays/audioMeterScale';
 import { darkColors, liveColors } from '@/styles/designTokens';
 
-export const AUDIO_METER_MAX_WIDTH = 210;
-
 /** The only component that renders at the rate of the audio level. */
 function LevelSegments({ isClipping }: { isClipping: boolean }): ReactElement {
   const litCount = useAudioStore(({ level }) => (level === null ? 0 : countLitSegments(level.peakDb)));
@@ -64,7 +62,7 @@ export function AudioMeter({ isCompact }: { isCompact: boolean }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  chip: { flexShrink: 1, maxWidth: AUDIO_METER_MAX_WIDTH },
+  chip: { flexShrink: 1, maxWidth: 210 },
   segments: { flexDirection: 'row', gap: 2, paddingHorizontal: 2 },
   segment: { width: 3, height: 12, borderRadius: 1 },
   name: { flexShrink: 1 },

@@ -8,7 +8,7 @@ import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { spacing } from '@/styles/designTokens';
 
 /** Below this width, which occurs beside the teleprompter, the text needs the room of the icon and the action. */
-const MIN_REGULAR_WIDTH = 270;
+const MIN_WIDTH_FOR_ICON_AND_ACTION = 270;
 
 function PhotoThumbnail({ base64 }: { base64: string }): ReactElement {
   return (
@@ -22,7 +22,7 @@ export function MessageStack({ messages }: { messages: MonitorMessage[] }): Reac
   const [{ width }, handleLayout] = useLayoutSize();
   if (messages.length === 0) return null;
 
-  const isNarrow = width > 0 && width < MIN_REGULAR_WIDTH;
+  const isNarrow = width > 0 && width < MIN_WIDTH_FOR_ICON_AND_ACTION;
   return (
     <View style={styles.stack} onLayout={handleLayout}>
       {messages.slice(0, maxVisibleCount).map(({ id, icon, action, thumbnailBase64, ...bannerProps }) => (

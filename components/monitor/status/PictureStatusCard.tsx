@@ -7,10 +7,10 @@ import { useSessionMessages } from '@/components/session/useSessionMessages';
 import { useRemainingSec } from '@/hooks/useRemainingSec';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSessionStore } from '@/hooks/useStores';
-import type { PictureStatus } from '@/services/overlays/pictureStatus';
+import type { NoPictureStatus } from '@/services/overlays/pictureStatus';
 
 interface PictureStatusCardProps {
-  status: Exclude<PictureStatus, 'live' | 'stale'>;
+  status: NoPictureStatus;
   isCompact: boolean;
 }
 

@@ -15,9 +15,9 @@ import { MAX_LIVE_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '@/styles/designTok
 export const TOP_BAR_HEIGHT = spacing.xs + MIN_TOUCH_SIZE;
 
 /** Below this width, chips drop their optional text. */
-export const MIN_REGULAR_WIDTH = 370;
+export const MIN_WIDTH_FOR_FULL_CHIPS = 370;
 /** Below this width, which occurs beside a sheet on a small phone, the side chips are hidden. */
-const MIN_SIDE_CHIPS_WIDTH = 300;
+const MIN_WIDTH_FOR_SIDE_CHIPS = 300;
 
 interface TopBarProps {
   width: number;
@@ -37,8 +37,8 @@ export function TopBar({ width, onDisconnect, onOpenFormat }: TopBarProps): Reac
   const centerChip = useSessionStore(getCenterChip);
   const hasEnded = useSessionStore((session) => session.endReason !== null);
 
-  const isCompact = width / fontScale < MIN_REGULAR_WIDTH;
-  const isTooNarrow = width > 0 && width < MIN_SIDE_CHIPS_WIDTH;
+  const isCompact = width / fontScale < MIN_WIDTH_FOR_FULL_CHIPS;
+  const isTooNarrow = width > 0 && width < MIN_WIDTH_FOR_SIDE_CHIPS;
   const hasSideChips = !hasEnded && !isTooNarrow;
 
   return (
