@@ -46,6 +46,19 @@ test('warns within 2 s when a USB microphone is pulled out during a recording', 
   expect(monitor.stores.audio.getState().warning).toBe('inputChanged');
 });
 
+test.each([
+  [USB_MICROPHONE, 'inputChanged'],
+  [BUILT_IN_MICROPHONE, null],
+])('after a moment without an input, recording with %j gives the warning %s', async (input, expectedWarning) => {
+  const { camera, monitor, clock } = await connectAndRecord();
+
+  camera.fakes.camera.setAudioInput(null);
+  camera.fakes.camera.setAudioInput(input);
+  await clock.advanceTime(ROUND_TRIP_MS);
+
+  expect(monitor.stores.audio.getState().warning).toBe(expectedWarning);
+});
+
 test('warns about an input that changed while the link was down', async () => {
   const { camera, monitor, clock } = await connectAndRecord();
   monitor.networkPhone.setWifiEnabled(false);
@@ -106,4 +119,17 @@ test('a lost link is not reported as a missing signal', async () => {
   await clock.advanceTime(10_000);
 
   expect(monitor.stores.audio.getState()).toMatchObject({ level: null, warning: null });
+});
+
+test('a microphone warning does not carry over into screen mirroring', async () => {
+  const { camera, monitor, clock } = await connectPhones();
+  camera.fakes.camera.setAudioInput(null);
+  monitor.controller.disconnect();
+  await clock.advanceTime(ROUND_TRIP_MS);
+
+  await camera.controller.openSetup();
+  await clock.advanceUntilResolved(camera.controller.selectMode('mirror'));
+  await clock.advanceUntilResolved(monitor.controller.connectToPair(camera.deviceId));
+
+  expect(monitor.stores.audio.getState().warning).toBeNull();
 });

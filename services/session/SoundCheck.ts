@@ -4,7 +4,7 @@ import type { AudioInput, AudioLevel } from '@/services/camera/audioState';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { RestartableTimer } from '@/services/time/RestartableTimer';
 import type { AudioWarning } from '@/stores/audioStore';
-import { isSessionInProgress, type SessionState } from '@/stores/sessionStore';
+import { isCameraInSession, type SessionState } from '@/stores/sessionStore';
 import { watchSelection } from '@/stores/watchSelection';
 
 /** Below the self-noise of a working microphone, whose peaks in a quiet room are near -60 dBFS. */
@@ -16,7 +16,7 @@ const CLIPPING_HOLD_MS = 1_500;
 const WARNINGS_BY_PRIORITY: AudioWarning[] = ['interrupted', 'noSignal', 'inputChanged'];
 
 function isLevelExpected(session: SessionState): boolean {
-  const hasSource = session.role === 'camera' ? isSessionInProgress(session) : session.connectionState === 'live';
+  const hasSource = isCameraInSession(session) || session.connectionState === 'live';
   return hasSource && session.mode === 'camera' && session.captureState === 'active';
 }
 
@@ -24,6 +24,8 @@ function isLevelExpected(session: SessionState): boolean {
 export class SoundCheck {
   private readonly noSignalTimer: RestartableTimer;
   private readonly warnings = new Set<AudioWarning>();
+  /** Outlasts an interruption, since a microphone that is pulled out can leave a moment with no input. */
+  private lastInput: AudioInput | null = null;
   private clippingEndsAtMs = -Infinity;
 
   constructor(private readonly context: ServiceContext) {
@@ -40,9 +42,10 @@ export class SoundCheck {
     );
     watchSelection(
       session,
-      (state) => state.role,
+      (state) => [state.role, state.mode],
       () => {
         this.warnings.clear();
+        this.lastInput = null;
         audio.setState(audio.getInitialState());
       },
     );
@@ -59,8 +62,8 @@ export class SoundCheck {
 
   reportInput(input: AudioInput | null): void {
     const { session, audio } = this.context.stores;
-    const previousInput = audio.getState().input;
-    const hasSwitched = input !== null && previousInput !== null && !shallow(input, previousInput);
+    const hasSwitched = input !== null && this.lastInput !== null && !shallow(input, this.lastInput);
+    this.lastInput = input ?? this.lastInput;
     if (hasSwitched && session.getState().recordingPhase === 'recording') this.setWarning('inputChanged', true);
     audio.setState({ input });
     this.setWarning('interrupted', input === null);
