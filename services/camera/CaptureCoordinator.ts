@@ -22,6 +22,10 @@ function getStreamFormat({ mode, proActive, settings }: SessionState): StreamFor
   return { shortSidePx: CAMERA_PREVIEW_SHORT_SIDE_PX, fps: settings.fps };
 }
 
+function hasOpenFile({ recordingPhase }: SessionState): boolean {
+  return recordingPhase === 'recording' || recordingPhase === 'saving';
+}
+
 /** Makes the sensor and the preview stream follow the session, one hardware call at a time. */
 export class CaptureCoordinator {
   private readonly hardwareQueue = new TaskQueue();
@@ -97,14 +101,16 @@ export class CaptureCoordinator {
   private async applySessionState(): Promise<boolean> {
     const isSensorSynchronized = await this.tryOperation('synchronizeSensor', () => this.synchronizeSensor());
     const isStreamSynchronized = await this.tryOperation('synchronizeStream', () => this.synchronizeStream());
-    this.setPaused('failed', !isSensorSynchronized || !isStreamSynchronized);
+    // A sensor that rejects a change during a recording keeps running.
+    const isSensorWorking = isSensorSynchronized || hasOpenFile(this.context.stores.session.getState());
+    this.setPaused('failed', !isSensorWorking || !isStreamSynchronized);
     return this.sensor.isReady;
   }
 
   private async synchronizeSensor(): Promise<void> {
     const session = this.context.stores.session.getState();
-    const { mode, settings, recordingPhase } = session;
-    const isRecording = recordingPhase === 'recording' || recordingPhase === 'saving';
+    const { mode, settings } = session;
+    const isRecording = hasOpenFile(session);
     const needsPreview = isCameraInSession(session) && !this.pauseReasons.has('resting');
     if (mode === 'camera' && (needsPreview || isRecording)) return this.sensor.applySettings(settings, isRecording);
 

@@ -113,6 +113,15 @@ describe('thermal level 2', () => {
     expect(camera.fakes.camera).toMatchObject({ isRecording: true, captureFormat: { fps: expectedFps } });
   });
 
+  test('does not report a recording camera as stopped when it rejects the lower frame rate', async () => {
+    const { camera, monitor, setThermalLevel } = await recordAt60Fps();
+    camera.fakes.camera.failures.limitFrameRate = 'ERR_CONTROL_FAILED';
+
+    await setThermalLevel(2);
+
+    expect(monitor.getSession()).toMatchObject({ recordingPhase: 'recording', captureState: 'active' });
+  });
+
   test('leaves 24 fps unchanged', async () => {
     const { camera, monitor, clock } = await connectPhones();
     monitor.controller.changeSettings({ fps: 24 });
