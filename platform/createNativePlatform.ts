@@ -5,10 +5,10 @@ import { requireBillingModule } from '@/modules/billing';
 import { requireDeviceModule } from '@/modules/device';
 import { requireLinkModule } from '@/modules/link';
 import { requireCaptureModule, requireDecoderModule } from '@/modules/media';
+import { createDeviceInfo } from '@/platform/device/createDeviceInfo';
 import { createHaptics } from '@/platform/device/createHaptics';
 import { createHardwareKeys, type PhoneHardwareKeys } from '@/platform/device/createHardwareKeys';
 import { createSystemStatus } from '@/platform/device/createSystemStatus';
-import { getDeviceInfo } from '@/platform/device/getDeviceInfo';
 import { PhoneDisplay } from '@/platform/device/PhoneDisplay';
 import { phoneLifecycle } from '@/platform/device/phoneLifecycle';
 import { phonePermissions } from '@/platform/device/phonePermissions';
@@ -49,7 +49,7 @@ export function createNativePlatform(): NativePlatform {
     camera: createCameraDevice(captureModule),
     cipher: linkModule,
     clock,
-    deviceInfo: getDeviceInfo(),
+    deviceInfo: createDeviceInfo(),
     directWifi: createDirectWifi(linkModule),
     discovery: new NativeDiscovery(linkModule, logError),
     display: new PhoneDisplay(phoneLifecycle, logError),

@@ -5,10 +5,10 @@ import { useKeyEventListener } from 'expo-key-event';
 import * as MediaLibrary from 'expo-media-library';
 import { AppState, PermissionsAndroid, Platform } from 'react-native';
 
+import { createDeviceInfo } from '@/platform/device/createDeviceInfo';
 import { createHaptics } from '@/platform/device/createHaptics';
 import { createHardwareKeys } from '@/platform/device/createHardwareKeys';
 import { createSystemStatus } from '@/platform/device/createSystemStatus';
-import { getDeviceInfo } from '@/platform/device/getDeviceInfo';
 import { phoneLifecycle } from '@/platform/device/phoneLifecycle';
 import { phonePermissions } from '@/platform/device/phonePermissions';
 import { phoneRandom } from '@/platform/device/phoneRandom';
@@ -158,13 +158,13 @@ test('createHaptics logs a failed effect', async () => {
   expect(operation).toBe('haptics.playEffect step');
 });
 
-describe('getDeviceInfo', () => {
+describe('createDeviceInfo', () => {
   test('names a phone that reports no model', () => {
-    expect(getDeviceInfo().modelName).toBe('iPhone');
+    expect(createDeviceInfo().modelName).toBe('iPhone');
   });
 
   test("lists the user's languages in order", () => {
-    expect(getDeviceInfo().getPreferredLanguageTags()).toEqual(['pt-PT', 'en-GB']);
+    expect(createDeviceInfo().getPreferredLanguageTags()).toEqual(['pt-PT', 'en-GB']);
   });
 });
 

@@ -26,7 +26,7 @@ const FEATURE_TIERS = {
 export type Feature = keyof typeof FEATURE_TIERS;
 
 /** Null means unlimited. */
-export interface TierLimits {
+interface TierLimits {
   sessionDurationMs: number | null;
   prompterWordCount: number | null;
   mirrorShortSidePx: StreamFormat['shortSidePx'];

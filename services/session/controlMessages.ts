@@ -23,7 +23,7 @@ import { videoPayloadSchemas } from '@/services/video/videoMessages';
 const emptyPayloadSchema = z.object({});
 
 /** From the monitor. The camera answers each with its new state, then with `command.result`. */
-export const commandPayloadSchemas = {
+const commandPayloadSchemas = {
   'settings.set': cameraSettingsSchema.partial(),
   'focus.set': framePointSchema,
   'record.start': emptyPayloadSchema,
@@ -74,7 +74,7 @@ export const payloadSchemas = {
   ...cameraPayloadSchemas,
 };
 
-export type MessageType = keyof typeof payloadSchemas;
+type MessageType = keyof typeof payloadSchemas;
 export type Payload<Type extends MessageType> = z.infer<(typeof payloadSchemas)[Type]>;
 
 /** Every encrypted control message, without the `seq` that the connection adds. */

@@ -34,7 +34,7 @@ export const refusalReasonSchema = z
   .catch('failed');
 export type RefusalReason = z.infer<typeof refusalReasonSchema>;
 
-export const recordingEndReasonSchema = z
+const recordingEndReasonSchema = z
   .enum(['user', 'thermal', 'storage', 'link', 'limit', 'battery', 'interrupted', 'error'])
   .catch('error');
 export type RecordingEndReason = z.infer<typeof recordingEndReasonSchema>;

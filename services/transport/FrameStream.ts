@@ -13,7 +13,7 @@ const MAX_FRAME_BYTES: Record<StreamName, number> = { control: 256 * 1024, video
 // Larger than a handshake frame, because the peer's first encrypted frames can arrive together with its proof.
 const MAX_HANDSHAKE_BUFFER_BYTES = 256 * 1024;
 
-export interface FrameReceiver {
+interface FrameReceiver {
   onFrame(body: Uint8Array): void;
   /** Called once, after every complete frame that arrived before the peer closed. */
   onEnd(reason: unknown): void;

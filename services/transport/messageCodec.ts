@@ -8,7 +8,7 @@ const envelopeSchema = z.object({ type: z.string(), seq: z.int().nonnegative(), 
 type PayloadSchemas = Record<string, z.ZodType>;
 
 /** The union of the messages that `Schemas` describes, by message type. */
-export type MessageOf<Schemas extends PayloadSchemas> = {
+type MessageOf<Schemas extends PayloadSchemas> = {
   [Type in keyof Schemas]: { type: Type; seq: number; payload: z.infer<Schemas[Type]> };
 }[keyof Schemas];
 

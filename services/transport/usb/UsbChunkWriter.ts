@@ -35,8 +35,9 @@ export class UsbChunkWriter {
     if (!chunk) return;
 
     const payloadLength = getPayloadLength(chunk.payload.length);
-    if (payloadLength < chunk.payload.length)
+    if (payloadLength < chunk.payload.length) {
       queue.unshift({ ...chunk, payload: chunk.payload.subarray(payloadLength) });
+    }
     this.port.write(encodeChunk({ ...chunk, payload: chunk.payload.subarray(0, payloadLength) })).then(
       () => this.writeNextChunk(),
       (error: unknown) => {

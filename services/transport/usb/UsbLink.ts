@@ -146,8 +146,9 @@ class UsbLink implements Link {
     const events: StreamEvents = { opened: new EventChannel(), data: new EventChannel(), closed: new EventChannel() };
     const releasePort = this.retainPort();
     const sendChunk = (kind: UsbChunk['kind'], payload: Uint8Array = EMPTY_PAYLOAD): void => {
-      if (this.eventsByConnectionId.has(connectionId))
+      if (this.eventsByConnectionId.has(connectionId)) {
         this.writer.enqueueChunk({ connectionId, kind, streamName, payload });
+      }
     };
     const removeStream = (): void => {
       this.eventsByConnectionId.delete(connectionId);

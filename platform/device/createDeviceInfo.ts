@@ -12,7 +12,7 @@ const SUBSCRIPTION_MANAGEMENT_URLS: Record<PhonePlatform, string> = {
   ios: 'https://apps.apple.com/account/subscriptions',
 };
 
-export function getDeviceInfo(): DeviceInfo {
+export function createDeviceInfo(): DeviceInfo {
   const platform = Platform.OS === 'ios' ? 'ios' : 'android';
   return {
     platform,
