@@ -12,9 +12,3 @@ jest.mock(
 
 // expo-linking reads the URL scheme from the native manifest.
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), createURL: (path) => `viewpair://${path}` }));
-
-// Hermes has no Buffer. Given one at import, @exodus/bytes assumes Node and asks Expo's UTF-8 TextDecoder for UTF-16.
-const { Buffer: nodeBuffer } = globalThis;
-globalThis.Buffer = undefined;
-jest.requireActual('@exodus/bytes/utf16.js');
-globalThis.Buffer = nodeBuffer;

@@ -1,4 +1,4 @@
-import { crc32 } from '@exodus/bytes/crc.js';
+import { buf as computeCrc32 } from 'crc-32';
 import { Unzip, UnzipInflate, unzipSync, type UnzipFileInfo } from 'fflate/browser';
 
 import { assertFileSize } from '@/services/scripts/fileSizeLimit';
@@ -26,7 +26,7 @@ function isCrcDeclared(archive: Uint8Array, crc: number): boolean {
   const view = new DataView(archive.buffer, archive.byteOffset, archive.length);
   for (let offset = archive.length - DIRECTORY_HEADER.minBytes; offset >= 0; offset--) {
     const isHeader = view.getUint32(offset, true) === DIRECTORY_HEADER.signature;
-    if (isHeader && view.getUint32(offset + DIRECTORY_HEADER.crcOffset, true) === crc) return true;
+    if (isHeader && view.getInt32(offset + DIRECTORY_HEADER.crcOffset, true) === crc) return true;
   }
   return false;
 }
@@ -56,7 +56,7 @@ function unpackEntry(archive: Uint8Array, entry: UnzipFileInfo): Uint8Array {
   if (unpackedBytes !== entry.originalSize) {
     throw new RangeError(`${entry.name} unpacks to ${unpackedBytes} bytes but declares ${entry.originalSize}`);
   }
-  if (!isCrcDeclared(archive, crc32(output))) throw new RangeError(`${entry.name} fails its CRC-32 check`);
+  if (!isCrcDeclared(archive, computeCrc32(output))) throw new RangeError(`${entry.name} fails its CRC-32 check`);
   return output;
 }
 

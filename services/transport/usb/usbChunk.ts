@@ -1,4 +1,4 @@
-import { crc32 } from '@exodus/bytes/crc.js';
+import { buf as computeCrc32 } from 'crc-32';
 import { createView } from '@noble/hashes/utils.js';
 
 import { STREAM_NAMES, type StreamName } from '@/services/transport/Link';
@@ -40,7 +40,7 @@ export function encodeChunk({ connectionId, kind, streamName, payload }: UsbChun
   view.setUint8(8, CHUNK_KINDS.indexOf(kind));
   view.setUint8(9, STREAM_NAMES.indexOf(streamName));
   view.setUint16(10, payload.length);
-  view.setUint32(CHECKSUM_OFFSET, crc32(bytes.subarray(0, CHECKSUM_OFFSET)));
+  view.setInt32(CHECKSUM_OFFSET, computeCrc32(bytes.subarray(0, CHECKSUM_OFFSET)));
   bytes.set(payload, HEADER_BYTES);
   return bytes;
 }
@@ -50,7 +50,7 @@ export function decodeHeader(bytes: Uint8Array): UsbChunkHeader | null {
   if (bytes.length < HEADER_BYTES) return null;
   const view = createView(bytes);
   if (view.getUint32(0) !== MAGIC) return null;
-  if (view.getUint32(CHECKSUM_OFFSET) !== crc32(bytes.subarray(0, CHECKSUM_OFFSET))) return null;
+  if (view.getInt32(CHECKSUM_OFFSET) !== computeCrc32(bytes.subarray(0, CHECKSUM_OFFSET))) return null;
 
   const kind = CHUNK_KINDS[view.getUint8(8)];
   const streamName = STREAM_NAMES[view.getUint8(9)];
