@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { HoldButton } from '@/components/ui/HoldButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { PickerSheet } from '@/components/ui/PickerSheet';
+import { Slider } from '@/components/ui/Slider';
 import { Snackbar } from '@/components/ui/Snackbar';
 import { Switch } from '@/components/ui/Switch';
 import { TextInputDialog } from '@/components/ui/TextInputDialog';
@@ -40,6 +41,21 @@ test('a switch reports the opposite of its value', async () => {
   await pressControl('Zebra', 'switch');
 
   expect(onChange).toHaveBeenCalledWith(false);
+});
+
+test.each([
+  ['increment', 95, 96],
+  ['decrement', 95, 94],
+  ['increment', 100, 100],
+])("a screen reader's %s takes a slider from %i to %i", async (actionName, value, expectedValue) => {
+  const onChange = jest.fn();
+  await renderControl(
+    <Slider label="Zebra" value={value} min={70} max={100} step={1} valueText="" onChange={onChange} />,
+  );
+
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName } });
+
+  expect(onChange).toHaveBeenCalledWith(expectedValue);
 });
 
 test.each(['ที่นี่', 'हिन्दी', 'Tiếng Việt'])('text leaves room for the stacked marks of "%s"', async (text) => {
