@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LEGAL_DOCUMENTS } from '@/components/about/legalDocuments';
-import { RecordingControls } from '@/components/paywall/RecordingControls';
 import { RecordingBorder } from '@/components/session/RecordingBorder';
+import { RecordingControls } from '@/components/session/RecordingControls';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';

@@ -34,8 +34,8 @@ export function LicensesScreen(): ReactElement {
         <BottomSheet isOpen title={selectedLibrary.name} onClose={() => setSelectedLibrary(null)}>
           {/* License texts are in English in every language of the app. */}
           <DirectionView direction="ltr" style={styles.licenseText}>
-            {selectedLibrary.paragraphIndexes.map((paragraphIndex, position) => (
-              <AppText key={position} variant="bodySmall" color="onSurfaceVariant" selectable>
+            {selectedLibrary.paragraphIndexes.map((paragraphIndex, rowIndex) => (
+              <AppText key={rowIndex} variant="bodySmall" color="onSurfaceVariant" selectable>
                 {paragraphs[paragraphIndex]}
               </AppText>
             ))}

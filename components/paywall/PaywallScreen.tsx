@@ -4,9 +4,9 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { BenefitList } from '@/components/paywall/BenefitList';
 import { PaywallHero } from '@/components/paywall/PaywallHero';
-import { RecordingControls } from '@/components/paywall/RecordingControls';
 import { StorePanel } from '@/components/paywall/StorePanel';
 import { RecordingBorder } from '@/components/session/RecordingBorder';
+import { RecordingControls } from '@/components/session/RecordingControls';
 import { IconButton } from '@/components/ui/IconButton';
 import { SystemBars } from '@/components/ui/SystemBars';
 import { useCloseOnUpgrade } from '@/hooks/paywall/useCloseOnUpgrade';

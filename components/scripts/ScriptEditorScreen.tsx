@@ -7,20 +7,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BodyInput } from '@/components/scripts/BodyInput';
 import { EditorBanner } from '@/components/scripts/EditorBanner';
+import { EditorHeader } from '@/components/scripts/EditorHeader';
 import { EditorInput } from '@/components/scripts/EditorInput';
 import { EditorToolbar } from '@/components/scripts/EditorToolbar';
-import { PinnedBarTheme } from '@/components/scripts/PinnedBarTheme';
-import { SaveStatus } from '@/components/scripts/SaveStatus';
+import { ScriptNotFoundScreen } from '@/components/scripts/ScriptNotFoundScreen';
 import { TransferSnackbar, type TransferNotice } from '@/components/scripts/TransferSnackbar';
-import { Button } from '@/components/ui/Button';
+import { RecordingBorder } from '@/components/session/RecordingBorder';
 import { DirectionView } from '@/components/ui/DirectionView';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
+import { PinnedBarTheme } from '@/components/ui/PinnedBarTheme';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useScriptDraft } from '@/hooks/scripts/useScriptDraft';
 import { useShareDocument } from '@/hooks/scripts/useShareDocument';
-import { useGoBack } from '@/hooks/useGoBack';
 import { useIsPro } from '@/hooks/useIsPro';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
@@ -31,6 +28,8 @@ import { findWordLimit } from '@/services/scripts/wordCount';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, radius, spacing, typography } from '@/styles/designTokens';
 import { getFontStyle } from '@/styles/getFontStyle';
 
+const MAX_TITLE_FONT_SCALE = 1.4;
+
 interface ScriptEditorScreenProps {
   /** Null for a new script, which is stored from its first character. */
   initialScriptId: string | null;
@@ -39,7 +38,6 @@ interface ScriptEditorScreenProps {
 export function ScriptEditorScreen({ initialScriptId }: ScriptEditorScreenProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const goBack = useGoBack();
   const insets = useSafeAreaInsets();
   const isShortScreen = useIsShortScreen();
   const isWiderThanColumn = useWindowDimensions().width > MAX_CONTENT_WIDTH;
@@ -53,18 +51,7 @@ export function ScriptEditorScreen({ initialScriptId }: ScriptEditorScreenProps)
   const [notice, setNotice] = useState<TransferNotice | null>(null);
   const shareDocument = useShareDocument(() => setNotice({ kind: 'shareFailed' }));
 
-  if (initialScriptId !== null && !script) {
-    return (
-      <Screen header={<ScreenHeader onBack={goBack} />} isScrollable>
-        <EmptyState
-          icon="description"
-          title={t('editor.notFound.title')}
-          message={t('editor.notFound.message')}
-          primaryAction={{ label: t('common.close'), onPress: goBack }}
-        />
-      </Screen>
-    );
-  }
+  if (initialScriptId !== null && !script) return <ScriptNotFoundScreen />;
 
   const wordLimit = prompterWordCount === null ? null : findWordLimit(body, prompterWordCount);
   const textDirection = body || title ? getTextDirection(body || title) : layoutDirection;
@@ -81,19 +68,12 @@ export function ScriptEditorScreen({ initialScriptId }: ScriptEditorScreenProps)
   }
 
   const header = (
-    <ScreenHeader onBack={goBack}>
-      {script && <SaveStatus />}
-      {isTyping ? (
-        <Button variant="text" label={t('common.done')} onPress={stopTyping} />
-      ) : (
-        <IconButton
-          icon="share"
-          label={t('scripts.share')}
-          isDisabled={body === ''}
-          onPress={() => script && shareDocument(createScriptDocument(script))}
-        />
-      )}
-    </ScreenHeader>
+    <EditorHeader
+      script={script}
+      isTyping={isTyping}
+      onStopTyping={stopTyping}
+      onShare={(content) => shareDocument(createScriptDocument(content))}
+    />
   );
 
   const footer = (
@@ -113,31 +93,35 @@ export function ScriptEditorScreen({ initialScriptId }: ScriptEditorScreenProps)
   );
 
   return (
-    <Screen header={header} footer={<PinnedBarTheme>{footer}</PinnedBarTheme>} edges={['top']}>
-      <KeyboardAwareScrollView
-        // The footer rides on the keyboard, with its safe-area padding behind the keys.
-        bottomOffset={footerHeight - insets.bottom + spacing.xl}
-        keyboardDismissMode="interactive"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.fill}
-      >
-        <DirectionView direction={textDirection} style={styles.fill}>
-          <EditorInput
-            {...focusProps}
-            aria-label={t('editor.title')}
-            placeholder={t('editor.title')}
-            value={title}
-            onChangeText={changeTitle}
-            autoFocus={initialScriptId === null}
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => bodyInput.current?.focus()}
-            style={[styles.title, getFontStyle(title, 'bold')]}
-          />
-          <BodyInput {...focusProps} ref={bodyInput} body={body} wordLimit={wordLimit} onChangeBody={changeBody} />
-        </DirectionView>
-      </KeyboardAwareScrollView>
-    </Screen>
+    <>
+      <Screen header={header} footer={<PinnedBarTheme>{footer}</PinnedBarTheme>} edges={['top']}>
+        <KeyboardAwareScrollView
+          // The footer moves up with the keyboard, with its safe-area padding behind the keys.
+          bottomOffset={footerHeight - insets.bottom + spacing.xl}
+          keyboardDismissMode="interactive"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.fill}
+        >
+          <DirectionView direction={textDirection} style={styles.fill}>
+            <EditorInput
+              {...focusProps}
+              aria-label={t('editor.title')}
+              placeholder={t('editor.title')}
+              value={title}
+              onChangeText={changeTitle}
+              autoFocus={initialScriptId === null}
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+              returnKeyType="next"
+              submitBehavior="submit"
+              onSubmitEditing={() => bodyInput.current?.focus()}
+              style={[styles.title, getFontStyle(title || t('editor.title'), 'bold')]}
+            />
+            <BodyInput {...focusProps} ref={bodyInput} body={body} wordLimit={wordLimit} onChangeBody={changeBody} />
+          </DirectionView>
+        </KeyboardAwareScrollView>
+      </Screen>
+      <RecordingBorder />
+    </>
   );
 }
 

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { ImportRefusalDialog } from '@/components/scripts/ImportRefusalDialog';
-import { PinnedBarTheme } from '@/components/scripts/PinnedBarTheme';
 import { RenameScriptDialog } from '@/components/scripts/RenameScriptDialog';
 import { ScriptList } from '@/components/scripts/ScriptList';
 import { ScriptMenu } from '@/components/scripts/ScriptMenu';
@@ -15,6 +14,7 @@ import { TransferSnackbar, type TransferNotice } from '@/components/scripts/Tran
 import type { Action } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FloatingButton } from '@/components/ui/FloatingButton';
+import { PinnedBarTheme } from '@/components/ui/PinnedBarTheme';
 import { Screen } from '@/components/ui/Screen';
 import { Snackbar } from '@/components/ui/Snackbar';
 import { Spinner } from '@/components/ui/Spinner';

@@ -41,6 +41,15 @@ test('scripts: empty', async ({ monitor, captureState }) => {
   await captureState(monitor, 'editor-not-found');
 });
 
+test('editor: during a recording', async ({ preview, monitor, captureState }) => {
+  await preview.pairPhones();
+  await preview.startRecording();
+  await monitor.getButton('Teleprompter').click();
+  await monitor.getButton('New script').click();
+  await expect(monitor.getText('0 words')).toBeVisible();
+  await captureState(monitor, 'editor-recording');
+});
+
 test.describe('with scripts', () => {
   test.beforeEach(async ({ monitor }) => {
     await addScripts(monitor, SCRIPTS);

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ScriptEditorScreen } from '@/components/scripts/ScriptEditorScreen';
 import { ScriptsScreen } from '@/components/scripts/ScriptsScreen';
+import { connectAndRecord } from '@/test/connectPhones';
 import { createTestPhone, restartPhone } from '@/test/createTestPhone';
 import { createNumberedWords } from '@/test/prompter/scriptSamples';
 import { renderApp, renderScreen } from '@/test/renderScreen';
@@ -258,14 +259,24 @@ describe('Script editor', () => {
     expect(screen.getByText('About 1:58 at 140 wpm')).toBeOnTheScreen();
   });
 
-  test('saves on Retry after a failed write', async () => {
+  async function renderUnsavedEdit() {
     const editor = await renderEditor('Hello');
     editor.phone.fakes.storage.failsWrites = true;
     await typeText(editor, 'Script text', 'Hello there');
     await editor.advanceTime(AUTOSAVE_DELAY_MS);
-    expect(screen.getByText('Not saved')).toBeOnTheScreen();
+    return editor;
+  }
 
+  test('reports a failed write', async () => {
+    await renderUnsavedEdit();
+
+    expect(screen.getByText('Not saved')).toBeOnTheScreen();
+  });
+
+  test('saves on Retry after a failed write', async () => {
+    const editor = await renderUnsavedEdit();
     editor.phone.fakes.storage.failsWrites = false;
+
     await editor.pressControl('Retry');
 
     expect(screen.getByText('Saved')).toBeOnTheScreen();
@@ -276,6 +287,11 @@ describe('Script editor', () => {
     await renderEditor(createNumberedWords(151));
 
     expect(screen.getByText('word150')).toHaveStyle({ backgroundColor: '#FFC860' });
+  });
+
+  test('explains the mark on word 150', async () => {
+    await renderEditor(createNumberedWords(151));
+
     expect(screen.getByText('The free teleprompter stops at the highlighted word, number 150.')).toBeOnTheScreen();
   });
 
@@ -342,6 +358,15 @@ describe('Script editor', () => {
     await editor.pressControl('Rehearse');
 
     expect(editor.getPathname()).toBe(`/rehearse/${editor.scriptId}`);
+  });
+
+  test('keeps Stop one tap away during a recording', async () => {
+    const { camera, monitor } = await connectAndRecord();
+    const { pressControl } = await renderScreen(<ScriptEditorScreen initialScriptId={null} />, monitor);
+
+    await pressControl('Stop recording');
+
+    expect(camera.getSession().lastRecording).toMatchObject({ endReason: 'user' });
   });
 
   test('says so when the id is unknown', async () => {

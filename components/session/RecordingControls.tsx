@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RecordingTimeChip } from '@/components/session/RecordingTimeChip';
 import { IconButton } from '@/components/ui/IconButton';
+import { PinnedBarTheme } from '@/components/ui/PinnedBarTheme';
 import { useIsConnected } from '@/hooks/monitor/useIsConnected';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSessionStore } from '@/hooks/useStores';
@@ -21,7 +22,9 @@ export function RecordingControls({ style }: { style?: StyleProp<ViewStyle> }): 
 
   return (
     <View style={[styles.controls, style]}>
-      <RecordingTimeChip />
+      <PinnedBarTheme>
+        <RecordingTimeChip />
+      </PinnedBarTheme>
       <IconButton
         icon="stop"
         variant="tonal"

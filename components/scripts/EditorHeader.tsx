@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SaveStatus } from '@/components/scripts/SaveStatus';
+import { RecordingControls } from '@/components/session/RecordingControls';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { PinnedBarTheme } from '@/components/ui/PinnedBarTheme';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useSessionStore } from '@/hooks/useStores';
+import type { Script } from '@/services/scripts/Script';
+
+interface EditorHeaderProps {
+  /** Undefined until the first edit of a new script. */
+  script: Script | undefined;
+  isTyping: boolean;
+  onStopTyping(): void;
+  onShare(script: Script): void;
+}
+
+/** The teleprompter links to the editor, so this header can show during a recording. */
+export function EditorHeader({ script, isTyping, onStopTyping, onShare }: EditorHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const isRecording = useSessionStore((session) => session.recordingPhase === 'recording');
+
+  return (
+    <PinnedBarTheme>
+      <ScreenHeader onBack={goBack}>
+        {isRecording ? <RecordingControls /> : script && <SaveStatus />}
+        {isTyping ? (
+          <Button variant="text" label={t('common.done')} onPress={onStopTyping} />
+        ) : (
+          <IconButton
+            icon="share"
+            label={t('scripts.share')}
+            isDisabled={!script?.body}
+            onPress={() => script && onShare(script)}
+          />
+        )}
+      </ScreenHeader>
+    </PinnedBarTheme>
+  );
+}
