@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { DisconnectDialog } from '@/components/session/DisconnectDialog';
 import { Button, type Action } from '@/components/ui/Button';
 import { HoldButton } from '@/components/ui/HoldButton';
+import { PinnedBarTheme } from '@/components/ui/PinnedBarTheme';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSessionStore } from '@/hooks/useStores';
@@ -38,25 +39,27 @@ export function CameraActions({ isLocked, onUnlock }: CameraActionsProps): React
 
   return (
     <View style={styles.actions}>
-      {mainAction && <Button {...mainAction} />}
-      {!isMirroring && !hasEnded && (
-        <Button
-          variant={mainAction ? 'tonal' : 'filled'}
-          icon="bedtime"
-          label={t('cameraLive.screenOff')}
-          onPress={() => cameraController.setScreenOff(true)}
-        />
-      )}
-      {isLocked ? (
-        <HoldButton icon="lock" label={t('cameraLive.holdToUnlock')} onHoldComplete={onUnlock} />
-      ) : (
-        <Button
-          variant="outlined"
-          icon="link-off"
-          label={t('session.disconnect')}
-          onPress={isRecording ? () => setIsConfirmingDisconnect(true) : disconnectMonitor}
-        />
-      )}
+      <PinnedBarTheme>
+        {mainAction && <Button {...mainAction} />}
+        {!isMirroring && !hasEnded && (
+          <Button
+            variant={mainAction ? 'tonal' : 'filled'}
+            icon="bedtime"
+            label={t('cameraLive.screenOff')}
+            onPress={() => cameraController.setScreenOff(true)}
+          />
+        )}
+        {isLocked ? (
+          <HoldButton icon="lock" label={t('cameraLive.holdToUnlock')} onHoldComplete={onUnlock} />
+        ) : (
+          <Button
+            variant="outlined"
+            icon="link-off"
+            label={t('session.disconnect')}
+            onPress={isRecording ? () => setIsConfirmingDisconnect(true) : disconnectMonitor}
+          />
+        )}
+      </PinnedBarTheme>
       <DisconnectDialog
         isOpen={isConfirmingDisconnect}
         onConfirm={disconnectMonitor}

@@ -8,6 +8,7 @@ import { CameraStatusCards } from '@/components/cameraLive/CameraStatusCards';
 import { MonitorCard } from '@/components/cameraLive/MonitorCard';
 import { RecordingBorder } from '@/components/session/RecordingBorder';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
+import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
 import { useLogicalInsets } from '@/hooks/useLogicalInsets';
 import { useTouchLock } from '@/hooks/useTouchLock';
 import { liveColors, MAX_CONTENT_WIDTH, spacing } from '@/styles/designTokens';
@@ -16,6 +17,7 @@ import { liveColors, MAX_CONTENT_WIDTH, spacing } from '@/styles/designTokens';
 export function CameraPanel(): ReactElement {
   const insets = useLogicalInsets();
   const isLandscape = useIsLandscape();
+  const isSmallPhone = useIsSmallPhone();
   const { isLocked, unlockTouches } = useTouchLock();
   const safeAreaStyle = {
     paddingTop: Math.max(insets.top + spacing.sm, spacing.lg),
@@ -33,7 +35,7 @@ export function CameraPanel(): ReactElement {
           <CameraActivity />
           {!isLandscape && <CameraStatusCards />}
         </ScrollView>
-        <View style={isLandscape && styles.secondColumn}>
+        <View style={isLandscape ? styles.secondColumn : !isSmallPhone && styles.spacedActions}>
           {isLandscape && (
             <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.summary}>
               <CameraStatusCards />
@@ -49,9 +51,10 @@ export function CameraPanel(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: liveColors.background },
-  portraitLayout: { flex: 1, alignSelf: 'center', gap: spacing.lg, width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  portraitLayout: { flex: 1, alignSelf: 'center', gap: spacing.sm, width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   landscapeLayout: { flex: 1, flexDirection: 'row', gap: spacing.lg },
   scrollView: { flex: 1 },
   summary: { flexGrow: 1, gap: spacing.sm },
+  spacedActions: { marginTop: spacing.lg },
   secondColumn: { flex: 1, gap: spacing.md },
 });

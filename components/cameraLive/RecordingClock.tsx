@@ -39,7 +39,7 @@ export function RecordingClock(): ReactElement {
   const details = phase === 'recording' ? [t('session.take', { takeNumber }), ...formatDetails] : formatDetails;
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, !isSmallPhone && styles.spaced]}>
       {phase === 'recording' && countdown === null ? (
         <RecordingChip label={phaseLabel} />
       ) : (
@@ -69,9 +69,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
-    paddingVertical: spacing.xs,
   },
+  spaced: { gap: spacing.xs, paddingVertical: spacing.xs },
   phaseChip: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs, borderRadius: spacing.sm },
-  smallTime: { fontSize: 56, lineHeight: 64 },
+  smallTime: { fontSize: 48, lineHeight: 56 },
 });

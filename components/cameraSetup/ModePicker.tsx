@@ -37,8 +37,8 @@ export function ModePicker(): ReactElement {
     if (mode !== selectedMode) void cameraController.selectMode(mode);
   }
 
-  // On a short screen, the cards would push the QR code out of view.
-  if (isShortScreen && !isLargeText) {
+  // On a short screen or with large text, the cards would push the QR code out of view.
+  if (isShortScreen || isLargeText) {
     const options = MODES.map(({ mode, titleKey }) => ({ value: mode, label: t(titleKey) }));
     return (
       <SegmentedControl
@@ -50,7 +50,7 @@ export function ModePicker(): ReactElement {
     );
   }
   return (
-    <View role="radiogroup" aria-label={t('cameraSetup.mode.label')} style={[styles.cards, !isLargeText && styles.row]}>
+    <View role="radiogroup" aria-label={t('cameraSetup.mode.label')} style={styles.cards}>
       {MODES.map(({ mode, icon, titleKey, descriptionKey }) => (
         <OptionCard
           key={mode}
@@ -59,7 +59,7 @@ export function ModePicker(): ReactElement {
           description={t(descriptionKey)}
           isSelected={mode === selectedMode}
           onPress={() => selectMode(mode)}
-          style={!isLargeText && styles.cardInRow}
+          style={styles.card}
         />
       ))}
     </View>
@@ -67,7 +67,6 @@ export function ModePicker(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  cards: { gap: spacing.md },
-  row: { flexDirection: 'row' },
-  cardInRow: { flex: 1 },
+  cards: { flexDirection: 'row', gap: spacing.md },
+  card: { flex: 1 },
 });

@@ -8,7 +8,7 @@ import { useColors } from '@/hooks/useColors';
 import { useAdvertisingStore, useCameraRoleStore } from '@/hooks/useStores';
 import { radius, spacing } from '@/styles/designTokens';
 
-/** The QR code, or what stands in its way. */
+/** The QR code, or the reason why there is none. */
 export function PairingCard(): ReactElement {
   const colors = useColors();
   const preparation = useCameraRoleStore((cameraRole) => cameraRole.preparation);

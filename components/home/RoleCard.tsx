@@ -19,7 +19,9 @@ const EMPHASIZED_PALETTE = {
 const MAX_ILLUSTRATION_WIDTH = 132;
 const MAX_CARD_HEIGHT = 208;
 const CARD_TO_WINDOW_HEIGHT_RATIO = 0.21;
-const MIN_TEXT_WIDTH = 160;
+const MIN_TEXT_WIDTH = 172;
+/** The tilt moves the illustration's lower corner toward the text. */
+const TEXT_MARGIN_TO_ILLUSTRATION_RATIO = 1.25;
 
 interface RoleCardProps {
   icon: IconName;
@@ -71,7 +73,9 @@ export function RoleCard({
         </View>
       )}
       <Icon name={icon} size={28} color={palette.icon} />
-      <View style={[styles.texts, hasIllustration && { marginEnd: illustrationWidth + spacing.md }]}>
+      <View
+        style={[styles.texts, hasIllustration && { marginEnd: illustrationWidth * TEXT_MARGIN_TO_ILLUSTRATION_RATIO }]}
+      >
         <AppText variant="title" style={{ color: palette.title }}>
           {title}
         </AppText>

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { useColors } from '@/hooks/useColors';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { spacing } from '@/styles/designTokens';
 
@@ -20,7 +21,8 @@ const BENEFITS = [
 export function BenefitList(): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const isCompact = useIsShortScreen();
+  const isLargeText = useIsLargeText();
+  const isCompact = useIsShortScreen() || isLargeText;
 
   return (
     <View role="list" style={[styles.list, isCompact && styles.compactList]}>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Offer } from '@/components/paywall/Offer';
 import { OwnedPlan } from '@/components/paywall/OwnedPlan';
-import { Button } from '@/components/ui/Button';
+import { Button, type Action } from '@/components/ui/Button';
 import { useStoreRequest } from '@/hooks/paywall/useStoreRequest';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useEntitlementStore } from '@/hooks/useStores';
@@ -17,6 +17,11 @@ export function StorePanel(): ReactElement {
   const request = useStoreRequest();
   const isCompact = useIsShortScreen();
   const ownsPro = useEntitlementStore((entitlement) => entitlement.pro);
+  const links: Action[] = [
+    { label: t('paywall.restore'), isDisabled: request.isWaiting, onPress: request.restorePurchase },
+    { label: t('about.terms.title'), onPress: () => router.navigate('/about/terms') },
+    { label: t('about.privacy.title'), onPress: () => router.navigate('/about/privacy') },
+  ];
 
   return (
     <>
@@ -24,25 +29,9 @@ export function StorePanel(): ReactElement {
         {ownsPro ? <OwnedPlan request={request} /> : <Offer request={request} />}
       </View>
       <View style={styles.links}>
-        <Button
-          variant="text"
-          isCompact
-          label={t('paywall.restore')}
-          isDisabled={request.isWaiting}
-          onPress={request.restorePurchase}
-        />
-        <Button
-          variant="text"
-          isCompact
-          label={t('about.terms.title')}
-          onPress={() => router.navigate('/about/terms')}
-        />
-        <Button
-          variant="text"
-          isCompact
-          label={t('about.privacy.title')}
-          onPress={() => router.navigate('/about/privacy')}
-        />
+        {links.map((link) => (
+          <Button key={link.label} {...link} variant="text" isCompact style={isCompact && styles.compactLink} />
+        ))}
       </View>
     </>
   );
@@ -50,4 +39,5 @@ export function StorePanel(): ReactElement {
 
 const styles = StyleSheet.create({
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  compactLink: { paddingHorizontal: spacing.sm },
 });

@@ -5,9 +5,11 @@ import { StyleSheet } from 'react-native';
 import { TRANSPORT_LABEL_KEYS } from '@/components/session/transports';
 import { ForgetPhoneDialog } from '@/components/settings/ForgetPhoneDialog';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { usePairedDevicesStore } from '@/hooks/useStores';
 import type { PairedDevice } from '@/stores/pairedDevicesStore';
 import { spacing } from '@/styles/designTokens';
@@ -30,21 +32,30 @@ export function PairedPhonesSection(): ReactElement {
             icon="smartphone"
             title={device.name}
             subtitle={joinDetails([t(TRANSPORT_LABEL_KEYS[device.lastTransport]), formatRelativeDay(device.lastSeen)])}
-            trailing={
-              <Button
-                variant="text"
-                isCompact
-                label={t('settings.forget')}
-                accessibilityLabel={t('settings.forgetPhone', { name: device.name })}
-                onPress={() => setDeviceToForget(device)}
-                style={styles.forgetButton}
-              />
-            }
+            trailing={<ForgetButton deviceName={device.name} onPress={() => setDeviceToForget(device)} />}
           />
         ))}
       </ListSection>
       {deviceToForget && <ForgetPhoneDialog device={deviceToForget} onClose={() => setDeviceToForget(null)} />}
     </>
+  );
+}
+
+function ForgetButton({ deviceName, onPress }: { deviceName: string; onPress(): void }): ReactElement {
+  const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const accessibilityLabel = t('settings.forgetPhone', { name: deviceName });
+
+  if (isLargeText) return <IconButton icon="delete" label={accessibilityLabel} onPress={onPress} />;
+  return (
+    <Button
+      variant="text"
+      isCompact
+      label={t('settings.forget')}
+      accessibilityLabel={accessibilityLabel}
+      onPress={onPress}
+      style={styles.forgetButton}
+    />
   );
 }
 

@@ -11,6 +11,7 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { useStoreRequest } from '@/hooks/paywall/useStoreRequest';
 import { useColors } from '@/hooks/useColors';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useEntitlementStore } from '@/hooks/useStores';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, radius, spacing } from '@/styles/designTokens';
 
@@ -20,6 +21,7 @@ export function ProSection(): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const router = useRouter();
+  const isLargeText = useIsLargeText();
   const request = useStoreRequest();
   const productId = useEntitlementStore((entitlement) => entitlement.product);
 
@@ -44,9 +46,11 @@ export function ProSection(): ReactElement {
           onPress={request.restorePurchase}
           style={[styles.row, request.isWaiting && styles.disabled]}
         >
-          <View style={styles.restoreIcon}>
-            <Icon name="restore" size={22} color={colors.onPrimaryContainer} />
-          </View>
+          {!isLargeText && (
+            <View style={styles.restoreIcon}>
+              <Icon name="restore" size={22} color={colors.onPrimaryContainer} />
+            </View>
+          )}
           <AppText variant="labelLarge" weight="medium" color="onPrimaryContainer" style={styles.texts}>
             {t('settings.restore')}
           </AppText>

@@ -52,6 +52,7 @@ export function AppText({
 
   return (
     <Text
+      lineBreakStrategyIOS="hangul-word"
       {...textProps}
       allowFontScaling={allowFontScaling && !isCapped}
       style={[

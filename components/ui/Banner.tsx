@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button, type Action } from '@/components/ui/Button';
@@ -12,6 +12,10 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { radius, spacing, type ColorRole } from '@/styles/designTokens';
 
 export type BannerTone = 'neutral' | 'success' | 'caution' | 'error';
+
+const MIN_REGULAR_WINDOW_WIDTH = 360;
+/** In a narrow window, a longer action moves under the message. */
+const MAX_SHORT_ACTION_LENGTH = 10;
 
 const TONE_ROLES: Record<BannerTone, Record<'container' | 'icon' | 'text' | 'action', ColorRole>> = {
   neutral: { container: 'surfaceContainerHighest', icon: 'onSurface', text: 'onSurface', action: 'primary' },
@@ -52,7 +56,10 @@ export function Banner({
   const { t } = useTranslation();
   const colors = useColors();
   const roles = TONE_ROLES[tone];
-  const isStacked = useIsLargeText() && action !== undefined;
+  const isLargeText = useIsLargeText();
+  const isNarrowWindow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
+  const isStacked =
+    action !== undefined && (isLargeText || (isNarrowWindow && action.label.length > MAX_SHORT_ACTION_LENGTH));
   useAnnouncement(message);
 
   return (

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button, type Action } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { spacing } from '@/styles/designTokens';
 
@@ -32,7 +33,8 @@ export function EmptyState({
   isCompact = false,
   style,
 }: EmptyStateProps): ReactElement {
-  const isSmall = useIsShortScreen() || isCompact;
+  const isLargeText = useIsLargeText();
+  const isSmall = useIsShortScreen() || isLargeText || isCompact;
   const isRow = actionLayout === 'row';
 
   return (
@@ -48,8 +50,10 @@ export function EmptyState({
       </View>
       {(primaryAction || secondaryAction) && (
         <View style={[styles.actions, isRow && styles.actionRow]}>
-          {primaryAction && <Button {...primaryAction} />}
-          {secondaryAction && <Button {...secondaryAction} variant={isRow ? 'outlined' : 'text'} />}
+          {primaryAction && <Button {...primaryAction} style={isRow && secondaryAction && styles.rowButton} />}
+          {secondaryAction && (
+            <Button {...secondaryAction} variant={isRow ? 'outlined' : 'text'} style={isRow && styles.rowButton} />
+          )}
         </View>
       )}
     </View>
@@ -70,5 +74,14 @@ const styles = StyleSheet.create({
   smallContainer: { gap: spacing.lg },
   texts: { alignSelf: 'stretch', gap: spacing.sm },
   actions: { alignSelf: 'stretch', gap: spacing.sm },
-  actionRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.md },
+  actionRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    alignSelf: 'center',
+    gap: spacing.md,
+    width: '100%',
+    maxWidth: 312,
+  },
+  rowButton: { flexGrow: 1, flexShrink: 1 },
 });

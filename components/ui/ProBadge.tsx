@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { liveColors, MAX_LIVE_FONT_SCALE } from '@/styles/designTokens';
+import { liveColors } from '@/styles/designTokens';
 
+/** Its size is fixed, like that of the icon which it may overlap. */
 export function ProBadge({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={[styles.badge, style]}>
-      <AppText variant="label" weight="bold" maxFontSizeMultiplier={MAX_LIVE_FONT_SCALE} style={styles.label}>
+      <AppText variant="label" weight="bold" allowFontScaling={false} style={styles.label}>
         {t('common.pro')}
       </AppText>
     </View>
