@@ -75,10 +75,17 @@ describe('app', () => {
     expect(monitor.system.isRotationAllowed).toBe(false);
   });
 
-  test('allows rotation only until the live screen is left', async () => {
+  test('allows rotation on Camera live', async () => {
+    const { camera } = await connectPhones();
+
+    await renderApp(camera);
+
+    expect(camera.system.isRotationAllowed).toBe(true);
+  });
+
+  test('locks to portrait again after Disconnect', async () => {
     const { camera } = await connectPhones();
     const { pressControl } = await renderApp(camera);
-    expect(camera.system.isRotationAllowed).toBe(true);
 
     await pressControl('Disconnect');
 

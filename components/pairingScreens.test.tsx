@@ -85,10 +85,17 @@ describe('Monitor scan', () => {
     return { ...phones, pairingCode, ...(await renderScreen(<ScanScreen />, phones.monitor)) };
   }
 
+  test('reports an unrelated code', async () => {
+    const { scanCode } = await renderFirstScan();
+
+    await scanCode('https://example.com');
+
+    expect(screen.getByText('That isn’t a Viewpair code')).toBeOnTheScreen();
+  });
+
   test('keeps scanning after an unrelated code', async () => {
     const { monitor, pairingCode, scanCode } = await renderFirstScan();
     await scanCode('https://example.com');
-    expect(screen.getByText('That isn’t a Viewpair code')).toBeOnTheScreen();
 
     await scanCode(pairingCode);
 
