@@ -116,6 +116,7 @@ export class PreviewCamera extends StreamEncoder implements CameraDevice {
 
   async startCapture({ resolution, fps }: CaptureFormat): Promise<void> {
     const { environment } = this;
+    environment.throwOnFault('cameraOpenFails', 'ERR_CAMERA_UNAVAILABLE');
     const onAudioInputChange = environment.watchValue(() => getAudioInput(environment.conditions));
     this.captureCleanups.runAll();
     this.resolution = resolution;

@@ -1,109 +1,102 @@
 import type { Phone } from '@/e2e/support/Phone';
-import type { Preview } from '@/e2e/support/Preview';
-import { expect, test } from '@/e2e/support/screenshotTest';
+import { expect, test } from '@/e2e/support/monitorScreenshotTest';
 
 function enableTool(monitor: Phone, name: string) {
   return monitor.screen.getByRole('switch', { name }).click();
 }
 
-/** Fast-forwards, then waits until the picture is live again. */
-async function skipTime(preview: Preview, durationMs: number) {
-  await preview.advanceTime(durationMs);
-  await preview.monitor.waitForDrawnFrames(3);
-}
-
-test('monitor in a free session', async ({ preview, monitor, captureState }) => {
+test('monitor in a free session', async ({ preview, monitor, captureLiveState }) => {
   await preview.pairPhones();
   await monitor.getButton('Grid').click();
-  await skipTime(preview, 2000);
-  await captureState(monitor, 'monitor-free');
+  await preview.advanceTime(2000);
+  await captureLiveState('monitor-free');
 
   await monitor.getButton(/^Video format/).click();
-  await captureState(monitor, 'monitor-format-picker');
+  await captureLiveState('monitor-format-picker');
 
   await preview.startRecording();
-  await skipTime(preview, 12_000);
-  await captureState(monitor, 'monitor-free-recording');
+  await preview.advanceTime(12_000);
+  await captureLiveState('monitor-free-recording');
 
   await monitor.getButton('Stop recording').click();
   await expect(monitor.getText(/^Take 1 saved/)).toBeVisible();
-  await captureState(monitor, 'monitor-saved');
+  await captureLiveState('monitor-saved');
 
   await preview.advanceTime(10_000);
   await monitor.getButton('Take photo').click();
   await expect(monitor.getText('Photo saved')).toBeVisible();
-  await captureState(monitor, 'monitor-photo-taken');
+  await captureLiveState('monitor-photo-taken');
 
   await monitor.getButton('Disconnect').click();
-  await captureState(monitor, 'monitor-confirm-disconnect');
+  await captureLiveState('monitor-confirm-disconnect');
 });
 
-test('monitor with Pro', async ({ preview, camera, monitor, captureState }) => {
+test('monitor with Pro', async ({ preview, camera, monitor, captureLiveState }) => {
   await preview.pairPhones({ isPro: true });
-  await skipTime(preview, 2000);
-  await captureState(monitor, 'monitor-pro');
+  await preview.advanceTime(2000);
+  await captureLiveState('monitor-pro');
 
   await monitor.getButton(/^ISO/).click();
   await monitor.screen.getByRole('radio', { name: '4K' }).click();
   await monitor.screen.getByRole('slider', { name: 'ISO' }).click();
   await monitor.screen.getByRole('img', { name: 'Live picture' }).click();
-  await captureState(monitor, 'monitor-drawer');
+  await captureLiveState('monitor-drawer');
 
   await monitor.screen.getByRole('radio', { name: '1080p' }).click();
   await monitor.getButton('Camera settings').click();
   await monitor.getButton('Monitoring tools').click();
   for (const name of ['Zebra', 'Peaking', 'Histogram']) await enableTool(monitor, name);
   await monitor.screen.getByRole('radio', { name: '90%' }).click();
-  await monitor.waitForDrawnFrames(3);
-  await captureState(monitor, 'monitor-tools');
+  await captureLiveState('monitor-tools');
 
   await preview.startRecording();
-  await skipTime(preview, 17_000);
-  await captureState(monitor, 'monitor-pro-recording');
+  await preview.advanceTime(17_000);
+  await captureLiveState('monitor-pro-recording');
 
   await monitor.getButton('Stop recording').click();
   await expect(monitor.getText(/^Take 1 saved/)).toBeVisible();
   await camera.setConditions({ orientation: 'landscape' });
-  await skipTime(preview, 10_000);
-  await captureState(monitor, 'monitor-landscape-camera');
+  await preview.advanceTime(10_000);
+  await captureLiveState('monitor-landscape-camera');
 
   await monitor.getButton('Monitoring tools').click();
   await enableTool(monitor, 'False color');
   await monitor.screen.getByRole('radio', { name: '4:5' }).click();
-  await monitor.waitForDrawnFrames(3);
-  await captureState(monitor, 'monitor-false-color');
+  await captureLiveState('monitor-false-color');
 
   await monitor.getButton(/^Timer/).click();
   await monitor.getButton(/^Timer/).click();
   await monitor.getButton('Record').click();
   await expect(monitor.screen.getByTestId('countdown')).toBeVisible();
-  await captureState(monitor, 'monitor-countdown');
+  await captureLiveState('monitor-countdown');
 });
 
-test('monitor warnings', async ({ preview, camera, monitor, captureState }) => {
+test('monitor warnings', async ({ preview, camera, monitor, captureLiveState }) => {
   await preview.pairPhones({ isPro: true });
 
   await camera.setConditions({ thermalLevel: 2 });
   await expect(monitor.getText(/is hot/)).toBeVisible();
-  await captureState(monitor, 'monitor-hot');
+  await captureLiveState('monitor-hot');
 
   await camera.setConditions({ thermalLevel: 0, storageFreeMb: 620 });
   await expect(monitor.getText(/almost out of space/)).toBeVisible();
-  await captureState(monitor, 'monitor-storage-low');
+  await captureLiveState('monitor-storage-low');
 
   await camera.setConditions({ storageFreeMb: 48_000, batteryPercent: 12, sound: 'clipping' });
   await expect(monitor.getText(/battery is low/)).toBeVisible();
   await expect(monitor.getText('Too loud')).toBeVisible();
-  await captureState(monitor, 'monitor-battery-low-and-clipping');
+  await captureLiveState('monitor-battery-low-and-clipping');
 
+  await monitor.getButton('Monitoring tools').click();
+  await enableTool(monitor, 'Histogram');
   await camera.setConditions({ isCharging: true, sound: 'silent', microphone: 'usb' });
   await preview.startRecording();
   await expect(monitor.getText(/No sound/)).toBeVisible();
-  await captureState(monitor, 'monitor-no-sound');
+  await captureLiveState('monitor-no-sound');
 
   await camera.setConditions({ sound: 'speech', thermalLevel: 3 });
   await expect(monitor.getText(/Your video was saved/)).toBeVisible();
-  await captureState(monitor, 'monitor-too-hot');
+  await captureLiveState('monitor-too-hot');
 });
 
 test('monitor without a live picture', async ({ preview, camera, monitor, captureState }) => {
@@ -127,13 +120,27 @@ test('monitor without a live picture', async ({ preview, camera, monitor, captur
   await preview.advanceTime(125_000);
   await expect(monitor.getText('Camera resting')).toBeVisible();
   await captureState(monitor, 'monitor-resting');
+
+  preview.allowConsoleMessage(/cameraOpenFails/);
+  await camera.setConditions({ fault: 'cameraOpenFails' });
+  await monitor.getButton('Wake camera').click();
+  await expect(monitor.getText('The camera stopped')).toBeVisible();
+  await captureState(monitor, 'monitor-capture-failed');
+
+  await camera.evaluateRuntime(({ cameraController }) => cameraController.disconnect());
+  await expect(monitor.getText(/^The camera phone disconnected/)).toBeVisible();
+  await captureState(monitor, 'monitor-ended-camera-left');
+
+  await monitor.getButton('Start again').click();
+  await expect(monitor.getText('The camera isn’t ready')).toBeVisible();
+  await captureState(monitor, 'monitor-start-again-failed');
 });
 
-test('monitor on a failing link', async ({ preview, monitor, captureState }) => {
+test('monitor on a failing link', async ({ preview, monitor, captureState, captureLiveState }) => {
   await preview.pairPhones({ isPro: true });
   await preview.setLinkConditions({ delayMs: 320 });
   await expect(monitor.screen.getByLabel(/picture is delayed/)).toBeVisible();
-  await captureState(monitor, 'monitor-slow-link');
+  await captureLiveState('monitor-slow-link');
 
   await preview.startRecording();
   await preview.setLinkConditions({ radio: 'dropped' });
@@ -145,31 +152,30 @@ test('monitor on a failing link', async ({ preview, monitor, captureState }) => 
   await captureState(monitor, 'monitor-ended-link-lost');
 });
 
-test('monitor at the free limit', async ({ preview, monitor, captureState }) => {
+test('monitor at the free limit', async ({ preview, monitor, captureState, captureLiveState }) => {
   await preview.pairPhones();
   const { freeEndsAtMs } = await monitor.getSession();
   const advanceToRemainingTime = async (remainingMs: number) =>
-    skipTime(preview, freeEndsAtMs! - remainingMs - (await preview.getTimeMs()));
+    preview.advanceTime(freeEndsAtMs! - remainingMs - (await preview.getTimeMs()));
   await preview.advanceTime(8 * 60_000);
   await preview.startRecording();
 
   await advanceToRemainingTime(60_000);
-  await captureState(monitor, 'monitor-one-minute-left');
+  await captureLiveState('monitor-one-minute-left');
 
   await advanceToRemainingTime(10_000);
-  await captureState(monitor, 'monitor-ten-seconds-left');
+  await captureLiveState('monitor-ten-seconds-left');
 
   await preview.advanceTime(10_000);
   await expect(monitor.getButton('Start again')).toBeVisible();
   await captureState(monitor, 'monitor-ended-limit');
 });
 
-test('monitor while mirroring', async ({ preview, camera, monitor, captureState }) => {
+test('monitor while mirroring', async ({ camera, monitor, captureState, captureLiveState }) => {
   await camera.getButton(/^Use as camera/).click();
   await camera.screen.getByRole('radio', { name: /mirror/i }).click();
   await monitor.getButton(/^Use as monitor/).click();
-  await monitor.waitForDrawnFrames(5);
-  await captureState(monitor, 'monitor-mirroring');
+  await captureLiveState('monitor-mirroring');
 
   await camera.setConditions({ appState: 'locked' });
   await expect(monitor.getText('The camera phone is locked')).toBeVisible();
@@ -178,22 +184,4 @@ test('monitor while mirroring', async ({ preview, camera, monitor, captureState 
   await camera.setConditions({ appState: 'foreground', allowsScreenCapture: false });
   await expect(monitor.getText('Mirroring stopped')).toBeVisible();
   await captureState(monitor, 'monitor-ended-mirroring');
-});
-
-test('monitor warnings beside the teleprompter', async ({ preview, camera, monitor, captureState }) => {
-  await monitor.addSampleScripts();
-  await preview.pairPhones();
-  await monitor.getButton('Teleprompter').click();
-  await preview.startRecording();
-  await camera.setConditions({ thermalLevel: 2 });
-  await skipTime(preview, 6000);
-  await captureState(monitor, 'monitor-prompter-warning');
-
-  await preview.setLinkConditions({ radio: 'dropped' });
-  await expect(monitor.getText(/Reconnecting…/)).toBeVisible();
-  await captureState(monitor, 'monitor-prompter-reconnecting');
-
-  await preview.advanceTime(31_000);
-  await expect(monitor.getButton('Reconnect')).toBeVisible();
-  await captureState(monitor, 'monitor-prompter-link-lost');
 });

@@ -1,4 +1,4 @@
-import { expect, test } from '@/e2e/support/screenshotTest';
+import { expect, test } from '@/e2e/support/monitorScreenshotTest';
 import { SCRIPT_SAMPLES } from '@/test/prompter/scriptSamples';
 
 async function openTeleprompter(preview, { isPro = true } = {}) {
@@ -22,88 +22,106 @@ function freezeScrolling(phone) {
   );
 }
 
-test('teleprompter without scripts', async ({ preview, monitor, captureState }) => {
+test('teleprompter without scripts', async ({ preview, monitor, captureLiveState }) => {
   await preview.pairPhones();
   await monitor.getButton('Teleprompter').click();
-  await captureState(monitor, 'prompter-no-scripts');
+  await captureLiveState('prompter-no-scripts');
+
+  await monitor.evaluateRuntime(({ scriptLibrary }) => scriptLibrary.createScript({ title: 'Ideas', body: '' }));
+  await expect(monitor.getText('This script is empty')).toBeVisible();
+  await captureLiveState('prompter-empty-script');
 });
 
-test('teleprompter while paused', async ({ preview, monitor, captureState }) => {
+test('teleprompter while paused', async ({ preview, monitor, captureLiveState }) => {
   await openTeleprompter(preview);
   await seekToLine(monitor, 1);
-  await captureState(monitor, 'prompter-paused');
+  await captureLiveState('prompter-paused');
 
   await monitor.getButton('Mirror text').click();
-  await captureState(monitor, 'prompter-mirrored');
+  await captureLiveState('prompter-mirrored');
   await monitor.getButton('Mirror text').click();
 
   await seekToLine(monitor, Infinity);
-  await captureState(monitor, 'prompter-end');
+  await captureLiveState('prompter-end');
 
   await seekToLine(monitor, 1);
   await changePrefs(monitor, { fontPt: 96 });
-  await captureState(monitor, 'prompter-largest-text');
+  await captureLiveState('prompter-largest-text');
 
   await changePrefs(monitor, { fontPt: 24, portraitLensEdge: 'right', landscapeLensEdge: 'right' });
-  await captureState(monitor, 'prompter-right-edge');
+  await captureLiveState('prompter-right-edge');
 });
 
-test('teleprompter sheets', async ({ preview, monitor, captureState }) => {
+test('teleprompter sheets', async ({ preview, monitor, captureLiveState }) => {
   await openTeleprompter(preview, { isPro: false });
   await monitor.getButton(/^Choose a script/).click();
   await expect(monitor.getText(/words ·/)).toHaveCount(3);
-  await captureState(monitor, 'prompter-picker');
+  await captureLiveState('prompter-picker');
   await monitor.pressBack();
 
   await monitor.getButton('Teleprompter options').click();
-  await captureState(monitor, 'prompter-options');
+  await captureLiveState('prompter-options');
 
   await monitor.screen.getByRole('radio', { name: 'Bottom' }).click();
   await monitor.pressBack();
   await changePrefs(monitor, { landscapeLensEdge: 'top' });
-  await captureState(monitor, 'prompter-other-edge');
+  await captureLiveState('prompter-other-edge');
 });
 
-test('teleprompter in a free session', async ({ preview, monitor, captureState }) => {
+test('teleprompter in a free session', async ({ preview, monitor, captureLiveState }) => {
   await openTeleprompter(preview, { isPro: false });
   await seekToLine(monitor, Infinity);
-  await captureState(monitor, 'prompter-pro-prompt');
+  await captureLiveState('prompter-pro-prompt');
 
   await monitor.evaluateRuntime(({ stores }) =>
     stores.prompter.setState({ capacityShortfall: { resource: 'storage', requiredSec: 1500, availableSec: 840 } }),
   );
-  await captureState(monitor, 'prompter-capacity');
+  await captureLiveState('prompter-capacity');
 });
 
-test('teleprompter while recording', async ({ preview, camera, monitor, captureState }) => {
+test('teleprompter while recording', async ({ preview, camera, monitor, captureLiveState }) => {
   await openTeleprompter(preview);
   await monitor.getButton('Record').click();
   await expect(monitor.getButton('Pause script')).toBeVisible();
   await preview.advanceTime(4000);
   await monitor.waitForDrawnFrames(2);
   await freezeScrolling(monitor);
-  await captureState(monitor, 'prompter-playing');
+  await captureLiveState('prompter-playing');
 
   await camera.setConditions({ thermalLevel: 2 });
   await expect(monitor.getText('The camera phone is hot.')).toBeVisible();
   await monitor.evaluateRuntime(({ stores }) => stores.prompter.setState({ leadInRemainingSec: 2 }));
   await seekToLine(monitor, 0);
-  await captureState(monitor, 'prompter-lead-in');
+  await captureLiveState('prompter-lead-in');
 
   await monitor.evaluateRuntime(({ prompterController }) => prompterController.setBeamSplitter(true));
-  await captureState(monitor, 'prompter-beam-splitter');
+  await captureLiveState('prompter-beam-splitter');
 
   await monitor.evaluateRuntime(({ prompterController }) => prompterController.setBeamSplitter(false));
   await camera.setConditions({ thermalLevel: 0 });
   await monitor.getButton('Stop recording').click();
   await expect(monitor.getText(/saved/)).toBeVisible();
-  await captureState(monitor, 'prompter-take-saved');
+  await captureLiveState('prompter-take-saved');
 });
 
-test('teleprompter through a lost link', async ({ preview, monitor, captureState }) => {
-  await openTeleprompter(preview);
-  await monitor.getButton('Record').click();
-  await expect(monitor.getButton('Pause script')).toBeVisible();
+test('teleprompter with a warning and a lost link', async ({
+  preview,
+  camera,
+  monitor,
+  captureState,
+  captureLiveState,
+}) => {
+  await openTeleprompter(preview, { isPro: false });
+  await preview.startRecording();
+  await camera.setConditions({ thermalLevel: 2 });
+  await preview.advanceTime(6000);
+  await freezeScrolling(monitor);
+  await captureLiveState('prompter-warning');
+
+  await monitor.getButton('Pause script').click();
+  await captureLiveState('prompter-paused-with-warning');
+
+  await monitor.getButton('Play script').click();
   await preview.setLinkConditions({ radio: 'dropped' });
   await preview.advanceTime(8000);
   await freezeScrolling(monitor);
@@ -130,7 +148,9 @@ test('rehearse', async ({ monitor, captureState }) => {
   const { thai, hindi, arabic, vietnamese, japanese } = SCRIPT_SAMPLES;
   await monitor.evaluateRuntime(
     ({ scriptLibrary, prompterController }, body) =>
-      prompterController.selectScript(scriptLibrary.createScript({ title: 'Five languages', body })),
+      prompterController.selectScript(
+        scriptLibrary.createScript({ title: 'One opening line in five languages, for the channel trailer', body }),
+      ),
     [thai, hindi, arabic, vietnamese, japanese].map((text) => text.slice(0, 35)).join('\n'),
   );
   await seekToLine(monitor, 2);
