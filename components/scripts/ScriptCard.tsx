@@ -11,6 +11,7 @@ import { PressableSurface } from '@/components/ui/PressableSurface';
 import { useMoveActions } from '@/hooks/scripts/useMoveActions';
 import { useColors } from '@/hooks/useColors';
 import { useRuntime } from '@/hooks/useRuntime';
+import { markDirection } from '@/services/i18n/languages';
 import type { Script } from '@/services/scripts/Script';
 import { fitToLine } from '@/services/scripts/scriptExcerpts';
 import { getTextDirection } from '@/services/scripts/textDirection';
@@ -41,6 +42,7 @@ export function ScriptCard({
   const { dragListOverrides } = useRuntime().platform;
   const moveActions = useMoveActions(script.id);
   const excerpt = fitToLine(script.body, EXCERPT_LENGTH);
+  const direction = getTextDirection(excerpt || script.title);
   const backgroundColor = isDragging ? colors.surfaceContainerHighest : colors.surfaceContainer;
 
   // The handle and the menu button lie over the card, because a screen reader cannot reach a button inside a button.
@@ -58,13 +60,13 @@ export function ScriptCard({
         }
         style={[styles.content, isReorderable && styles.contentBesideHandle]}
       >
-        <DirectionView direction={getTextDirection(excerpt || script.title)}>
+        <DirectionView direction={direction}>
           <AppText variant="subtitle" numberOfLines={2} testID="script-title">
-            {script.title}
+            {markDirection(script.title, direction)}
           </AppText>
           {excerpt !== '' && (
             <AppText variant="bodySmall" color="onSurfaceVariant" numberOfLines={2}>
-              {excerpt}
+              {markDirection(excerpt, direction)}
             </AppText>
           )}
         </DirectionView>

@@ -71,10 +71,10 @@ describe('formatters', () => {
     expect(formatters[formatterName](value)).toBe(expectedText);
   });
 
-  test('joinDetails separates Arabic details with a right-to-left mark', async () => {
+  test('joinDetails starts each Arabic detail with a right-to-left mark', async () => {
     const { formatters } = await createLocalizedPhone('ar');
 
-    expect(formatters.joinDetails(['1080p', '30'])).toBe('1080p \u200F· 30');
+    expect(formatters.joinDetails(['1080p', '30'])).toBe('\u200F1080p · \u200F30');
   });
 
   test("formatNumber uses the language's separators", async () => {

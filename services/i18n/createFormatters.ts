@@ -1,12 +1,10 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { TFunction } from 'i18next';
 
-import type { LayoutDirection } from '@/services/i18n/languages';
+import { markDirection, type LayoutDirection } from '@/services/i18n/languages';
 import type { Clock } from '@/services/time/Clock';
 
 const MAX_RELATIVE_DAY_COUNT = 30;
-/** The right-to-left mark keeps a Latin detail, such as "1080p", from pulling the next one's number to its side. */
-const DETAIL_SEPARATORS: Record<LayoutDirection, string> = { ltr: ' · ', rtl: ' \u200F· ' };
 
 export interface Formatters {
   formatNumber(value: number, options?: Intl.NumberFormatOptions): string;
@@ -65,6 +63,6 @@ export function createFormatters(t: TFunction, clock: Clock, direction: LayoutDi
     formatTimecode: (durationSec) => formatTime(durationSec, 2),
     formatDuration,
     formatRelativeDay,
-    joinDetails: (details) => details.join(DETAIL_SEPARATORS[direction]),
+    joinDetails: (details) => details.map((detail) => markDirection(detail, direction)).join(' · '),
   };
 }

@@ -34,6 +34,7 @@ export type LanguageCode = (typeof LANGUAGES)[number]['code'];
 
 export const DEFAULT_LANGUAGE_CODE = 'en';
 
+const RIGHT_TO_LEFT_MARK = '\u200F';
 const TRADITIONAL_CHINESE_SUBTAGS = ['hant', 'tw', 'hk', 'mo'];
 
 function findLanguageCode(languageTag: string): LanguageCode | undefined {
@@ -52,4 +53,9 @@ export function matchLanguageCode(languageTags: string[]): LanguageCode {
 
 export function getLayoutDirection(languageCode: string): LayoutDirection {
   return LANGUAGES.find(({ code }) => code === languageCode)?.direction ?? 'ltr';
+}
+
+/** Keeps right-to-left `text` in order when it starts with a Latin word. Android ignores `writingDirection`. */
+export function markDirection(text: string, direction: LayoutDirection): string {
+  return direction === 'rtl' ? RIGHT_TO_LEFT_MARK + text : text;
 }
