@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -16,6 +16,8 @@ const TABS = [
 ] as const;
 
 const MAX_LABEL_FONT_SCALE = 1.3;
+/** iOS has no accessibility trait for `tab`, so VoiceOver would read it as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
@@ -30,7 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           return (
             <PressableSurface
               key={routeName}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={t(labelKey)}
               aria-selected={isActive}
               onPress={() => navigation.navigate(routeName)}

@@ -230,7 +230,7 @@ describe('About', () => {
   test('loads the license catalog only when its page opens', async () => {
     const isCatalogLoaded = () => require.resolve('@/assets/licenses.json') in require.cache;
     const { pressControl } = await renderApp(await createTestPhone());
-    await pressControl('Settings', 'tab');
+    await pressControl('Settings');
     await pressControl(/About/);
     expect(isCatalogLoaded()).toBe(false);
 

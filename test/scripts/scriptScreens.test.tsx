@@ -53,7 +53,7 @@ beforeAll(() => {
 test('acceptance 11: scripts are created, edited, reordered and deleted, and survive a restart', async () => {
   const phone = await createTestPhone();
   const app = await renderApp(phone);
-  await app.pressControl('Scripts', 'tab');
+  await app.pressControl('Scripts');
   expect(screen.getByText('No scripts yet')).toBeOnTheScreen();
 
   for (const title of ['Intro', 'Recipe', 'Outro']) {
@@ -76,7 +76,7 @@ test('acceptance 11: scripts are created, edited, reordered and deleted, and sur
 
   screen.unmount();
   const restartedApp = await renderApp(await restartPhone(phone));
-  await restartedApp.pressControl('Scripts', 'tab');
+  await restartedApp.pressControl('Scripts');
   expect(getTitles()).toEqual(['Intro', 'Recipe']);
   expect(screen.getByText('Welcome back')).toBeOnTheScreen();
 });
