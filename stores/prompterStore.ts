@@ -59,6 +59,11 @@ export function isAtScriptEnd(state: PrompterState): boolean {
   return hasScriptText(state) && state.lineIndex === state.layout.lines.length;
 }
 
+/** They stay collapsed when the script ends during a take, so that Retake does not move as the user reaches for it. */
+export function areControlsCollapsed(state: PrompterState): boolean {
+  return state.isPlaying || (state.isTakeInProgress && isAtScriptEnd(state));
+}
+
 /** The reading time from the start of the current line. */
 export function getRemainingSec({ timeline, lineIndex }: PrompterState): number {
   return Math.round(getRemainingMs(timeline, lineIndex) / 1000);

@@ -29,7 +29,7 @@ export function BeamSplitterLayer({ messageStack }: { messageStack: ReactElement
         <>
           <RecordingTimeChip />
           {isRecording && <Chip label={t('session.take', { takeNumber })} />}
-          <FreeTimeChip />
+          <FreeTimeChip isCompact />
           {isConnected ? <AudioMeter isCompact /> : <LinkChip />}
         </>
       }

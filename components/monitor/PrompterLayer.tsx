@@ -9,6 +9,7 @@ import { getCenterChip, TOP_BAR_HEIGHT } from '@/components/monitor/status/TopBa
 import { PrompterOverlay } from '@/components/prompter/PrompterOverlay';
 import type { MonitorSheets } from '@/hooks/monitor/useMonitorSheets';
 import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useSessionStore } from '@/hooks/useStores';
 import { hasPicture } from '@/services/overlays/pictureStatus';
 import { spacing } from '@/styles/designTokens';
@@ -23,6 +24,7 @@ interface PrompterLayerProps {
 export function PrompterLayer({ bottomInset, sheets, messageStack }: PrompterLayerProps): ReactElement {
   const status = usePictureStatus();
   const centerChip = useSessionStore(getCenterChip);
+  const isLandscape = useIsLandscape();
   const isSheetOpen = sheets.activeSheet !== null;
 
   return (
@@ -36,7 +38,7 @@ export function PrompterLayer({ bottomInset, sheets, messageStack }: PrompterLay
         {!hasPicture(status) && <PictureStatusCard status={status} isCompact />}
         {hasPicture(status) && !isSheetOpen && (
           <View style={styles.row}>
-            <View style={styles.chips}>
+            <View style={[styles.chips, isLandscape && styles.endAligned]}>
               <AudioMeter isCompact />
               {centerChip !== 'freeTime' && <FreeTimeChip isCompact />}
             </View>
@@ -54,9 +56,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
   chips: { flex: 1, minWidth: 112, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, pointerEvents: 'box-none' },
+  endAligned: { justifyContent: 'flex-end' },
 });

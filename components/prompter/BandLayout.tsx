@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { SCRIPT_SCRIM_COLOR, type OverlayLayoutProps } from '@/components/prompter/overlayLayout';
+import { MAX_CONTROLS_WIDTH_DP } from '@/components/prompter/PrompterControls';
 import { ScriptProgress } from '@/components/prompter/ScriptProgress';
 import { usePrompterStore } from '@/hooks/useStores';
 import { hasScriptText } from '@/stores/prompterStore';
@@ -50,6 +51,9 @@ const styles = StyleSheet.create({
   band: { flexShrink: 1000, backgroundColor: SCRIPT_SCRIM_COLOR },
   progress: { position: 'absolute', start: 0, end: 0 },
   remainder: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTROLS_WIDTH_DP,
     flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'flex-end',

@@ -1,17 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FullScreenScript } from '@/components/prompter/FullScreenScript';
+import { PlayPauseButton } from '@/components/prompter/PlayPauseButton';
 import { ScriptProgress } from '@/components/prompter/ScriptProgress';
 import { AppText } from '@/components/ui/AppText';
-import { IconButton } from '@/components/ui/IconButton';
 import { useFlipStyle } from '@/hooks/prompter/useFlipStyle';
 import { useTimeLeftLabel } from '@/hooks/prompter/useTimeLeftLabel';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useLogicalInsets } from '@/hooks/useLogicalInsets';
-import { useRuntime } from '@/hooks/useRuntime';
-import { usePrompterStore } from '@/hooks/useStores';
 import { liveColors, spacing } from '@/styles/designTokens';
 
 interface BeamSplitterViewProps {
@@ -24,9 +21,6 @@ interface BeamSplitterViewProps {
 
 /** Full-screen text on black. Everything that is read through the glass flips together. */
 export function BeamSplitterView({ status, warnings, countdown, actions }: BeamSplitterViewProps): ReactElement {
-  const { t } = useTranslation();
-  const { prompterController } = useRuntime();
-  const isPlaying = usePrompterStore((state) => state.isPlaying);
   const isLandscape = useIsLandscape();
   const { top, bottom, start, end } = useLogicalInsets();
   const flipStyle = useFlipStyle();
@@ -56,12 +50,7 @@ export function BeamSplitterView({ status, warnings, countdown, actions }: BeamS
       </View>
       <View style={[styles.actions, !isLandscape && styles.row]}>
         {actions}
-        <IconButton
-          variant="tonal"
-          icon={isPlaying ? 'pause' : 'play-arrow'}
-          label={isPlaying ? t('prompter.pause') : t('prompter.play')}
-          onPress={() => prompterController.togglePlayback()}
-        />
+        <PlayPauseButton variant="tonal" />
       </View>
     </View>
   );

@@ -4,16 +4,16 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SCRIPT_SCRIM_COLOR, type OverlayLayoutProps } from '@/components/prompter/overlayLayout';
 import { ScriptProgress } from '@/components/prompter/ScriptProgress';
 import { usePrompterStore } from '@/hooks/useStores';
-import { hasScriptText } from '@/stores/prompterStore';
+import { areControlsCollapsed, hasScriptText } from '@/stores/prompterStore';
 import { spacing } from '@/styles/designTokens';
 
-/** Of the window, so that an open sheet does not change the line breaks. */
+/** Of the window. Beside a sheet, the same fraction of the stage would be too narrow to read. */
 const COLUMN_WIDTH_FRACTION = 0.48;
 
 /** A full-height column at one side, which keeps the reader's eyes close to the lens. */
 export function ColumnLayout({ edge, insets, scriptPane, controls, children }: OverlayLayoutProps): ReactElement {
   const hasText = usePrompterStore(hasScriptText);
-  const isPlaying = usePrompterStore((state) => state.isPlaying);
+  const isCollapsed = usePrompterStore(areControlsCollapsed);
   const width = Math.round(useWindowDimensions().width * COLUMN_WIDTH_FRACTION);
   const isEnd = edge === 'end';
 
@@ -25,14 +25,14 @@ export function ColumnLayout({ edge, insets, scriptPane, controls, children }: O
           {scriptPane}
           {hasText && (
             <View style={styles.footer}>
-              {isPlaying && controls}
+              {isCollapsed && controls}
               <ScriptProgress style={styles.fill} />
             </View>
           )}
         </View>
         <View style={[styles.fill, styles.remainder]}>{children}</View>
       </View>
-      {!isPlaying && controls && <View style={styles.pausedControls}>{controls}</View>}
+      {!isCollapsed && controls && <View style={styles.expandedControls}>{controls}</View>}
     </View>
   );
 }
@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
   },
   remainder: { justifyContent: 'flex-end', padding: spacing.sm, overflow: 'hidden' },
-  pausedControls: { marginHorizontal: spacing.sm, marginBottom: spacing.sm, pointerEvents: 'box-none' },
+  expandedControls: { marginHorizontal: spacing.sm, marginBottom: spacing.sm, pointerEvents: 'box-none' },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { PlayPauseButton } from '@/components/prompter/PlayPauseButton';
 import { ScriptTitleButton } from '@/components/prompter/ScriptTitleButton';
 import { Stepper } from '@/components/prompter/Stepper';
 import { AppText } from '@/components/ui/AppText';
@@ -10,8 +11,10 @@ import { useTimeLeftLabel } from '@/hooks/prompter/useTimeLeftLabel';
 import { useRuntime } from '@/hooks/useRuntime';
 import { usePrefsStore, usePrompterStore } from '@/hooks/useStores';
 import { FONT_PT_RANGE, SPEED_WPM_RANGE } from '@/services/prompter/prompterPrefs';
+import { areControlsCollapsed } from '@/stores/prompterStore';
 import { darkColors, liveColors, radius, spacing } from '@/styles/designTokens';
 
+export const MAX_CONTROLS_WIDTH_DP = 720;
 /** Below this window width, Restart moves to the first row. */
 const MIN_REGULAR_WIDTH_DP = 360;
 
@@ -21,20 +24,17 @@ interface PrompterControlsProps {
   onOpenSheet(sheet: PrompterSheet): void;
 }
 
-/** The whole panel while paused, and only Pause with the time left while playing. */
 export function PrompterControls(props: PrompterControlsProps): ReactElement {
-  const isPlaying = usePrompterStore((state) => state.isPlaying);
-  return isPlaying ? <PlayingControls /> : <PausedControls {...props} />;
+  const isCollapsed = usePrompterStore(areControlsCollapsed);
+  return isCollapsed ? <CollapsedControls /> : <ExpandedControls {...props} />;
 }
 
-function PlayingControls(): ReactElement {
-  const { t } = useTranslation();
-  const { prompterController } = useRuntime();
+function CollapsedControls(): ReactElement {
   const timeLeft = useTimeLeftLabel();
 
   return (
     <View style={styles.pill}>
-      <IconButton icon="pause" label={t('prompter.pause')} onPress={() => prompterController.togglePlayback()} />
+      <PlayPauseButton variant="plain" />
       <AppText variant="labelLarge" isTabular>
         {timeLeft}
       </AppText>
@@ -42,7 +42,7 @@ function PlayingControls(): ReactElement {
   );
 }
 
-function PausedControls({ onOpenSheet }: PrompterControlsProps): ReactElement {
+function ExpandedControls({ onOpenSheet }: PrompterControlsProps): ReactElement {
   const { t } = useTranslation();
   const { prompterController } = useRuntime();
   const { speedWpm, fontPt, mirrored } = usePrefsStore((prefs) => prefs.prompter);
@@ -71,12 +71,7 @@ function PausedControls({ onOpenSheet }: PrompterControlsProps): ReactElement {
         />
       </View>
       <View style={[styles.group, styles.playbackGroup]}>
-        <IconButton
-          variant="filled"
-          icon="play-arrow"
-          label={t('prompter.play')}
-          onPress={() => prompterController.togglePlayback()}
-        />
+        <PlayPauseButton variant="filled" />
         {!isNarrow && restartButton}
         <Stepper
           value={speedWpm}
@@ -108,7 +103,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     gap: spacing.xs,
     width: '100%',
-    maxWidth: 720,
+    maxWidth: MAX_CONTROLS_WIDTH_DP,
     padding: spacing.sm,
     borderRadius: radius.card,
     backgroundColor: liveColors.sheet,

@@ -48,11 +48,10 @@ export function Stepper({ value, range, unitLabel, decreaseLabel, increaseLabel,
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  stepper: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   // The value overlaps the margins of both touch targets, so that two steppers fit on a narrow phone.
   value: {
-    flexGrow: 1,
-    width: 52,
+    flex: 1,
     maxWidth: 72,
     marginHorizontal: -spacing.lg,
     alignItems: 'center',

@@ -12,7 +12,7 @@ export interface Segment {
   widthEm: number;
 }
 
-export interface Paragraph {
+interface Paragraph {
   direction: TextDirection;
   segments: Segment[];
 }

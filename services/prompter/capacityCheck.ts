@@ -1,7 +1,7 @@
 import { getStorageRemainingSec } from '@/services/camera/recordingRules';
 import type { SessionState } from '@/stores/sessionStore';
 
-export type CapacityResource = 'storage' | 'battery' | 'freeTime';
+type CapacityResource = 'storage' | 'battery' | 'freeTime';
 
 export interface CapacityShortfall {
   resource: CapacityResource;

@@ -99,6 +99,25 @@ describe('on the monitor', () => {
     expect(getRenderedLines()).toEqual(['Second text']);
   });
 
+  test('the controls stay collapsed when the script ends during a take', async () => {
+    const { pressControl, advanceTime } = await openTeleprompter({ bodies: ['One two three.'] });
+    await pressControl('Record');
+
+    await advanceTime(5000);
+
+    expect(screen.getByText('0:00 left')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Mirror text')).toBeNull();
+  });
+
+  test('a pause during a take expands the controls', async () => {
+    const { pressControl } = await openTeleprompter();
+    await pressControl('Record');
+
+    await pressControl('Pause script');
+
+    expect(screen.getByLabelText('Slower')).toBeOnTheScreen();
+  });
+
   test('the settings drawer hides a paused script', async () => {
     const { pressControl } = await openTeleprompter({ isPro: true });
 
