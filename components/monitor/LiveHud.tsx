@@ -5,7 +5,7 @@ import { ControlPanel, LANDSCAPE_PANEL_HEIGHT } from '@/components/monitor/contr
 import { RetakeButton } from '@/components/monitor/controls/RetakeButton';
 import { ToolRail } from '@/components/monitor/controls/ToolRail';
 import { AudioMeter } from '@/components/monitor/status/AudioMeter';
-import { HistogramPanel } from '@/components/monitor/status/HistogramPanel';
+import { HISTOGRAM_WIDTH, HistogramPanel } from '@/components/monitor/status/HistogramPanel';
 import { SecondaryChips } from '@/components/monitor/status/SecondaryChips';
 import { MIN_WIDTH_FOR_FULL_CHIPS } from '@/components/monitor/status/TopBar';
 import { useActiveOverlays } from '@/hooks/monitor/useActiveOverlays';
@@ -13,9 +13,11 @@ import type { MonitorSheets } from '@/hooks/monitor/useMonitorSheets';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { MIN_TOUCH_SIZE, spacing } from '@/styles/designTokens';
 
-const MIN_WIDTH_FOR_HISTOGRAM_BESIDE_PANEL = 640;
+/** From this width, the histogram fits beside the control panel. */
+const MIN_WIDE_LANDSCAPE_WIDTH = 640;
 const RAIL_CLEARANCE = MIN_TOUCH_SIZE + spacing.sm;
 const PANEL_CLEARANCE = LANDSCAPE_PANEL_HEIGHT + spacing.sm;
+const CENTERED_COLUMN = { alignSelf: 'center', width: '100%', maxWidth: 480 } as const;
 
 interface LiveHudProps {
   width: number;
@@ -23,63 +25,33 @@ interface LiveHudProps {
   messageStack: ReactElement;
 }
 
-/** The meters and controls along the edges of a live picture. */
-export function LiveHud(props: LiveHudProps): ReactElement {
+/** The meters and controls along the edges of a live picture. In landscape, the meters and messages share a row. */
+export function LiveHud({ width, sheets, messageStack }: LiveHudProps): ReactElement {
+  const { histogram } = useActiveOverlays();
   const isLandscape = useIsLandscape();
-  const { openSheet } = props.sheets;
+  const isWide = width >= (isLandscape ? MIN_WIDE_LANDSCAPE_WIDTH : MIN_WIDTH_FOR_FULL_CHIPS);
+  const isHistogramBesidePanel = histogram && isLandscape && isWide;
+  const layout = isLandscape ? landscapeStyles : portraitStyles;
 
   return (
-    <View style={styles.hud}>
-      <View style={styles.besideRail}>
-        <SecondaryChips onOpenFormat={() => openSheet('format')} />
+    <View style={styles.fill}>
+      <View style={styles.chips}>
+        <SecondaryChips onOpenFormat={() => sheets.openSheet('format')} />
       </View>
-      <View style={[styles.rail, isLandscape && styles.centeredRail]}>
-        <ToolRail onOpenTools={() => openSheet('tools')} />
+      <View style={[styles.rail, layout.rail]}>
+        <ToolRail onOpenTools={() => sheets.openSheet('tools')} />
       </View>
-      {isLandscape ? <LandscapeControls {...props} /> : <PortraitControls {...props} />}
-    </View>
-  );
-}
-
-function PortraitControls({ width, sheets, messageStack }: LiveHudProps): ReactElement {
-  const { histogram } = useActiveOverlays();
-
-  return (
-    <>
-      <View style={styles.meters}>
-        {histogram && <HistogramPanel />}
-        <AudioMeter isCompact={width < MIN_WIDTH_FOR_FULL_CHIPS} />
-      </View>
-      <View style={[styles.footer, styles.portraitFooter]}>
-        {messageStack}
-        <RetakeButton />
-        <View style={styles.row}>
-          <ControlPanel onOpenRuler={sheets.openRuler} />
-        </View>
-      </View>
-    </>
-  );
-}
-
-/** The screen is too short to stack the meters and the messages, so they share a row. */
-function LandscapeControls({ width, sheets, messageStack }: LiveHudProps): ReactElement {
-  const { histogram } = useActiveOverlays();
-  const isWide = width >= MIN_WIDTH_FOR_HISTOGRAM_BESIDE_PANEL;
-
-  return (
-    <View style={styles.footer}>
-      <View style={[styles.row, styles.besideRail]}>
-        <View style={styles.meters}>
+      <View style={[styles.fill, layout.body]}>
+        <View style={[styles.meters, layout.meters, isHistogramBesidePanel && styles.loweredMeters]}>
+          {histogram && <HistogramPanel />}
           <AudioMeter isCompact={!isWide} />
-          {histogram && !isWide && <HistogramPanel />}
         </View>
-        <View style={styles.messages}>
+        <View style={[styles.messages, layout.messages]}>
           {messageStack}
           <RetakeButton />
         </View>
       </View>
-      <View style={styles.row}>
-        {histogram && isWide && <HistogramPanel />}
+      <View style={[styles.panelRow, layout.panelRow, isHistogramBesidePanel && styles.besideHistogram]}>
         <ControlPanel onOpenRuler={sheets.openRuler} />
       </View>
     </View>
@@ -87,26 +59,35 @@ function LandscapeControls({ width, sheets, messageStack }: LiveHudProps): React
 }
 
 const styles = StyleSheet.create({
-  hud: { flex: 1, pointerEvents: 'box-none' },
-  besideRail: { paddingEnd: RAIL_CLEARANCE, pointerEvents: 'box-none' },
-  rail: { position: 'absolute', end: 0, top: spacing.sm, pointerEvents: 'box-none' },
-  centeredRail: { top: 0, bottom: PANEL_CLEARANCE, justifyContent: 'center' },
+  fill: { flex: 1, pointerEvents: 'box-none' },
+  chips: { paddingEnd: RAIL_CLEARANCE, pointerEvents: 'box-none' },
+  rail: { position: 'absolute', end: 0, pointerEvents: 'box-none' },
   meters: { alignItems: 'flex-start', gap: spacing.sm, pointerEvents: 'box-none' },
-  footer: {
-    position: 'absolute',
-    alignSelf: 'center',
-    width: '100%',
-    bottom: 0,
-    gap: spacing.sm,
-    pointerEvents: 'box-none',
-  },
-  portraitFooter: { maxWidth: 480 },
-  row: {
+  loweredMeters: { marginBottom: -PANEL_CLEARANCE },
+  messages: { gap: spacing.sm, pointerEvents: 'box-none' },
+  panelRow: { flexDirection: 'row', marginTop: spacing.sm, pointerEvents: 'box-none' },
+  besideHistogram: { paddingStart: HISTOGRAM_WIDTH + spacing.sm },
+});
+
+const portraitStyles = StyleSheet.create({
+  rail: { top: spacing.sm },
+  body: { justifyContent: 'flex-end' },
+  meters: { flex: 1 },
+  messages: CENTERED_COLUMN,
+  panelRow: CENTERED_COLUMN,
+});
+
+const landscapeStyles = StyleSheet.create({
+  rail: { top: 0, bottom: PANEL_CLEARANCE, justifyContent: 'center' },
+  // It extends behind the chips, because Yoga clips a message that is taller than its parent.
+  body: {
     flexDirection: 'row',
     alignItems: 'flex-end',
-    justifyContent: 'flex-end',
     gap: spacing.sm,
-    pointerEvents: 'box-none',
+    marginTop: -MIN_TOUCH_SIZE,
+    paddingEnd: RAIL_CLEARANCE,
   },
-  messages: { flex: 1, gap: spacing.sm, pointerEvents: 'box-none' },
+  meters: { flexDirection: 'column-reverse' },
+  messages: { flex: 1 },
+  panelRow: { justifyContent: 'flex-end' },
 });

@@ -185,7 +185,7 @@ describe('remote control', () => {
   test('the zoom slider reaches the maximum zoom', async () => {
     const { camera, runAction } = await renderMonitor({ isPro: true });
 
-    await runAction(() => fireEvent(screen.getByLabelText('Zoom'), 'valueChange', 1));
+    await runAction(() => fireEvent(screen.getByLabelText('Zoom'), 'change', 1));
 
     expect(camera.fakes.camera.controls.zoom).toBe(8);
   });

@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +13,7 @@ import { CapacityDialog } from '@/components/prompter/CapacityDialog';
 import { DisconnectDialog } from '@/components/session/DisconnectDialog';
 import { RecordingBorder } from '@/components/session/RecordingBorder';
 import { LiveTheme } from '@/components/ui/LiveTheme';
+import { SystemBars } from '@/components/ui/SystemBars';
 import { useLayoutSize } from '@/hooks/monitor/useLayoutSize';
 import { useMonitorSheets } from '@/hooks/monitor/useMonitorSheets';
 import { useIsBeamSplitterActive } from '@/hooks/prompter/useIsBeamSplitterActive';
@@ -70,7 +70,7 @@ export function MonitorLiveScreen(): ReactElement {
 
   return (
     <LiveTheme maxFontScale={MAX_LIVE_FONT_SCALE}>
-      <StatusBar style="light" hidden={isLandscape} />
+      <SystemBars isHidden={isLandscape || isBeamSplitterActive} />
       <View style={styles.screen} onStartShouldSetResponderCapture={reportTouch}>
         <View style={[styles.content, { flexDirection, paddingTop: insets.top, paddingStart: insets.start }]}>
           <View style={[styles.viewport, { flexDirection }]} onLayout={handleViewportLayout}>

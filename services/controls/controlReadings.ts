@@ -2,7 +2,7 @@ import type { CameraSettings, SensorValues } from '@/services/camera/cameraSetti
 import { NS_PER_SECOND, type RulerControl } from '@/services/controls/rulerStops';
 
 /** `locked` is an automatic value held by the AE or AWB lock. `disabled` is EV during manual exposure. */
-export type ControlMode = 'auto' | 'locked' | 'manual' | 'disabled';
+type ControlMode = 'auto' | 'locked' | 'manual' | 'disabled';
 
 export interface ControlReading {
   mode: ControlMode;

@@ -1,12 +1,12 @@
 import type { CameraCapabilities, FrameRate, ValueRange } from '@/services/camera/cameraSettings';
 
 /** The camera settings that a ruler adjusts, in display order. */
-export const RULER_CONTROLS = ['evBias', 'iso', 'shutterNs', 'wbKelvin', 'focus'] as const;
+const RULER_CONTROLS = ['evBias', 'iso', 'shutterNs', 'wbKelvin', 'focus'] as const;
 export type RulerControl = (typeof RULER_CONTROLS)[number];
 
 export const NS_PER_SECOND = 1_000_000_000;
 
-export interface RulerStop {
+interface RulerStop {
   value: number;
   /** A major stop has a longer tick and a label. */
   isMajor: boolean;

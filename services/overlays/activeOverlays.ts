@@ -12,7 +12,7 @@ export const PEAK_COLOR_CHANNELS: Record<OverlayPrefs['peakColor'], [number, num
   yellow: [255, 230, 77],
 };
 
-export interface PictureState {
+interface PictureState {
   rotationDegrees: RotationDegrees;
   isStale: boolean;
 }

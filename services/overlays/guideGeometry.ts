@@ -6,13 +6,13 @@ const SAFE_AREA_SCALES = { '90': 0.9, '80': 0.8 } as const;
 
 export type GuidePrefs = Pick<OverlayPrefs, 'grid' | 'safeArea' | 'cropGuide'>;
 
-export interface LineSegment {
+interface LineSegment {
   from: Point;
   to: Point;
 }
 
 /** In the picture's coordinates. A guide that is off is null or empty. */
-export interface GuideGeometry {
+interface GuideGeometry {
   crop: Rectangle | null;
   safeArea: Rectangle | null;
   gridLines: LineSegment[];

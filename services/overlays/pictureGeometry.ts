@@ -15,13 +15,13 @@ export interface Size {
 
 export interface Rectangle extends Point, Size {}
 
-export interface FitTransform {
+interface FitTransform {
   translateX: number;
   translateY: number;
   scale: number;
 }
 
-export type ViewToFrameMatrix = OverlayUniforms['viewToFrame'];
+type ViewToFrameMatrix = OverlayUniforms['viewToFrame'];
 
 /** Each matrix is the inverse of the clockwise rotation that makes the frame upright. */
 const INVERSE_ROTATIONS: Record<RotationDegrees, ViewToFrameMatrix> = {

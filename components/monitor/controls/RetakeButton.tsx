@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     backgroundColor: liveColors.scrim,
   },
-  takeNumber: { paddingStart: spacing.lg, paddingEnd: spacing.md },
+  takeNumber: { flexShrink: 0, paddingStart: spacing.lg, paddingEnd: spacing.md },
   divider: { width: 1, height: 20, backgroundColor: darkColors.outline },
   button: {
     flexShrink: 1,

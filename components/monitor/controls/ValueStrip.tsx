@@ -104,7 +104,8 @@ const styles = StyleSheet.create({
   content: { alignItems: 'center', minWidth: 52 },
   disabled: { opacity: DISABLED_OPACITY },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: 3, maxWidth: '100%' },
-  name: { flexShrink: 1 },
+  // Fixed line heights keep Latin text level with the taller scripts beside it.
+  name: { flexShrink: 1, lineHeight: 19 },
   manualMarker: { width: 4, height: 4, borderRadius: radius.full, backgroundColor: liveColors.amber },
-  value: { fontSize: 15 },
+  value: { fontSize: 15, lineHeight: 22 },
 });

@@ -57,7 +57,7 @@ export function ZoomControl({ maxZoom }: { maxZoom: number }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.sm },
-  value: { minWidth: 40 },
+  value: { flexShrink: 0, minWidth: 40 },
   lockedButton: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.md, borderRadius: radius.control },
   lockedSlider: { flex: 1, pointerEvents: 'none' },
 });

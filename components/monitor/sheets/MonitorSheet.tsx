@@ -1,7 +1,7 @@
 import type { ParseKeys } from 'i18next';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { FormatPicker } from '@/components/monitor/sheets/FormatPicker';
@@ -42,6 +42,8 @@ export function MonitorSheet({ sheets }: { sheets: MonitorSheets }): ReactElemen
   const { t } = useTranslation();
   const isLandscape = useIsLandscape();
   const bottomInset = useLogicalInsets().bottom;
+  const tabletMargin = Math.max(0, useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2;
+  const scrollViewRef = useRef<ScrollView>(null);
   const { activeSheet } = sheets;
   if (activeSheet === null) return null;
 
@@ -56,9 +58,13 @@ export function MonitorSheet({ sheets }: { sheets: MonitorSheets }): ReactElemen
       <SheetSurface
         title={titleKey && t(titleKey)}
         onClose={sheets.closeSheet}
-        style={isLandscape && [styles.sideSurface, { paddingBottom: bottomInset }]}
+        style={isLandscape ? [styles.sideSurface, { paddingBottom: bottomInset }] : { paddingHorizontal: tabletMargin }}
       >
+        {/* A small sheet can end exactly at a row. Then only the scroll indicator shows that there is more. */}
         <ScrollView
+          ref={scrollViewRef}
+          persistentScrollbar
+          onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
           contentContainerStyle={[styles.content, isLandscape && styles.sideContent]}
           alwaysBounceVertical={false}
         >
@@ -74,9 +80,6 @@ const styles = StyleSheet.create({
   sideSheet: { width: '48%', minWidth: 300, maxWidth: 390 },
   sideSurface: { flexGrow: 1, borderTopEndRadius: 0, borderBottomStartRadius: radius.sheet },
   content: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
     paddingStart: spacing.lg,
     paddingEnd: spacing.lg,
     paddingBottom: spacing.sm,
