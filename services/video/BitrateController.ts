@@ -40,8 +40,7 @@ export class BitrateController {
   private recentReceipts: Receipt[] = [];
 
   get bitrateBps(): number {
-    const floorBps = this.formatMaxBps * MIN_BITRATE_FRACTION;
-    return Math.round(Math.max(floorBps, Math.min(this.linkLimitBps, this.ceilingBps)));
+    return Math.round(Math.max(this.floorBps, Math.min(this.linkLimitBps, this.ceilingBps)));
   }
 
   get isCongested(): boolean {
@@ -50,6 +49,10 @@ export class BitrateController {
 
   private get formatMaxBps(): number {
     return MAX_BITRATE_BPS_AT_30_FPS[this.format.shortSidePx] * (this.format.fps > 30 ? HIGH_FRAME_RATE_FACTOR : 1);
+  }
+
+  private get floorBps(): number {
+    return this.formatMaxBps * MIN_BITRATE_FRACTION;
   }
 
   private get ceilingBps(): number {
@@ -74,7 +77,8 @@ export class BitrateController {
     else this.delayedReceipts = [];
 
     if (this.isLinkOverloaded()) {
-      this.decreaseBitrate();
+      if (this.canBitrateReduceQueue()) this.decreaseBitrate();
+      this.clearReceipts();
     } else if (getDurationMs(this.recentReceipts) >= INCREASE_WINDOW_MS) {
       this.increaseBitrate(this.getIncreaseFactor());
       this.recentReceipts = [receipt];
@@ -84,7 +88,6 @@ export class BitrateController {
   private decreaseBitrate(): void {
     const sustainableBps = getDeliveredBps(this.delayedReceipts) * DECREASE_TO_DELIVERED_FRACTION;
     this.linkLimitBps = Math.min(this.bitrateBps, Math.max(sustainableBps, this.bitrateBps * MIN_DECREASE_FACTOR));
-    this.clearReceipts();
   }
 
   private increaseBitrate(factor: number): void {
@@ -98,6 +101,12 @@ export class BitrateController {
     if (receipts.length < 2) return false;
     const queueGrowthMs = receipts[receipts.length - 1].queueDelayMs - receipts[0].queueDelayMs;
     return queueGrowthMs > DECREASE_QUEUE_GROWTH_MS || getDurationMs(receipts) >= DECREASE_WINDOW_MS;
+  }
+
+  /** False for a static scene, whose packets are below the floor's size and too small to raise the bitrate again. */
+  private canBitrateReduceQueue(): boolean {
+    const floorPacketBytes = this.floorBps / 8 / this.format.fps;
+    return this.delayedReceipts.slice(1).some(({ byteCount }) => byteCount > floorPacketBytes);
   }
 
   private getIncreaseFactor(): number {

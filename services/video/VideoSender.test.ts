@@ -87,6 +87,18 @@ describe('flow control', () => {
     expect(setBitrate).not.toHaveBeenCalled();
   });
 
+  test('a delay during a static scene does not lower the bitrate', async () => {
+    const { clock, link, source } = await startSteadyStream();
+    source.maxPacketBytes = 200;
+
+    link.delayMs = 40;
+    await clock.advanceTime(500);
+    link.delayMs = 2;
+    await clock.advanceTime(10_000);
+
+    expect(source.bitrateBps).toBe(4_000_000);
+  });
+
   test('a long round trip alone costs neither frames nor bitrate', async () => {
     const { clock, link, source, measurePicture } = await startSteadyStream();
 
