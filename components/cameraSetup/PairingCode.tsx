@@ -10,6 +10,7 @@ import { Spinner } from '@/components/ui/Spinner';
 import { useColors } from '@/hooks/useColors';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useAdvertisingStore, useSessionStore } from '@/hooks/useStores';
+import { clampToRange } from '@/services/clampToRange';
 import type { PhonePlatform } from '@/services/device/DeviceInfo';
 import type { Transport } from '@/services/transport/Link';
 import { radius, spacing } from '@/styles/designTokens';
@@ -33,7 +34,7 @@ export function PairingCode(): ReactElement {
   const pairingCode = useAdvertisingStore((advertising) => advertising.pairingCode);
   const transport = useSessionStore((session) => session.transport);
   const preferredSize = Math.round(useWindowDimensions().height * TILE_TO_WINDOW_HEIGHT_RATIO);
-  const tileSize = Math.min(MAX_TILE_SIZE, Math.max(MIN_TILE_SIZE, preferredSize));
+  const tileSize = clampToRange(preferredSize, { min: MIN_TILE_SIZE, max: MAX_TILE_SIZE });
   const tileStyle = [styles.tile, { width: tileSize, height: tileSize }];
 
   return (

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { createAdjustableProps } from '@/components/ui/createAdjustableProps';
 import { DirectionView } from '@/components/ui/DirectionView';
 import { useColors } from '@/hooks/useColors';
+import { clampToRange } from '@/services/clampToRange';
 import { MIN_TOUCH_SIZE } from '@/styles/designTokens';
 
 /** How many screen reader steps span a slider that has no `step`. */
@@ -27,7 +28,7 @@ export function Slider({ label, value, min, max, step, valueText, onChange }: Sl
 
   function stepValue(stepCount: number): void {
     const stepSize = step ?? (max - min) / CONTINUOUS_STEP_COUNT;
-    onChange(Math.min(max, Math.max(min, value + stepCount * stepSize)));
+    onChange(clampToRange(value + stepCount * stepSize, { min, max }));
   }
 
   // The wrapper is the accessible control, because the library's iOS view does not let VoiceOver adjust its UISlider.

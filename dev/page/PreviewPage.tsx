@@ -11,10 +11,12 @@ import { ConditionsPanel } from '@/dev/page/ConditionsPanel';
 import { PhoneFrame } from '@/dev/page/PhoneFrame';
 import { getScreenMetrics, type ScreenMetrics } from '@/dev/simulation/screenMetrics';
 import type { SimulatedPhone, Simulation } from '@/dev/simulation/Simulation';
+import { clampToRange } from '@/services/clampToRange';
 
 /** The panel, margins and buttons around the two screens, as previewPage.css lays them out. */
 const RESERVED_WIDTH_PX = 500;
 const RESERVED_HEIGHT_PX = 110;
+const SCALE_RANGE = { min: 0.3, max: 1 };
 
 function useScreenMetrics(phone: SimulatedPhone): ScreenMetrics {
   const isRotationAllowed = useStore(phone.appProcess, (appProcess) => appProcess.isRotationAllowed);
@@ -29,7 +31,7 @@ export function PreviewPage({ simulation }: { simulation: Simulation }): ReactNo
   const rightScreen = useScreenMetrics(right);
   const widthScale = (page.width - RESERVED_WIDTH_PX) / (leftScreen.width + rightScreen.width);
   const heightScale = (page.height - RESERVED_HEIGHT_PX) / Math.max(leftScreen.height, rightScreen.height);
-  const scale = Math.max(0.3, Math.min(1, widthScale, heightScale));
+  const scale = clampToRange(Math.min(widthScale, heightScale), SCALE_RANGE);
 
   return (
     <div className="preview-page">

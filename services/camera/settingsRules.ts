@@ -8,6 +8,7 @@ import {
   type SensorValues,
   type ValueRange,
 } from '@/services/camera/cameraSettings';
+import { clampToRange } from '@/services/clampToRange';
 
 const NS_PER_SEC = 1e9;
 const THROTTLED_FPS = 30;
@@ -55,10 +56,6 @@ export function mergeSettings(
   }
   if (changes.iso === null || changes.shutterNs === null) return { ...merged, iso: null, shutterNs: null };
   return merged;
-}
-
-function clampToRange(value: number, { min, max }: ValueRange): number {
-  return Math.min(Math.max(value, min), max);
 }
 
 /** Null, which is automatic, when the camera lacks the control. */

@@ -1,8 +1,10 @@
+import { clampToRange } from '@/services/clampToRange';
+
 // The scale is logarithmic, so that equal slider distances multiply the zoom by equal factors.
 
 export function clampZoom(zoom: number, maxZoom: number): number {
   const roundedZoom = Math.round(zoom * 100) / 100;
-  return Math.min(maxZoom, Math.max(1, roundedZoom));
+  return clampToRange(roundedZoom, { min: 1, max: maxZoom });
 }
 
 /** `position` runs from 0 to 1. */

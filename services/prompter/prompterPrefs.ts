@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { clampToRange } from '@/services/clampToRange';
+
 export const SPEED_WPM_RANGE = { min: 60, max: 300, step: 10 } as const;
 export const FONT_PT_RANGE = { min: 24, max: 96, step: 4 } as const;
 export const LENS_EDGES = ['top', 'bottom', 'left', 'right'] as const;
@@ -31,6 +33,6 @@ export interface SteppedRange {
   step: number;
 }
 
-export function stepValue(value: number, stepCount: number, { min, max, step }: SteppedRange): number {
-  return Math.min(max, Math.max(min, value + stepCount * step));
+export function stepValue(value: number, stepCount: number, range: SteppedRange): number {
+  return clampToRange(value + stepCount * range.step, range);
 }

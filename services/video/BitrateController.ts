@@ -1,3 +1,4 @@
+import { clampToRange } from '@/services/clampToRange';
 import { sumBytes, type Receipt } from '@/services/video/SendWindow';
 import type { StreamFormat } from '@/services/video/VideoSource';
 
@@ -40,7 +41,7 @@ export class BitrateController {
   private recentReceipts: Receipt[] = [];
 
   get bitrateBps(): number {
-    return Math.round(Math.max(this.floorBps, Math.min(this.linkLimitBps, this.ceilingBps)));
+    return Math.round(clampToRange(this.linkLimitBps, { min: this.floorBps, max: this.ceilingBps }));
   }
 
   get isCongested(): boolean {
@@ -86,8 +87,9 @@ export class BitrateController {
   }
 
   private decreaseBitrate(): void {
+    const { bitrateBps } = this;
     const sustainableBps = getDeliveredBps(this.delayedReceipts) * DECREASE_TO_DELIVERED_FRACTION;
-    this.linkLimitBps = Math.min(this.bitrateBps, Math.max(sustainableBps, this.bitrateBps * MIN_DECREASE_FACTOR));
+    this.linkLimitBps = clampToRange(sustainableBps, { min: bitrateBps * MIN_DECREASE_FACTOR, max: bitrateBps });
   }
 
   private increaseBitrate(factor: number): void {

@@ -1,3 +1,4 @@
+import { clampToRange } from '@/services/clampToRange';
 import type { Payload } from '@/services/session/controlMessages';
 
 const BASE_RTT_WINDOW_MS = 5000;
@@ -46,7 +47,7 @@ export class SendWindow {
 
   /** Returns null when the acknowledgement names no newly received packet. */
   acknowledgePackets({ receivedSeq, consumedSeq }: Payload<'video.ack'>, nowMs: number): Receipt | null {
-    this.consumedSeq = Math.max(this.consumedSeq, Math.min(consumedSeq, this.sentSeq));
+    this.consumedSeq = clampToRange(consumedSeq, { min: this.consumedSeq, max: this.sentSeq });
     const receivedPackets = this.inFlightPackets.filter(({ sequenceNumber }) => sequenceNumber <= receivedSeq);
     const newestPacket = receivedPackets.at(-1);
     if (!newestPacket) return null;
