@@ -123,16 +123,37 @@ describe('acknowledgements', () => {
 
     expect(await countDrawnFrames(1000)).toBe(30);
   });
+});
 
-  test('without a surface, packets are discarded and the connection stays open', async () => {
-    const { clock, decoder, cameraEnd, countMessages } = await startSteadyStream();
+describe('without a surface', () => {
+  async function startStreamWithoutSurface() {
+    const stream = await startSteadyStream();
+    stream.decoder.setSurfaceAttached(false);
+    return stream;
+  }
+
+  test('no packet reaches the decoder', async () => {
+    const { clock, decoder } = await startStreamWithoutSurface();
     const decodePacket = jest.spyOn(decoder, 'decodePacket');
 
-    decoder.setSurfaceAttached(false);
     await clock.advanceTime(10_000);
 
     expect(decodePacket).not.toHaveBeenCalled();
+  });
+
+  test('no keyframe is requested', async () => {
+    const { clock, countMessages } = await startStreamWithoutSurface();
+
+    await clock.advanceTime(10_000);
+
     expect(countMessages('keyframe.request')).toBe(0);
+  });
+
+  test('the connection stays open', async () => {
+    const { clock, cameraEnd } = await startStreamWithoutSurface();
+
+    await clock.advanceTime(10_000);
+
     expect(cameraEnd.isClosed).toBe(false);
   });
 });
