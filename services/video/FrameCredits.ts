@@ -14,6 +14,7 @@ export class FrameCredits {
   private outstandingCount = 0;
   private peakEncodeDelayMs = 0;
   private spentCountSinceCheck = 0;
+  private replacementCountSinceOutput = 0;
   private wasWithheldSinceCheck = false;
   private isWithheld = false;
 
@@ -37,7 +38,10 @@ export class FrameCredits {
   }
 
   recordSpentCredit(): void {
-    this.outstandingCount = Math.max(0, this.outstandingCount - 1);
+    // A source that resumes after a pause still holds the replacements, so they count as outstanding.
+    const heldReplacementCount = Math.min(this.replacementCountSinceOutput, MAX_FRAME_CREDITS);
+    this.outstandingCount = Math.max(0, this.outstandingCount - 1, heldReplacementCount - 1);
+    this.replacementCountSinceOutput = 0;
     this.spentCountSinceCheck++;
   }
 
@@ -53,6 +57,7 @@ export class FrameCredits {
     if (!this.wasWithheldSinceCheck && this.isEncoderUnderused()) {
       // The next frame could refer to a packet that was lost with its event.
       if (this.spentCountSinceCheck === 0) this.source.requestKeyframe();
+      this.replacementCountSinceOutput++;
       this.source.grantFrameCredit();
     }
     this.spentCountSinceCheck = 0;

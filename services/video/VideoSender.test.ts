@@ -194,6 +194,17 @@ describe('frame credits', () => {
     expect((await measurePicture(1000)).fps).toBe(30);
   });
 
+  test('a fast encoder holds one credit again after a long interruption', async () => {
+    const { clock, source } = await startSteadyStream();
+    source.isPaused = true;
+    await clock.advanceTime(5000);
+
+    source.isPaused = false;
+    await clock.advanceTime(1000);
+
+    expect(source.creditCount).toBe(1);
+  });
+
   test('no credit is replaced while the link is stalled', async () => {
     const { clock, source, cameraEnd } = await startSteadyStream();
     cameraEnd.losesVideoBodies = true;
