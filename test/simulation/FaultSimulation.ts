@@ -14,6 +14,7 @@ const MAX_RECOVERY_ROUND_COUNT = 4;
 class FaultSimulation {
   readonly recordingAudit: RecordingAudit;
   readonly freeLimitAudit = new FreeLimitAudit();
+  private isAppSuspended = false;
 
   constructor(
     private readonly phones: Record<Role, TestPhone>,
@@ -40,7 +41,10 @@ class FaultSimulation {
         return network.makeStreamsHalfOpen();
       case 'outage':
         this.setLinkAvailable(action.role, false);
-        return void clock.startTimeout(action.durationMs, () => this.setLinkAvailable(action.role, true));
+        return void clock.startTimeout(action.durationMs, () => {
+          // A suspended app receives nothing, so an outage must not end during the suspension.
+          if (!this.isAppSuspended) this.setLinkAvailable(action.role, true);
+        });
       case 'status':
         this.recordingAudit.addStatusCauses(camera);
         return camera.system.setStatus(action.changes);
@@ -113,9 +117,11 @@ class FaultSimulation {
     fakes.camera.setInterrupted(true);
     this.setLinkAvailable(role, false);
     launch.processClock.suspend();
+    this.isAppSuspended = true;
 
     await clock.advanceTime(durationMs);
 
+    this.isAppSuspended = false;
     this.setLinkAvailable(role, true);
     if (isForegroundEventFirst) system.setForeground(true);
     launch.processClock.resume();
