@@ -1,5 +1,5 @@
 import { STORE_BEHAVIORS } from '@/dev/FakeBilling';
-import type { LinkConditions, PhoneConditions } from '@/dev/simulation/conditions';
+import { FAULTS, type LinkConditions, type PhoneConditions } from '@/dev/simulation/conditions';
 
 /** One row of the panel. A field without `values` is a checkbox. */
 export type ConditionField<Conditions> = {
@@ -47,24 +47,7 @@ export const PHONE_FIELD_GROUPS: Record<string, ConditionField<PhoneConditions>[
     },
     { name: 'isKeyboardShown', label: 'Keyboard' },
     { name: 'allowsScreenCapture', label: 'Allow mirroring' },
-    {
-      name: 'fault',
-      label: 'Fault',
-      values: [
-        null,
-        'storageWriteFails',
-        'storageReadFails',
-        'listenerFails',
-        'directWifiFails',
-        'directWifiHangs',
-        'cameraOpenFails',
-        'cameraOpenHangs',
-        'encoderHangs',
-        'recordingFails',
-        'galleryFails',
-        'scannerCrashes',
-      ],
-    },
+    { name: 'fault', label: 'Fault', values: [null, ...FAULTS] },
   ],
   Store: [
     { name: 'ownedProduct', label: 'Owns Pro', values: [null, 'yearly', 'lifetime'] },

@@ -38,18 +38,20 @@ export interface PhoneConditions {
 }
 
 /** A `…Hangs` call stays pending until the fault is cleared. */
-export type Fault =
-  | 'storageWriteFails'
-  | 'storageReadFails'
-  | 'listenerFails'
-  | 'directWifiFails'
-  | 'directWifiHangs'
-  | 'cameraOpenFails'
-  | 'cameraOpenHangs'
-  | 'encoderHangs'
-  | 'recordingFails'
-  | 'galleryFails'
-  | 'scannerCrashes';
+export const FAULTS = [
+  'storageWriteFails',
+  'storageReadFails',
+  'listenerFails',
+  'directWifiFails',
+  'directWifiHangs',
+  'cameraOpenFails',
+  'cameraOpenHangs',
+  'encoderHangs',
+  'recordingFails',
+  'galleryFails',
+  'scannerCrashes',
+] as const;
+export type Fault = (typeof FAULTS)[number];
 
 /** What lies between the two phones. */
 export interface LinkConditions {
