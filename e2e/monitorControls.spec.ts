@@ -1,10 +1,10 @@
 import type { Phone } from '@/e2e/support/Phone';
 import type { Region } from '@/e2e/support/pictures';
+import { WINDOW_PANE } from '@/e2e/support/studioScene';
 import { expect, test } from '@/e2e/support/test';
 
 // Parts of the studio in an upright 9:16 picture that no control covers.
 const WALL: Region = [0.62, 0.18, 0.72, 0.23];
-const WINDOW_PANE: Region = [0.02, 0.36, 0.11, 0.42];
 const FLIPPED_WINDOW_PANE: Region = [0.89, 0.36, 0.98, 0.42];
 const WINDOW_EDGE: Region = [0.08, 0.36, 0.18, 0.42];
 

@@ -23,7 +23,7 @@ async function openTeleprompter(preview, body, prefs) {
 async function rehearseScript(phone, body, prefs) {
   await phone.setConditions({ ownedProduct: 'lifetime' });
   await selectNewScript(phone, body, prefs);
-  await phone.screen.getByRole('tab', { name: 'Scripts' }).click();
+  await phone.openTab('Scripts');
   await phone.getText('Draft').click();
   await phone.getButton('Rehearse').click();
   await expect(phone.getButton('Play script')).toBeVisible();

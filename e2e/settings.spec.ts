@@ -1,10 +1,6 @@
 import type { Phone } from '@/e2e/support/Phone';
 import { expect, test } from '@/e2e/support/test';
 
-function openSettings(phone: Phone) {
-  return phone.screen.getByRole('tab', { name: 'Settings' }).click();
-}
-
 async function selectOption(phone: Phone, rowName: RegExp, optionName: string) {
   await phone.getButton(rowName).click();
   await phone.screen.getByRole('radio', { name: optionName }).click();
@@ -12,7 +8,7 @@ async function selectOption(phone: Phone, rowName: RegExp, optionName: string) {
 }
 
 test('the default format survives a restart and applies to the next session', async ({ preview, camera }) => {
-  await openSettings(camera);
+  await camera.openTab('Settings');
   await selectOption(camera, /^Resolution/, '720p');
   await selectOption(camera, /^Frame rate/, '24 fps');
 
@@ -35,7 +31,7 @@ test('a forgotten phone stays forgotten after a restart', async ({ preview, moni
 });
 
 test('Pro survives an offline launch and a failed Restore', async ({ monitor }) => {
-  await openSettings(monitor);
+  await monitor.openTab('Settings');
   await monitor.getButton(/^Get Viewpair Pro/).click();
   await monitor.getButton('Start 7-day free trial').click();
   await expect(monitor.getButton('Viewpair Pro Yearly')).toBeVisible();
@@ -49,7 +45,7 @@ test('Pro survives an offline launch and a failed Restore', async ({ monitor }) 
 });
 
 test('About leads to the text of a license', async ({ monitor }) => {
-  await openSettings(monitor);
+  await monitor.openTab('Settings');
   await monitor.getButton(/^About/).click();
   await monitor.getButton('Licenses').click();
 

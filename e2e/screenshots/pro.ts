@@ -1,11 +1,6 @@
-import type { Phone } from '@/e2e/support/Phone';
 import { expect, test } from '@/e2e/support/screenshotTest';
 
 const TRIAL_BUTTON = 'Start 7-day free trial';
-
-function openSettings(phone: Phone) {
-  return phone.screen.getByRole('tab', { name: 'Settings' }).click();
-}
 
 test('paywall', async ({ preview, monitor, captureState }) => {
   await monitor.setConditions({ storeBehavior: 'unreachable' });
@@ -70,7 +65,7 @@ test('paywall during a recording, then Settings with a pair', async ({ preview, 
 });
 
 test('settings', async ({ monitor, captureState }) => {
-  await openSettings(monitor);
+  await monitor.openTab('Settings');
   await captureState(monitor, 'settings-free');
 
   const editors = {
@@ -99,7 +94,7 @@ test('settings', async ({ monitor, captureState }) => {
 });
 
 test('about', async ({ monitor, captureState }) => {
-  await openSettings(monitor);
+  await monitor.openTab('Settings');
   await monitor.getButton(/^About/).click();
   await captureState(monitor, 'about');
 

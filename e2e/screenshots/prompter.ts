@@ -134,7 +134,7 @@ test('teleprompter with a warning and a lost link', async ({
 
 test('rehearse', async ({ monitor, captureState }) => {
   await monitor.addSampleScripts();
-  await monitor.screen.getByRole('tab', { name: 'Scripts' }).click();
+  await monitor.openTab('Scripts');
   await monitor.getText('Back lens basics').click();
   await monitor.getButton('Rehearse').click();
   await expect(monitor.getButton('Play script')).toBeVisible();

@@ -112,6 +112,10 @@ export class Phone {
     await this.waitForLaunch();
   }
 
+  async openTab(name: string) {
+    await this.screen.getByRole('tab', { name }).click();
+  }
+
   async pressBack() {
     await this.clickPreviewButton('Back');
   }

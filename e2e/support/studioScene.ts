@@ -3,7 +3,7 @@ import type { LumaImage } from '@/services/video/VideoDecoder';
 
 // Plain parts of the studio in an upright 9:16 picture. Contrast in one of them was drawn over the scene.
 const WALL_ON_GRID_LINE: Region = [0.65, 0.2, 0.68, 0.25];
-const WHITE_WINDOW_PANE: Region = [0.02, 0.36, 0.11, 0.42];
+export const WINDOW_PANE: Region = [0.02, 0.36, 0.11, 0.42];
 const BOTTOM_RIGHT_OF_DESK: Region = [0.6, 0.93, 0.99, 0.99];
 const MAX_PLAIN_CONTRAST = 25;
 
@@ -12,7 +12,7 @@ export function hasGrid(picture: LumaImage) {
 }
 
 export function hasZebra(picture: LumaImage) {
-  return measureLuma(picture, WHITE_WINDOW_PANE).contrast > MAX_PLAIN_CONTRAST;
+  return measureLuma(picture, WINDOW_PANE).contrast > MAX_PLAIN_CONTRAST;
 }
 
 export function hasWatermark(picture: LumaImage) {
@@ -21,5 +21,5 @@ export function hasWatermark(picture: LumaImage) {
 
 /** False for a blank frame, which would also lack every overlay. */
 export function showsStudio(picture: LumaImage) {
-  return measureLuma(picture, WHITE_WINDOW_PANE).median > 230 && measureLuma(picture, WALL_ON_GRID_LINE).median < 130;
+  return measureLuma(picture, WINDOW_PANE).median > 230 && measureLuma(picture, WALL_ON_GRID_LINE).median < 130;
 }

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { loadScriptLibrary } from '@/test/scripts/loadScriptLibrary';
+import { loadScriptLibrary, loadStoredScripts } from '@/test/scripts/loadScriptLibrary';
 
 async function createLibrary(...titles) {
   const setup = await loadScriptLibrary();
@@ -11,10 +11,6 @@ async function createLibrary(...titles) {
 
 function getTitles(scripts) {
   return scripts.map(({ title }) => title);
-}
-
-async function loadStoredScripts(storage) {
-  return (await loadScriptLibrary(storage)).library.scripts;
 }
 
 describe('editing', () => {

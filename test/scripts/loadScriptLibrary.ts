@@ -22,3 +22,8 @@ export async function loadScriptLibrary(storage = new MemoryStorage()) {
   await library.load();
   return { library, store, storage, clock, foregroundChanges, loggedOperations };
 }
+
+/** The scripts that the next launch would find in `storage`. */
+export async function loadStoredScripts(storage: MemoryStorage) {
+  return (await loadScriptLibrary(storage)).library.scripts;
+}

@@ -7,7 +7,7 @@ import { createTestPhone, restartPhone } from '@/test/createTestPhone';
 import { createNumberedWords } from '@/test/prompter/scriptSamples';
 import { renderApp, renderScreen } from '@/test/renderScreen';
 import { createDocx, createParagraphXml } from '@/test/scripts/createDocx';
-import { loadScriptLibrary } from '@/test/scripts/loadScriptLibrary';
+import { loadStoredScripts } from '@/test/scripts/loadScriptLibrary';
 
 const AUTOSAVE_DELAY_MS = 500;
 
@@ -22,10 +22,6 @@ function typeText(controls, label, text) {
 async function chooseAction(controls, title, action) {
   await controls.pressControl(`Options for ${title}`);
   await controls.pressControl(action);
-}
-
-async function loadStoredScripts(phone) {
-  return (await loadScriptLibrary(phone.fakes.storage)).library.scripts;
 }
 
 async function renderList(...titles) {
@@ -220,7 +216,7 @@ describe('Script editor', () => {
 
     await editor.runAction(() => screen.unmount());
 
-    expect(await loadStoredScripts(editor.phone)).toEqual([]);
+    expect(await loadStoredScripts(editor.phone.fakes.storage)).toEqual([]);
   });
 
   test('stores text without a title under its opening words', async () => {
@@ -230,7 +226,7 @@ describe('Script editor', () => {
     await typeText(editor, 'Script text', 'Hello there\nWelcome');
     await editor.advanceTime(AUTOSAVE_DELAY_MS);
 
-    expect(await loadStoredScripts(editor.phone)).toMatchObject([
+    expect(await loadStoredScripts(editor.phone.fakes.storage)).toMatchObject([
       { title: 'Hello there', body: 'Hello there\nWelcome' },
     ]);
   });
@@ -280,7 +276,7 @@ describe('Script editor', () => {
     await editor.pressControl('Retry');
 
     expect(screen.getByText('Saved')).toBeOnTheScreen();
-    expect(await loadStoredScripts(editor.phone)).toMatchObject([{ body: 'Hello there' }]);
+    expect(await loadStoredScripts(editor.phone.fakes.storage)).toMatchObject([{ body: 'Hello there' }]);
   });
 
   test('marks word 150 for a free user', async () => {
