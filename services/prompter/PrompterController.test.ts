@@ -55,7 +55,7 @@ describe('playback', () => {
     [60, 96],
     [120, 24],
     [120, 96],
-  ])('field case: 300 words at 150 wpm take 120 s at %i Hz and %i pt', async (refreshRateHz, fontPt) => {
+  ])('300 words at 150 wpm take 120 s at %i Hz and %i pt', async (refreshRateHz, fontPt) => {
     const clock = new FrameAlignedClock(refreshRateHz);
     const { getState } = await playPrompter(119_900, {
       bodies: [createNumberedWords(300)],
@@ -133,7 +133,7 @@ describe('playback', () => {
 });
 
 describe('position', () => {
-  test('field case: the same word stays on the reading line from 32 to 72 pt and through a rotation', () => {
+  test('the same word stays on the reading line from 32 to 72 pt and through a rotation', () => {
     const { controller, getState } = openPrompter({ bodies: [createNumberedWords(300)] });
     controller.stepLine(20);
     const [word] = getReadingLineText(getState()).split(' ');
@@ -163,7 +163,7 @@ describe('position', () => {
     expect(getReadingLineText(getState())).toBe('word3');
   });
 
-  test('field case: dragging back while playing continues from where it was released', async () => {
+  test('dragging back while playing continues from where it was released', async () => {
     const { controller, clock, getState } = await playPrompter(6000);
 
     controller.dragScript(getState().layout.lines[2].topDp);
@@ -215,7 +215,7 @@ describe('scripts', () => {
     expect(getReadingLineText(getState())).toBe('Hello');
   });
 
-  test('field case: 510 Han characters with no space wrap, and count as 300 words', () => {
+  test('510 Han characters with no space wrap, and count as 300 words', () => {
     const { getState } = openPrompter({ bodies: ['字'.repeat(510)] });
 
     expect(getState()).toMatchObject({ script: { wordCount: 300 }, timeline: { lineCount: 51 } });
@@ -299,7 +299,7 @@ describe('preferences', () => {
 });
 
 describe('screen', () => {
-  test('field case: stays on for 25 min with no touch', async () => {
+  test('stays on for 25 min with no touch', async () => {
     const { keepAwakeTags } = await playPrompter(25 * 60_000);
 
     expect([...keepAwakeTags]).toEqual(['prompter']);

@@ -8,7 +8,7 @@ function openAtLineFive() {
   return { ...prompter, releaseKeys: prompter.controller.captureKeys() };
 }
 
-describe('field case: a presentation remote', () => {
+describe('a presentation remote', () => {
   test.each([
     ['PageUp', 4],
     ['PageDown', 6],

@@ -96,7 +96,7 @@ test.each([
   expect(layOutText(SCRIPT_SAMPLES[name]).lineHeightDp).toBe(expectedHeightDp);
 });
 
-test('field case: an Arabic paragraph with Latin names is right to left beside an English one', () => {
+test('an Arabic paragraph with Latin names is right to left beside an English one', () => {
   const { lines } = layOutText(`${SCRIPT_SAMPLES.arabic}\nThanks!`);
 
   expect(lines.map(({ direction }) => direction)).toEqual(['rtl', 'rtl', 'rtl', 'rtl', 'ltr']);

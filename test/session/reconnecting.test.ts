@@ -4,7 +4,7 @@ import { connectAndRecord, connectPhones, createPhones, ROUND_TRIP_MS, showPairi
 import { restartPhone } from '@/test/createTestPhone';
 
 describe('connecting', () => {
-  test("passes through the spec's states on both phones", async () => {
+  test('authenticates both phones before they go live', async () => {
     const phones = await createPhones();
     const states: Record<string, string[]> = { camera: [], monitor: [] };
     for (const role of ['camera', 'monitor'] as const) {
