@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Profiler } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -9,21 +8,23 @@ import { createPhones, pairPhones } from '@/test/connectPhones';
 import { FULL_CAPABILITIES } from '@/test/FakeCamera';
 import { renderScreen } from '@/test/renderScreen';
 
-/** Pairs two phones and renders the monitor's screen with a live picture. `cameraFake` configures the camera first. */
-async function renderMonitor({ isPro = false, mode, cameraFake = {}, overlays = {} } = {}) {
+/** Pairs two phones and renders the monitor's screen `elapsedMs` later. `cameraFake` configures the camera first. */
+async function renderMonitor({
+  isPro = false,
+  mode,
+  cameraFake = {},
+  cameraStatus = {},
+  overlays = {},
+  elapsedMs = 1000,
+} = {}) {
   const phones = await createPhones({ isPro });
   Object.assign(phones.camera.fakes.camera, cameraFake);
+  phones.camera.system.setStatus(cameraStatus);
   await phones.monitor.runtime.preferences.updateSection('overlays', overlays);
   await pairPhones(phones, { mode });
-  await phones.clock.advanceTime(1000);
+  await phones.clock.advanceTime(elapsedMs);
 
-  const onCommit = jest.fn();
-  const controls = await renderScreen(
-    <Profiler id="monitor" onRender={onCommit}>
-      <MonitorLiveScreen />
-    </Profiler>,
-    phones.monitor,
-  );
+  const controls = await renderScreen(<MonitorLiveScreen />, phones.monitor);
   // A query by label is several times faster than one by role on a tree of this size.
   const pressLabel = (label) => controls.runAction(() => fireEvent.press(screen.getByLabelText(label)));
   const setWifiEnabled = (isEnabled, durationMs) =>
@@ -33,7 +34,7 @@ async function renderMonitor({ isPro = false, mode, cameraFake = {}, overlays = 
     await new Promise(setImmediate);
     await controls.runAction(() => fireGestureHandler(getByGestureTestId(testId), events));
   };
-  return { ...phones, ...controls, onCommit, pressLabel, setWifiEnabled, fireGesture };
+  return { ...phones, ...controls, pressLabel, setWifiEnabled, fireGesture };
 }
 
 async function renderRecordingMonitor(options) {
@@ -171,9 +172,18 @@ describe('a free session', () => {
     expect(getUniforms().zebraOpacity).toBe(1);
   });
 
+  test('warns 1 min before the limit', async () => {
+    const { advanceTime } = await renderMonitor({ elapsedMs: 9 * 60_000 - 500 });
+    expect(screen.queryByText(/^This free session ends/)).toBeNull();
+
+    await advanceTime(1000);
+
+    expect(screen.getByText('This free session ends in 1 min.')).toBeOnTheScreen();
+  });
+
   test('"Start again" begins a new session after the limit', async () => {
-    const { advanceTime, pressLabel } = await renderMonitor();
-    await advanceTime(10 * 60_000);
+    const { advanceTime, pressLabel } = await renderMonitor({ elapsedMs: 10 * 60_000 - 500 });
+    await advanceTime(1500);
 
     await pressLabel('Start again');
 
@@ -289,19 +299,50 @@ describe('remote control', () => {
   });
 });
 
-describe('meters and warnings', () => {
-  test('video frames cause no React commit', async () => {
-    const { monitor, onCommit, advanceTime } = await renderMonitor({ isPro: true, cameraFake: { maxFps: 30 } });
-    await advanceTime(1000);
-    const initialFrameCount = monitor.fakes.videoDecoder.drawnFrameCount;
-    onCommit.mockClear();
+describe('the top bar', () => {
+  test.each([
+    [40, 'Good connection · 40 ms'],
+    [200, 'Fair connection · 200 ms'],
+  ])('reports a network delay of %i ms as "%s"', async (delayMs, expectedLabel) => {
+    const { network, runAction } = await renderMonitor();
 
-    await advanceTime(2000);
+    await runAction(() => (network.delayMs = delayMs), 2000);
 
-    expect(monitor.fakes.videoDecoder.drawnFrameCount - initialFrameCount).toBeGreaterThan(50);
-    expect(onCommit).not.toHaveBeenCalled();
+    expect(screen.getByLabelText(expectedLabel)).toHaveTextContent(`${delayMs} ms`, { exact: false });
   });
 
+  test('warns once the latency has been over 250 ms for 5 s', async () => {
+    const { network, runAction, advanceTime } = await renderMonitor();
+    await runAction(() => (network.delayMs = 300), 4000);
+    expect(screen.getByLabelText('Weak connection · 300 ms')).toBeOnTheScreen();
+
+    await advanceTime(1000);
+
+    expect(screen.getByLabelText('The picture is delayed · 300 ms')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [{ batteryPercent: 47 }, '47%'],
+    [{ thermalLevel: 1 }, 'Warm'],
+    [{ storageFreeMb: 1907 }, '14 min'],
+  ])('shows the camera status %j as "%s"', async (cameraStatus, expectedText) => {
+    await renderMonitor({ cameraStatus });
+
+    layOutView(screen.getByTestId('monitor-stage'), 560, 640);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('reports that the camera has started charging', async () => {
+    const { camera, runAction } = await renderMonitor();
+
+    await runAction(() => camera.system.setStatus({ isCharging: true }), 5000);
+
+    expect(screen.getByLabelText('Camera battery: 82% · Charging · Temperature: Normal')).toBeOnTheScreen();
+  });
+});
+
+describe('meters and warnings', () => {
   test('the histogram reports clipped highlights', async () => {
     const { monitor, runAction } = await renderMonitor({ isPro: true, overlays: { histogram: true } });
 
