@@ -9,6 +9,13 @@ async function renderCameraLive(phones) {
   return { ...phones, ...(await renderScreen(<CameraLiveScreen />, phones.camera)) };
 }
 
+async function recordWithoutLink() {
+  const phones = await connectAndRecord();
+  phones.monitor.networkPhone.setWifiEnabled(false);
+  await phones.clock.advanceTime(40_000);
+  return phones;
+}
+
 function getButtonLabels() {
   return screen.getAllByRole('button').map((button) => button.props.accessibilityLabel);
 }
@@ -82,6 +89,21 @@ describe('touch lock', () => {
 
   test('allows Stop after a hold', async () => {
     const { camera, holdControl, pressControl } = await renderCameraLive(await connectAndRecord());
+
+    await holdControl('Hold to unlock');
+    await pressControl('Stop recording');
+
+    expect(camera.getSession().lastRecording.endReason).toBe('user');
+  });
+
+  test('stays locked while the link is down', async () => {
+    await renderCameraLive(await recordWithoutLink());
+
+    expect(getButtonLabels()).toEqual(['Screen off', 'Hold to unlock']);
+  });
+
+  test('allows Stop after a hold while the link is down', async () => {
+    const { camera, holdControl, pressControl } = await renderCameraLive(await recordWithoutLink());
 
     await holdControl('Hold to unlock');
     await pressControl('Stop recording');
