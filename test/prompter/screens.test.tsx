@@ -1,4 +1,5 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 
 import { MonitorLiveScreen } from '@/components/monitor/MonitorLiveScreen';
 import { RehearseScreen } from '@/components/prompter/RehearseScreen';
@@ -148,7 +149,7 @@ describe('on the monitor', () => {
     expect(screen.getByText(/This script takes 25\smin. The camera has space for 14\smin./)).toBeOnTheScreen();
   });
 
-  test("field case: the Back that Android sends after a remote's Escape does not leave the screen", async () => {
+  test("the Back that Android sends after a remote's Escape does not leave the screen", async () => {
     const { monitor, runAction, pressBack } = await openTeleprompter();
 
     await runAction(() => monitor.system.pressKey('Escape'));
@@ -164,6 +165,51 @@ describe('on the monitor', () => {
     await pressBack();
 
     expect(screen.getByRole('button', { name: 'Cancel' })).toBeOnTheScreen();
+  });
+});
+
+describe('the lens edge', () => {
+  const PORTRAIT_WINDOW = Dimensions.get('window');
+  const LANDSCAPE_WINDOW = { ...PORTRAIT_WINDOW, width: PORTRAIT_WINDOW.height, height: PORTRAIT_WINDOW.width };
+
+  function setWindow(window) {
+    act(() => Dimensions.set({ window }));
+  }
+
+  /** Jest computes no layout. The script is a first child, so a reversed direction puts it at the bottom or right. */
+  function getAncestorFlexDirections({ parent }) {
+    return parent ? [StyleSheet.flatten(parent.props.style)?.flexDirection, ...getAncestorFlexDirections(parent)] : [];
+  }
+
+  afterEach(() => setWindow(PORTRAIT_WINDOW));
+
+  test.each([
+    ['Bottom', 'portrait', PORTRAIT_WINDOW, 'column-reverse'],
+    ['Right', 'landscape', LANDSCAPE_WINDOW, 'row-reverse'],
+  ])('"%s" moves the script to that edge in %s', async (edgeLabel, _orientation, window, expectedDirection) => {
+    setWindow(window);
+    const { pressControl, pressBack } = await openTeleprompter();
+    expect(getAncestorFlexDirections(screen.getByTestId('script-viewport'))).not.toContain(expectedDirection);
+    await pressControl('Teleprompter options');
+
+    await pressControl(edgeLabel, 'radio');
+    await pressBack();
+
+    expect(getAncestorFlexDirections(screen.getByTestId('script-viewport'))).toContain(expectedDirection);
+  });
+
+  test('is remembered for each orientation', async () => {
+    const { pressControl } = await openTeleprompter();
+    await pressControl('Teleprompter options');
+    await pressControl('Bottom', 'radio');
+    setWindow(LANDSCAPE_WINDOW);
+    await pressControl('Right', 'radio');
+
+    setWindow(PORTRAIT_WINDOW);
+    expect(screen.getByRole('radio', { name: 'Bottom' })).toBeChecked();
+
+    setWindow(LANDSCAPE_WINDOW);
+    expect(screen.getByRole('radio', { name: 'Right' })).toBeChecked();
   });
 });
 
@@ -238,7 +284,7 @@ describe('Rehearse', () => {
     expect(screen.getByTestId('script-line')).toHaveStyle({ transform: [{ scale: 0.5 }] });
   });
 
-  test('field case: an Arabic line that begins with a Latin name is drawn right to left', async () => {
+  test('an Arabic line that begins with a Latin name is drawn right to left', async () => {
     await rehearseScript(SCRIPT_SAMPLES.arabic);
 
     expect(screen.getByText(/^\u200FViewpair/)).toHaveStyle({ writingDirection: 'rtl' });
