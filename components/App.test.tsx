@@ -1,10 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { connectAndRecord, connectPhones, createPhones, showPairingCode } from '@/test/connectPhones';
 import { createPairedPhones } from '@/test/createPairedPhones';
 import { createTestPhone, restartPhone } from '@/test/createTestPhone';
 import { renderApp } from '@/test/renderScreen';
+
+// Reanimated reads the system's reduced motion setting only once, at import.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: jest.fn(() => false),
+}));
 
 describe('launch', () => {
   test('opens Home on Retry after the stored data failed to load', async () => {
@@ -162,5 +170,23 @@ describe('Home', () => {
     await runAction(() => camera.controller.disconnect());
 
     expect(screen.getByText('The phones were disconnected. Your video was saved.')).toBeOnTheScreen();
+  });
+});
+
+describe('screen transitions', () => {
+  afterEach(() => useReducedMotion.mockReturnValue(false));
+
+  test.each([
+    [false, ['fade', 'slide_from_bottom']],
+    [true, ['none', 'none']],
+  ])('with reduced motion %s, Camera live and the Paywall use %j', async (isMotionReduced, expectedAnimations) => {
+    useReducedMotion.mockReturnValue(isMotionReduced);
+    const { camera } = await connectPhones();
+    const { runAction } = await renderApp(camera);
+
+    await runAction(() => router.push('/paywall'));
+
+    const nativeScreens = screen.UNSAFE_getAllByType('RNSScreen');
+    expect(nativeScreens.map(({ props }) => props.stackAnimation)).toEqual(expectedAnimations);
   });
 });

@@ -36,6 +36,20 @@ describe('Camera setup', () => {
     expect(phones.camera.getSession().connectionState).toBe('live');
   });
 
+  test('opens the camera with the notification text in the chosen language', async () => {
+    const { camera } = await createPhones();
+    const openCamera = jest.spyOn(camera.fakes.camera, 'open');
+    await camera.runtime.preferences.updateSection('app', { language: 'de' });
+
+    await camera.controller.openSetup();
+
+    expect(openCamera).toHaveBeenCalledWith({
+      channelName: 'Kamera und Spiegelung',
+      title: 'Dieses Handy ist die Kamera',
+      body: 'Tippe, um Viewpair zu öffnen.',
+    });
+  });
+
   test('reports a camera that cannot be opened', async () => {
     const { camera } = await createPhones();
     camera.fakes.camera.failures.open = 'ERR_CAMERA_UNAVAILABLE';

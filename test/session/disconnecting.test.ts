@@ -95,6 +95,23 @@ describe('Disconnect', () => {
   });
 });
 
+describe("the monitor's screen", () => {
+  test('stays awake during a session', async () => {
+    const { monitor } = await connectPhones();
+
+    expect([...monitor.system.keepAwakeTags]).toEqual(['session']);
+  });
+
+  test('may sleep after Disconnect', async () => {
+    const { monitor, clock } = await connectPhones();
+
+    monitor.controller.disconnect();
+    await clock.advanceTime(ROUND_TRIP_MS);
+
+    expect([...monitor.system.keepAwakeTags]).toEqual([]);
+  });
+});
+
 describe('Forget', () => {
   test('on the monitor ends its session', async () => {
     const { camera, monitor, clock } = await connectPhones();
