@@ -26,6 +26,8 @@ const sharedConfig = {
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest's default leaves one core idle, which is half of a small machine.
+  maxWorkers: '100%',
   projects: [
     {
       // Plain TypeScript starts several times faster without React Native's setup files.
