@@ -45,13 +45,13 @@ export function MonitorLiveScreen(): ReactElement {
   const [stageSize, handleStageLayout] = useLayoutSize();
   const [isConfirmingDisconnect, setIsConfirmingDisconnect] = useState(false);
 
-  function disconnect(): void {
+  function leaveSession(): void {
     setIsConfirmingDisconnect(false);
     monitorController.disconnect();
   }
 
   function requestDisconnect(): void {
-    if (hasEnded) disconnect();
+    if (hasEnded) leaveSession();
     else setIsConfirmingDisconnect(true);
   }
 
@@ -95,7 +95,7 @@ export function MonitorLiveScreen(): ReactElement {
       <CapacityDialog />
       <DisconnectDialog
         isOpen={isConfirmingDisconnect}
-        onConfirm={disconnect}
+        onConfirm={leaveSession}
         onClose={() => setIsConfirmingDisconnect(false)}
       />
     </LiveTheme>
