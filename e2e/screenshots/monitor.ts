@@ -5,10 +5,14 @@ function enableTool(monitor: Phone, name: string) {
   return monitor.screen.getByRole('switch', { name }).click();
 }
 
+/** A fast-forward distorts the latency chip until it has measured a whole second of frames again. */
+const LATENCY_REFRESH_FRAME_COUNT = 15;
+
 test('monitor in a free session', async ({ preview, monitor, captureLiveState }) => {
   await preview.pairPhones();
   await monitor.getButton('Grid').click();
   await preview.advanceTime(2000);
+  await monitor.waitForDrawnFrames(LATENCY_REFRESH_FRAME_COUNT);
   await captureLiveState('monitor-free');
 
   await monitor.getButton(/^Video format/).click();
@@ -51,6 +55,7 @@ test('monitor with Pro', async ({ preview, camera, monitor, captureLiveState }) 
 
   await preview.startRecording();
   await preview.advanceTime(17_000);
+  await monitor.waitForDrawnFrames(LATENCY_REFRESH_FRAME_COUNT);
   await captureLiveState('monitor-pro-recording');
 
   await monitor.getButton('Stop recording').click();
