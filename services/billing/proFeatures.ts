@@ -1,10 +1,8 @@
 import type { Resolution } from '@/services/camera/cameraSettings';
 import type { StreamFormat } from '@/services/video/VideoSource';
 
-/** What is free. The monitor reads this table for its badges and the camera enforces it. */
+/** The monitor reads this table for its badges and the camera enforces it. Recording and photos are never gated. */
 const FEATURE_TIERS = {
-  record: 'free',
-  photo: 'free',
   frameRate: 'free',
   grid: 'free',
   videoFlip: 'free',
