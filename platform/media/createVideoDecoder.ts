@@ -14,8 +14,8 @@ export function createVideoDecoder(module: DecoderModule): VideoDecoder {
 
   return {
     hasSurface: () => hasSurface,
-    decodePacket: (sequenceNumber, isKeyframe, accessUnit) =>
-      module.decodePacket(sequenceNumber, isKeyframe, accessUnit),
+    decodePacket: (sequenceNumber, isKeyframe, accessUnit, { width, height }) =>
+      module.decodePacket(sequenceNumber, isKeyframe, accessUnit, width, height),
     reset: () => module.resetDecoder(),
     setLumaEnabled: (isEnabled) => module.setLumaEnabled(isEnabled),
     onSurfaceChange: surfaceChanges.subscribe,

@@ -13,8 +13,8 @@ export interface LumaImage extends FrameSize {
 /** Decodes into the mounted `VideoView` and draws each frame at once. */
 export interface VideoDecoder {
   hasSurface(): boolean;
-  /** Never blocks. The decoder configures itself from each keyframe's SPS and PPS. */
-  decodePacket(sequenceNumber: number, isKeyframe: boolean, accessUnit: Uint8Array): void;
+  /** Never blocks. The decoder configures itself from each keyframe's SPS, PPS and `frameSize`. */
+  decodePacket(sequenceNumber: number, isKeyframe: boolean, accessUnit: Uint8Array, frameSize: FrameSize): void;
   /** Releases the codec and its queued packets. The view keeps its last frame. */
   reset(): void;
   /** While enabled, `onLumaImage` emits a 128 × 72 image five times per second. */

@@ -1,6 +1,7 @@
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 
 import { encodeVideoBody } from '@/services/video/videoBody';
+import { spsFixtures } from '@/test/video/spsFixtures';
 import { startVideoStream } from '@/test/video/startVideoStream';
 
 async function startSteadyStream() {
@@ -36,8 +37,20 @@ test('a keyframe with a malformed SPS goes to the decoder unchanged, and the err
   cameraEnd.sendVideoBody(encodeVideoBody({ ...header, rotationDegrees: 0, accessUnit }));
   await clock.advanceTime(10);
 
-  expect(decodePacket).toHaveBeenCalledWith(1, true, accessUnit);
+  expect(decodePacket).toHaveBeenCalledWith(1, true, accessUnit, { width: 1280, height: 720 });
   expect(failedOperations).toEqual(['video.rewriteSps']);
+});
+
+test("the decoder gets the frame size of the keyframe's SPS", async () => {
+  const { clock, sender, decoder, cameraEnd } = await startVideoStream();
+  await sender.stop();
+  const decodePacket = jest.spyOn(decoder, 'decodePacket').mockReturnValue();
+  const header = { sequenceNumber: 1, captureLinkTimeMs: 0, isKeyframe: true, isCongested: false };
+
+  cameraEnd.sendVideoBody(encodeVideoBody({ ...header, rotationDegrees: 0, accessUnit: spsFixtures[0].keyframe }));
+  await clock.advanceTime(10);
+
+  expect(decodePacket).toHaveBeenCalledWith(1, true, expect.anything(), { width: 96, height: 54 });
 });
 
 test('a malformed video body closes the connection', async () => {

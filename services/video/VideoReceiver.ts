@@ -4,6 +4,7 @@ import type { ServicePlatform } from '@/services/ServicePlatform';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
 import { PacketAcknowledger } from '@/services/video/PacketAcknowledger';
 import { PictureStatus } from '@/services/video/PictureStatus';
+import { readFrameSize } from '@/services/video/readFrameSize';
 import { rewriteSps } from '@/services/video/rewriteSps';
 import { parseVideoBody, type VideoBody } from '@/services/video/videoBody';
 import type { FrameSize } from '@/services/video/VideoDecoder';
@@ -12,6 +13,8 @@ import type { FrameSize } from '@/services/video/VideoDecoder';
 const KEYFRAME_REQUEST_INTERVAL_MS = 500;
 /** No H.264 decoder holds back more frames than this. */
 const MAX_UNDRAWN_PACKETS = 16;
+/** The camera stream's size, which stands until an SPS has been read. */
+const DEFAULT_FRAME_SIZE: FrameSize = { width: 1280, height: 720 };
 
 /** Passes one connection's packets to the decoder, acknowledges them, and asks for a keyframe when it needs one. */
 export class VideoReceiver {
@@ -20,6 +23,7 @@ export class VideoReceiver {
   private readonly pictureStatus: PictureStatus;
   private readonly cleanup = new CleanupList();
   private undrawnHeaders: Omit<VideoBody, 'accessUnit'>[] = [];
+  private frameSize = DEFAULT_FRAME_SIZE;
   private isStarted = false;
   private needsKeyframe = true;
   private keyframeRequestedAtMs = -Infinity;
@@ -88,11 +92,12 @@ export class VideoReceiver {
     }
     this.acknowledger.markReceived(sequenceNumber);
     const decoderInput = isKeyframe ? this.prepareKeyframe(accessUnit) : accessUnit;
-    this.platform.videoDecoder.decodePacket(sequenceNumber, isKeyframe, decoderInput);
+    this.platform.videoDecoder.decodePacket(sequenceNumber, isKeyframe, decoderInput, this.frameSize);
   }
 
   private prepareKeyframe(accessUnit: Uint8Array): Uint8Array {
     try {
+      this.frameSize = readFrameSize(accessUnit);
       return rewriteSps(accessUnit);
     } catch (error) {
       // The decoder may accept an SPS that the parser does not, and a delayed picture is better than none.

@@ -4,13 +4,13 @@ import {
   addEmulationPrevention,
   findNalUnitsBeforeSlices,
   removeEmulationPrevention,
+  SPS_NAL_TYPE,
 } from '@/services/video/h264/annexB';
 import { BitReader } from '@/services/video/h264/BitReader';
 import { BitstreamError } from '@/services/video/h264/BitstreamError';
 import { BitWriter } from '@/services/video/h264/BitWriter';
 import { parseSps } from '@/services/video/h264/parseSps';
 
-const SPS_NAL_TYPE = 7;
 const MAX_SPS_COUNT = 32;
 const MAX_SPS_BYTES = 4096;
 const LOG2_MAX_MOTION_VECTOR_LENGTH = 15;

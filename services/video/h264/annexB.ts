@@ -1,3 +1,5 @@
+export const SPS_NAL_TYPE = 7;
+
 const START_CODE_BYTES = 3;
 const NAL_TYPE_MASK = 0x1f;
 const FIRST_SLICE_NAL_TYPE = 1;

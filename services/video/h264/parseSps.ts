@@ -7,9 +7,14 @@ const PROFILES_WITH_CHROMA_FORMAT = [44, 83, 86, 100, 110, 118, 122, 128, 134, 1
 const CHROMA_FORMAT_444 = 3;
 const EXTENDED_SAR = 255;
 const MAX_REFERENCE_FRAMES = 16;
+const MACROBLOCK_SIZE_PX = 16;
+/** For 4:2:0 chroma, the only format that the encoders produce. */
+const CROP_UNIT_PX = 2;
 
 export interface SpsSummary {
   maxNumRefFrames: number;
+  /** After cropping. */
+  frameSize: { width: number; height: number };
   /** The outermost structure around `max_num_reorder_frames` that the SPS lacks. */
   missingStructure: 'vui' | 'bitstreamRestriction' | null;
   /** The offset of that structure's presence flag, or of `max_num_reorder_frames` when nothing is missing. */
@@ -44,11 +49,17 @@ function skipPictureOrderCount(reader: BitReader): void {
   reader.skipExpGolombs(reader.readExpGolomb()); // offset_for_ref_frame[]
 }
 
-function skipFrameGeometry(reader: BitReader): void {
-  reader.skipExpGolombs(2); // pic_width_in_mbs_minus1, pic_height_in_map_units_minus1
-  if (!reader.readFlag()) reader.readFlag(); // frame_mbs_only_flag, mb_adaptive_frame_field_flag
+function readFrameGeometry(reader: BitReader): SpsSummary['frameSize'] {
+  const columnCount = reader.readExpGolomb() + 1; // pic_width_in_mbs_minus1
+  const rowCount = reader.readExpGolomb() + 1; // pic_height_in_map_units_minus1
+  const fieldCount = reader.readFlag() ? 1 : 2; // frame_mbs_only_flag
+  if (fieldCount === 2) reader.readFlag(); // mb_adaptive_frame_field_flag
   reader.readFlag(); // direct_8x8_inference_flag
-  if (reader.readFlag()) reader.skipExpGolombs(4); // frame_cropping_flag and its offsets
+  const isCropped = reader.readFlag(); // frame_cropping_flag
+  const readCropPx = (): number => (isCropped ? (reader.readExpGolomb() + reader.readExpGolomb()) * CROP_UNIT_PX : 0);
+  const width = columnCount * MACROBLOCK_SIZE_PX - readCropPx(); // left and right offsets
+  const height = (rowCount * MACROBLOCK_SIZE_PX - readCropPx()) * fieldCount; // top and bottom offsets
+  return { width, height };
 }
 
 function skipHrdParameters(reader: BitReader): void {
@@ -93,15 +104,22 @@ export function parseSps(rbsp: Uint8Array): SpsSummary {
     throw new BitstreamError(`max_num_ref_frames ${maxNumRefFrames} exceeds ${MAX_REFERENCE_FRAMES}`);
   }
   reader.readFlag(); // gaps_in_frame_num_value_allowed_flag
-  skipFrameGeometry(reader);
+  const frameSize = readFrameGeometry(reader);
 
-  if (!reader.readFlag()) return { maxNumRefFrames, missingStructure: 'vui', tailBitOffset: reader.bitOffset - 1 };
+  if (!reader.readFlag()) {
+    return { maxNumRefFrames, frameSize, missingStructure: 'vui', tailBitOffset: reader.bitOffset - 1 };
+  }
   skipVuiBeforeBitstreamRestriction(reader);
 
   if (!reader.readFlag()) {
-    return { maxNumRefFrames, missingStructure: 'bitstreamRestriction', tailBitOffset: reader.bitOffset - 1 };
+    return {
+      maxNumRefFrames,
+      frameSize,
+      missingStructure: 'bitstreamRestriction',
+      tailBitOffset: reader.bitOffset - 1,
+    };
   }
   reader.readFlag(); // motion_vectors_over_pic_boundaries_flag
   reader.skipExpGolombs(4); // max_bytes_per_pic_denom, max_bits_per_mb_denom, two log2_max_mv_length values
-  return { maxNumRefFrames, missingStructure: null, tailBitOffset: reader.bitOffset };
+  return { maxNumRefFrames, frameSize, missingStructure: null, tailBitOffset: reader.bitOffset };
 }
