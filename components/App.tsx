@@ -5,8 +5,8 @@ import { useEffect, type ReactElement } from 'react';
 import { AppProviders } from '@/components/navigation/AppProviders';
 import { LoadFailedScreen } from '@/components/navigation/LoadFailedScreen';
 import { UnsavedPreferencesBanner } from '@/components/navigation/UnsavedPreferencesBanner';
-import type { AppPlatform } from '@/hooks/AppPlatform';
 import { useAppLoading } from '@/hooks/useAppLoading';
+import type { AppPlatform } from '@/platform/AppPlatform';
 import type { AppRuntime } from '@/services/createAppRuntime';
 
 const routes = require.context('../app', true, /\.tsx$/);

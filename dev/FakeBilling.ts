@@ -1,8 +1,8 @@
 import { addYears } from 'date-fns/addYears';
 
-import type { Billing, Entitlement, Product, ProductId, PurchaseResult } from '@/services/billing/Billing';
 import { EventChannel } from '@/services/events/EventChannel';
-import { PlatformError } from '@/services/PlatformError';
+import type { Billing, Entitlement, Product, ProductId, PurchaseResult } from '@/services/platform/Billing';
+import { PlatformError } from '@/services/platform/PlatformError';
 import type { Clock } from '@/services/time/Clock';
 
 export const STORE_BEHAVIORS = ['success', 'cancel', 'slow', 'unreachable', 'refused', 'pending'] as const;

@@ -13,7 +13,7 @@ import { Scene } from '@/dev/media/Scene';
 import { createNetworkStandIns } from '@/dev/network/createNetworkStandIns';
 import { nobleCipher } from '@/dev/network/nobleCipher';
 import type { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
-import type { AppPlatform } from '@/hooks/AppPlatform';
+import type { AppPlatform } from '@/platform/AppPlatform';
 
 export function createPreviewPlatform(environment: PhoneEnvironment): AppPlatform {
   const scene = new Scene(environment);

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useRuntime } from '@/hooks/useRuntime';
-import type { PermissionStatus } from '@/services/device/Permissions';
+import type { PermissionStatus } from '@/services/platform/Permissions';
 
 /** Asks for the camera once `isNeeded` is true, and notices a grant made later in system settings. */
 export function useCameraPermission(isNeeded: boolean): PermissionStatus {

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useCallback } from 'react';
 
 import { useSessionStore } from '@/hooks/useStores';
-import { getSessionScreen, type SessionScreen } from '@/stores/sessionStore';
+import { getSessionScreen, type SessionScreen } from '@/services/session/sessionStore';
 
 const SESSION_PATHS = {
   cameraSetup: '/camera/setup',

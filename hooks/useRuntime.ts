@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 
-import type { AppPlatform } from '@/hooks/AppPlatform';
+import type { AppPlatform } from '@/platform/AppPlatform';
 import type { AppRuntime } from '@/services/createAppRuntime';
 
 export const RuntimeContext = createContext<AppRuntime<AppPlatform> | null>(null);

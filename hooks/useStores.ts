@@ -1,7 +1,7 @@
 import { useStore, type StoreApi } from 'zustand';
 
 import { useRuntime } from '@/hooks/useRuntime';
-import type { AppStores } from '@/stores/createAppStores';
+import type { AppStores } from '@/services/createAppStores';
 
 type StoreHook<State> = <Selection>(selector: (state: State) => Selection) => Selection;
 

@@ -1,5 +1,5 @@
 import type { DeviceModule } from '@/modules/device';
-import type { AppLifecycle } from '@/services/device/AppLifecycle';
+import type { AppLifecycle } from '@/services/platform/AppLifecycle';
 import type { CancelTimer, Clock } from '@/services/time/Clock';
 
 interface Timer {

@@ -1,5 +1,6 @@
 import type { BillingModule, StorePurchase } from '@/modules/billing';
-import { mapNativeError } from '@/platform/nativeCalls';
+import { mapNativeError } from '@/platform/native/nativeCalls';
+import { EventChannel } from '@/services/events/EventChannel';
 import {
   PRODUCT_IDS,
   type Billing,
@@ -7,10 +8,9 @@ import {
   type Product,
   type ProductId,
   type PurchaseResult,
-} from '@/services/billing/Billing';
-import { EventChannel } from '@/services/events/EventChannel';
-import { PlatformError } from '@/services/PlatformError';
-import type { LogError } from '@/services/ServicePlatform';
+} from '@/services/platform/Billing';
+import { PlatformError } from '@/services/platform/PlatformError';
+import type { LogError } from '@/services/platform/ServicePlatform';
 import type { Clock } from '@/services/time/Clock';
 
 /** The same in App Store Connect and Play Console. */

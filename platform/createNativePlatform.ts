@@ -1,10 +1,10 @@
 import { AccessibilityInfo, BackHandler } from 'react-native';
 
-import type { AppPlatform } from '@/hooks/AppPlatform';
 import { requireBillingModule } from '@/modules/billing';
 import { requireDeviceModule } from '@/modules/device';
 import { requireLinkModule } from '@/modules/link';
 import { requireCaptureModule, requireDecoderModule } from '@/modules/media';
+import type { AppPlatform } from '@/platform/AppPlatform';
 import { createDeviceInfo } from '@/platform/device/createDeviceInfo';
 import { createHaptics } from '@/platform/device/createHaptics';
 import { createHardwareKeys, type PhoneHardwareKeys } from '@/platform/device/createHardwareKeys';

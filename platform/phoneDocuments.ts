@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { DocumentExchange } from '@/services/scripts/DocumentExchange';
+import type { DocumentExchange } from '@/services/platform/DocumentExchange';
 
 export const phoneDocuments: DocumentExchange = {
   async pickDocument() {

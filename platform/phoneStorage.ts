@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
-import type { KeyValueStorage, SecretStorage } from '@/services/storage/KeyValueStorage';
+import type { KeyValueStorage, SecretStorage } from '@/services/platform/KeyValueStorage';
 
 export const phoneStorage: KeyValueStorage = {
   getItem: (key) => AsyncStorage.getItem(key),

@@ -1,16 +1,16 @@
 import { EntitlementService } from '@/services/billing/EntitlementService';
-import { CameraController } from '@/services/CameraController';
-import { MAX_DEVICE_NAME_LENGTH } from '@/services/device/DeviceInfo';
+import { CameraController } from '@/services/camera/CameraController';
+import { createAppStores, type AppStores } from '@/services/createAppStores';
 import { Localization } from '@/services/i18n/Localization';
-import { MonitorController } from '@/services/MonitorController';
+import { MonitorController } from '@/services/monitor/MonitorController';
 import { PairedDeviceRepository } from '@/services/pairing/PairedDeviceRepository';
+import type { ServicePlatform } from '@/services/platform/ServicePlatform';
 import { Preferences } from '@/services/preferences/Preferences';
 import { PrompterController } from '@/services/prompter/PrompterController';
+import { MAX_DEVICE_NAME_LENGTH } from '@/services/protocol/deviceIdentity';
 import { ScriptLibrary } from '@/services/scripts/ScriptLibrary';
-import type { ServicePlatform } from '@/services/ServicePlatform';
 import { startSessionEffects } from '@/services/session/sessionEffects';
 import { SoundCheck } from '@/services/session/SoundCheck';
-import { createAppStores, type AppStores } from '@/stores/createAppStores';
 
 /** One app instance. It lives outside React, because Android can unmount React during a recording. */
 export interface AppRuntime<Platform extends ServicePlatform = ServicePlatform> {

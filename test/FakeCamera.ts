@@ -1,16 +1,17 @@
-import type { AudioInput, AudioLevel } from '@/services/camera/audioState';
-import type { AbortedRecording, CameraDevice, RecordingOptions, SavedVideo } from '@/services/camera/CameraDevice';
-import type {
-  CameraCapabilities,
-  CameraControls,
-  CaptureFormat,
-  FramePoint,
-  SensorValues,
-} from '@/services/camera/cameraSettings';
-import { FRAME_RATES, RESOLUTIONS } from '@/services/camera/cameraSettings';
 import { CleanupList } from '@/services/events/CleanupList';
 import { EventChannel } from '@/services/events/EventChannel';
-import { PlatformError, type PlatformErrorCode } from '@/services/PlatformError';
+import type { AbortedRecording, CameraDevice, RecordingOptions, SavedVideo } from '@/services/platform/CameraDevice';
+import { PlatformError, type PlatformErrorCode } from '@/services/platform/PlatformError';
+import type { AudioInput, AudioLevel } from '@/services/protocol/audioState';
+import {
+  FRAME_RATES,
+  RESOLUTIONS,
+  type CameraCapabilities,
+  type CameraControls,
+  type CaptureFormat,
+  type FramePoint,
+  type SensorValues,
+} from '@/services/protocol/cameraSettings';
 import { FakeVideoSource } from '@/test/video/FakeVideoSource';
 
 export interface GalleryVideo extends SavedVideo, CaptureFormat {

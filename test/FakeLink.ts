@@ -1,6 +1,6 @@
 import { EventChannel } from '@/services/events/EventChannel';
-import { PlatformError } from '@/services/PlatformError';
-import type { ByteStream, ConnectOptions, Endpoint, Link, ListenOptions } from '@/services/transport/Link';
+import type { ByteStream, ConnectOptions, Endpoint, Link, ListenOptions } from '@/services/platform/Link';
+import { PlatformError } from '@/services/platform/PlatformError';
 import { FakeStream, type FakeMedium } from '@/test/network/FakeMedium';
 import { FakeTransmitter } from '@/test/network/FakeTransmitter';
 

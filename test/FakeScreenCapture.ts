@@ -1,6 +1,6 @@
-import type { ScreenCapture } from '@/services/camera/ScreenCapture';
 import { EventChannel } from '@/services/events/EventChannel';
-import { PlatformError } from '@/services/PlatformError';
+import { PlatformError } from '@/services/platform/PlatformError';
+import type { ScreenCapture } from '@/services/platform/ScreenCapture';
 import { FakeVideoSource } from '@/test/video/FakeVideoSource';
 
 export class FakeScreenCapture extends FakeVideoSource implements ScreenCapture {

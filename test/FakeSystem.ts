@@ -1,8 +1,9 @@
-import type { HapticEffect } from '@/services/device/Haptics';
-import type { PermissionName, PermissionStatus } from '@/services/device/Permissions';
-import type { SystemStatus, ThermalLevel } from '@/services/device/SystemStatusProvider';
 import { EventChannel } from '@/services/events/EventChannel';
-import type { PickedDocument, TextDocument } from '@/services/scripts/DocumentExchange';
+import type { PickedDocument, TextDocument } from '@/services/platform/DocumentExchange';
+import type { HapticEffect } from '@/services/platform/Haptics';
+import type { PermissionName, PermissionStatus } from '@/services/platform/Permissions';
+import type { SystemStatus } from '@/services/platform/SystemStatusProvider';
+import type { ThermalLevel } from '@/services/protocol/sessionTypes';
 
 /** The small operating system services of one phone: their inputs, and what the app did with them. */
 export class FakeSystem {

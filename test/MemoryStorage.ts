@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
+import type { KeyValueStorage } from '@/services/platform/KeyValueStorage';
 
 export class MemoryStorage implements KeyValueStorage {
   readonly items = new Map<string, string>();

@@ -1,5 +1,5 @@
-import type { CaptureMode } from '@/services/session/sessionTypes';
-import type { Transport } from '@/services/transport/Link';
+import type { CaptureMode } from '@/services/protocol/sessionTypes';
+import type { Transport } from '@/services/protocol/transports';
 import { createTestPhone, type TestPhoneOptions } from '@/test/createTestPhone';
 import { FakeClock } from '@/test/FakeClock';
 import { FakeNetwork } from '@/test/network/FakeNetwork';

@@ -1,7 +1,7 @@
 import { FakeBilling } from '@/dev/FakeBilling';
 import { createAppRuntime } from '@/services/createAppRuntime';
-import type { PhonePlatform } from '@/services/device/DeviceInfo';
-import type { ServicePlatform } from '@/services/ServicePlatform';
+import type { ServicePlatform } from '@/services/platform/ServicePlatform';
+import type { PhonePlatform } from '@/services/protocol/deviceIdentity';
 import type { Clock } from '@/services/time/Clock';
 import { FakeCamera, FakeGallery } from '@/test/FakeCamera';
 import { FakeClock } from '@/test/FakeClock';

@@ -6,7 +6,7 @@ import { AccessibilityInfo, View } from 'react-native';
 
 import { App } from '@/components/App';
 import { AppProviders } from '@/components/navigation/AppProviders';
-import type { AppPlatform } from '@/hooks/AppPlatform';
+import type { AppPlatform } from '@/platform/AppPlatform';
 import type { TestPhone } from '@/test/createTestPhone';
 
 type BackListener = () => boolean | null | undefined;

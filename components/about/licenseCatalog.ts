@@ -1,4 +1,4 @@
-import type { PhonePlatform } from '@/services/device/DeviceInfo';
+import type { PhonePlatform } from '@/services/protocol/deviceIdentity';
 
 export interface LicensedLibrary {
   name: string;

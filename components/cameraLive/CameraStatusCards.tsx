@@ -9,8 +9,8 @@ import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useAudioStore, useSessionStore } from '@/hooks/useStores';
-import { getStorageRemainingSec } from '@/services/camera/recordingRules';
 import { getCameraWarnings } from '@/services/session/cameraWarnings';
+import { getStorageRemainingSec } from '@/services/session/recordingRules';
 import { spacing } from '@/styles/designTokens';
 
 export function CameraStatusCards(): ReactElement | null {

@@ -9,7 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSessionStore } from '@/hooks/useStores';
-import type { ConnectionState } from '@/stores/sessionStore';
+import type { ConnectionState } from '@/services/session/sessionStore';
 import { spacing, type ColorRole } from '@/styles/designTokens';
 
 function getLinkStatus(connectionState: ConnectionState): { labelKey: ParseKeys; color: ColorRole } {

@@ -8,7 +8,7 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSessionStore } from '@/hooks/useStores';
-import type { CaptureMode } from '@/services/session/sessionTypes';
+import type { CaptureMode } from '@/services/protocol/sessionTypes';
 import { spacing } from '@/styles/designTokens';
 
 const MODES = [

@@ -10,9 +10,9 @@ import { Spinner } from '@/components/ui/Spinner';
 import { useColors } from '@/hooks/useColors';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useAdvertisingStore, useSessionStore } from '@/hooks/useStores';
-import { clampToRange } from '@/services/clampToRange';
-import type { PhonePlatform } from '@/services/device/DeviceInfo';
-import type { Transport } from '@/services/transport/Link';
+import { clampToRange } from '@/services/math/clampToRange';
+import type { PhonePlatform } from '@/services/protocol/deviceIdentity';
+import type { Transport } from '@/services/protocol/transports';
 import { radius, spacing } from '@/styles/designTokens';
 
 const MIN_TILE_SIZE = 204;

@@ -8,7 +8,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useOpenSettingsAction } from '@/hooks/useOpenSettingsAction';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSessionStore } from '@/hooks/useStores';
-import type { Transport } from '@/services/transport/Link';
+import type { Transport } from '@/services/protocol/transports';
 
 export function SetupBlockerState({ blocker }: { blocker: SetupBlocker }): ReactElement {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSessionStore } from '@/hooks/useStores';
-import { TRANSPORTS, type Transport } from '@/services/transport/Link';
+import { TRANSPORTS, type Transport } from '@/services/protocol/transports';
 
 export function TransportPicker(): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { CONNECT_FAILURE_KEYS } from '@/components/session/connectFailures';
 import type { ExplanationKeys } from '@/components/session/sessionMessageKeys';
-import type { PermissionName } from '@/services/device/Permissions';
-import type { AdvertisingStatus } from '@/stores/advertisingStore';
-import type { SourcePreparation } from '@/stores/cameraRoleStore';
+import type { SourcePreparation } from '@/services/camera/cameraRoleStore';
+import type { AdvertisingStatus } from '@/services/connection/advertisingStore';
+import type { PermissionName } from '@/services/platform/Permissions';
 
 export type SetupActionName =
   'openSettings' | 'retry' | 'startMirroring' | 'useCamera' | 'useWifi' | 'useDirectWifi' | 'useUsb';

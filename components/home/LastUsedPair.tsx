@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { ListSection } from '@/components/ui/ListSection';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRuntime } from '@/hooks/useRuntime';
-import type { PairedDevice } from '@/stores/pairedDevicesStore';
+import type { PairedDevice } from '@/services/pairing/pairedDevicesStore';
 import { spacing } from '@/styles/designTokens';
 
 /** Puts this phone back in the role that it last had with `device`. */

@@ -8,8 +8,8 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { DirectionView } from '@/components/ui/DirectionView';
 import { ModalHost } from '@/components/ui/ModalHost';
 import { SystemTheme } from '@/components/ui/SystemTheme';
-import type { AppPlatform } from '@/hooks/AppPlatform';
 import { RuntimeContext } from '@/hooks/useRuntime';
+import type { AppPlatform } from '@/platform/AppPlatform';
 import type { AppRuntime } from '@/services/createAppRuntime';
 import { getLayoutDirection } from '@/services/i18n/languages';
 

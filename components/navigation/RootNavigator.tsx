@@ -5,7 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { ThemeContext } from '@/hooks/useColors';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
 import { useSessionStore } from '@/hooks/useStores';
-import { getSessionScreen } from '@/stores/sessionStore';
+import { getSessionScreen } from '@/services/session/sessionStore';
 
 /**
  * The session decides which screen is at the bottom of the stack: when a guard turns false, its screens are removed

@@ -7,7 +7,7 @@ import { StoreOutcomeCard } from '@/components/paywall/StoreOutcomeCard';
 import { useProducts } from '@/hooks/paywall/useProducts';
 import type { StoreRequest } from '@/hooks/paywall/useStoreRequest';
 import { useGoBack } from '@/hooks/useGoBack';
-import type { Product } from '@/services/billing/Billing';
+import type { Product } from '@/services/platform/Billing';
 
 /** The store's plans. An outcome other than Pro replaces them until the user has answered it. */
 export function Offer({ request }: { request: StoreRequest }): ReactElement {

@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { OptionCard } from '@/components/ui/OptionCard';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import type { Product } from '@/services/billing/Billing';
+import type { Product } from '@/services/platform/Billing';
 
 interface PlanCardProps {
   product: Product;

@@ -8,7 +8,7 @@ import { StoreWaitingBanner } from '@/components/paywall/StoreWaitingBanner';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import type { StoreRequest } from '@/hooks/paywall/useStoreRequest';
-import type { Product } from '@/services/billing/Billing';
+import type { Product } from '@/services/platform/Billing';
 import { spacing } from '@/styles/designTokens';
 
 interface PurchaseFormProps {

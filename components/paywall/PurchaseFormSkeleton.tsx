@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { StoreWaitingBanner } from '@/components/paywall/StoreWaitingBanner';
 import { useColors } from '@/hooks/useColors';
-import { PRODUCT_IDS } from '@/services/billing/Billing';
+import { PRODUCT_IDS } from '@/services/platform/Billing';
 import { radius, spacing, typography } from '@/styles/designTokens';
 
 /** Has the size of `PurchaseForm`, so that nothing moves when the prices arrive. */

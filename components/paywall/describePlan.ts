@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { Product } from '@/services/billing/Billing';
+import type { Product } from '@/services/platform/Billing';
 
 interface PlanDescription {
   summary: string;

@@ -3,7 +3,7 @@ import type { ParseKeys } from 'i18next';
 import type { BannerTone } from '@/components/ui/Banner';
 import type { IconName } from '@/components/ui/Icon';
 import type { StoreOutcome } from '@/hooks/paywall/useStoreRequest';
-import type { ProductId } from '@/services/billing/Billing';
+import type { ProductId } from '@/services/platform/Billing';
 
 export const PRODUCT_NAME_KEYS = {
   yearly: 'paywall.yearly',

@@ -5,7 +5,7 @@ import { SCRIPT_SCRIM_COLOR, type OverlayLayoutProps } from '@/components/prompt
 import { MAX_CONTROLS_WIDTH_DP } from '@/components/prompter/PrompterControls';
 import { ScriptProgress } from '@/components/prompter/ScriptProgress';
 import { usePrompterStore } from '@/hooks/useStores';
-import { hasScriptText } from '@/stores/prompterStore';
+import { hasScriptText } from '@/services/prompter/prompterStore';
 import { spacing } from '@/styles/designTokens';
 
 const VISIBLE_LINE_COUNT = 4.5;

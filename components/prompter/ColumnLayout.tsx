@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SCRIPT_SCRIM_COLOR, type OverlayLayoutProps } from '@/components/prompter/overlayLayout';
 import { ScriptProgress } from '@/components/prompter/ScriptProgress';
 import { usePrompterStore } from '@/hooks/useStores';
-import { areControlsCollapsed, hasScriptText } from '@/stores/prompterStore';
+import { areControlsCollapsed, hasScriptText } from '@/services/prompter/prompterStore';
 import { spacing } from '@/styles/designTokens';
 
 /** Of the window. Beside a sheet, the same fraction of the stage would be too narrow to read. */

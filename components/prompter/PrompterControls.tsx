@@ -10,8 +10,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useTimeLeftLabel } from '@/hooks/prompter/useTimeLeftLabel';
 import { useRuntime } from '@/hooks/useRuntime';
 import { usePrefsStore, usePrompterStore } from '@/hooks/useStores';
-import { FONT_PT_RANGE, SPEED_WPM_RANGE } from '@/services/prompter/prompterPrefs';
-import { areControlsCollapsed } from '@/stores/prompterStore';
+import { FONT_PT_RANGE, SPEED_WPM_RANGE } from '@/services/preferences/prompterPrefs';
+import { areControlsCollapsed } from '@/services/prompter/prompterStore';
 import { darkColors, liveColors, radius, spacing } from '@/styles/designTokens';
 
 export const MAX_CONTROLS_WIDTH_DP = 720;

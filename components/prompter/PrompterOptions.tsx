@@ -14,7 +14,7 @@ import { useIsPro } from '@/hooks/useIsPro';
 import { useRuntime } from '@/hooks/useRuntime';
 import { usePrefsStore, usePrompterStore, useSessionStore } from '@/hooks/useStores';
 import { isFeatureLocked } from '@/services/billing/proFeatures';
-import { LENS_EDGES } from '@/services/prompter/prompterPrefs';
+import { LENS_EDGES } from '@/services/preferences/prompterPrefs';
 import { spacing } from '@/styles/designTokens';
 
 const LENS_EDGE_LABEL_KEYS = {

@@ -9,7 +9,7 @@ import { useLensEdge } from '@/hooks/prompter/useLensEdge';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
 import { usePrompterStore } from '@/hooks/useStores';
-import { hasScriptText } from '@/stores/prompterStore';
+import { hasScriptText } from '@/services/prompter/prompterStore';
 
 interface PrompterOverlayProps extends Pick<OverlayLayoutProps, 'insets' | 'children'> {
   areControlsHidden: boolean;

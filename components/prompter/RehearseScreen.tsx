@@ -19,7 +19,7 @@ import { useLogicalInsets } from '@/hooks/useLogicalInsets';
 import { useRotation } from '@/hooks/useRotation';
 import { useRuntime } from '@/hooks/useRuntime';
 import { usePrompterStore, useScriptsStore } from '@/hooks/useStores';
-import { hasScriptText } from '@/stores/prompterStore';
+import { hasScriptText } from '@/services/prompter/prompterStore';
 import { liveColors, MAX_LIVE_FONT_SCALE, spacing } from '@/styles/designTokens';
 
 /** The teleprompter on one phone, without a camera. */

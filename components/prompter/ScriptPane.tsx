@@ -5,7 +5,7 @@ import { ScriptViewport } from '@/components/prompter/ScriptViewport';
 import { useFlipStyle } from '@/hooks/prompter/useFlipStyle';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { usePrompterStore } from '@/hooks/useStores';
-import { hasScriptText } from '@/stores/prompterStore';
+import { hasScriptText } from '@/services/prompter/prompterStore';
 
 /** A taller previous line would leave no room for the next one. */
 const MAX_PREVIOUS_LINE_HEIGHT_DP = { shortScreen: 52, regularScreen: 88 };

@@ -11,7 +11,7 @@ import { useScriptScroll } from '@/hooks/prompter/useScriptScroll';
 import { useRuntime } from '@/hooks/useRuntime';
 import { usePrompterStore } from '@/hooks/useStores';
 import { findRenderedLineIndices } from '@/services/prompter/lineLayout';
-import { getReadingLineText } from '@/stores/prompterStore';
+import { getReadingLineText } from '@/services/prompter/prompterStore';
 
 interface ScrollingScriptProps {
   readingLineTopDp: number;

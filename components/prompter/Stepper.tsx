@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { SteppedRange } from '@/services/prompter/prompterPrefs';
+import type { SteppedRange } from '@/services/preferences/prompterPrefs';
 import { spacing } from '@/styles/designTokens';
 
 interface StepperProps {

@@ -10,7 +10,7 @@ import { PressableSurface } from '@/components/ui/PressableSurface';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useConnectStore } from '@/hooks/useStores';
-import type { PairedDevice } from '@/stores/pairedDevicesStore';
+import type { PairedDevice } from '@/services/pairing/pairedDevicesStore';
 import { radius } from '@/styles/designTokens';
 
 /** A phone that discovery has not found can still be tried, since some networks block discovery. */

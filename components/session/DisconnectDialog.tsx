@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/ui/Dialog';
 import { useSessionStore } from '@/hooks/useStores';
-import type { SessionState } from '@/stores/sessionStore';
+import type { SessionState } from '@/services/session/sessionStore';
 
 const MESSAGE_KEYS = {
   endsSession: 'session.disconnectDialog.endsSession',

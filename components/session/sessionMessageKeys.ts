@@ -1,16 +1,16 @@
 import type { ParseKeys } from 'i18next';
 
 import type { IconName } from '@/components/ui/Icon';
-import type { AudioInput } from '@/services/camera/audioState';
-import type { ThermalLevel } from '@/services/device/SystemStatusProvider';
-import type { CameraWarning } from '@/services/session/cameraWarnings';
+import type { AudioInput } from '@/services/protocol/audioState';
 import type {
   CaptureState,
   RecordingEndReason,
   RefusalReason,
   SessionEndReason,
-} from '@/services/session/sessionTypes';
-import type { AudioWarning } from '@/stores/audioStore';
+  ThermalLevel,
+} from '@/services/protocol/sessionTypes';
+import type { AudioWarning } from '@/services/session/audioStore';
+import type { CameraWarning } from '@/services/session/cameraWarnings';
 
 export interface MessageKeys {
   icon: IconName;

@@ -1,7 +1,7 @@
 import type { ParseKeys } from 'i18next';
 
 import type { IconName } from '@/components/ui/Icon';
-import type { Transport } from '@/services/transport/Link';
+import type { Transport } from '@/services/protocol/transports';
 
 export const TRANSPORT_LABEL_KEYS = {
   wifi: 'session.transport.wifi',

@@ -16,13 +16,12 @@ import {
 import type { IconName } from '@/components/ui/Icon';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSessionStore } from '@/hooks/useStores';
-import type { AudioInput } from '@/services/camera/audioState';
-import type { ThermalLevel } from '@/services/device/SystemStatusProvider';
 import type { ConnectFailureReason } from '@/services/pairing/ConnectError';
+import type { AudioInput } from '@/services/protocol/audioState';
+import type { CaptureState, Recording, SessionEndReason, ThermalLevel } from '@/services/protocol/sessionTypes';
+import type { AudioWarning } from '@/services/session/audioStore';
 import type { CameraWarning } from '@/services/session/cameraWarnings';
-import type { CaptureState, Recording, SessionEndReason } from '@/services/session/sessionTypes';
-import type { AudioWarning } from '@/stores/audioStore';
-import type { SessionNotice } from '@/stores/sessionStore';
+import type { SessionNotice } from '@/services/session/sessionStore';
 
 /** The props of a `Banner`. */
 export interface SessionMessage {

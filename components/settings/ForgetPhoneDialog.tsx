@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Dialog } from '@/components/ui/Dialog';
 import { useRuntime } from '@/hooks/useRuntime';
-import type { PairedDevice } from '@/stores/pairedDevicesStore';
+import type { PairedDevice } from '@/services/pairing/pairedDevicesStore';
 
 interface ForgetPhoneDialogProps {
   device: PairedDevice;

@@ -11,7 +11,7 @@ import { ListSection } from '@/components/ui/ListSection';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { usePairedDevicesStore } from '@/hooks/useStores';
-import type { PairedDevice } from '@/stores/pairedDevicesStore';
+import type { PairedDevice } from '@/services/pairing/pairedDevicesStore';
 import { spacing } from '@/styles/designTokens';
 
 export function PairedPhonesSection(): ReactElement {

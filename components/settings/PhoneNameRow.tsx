@@ -5,8 +5,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { TextInputDialog } from '@/components/ui/TextInputDialog';
 import { useRuntime } from '@/hooks/useRuntime';
 import { usePrefsStore } from '@/hooks/useStores';
-import { MAX_DEVICE_NAME_LENGTH } from '@/services/device/DeviceInfo';
-import { deviceNameSchema } from '@/services/preferences/preferenceSchemas';
+import { deviceNameSchema, MAX_DEVICE_NAME_LENGTH } from '@/services/protocol/deviceIdentity';
 
 export function PhoneNameRow(): ReactElement {
   const { t } = useTranslation();

@@ -11,8 +11,8 @@ import { useIsPro } from '@/hooks/useIsPro';
 import { useRuntime } from '@/hooks/useRuntime';
 import { usePrefsStore } from '@/hooks/useStores';
 import { isResolutionLocked } from '@/services/billing/proFeatures';
-import { FRAME_RATES, RESOLUTIONS, type Resolution } from '@/services/camera/cameraSettings';
 import { IDLE_TIMEOUTS_MIN } from '@/services/preferences/preferenceSchemas';
+import { FRAME_RATES, RESOLUTIONS, type Resolution } from '@/services/protocol/cameraSettings';
 import { spacing } from '@/styles/designTokens';
 
 export function RecordingSection(): ReactElement {

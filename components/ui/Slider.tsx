@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { createAdjustableProps } from '@/components/ui/createAdjustableProps';
 import { DirectionView } from '@/components/ui/DirectionView';
 import { useColors } from '@/hooks/useColors';
-import { clampToRange } from '@/services/clampToRange';
+import { clampToRange } from '@/services/math/clampToRange';
 import { MIN_TOUCH_SIZE } from '@/styles/designTokens';
 
 /** How many screen reader steps span a slider that has no `step`. */

@@ -1,4 +1,4 @@
-import type { DocumentExchange } from '@/services/scripts/DocumentExchange';
+import type { DocumentExchange } from '@/services/platform/DocumentExchange';
 
 /** Resolves with null when the user cancels. */
 export function pickFile(accept = ''): Promise<File | null> {

@@ -1,4 +1,4 @@
-import type { HardwareKeys } from '@/services/device/HardwareKeys';
+import type { HardwareKeys } from '@/services/platform/HardwareKeys';
 
 /** The computer's keyboard is the Bluetooth remote of the phone that has the focus. */
 export const browserKeys: HardwareKeys = {

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { HardwareBackPressEvent } from 'react-native';
 
 import type { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
-import type { AppPlatform } from '@/hooks/AppPlatform';
+import type { AppPlatform } from '@/platform/AppPlatform';
 
 /** Android's Back: the newest handler that returns true consumes a press, and navigation gets the rest. */
 export function createBackHandler(environment: PhoneEnvironment): AppPlatform['backHandler'] {

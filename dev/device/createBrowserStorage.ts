@@ -1,5 +1,5 @@
 import type { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
-import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
+import type { KeyValueStorage } from '@/services/platform/KeyValueStorage';
 
 /** Keys start with the phone and its platform, because both iframes share one `localStorage`. */
 export function createBrowserStorage(environment: PhoneEnvironment, namespace: 'data' | 'secrets'): KeyValueStorage {

@@ -2,9 +2,9 @@ import { browserDocuments } from '@/dev/device/browserDocuments';
 import { browserKeys } from '@/dev/device/browserKeys';
 import { createBrowserStorage } from '@/dev/device/createBrowserStorage';
 import type { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
+import type { PermissionName, Permissions, PermissionStatus } from '@/services/platform/Permissions';
+import type { ServicePlatform } from '@/services/platform/ServicePlatform';
 import { version as appVersion } from '@/package.json';
-import type { PermissionName, Permissions, PermissionStatus } from '@/services/device/Permissions';
-import type { ServicePlatform } from '@/services/ServicePlatform';
 
 const MODEL_NAMES = {
   left: { android: 'Pixel 9', ios: 'iPhone 16' },

@@ -1,6 +1,6 @@
 import { FakeBilling } from '@/dev/FakeBilling';
 import type { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
-import type { Billing } from '@/services/billing/Billing';
+import type { Billing } from '@/services/platform/Billing';
 
 /** A `FakeBilling` that follows the conditions. A purchase sets `ownedProduct`, so that it outlasts a restart. */
 export function createPreviewBilling(environment: PhoneEnvironment): Billing {

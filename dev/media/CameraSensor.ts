@@ -7,7 +7,7 @@ import {
   type CameraControls,
   type FramePoint,
   type SensorValues,
-} from '@/services/camera/cameraSettings';
+} from '@/services/protocol/cameraSettings';
 
 const SENSOR_SIZE = { width: 1280, height: 720 };
 /** A phone's sensor is mounted in landscape. */

@@ -8,14 +8,18 @@ import type { Scene } from '@/dev/media/Scene';
 import { StreamEncoder, type CapturedFrame } from '@/dev/media/StreamEncoder';
 import type { PhoneConditions } from '@/dev/simulation/conditions';
 import type { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
-import type { AudioInput, AudioLevel } from '@/services/camera/audioState';
+import { CleanupList } from '@/services/events/CleanupList';
+import { EventChannel } from '@/services/events/EventChannel';
 import type {
   AbortedRecording,
   CameraDevice,
   RecordingOptions,
   SavedPhoto,
   SavedVideo,
-} from '@/services/camera/CameraDevice';
+} from '@/services/platform/CameraDevice';
+import { PlatformError } from '@/services/platform/PlatformError';
+import type { FrameSize } from '@/services/platform/VideoDecoder';
+import type { AudioInput, AudioLevel } from '@/services/protocol/audioState';
 import {
   DEFAULT_CAMERA_SETTINGS,
   FRAME_RATES,
@@ -25,11 +29,7 @@ import {
   type CaptureFormat,
   type FramePoint,
   type SensorValues,
-} from '@/services/camera/cameraSettings';
-import { CleanupList } from '@/services/events/CleanupList';
-import { EventChannel } from '@/services/events/EventChannel';
-import { PlatformError } from '@/services/PlatformError';
-import type { FrameSize } from '@/services/video/VideoDecoder';
+} from '@/services/protocol/cameraSettings';
 
 const ALL_FORMATS = RESOLUTIONS.flatMap((resolution) => FRAME_RATES.map((fps) => ({ resolution, fps })));
 const FULL_CAPABILITIES: CameraCapabilities = {

@@ -8,10 +8,10 @@ import {
 import { SUBJECT_FOCUS, type Scene } from '@/dev/media/Scene';
 import { StreamEncoder, type CapturedFrame } from '@/dev/media/StreamEncoder';
 import type { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
-import type { ScreenCapture } from '@/services/camera/ScreenCapture';
 import { EventChannel, type Subscribe } from '@/services/events/EventChannel';
-import { PlatformError } from '@/services/PlatformError';
-import type { StreamFormat } from '@/services/video/VideoSource';
+import { PlatformError } from '@/services/platform/PlatformError';
+import type { ScreenCapture } from '@/services/platform/ScreenCapture';
+import type { StreamFormat } from '@/services/platform/VideoSource';
 
 const SCREEN_ASPECT_RATIO = 19.5 / 9;
 const SCREEN_FPS = 30;

@@ -1,7 +1,7 @@
 import type { OverlayRenderer } from '@/dev/media/OverlayRenderer';
 import { H264_CODEC } from '@/dev/media/StreamEncoder';
 import { EventChannel } from '@/services/events/EventChannel';
-import type { FrameSize, LumaImage, VideoDecoder as PlatformVideoDecoder } from '@/services/video/VideoDecoder';
+import type { FrameSize, LumaImage, VideoDecoder as PlatformVideoDecoder } from '@/services/platform/VideoDecoder';
 
 const LUMA_SIZE = { width: 128, height: 72 };
 const LUMA_INTERVAL_MS = 200;

@@ -3,9 +3,9 @@ import { AppendOnlyStreamTarget, CanvasSource, Mp4OutputFormat, Output, Quality 
 import { createDrawingContext, drawCoverImage, getRotatedSize, type DrawingContext } from '@/dev/media/canvas';
 import type { CapturedFrame } from '@/dev/media/StreamEncoder';
 import type { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
-import type { RecordingOptions, Watermark } from '@/services/camera/CameraDevice';
-import type { Resolution } from '@/services/camera/cameraSettings';
-import type { RotationDegrees } from '@/services/video/VideoSource';
+import type { RecordingOptions, Watermark } from '@/services/platform/CameraDevice';
+import type { RotationDegrees } from '@/services/platform/VideoSource';
+import type { Resolution } from '@/services/protocol/cameraSettings';
 
 /** One frame in `frameStride` is recorded, which leaves a software encoder time for the live stream too. */
 const RECORDING_FORMATS = {

@@ -2,8 +2,8 @@ import { Asset } from 'expo-asset';
 
 import { createDrawingContext, drawCoverImage, rasterizeSvg, type DrawingContext } from '@/dev/media/canvas';
 import type { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
-import type { FramePoint } from '@/services/camera/cameraSettings';
-import type { RotationDegrees } from '@/services/video/VideoSource';
+import type { RotationDegrees } from '@/services/platform/VideoSource';
+import type { FramePoint } from '@/services/protocol/cameraSettings';
 
 export const SUBJECT_FOCUS = 0.45;
 

@@ -7,7 +7,7 @@ import {
   type RotationDegrees,
   type StreamFormat,
   type VideoSource,
-} from '@/services/video/VideoSource';
+} from '@/services/platform/VideoSource';
 
 /** Constrained Baseline profile, level 5.1. */
 export const H264_CODEC = 'avc1.42e033';

@@ -1,4 +1,4 @@
-import type { FrameSize } from '@/services/video/VideoDecoder';
+import type { FrameSize } from '@/services/platform/VideoDecoder';
 
 export type DrawingContext = OffscreenCanvasRenderingContext2D;
 

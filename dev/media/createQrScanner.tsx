@@ -6,7 +6,7 @@ import { fillRoundedRectangle, rasterizeSvg } from '@/dev/media/canvas';
 import type { PhoneConditions } from '@/dev/simulation/conditions';
 import type { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
 import { getPhoneWindow } from '@/dev/simulation/Simulation';
-import type { QrScannerProps } from '@/hooks/AppPlatform';
+import type { QrScannerProps } from '@/platform/media/viewProps';
 
 const VIEWFINDER_SIZE = { width: 780, height: 1688 };
 const CODE_BOX = { x: 220, y: 450, sidePx: 340 };

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { OverlayRenderer } from '@/dev/media/OverlayRenderer';
 import type { PreviewVideoDecoder } from '@/dev/media/PreviewVideoDecoder';
-import type { VideoViewProps } from '@/hooks/AppPlatform';
+import type { VideoViewProps } from '@/platform/media/viewProps';
 
 export function createVideoView(decoder: PreviewVideoDecoder): ComponentType<VideoViewProps> {
   return function VideoView({ uniforms, style }: VideoViewProps): ReactNode {

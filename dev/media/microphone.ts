@@ -1,5 +1,5 @@
 import type { PhoneConditions } from '@/dev/simulation/conditions';
-import { SILENCE_DB, type AudioInput, type AudioLevel } from '@/services/camera/audioState';
+import { SILENCE_DB, type AudioInput, type AudioLevel } from '@/services/protocol/audioState';
 
 const AUDIO_INPUTS: Record<PhoneConditions['microphone'], AudioInput | null> = {
   builtIn: { kind: 'builtIn', name: 'Built-in microphone' },

@@ -1,7 +1,7 @@
 import { isTransportUp } from '@/dev/network/topology';
 import type { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
 import type { Subscribe } from '@/services/events/EventChannel';
-import type { Transport } from '@/services/transport/Link';
+import type { Transport } from '@/services/protocol/transports';
 
 const CABLE_SPEED = { delayMs: 0, bandwidthMbps: 200 };
 

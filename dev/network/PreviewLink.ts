@@ -4,17 +4,10 @@ import type { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
 import { CleanupList } from '@/services/events/CleanupList';
 import { EventChannel } from '@/services/events/EventChannel';
 import { encodeHandshakeMessage } from '@/services/pairing/handshakeMessages';
-import { PlatformError } from '@/services/PlatformError';
+import type { ByteStream, ConnectOptions, Endpoint, Link, LinkListener, ListenOptions } from '@/services/platform/Link';
+import { PlatformError } from '@/services/platform/PlatformError';
+import type { Transport } from '@/services/protocol/transports';
 import { encodeFrame } from '@/services/transport/FrameStream';
-import type {
-  ByteStream,
-  ConnectOptions,
-  Endpoint,
-  Link,
-  LinkListener,
-  ListenOptions,
-  Transport,
-} from '@/services/transport/Link';
 
 interface Route {
   transport: Transport;

@@ -2,13 +2,14 @@ import { PacketChannel } from '@/dev/network/PacketChannel';
 import { PreviewLink } from '@/dev/network/PreviewLink';
 import { getInterfaces, GROUP_OWNER_ADDRESS, isIphone, isTransportUp } from '@/dev/network/topology';
 import type { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
-import { PlatformError } from '@/services/PlatformError';
-import type { ServicePlatform } from '@/services/ServicePlatform';
-import type { DirectWifi } from '@/services/transport/DirectWifi';
-import { TRANSPORTS, type Endpoint } from '@/services/transport/Link';
-import type { LocalNetwork } from '@/services/transport/LocalNetwork';
-import type { DiscoveredPeer, PeerDiscovery } from '@/services/transport/PeerDiscovery';
-import type { UsbPort } from '@/services/transport/UsbPort';
+import type { DirectWifi } from '@/services/platform/DirectWifi';
+import type { Endpoint } from '@/services/platform/Link';
+import type { LocalNetwork } from '@/services/platform/LocalNetwork';
+import type { DiscoveredPeer, PeerDiscovery } from '@/services/platform/PeerDiscovery';
+import { PlatformError } from '@/services/platform/PlatformError';
+import type { ServicePlatform } from '@/services/platform/ServicePlatform';
+import type { UsbPort } from '@/services/platform/UsbPort';
+import { TRANSPORTS } from '@/services/protocol/transports';
 
 function createLocalNetwork(environment: PhoneEnvironment): LocalNetwork {
   const { phone } = environment;

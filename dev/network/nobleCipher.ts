@@ -1,6 +1,6 @@
 import { gcm } from '@noble/ciphers/aes.js';
 
-import type { Cipher } from '@/services/transport/Cipher';
+import type { Cipher } from '@/services/platform/Cipher';
 
 /** The browser's own AES-GCM is asynchronous, and `Cipher` is not. */
 export const nobleCipher: Cipher = {

@@ -1,7 +1,7 @@
 import type { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
 import type { SimulatedPhone } from '@/dev/simulation/Simulation';
-import type { Transport } from '@/services/transport/Link';
-import type { LocalAddress } from '@/services/transport/LocalNetwork';
+import type { LocalAddress } from '@/services/platform/LocalNetwork';
+import type { Transport } from '@/services/protocol/transports';
 
 export const GROUP_OWNER_ADDRESS = '192.168.49.1';
 const HOST_NUMBERS = { left: 21, right: 22 };

@@ -11,7 +11,7 @@ import { ConditionsPanel } from '@/dev/page/ConditionsPanel';
 import { PhoneFrame } from '@/dev/page/PhoneFrame';
 import { getScreenMetrics, type ScreenMetrics } from '@/dev/simulation/screenMetrics';
 import type { SimulatedPhone, Simulation } from '@/dev/simulation/Simulation';
-import { clampToRange } from '@/services/clampToRange';
+import { clampToRange } from '@/services/math/clampToRange';
 
 /** The panel, margins and buttons around the two screens, as previewPage.css lays them out. */
 const RESERVED_WIDTH_PX = 500;

@@ -1,5 +1,6 @@
-import type { SystemStatus, SystemStatusProvider, ThermalLevel } from '@/services/device/SystemStatusProvider';
 import { EventChannel } from '@/services/events/EventChannel';
+import type { SystemStatus, SystemStatusProvider } from '@/services/platform/SystemStatusProvider';
+import type { ThermalLevel } from '@/services/protocol/sessionTypes';
 
 /** The phone's real status, with a thermal level that a tester can force. */
 export class ThermalOverride implements SystemStatusProvider {

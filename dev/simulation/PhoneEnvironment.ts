@@ -2,9 +2,9 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { Fault, LinkConditions, PhoneConditions } from '@/dev/simulation/conditions';
 import type { PhoneId, SimulatedPhone, Simulation } from '@/dev/simulation/Simulation';
-import type { PhonePlatform } from '@/services/device/DeviceInfo';
 import type { Subscribe, Unsubscribe } from '@/services/events/EventChannel';
-import { PlatformError, type PlatformErrorCode } from '@/services/PlatformError';
+import { PlatformError, type PlatformErrorCode } from '@/services/platform/PlatformError';
+import type { PhonePlatform } from '@/services/protocol/deviceIdentity';
 import type { CancelTimer, Clock } from '@/services/time/Clock';
 
 /** One app's view of the simulation. The simulation outlives the app, so every listener and timer ends with the iframe. */

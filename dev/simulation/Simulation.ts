@@ -11,7 +11,7 @@ import { Gallery } from '@/dev/simulation/Gallery';
 import { SimulationClock } from '@/dev/simulation/SimulationClock';
 import type { AppRuntime } from '@/services/createAppRuntime';
 import { EventChannel } from '@/services/events/EventChannel';
-import type { WifiCredentials } from '@/services/transport/DirectWifi';
+import type { WifiCredentials } from '@/services/platform/DirectWifi';
 
 /** Each is also the `name` of the phone's iframe. */
 export const PHONE_IDS = ['left', 'right'] as const;

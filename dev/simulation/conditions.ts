@@ -1,7 +1,7 @@
 import type { StoreBehavior } from '@/dev/FakeBilling';
-import type { ProductId } from '@/services/billing/Billing';
-import type { PermissionName } from '@/services/device/Permissions';
-import type { ThermalLevel } from '@/services/device/SystemStatusProvider';
+import type { ProductId } from '@/services/platform/Billing';
+import type { PermissionName } from '@/services/platform/Permissions';
+import type { ThermalLevel } from '@/services/protocol/sessionTypes';
 
 /** The circumstances of one phone. */
 export interface PhoneConditions {

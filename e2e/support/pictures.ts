@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import type { LumaImage } from '@/services/video/VideoDecoder';
+import type { LumaImage } from '@/services/platform/VideoDecoder';
 
 /** Decodes an image, or the frame of a video at `timeSec`, with the browser's own player. */
 function decodePicture(page: Page, source: { url: string; timeSec?: number }) {

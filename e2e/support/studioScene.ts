@@ -1,5 +1,5 @@
 import { measureLuma, type Region } from '@/e2e/support/pictures';
-import type { LumaImage } from '@/services/video/VideoDecoder';
+import type { LumaImage } from '@/services/platform/VideoDecoder';
 
 // Plain parts of the studio in an upright 9:16 picture. Contrast in one of them was drawn over the scene.
 const WALL_ON_GRID_LINE: Region = [0.65, 0.2, 0.68, 0.25];

@@ -1,4 +1,4 @@
-import { getPlatformErrorCode } from '@/services/PlatformError';
+import { getPlatformErrorCode } from '@/services/platform/PlatformError';
 
 export type StoreFailure = 'unreachable' | 'refused';
 

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { getStoreFailure, type StoreFailure } from '@/hooks/paywall/storeFailure';
 import { useRuntime } from '@/hooks/useRuntime';
-import type { Product } from '@/services/billing/Billing';
+import type { Product } from '@/services/platform/Billing';
 
 type ProductQuery =
   { status: 'loading' } | { status: 'loaded'; products: Product[] } | { status: 'failed'; failure: StoreFailure };

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { getStoreFailure, type StoreFailure } from '@/hooks/paywall/storeFailure';
 import { useRuntime } from '@/hooks/useRuntime';
-import type { ProductId } from '@/services/billing/Billing';
+import type { ProductId } from '@/services/platform/Billing';
 
 export type StoreOutcome = StoreFailure | 'pending' | 'restored' | 'nothingToRestore';
 

@@ -1,7 +1,7 @@
 import type { ViewStyle } from 'react-native';
 
 import { usePrefsStore } from '@/hooks/useStores';
-import { getVerticalScale } from '@/services/prompter/prompterPrefs';
+import { getVerticalScale } from '@/services/preferences/prompterPrefs';
 
 export function useFlipStyle(): ViewStyle {
   const scaleX = usePrefsStore(({ prompter }) => (prompter.mirrored ? -1 : 1));

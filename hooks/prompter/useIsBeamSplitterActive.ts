@@ -1,5 +1,5 @@
 import { usePrefsStore, usePrompterStore, useSessionStore } from '@/hooks/useStores';
-import { hasScriptText } from '@/stores/prompterStore';
+import { hasScriptText } from '@/services/prompter/prompterStore';
 
 /** True while the script replaces the monitor's picture. The picture returns between recordings. */
 export function useIsBeamSplitterActive(): boolean {

@@ -1,7 +1,7 @@
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useRuntime } from '@/hooks/useRuntime';
 import { usePrefsStore } from '@/hooks/useStores';
-import type { LensEdge } from '@/services/prompter/prompterPrefs';
+import type { LensEdge } from '@/services/preferences/prompterPrefs';
 
 /** Each orientation has its own edge, because the phone is mounted differently in each. */
 export function useLensEdge(): { lensEdge: LensEdge; setLensEdge(lensEdge: LensEdge): void } {

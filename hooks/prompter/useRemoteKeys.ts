@@ -1,8 +1,8 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
-import type { AppPlatform } from '@/hooks/AppPlatform';
 import { useRuntime } from '@/hooks/useRuntime';
+import type { AppPlatform } from '@/platform/AppPlatform';
 
 const BACK_AFTER_ESCAPE_MS = 700;
 

@@ -13,8 +13,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { useRuntime } from '@/hooks/useRuntime';
 import { usePrefsStore, usePrompterStore } from '@/hooks/useStores';
+import { getVerticalScale } from '@/services/preferences/prompterPrefs';
 import { getLineTopDp } from '@/services/prompter/lineLayout';
-import { getVerticalScale } from '@/services/prompter/prompterPrefs';
 import { getLinePosition, getRemainingMs, type Timeline } from '@/services/prompter/timeline';
 
 const MAX_EASING_MS = 420;

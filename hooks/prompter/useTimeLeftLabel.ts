@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePrompterStore } from '@/hooks/useStores';
-import { getRemainingSec } from '@/stores/prompterStore';
+import { getRemainingSec } from '@/services/prompter/prompterStore';
 
 export function useTimeLeftLabel(): string {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useRuntime } from '@/hooks/useRuntime';
-import type { PickedDocument } from '@/services/scripts/DocumentExchange';
+import type { PickedDocument } from '@/services/platform/DocumentExchange';
 import { ScriptFileError, type ScriptFileErrorReason } from '@/services/scripts/ScriptFileError';
 import { importDocument, restoreBackup, type ImportResult } from '@/services/scripts/scriptTransfer';
 

@@ -1,5 +1,5 @@
 import { useRuntime } from '@/hooks/useRuntime';
-import type { TextDocument } from '@/services/scripts/DocumentExchange';
+import type { TextDocument } from '@/services/platform/DocumentExchange';
 
 /** Returns the function that opens the system's share sheet. */
 export function useShareDocument(onFailure: () => void): (document: TextDocument) => void {

@@ -4,10 +4,10 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
 import { Platform } from 'react-native';
 
-import type { AppLifecycle } from '@/services/device/AppLifecycle';
-import type { Display } from '@/services/device/Display';
 import { TaskQueue } from '@/services/events/TaskQueue';
-import type { LogError } from '@/services/ServicePlatform';
+import type { AppLifecycle } from '@/services/platform/AppLifecycle';
+import type { Display } from '@/services/platform/Display';
+import type { LogError } from '@/services/platform/ServicePlatform';
 
 export class PhoneDisplay implements Display {
   private readonly brightnessQueue = new TaskQueue();

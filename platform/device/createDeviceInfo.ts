@@ -3,7 +3,8 @@ import { modelName } from 'expo-device';
 import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 
-import type { DeviceInfo, PhonePlatform } from '@/services/device/DeviceInfo';
+import type { DeviceInfo } from '@/services/platform/DeviceInfo';
+import type { PhonePlatform } from '@/services/protocol/deviceIdentity';
 
 const GENERIC_MODEL_NAMES: Record<PhonePlatform, string> = { android: 'Android', ios: 'iPhone' };
 

@@ -1,7 +1,7 @@
 import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
 
-import type { HapticEffect, Haptics } from '@/services/device/Haptics';
-import type { LogError } from '@/services/ServicePlatform';
+import type { HapticEffect, Haptics } from '@/services/platform/Haptics';
+import type { LogError } from '@/services/platform/ServicePlatform';
 
 const EFFECT_PLAYERS: Record<HapticEffect, () => Promise<void>> = {
   record: () => impactAsync(ImpactFeedbackStyle.Heavy),

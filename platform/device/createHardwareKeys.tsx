@@ -2,8 +2,8 @@ import { useKeyEventListener } from 'expo-key-event';
 import type { ComponentType, ReactElement } from 'react';
 import { create } from 'zustand';
 
-import type { HardwareKeys } from '@/services/device/HardwareKeys';
 import { EventChannel } from '@/services/events/EventChannel';
+import type { HardwareKeys } from '@/services/platform/HardwareKeys';
 
 export interface PhoneHardwareKeys extends HardwareKeys {
   /** expo-key-event offers only hooks, so the entry point mounts this beside the app. It draws nothing. */

@@ -2,8 +2,9 @@ import { BatteryState, getBatteryLevelAsync, getBatteryStateAsync } from 'expo-b
 
 import type { DeviceModule } from '@/modules/device';
 import type { CaptureModule } from '@/modules/media';
-import type { SystemStatusProvider, ThermalLevel } from '@/services/device/SystemStatusProvider';
 import { EventChannel } from '@/services/events/EventChannel';
+import type { SystemStatusProvider } from '@/services/platform/SystemStatusProvider';
+import type { ThermalLevel } from '@/services/protocol/sessionTypes';
 
 const BYTES_PER_MB = 1_000_000;
 

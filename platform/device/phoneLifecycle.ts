@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 
-import { toUnsubscribe } from '@/platform/nativeCalls';
-import type { AppLifecycle } from '@/services/device/AppLifecycle';
+import { toUnsubscribe } from '@/platform/native/nativeCalls';
+import type { AppLifecycle } from '@/services/platform/AppLifecycle';
 
 export const phoneLifecycle: AppLifecycle = {
   onForegroundChange(listener) {

@@ -3,7 +3,7 @@ import { Camera } from 'expo-camera';
 import * as MediaLibrary from 'expo-media-library';
 import { Linking, PermissionsAndroid, Platform, type Permission } from 'react-native';
 
-import type { PermissionName, Permissions, PermissionStatus } from '@/services/device/Permissions';
+import type { PermissionName, Permissions, PermissionStatus } from '@/services/platform/Permissions';
 
 const ANDROID_10_API_LEVEL = 29;
 const ANDROID_13_API_LEVEL = 33;

@@ -1,6 +1,6 @@
 import { getRandomValues, randomUUID } from 'expo-crypto';
 
-import type { RandomSource } from '@/services/device/RandomSource';
+import type { RandomSource } from '@/services/platform/RandomSource';
 
 export const phoneRandom: RandomSource = {
   // Not `getRandomBytes`, which can fall back to Math.random in a development build.

@@ -1,10 +1,10 @@
 import type { DiscoveredService, LinkModule } from '@/modules/link';
 import { INTERFACE_TYPES, SERVICE_TYPE } from '@/platform/link/NativeLink';
-import { mapNativeError } from '@/platform/nativeCalls';
+import { mapNativeError } from '@/platform/native/nativeCalls';
 import { EventChannel, type Unsubscribe } from '@/services/events/EventChannel';
-import type { LogError } from '@/services/ServicePlatform';
-import { TRANSPORTS } from '@/services/transport/Link';
-import type { DiscoveredPeer, PeerDiscovery } from '@/services/transport/PeerDiscovery';
+import type { DiscoveredPeer, PeerDiscovery } from '@/services/platform/PeerDiscovery';
+import type { LogError } from '@/services/platform/ServicePlatform';
+import { TRANSPORTS } from '@/services/protocol/transports';
 
 function toPeers({ name: deviceId, host, port, interfaceTypes }: DiscoveredService): DiscoveredPeer[] {
   if (host !== null && port !== null) return [{ deviceId, endpoint: { kind: 'address', host, port } }];

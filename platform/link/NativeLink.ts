@@ -1,16 +1,9 @@
 import type { LinkModule, ServiceInterfaceType } from '@/modules/link';
-import { mapNativeError, toUnsubscribe } from '@/platform/nativeCalls';
+import { mapNativeError, toUnsubscribe } from '@/platform/native/nativeCalls';
 import { EventChannel } from '@/services/events/EventChannel';
-import { PlatformError } from '@/services/PlatformError';
-import type {
-  ByteStream,
-  ConnectOptions,
-  Endpoint,
-  Link,
-  LinkListener,
-  ListenOptions,
-  Transport,
-} from '@/services/transport/Link';
+import type { ByteStream, ConnectOptions, Endpoint, Link, LinkListener, ListenOptions } from '@/services/platform/Link';
+import { PlatformError } from '@/services/platform/PlatformError';
+import type { Transport } from '@/services/protocol/transports';
 
 export const SERVICE_TYPE = '_viewpair._tcp';
 

@@ -1,6 +1,6 @@
 import type { LinkFeatures, LinkModule } from '@/modules/link';
-import { mapNativeError } from '@/platform/nativeCalls';
-import type { DirectWifi } from '@/services/transport/DirectWifi';
+import { mapNativeError } from '@/platform/native/nativeCalls';
+import type { DirectWifi } from '@/services/platform/DirectWifi';
 
 function getHostingMethod({ canHostGroup, hasPeerToPeer }: LinkFeatures): DirectWifi['hostingMethod'] {
   if (canHostGroup) return 'group';

@@ -1,8 +1,8 @@
 import * as NetInfo from '@react-native-community/netinfo';
 
 import type { InterfaceAddress, LinkModule } from '@/modules/link';
-import { mapNativeError } from '@/platform/nativeCalls';
-import type { InterfaceKind, LocalNetwork } from '@/services/transport/LocalNetwork';
+import { mapNativeError } from '@/platform/native/nativeCalls';
+import type { InterfaceKind, LocalNetwork } from '@/services/platform/LocalNetwork';
 
 /** The system names no network for an interface that this phone hosts, so its name has to tell. */
 const KINDS_BY_INTERFACE_NAME: [RegExp, InterfaceKind][] = [

@@ -1,7 +1,7 @@
 import type { LinkModule } from '@/modules/link';
-import { mapNativeError, toUnsubscribe } from '@/platform/nativeCalls';
+import { mapNativeError, toUnsubscribe } from '@/platform/native/nativeCalls';
 import { EventChannel } from '@/services/events/EventChannel';
-import type { UsbPort } from '@/services/transport/UsbPort';
+import type { UsbPort } from '@/services/platform/UsbPort';
 
 export function createUsbPort(module: LinkModule): UsbPort {
   const attachChanges = new EventChannel<boolean>();

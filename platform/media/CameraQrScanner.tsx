@@ -1,7 +1,7 @@
 import { CameraView, type BarcodeSettings } from 'expo-camera';
 import type { ReactElement } from 'react';
 
-import type { QrScannerProps } from '@/hooks/AppPlatform';
+import type { QrScannerProps } from '@/platform/media/viewProps';
 
 const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ['qr'] };
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { VideoViewProps } from '@/hooks/AppPlatform';
 import { requireDecoderView } from '@/modules/media';
+import type { VideoViewProps } from '@/platform/media/viewProps';
 import { createOverlayShaderSources } from '@/services/video/overlayShader';
 
 const DecoderView = requireDecoderView();

@@ -3,9 +3,9 @@ import { Asset } from 'expo-media-library';
 
 import type { CaptureModule } from '@/modules/media';
 import { createVideoSource } from '@/platform/media/createVideoSource';
-import { mapNativeError, toUnsubscribe } from '@/platform/nativeCalls';
-import type { CameraDevice, SavedPhoto } from '@/services/camera/CameraDevice';
-import { getVideoBitrateBps } from '@/services/camera/recordingRules';
+import { mapNativeError, toUnsubscribe } from '@/platform/native/nativeCalls';
+import type { CameraDevice, SavedPhoto } from '@/services/platform/CameraDevice';
+import { getVideoBitrateBps } from '@/services/session/recordingRules';
 
 const THUMBNAIL_SIZE_PX = 160;
 

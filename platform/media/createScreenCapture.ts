@@ -1,7 +1,7 @@
 import type { CaptureModule } from '@/modules/media';
 import { createVideoSource } from '@/platform/media/createVideoSource';
-import { mapNativeError, toUnsubscribe } from '@/platform/nativeCalls';
-import type { ScreenCapture } from '@/services/camera/ScreenCapture';
+import { mapNativeError, toUnsubscribe } from '@/platform/native/nativeCalls';
+import type { ScreenCapture } from '@/services/platform/ScreenCapture';
 
 export function createScreenCapture(module: CaptureModule): ScreenCapture {
   return {

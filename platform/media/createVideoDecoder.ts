@@ -1,7 +1,7 @@
 import type { DecoderModule } from '@/modules/media';
-import { toUnsubscribe } from '@/platform/nativeCalls';
+import { toUnsubscribe } from '@/platform/native/nativeCalls';
 import { EventChannel } from '@/services/events/EventChannel';
-import type { VideoDecoder } from '@/services/video/VideoDecoder';
+import type { VideoDecoder } from '@/services/platform/VideoDecoder';
 
 export function createVideoDecoder(module: DecoderModule): VideoDecoder {
   const surfaceChanges = new EventChannel<boolean>();

@@ -1,6 +1,6 @@
 import type { CaptureModule } from '@/modules/media';
-import { mapNativeError, toUnsubscribe } from '@/platform/nativeCalls';
-import type { VideoSource } from '@/services/video/VideoSource';
+import { mapNativeError, toUnsubscribe } from '@/platform/native/nativeCalls';
+import type { VideoSource } from '@/services/platform/VideoSource';
 
 /** The encoder that the camera and the screen share. */
 export function createVideoSource(module: CaptureModule): VideoSource {

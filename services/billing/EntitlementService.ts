@@ -1,7 +1,7 @@
-import { entitlementSchema, type Entitlement, type ProductId, type PurchaseResult } from '@/services/billing/Billing';
 import { TaskQueue } from '@/services/events/TaskQueue';
-import { getPlatformErrorCode } from '@/services/PlatformError';
-import type { ServiceContext } from '@/services/ServiceContext';
+import { entitlementSchema, type Entitlement, type ProductId, type PurchaseResult } from '@/services/platform/Billing';
+import { getPlatformErrorCode } from '@/services/platform/PlatformError';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
 import { loadRecord } from '@/services/storage/loadRecord';
 import { serializeRecord, type RecordFormat } from '@/services/storage/storedRecord';
 

@@ -1,5 +1,5 @@
-import type { Resolution } from '@/services/camera/cameraSettings';
-import type { StreamFormat } from '@/services/video/VideoSource';
+import type { StreamFormat } from '@/services/platform/VideoSource';
+import type { Resolution } from '@/services/protocol/cameraSettings';
 
 /** The monitor reads this table for its badges and the camera enforces it. Recording and photos are never gated. */
 const FEATURE_TIERS = {

@@ -1,4 +1,4 @@
-import { EMPTY_BATTERY_PERCENT } from '@/services/camera/recordingRules';
+import { EMPTY_BATTERY_PERCENT } from '@/services/session/recordingRules';
 
 const MAX_DROP_COUNT = 5;
 

@@ -4,14 +4,14 @@ import type { CommandExecutor } from '@/services/camera/CommandExecutor';
 import { MonitorChannel } from '@/services/camera/MonitorChannel';
 import type { Recorder } from '@/services/camera/Recorder';
 import { TaskQueue } from '@/services/events/TaskQueue';
-import type { ServiceContext } from '@/services/ServiceContext';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
+import type { SessionEndReason } from '@/services/protocol/sessionTypes';
 import { RECONNECT_WINDOW_MS } from '@/services/session/reconnectTiming';
-import type { SessionEndReason } from '@/services/session/sessionTypes';
+import { isCameraInSession, type SessionStore } from '@/services/session/sessionStore';
 import { getProSource } from '@/services/session/shareEntitlement';
+import { watchSelection } from '@/services/state/watchSelection';
 import { RestartableTimer } from '@/services/time/RestartableTimer';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
-import { isCameraInSession, type SessionStore } from '@/stores/sessionStore';
-import { watchSelection } from '@/stores/watchSelection';
 
 /** Begins, resumes and ends sessions on the camera, which decides their tier and their free deadline. */
 export class CameraSession {

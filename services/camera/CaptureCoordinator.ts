@@ -1,14 +1,14 @@
 import { getTierLimits } from '@/services/billing/proFeatures';
 import { PreviewStream } from '@/services/camera/PreviewStream';
-import { isThermalThrottled } from '@/services/camera/recordingRules';
 import { SensorControl } from '@/services/camera/SensorControl';
 import { TaskQueue } from '@/services/events/TaskQueue';
-import type { ServiceContext } from '@/services/ServiceContext';
-import type { CaptureState } from '@/services/session/sessionTypes';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
+import type { StreamFormat } from '@/services/platform/VideoSource';
+import type { CaptureState } from '@/services/protocol/sessionTypes';
+import { isThermalThrottled } from '@/services/session/recordingRules';
+import { isCameraInSession, type SessionState } from '@/services/session/sessionStore';
+import { watchSelection } from '@/services/state/watchSelection';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
-import type { StreamFormat } from '@/services/video/VideoSource';
-import { isCameraInSession, type SessionState } from '@/stores/sessionStore';
-import { watchSelection } from '@/stores/watchSelection';
 
 const CAMERA_PREVIEW_SHORT_SIDE_PX = 720;
 const MIRRORING_FPS = 30;

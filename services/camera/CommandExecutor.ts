@@ -1,17 +1,17 @@
 import { isFeatureLocked } from '@/services/billing/proFeatures';
-import type { SavedPhoto } from '@/services/camera/CameraDevice';
-import type { FramePoint } from '@/services/camera/cameraSettings';
 import type { CaptureCoordinator } from '@/services/camera/CaptureCoordinator';
 import { Countdown } from '@/services/camera/Countdown';
 import { IdleTimer } from '@/services/camera/IdleTimer';
 import type { Recorder } from '@/services/camera/Recorder';
 import type { SettingsAuthority } from '@/services/camera/SettingsAuthority';
 import { EventChannel } from '@/services/events/EventChannel';
-import { getPlatformErrorCode } from '@/services/PlatformError';
-import type { ServiceContext } from '@/services/ServiceContext';
-import type { Command } from '@/services/session/controlMessages';
-import type { CountdownAction, RefusalReason } from '@/services/session/sessionTypes';
-import { isCameraInSession } from '@/stores/sessionStore';
+import type { SavedPhoto } from '@/services/platform/CameraDevice';
+import { getPlatformErrorCode } from '@/services/platform/PlatformError';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
+import type { FramePoint } from '@/services/protocol/cameraSettings';
+import type { Command } from '@/services/protocol/controlMessages';
+import type { CountdownAction, RefusalReason } from '@/services/protocol/sessionTypes';
+import { isCameraInSession } from '@/services/session/sessionStore';
 
 /** Carries out commands on the camera, and lets it rest when none arrives. */
 export class CommandExecutor {

@@ -1,8 +1,8 @@
-import type { ServiceContext } from '@/services/ServiceContext';
-import type { CountdownAction } from '@/services/session/sessionTypes';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
+import type { CountdownAction } from '@/services/protocol/sessionTypes';
+import { isSessionInProgress } from '@/services/session/sessionStore';
+import { watchSelection } from '@/services/state/watchSelection';
 import { RestartableTimer } from '@/services/time/RestartableTimer';
-import { isSessionInProgress } from '@/stores/sessionStore';
-import { watchSelection } from '@/stores/watchSelection';
 
 type CountdownOutcome = 'elapsed' | 'cancelled';
 

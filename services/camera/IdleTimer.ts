@@ -1,6 +1,6 @@
-import type { ServiceContext } from '@/services/ServiceContext';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
+import { watchSelection } from '@/services/state/watchSelection';
 import { RestartableTimer } from '@/services/time/RestartableTimer';
-import { watchSelection } from '@/stores/watchSelection';
 
 /** Calls `onTimeout` when `isIdle` has held for the user's idle timeout without a `restart`. */
 export class IdleTimer {

@@ -1,9 +1,9 @@
 import type { CommandExecutor } from '@/services/camera/CommandExecutor';
 import { StatePublisher } from '@/services/camera/StatePublisher';
 import { CleanupList } from '@/services/events/CleanupList';
-import type { ServiceContext } from '@/services/ServiceContext';
-import { isCommand, type Command } from '@/services/session/controlMessages';
-import type { SessionEndReason } from '@/services/session/sessionTypes';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
+import { isCommand, type Command } from '@/services/protocol/controlMessages';
+import type { SessionEndReason } from '@/services/protocol/sessionTypes';
 import { shareEntitlement } from '@/services/session/shareEntitlement';
 import type { PeerConnection, ReceivedMessage } from '@/services/transport/PeerConnection';
 

@@ -1,9 +1,9 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import type { ServiceContext } from '@/services/ServiceContext';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
+import type { StreamFormat, VideoSource } from '@/services/platform/VideoSource';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
 import { VideoSender } from '@/services/video/VideoSender';
-import type { StreamFormat, VideoSource } from '@/services/video/VideoSource';
 
 /** Keeps one `VideoSender` per connection, and restarts it when the format changes. The caller serializes its calls. */
 export class PreviewStream {

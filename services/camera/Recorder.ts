@@ -1,18 +1,18 @@
 import { getTierLimits } from '@/services/billing/proFeatures';
-import type { SavedVideo, Watermark } from '@/services/camera/CameraDevice';
 import type { CaptureCoordinator } from '@/services/camera/CaptureCoordinator';
+import type { StatusWatcher } from '@/services/camera/StatusWatcher';
+import { TaskQueue } from '@/services/events/TaskQueue';
+import type { SavedVideo, Watermark } from '@/services/platform/CameraDevice';
+import { getPlatformErrorCode } from '@/services/platform/PlatformError';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
+import type { Recording, RecordingEndReason, RefusalReason } from '@/services/protocol/sessionTypes';
 import {
   getVideoBitrateBps,
   MIN_STORAGE_TO_CONTINUE_MB,
   MIN_STORAGE_TO_START_MB,
-} from '@/services/camera/recordingRules';
-import type { StatusWatcher } from '@/services/camera/StatusWatcher';
-import { TaskQueue } from '@/services/events/TaskQueue';
-import { getPlatformErrorCode } from '@/services/PlatformError';
-import type { ServiceContext } from '@/services/ServiceContext';
-import type { Recording, RecordingEndReason, RefusalReason } from '@/services/session/sessionTypes';
-import { addNotice, isCameraInSession } from '@/stores/sessionStore';
-import { watchSelection } from '@/stores/watchSelection';
+} from '@/services/session/recordingRules';
+import { addNotice, isCameraInSession } from '@/services/session/sessionStore';
+import { watchSelection } from '@/services/state/watchSelection';
 
 const WATERMARK: Watermark = { text: 'Viewpair', fontSizeFraction: 0.04, marginFraction: 0.035, opacity: 0.8 };
 

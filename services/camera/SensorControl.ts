@@ -1,13 +1,13 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import type { CameraDevice } from '@/services/camera/CameraDevice';
+import type { CameraDevice } from '@/services/platform/CameraDevice';
 import {
   cameraControlsSchema,
   captureFormatSchema,
   type CameraControls,
   type CameraSettings,
   type CaptureFormat,
-} from '@/services/camera/cameraSettings';
+} from '@/services/protocol/cameraSettings';
 
 /** Makes only the camera calls that a change of settings needs. The caller serializes its calls. */
 export class SensorControl {

@@ -1,12 +1,12 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { DEFAULT_CAMERA_SETTINGS, type CameraSettings } from '@/services/camera/cameraSettings';
 import type { CaptureCoordinator } from '@/services/camera/CaptureCoordinator';
-import { isThermalThrottled } from '@/services/camera/recordingRules';
 import { hasLockedChange, limitSettings, mergeSettings } from '@/services/camera/settingsRules';
-import type { ServiceContext } from '@/services/ServiceContext';
-import type { RefusalReason } from '@/services/session/sessionTypes';
-import { watchSelection } from '@/stores/watchSelection';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
+import { DEFAULT_CAMERA_SETTINGS, type CameraSettings } from '@/services/protocol/cameraSettings';
+import type { RefusalReason } from '@/services/protocol/sessionTypes';
+import { isThermalThrottled } from '@/services/session/recordingRules';
+import { watchSelection } from '@/services/state/watchSelection';
 
 /** Holds what the user asked for, and keeps `settings` at the nearest values that are allowed now. */
 export class SettingsAuthority {

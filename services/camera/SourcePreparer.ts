@@ -1,12 +1,12 @@
-import type { NotificationText } from '@/services/camera/CameraDevice';
-import type { CameraCapabilities } from '@/services/camera/cameraSettings';
-import type { PermissionName } from '@/services/device/Permissions';
+import type { SourcePreparation } from '@/services/camera/cameraRoleStore';
 import { TaskQueue } from '@/services/events/TaskQueue';
 import type { Localization } from '@/services/i18n/Localization';
-import { getPlatformErrorCode } from '@/services/PlatformError';
-import type { ServiceContext } from '@/services/ServiceContext';
-import type { CaptureMode } from '@/services/session/sessionTypes';
-import type { SourcePreparation } from '@/stores/cameraRoleStore';
+import type { NotificationText } from '@/services/platform/CameraDevice';
+import type { PermissionName } from '@/services/platform/Permissions';
+import { getPlatformErrorCode } from '@/services/platform/PlatformError';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
+import type { CameraCapabilities } from '@/services/protocol/cameraSettings';
+import type { CaptureMode } from '@/services/protocol/sessionTypes';
 
 /** Gallery access is settled here, so that no recording ends with nowhere to go. */
 const CAMERA_MODE_PERMISSIONS: PermissionName[] = ['camera', 'microphone', 'gallery'];

@@ -1,8 +1,8 @@
 import { CleanupList } from '@/services/events/CleanupList';
-import type { ServiceContext } from '@/services/ServiceContext';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
+import type { SessionState } from '@/services/session/sessionStore';
+import { watchSelection } from '@/services/state/watchSelection';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
-import type { SessionState } from '@/stores/sessionStore';
-import { watchSelection } from '@/stores/watchSelection';
 
 /** Sends the camera's state on one connection: all of it at the start, then each part when it changes. */
 export class StatePublisher {

@@ -1,9 +1,9 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { BatteryTrend } from '@/services/camera/BatteryTrend';
-import { getProtectionReason, type ProtectionReason } from '@/services/camera/recordingRules';
 import { CleanupList } from '@/services/events/CleanupList';
-import type { ServiceContext } from '@/services/ServiceContext';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
+import { getProtectionReason, type ProtectionReason } from '@/services/session/recordingRules';
 
 const POLL_INTERVAL_MS = 1_000;
 

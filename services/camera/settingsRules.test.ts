@@ -1,5 +1,5 @@
-import { DEFAULT_CAMERA_SETTINGS } from '@/services/camera/cameraSettings';
 import { limitSettings, mergeSettings } from '@/services/camera/settingsRules';
+import { DEFAULT_CAMERA_SETTINGS } from '@/services/protocol/cameraSettings';
 import { FULL_CAPABILITIES } from '@/test/FakeCamera';
 
 const SENSOR_VALUES = { iso: 640, shutterNs: 20_000_000, focus: null, wbKelvin: null };

@@ -1,4 +1,5 @@
 import { isFeatureLocked, isResolutionLocked, type Feature } from '@/services/billing/proFeatures';
+import { clampToRange } from '@/services/math/clampToRange';
 import {
   DEFAULT_CAMERA_SETTINGS,
   RESOLUTIONS,
@@ -7,8 +8,7 @@ import {
   type CaptureFormat,
   type SensorValues,
   type ValueRange,
-} from '@/services/camera/cameraSettings';
-import { clampToRange } from '@/services/clampToRange';
+} from '@/services/protocol/cameraSettings';
 
 const NS_PER_SEC = 1e9;
 const THROTTLED_FPS = 30;

@@ -1,5 +1,5 @@
-import { DEFAULT_CAMERA_SETTINGS } from '@/services/camera/cameraSettings';
 import { formatControlValue, getAutomaticSettings, getControlReading } from '@/services/controls/controlReadings';
+import { DEFAULT_CAMERA_SETTINGS } from '@/services/protocol/cameraSettings';
 
 const SENSOR_VALUES = { iso: 137, shutterNs: 10_000_000, focus: null, wbKelvin: 5140 };
 

@@ -1,5 +1,5 @@
-import type { CameraSettings, SensorValues } from '@/services/camera/cameraSettings';
 import { NS_PER_SECOND, type RulerControl } from '@/services/controls/rulerStops';
+import type { CameraSettings, SensorValues } from '@/services/protocol/cameraSettings';
 
 /** `locked` is an automatic value held by the AE or AWB lock. `disabled` is EV during manual exposure. */
 type ControlMode = 'auto' | 'locked' | 'manual' | 'disabled';

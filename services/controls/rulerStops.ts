@@ -1,4 +1,4 @@
-import type { CameraCapabilities, FrameRate, ValueRange } from '@/services/camera/cameraSettings';
+import type { CameraCapabilities, FrameRate, ValueRange } from '@/services/protocol/cameraSettings';
 
 /** The camera settings that a ruler adjusts, in display order. */
 const RULER_CONTROLS = ['evBias', 'iso', 'shutterNs', 'wbKelvin', 'focus'] as const;

@@ -1,4 +1,4 @@
-import { clampToRange } from '@/services/clampToRange';
+import { clampToRange } from '@/services/math/clampToRange';
 
 // The scale is logarithmic, so that equal slider distances multiply the zoom by equal factors.
 

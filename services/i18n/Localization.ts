@@ -3,7 +3,7 @@ import { createInstance, type i18n as I18n } from 'i18next';
 import { DEFAULT_LANGUAGE_CODE, matchLanguageCode, type LanguageCode } from '@/services/i18n/languages';
 import { installPluralRules } from '@/services/i18n/pluralRules';
 import { TRANSLATION_LOADERS } from '@/services/i18n/translationLoaders';
-import type { ServiceContext } from '@/services/ServiceContext';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
 
 const NAMESPACE = 'translation';
 

@@ -1,6 +1,6 @@
 import { CleanupList } from '@/services/events/CleanupList';
-import type { ServiceContext } from '@/services/ServiceContext';
-import { watchSelection } from '@/stores/watchSelection';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
+import { watchSelection } from '@/services/state/watchSelection';
 
 const TOUCH_REPORT_INTERVAL_MS = 1_000;
 /** Well inside the shortest idle timeout, which is one minute. */

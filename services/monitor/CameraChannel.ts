@@ -1,9 +1,9 @@
 import { CleanupList } from '@/services/events/CleanupList';
 import type { CameraStateReplica } from '@/services/monitor/CameraStateReplica';
 import { SettingsCoalescer } from '@/services/monitor/SettingsCoalescer';
-import type { ServiceContext } from '@/services/ServiceContext';
-import type { ControlMessage } from '@/services/session/controlMessages';
-import type { SessionEndReason } from '@/services/session/sessionTypes';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
+import type { ControlMessage } from '@/services/protocol/controlMessages';
+import type { SessionEndReason } from '@/services/protocol/sessionTypes';
 import { shareEntitlement } from '@/services/session/shareEntitlement';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
 import { VideoReceiver } from '@/services/video/VideoReceiver';

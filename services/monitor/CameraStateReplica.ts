@@ -1,9 +1,9 @@
-import type { ServiceContext } from '@/services/ServiceContext';
-import type { ControlMessage, Payload } from '@/services/session/controlMessages';
-import type { Recording } from '@/services/session/sessionTypes';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
+import type { ControlMessage, Payload } from '@/services/protocol/controlMessages';
+import type { Recording } from '@/services/protocol/sessionTypes';
+import { addNotice } from '@/services/session/sessionStore';
 import { getProSource } from '@/services/session/shareEntitlement';
 import type { SoundCheck } from '@/services/session/SoundCheck';
-import { addNotice } from '@/stores/sessionStore';
 
 /** Copies the camera's reports into the monitor's stores, and converts their durations to this phone's clock. */
 export class CameraStateReplica {

@@ -1,11 +1,11 @@
+import type { CameraConnector } from '@/services/connection/CameraConnector';
+import type { CameraIdentity } from '@/services/connection/connectStore';
 import type { MonitorSession } from '@/services/monitor/MonitorSession';
-import type { CameraConnector } from '@/services/pairing/CameraConnector';
 import { ConnectError, type ConnectFailureReason } from '@/services/pairing/ConnectError';
 import { parsePairingPayload } from '@/services/pairing/pairingPayload';
-import type { ServiceContext } from '@/services/ServiceContext';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
 import { RestartableTimer } from '@/services/time/RestartableTimer';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
-import type { CameraIdentity } from '@/stores/connectStore';
 
 const UNRELATED_CODE_MESSAGE_MS = 3_000;
 

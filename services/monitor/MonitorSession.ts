@@ -1,13 +1,13 @@
+import type { CameraConnector } from '@/services/connection/CameraConnector';
 import { CameraChannel } from '@/services/monitor/CameraChannel';
 import type { CameraStateReplica } from '@/services/monitor/CameraStateReplica';
 import { ReconnectLoop } from '@/services/monitor/ReconnectLoop';
-import type { CameraConnector } from '@/services/pairing/CameraConnector';
 import { ConnectError } from '@/services/pairing/ConnectError';
-import type { ServiceContext } from '@/services/ServiceContext';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
+import type { SessionEndReason } from '@/services/protocol/sessionTypes';
 import { RECONNECT_WINDOW_MS } from '@/services/session/reconnectTiming';
-import type { SessionEndReason } from '@/services/session/sessionTypes';
+import { resetSession, type SessionStore } from '@/services/session/sessionStore';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
-import { resetSession, type SessionStore } from '@/stores/sessionStore';
 
 /** The monitor's side of a session: joining it, getting it back after a lost link, and leaving it. */
 export class MonitorSession {

@@ -1,8 +1,8 @@
-import type { CameraSettings } from '@/services/camera/cameraSettings';
-import type { ServiceContext } from '@/services/ServiceContext';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
+import type { CameraSettings } from '@/services/protocol/cameraSettings';
+import { addNotice, type SessionStore } from '@/services/session/sessionStore';
 import { RestartableTimer } from '@/services/time/RestartableTimer';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
-import { addNotice, type SessionStore } from '@/stores/sessionStore';
 
 /** Twice the time that a camera may take to reopen in another format. */
 const RESULT_TIMEOUT_MS = 10_000;

@@ -1,8 +1,8 @@
 import { isFeatureLocked, type Feature } from '@/services/billing/proFeatures';
 import { getViewToFrameMatrix } from '@/services/overlays/pictureGeometry';
+import type { RotationDegrees } from '@/services/platform/VideoSource';
 import type { OverlayPrefs } from '@/services/preferences/preferenceSchemas';
 import type { OverlayUniforms } from '@/services/video/OverlayUniforms';
-import type { RotationDegrees } from '@/services/video/VideoSource';
 
 /** Red, green and blue from 0 to 255. */
 export const PEAK_COLOR_CHANNELS: Record<OverlayPrefs['peakColor'], [number, number, number]> = {

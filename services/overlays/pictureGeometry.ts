@@ -1,7 +1,7 @@
-import type { FramePoint } from '@/services/camera/cameraSettings';
+import type { RotationDegrees } from '@/services/platform/VideoSource';
+import type { FramePoint } from '@/services/protocol/cameraSettings';
 import type { OverlayUniforms } from '@/services/video/OverlayUniforms';
-import type { RotationDegrees } from '@/services/video/VideoSource';
-import type { FrameLayout } from '@/stores/videoStore';
+import type { FrameLayout } from '@/services/video/videoStore';
 
 export interface Point {
   x: number;

@@ -1,5 +1,5 @@
-import type { CaptureState } from '@/services/session/sessionTypes';
-import type { SessionState } from '@/stores/sessionStore';
+import type { CaptureState } from '@/services/protocol/sessionTypes';
+import type { SessionState } from '@/services/session/sessionStore';
 
 /** Why there is no picture. `restarting` is the connection attempt after "Start again". */
 export type NoPictureStatus = 'waiting' | 'reconnecting' | 'restarting' | 'ended' | Exclude<CaptureState, 'active'>;

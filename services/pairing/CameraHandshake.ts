@@ -7,22 +7,20 @@ import {
   deriveSharedSecret,
   isProofValid,
 } from '@/services/pairing/handshakeCrypto';
+import { createHelloBody, decodePayload, encodeHandshakeMessage } from '@/services/pairing/handshakeMessages';
+import type { PairedDeviceRepository } from '@/services/pairing/PairedDeviceRepository';
+import { PeerInfoExchange } from '@/services/pairing/PeerInfoExchange';
+import type { QrSecret } from '@/services/pairing/QrSecret';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
 import {
   authSchema,
-  createHelloBody,
-  decodePayload,
-  encodeHandshakeMessage,
   helloIdentitySchema,
   monitorHelloSchema,
   type AuthErrorReason,
   type MonitorHello,
   type PeerInfo,
-} from '@/services/pairing/handshakeMessages';
-import type { PairedDeviceRepository } from '@/services/pairing/PairedDeviceRepository';
-import { PROTOCOL_VERSION } from '@/services/pairing/pairingSchemas';
-import { PeerInfoExchange } from '@/services/pairing/PeerInfoExchange';
-import type { QrSecret } from '@/services/pairing/QrSecret';
-import type { ServiceContext } from '@/services/ServiceContext';
+} from '@/services/protocol/handshakeSchemas';
+import { PROTOCOL_VERSION } from '@/services/protocol/pairingSchemas';
 import { FrameCipher } from '@/services/transport/FrameCipher';
 import type { FrameStream } from '@/services/transport/FrameStream';
 import { StreamClosedError } from '@/services/transport/StreamClosedError';

@@ -1,6 +1,6 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 
-import type { CameraTarget } from '@/services/pairing/cameraTarget';
+import type { CameraTarget, Candidate } from '@/services/pairing/cameraTarget';
 import { ConnectError } from '@/services/pairing/ConnectError';
 import {
   computeProof,
@@ -11,20 +11,21 @@ import {
 } from '@/services/pairing/handshakeCrypto';
 import {
   assertNotRefusal,
-  authSchema,
-  cameraHelloSchema,
   createHelloBody,
   decodePayload,
   encodeHandshakeMessage,
+} from '@/services/pairing/handshakeMessages';
+import type { PairedDeviceRepository } from '@/services/pairing/PairedDeviceRepository';
+import { PeerInfoExchange } from '@/services/pairing/PeerInfoExchange';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
+import {
+  authSchema,
+  cameraHelloSchema,
   helloIdentitySchema,
   type PeerInfo,
   type StreamRequest,
-} from '@/services/pairing/handshakeMessages';
-import type { Candidate } from '@/services/pairing/listCandidates';
-import type { PairedDeviceRepository } from '@/services/pairing/PairedDeviceRepository';
-import { PROTOCOL_VERSION } from '@/services/pairing/pairingSchemas';
-import { PeerInfoExchange } from '@/services/pairing/PeerInfoExchange';
-import type { ServiceContext } from '@/services/ServiceContext';
+} from '@/services/protocol/handshakeSchemas';
+import { PROTOCOL_VERSION } from '@/services/protocol/pairingSchemas';
 import { FrameCipher } from '@/services/transport/FrameCipher';
 import type { FrameStream } from '@/services/transport/FrameStream';
 

@@ -1,7 +1,7 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 
+import { createAppStores } from '@/services/createAppStores';
 import { PairedDeviceRepository } from '@/services/pairing/PairedDeviceRepository';
-import { createAppStores } from '@/stores/createAppStores';
 import { createPairedFixture } from '@/test/link/createLinkFixture';
 
 async function reloadRepository({ platform, deviceId }) {

@@ -1,16 +1,15 @@
 import { z } from 'zod';
 
-import { PHONE_PLATFORMS } from '@/services/device/DeviceInfo';
 import { EventChannel } from '@/services/events/EventChannel';
 import { TaskQueue } from '@/services/events/TaskQueue';
 import { PairingKeychain } from '@/services/pairing/PairingKeychain';
-import { hostSchema, portSchema } from '@/services/pairing/pairingSchemas';
-import { deviceNameSchema } from '@/services/preferences/preferenceSchemas';
-import type { ServiceContext } from '@/services/ServiceContext';
+import type { WifiCredentials } from '@/services/platform/DirectWifi';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
+import { deviceNameSchema, PHONE_PLATFORMS } from '@/services/protocol/deviceIdentity';
+import { hostSchema, portSchema } from '@/services/protocol/pairingSchemas';
+import { TRANSPORTS } from '@/services/protocol/transports';
 import { loadRecord } from '@/services/storage/loadRecord';
 import { serializeRecord } from '@/services/storage/storedRecord';
-import type { WifiCredentials } from '@/services/transport/DirectWifi';
-import { TRANSPORTS } from '@/services/transport/Link';
 
 const KEY_PREFIX = 'pairs/';
 

@@ -2,10 +2,10 @@ import { fromBase64, toBase64, toBase64url } from '@exodus/bytes/base64.js';
 import { toHex } from '@exodus/bytes/hex.js';
 
 import { TaskQueue } from '@/services/events/TaskQueue';
-import { base64Of32BytesSchema, wifiCredentialsSchema } from '@/services/pairing/pairingSchemas';
-import type { ServiceContext } from '@/services/ServiceContext';
+import type { WifiCredentials } from '@/services/platform/DirectWifi';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
+import { base64Of32BytesSchema, wifiCredentialsSchema } from '@/services/protocol/pairingSchemas';
 import { parseRecord, serializeRecord, StoredRecordError, type RecordFormat } from '@/services/storage/storedRecord';
-import type { WifiCredentials } from '@/services/transport/DirectWifi';
 
 const PASSPHRASE_BYTES = 12;
 

@@ -1,15 +1,12 @@
-import {
-  decodePayload,
-  encodeHandshakeMessage,
-  peerInfoSchema,
-  type PeerInfo,
-} from '@/services/pairing/handshakeMessages';
 import type { HandshakeRole } from '@/services/pairing/handshakeCrypto';
+import { decodePayload, encodeHandshakeMessage } from '@/services/pairing/handshakeMessages';
 import type { PairedDeviceRepository } from '@/services/pairing/PairedDeviceRepository';
-import { DEFAULT_PORT } from '@/services/pairing/pairingSchemas';
-import type { ServiceContext } from '@/services/ServiceContext';
+import type { SocketAddress } from '@/services/platform/Link';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
+import { peerInfoSchema, type PeerInfo } from '@/services/protocol/handshakeSchemas';
+import { DEFAULT_PORT } from '@/services/protocol/pairingSchemas';
+import type { Transport } from '@/services/protocol/transports';
 import type { FrameStream } from '@/services/transport/FrameStream';
-import type { SocketAddress, Transport } from '@/services/transport/Link';
 import { selectHost, SHARED_NETWORK_KINDS } from '@/services/transport/localAddresses';
 
 type ReconnectHints = Pick<PeerInfo, 'host' | 'wifiCredentials'>;

@@ -1,5 +1,5 @@
-import type { RandomSource } from '@/services/device/RandomSource';
-import { SECRET_BYTES } from '@/services/pairing/pairingSchemas';
+import type { RandomSource } from '@/services/platform/RandomSource';
+import { SECRET_BYTES } from '@/services/protocol/pairingSchemas';
 
 /**
  * The secret in the camera's QR code, which admits one monitor. The last monitor to prove it holds the claim, and

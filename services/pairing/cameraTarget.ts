@@ -1,9 +1,9 @@
 import type { StoredPair } from '@/services/pairing/PairedDeviceRepository';
 import type { PairingKeychain } from '@/services/pairing/PairingKeychain';
-import type { PairingPayload } from '@/services/pairing/pairingPayload';
-import { DEFAULT_PORT } from '@/services/pairing/pairingSchemas';
-import type { WifiCredentials } from '@/services/transport/DirectWifi';
-import type { SocketAddress, Transport } from '@/services/transport/Link';
+import type { WifiCredentials } from '@/services/platform/DirectWifi';
+import type { Endpoint, SocketAddress } from '@/services/platform/Link';
+import { DEFAULT_PORT, type PairingPayload } from '@/services/protocol/pairingSchemas';
+import type { Transport } from '@/services/protocol/transports';
 
 /** The address that Android normally gives the owner of a Wi-Fi Direct group. */
 const GROUP_OWNER_HOST = '192.168.49.1';
@@ -24,6 +24,12 @@ export interface CameraTarget {
   group: WifiGroup | null;
   /** Null for a stored pair. */
   qrSecret: string | null;
+}
+
+/** One route on which the camera may answer. */
+export interface Candidate {
+  endpoint: Endpoint;
+  transport: Transport;
 }
 
 export function createScannedTarget(payload: PairingPayload): CameraTarget {

@@ -4,7 +4,7 @@ import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 
-import { SECRET_BYTES } from '@/services/pairing/pairingSchemas';
+import { SECRET_BYTES } from '@/services/protocol/pairingSchemas';
 import type { FrameKeys } from '@/services/transport/FrameCipher';
 import { encodeFrame } from '@/services/transport/FrameStream';
 

@@ -1,48 +1,16 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
-import { z } from 'zod';
+import type { z } from 'zod';
 
-import { PHONE_PLATFORMS } from '@/services/device/DeviceInfo';
 import { ConnectError } from '@/services/pairing/ConnectError';
-import {
-  base64Of32BytesSchema,
-  hostSchema,
-  PROTOCOL_VERSION,
-  wifiCredentialsSchema,
-} from '@/services/pairing/pairingSchemas';
-import { deviceNameSchema } from '@/services/preferences/preferenceSchemas';
-import type { ServiceContext } from '@/services/ServiceContext';
-import { STREAM_NAMES, TRANSPORTS } from '@/services/transport/Link';
-import { ProtocolError } from '@/services/transport/ProtocolError';
-import { decodeMessage, encodeMessage } from '@/services/transport/messageCodec';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
+import { authErrorSchema, type StreamRequest } from '@/services/protocol/handshakeSchemas';
+import { decodeMessage, encodeMessage } from '@/services/protocol/messageCodec';
+import { PROTOCOL_VERSION } from '@/services/protocol/pairingSchemas';
+import { ProtocolError } from '@/services/protocol/ProtocolError';
 
 export const HANDSHAKE_TIMEOUT_MS = 5000;
 const HANDSHAKE_SEQ = 0;
 const NONCE_BYTES = 32;
-
-/** The fields that a `hello` keeps in every protocol version. */
-export const helloIdentitySchema = z.object({ v: z.int(), deviceId: z.uuid() });
-export const cameraHelloSchema = helloIdentitySchema.extend({ nonce: base64Of32BytesSchema });
-export const monitorHelloSchema = cameraHelloSchema.extend({ stream: z.enum(STREAM_NAMES), isPairing: z.boolean() });
-export type MonitorHello = z.infer<typeof monitorHelloSchema>;
-export type StreamRequest = Pick<MonitorHello, 'stream' | 'isPairing'>;
-
-export const authSchema = z.object({ proof: base64Of32BytesSchema });
-
-const authErrorSchema = z.object({ reason: z.enum(['invalid', 'busy', 'version']).catch('invalid') });
-export type AuthErrorReason = z.infer<typeof authErrorSchema>['reason'];
-
-export const peerInfoSchema = z.object({
-  name: deviceNameSchema,
-  platform: z.enum(PHONE_PLATFORMS),
-  appVersion: z.string().max(64),
-  /** Only the monitor knows which route it took. The camera repeats its value. */
-  transport: z.enum(TRANSPORTS),
-  /** The sender's address on the shared network, at which to look for it after the phones swap roles. */
-  host: hostSchema.nullable(),
-  /** The group that the sender hosts as a camera. */
-  wifiCredentials: wifiCredentialsSchema.nullable(),
-});
-export type PeerInfo = z.infer<typeof peerInfoSchema>;
 
 type HandshakeType = 'hello' | 'auth' | 'auth.error' | 'device.info';
 

@@ -1,38 +1,13 @@
 import { z } from 'zod';
 
 import { ConnectError } from '@/services/pairing/ConnectError';
-import {
-  base64Of32BytesSchema,
-  hostSchema,
-  portSchema,
-  PROTOCOL_VERSION,
-  wifiCredentialsSchema,
-} from '@/services/pairing/pairingSchemas';
-import { deviceNameSchema } from '@/services/preferences/preferenceSchemas';
-import { CAPTURE_MODES } from '@/services/session/sessionTypes';
-import { TRANSPORTS } from '@/services/transport/Link';
+import { pairingPayloadSchema, PROTOCOL_VERSION, type PairingPayload } from '@/services/protocol/pairingSchemas';
 
 /** Text with most of these keys is a Viewpair code, even when it is no longer valid JSON. */
 const SIGNATURE_KEYS = ['"v"', '"deviceId"', '"secret"', '"transport"', '"mode"'];
 const MIN_SIGNATURE_KEY_COUNT = 3;
 
 const versionSchema = z.object({ v: z.int().positive() });
-
-const pairingPayloadSchema = z
-  .object({
-    v: z.literal(PROTOCOL_VERSION),
-    deviceId: z.uuid(),
-    name: deviceNameSchema,
-    secret: base64Of32BytesSchema,
-    host: hostSchema.nullable(),
-    port: portSchema,
-    transport: z.enum(TRANSPORTS),
-    mode: z.enum(CAPTURE_MODES),
-    ...wifiCredentialsSchema.partial().shape,
-  })
-  .refine(({ ssid, passphrase }) => (ssid === undefined) === (passphrase === undefined));
-
-export type PairingPayload = z.infer<typeof pairingPayloadSchema>;
 
 /** Returns ASCII only, because a QR code declares no character set and scanners guess it. */
 export function serializePairingPayload(payload: PairingPayload): string {

@@ -1,10 +1,10 @@
 import { TaskQueue } from '@/services/events/TaskQueue';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
 import { appPrefsSchema, localDeviceSchema, overlayPrefsSchema } from '@/services/preferences/preferenceSchemas';
-import { prompterPrefsSchema } from '@/services/prompter/prompterPrefs';
-import type { ServiceContext } from '@/services/ServiceContext';
+import type { PrefsSections } from '@/services/preferences/prefsStore';
+import { prompterPrefsSchema } from '@/services/preferences/prompterPrefs';
 import { loadRecord } from '@/services/storage/loadRecord';
 import { serializeRecord, type RecordFormat } from '@/services/storage/storedRecord';
-import type { PrefsSections } from '@/stores/prefsStore';
 
 type SectionName = keyof PrefsSections;
 

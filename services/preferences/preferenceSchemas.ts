@@ -1,12 +1,10 @@
 import { z } from 'zod';
 
-import { FRAME_RATES, RESOLUTIONS } from '@/services/camera/cameraSettings';
-import { MAX_DEVICE_NAME_LENGTH } from '@/services/device/DeviceInfo';
-import { TRANSPORTS } from '@/services/transport/Link';
+import { FRAME_RATES, RESOLUTIONS } from '@/services/protocol/cameraSettings';
+import { deviceNameSchema } from '@/services/protocol/deviceIdentity';
+import { TRANSPORTS } from '@/services/protocol/transports';
 
 // Each field has a default, so a record that an earlier release stored stays valid when a field is added.
-
-export const deviceNameSchema = z.string().trim().min(1).max(MAX_DEVICE_NAME_LENGTH);
 
 export const localDeviceSchema = z.object({ id: z.uuid(), name: deviceNameSchema });
 export type LocalDevice = z.infer<typeof localDeviceSchema>;

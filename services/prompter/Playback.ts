@@ -1,10 +1,10 @@
+import type { ServiceContext } from '@/services/platform/ServiceContext';
 import { findLineIndexAtOffset, getLineOffset, type LineLayout } from '@/services/prompter/lineLayout';
 import type { PrompterScript } from '@/services/prompter/prompterScript';
+import { isAtScriptEnd, type PrompterState } from '@/services/prompter/prompterStore';
 import { getLinePosition, type Timeline } from '@/services/prompter/timeline';
 import { getReadingTimeMs } from '@/services/scripts/wordCount';
-import type { ServiceContext } from '@/services/ServiceContext';
 import type { CancelTimer } from '@/services/time/Clock';
-import { isAtScriptEnd, type PrompterState } from '@/stores/prompterStore';
 
 const LEAD_IN_SEC = 2;
 

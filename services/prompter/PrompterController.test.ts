@@ -1,4 +1,4 @@
-import { getReadingLineText, getRemainingSec, isAtScriptEnd } from '@/stores/prompterStore';
+import { getReadingLineText, getRemainingSec, isAtScriptEnd } from '@/services/prompter/prompterStore';
 import { FakeClock } from '@/test/FakeClock';
 import { createTestPrompter } from '@/test/prompter/createTestPrompter';
 import { createNumberedWords } from '@/test/prompter/scriptSamples';

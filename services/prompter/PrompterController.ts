@@ -1,14 +1,14 @@
 import type { Unsubscribe } from '@/services/events/EventChannel';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
 import type { Preferences } from '@/services/preferences/Preferences';
+import { FONT_PT_RANGE, SPEED_WPM_RANGE, stepValue, type PrompterPrefs } from '@/services/preferences/prompterPrefs';
 import { getKeyAction, type KeyAction } from '@/services/prompter/keyBindings';
 import { findNearestLineIndex } from '@/services/prompter/lineLayout';
 import { Playback } from '@/services/prompter/Playback';
-import { FONT_PT_RANGE, SPEED_WPM_RANGE, stepValue, type PrompterPrefs } from '@/services/prompter/prompterPrefs';
+import type { PrompterState } from '@/services/prompter/prompterStore';
 import { ScriptedRecording, type RecordingCommands } from '@/services/prompter/ScriptedRecording';
 import { ScriptLoader } from '@/services/prompter/ScriptLoader';
 import { VoicePacer } from '@/services/prompter/VoicePacer';
-import type { ServiceContext } from '@/services/ServiceContext';
-import type { PrompterState } from '@/stores/prompterStore';
 
 const KEEP_AWAKE_TAG = 'prompter';
 

@@ -1,11 +1,11 @@
 import { CleanupList } from '@/services/events/CleanupList';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
 import { layOutLines } from '@/services/prompter/lineLayout';
 import type { Playback } from '@/services/prompter/Playback';
-import { createPrompterScript, type PrompterScript } from '@/services/prompter/prompterScript';
 import { hasProAccess } from '@/services/prompter/proAccess';
+import { createPrompterScript, type PrompterScript } from '@/services/prompter/prompterScript';
 import { TextSegmenter } from '@/services/prompter/TextSegmenter';
 import type { Script } from '@/services/scripts/Script';
-import type { ServiceContext } from '@/services/ServiceContext';
 import type { CancelTimer } from '@/services/time/Clock';
 
 /** The editor changes the scripts store on every keystroke, and can be open above the teleprompter. */

@@ -1,10 +1,10 @@
-import type { MonitorController } from '@/services/MonitorController';
+import type { MonitorController } from '@/services/monitor/MonitorController';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
 import { findCapacityShortfall, type CapacityShortfall } from '@/services/prompter/capacityCheck';
 import type { Playback } from '@/services/prompter/Playback';
-import type { ServiceContext } from '@/services/ServiceContext';
+import { getRemainingSec } from '@/services/prompter/prompterStore';
+import type { SessionState } from '@/services/session/sessionStore';
 import type { CancelTimer } from '@/services/time/Clock';
-import { getRemainingSec } from '@/stores/prompterStore';
-import type { SessionState } from '@/stores/sessionStore';
 
 /** The camera reports `idle` for a moment between the two recordings of a retake. */
 const TAKE_END_DELAY_MS = 500;

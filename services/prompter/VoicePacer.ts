@@ -1,11 +1,11 @@
 import { isFeatureLocked } from '@/services/billing/proFeatures';
 import type { Unsubscribe } from '@/services/events/EventChannel';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
 import type { Playback } from '@/services/prompter/Playback';
 import { hasProAccess } from '@/services/prompter/proAccess';
 import { SpeechDetector } from '@/services/prompter/SpeechDetector';
-import type { ServiceContext } from '@/services/ServiceContext';
+import type { AudioState } from '@/services/session/audioStore';
 import type { CancelTimer } from '@/services/time/Clock';
-import type { AudioState } from '@/stores/audioStore';
 
 /** Levels arrive every 100 ms. They stop seconds before a lost link is detected. */
 const LEVEL_TIMEOUT_MS = 700;

@@ -1,5 +1,5 @@
-import { getStorageRemainingSec } from '@/services/camera/recordingRules';
-import type { SessionState } from '@/stores/sessionStore';
+import { getStorageRemainingSec } from '@/services/session/recordingRules';
+import type { SessionState } from '@/services/session/sessionStore';
 
 type CapacityResource = 'storage' | 'battery' | 'freeTime';
 

@@ -1,5 +1,5 @@
+import { FONT_PT_RANGE } from '@/services/preferences/prompterPrefs';
 import { SPACE_WIDTH_EM } from '@/services/prompter/characterMetrics';
-import { FONT_PT_RANGE } from '@/services/prompter/prompterPrefs';
 import type { Segment, TextSegmenter } from '@/services/prompter/TextSegmenter';
 import type { TextDirection } from '@/services/scripts/textDirection';
 

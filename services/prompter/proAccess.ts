@@ -1,4 +1,4 @@
-import type { AppStores } from '@/stores/createAppStores';
+import type { AppStores } from '@/services/createAppStores';
 
 /** True when this phone owns Pro, or the other phone of the current session does. */
 export function hasProAccess({ entitlement, session }: AppStores): boolean {

@@ -1,8 +1,8 @@
+import type { ServiceContext } from '@/services/platform/ServiceContext';
 import { MAX_TITLE_LENGTH, scriptContentSchema, type Script, type ScriptContent } from '@/services/scripts/Script';
+import { fitToLine } from '@/services/scripts/scriptExcerpts';
 import { insertScript } from '@/services/scripts/scriptOrder';
 import { ScriptPersistence } from '@/services/scripts/ScriptPersistence';
-import { fitToLine } from '@/services/scripts/scriptExcerpts';
-import type { ServiceContext } from '@/services/ServiceContext';
 
 export interface ScriptDeletion {
   script: Script;

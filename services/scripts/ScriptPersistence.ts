@@ -1,6 +1,6 @@
 import { TaskQueue } from '@/services/events/TaskQueue';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
 import { scriptSchema, type Script } from '@/services/scripts/Script';
-import type { ServiceContext } from '@/services/ServiceContext';
 import { parseRecord, serializeRecord, type RecordFormat } from '@/services/storage/storedRecord';
 import type { CancelTimer } from '@/services/time/Clock';
 

@@ -1,6 +1,6 @@
 import { formatISO } from 'date-fns/formatISO';
 
-import type { PickedDocument, TextDocument } from '@/services/scripts/DocumentExchange';
+import type { PickedDocument, TextDocument } from '@/services/platform/DocumentExchange';
 import { assertFileSize } from '@/services/scripts/fileSizeLimit';
 import { getFileExtension, parseScriptFile } from '@/services/scripts/parseScriptFile';
 import type { ScriptContent } from '@/services/scripts/Script';

@@ -1,11 +1,11 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import type { AudioInput, AudioLevel } from '@/services/camera/audioState';
-import type { ServiceContext } from '@/services/ServiceContext';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
+import type { AudioInput, AudioLevel } from '@/services/protocol/audioState';
+import type { AudioWarning } from '@/services/session/audioStore';
+import { isCameraInSession, type SessionState } from '@/services/session/sessionStore';
+import { watchSelection } from '@/services/state/watchSelection';
 import { RestartableTimer } from '@/services/time/RestartableTimer';
-import type { AudioWarning } from '@/stores/audioStore';
-import { isCameraInSession, type SessionState } from '@/stores/sessionStore';
-import { watchSelection } from '@/stores/watchSelection';
 
 /** Below the self-noise of a working microphone, whose peaks in a quiet room are near -60 dBFS. */
 const MIN_SIGNAL_PEAK_DB = -85;

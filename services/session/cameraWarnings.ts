@@ -1,6 +1,6 @@
-import type { CaptureFormat } from '@/services/camera/cameraSettings';
-import { getStorageRemainingSec } from '@/services/camera/recordingRules';
-import type { CameraStatus, CaptureMode } from '@/services/session/sessionTypes';
+import type { CaptureFormat } from '@/services/protocol/cameraSettings';
+import type { CameraStatus, CaptureMode } from '@/services/protocol/sessionTypes';
+import { getStorageRemainingSec } from '@/services/session/recordingRules';
 
 const LOW_BATTERY_PERCENT = 15;
 const LOW_STORAGE_SEC = 5 * 60;

@@ -1,7 +1,7 @@
 import { CleanupList } from '@/services/events/CleanupList';
-import type { ServiceContext } from '@/services/ServiceContext';
-import { addNotice, type SessionNotice } from '@/stores/sessionStore';
-import { watchSelection } from '@/stores/watchSelection';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
+import { addNotice, type SessionNotice } from '@/services/session/sessionStore';
+import { watchSelection } from '@/services/state/watchSelection';
 
 const FREE_TIME_WARNINGS_SEC = [60, 10];
 

@@ -1,7 +1,7 @@
+import type { EntitlementStore } from '@/services/billing/entitlementStore';
 import type { Unsubscribe } from '@/services/events/EventChannel';
+import { watchSelection } from '@/services/state/watchSelection';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
-import type { EntitlementStore } from '@/stores/entitlementStore';
-import { watchSelection } from '@/stores/watchSelection';
 
 /** Reports this phone's own purchase now and on each change. Pro that a peer granted is not in `store`. */
 export function shareEntitlement(store: EntitlementStore, connection: PeerConnection): Unsubscribe {

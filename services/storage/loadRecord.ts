@@ -1,4 +1,4 @@
-import type { ServicePlatform } from '@/services/ServicePlatform';
+import type { ServicePlatform } from '@/services/platform/ServicePlatform';
 import { parseRecord, type RecordFormat } from '@/services/storage/storedRecord';
 
 /** Resolves with null when the record is absent or unreadable. An unreadable record is kept under `unreadable/`. */

@@ -1,13 +1,14 @@
 import { EventChannel } from '@/services/events/EventChannel';
-import type { ServicePlatform } from '@/services/ServicePlatform';
-import { payloadSchemas, type ControlMessage } from '@/services/session/controlMessages';
+import { CLOSE_LINGER_MS } from '@/services/platform/Link';
+import type { ServicePlatform } from '@/services/platform/ServicePlatform';
+import { payloadSchemas, type ControlMessage } from '@/services/protocol/controlMessages';
+import { decodeMessage, encodeMessage } from '@/services/protocol/messageCodec';
+import type { StreamName, Transport } from '@/services/protocol/transports';
 import type { CancelTimer } from '@/services/time/Clock';
 import type { FrameStream } from '@/services/transport/FrameStream';
 import { Heartbeat } from '@/services/transport/Heartbeat';
-import { CLOSE_LINGER_MS, type StreamName, type Transport } from '@/services/transport/Link';
-import { StreamClosedError } from '@/services/transport/StreamClosedError';
-import { decodeMessage, encodeMessage } from '@/services/transport/messageCodec';
 import type { Peer, PeerConnection, ReceivedMessage } from '@/services/transport/PeerConnection';
+import { StreamClosedError } from '@/services/transport/StreamClosedError';
 
 /** A `PeerConnection` over two streams that have completed their handshakes. */
 export class EncryptedConnection implements PeerConnection {

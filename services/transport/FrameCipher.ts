@@ -1,7 +1,7 @@
 import { createView } from '@noble/hashes/utils.js';
 
-import type { Cipher } from '@/services/transport/Cipher';
-import { ProtocolError } from '@/services/transport/ProtocolError';
+import type { Cipher } from '@/services/platform/Cipher';
+import { ProtocolError } from '@/services/protocol/ProtocolError';
 
 const NONCE_BYTES = 12;
 

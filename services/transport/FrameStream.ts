@@ -1,10 +1,11 @@
 import { createView } from '@noble/hashes/utils.js';
 
 import { CleanupList } from '@/services/events/CleanupList';
+import type { ByteStream } from '@/services/platform/Link';
+import { ProtocolError } from '@/services/protocol/ProtocolError';
+import type { StreamName } from '@/services/protocol/transports';
 import { ByteQueue } from '@/services/transport/ByteQueue';
 import type { FrameCipher } from '@/services/transport/FrameCipher';
-import type { ByteStream, StreamName } from '@/services/transport/Link';
-import { ProtocolError } from '@/services/transport/ProtocolError';
 import { StreamClosedError } from '@/services/transport/StreamClosedError';
 
 const LENGTH_BYTES = 4;

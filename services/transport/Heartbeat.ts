@@ -1,4 +1,4 @@
-import type { ControlMessage, Payload } from '@/services/session/controlMessages';
+import type { ControlMessage, Payload } from '@/services/protocol/controlMessages';
 import type { CancelTimer, Clock } from '@/services/time/Clock';
 
 const PING_INTERVAL_MS = 1000;

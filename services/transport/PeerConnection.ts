@@ -1,7 +1,7 @@
-import type { PhonePlatform } from '@/services/device/DeviceInfo';
 import type { Subscribe } from '@/services/events/EventChannel';
-import type { ControlMessage } from '@/services/session/controlMessages';
-import type { Transport } from '@/services/transport/Link';
+import type { ControlMessage } from '@/services/protocol/controlMessages';
+import type { PhonePlatform } from '@/services/protocol/deviceIdentity';
+import type { Transport } from '@/services/protocol/transports';
 
 export interface Peer {
   deviceId: string;

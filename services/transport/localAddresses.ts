@@ -1,6 +1,6 @@
 import ipaddr from 'ipaddr.js';
 
-import type { InterfaceKind, LocalAddress } from '@/services/transport/LocalNetwork';
+import type { InterfaceKind, LocalAddress } from '@/services/platform/LocalNetwork';
 
 /** The interfaces on which another phone can share a network with this one, best first. */
 export const SHARED_NETWORK_KINDS: readonly InterfaceKind[] = ['wifi', 'hotspot', 'wired'];

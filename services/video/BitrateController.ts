@@ -1,6 +1,6 @@
-import { clampToRange } from '@/services/clampToRange';
+import { clampToRange } from '@/services/math/clampToRange';
+import type { StreamFormat } from '@/services/platform/VideoSource';
 import { sumBytes, type Receipt } from '@/services/video/SendWindow';
-import type { StreamFormat } from '@/services/video/VideoSource';
 
 const MAX_BITRATE_BPS_AT_30_FPS = { 720: 4_000_000, 1080: 8_000_000 };
 const HIGH_FRAME_RATE_FACTOR = 1.5;

@@ -1,4 +1,4 @@
-import { MAX_FRAME_CREDITS, type VideoSource } from '@/services/video/VideoSource';
+import { MAX_FRAME_CREDITS, type VideoSource } from '@/services/platform/VideoSource';
 
 export const CREDIT_CHECK_INTERVAL_MS = 500;
 const MIN_EXPECTED_FRAME_FRACTION = 0.75;

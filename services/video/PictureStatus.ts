@@ -1,10 +1,10 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { CleanupList } from '@/services/events/CleanupList';
-import type { ServiceContext } from '@/services/ServiceContext';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
 import type { Clock } from '@/services/time/Clock';
 import { DeadlineTimer } from '@/services/video/DeadlineTimer';
-import type { FrameLayout, VideoState, VideoStore } from '@/stores/videoStore';
+import type { FrameLayout, VideoState, VideoStore } from '@/services/video/videoStore';
 
 const REPORT_INTERVAL_MS = 1000;
 const MAX_FRESH_AGE_MS = 1000;

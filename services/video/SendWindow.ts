@@ -1,5 +1,5 @@
-import { clampToRange } from '@/services/clampToRange';
-import type { Payload } from '@/services/session/controlMessages';
+import { clampToRange } from '@/services/math/clampToRange';
+import type { Payload } from '@/services/protocol/controlMessages';
 
 const BASE_RTT_WINDOW_MS = 5000;
 const MAX_QUEUE_DELAY_MS = 50;

@@ -1,13 +1,13 @@
 import { CleanupList } from '@/services/events/CleanupList';
-import type { ServiceContext } from '@/services/ServiceContext';
-import type { ServicePlatform } from '@/services/ServicePlatform';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
+import type { ServicePlatform } from '@/services/platform/ServicePlatform';
+import type { FrameSize } from '@/services/platform/VideoDecoder';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
 import { PacketAcknowledger } from '@/services/video/PacketAcknowledger';
 import { PictureStatus } from '@/services/video/PictureStatus';
 import { readFrameSize } from '@/services/video/readFrameSize';
 import { rewriteSps } from '@/services/video/rewriteSps';
 import { parseVideoBody, type VideoBody } from '@/services/video/videoBody';
-import type { FrameSize } from '@/services/video/VideoDecoder';
 
 /** Repeats a request that the encoder lost, and keeps a failing decoder from making every frame a keyframe. */
 const KEYFRAME_REQUEST_INTERVAL_MS = 500;

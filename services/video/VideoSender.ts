@@ -1,5 +1,6 @@
 import { CleanupList } from '@/services/events/CleanupList';
-import type { ServiceContext } from '@/services/ServiceContext';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
+import type { EncodedPacket, StreamFormat, VideoSource } from '@/services/platform/VideoSource';
 import type { Clock } from '@/services/time/Clock';
 import type { PeerConnection, ReceivedMessage } from '@/services/transport/PeerConnection';
 import { BitrateController } from '@/services/video/BitrateController';
@@ -7,7 +8,6 @@ import { DeadlineTimer } from '@/services/video/DeadlineTimer';
 import { CREDIT_CHECK_INTERVAL_MS, FrameCredits } from '@/services/video/FrameCredits';
 import { SendWindow } from '@/services/video/SendWindow';
 import { encodeVideoBody } from '@/services/video/videoBody';
-import type { EncodedPacket, StreamFormat, VideoSource } from '@/services/video/VideoSource';
 
 const RECEIPT_TIMEOUT_MS = 3000;
 

@@ -1,4 +1,4 @@
-import type { LumaImage } from '@/services/video/VideoDecoder';
+import type { LumaImage } from '@/services/platform/VideoDecoder';
 
 const BIN_COUNT = 64;
 const LUMA_LEVELS_PER_BIN = 256 / BIN_COUNT;

@@ -1,7 +1,7 @@
 import { bytesToHex, concatBytes, hexToBytes } from '@noble/hashes/utils.js';
 import * as fc from 'fast-check';
 
-import { ProtocolError } from '@/services/transport/ProtocolError';
+import { ProtocolError } from '@/services/protocol/ProtocolError';
 import { encodeVideoBody, parseVideoBody, type VideoBody } from '@/services/video/videoBody';
 
 const body: VideoBody = {

@@ -7,8 +7,8 @@
 //   13      1     clockwise quarter turns that make the frame upright, 0 to 3
 //   14            H.264 Annex B access unit, at least one byte
 
-import { ProtocolError } from '@/services/transport/ProtocolError';
-import type { RotationDegrees } from '@/services/video/VideoSource';
+import type { RotationDegrees } from '@/services/platform/VideoSource';
+import { ProtocolError } from '@/services/protocol/ProtocolError';
 
 const CAPTURE_TIME_OFFSET = 4;
 const FLAGS_OFFSET = 12;

@@ -1,7 +1,7 @@
 import { Buffer } from 'node:buffer';
 import { createHash, createHmac, hkdfSync, randomBytes, randomUUID } from 'node:crypto';
 
-import type { ByteStream } from '@/services/transport/Link';
+import type { ByteStream } from '@/services/platform/Link';
 import { nodeCipher } from '@/test/network/nodeCipher';
 
 /** One stream of a monitor as docs/protocol.md specifies it. It shares no code with services/. */

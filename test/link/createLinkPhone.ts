@@ -1,9 +1,9 @@
+import { CameraAdvertiser } from '@/services/connection/CameraAdvertiser';
+import { CameraConnector } from '@/services/connection/CameraConnector';
+import { createAppStores } from '@/services/createAppStores';
 import { EventChannel } from '@/services/events/EventChannel';
-import { CameraAdvertiser } from '@/services/pairing/CameraAdvertiser';
-import { CameraConnector } from '@/services/pairing/CameraConnector';
 import { PairedDeviceRepository } from '@/services/pairing/PairedDeviceRepository';
 import { parsePairingPayload } from '@/services/pairing/pairingPayload';
-import { createAppStores } from '@/stores/createAppStores';
 import { MemoryStorage } from '@/test/MemoryStorage';
 import { nodeCipher } from '@/test/network/nodeCipher';
 import { nodeRandom } from '@/test/nodeRandom';

@@ -2,7 +2,7 @@ import { Buffer } from 'node:buffer';
 import { readFileSync } from 'node:fs';
 
 import { computeTranscriptHash, deriveFrameKeys } from '@/services/pairing/handshakeCrypto';
-import { payloadSchemas } from '@/services/session/controlMessages';
+import { payloadSchemas } from '@/services/protocol/controlMessages';
 import { encodeChunk } from '@/services/transport/usb/usbChunk';
 import { encodeVideoBody } from '@/services/video/videoBody';
 import { createLinkFixture } from '@/test/link/createLinkFixture';

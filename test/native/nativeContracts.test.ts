@@ -1,4 +1,4 @@
-import { PLATFORM_ERROR_CODES } from '@/services/PlatformError';
+import { PLATFORM_ERROR_CODES } from '@/services/platform/PlatformError';
 import { readDeclaredContracts, readImplementedContracts } from '@/test/native/moduleContracts';
 import type { NativeLanguage } from '@/test/native/NativeLanguage';
 import { NATIVE_LANGUAGES, readModuleSources } from '@/test/native/nativeLanguages';

@@ -1,5 +1,5 @@
-import { PlatformError } from '@/services/PlatformError';
-import type { DirectWifi, WifiCredentials } from '@/services/transport/DirectWifi';
+import type { DirectWifi, WifiCredentials } from '@/services/platform/DirectWifi';
+import { PlatformError } from '@/services/platform/PlatformError';
 import type { FakeNetwork } from '@/test/network/FakeNetwork';
 
 export const GROUP_OWNER_ADDRESS = '192.168.49.1';

@@ -1,6 +1,6 @@
 import { EventChannel } from '@/services/events/EventChannel';
-import { PlatformError } from '@/services/PlatformError';
-import type { DiscoveredPeer, PeerDiscovery } from '@/services/transport/PeerDiscovery';
+import type { DiscoveredPeer, PeerDiscovery } from '@/services/platform/PeerDiscovery';
+import { PlatformError } from '@/services/platform/PlatformError';
 
 export class FakeDiscovery implements PeerDiscovery {
   failsAdvertising = false;

@@ -1,6 +1,7 @@
 import { EventChannel } from '@/services/events/EventChannel';
+import type { ByteStream } from '@/services/platform/Link';
+import type { StreamName } from '@/services/protocol/transports';
 import type { Clock } from '@/services/time/Clock';
-import type { ByteStream, StreamName } from '@/services/transport/Link';
 import type { FakeTransmitter, LinkConditions } from '@/test/network/FakeTransmitter';
 
 export interface WireWrite {

@@ -1,4 +1,4 @@
-import type { PhonePlatform } from '@/services/device/DeviceInfo';
+import type { PhonePlatform } from '@/services/protocol/deviceIdentity';
 import { FakeMedium } from '@/test/network/FakeMedium';
 import { FakeNetworkPhone } from '@/test/network/FakeNetworkPhone';
 

@@ -1,8 +1,9 @@
-import type { PhonePlatform } from '@/services/device/DeviceInfo';
 import { EventChannel } from '@/services/events/EventChannel';
-import type { Endpoint, Transport } from '@/services/transport/Link';
-import type { LocalAddress, LocalNetwork } from '@/services/transport/LocalNetwork';
-import type { DiscoveredPeer } from '@/services/transport/PeerDiscovery';
+import type { Endpoint } from '@/services/platform/Link';
+import type { LocalAddress, LocalNetwork } from '@/services/platform/LocalNetwork';
+import type { DiscoveredPeer } from '@/services/platform/PeerDiscovery';
+import type { PhonePlatform } from '@/services/protocol/deviceIdentity';
+import type { Transport } from '@/services/protocol/transports';
 import { FakeLink, type Route } from '@/test/FakeLink';
 import { FakeDirectWifi, GROUP_OWNER_ADDRESS } from '@/test/network/FakeDirectWifi';
 import { FakeDiscovery } from '@/test/network/FakeDiscovery';

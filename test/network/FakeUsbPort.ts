@@ -1,8 +1,8 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 
 import { EventChannel } from '@/services/events/EventChannel';
-import { PlatformError } from '@/services/PlatformError';
-import type { UsbPort } from '@/services/transport/UsbPort';
+import { PlatformError } from '@/services/platform/PlatformError';
+import type { UsbPort } from '@/services/platform/UsbPort';
 import type { FakeTransmitter } from '@/test/network/FakeTransmitter';
 
 const MAX_TRANSFER_BYTES = 16_383;

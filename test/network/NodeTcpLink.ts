@@ -2,9 +2,9 @@ import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 
 import { EventChannel } from '@/services/events/EventChannel';
-import { PlatformError } from '@/services/PlatformError';
-import type { ByteStream, ConnectOptions, Endpoint, Link, LinkListener } from '@/services/transport/Link';
-import type { LocalNetwork } from '@/services/transport/LocalNetwork';
+import type { ByteStream, ConnectOptions, Endpoint, Link, LinkListener } from '@/services/platform/Link';
+import type { LocalNetwork } from '@/services/platform/LocalNetwork';
+import { PlatformError } from '@/services/platform/PlatformError';
 
 const LOOPBACK_HOST = '127.0.0.1';
 

@@ -1,6 +1,6 @@
 import { createCipheriv, createDecipheriv } from 'node:crypto';
 
-import type { Cipher } from '@/services/transport/Cipher';
+import type { Cipher } from '@/services/platform/Cipher';
 
 const TAG_BYTES = 16;
 

@@ -1,7 +1,7 @@
+import { createAppStores } from '@/services/createAppStores';
 import { EventChannel } from '@/services/events/EventChannel';
 import { Preferences } from '@/services/preferences/Preferences';
 import { PrompterController } from '@/services/prompter/PrompterController';
-import { createAppStores } from '@/stores/createAppStores';
 import { FakeClock } from '@/test/FakeClock';
 import { MemoryStorage } from '@/test/MemoryStorage';
 

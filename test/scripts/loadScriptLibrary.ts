@@ -1,6 +1,6 @@
 import { EventChannel } from '@/services/events/EventChannel';
 import { ScriptLibrary } from '@/services/scripts/ScriptLibrary';
-import { createScriptsStore } from '@/stores/scriptsStore';
+import { createScriptsStore } from '@/services/scripts/scriptsStore';
 import { FakeClock } from '@/test/FakeClock';
 import { MemoryStorage } from '@/test/MemoryStorage';
 import { nodeRandom } from '@/test/nodeRandom';

@@ -1,4 +1,4 @@
-import { PlatformError } from '@/services/PlatformError';
+import { PlatformError } from '@/services/platform/PlatformError';
 import { connectAndRecord, connectPhones, createPhones, pairPhones, ROUND_TRIP_MS } from '@/test/connectPhones';
 
 describe('recording', () => {

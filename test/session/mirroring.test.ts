@@ -1,4 +1,4 @@
-import { getSessionScreen } from '@/stores/sessionStore';
+import { getSessionScreen } from '@/services/session/sessionStore';
 import { connectPhones, createPhones, ROUND_TRIP_MS, showPairingCode } from '@/test/connectPhones';
 
 describe('screen mirroring', () => {

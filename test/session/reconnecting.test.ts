@@ -1,5 +1,5 @@
-import { PlatformError } from '@/services/PlatformError';
-import { watchSelection } from '@/stores/watchSelection';
+import { PlatformError } from '@/services/platform/PlatformError';
+import { watchSelection } from '@/services/state/watchSelection';
 import { connectAndRecord, connectPhones, createPhones, ROUND_TRIP_MS, showPairingCode } from '@/test/connectPhones';
 import { restartPhone } from '@/test/createTestPhone';
 

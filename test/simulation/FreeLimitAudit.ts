@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { cameraControlsSchema, DEFAULT_CAMERA_SETTINGS } from '@/services/camera/cameraSettings';
-import { watchSelection } from '@/stores/watchSelection';
+import { cameraControlsSchema, DEFAULT_CAMERA_SETTINGS } from '@/services/protocol/cameraSettings';
+import { watchSelection } from '@/services/state/watchSelection';
 import type { TestPhone } from '@/test/createTestPhone';
 
 const FREE_SESSION_MS = 600_000;

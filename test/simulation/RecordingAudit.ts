@@ -1,5 +1,5 @@
-import type { RecordingEndReason } from '@/services/session/sessionTypes';
-import { watchSelection } from '@/stores/watchSelection';
+import type { RecordingEndReason } from '@/services/protocol/sessionTypes';
+import { watchSelection } from '@/services/state/watchSelection';
 import type { TestPhone } from '@/test/createTestPhone';
 import type { FakeClock } from '@/test/FakeClock';
 

@@ -1,5 +1,5 @@
 import { EventChannel } from '@/services/events/EventChannel';
-import type { ControlMessage } from '@/services/session/controlMessages';
+import type { ControlMessage } from '@/services/protocol/controlMessages';
 import type { Clock } from '@/services/time/Clock';
 import type { PeerConnection, ReceivedMessage } from '@/services/transport/PeerConnection';
 import { FakeTransmitter, type LinkConditions } from '@/test/network/FakeTransmitter';

@@ -1,6 +1,6 @@
 import { EventChannel } from '@/services/events/EventChannel';
+import type { FrameSize, LumaImage, VideoDecoder } from '@/services/platform/VideoDecoder';
 import type { CancelTimer, Clock } from '@/services/time/Clock';
-import type { FrameSize, LumaImage, VideoDecoder } from '@/services/video/VideoDecoder';
 import { parseFakeAccessUnit, type FakePicture } from '@/test/video/fakeAccessUnit';
 
 /** Decodes the packets of `FakeVideoSource`, one at a time, and fails on a frame whose reference is missing. */

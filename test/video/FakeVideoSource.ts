@@ -1,12 +1,12 @@
 import { EventChannel } from '@/services/events/EventChannel';
-import type { CancelTimer, Clock } from '@/services/time/Clock';
 import {
   MAX_FRAME_CREDITS,
   type EncodedPacket,
   type RotationDegrees,
   type StreamFormat,
   type VideoSource,
-} from '@/services/video/VideoSource';
+} from '@/services/platform/VideoSource';
+import type { CancelTimer, Clock } from '@/services/time/Clock';
 import { createFakeAccessUnit } from '@/test/video/fakeAccessUnit';
 
 const KEYFRAME_SIZE_FACTOR = 4;

@@ -1,4 +1,4 @@
-import type { FrameSize } from '@/services/video/VideoDecoder';
+import type { FrameSize } from '@/services/platform/VideoDecoder';
 
 /** x264's SPS and PPS for High-profile 720p. The SPS has no VUI, like those of Apple's encoder. */
 const PARAMETER_SETS_HEX = '000000016764001facb402802dc80000000168ef0f2c8b';

@@ -1,8 +1,8 @@
-import type { ServiceContext } from '@/services/ServiceContext';
+import { createAppStores } from '@/services/createAppStores';
+import type { ServiceContext } from '@/services/platform/ServiceContext';
+import type { StreamFormat } from '@/services/platform/VideoSource';
 import { VideoReceiver } from '@/services/video/VideoReceiver';
 import { VideoSender } from '@/services/video/VideoSender';
-import type { StreamFormat } from '@/services/video/VideoSource';
-import { createAppStores } from '@/stores/createAppStores';
 import { FakeClock } from '@/test/FakeClock';
 import { FakePeerConnection } from '@/test/video/FakePeerConnection';
 import { FakeVideoDecoder } from '@/test/video/FakeVideoDecoder';

@@ -7,7 +7,7 @@ import { PressableSurface } from '@/components/ui/PressableSurface';
 import { useIsConnected } from '@/hooks/monitor/useIsConnected';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSessionStore } from '@/hooks/useStores';
-import type { SessionState } from '@/stores/sessionStore';
+import type { SessionState } from '@/services/session/sessionStore';
 import { DISABLED_OPACITY, liveColors, motion, radius } from '@/styles/designTokens';
 
 const RING_DIAMETER = 72;

@@ -10,7 +10,7 @@ import { useIsPro } from '@/hooks/useIsPro';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSessionStore } from '@/hooks/useStores';
 import { isResolutionLocked } from '@/services/billing/proFeatures';
-import { FRAME_RATES, RESOLUTIONS, type Resolution } from '@/services/camera/cameraSettings';
+import { FRAME_RATES, RESOLUTIONS, type Resolution } from '@/services/protocol/cameraSettings';
 import { spacing } from '@/styles/designTokens';
 
 /** The camera's resolutions, and its frame rates at the selected one. */

@@ -9,7 +9,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { useCameraWarnings } from '@/hooks/monitor/useCameraWarnings';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSessionStore } from '@/hooks/useStores';
-import type { CameraStatus } from '@/services/session/sessionTypes';
+import type { CameraStatus } from '@/services/protocol/sessionTypes';
 import { darkColors, liveColors, spacing } from '@/styles/designTokens';
 
 const BATTERY_ICONS: IconName[] = [

@@ -9,8 +9,8 @@ import { Chip } from '@/components/ui/Chip';
 import { useCameraWarnings } from '@/hooks/monitor/useCameraWarnings';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSessionStore } from '@/hooks/useStores';
-import { getStorageRemainingSec } from '@/services/camera/recordingRules';
-import type { SessionState } from '@/stores/sessionStore';
+import { getStorageRemainingSec } from '@/services/session/recordingRules';
+import type { SessionState } from '@/services/session/sessionStore';
 import { liveColors, MIN_TOUCH_SIZE, spacing } from '@/styles/designTokens';
 
 function getRecordableSec({ mode, cameraStatus, settings }: SessionState): number | null {

@@ -9,7 +9,7 @@ import { LinkChip } from '@/components/monitor/status/LinkChip';
 import { RecordingTimeChip } from '@/components/session/RecordingTimeChip';
 import { IconButton } from '@/components/ui/IconButton';
 import { useSessionStore } from '@/hooks/useStores';
-import type { SessionState } from '@/stores/sessionStore';
+import type { SessionState } from '@/services/session/sessionStore';
 import { MAX_LIVE_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '@/styles/designTokens';
 
 export const TOP_BAR_HEIGHT = spacing.xs + MIN_TOUCH_SIZE;

@@ -10,7 +10,7 @@ import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useAudioStore, useSessionStore } from '@/hooks/useStores';
 import type { CameraWarning } from '@/services/session/cameraWarnings';
-import type { SessionNotice } from '@/stores/sessionStore';
+import type { SessionNotice } from '@/services/session/sessionStore';
 
 export interface MonitorMessage extends SessionMessage {
   id: string;

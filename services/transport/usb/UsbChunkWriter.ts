@@ -1,6 +1,6 @@
-import { STREAM_NAMES, type StreamName } from '@/services/transport/Link';
+import type { UsbPort } from '@/services/platform/UsbPort';
+import { STREAM_NAMES, type StreamName } from '@/services/protocol/transports';
 import { encodeChunk, getPayloadLength, type UsbChunk } from '@/services/transport/usb/usbChunk';
-import type { UsbPort } from '@/services/transport/UsbPort';
 
 /** Writes one chunk at a time, control first, so that a command waits behind at most one chunk of video. */
 export class UsbChunkWriter {

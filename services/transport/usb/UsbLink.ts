@@ -2,9 +2,6 @@ import { createView } from '@noble/hashes/utils.js';
 
 import { CleanupList } from '@/services/events/CleanupList';
 import { EventChannel, type Unsubscribe } from '@/services/events/EventChannel';
-import { getPlatformErrorCode, PlatformError } from '@/services/PlatformError';
-import type { ServicePlatform } from '@/services/ServicePlatform';
-import type { CancelTimer } from '@/services/time/Clock';
 import {
   CLOSE_LINGER_MS,
   type ByteStream,
@@ -12,12 +9,15 @@ import {
   type Endpoint,
   type Link,
   type LinkListener,
-  type StreamName,
-} from '@/services/transport/Link';
+} from '@/services/platform/Link';
+import { getPlatformErrorCode, PlatformError } from '@/services/platform/PlatformError';
+import type { ServicePlatform } from '@/services/platform/ServicePlatform';
+import type { UsbPort } from '@/services/platform/UsbPort';
+import type { StreamName } from '@/services/protocol/transports';
+import type { CancelTimer } from '@/services/time/Clock';
 import type { UsbChunk } from '@/services/transport/usb/usbChunk';
 import { UsbChunkReader } from '@/services/transport/usb/UsbChunkReader';
 import { UsbChunkWriter } from '@/services/transport/usb/UsbChunkWriter';
-import type { UsbPort } from '@/services/transport/UsbPort';
 
 const EMPTY_PAYLOAD = new Uint8Array();
 

@@ -1,7 +1,7 @@
 import { buf as computeCrc32 } from 'crc-32';
 import { createView } from '@noble/hashes/utils.js';
 
-import { STREAM_NAMES, type StreamName } from '@/services/transport/Link';
+import { STREAM_NAMES, type StreamName } from '@/services/protocol/transports';
 
 // Header: magic (4), connectionId (4), kind (1), stream (1), payloadLength (2), CRC-32 of those 12 bytes (4).
 // The payload has no checksum: USB has its own, AES-GCM authenticates it, and one in JavaScript would be too slow.

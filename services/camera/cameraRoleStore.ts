@@ -1,0 +1,33 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { SavedVideo } from '@/services/platform/CameraDevice';
+import type { PermissionName } from '@/services/platform/Permissions';
+
+/** Whether the camera or the screen is ready. Advertising starts only at `ready`. */
+export type SourcePreparation =
+  | { status: 'preparing' }
+  | { status: 'ready' }
+  | { status: 'permissionDenied'; permission: PermissionName }
+  | { status: 'storageConsentRequired' }
+  | { status: 'mirroringUnsupported' }
+  | { status: 'captureRefused' }
+  | { status: 'mirroringStopped' }
+  | { status: 'failed' };
+
+/** What only the camera phone shows. */
+export interface CameraRoleState {
+  preparation: SourcePreparation;
+  isScreenOff: boolean;
+  /** Unfinished recordings that this launch put in the gallery. */
+  recoveredVideos: SavedVideo[];
+}
+
+export type CameraRoleStore = StoreApi<CameraRoleState>;
+
+export function createCameraRoleStore(): CameraRoleStore {
+  return createStore<CameraRoleState>(() => ({
+    preparation: { status: 'preparing' },
+    isScreenOff: false,
+    recoveredVideos: [],
+  }));
+}

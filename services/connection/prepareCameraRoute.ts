@@ -1,0 +1,51 @@
+import type { AdvertisingStatus } from '@/services/connection/advertisingStore';
+import type { WifiGroupHost } from '@/services/connection/WifiGroupHost';
+import type { WifiCredentials } from '@/services/platform/DirectWifi';
+import type { LocalAddress } from '@/services/platform/LocalNetwork';
+import type { ServicePlatform } from '@/services/platform/ServicePlatform';
+import type { Transport } from '@/services/protocol/transports';
+import { hasWiredInterface, selectHost, SHARED_NETWORK_KINDS } from '@/services/transport/localAddresses';
+
+/** How a monitor reaches the camera now, or why it cannot. */
+export type CameraRoute =
+  | { status: 'waiting'; host: string | null; isDiscoverable: boolean; credentials?: WifiCredentials }
+  | { status: Exclude<AdvertisingStatus, 'waiting'> };
+
+/** Starts or releases the Wi-Fi Direct group as `transport` requires. */
+export async function prepareCameraRoute(
+  platform: ServicePlatform,
+  transport: Transport,
+  groupHost: WifiGroupHost,
+): Promise<CameraRoute> {
+  const addresses = await platform.localNetwork.getAddresses();
+  if (transport === 'direct') return prepareDirectRoute(platform, addresses, groupHost);
+
+  groupHost.releaseGroup();
+  if (transport === 'wifi') {
+    const host = selectHost(addresses, SHARED_NETWORK_KINDS);
+    return host === null ? { status: 'wifiOff' } : { status: 'waiting', host, isDiscoverable: true };
+  }
+  if (platform.usbPort.isAttached()) return { status: 'waiting', host: null, isDiscoverable: false };
+  if (!hasWiredInterface(addresses)) return { status: 'cableRequired' };
+  return { status: 'waiting', host: selectHost(addresses, ['wired']), isDiscoverable: true };
+}
+
+async function prepareDirectRoute(
+  { directWifi, localNetwork, permissions }: ServicePlatform,
+  addresses: LocalAddress[],
+  groupHost: WifiGroupHost,
+): Promise<CameraRoute> {
+  if (directWifi.hostingMethod === 'unsupported') return { status: 'unsupported' };
+  if (directWifi.hostingMethod === 'peerToPeer') {
+    // Another iPhone connects by service name. An Android monitor needs the address of this phone's hotspot.
+    return { status: 'waiting', host: selectHost(addresses, ['hotspot']), isDiscoverable: true };
+  }
+
+  if ((await permissions.getStatus('nearbyWifi')) !== 'granted') return { status: 'nearbyWifiDenied' };
+  if ((await localNetwork.isWifiEnabled()) === false) {
+    groupHost.stopGroup();
+    return { status: 'wifiOff' };
+  }
+  // mDNS would also answer on the shared network, and lead the monitor to the route that the user is avoiding.
+  return { status: 'waiting', isDiscoverable: false, ...(await groupHost.ensureGroup(addresses)) };
+}

@@ -1,0 +1,34 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import {
+  appPrefsSchema,
+  overlayPrefsSchema,
+  type AppPrefs,
+  type LocalDevice,
+  type OverlayPrefs,
+} from '@/services/preferences/preferenceSchemas';
+import { prompterPrefsSchema, type PrompterPrefs } from '@/services/preferences/prompterPrefs';
+
+/** Each section is one stored record. */
+export interface PrefsSections {
+  device: LocalDevice;
+  app: AppPrefs;
+  overlays: OverlayPrefs;
+  prompter: PrompterPrefs;
+}
+
+export interface PrefsState extends PrefsSections {
+  hasSaveFailed: boolean;
+}
+
+export type PrefsStore = StoreApi<PrefsState>;
+
+export function createPrefsStore(defaultDevice: LocalDevice): PrefsStore {
+  return createStore<PrefsState>(() => ({
+    device: defaultDevice,
+    app: appPrefsSchema.parse({}),
+    overlays: overlayPrefsSchema.parse({}),
+    prompter: prompterPrefsSchema.parse({}),
+    hasSaveFailed: false,
+  }));
+}

@@ -1,0 +1,72 @@
+import { z } from 'zod';
+
+import { RESOLUTIONS } from '@/services/protocol/cameraSettings';
+
+// Each `catch` maps a value from a newer app to a general one, so that its message is not lost.
+
+export const CAPTURE_MODES = ['camera', 'mirror'] as const;
+export type CaptureMode = (typeof CAPTURE_MODES)[number];
+
+export const captureStateSchema = z
+  .enum(['active', 'resting', 'interrupted', 'screenLocked', 'failed'])
+  .catch('active');
+export type CaptureState = z.infer<typeof captureStateSchema>;
+
+export const sessionEndReasonSchema = z
+  .enum(['limit', 'monitorLeft', 'cameraLeft', 'linkLost', 'mirroringStopped'])
+  .catch('cameraLeft');
+export type SessionEndReason = z.infer<typeof sessionEndReasonSchema>;
+
+/** `recording`: the format cannot change while recording. `unavailable`: the system has taken the camera. */
+export const refusalReasonSchema = z
+  .enum([
+    'proRequired',
+    'thermal',
+    'storage',
+    'battery',
+    'recording',
+    'unsupported',
+    'unavailable',
+    'gallery',
+    'failed',
+  ])
+  .catch('failed');
+export type RefusalReason = z.infer<typeof refusalReasonSchema>;
+
+const recordingEndReasonSchema = z
+  .enum(['user', 'thermal', 'storage', 'link', 'limit', 'battery', 'interrupted', 'error'])
+  .catch('error');
+export type RecordingEndReason = z.infer<typeof recordingEndReasonSchema>;
+
+export const recordingSchema = z.object({
+  id: z.string(),
+  takeNumber: z.int(),
+  startedAt: z.iso.datetime(),
+  durationSec: z.int(),
+  resolution: z.enum(RESOLUTIONS),
+  watermarked: z.boolean(),
+  /** Null when the file did not reach the gallery. The camera tries to recover it at the next launch. */
+  galleryUri: z.string().nullable(),
+  endReason: recordingEndReasonSchema,
+});
+export type Recording = z.infer<typeof recordingSchema>;
+
+export const RECORDING_PHASES = ['idle', 'starting', 'recording', 'saving'] as const;
+export type RecordingPhase = (typeof RECORDING_PHASES)[number];
+
+export const COUNTDOWN_ACTIONS = ['record', 'photo'] as const;
+export type CountdownAction = (typeof COUNTDOWN_ACTIONS)[number];
+
+export const THERMAL_LEVELS = [0, 1, 2, 3] as const;
+export type ThermalLevel = (typeof THERMAL_LEVELS)[number];
+
+export const cameraStatusSchema = z.object({
+  batteryPercent: z.number().nullable(),
+  isCharging: z.boolean(),
+  /** Until the battery stops a recording, at the measured drain. Null while unknown or not draining. */
+  batteryRemainingSec: z.number().nullable(),
+  thermalLevel: z.literal(THERMAL_LEVELS),
+  /** Null on the monitor when an iPhone's owner declined to share it. */
+  storageFreeMb: z.number().nullable(),
+});
+export type CameraStatus = z.infer<typeof cameraStatusSchema>;
