@@ -4,7 +4,7 @@ import { StyleSheet, Text } from 'react-native';
 
 import { EditorInput, type EditorInputProps } from '@/components/scripts/EditorInput';
 import { useColors } from '@/hooks/useColors';
-import type { WordLimit } from '@/services/scripts/wordCount';
+import type { WordLimit } from '@/services/scriptText/wordCount';
 import { fontFamilies, liveColors, spacing } from '@/styles/designTokens';
 
 interface BodyInputProps extends Pick<EditorInputProps, 'ref' | 'onFocus'> {

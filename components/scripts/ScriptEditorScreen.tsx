@@ -24,7 +24,7 @@ import { useLayoutDirection } from '@/hooks/useLayoutDirection';
 import { getTierLimits } from '@/services/billing/proFeatures';
 import { createScriptDocument } from '@/services/scripts/scriptTransfer';
 import { getTextDirection } from '@/services/scripts/textDirection';
-import { findWordLimit } from '@/services/scripts/wordCount';
+import { findWordLimit } from '@/services/scriptText/wordCount';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, radius, spacing, typography } from '@/styles/designTokens';
 import { getFontStyle } from '@/styles/getFontStyle';
 

@@ -1,7 +1,7 @@
 import { useWordCount } from '@/hooks/scripts/useWordCount';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePrefsStore } from '@/hooks/useStores';
-import { getReadingTimeMs } from '@/services/scripts/wordCount';
+import { getReadingTimeMs } from '@/services/scriptText/wordCount';
 
 interface ScriptStats {
   wordCount: number;

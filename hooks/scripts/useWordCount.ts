@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { useRuntime } from '@/hooks/useRuntime';
-import { countWords } from '@/services/scripts/wordCount';
+import { countWords } from '@/services/scriptText/wordCount';
 
 const RECOUNT_DELAY_MS = 120;
 

@@ -3,7 +3,7 @@ import { findLineIndexAtOffset, getLineOffset, type LineLayout } from '@/service
 import type { PrompterScript } from '@/services/prompter/prompterScript';
 import { isAtScriptEnd, type PrompterState } from '@/services/prompter/prompterStore';
 import { getLinePosition, type Timeline } from '@/services/prompter/timeline';
-import { getReadingTimeMs } from '@/services/scripts/wordCount';
+import { getReadingTimeMs } from '@/services/scriptText/wordCount';
 import type { CancelTimer } from '@/services/time/Clock';
 
 const LEAD_IN_SEC = 2;

@@ -1,6 +1,6 @@
 import { getTierLimits } from '@/services/billing/proFeatures';
 import type { Script } from '@/services/scripts/Script';
-import { countWords, findWordLimit } from '@/services/scripts/wordCount';
+import { countWords, findWordLimit } from '@/services/scriptText/wordCount';
 
 /** The part of a script that the teleprompter shows. */
 export interface PrompterScript {

@@ -1,4 +1,4 @@
-import { tokenizeText } from '@/services/scripts/wordCount';
+import { tokenizeText } from '@/services/scriptText/wordCount';
 
 const DERIVED_TITLE_LENGTH = 40;
 

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
-import { countWords, findWordLimit, getReadingTimeMs, tokenizeText } from '@/services/scripts/wordCount';
+import { countWords, findWordLimit, getReadingTimeMs, tokenizeText } from '@/services/scriptText/wordCount';
 
 const mixedText = fc.string({
-  unit: fc.constantFrom(...'ab7 \n.—語の𠮷カーｶﾞกน้ำ\u0301\u3099\uFE0F😀ب'),
+  unit: fc.constantFrom(...'ab7 \n.—語の𠮷カーｶﾞกน้ำ\u0301\u3099\uFE0F😀بກຳក្မ[]#'),
   maxLength: 60,
 });
 
@@ -51,6 +51,12 @@ describe('countWords', () => {
     ['Han characters between punctuation', '語，'.repeat(17), 10],
     ['40 Thai characters', 'กา'.repeat(20), 10],
     ['katakana with long vowel signs', 'コーヒー'.repeat(10), 10],
+    ['40 Lao characters', 'ກາ'.repeat(20), 10],
+    ['40 Khmer characters', 'ខ្ញុំ'.repeat(8), 10],
+    ['40 Burmese characters', 'မြန်'.repeat(10), 10],
+    ['no heading or cue', '# Key light\nPut it here. [B-roll: lamp]', 3],
+    ['emphasis inside a word', 'un**believ**able', 1],
+    ['the words of unclosed marks', '#one [two **three', 3],
     ['one katakana character', 'カ', 1],
     ['a Latin name between Han characters', `${'語'.repeat(17)}iPhone${'語'.repeat(17)}`, 21],
   ])('counts %s', (_description, text, expectedCount) => {
@@ -69,6 +75,18 @@ describe('findWordLimit', () => {
 
   test('skips punctuation that stands alone', () => {
     expect(getLimitWord('one — two, — three', 2)).toBe('two,');
+  });
+
+  test('does not count a cue toward the spoken words', () => {
+    expect(getLimitWord('one [wave twice] two three', 2)).toBe('two');
+  });
+
+  test.each([
+    ['one cue', `[${'word '.repeat(49)}last more]`],
+    ['one heading', `# ${'word '.repeat(49)}last more`],
+    ['headings and cues together', `${'# word\n[word]\n'.repeat(24)}[word last] speech [more]`],
+  ])('stops after 50 words of %s', (_description, body) => {
+    expect(getLimitWord(body, 150)).toBe('last');
   });
 
   test('ends word 150 after 255 Han characters', () => {

@@ -1,0 +1,83 @@
+import { str as calculateCrc32 } from 'crc-32';
+
+import { getSpokenText, type ParsedScript } from '@/services/scriptText/parseScript';
+
+const FIELD_SEPARATOR = '.';
+
+function hashText(text: string): string {
+  return (calculateCrc32(text) >>> 0).toString(36);
+}
+
+/** For each index, a hash of the entries before it, back to the nearest one that satisfies `isBoundary`. */
+function hashPrecedingEntries(wordHashes: string[], isBoundary: (wordHash: string) => boolean): string[] {
+  let runningHash = '';
+  return wordHashes.map((wordHash) => {
+    const precedingHash = runningHash;
+    runningHash = isBoundary(wordHash) ? wordHash : hashText(runningHash + wordHash);
+    return precedingHash;
+  });
+}
+
+/**
+ * Identifies sentences across edits. An anchor is a string to store: a hash of the sentence's words, and hashes of its
+ * context that tell repeated sentences apart. An edit changes the context, so resolve anchors with `findSentenceIndex`
+ * and never compare them. Case, punctuation, cues and emphasis are no part of the words.
+ */
+export class SentenceAnchors {
+  private readonly wordHashes: string[];
+  private readonly indicesByWordHash = new Map<string, number[]>();
+  /** One list for each kind of context, indexed by sentence. */
+  private readonly contextHashes: string[][];
+
+  constructor(script: ParsedScript) {
+    this.wordHashes = script.sentences.map((sentence) => {
+      const words = getSpokenText(script, sentence).replace(/[\p{P}\s]+/gu, ' ');
+      return hashText(words.trim().toLowerCase());
+    });
+    this.wordHashes.forEach((wordHash, index) => {
+      const indices = this.getIndices(wordHash);
+      indices.push(index);
+      this.indicesByWordHash.set(wordHash, indices);
+    });
+    // On each side: the sentences up to the nearest unique one, and all sentences.
+    const isUnique = (wordHash: string): boolean => this.getIndices(wordHash).length === 1;
+    this.contextHashes = [isUnique, () => false].flatMap((isBoundary) => [
+      hashPrecedingEntries(this.wordHashes, isBoundary),
+      hashPrecedingEntries([...this.wordHashes].reverse(), isBoundary).reverse(),
+    ]);
+  }
+
+  createAnchor(sentenceIndex: number): string {
+    return [this.wordHashes[sentenceIndex], ...this.getContext(sentenceIndex)].join(FIELD_SEPARATOR);
+  }
+
+  /** `anchor` may come from any earlier version of the script. Null when its sentence was reworded or deleted. */
+  findSentenceIndex(anchor: string): number | null {
+    const [wordHash, ...context] = anchor.split(FIELD_SEPARATOR);
+    const indices = this.getIndices(wordHash);
+    // A sentence that was repeated must match some context, or deleting it would select one of its copies.
+    let bestIndex = context[0] === formatOccurrence(0, 1) ? (indices[0] ?? null) : null;
+    let bestMatchCount = 0;
+    for (const index of indices) {
+      const matchCount = this.getContext(index).filter((field, fieldIndex) => field === context[fieldIndex]).length;
+      if (matchCount <= bestMatchCount) continue;
+      bestIndex = index;
+      bestMatchCount = matchCount;
+    }
+    return bestIndex;
+  }
+
+  private getIndices(wordHash: string): number[] {
+    return this.indicesByWordHash.get(wordHash) ?? [];
+  }
+
+  private getContext(sentenceIndex: number): string[] {
+    const indices = this.getIndices(this.wordHashes[sentenceIndex]);
+    const occurrence = formatOccurrence(indices.indexOf(sentenceIndex), indices.length);
+    return [occurrence, ...this.contextHashes.map((hashes) => hashes[sentenceIndex])];
+  }
+}
+
+function formatOccurrence(occurrenceIndex: number, occurrenceCount: number): string {
+  return `${occurrenceIndex}/${occurrenceCount}`;
+}
