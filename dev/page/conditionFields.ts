@@ -7,9 +7,10 @@ export type ConditionField<Conditions> = {
 }[keyof Conditions];
 
 export const LINK_FIELDS: ConditionField<LinkConditions>[] = [
-  { name: 'radio', label: 'Wireless link', values: ['up', 'dropped', 'refused', 'cameraBusy'] },
+  { name: 'radio', label: 'Wireless link', values: ['up', 'dropped', 'udpBlocked', 'refused', 'cameraBusy'] },
   { name: 'delayMs', label: 'Delay', values: [2, 20, 100, 300, 800], unit: 'ms' },
   { name: 'bandwidthMbps', label: 'Bandwidth', values: [100, 20, 1.5, 0.5, 0.2], unit: 'Mbit/s' },
+  { name: 'lossPercent', label: 'Packet loss', values: [0, 1, 5, 20], unit: '%' },
   { name: 'isCableConnected', label: 'USB cable' },
   { name: 'maxFps', label: 'Frame limit', values: [60, 30, 15, 5], unit: 'fps' },
 ];

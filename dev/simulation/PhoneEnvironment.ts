@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { FakeNetwork } from '@/dev/network/FakeNetwork';
 import type { Fault, LinkConditions, PhoneConditions } from '@/dev/simulation/conditions';
 import type { PhoneId, SimulatedPhone, Simulation } from '@/dev/simulation/Simulation';
 import type { Subscribe, Unsubscribe } from '@/services/events/EventChannel';
@@ -12,13 +13,15 @@ export class PhoneEnvironment {
   readonly phone: SimulatedPhone;
   readonly otherPhone: SimulatedPhone;
   readonly clock: Clock;
+  readonly network: FakeNetwork;
   private readonly stores: StoreApi<object>[];
 
   constructor(
     private readonly simulation: Simulation,
     phoneId: PhoneId,
   ) {
-    const { clock, link, phones } = simulation;
+    const { clock, link, network, phones } = simulation;
+    this.network = network;
     this.phone = phones[phoneId];
     this.otherPhone = phones[phoneId === 'left' ? 'right' : 'left'];
     this.stores = [link, ...Object.values(phones).flatMap((phone) => [phone.conditions, phone.appProcess])];

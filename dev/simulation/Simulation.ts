@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Packet } from '@/dev/network/PacketChannel';
+import { FakeNetwork } from '@/dev/network/FakeNetwork';
 import {
   DEFAULT_LINK_CONDITIONS,
   DEFAULT_PHONE_CONDITIONS,
@@ -11,7 +11,6 @@ import { Gallery } from '@/dev/simulation/Gallery';
 import { SimulationClock } from '@/dev/simulation/SimulationClock';
 import type { AppRuntime } from '@/services/createAppRuntime';
 import { EventChannel } from '@/services/events/EventChannel';
-import type { WifiCredentials } from '@/services/platform/DirectWifi';
 
 /** Each is also the `name` of the phone's iframe. */
 export const PHONE_IDS = ['left', 'right'] as const;
@@ -22,10 +21,6 @@ export interface AppProcessState {
   runtime: AppRuntime | null;
   isDimmed: boolean;
   isRotationAllowed: boolean;
-  isUsbPortOpen: boolean;
-  advertisedService: { deviceId: string; port: number } | null;
-  hostedGroup: WifiCredentials | null;
-  joinedSsid: string | null;
 }
 
 export interface SimulatedPhone {
@@ -33,7 +28,6 @@ export interface SimulatedPhone {
   conditions: StoreApi<PhoneConditions>;
   appProcess: StoreApi<AppProcessState>;
   gallery: Gallery;
-  incomingPackets: EventChannel<Packet>;
   backPresses: EventChannel;
   /** Plays the webcam or the video file that `pictureSource` selects. */
   sourceVideo: HTMLVideoElement;
@@ -43,6 +37,7 @@ export interface SimulatedPhone {
 export interface Simulation {
   clock: SimulationClock;
   link: StoreApi<LinkConditions>;
+  network: FakeNetwork;
   phones: Record<PhoneId, SimulatedPhone>;
 }
 
@@ -69,22 +64,19 @@ function createPhone(id: PhoneId): SimulatedPhone {
       runtime: null,
       isDimmed: false,
       isRotationAllowed: false,
-      isUsbPortOpen: false,
-      advertisedService: null,
-      hostedGroup: null,
-      joinedSsid: null,
     })),
     gallery: new Gallery(),
-    incomingPackets: new EventChannel(),
     backPresses: new EventChannel(),
     sourceVideo: Object.assign(document.createElement('video'), { muted: true, loop: true }),
   };
 }
 
 export function createSimulation(): Simulation {
+  const clock = new SimulationClock();
   return {
-    clock: new SimulationClock(),
+    clock,
     link: createConditionsStore('link', DEFAULT_LINK_CONDITIONS),
+    network: new FakeNetwork(clock),
     phones: { left: createPhone('left'), right: createPhone('right') },
   };
 }

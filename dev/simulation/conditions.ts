@@ -55,11 +55,12 @@ export type Fault = (typeof FAULTS)[number];
 
 /** What lies between the two phones. */
 export interface LinkConditions {
-  /** Applies to Wi-Fi and direct Wi-Fi. `cameraBusy` answers as a camera that has another monitor. */
-  radio: 'up' | 'dropped' | 'refused' | 'cameraBusy';
+  /** `dropped` spares the cable. `cameraBusy` answers as a camera that has another monitor. */
+  radio: 'up' | 'dropped' | 'udpBlocked' | 'refused' | 'cameraBusy';
   /** One way. */
   delayMs: number;
   bandwidthMbps: number;
+  lossPercent: number;
   isCableConnected: boolean;
   /** Caps the frames that the camera draws, to spare a slow computer. */
   maxFps: number;
@@ -95,6 +96,7 @@ export const DEFAULT_LINK_CONDITIONS: LinkConditions = {
   radio: 'up',
   delayMs: 2,
   bandwidthMbps: 100,
+  lossPercent: 0,
   isCableConnected: false,
   maxFps: navigator.hardwareConcurrency > 4 ? 30 : 15,
 };

@@ -1,8 +1,8 @@
 import type { ViewStyle } from 'react-native';
 
-import { BrowserStyledTextInput } from '@/dev/BrowserStyledTextInput';
 import { createBackHandler } from '@/dev/device/createBackHandler';
 import { createDeviceStandIns } from '@/dev/device/createDeviceStandIns';
+import { createNetworkStandIns } from '@/dev/device/createNetworkStandIns';
 import { createPreviewBilling } from '@/dev/device/createPreviewBilling';
 import { createQrScanner } from '@/dev/media/createQrScanner';
 import { createVideoView } from '@/dev/media/createVideoView';
@@ -10,8 +10,8 @@ import { PreviewCamera } from '@/dev/media/PreviewCamera';
 import { PreviewScreenCapture } from '@/dev/media/PreviewScreenCapture';
 import { PreviewVideoDecoder } from '@/dev/media/PreviewVideoDecoder';
 import { Scene } from '@/dev/media/Scene';
-import { createNetworkStandIns } from '@/dev/network/createNetworkStandIns';
 import { nobleCipher } from '@/dev/network/nobleCipher';
+import { BrowserStyledTextInput } from '@/dev/preview/BrowserStyledTextInput';
 import type { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
 import type { AppPlatform } from '@/platform/AppPlatform';
 

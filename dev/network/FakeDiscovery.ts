@@ -1,4 +1,4 @@
-import { EventChannel } from '@/services/events/EventChannel';
+import { EventChannel, type Unsubscribe } from '@/services/events/EventChannel';
 import type { DiscoveredPeer, PeerDiscovery } from '@/services/platform/PeerDiscovery';
 import { PlatformError } from '@/services/platform/PlatformError';
 
@@ -12,27 +12,27 @@ export class FakeDiscovery implements PeerDiscovery {
     private readonly onServiceChange: () => void,
   ) {}
 
-  get isBrowsing() {
+  get isBrowsing(): boolean {
     return this.peersChange.listenerCount > 0;
   }
 
-  async startAdvertising(deviceId: string, port: number) {
+  async startAdvertising(deviceId: string, port: number): Promise<void> {
     if (this.failsAdvertising) throw new PlatformError('ERR_DISCOVERY_FAILED', 'failsAdvertising is true');
     this.advertisedService = { deviceId, port };
     this.onServiceChange();
   }
 
-  stopAdvertising() {
+  stopAdvertising(): void {
     this.advertisedService = null;
     this.onServiceChange();
   }
 
-  watchPeers(listener: (peers: DiscoveredPeer[]) => void) {
+  watchPeers(listener: (peers: DiscoveredPeer[]) => void): Unsubscribe {
     listener(this.findPeers());
     return this.peersChange.subscribe(listener);
   }
 
-  emitPeers() {
+  emitPeers(): void {
     if (this.isBrowsing) this.peersChange.emit(this.findPeers());
   }
 }

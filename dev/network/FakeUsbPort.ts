@@ -1,9 +1,9 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 
+import type { FakeTransmitter } from '@/dev/network/FakeTransmitter';
 import { EventChannel } from '@/services/events/EventChannel';
 import { PlatformError } from '@/services/platform/PlatformError';
 import type { UsbPort } from '@/services/platform/UsbPort';
-import type { FakeTransmitter } from '@/test/network/FakeTransmitter';
 
 const MAX_TRANSFER_BYTES = 16_383;
 const PACKET_BYTES = 512;
@@ -26,22 +26,22 @@ export class FakeUsbPort implements UsbPort {
     private readonly transmitter: FakeTransmitter,
   ) {}
 
-  open() {
+  open(): void {
     if (this.isOpen || !this.isSupported) return;
     this.isOpen = true;
     this.openCount += 1;
     if (this.peer) this.attachChange.emit(true);
   }
 
-  close() {
+  close(): void {
     this.isOpen = false;
   }
 
-  isAttached() {
+  isAttached(): boolean {
     return this.isOpen && this.peer !== null;
   }
 
-  async write(transfer: Uint8Array) {
+  async write(transfer: Uint8Array): Promise<void> {
     const { peer } = this;
     if (!peer || !this.isOpen) throw new PlatformError('ERR_USB_DETACHED', 'the port is not attached');
     if (transfer.length > MAX_TRANSFER_BYTES) throw new RangeError(`transfer length ${transfer.length} is too large`);
@@ -55,9 +55,7 @@ export class FakeUsbPort implements UsbPort {
       this.writeRejections.add(reject);
       this.transmitter.enqueue(this, {
         bytes,
-        deliverSegment: (segment) => {
-          if (peer.isAttached()) peer.data.emit(segment);
-        },
+        deliverSegment: (segment) => peer.receiveBytes(segment),
         onSent: () => {
           this.writeRejections.delete(reject);
           resolve();
@@ -67,13 +65,13 @@ export class FakeUsbPort implements UsbPort {
   }
 
   /** The pipe outlives the peer's app, so this end gets no event when that app restarts. */
-  replacePeer(killedPort: FakeUsbPort, relaunchedPort: FakeUsbPort) {
+  replacePeer(killedPort: FakeUsbPort, relaunchedPort: FakeUsbPort): void {
     if (this.peer !== killedPort) return;
     this.peer = relaunchedPort;
     relaunchedPort.setPeer(this);
   }
 
-  setPeer(peer: FakeUsbPort | null) {
+  setPeer(peer: FakeUsbPort | null): void {
     if (peer === this.peer) return;
     this.peer = peer;
     this.stalledBytes = null;
@@ -81,5 +79,10 @@ export class FakeUsbPort implements UsbPort {
     for (const reject of this.writeRejections) reject(new PlatformError('ERR_USB_DETACHED', 'the cable was removed'));
     this.writeRejections.clear();
     if (this.isOpen) this.attachChange.emit(peer !== null);
+  }
+
+  /** Copies `bytes` into this phone's realm, as `FakeStream` does. */
+  private receiveBytes(bytes: Uint8Array): void {
+    if (this.isAttached()) this.data.emit(new Uint8Array(bytes));
   }
 }

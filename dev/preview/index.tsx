@@ -1,10 +1,10 @@
-import '@/dev/phoneDocument.css';
+import '@/dev/preview/phoneDocument.css';
 
 import { registerRootComponent } from 'expo';
 
 import { App } from '@/components/App';
-import { createPreviewPlatform } from '@/dev/createPreviewPlatform';
 import { PreviewPage } from '@/dev/page/PreviewPage';
+import { createPreviewPlatform } from '@/dev/preview/createPreviewPlatform';
 import { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
 import { getScreenMetrics } from '@/dev/simulation/screenMetrics';
 import { createSimulation, PHONE_IDS, type PhoneId } from '@/dev/simulation/Simulation';

@@ -1,15 +1,16 @@
+import { FakeDirectWifi, GROUP_OWNER_ADDRESS } from '@/dev/network/FakeDirectWifi';
+import { FakeDiscovery } from '@/dev/network/FakeDiscovery';
+import { FakeLink, type Route } from '@/dev/network/FakeLink';
+import type { FakeNetwork } from '@/dev/network/FakeNetwork';
+import { CABLE_NETWORK_NAME } from '@/dev/network/FakeStream';
+import { FakeTransmitter } from '@/dev/network/FakeTransmitter';
+import { FakeUsbPort } from '@/dev/network/FakeUsbPort';
 import { EventChannel } from '@/services/events/EventChannel';
 import type { Endpoint } from '@/services/platform/Link';
 import type { LocalAddress, LocalNetwork } from '@/services/platform/LocalNetwork';
 import type { DiscoveredPeer } from '@/services/platform/PeerDiscovery';
 import type { PhonePlatform } from '@/services/protocol/deviceIdentity';
 import type { Transport } from '@/services/protocol/transports';
-import { FakeLink, type Route } from '@/test/FakeLink';
-import { FakeDirectWifi, GROUP_OWNER_ADDRESS } from '@/test/network/FakeDirectWifi';
-import { FakeDiscovery } from '@/test/network/FakeDiscovery';
-import type { FakeNetwork } from '@/test/network/FakeNetwork';
-import { FakeTransmitter } from '@/test/network/FakeTransmitter';
-import { FakeUsbPort } from '@/test/network/FakeUsbPort';
 
 /** Phones reach each other through interfaces with the same `networkName`. */
 interface NetworkInterface {
@@ -60,14 +61,14 @@ export class FakeNetworkPhone {
   }
 
   /** Disabling fails this phone's Wi-Fi streams at once. Their peers are not told. */
-  readonly setWifiEnabled = (isEnabled: boolean) => {
+  readonly setWifiEnabled = (isEnabled: boolean): void => {
     this.isWifiEnabled = isEnabled;
     if (!isEnabled) this.directWifi.hostedGroup = this.directWifi.joinedGroup = null;
     this.emitChange();
   };
 
   /** Null leaves the shared network with the Wi-Fi switch still on. */
-  readonly setWifiAddress = (address: string | null) => {
+  readonly setWifiAddress = (address: string | null): void => {
     this.wifiAddress = null;
     this.network.applyTopology();
     this.wifiAddress = address;
@@ -75,18 +76,18 @@ export class FakeNetworkPhone {
   };
 
   /** As on a phone, the host gets no change event. */
-  readonly setHotspotRole = (role: 'host' | 'client' | null) => {
+  readonly setHotspotRole = (role: 'host' | 'client' | null): void => {
     this.hotspotRole = role;
     if (role === 'client') this.emitChange();
     else this.network.applyTopology();
   };
 
-  emitChange() {
+  emitChange(): void {
     this.network.applyTopology();
     this.change.emit();
   }
 
-  failUnroutableStreams() {
+  failUnroutableStreams(): void {
     const networkNames = this.getInterfaces().map(({ networkName }) => networkName);
     const streams = this.link.getOpenStreams().filter(({ networkName }) => !networkNames.includes(networkName));
     for (const stream of streams) stream.peer.isReachable = false;
@@ -104,7 +105,7 @@ export class FakeNetworkPhone {
       address: string | null,
     ) => interfaces.push({ networkName, transport, kind, address });
 
-    if (this.hasWiredInterface) addInterface('cable', 'usb', 'wired', `169.254.7.${this.hostNumber}`);
+    if (this.hasWiredInterface) addInterface(CABLE_NETWORK_NAME, 'usb', 'wired', `169.254.7.${this.hostNumber}`);
     if (this.hotspotRole === 'host') addInterface('hotspot', 'wifi', 'hotspot', '172.20.10.1');
     if (!this.isWifiEnabled) return interfaces;
 
@@ -117,12 +118,13 @@ export class FakeNetworkPhone {
   }
 
   /** The interfaces of other phones that this phone's packets reach. */
-  private findNeighbors() {
+  private findNeighbors(): (NetworkInterface & { phone: FakeNetworkPhone })[] {
     const networkNames = this.getInterfaces().map(({ networkName }) => networkName);
     return this.network.phones
       .filter((phone) => phone !== this)
       .flatMap((phone) => phone.getInterfaces().map((networkInterface) => ({ ...networkInterface, phone })))
       .filter(({ networkName }) => networkNames.includes(networkName))
+      .filter(({ networkName }) => networkName === CABLE_NETWORK_NAME || !this.network.radio.isDown)
       .filter(({ networkName }) => networkName !== 'router' || !this.network.isolatesClients)
       .filter(({ networkName, phone }) => networkName !== 'peerToPeer' || phone.link.listener?.includesPeerToPeer);
   }

@@ -1,8 +1,10 @@
-import { EventChannel } from '@/services/events/EventChannel';
+import { FakeRadio } from '@/dev/network/FakeRadio';
+import type { FakeStream } from '@/dev/network/FakeStream';
+import type { LinkConditions } from '@/dev/network/FakeTransmitter';
+import type { EventChannel } from '@/services/events/EventChannel';
 import type { ByteStream } from '@/services/platform/Link';
 import type { StreamName } from '@/services/protocol/transports';
 import type { Clock } from '@/services/time/Clock';
-import type { FakeTransmitter, LinkConditions } from '@/test/network/FakeTransmitter';
 
 export interface WireWrite {
   streamName: StreamName;
@@ -15,34 +17,44 @@ export interface WireWrite {
 export class FakeMedium implements LinkConditions {
   delayMs = 0;
   bitsPerSecond = Infinity;
+  /** A datagram is dropped when its phone already has this much queued, in streams and datagrams together. */
+  maxQueueBytes = 256_000;
+  blocksDatagrams = false;
   refusesConnections = false;
+  /** Takes each new stream in place of the listener. */
+  interceptStream: ((stream: ByteStream) => void) | null = null;
+  /** Replaces each datagram with any number of datagrams before it is sent. */
+  transformDatagram: ((datagram: WireWrite) => Uint8Array[]) | null = null;
   /** Replaces the bytes of each write before they are sent. */
   transformWrite: ((write: WireWrite) => Uint8Array) | null = null;
+  readonly radio: FakeRadio;
   readonly openStreams = new Set<FakeStream>();
   private capturedWrites: WireWrite[] | null = null;
   private bytesUntilDrop = Infinity;
 
-  constructor(readonly clock: Clock) {}
+  constructor(readonly clock: Clock) {
+    this.radio = new FakeRadio(clock);
+  }
 
   /** Counts stream ends, so a live link has four. */
-  get openStreamCount() {
+  get openStreamCount(): number {
     return this.openStreams.size;
   }
 
   /** Resets every open stream. Both ends see the close, and bytes in flight are lost. */
-  dropStreams() {
+  dropStreams(): void {
     const streams = [...this.openStreams];
     this.makeStreamsHalfOpen();
     for (const stream of streams) stream.fail();
   }
 
   /** Calls `dropStreams` once, after `byteCount` more bytes have arrived in either direction. */
-  dropAfterBytes(byteCount: number) {
+  dropAfterBytes(byteCount: number): void {
     this.bytesUntilDrop = byteCount;
   }
 
   /** Every open stream stops delivering, and neither end is told. New streams work. */
-  makeStreamsHalfOpen() {
+  makeStreamsHalfOpen(): void {
     for (const stream of this.openStreams) stream.isReachable = false;
   }
 
@@ -57,7 +69,12 @@ export class FakeMedium implements LinkConditions {
     return bytes;
   }
 
-  deliverSegment(segment: Uint8Array, data: EventChannel<Uint8Array>) {
+  prepareDatagram(datagram: WireWrite): Uint8Array[] {
+    if (this.blocksDatagrams) return [];
+    return this.transformDatagram?.(datagram) ?? [datagram.bytes];
+  }
+
+  deliverSegment(segment: Uint8Array, data: EventChannel<Uint8Array>): void {
     if (segment.length < this.bytesUntilDrop) {
       this.bytesUntilDrop -= segment.length;
       data.emit(segment);
@@ -67,55 +84,5 @@ export class FakeMedium implements LinkConditions {
     this.bytesUntilDrop = Infinity;
     if (lastBytes.length > 0) data.emit(lastBytes);
     this.dropStreams();
-  }
-}
-
-/** One end of an in-memory TCP connection. */
-export class FakeStream implements ByteStream {
-  peer!: FakeStream;
-  isReachable = true;
-  private readonly data = new EventChannel<Uint8Array>();
-  private readonly closed = new EventChannel();
-  readonly onData = this.data.subscribe;
-  readonly onClose = this.closed.subscribe;
-
-  constructor(
-    private readonly medium: FakeMedium,
-    readonly transmitter: FakeTransmitter,
-    readonly networkName: string,
-    readonly origin: Omit<WireWrite, 'bytes'>,
-  ) {
-    medium.openStreams.add(this);
-  }
-
-  write(bytes: Uint8Array) {
-    if (!this.medium.openStreams.has(this)) return;
-    this.transmitter.enqueue(this, {
-      bytes: this.medium.prepareWrite({ ...this.origin, bytes }),
-      deliverSegment: (segment) => {
-        if (this.peer.canReceive()) this.medium.deliverSegment(segment, this.peer.data);
-      },
-    });
-  }
-
-  close() {
-    if (!this.medium.openStreams.delete(this)) return;
-    if (!this.peer.canReceive()) return this.transmitter.discardFlow(this);
-    this.transmitter.enqueue(this, {
-      bytes: new Uint8Array(),
-      deliverSegment: () => {
-        if (this.peer.canReceive()) this.peer.fail();
-      },
-    });
-  }
-
-  /** Closes this end as the operating system would, without telling the peer. */
-  fail() {
-    this.transmitter.discardFlow(this);
-    if (this.medium.openStreams.delete(this)) this.closed.emit();
-  }
-
-  private canReceive() {
-    return this.isReachable && this.medium.openStreams.has(this);
   }
 }

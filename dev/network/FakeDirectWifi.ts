@@ -1,6 +1,7 @@
+import type { FakeNetwork } from '@/dev/network/FakeNetwork';
+import { CleanupList } from '@/services/events/CleanupList';
 import type { DirectWifi, WifiCredentials } from '@/services/platform/DirectWifi';
 import { PlatformError } from '@/services/platform/PlatformError';
-import type { FakeNetwork } from '@/test/network/FakeNetwork';
 
 export const GROUP_OWNER_ADDRESS = '192.168.49.1';
 
@@ -12,6 +13,8 @@ export class FakeDirectWifi implements DirectWifi {
   joinRequestCount = 0;
   hostedGroup: WifiCredentials | null = null;
   joinedGroup: WifiCredentials | null = null;
+  private isHanging = false;
+  private readonly hungCalls = new CleanupList();
   private cancelJoin: (() => void) | null = null;
 
   constructor(
@@ -20,24 +23,33 @@ export class FakeDirectWifi implements DirectWifi {
     private readonly isWifiEnabled: () => boolean,
   ) {}
 
-  async startGroup(credentials: WifiCredentials) {
+  /** While true, `startGroup` and `joinGroup` stay pending. */
+  setHanging(isHanging: boolean): void {
+    this.isHanging = isHanging;
+    if (!isHanging) this.hungCalls.runAll();
+  }
+
+  async startGroup(credentials: WifiCredentials): Promise<string> {
     if (!this.isWifiEnabled()) throw new PlatformError('ERR_WIFI_OFF', 'Wi-Fi is disabled');
+    if (this.isHanging) await new Promise<void>((resolve) => this.hungCalls.add(resolve));
     if (this.failsGroup) throw new PlatformError('ERR_GROUP_FAILED', 'failsGroup is true');
     this.hostedGroup = { ...credentials };
     this.network.applyTopology();
     return GROUP_OWNER_ADDRESS;
   }
 
-  async stopGroup() {
+  async stopGroup(): Promise<void> {
     this.hostedGroup = null;
     this.network.applyTopology();
   }
 
-  async joinGroup({ ssid, passphrase }: WifiCredentials) {
+  async joinGroup({ ssid, passphrase }: WifiCredentials): Promise<void> {
     this.joinRequestCount += 1;
     if (!this.isWifiEnabled()) throw new PlatformError('ERR_WIFI_OFF', 'Wi-Fi is disabled');
     await new Promise<void>((resolve, reject) => {
-      const cancelTimer = this.network.clock.startTimeout(this.joinDelayMs, resolve);
+      const cancelTimer = this.network.clock.startTimeout(this.joinDelayMs, () =>
+        this.isHanging ? this.hungCalls.add(resolve) : resolve(),
+      );
       this.cancelJoin = () => {
         cancelTimer();
         reject(new PlatformError('ERR_JOIN_FAILED', 'leaveGroup cancelled the request'));
@@ -51,7 +63,7 @@ export class FakeDirectWifi implements DirectWifi {
     this.network.applyTopology();
   }
 
-  async leaveGroup() {
+  async leaveGroup(): Promise<void> {
     this.cancelJoin?.();
     this.joinedGroup = null;
     this.network.applyTopology();
