@@ -5,6 +5,7 @@ import { useEffect, type ReactElement } from 'react';
 import { AppProviders } from '@/components/navigation/AppProviders';
 import { LoadFailedScreen } from '@/components/navigation/LoadFailedScreen';
 import { UnsavedPreferencesBanner } from '@/components/navigation/UnsavedPreferencesBanner';
+import { ReceivedScriptImport } from '@/components/scripts/ReceivedScriptImport';
 import { useAppLoading } from '@/hooks/useAppLoading';
 import type { AppPlatform } from '@/platform/AppPlatform';
 import type { AppRuntime } from '@/services/createAppRuntime';
@@ -24,6 +25,7 @@ export function App({ runtime }: { runtime: AppRuntime<AppPlatform> }): ReactEle
   return (
     <AppProviders runtime={runtime}>
       {status === 'failed' ? <LoadFailedScreen onRetry={retryLoading} /> : <ExpoRoot context={routes} />}
+      {status !== 'failed' && <ReceivedScriptImport />}
       <UnsavedPreferencesBanner />
     </AppProviders>
   );

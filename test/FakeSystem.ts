@@ -1,5 +1,5 @@
 import { EventChannel } from '@/services/events/EventChannel';
-import type { PickedDocument, TextDocument } from '@/services/platform/DocumentExchange';
+import type { ImportSource, PickedDocument, TextDocument } from '@/services/platform/DocumentExchange';
 import type { HapticEffect } from '@/services/platform/Haptics';
 import type { PermissionName, PermissionStatus } from '@/services/platform/Permissions';
 import type { SystemStatus } from '@/services/platform/SystemStatusProvider';
@@ -11,7 +11,9 @@ export class FakeSystem {
   /** A permission that is not listed is granted. */
   permissionStatuses: Partial<Record<PermissionName, PermissionStatus>> = {};
   languageTags = ['en-US'];
-  documentToPick: PickedDocument | null = null;
+  /** One document or several. Null cancels the picker. */
+  documentToPick: PickedDocument | PickedDocument[] | null = null;
+  clipboardText = '';
 
   isDimmed = false;
   isRotationAllowed = false;
@@ -23,6 +25,7 @@ export class FakeSystem {
 
   private readonly foregroundChanges = new EventChannel<boolean>();
   private readonly thermalChanges = new EventChannel<ThermalLevel>();
+  private readonly receivedSources = new EventChannel<() => ImportSource>();
   private readonly keyPresses = new EventChannel<string>();
 
   setStatus(changes: Partial<SystemStatus>) {
@@ -36,6 +39,11 @@ export class FakeSystem {
 
   pressKey(code: string) {
     this.keyPresses.emit(code);
+  }
+
+  /** Another app shares files or text with this one. */
+  receiveSource(source: ImportSource) {
+    this.receivedSources.emit(() => source);
   }
 
   createInterfaces() {
@@ -55,7 +63,9 @@ export class FakeSystem {
         },
       },
       documents: {
-        pickDocument: async () => this.documentToPick,
+        pickDocuments: async () => [this.documentToPick ?? []].flat(),
+        readClipboardText: async () => this.clipboardText,
+        onSourceReceived: this.receivedSources.subscribe,
         shareDocument: async (document: TextDocument) => {
           this.sharedDocuments.push(document);
         },

@@ -5,20 +5,22 @@ import { ActionSheet } from '@/components/ui/ActionSheet';
 import type { Action } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import type { ImportKind } from '@/hooks/scripts/useScriptImport';
+import type { ImportKind } from '@/services/scripts/ScriptImporter';
 
 interface ScriptsHeaderProps {
   hasScripts: boolean;
   onSearch(): void;
   onImport(kind: ImportKind): void;
+  onPaste(): void;
   onBackUp(): void;
 }
 
-export function ScriptsHeader({ hasScripts, onSearch, onImport, onBackUp }: ScriptsHeaderProps): ReactElement {
+export function ScriptsHeader({ hasScripts, onSearch, onImport, onPaste, onBackUp }: ScriptsHeaderProps): ReactElement {
   const { t } = useTranslation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const actions: Action[] = [
     { icon: 'file-open', label: t('scripts.importFile'), onPress: () => onImport('script') },
+    { icon: 'content-paste', label: t('scripts.paste'), onPress: onPaste },
     { icon: 'save-alt', label: t('scripts.backUp'), onPress: onBackUp, isDisabled: !hasScripts },
     { icon: 'settings-backup-restore', label: t('scripts.restore'), onPress: () => onImport('backup') },
   ];

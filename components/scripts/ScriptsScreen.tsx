@@ -10,7 +10,7 @@ import { ScriptMenu } from '@/components/scripts/ScriptMenu';
 import { ScriptSearchBar } from '@/components/scripts/ScriptSearchBar';
 import { ScriptsHeader } from '@/components/scripts/ScriptsHeader';
 import { StorageBanner } from '@/components/scripts/StorageBanner';
-import { TransferSnackbar, type TransferNotice } from '@/components/scripts/TransferSnackbar';
+import { getImportNotice, TransferSnackbar, type TransferNotice } from '@/components/scripts/TransferSnackbar';
 import type { Action } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FloatingButton } from '@/components/ui/FloatingButton';
@@ -23,9 +23,10 @@ import { useShareDocument } from '@/hooks/scripts/useShareDocument';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useScriptsStore } from '@/hooks/useStores';
 import type { Script } from '@/services/scripts/Script';
+import { createBackupDocument } from '@/services/scripts/scriptBackup';
 import type { ScriptDeletion } from '@/services/scripts/ScriptLibrary';
 import { ScriptSearch } from '@/services/scripts/ScriptSearch';
-import { createBackupDocument, createScriptDocument } from '@/services/scripts/scriptTransfer';
+import { createScriptDocument } from '@/services/scripts/scriptTransfer';
 import { spacing } from '@/styles/designTokens';
 
 export function ScriptsScreen(): ReactElement {
@@ -49,9 +50,10 @@ export function ScriptsScreen(): ReactElement {
   const [overlayHeight, setOverlayHeight] = useState(0);
 
   const shareDocument = useShareDocument(() => setNotice({ kind: 'shareFailed' }));
-  const { isImporting, refusal, startImport, dismissRefusal } = useScriptImport((result) => {
-    if (result.kind === 'script') router.navigate(`/script/${result.scriptId}`);
-    else setNotice({ kind: 'restored', addedCount: result.addedCount });
+  const { isImporting, failure, pickFiles, pasteText, dismissFailure } = useScriptImport((result) => {
+    const { scriptIds, refusals } = result;
+    if (scriptIds.length === 1 && refusals.length === 0) router.navigate(`/script/${scriptIds[0]}`);
+    setNotice(getImportNotice(result));
   });
 
   const newAction: Action = { icon: 'add', label: t('scripts.new'), onPress: () => router.navigate('/script/new') };
@@ -77,7 +79,8 @@ export function ScriptsScreen(): ReactElement {
       <ScriptsHeader
         hasScripts={scripts.length > 0}
         onSearch={() => setQuery('')}
-        onImport={startImport}
+        onImport={pickFiles}
+        onPaste={pasteText}
         onBackUp={() => shareDocument(createBackupDocument(scripts, platform.clock.getDate()))}
       />
     ) : (
@@ -91,7 +94,8 @@ export function ScriptsScreen(): ReactElement {
         title={t('scripts.empty.title')}
         message={t('scripts.empty.message')}
         primaryAction={newAction}
-        secondaryAction={{ icon: 'file-open', label: t('scripts.import'), onPress: () => startImport('script') }}
+        secondaryAction={{ icon: 'file-open', label: t('scripts.import'), onPress: () => pickFiles('script') }}
+        tertiaryAction={{ icon: 'content-paste', label: t('scripts.paste'), onPress: pasteText }}
         actionLayout="row"
       />
     ) : (
@@ -145,13 +149,7 @@ export function ScriptsScreen(): ReactElement {
         />
       )}
       {scriptToRename && <RenameScriptDialog script={scriptToRename} onClose={() => setScriptToRename(null)} />}
-      {refusal && (
-        <ImportRefusalDialog
-          refusal={refusal}
-          onChooseAnother={() => startImport(refusal.kind)}
-          onClose={dismissRefusal}
-        />
-      )}
+      {failure && <ImportRefusalDialog failure={failure} onClose={dismissFailure} />}
     </Screen>
   );
 }

@@ -15,6 +15,8 @@ interface EmptyStateProps {
   message: string;
   primaryAction?: Action;
   secondaryAction?: Action;
+  /** A text button below the other two. */
+  tertiaryAction?: Action;
   /** `stacked` suits a blocking state with one way forward, and `row` two ways to begin. */
   actionLayout?: 'stacked' | 'row';
   /** A smaller icon and gaps, for use inside a card. */
@@ -29,6 +31,7 @@ export function EmptyState({
   message,
   primaryAction,
   secondaryAction,
+  tertiaryAction,
   actionLayout = 'stacked',
   isCompact = false,
   style,
@@ -54,6 +57,7 @@ export function EmptyState({
           {secondaryAction && (
             <Button {...secondaryAction} variant={isRow ? 'outlined' : 'text'} style={isRow && styles.rowButton} />
           )}
+          {tertiaryAction && <Button {...tertiaryAction} variant="text" style={styles.tertiaryButton} />}
         </View>
       )}
     </View>
@@ -71,6 +75,7 @@ const styles = StyleSheet.create({
     maxWidth: 420,
     padding: spacing.sm,
   },
+  tertiaryButton: { width: '100%' },
   smallContainer: { gap: spacing.lg },
   texts: { alignSelf: 'stretch', gap: spacing.sm },
   actions: { alignSelf: 'stretch', gap: spacing.sm },

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { pickFile } from '@/dev/device/browserDocuments';
+import { pickFiles } from '@/dev/device/browserDocuments';
 import type { SimulatedPhone } from '@/dev/simulation/Simulation';
 
 async function playPictureSource({ conditions, sourceVideo }: SimulatedPhone): Promise<void> {
@@ -12,8 +12,8 @@ async function playPictureSource({ conditions, sourceVideo }: SimulatedPhone): P
   if (pictureSource === 'webcam') {
     sourceVideo.srcObject = await navigator.mediaDevices.getUserMedia({ video: { width: 1280, height: 720 } });
   } else {
-    const file = await pickFile('video/*');
-    if (file === null) throw new Error('No file was chosen');
+    const [file] = await pickFiles({ accept: 'video/*' });
+    if (!file) throw new Error('No file was chosen');
     sourceVideo.src = URL.createObjectURL(file);
   }
   await sourceVideo.play();

@@ -1,49 +1,61 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useRuntime } from '@/hooks/useRuntime';
-import type { PickedDocument } from '@/services/platform/DocumentExchange';
-import { ScriptFileError, type ScriptFileErrorReason } from '@/services/scripts/ScriptFileError';
-import { importDocument, restoreBackup, type ImportResult } from '@/services/scripts/scriptTransfer';
+import type { ImportSource } from '@/services/platform/DocumentExchange';
+import { ScriptImporter, type ImportKind, type ImportResult } from '@/services/scripts/ScriptImporter';
 
-export type ImportKind = ImportResult['kind'];
+type GetSource = () => ImportSource | Promise<ImportSource>;
 
-export interface ImportRefusal {
-  kind: ImportKind;
-  /** Undefined when the picker itself failed. */
-  fileName: string | undefined;
-  reason: ScriptFileErrorReason | 'unreadable';
+export interface ImportFailure {
+  /** Has at least one refusal. */
+  result: ImportResult;
+  /** Opens the picker again. Absent when the source was not the picker. */
+  pickAgain?(): void;
 }
 
 interface ScriptImport {
   isImporting: boolean;
-  refusal: ImportRefusal | null;
-  /** Opens the document picker. Never rejects. */
-  startImport(kind: ImportKind): Promise<void>;
-  dismissRefusal(): void;
+  failure: ImportFailure | null;
+  pickFiles(kind: ImportKind): void;
+  pasteText(): void;
+  importSource(getSource: GetSource): void;
+  dismissFailure(): void;
 }
 
-export function useScriptImport(onImported: (result: ImportResult) => void): ScriptImport {
+export function useScriptImport(onResult: (result: ImportResult) => void): ScriptImport {
   const { scriptLibrary, platform } = useRuntime();
+  const scriptImporter = new ScriptImporter(scriptLibrary, [], platform.logError);
   const [isImporting, setIsImporting] = useState(false);
-  const [refusal, setRefusal] = useState<ImportRefusal | null>(null);
+  const [failure, setFailure] = useState<ImportFailure | null>(null);
+  // State would still be stale for the second tap of a double tap.
+  const runningCount = useRef(0);
 
-  async function startImport(kind: ImportKind): Promise<void> {
-    if (isImporting) return;
-    setRefusal(null);
+  async function runImport(getSource: GetSource, kind: ImportKind, pickAgain?: () => void): Promise<void> {
+    runningCount.current++;
+    setFailure(null);
     // The picker resolves only after it has downloaded a file from cloud storage.
     setIsImporting(true);
-    const addDocument = kind === 'backup' ? restoreBackup : importDocument;
-    let document: PickedDocument | null = null;
-    try {
-      document = await platform.documents.pickDocument();
-      if (document !== null) onImported(await addDocument(scriptLibrary, document));
-    } catch (error) {
-      const reason = error instanceof ScriptFileError ? error.reason : 'unreadable';
-      if (reason === 'unreadable') platform.logError('documents.pickDocument', error);
-      setRefusal({ kind, fileName: document?.fileName, reason });
-    }
-    setIsImporting(false);
+    const result = await scriptImporter.importSource(getSource, kind);
+    runningCount.current--;
+    setIsImporting(runningCount.current > 0);
+    if (result.refusals.length > 0) setFailure({ result, pickAgain });
+    onResult(result);
   }
 
-  return { isImporting, refusal, startImport, dismissRefusal: () => setRefusal(null) };
+  function pickFiles(kind: ImportKind): void {
+    if (runningCount.current === 0) void runImport(platform.documents.pickDocuments, kind, () => pickFiles(kind));
+  }
+
+  function pasteText(): void {
+    if (runningCount.current === 0) void runImport(platform.documents.readClipboardText, 'script');
+  }
+
+  return {
+    isImporting,
+    failure,
+    pickFiles,
+    pasteText,
+    importSource: (getSource) => void runImport(getSource, 'script'),
+    dismissFailure: () => setFailure(null),
+  };
 }

@@ -1,8 +1,13 @@
+import type { Subscribe } from '@/services/events/EventChannel';
+
 export interface PickedDocument {
   fileName: string;
   /** Known before the file is read, so that a huge file is refused without loading it. */
   sizeBytes: number;
-  readBytes(): Promise<Uint8Array>;
+  /** Reads from the start of the file. */
+  readBytes(maxBytes: number): Promise<Uint8Array>;
+  /** Deletes the copy that the system made for the app, never the user's file. */
+  deleteCopy(): void;
 }
 
 export interface TextDocument {
@@ -11,9 +16,16 @@ export interface TextDocument {
   text: string;
 }
 
-/** The system's document picker and share sheet. */
+/** Files, or plain text. */
+export type ImportSource = PickedDocument[] | string;
+
+/** The system's document picker, clipboard and share sheet. */
 export interface DocumentExchange {
-  /** Resolves with null when the user cancels. */
-  pickDocument(): Promise<PickedDocument | null>;
+  /** Resolves with no documents when the user cancels. */
+  pickDocuments(): Promise<PickedDocument[]>;
+  /** Empty when the clipboard holds no text, or when the user denies the paste. */
+  readClipboardText(): Promise<string>;
   shareDocument(document: TextDocument): Promise<void>;
+  /** Another app shared something or opened a file with this one. What launched the app goes to the first listener. */
+  onSourceReceived: Subscribe<() => ImportSource>;
 }

@@ -1,7 +1,7 @@
 import type { ServiceContext } from '@/services/platform/ServiceContext';
 import { MAX_TITLE_LENGTH, scriptContentSchema, type Script, type ScriptContent } from '@/services/scripts/Script';
 import { fitToLine } from '@/services/scripts/scriptExcerpts';
-import { insertScript } from '@/services/scripts/scriptOrder';
+import { appendScripts, insertScript } from '@/services/scripts/scriptOrder';
 import { ScriptPersistence } from '@/services/scripts/ScriptPersistence';
 
 export interface ScriptDeletion {
@@ -10,7 +10,7 @@ export interface ScriptDeletion {
 }
 
 /**
- * Edits the scripts store. A change applies at once; a failed write sets `saveState` and is retried with the next save.
+ * Edits the scripts store. A change applies at once; a failed write sets `saveState` and is retried on a timer.
  * Methods throw on an unknown id and on content outside the limits of `scriptSchema`.
  */
 export class ScriptLibrary {
@@ -18,7 +18,6 @@ export class ScriptLibrary {
 
   constructor(private readonly context: ServiceContext) {
     this.persistence = new ScriptPersistence(context);
-    context.platform.appLifecycle.onForegroundChange(() => void this.saveChanges());
   }
 
   get scripts(): Script[] {
@@ -47,8 +46,7 @@ export class ScriptLibrary {
     const content = scriptContentSchema.parse({ ...current, ...changes });
     const updated = { ...current, ...content, updatedAt: this.getTimestamp() };
     this.context.stores.scripts.setState({ scripts: this.scripts.map((item) => (item === current ? updated : item)) });
-    this.persistence.markChanged([id]);
-    this.persistence.scheduleSave();
+    this.persistence.setScript(updated);
   }
 
   /** `formatTitle` marks a title as a copy. The original title is shortened where the mark would not fit. */
@@ -70,7 +68,7 @@ export class ScriptLibrary {
     const index = this.getIndex(id);
     const script = this.scripts[index];
     this.context.stores.scripts.setState({ scripts: this.scripts.filter((item) => item !== script) });
-    this.persistence.markChanged([id]);
+    this.persistence.removeScript(id);
     void this.saveChanges();
     return { script, index };
   }
@@ -85,13 +83,21 @@ export class ScriptLibrary {
 
   /** Appends each of `contents` that no script equals in title and body, and returns how many it appended. */
   addMissingScripts(contents: ScriptContent[]): number {
-    let { scripts } = this;
-    const missing = contents.filter(
-      ({ title, body }) => !scripts.some((item) => item.title === title && item.body === body),
-    );
-    for (const content of missing) scripts = insertScript(scripts, this.buildScript(content), scripts.length);
-    this.saveScripts(scripts);
-    return missing.length;
+    const existingIds = this.findScriptIds(contents);
+    const missing = contents.filter((_content, index) => existingIds[index] === undefined);
+    const newScripts = missing.map((content) => this.buildScript(content));
+    this.saveScripts(appendScripts(this.scripts, newScripts));
+    return newScripts.length;
+  }
+
+  /** For each of `contents`, the id of a script with that title and body. */
+  findScriptIds(contents: ScriptContent[]): (string | undefined)[] {
+    const idsByTitleAndBody = new Map<string, Map<string, string>>();
+    for (const { id, title, body } of this.scripts) {
+      const idsByBody = idsByTitleAndBody.get(title) ?? new Map<string, string>();
+      idsByTitleAndBody.set(title, idsByBody.set(body, id));
+    }
+    return contents.map(({ title, body }) => idsByTitleAndBody.get(title)?.get(body));
   }
 
   dismissUnreadableNotice(): void {
@@ -117,7 +123,9 @@ export class ScriptLibrary {
   private saveScripts(scripts: Script[]): void {
     const unchanged = new Set(this.scripts);
     this.context.stores.scripts.setState({ scripts });
-    this.persistence.markChanged(scripts.filter((script) => !unchanged.has(script)).map((script) => script.id));
+    for (const script of scripts) {
+      if (!unchanged.has(script)) this.persistence.setScript(script);
+    }
     void this.saveChanges();
   }
 }

@@ -1,20 +1,18 @@
-import { TaskQueue } from '@/services/events/TaskQueue';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
 import { scriptSchema, type Script } from '@/services/scripts/Script';
-import { parseRecord, serializeRecord, type RecordFormat } from '@/services/storage/storedRecord';
-import type { CancelTimer } from '@/services/time/Clock';
+import { RecordStorage } from '@/services/storage/RecordStorage';
+import { parseRecord, type RecordFormat } from '@/services/storage/storedRecord';
 
 const KEY_PREFIX = 'scripts/';
 const RECORD_FORMAT: RecordFormat<Script> = { version: 1, schema: scriptSchema };
-const AUTOSAVE_DELAY_MS = 500;
 
-/** Mirrors the scripts store to storage, one record per script. A change stays pending until its write succeeds. */
+/** Mirrors the scripts store to storage, one record per script. */
 export class ScriptPersistence {
-  private readonly pendingIds = new Set<string>();
-  private readonly writeQueue = new TaskQueue();
-  private cancelAutosave: CancelTimer | null = null;
+  private readonly records: RecordStorage;
 
-  constructor(private readonly context: ServiceContext) {}
+  constructor(private readonly context: ServiceContext) {
+    this.records = new RecordStorage(context.platform, (saveState) => context.stores.scripts.setState({ saveState }));
+  }
 
   /** An unreadable record stays under its key, where the release that wrote it can still read it. */
   async load(): Promise<void> {
@@ -34,44 +32,15 @@ export class ScriptPersistence {
     this.context.stores.scripts.setState({ scripts, unreadableRecordCount: records.length - scripts.length });
   }
 
-  markChanged(scriptIds: string[]): void {
-    for (const id of scriptIds) this.pendingIds.add(id);
-    const store = this.context.stores.scripts;
-    if (store.getState().saveState === 'saved') store.setState({ saveState: 'saving' });
+  setScript(script: Script): void {
+    this.records.setRecord(KEY_PREFIX + script.id, RECORD_FORMAT, script);
   }
 
-  /** A later call does not restart the delay, so continuous typing is saved too. */
-  scheduleSave(): void {
-    this.cancelAutosave ??= this.context.platform.clock.startTimeout(AUTOSAVE_DELAY_MS, () => void this.saveChanges());
+  removeScript(id: string): void {
+    this.records.removeRecord(KEY_PREFIX + id);
   }
 
   saveChanges(): Promise<void> {
-    this.cancelAutosave?.();
-    this.cancelAutosave = null;
-    return this.writeQueue.enqueue(() => this.writePendingRecords());
-  }
-
-  private async writePendingRecords(): Promise<void> {
-    let hasFailed = false;
-    for (const id of [...this.pendingIds]) {
-      // Delete first, so that an edit during the write makes the script pending again.
-      this.pendingIds.delete(id);
-      try {
-        await this.writeRecord(id);
-      } catch (error) {
-        this.context.platform.logError(`writeRecord ${KEY_PREFIX}${id}`, error);
-        this.pendingIds.add(id);
-        hasFailed = true;
-      }
-    }
-    if (hasFailed) this.context.stores.scripts.setState({ saveState: 'failed' });
-    else if (this.pendingIds.size === 0) this.context.stores.scripts.setState({ saveState: 'saved' });
-  }
-
-  private writeRecord(id: string): Promise<void> {
-    const { storage } = this.context.platform;
-    const script = this.context.stores.scripts.getState().scripts.find((candidate) => candidate.id === id);
-    if (!script) return storage.removeItem(KEY_PREFIX + id);
-    return storage.setItem(KEY_PREFIX + id, serializeRecord(RECORD_FORMAT, script));
+    return this.records.saveChanges();
   }
 }

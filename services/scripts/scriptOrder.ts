@@ -24,3 +24,11 @@ export function insertScript(scripts: Script[], script: Omit<Script, 'position'>
     position: firstPosition + itemIndex * POSITION_GAP,
   }));
 }
+
+export function appendScripts(scripts: Script[], newScripts: Omit<Script, 'position'>[]): Script[] {
+  const firstPosition = (scripts.at(-1)?.position ?? -POSITION_GAP) + POSITION_GAP;
+  return [
+    ...scripts,
+    ...newScripts.map((script, index) => ({ ...script, position: firstPosition + index * POSITION_GAP })),
+  ];
+}

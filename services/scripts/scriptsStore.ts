@@ -1,9 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Script } from '@/services/scripts/Script';
-
-/** `failed` lasts until every pending change has been written. */
-export type SaveState = 'saved' | 'saving' | 'failed';
+import type { SaveState } from '@/services/storage/RecordStorage';
 
 export interface ScriptsState {
   /** In the order of `position`, with changes that storage does not hold yet. */

@@ -1,7 +1,7 @@
+import type { FrameSize } from '@/services/platform/VideoDecoder';
 import { findNalUnitsBeforeSlices, removeEmulationPrevention, SPS_NAL_TYPE } from '@/services/video/h264/annexB';
 import { BitstreamError } from '@/services/video/h264/BitstreamError';
 import { parseSps } from '@/services/video/h264/parseSps';
-import type { FrameSize } from '@/services/video/VideoDecoder';
 
 /** Android's decoder allocates its buffers for the declared size. */
 const MAX_SIDE_PX = 8192;

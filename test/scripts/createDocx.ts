@@ -15,3 +15,7 @@ export function createRunXml(text: string) {
 export function createParagraphXml(text: string) {
   return `<w:p>${createRunXml(text)}</w:p>`;
 }
+
+export function createBoldRunXml(text: string) {
+  return createRunXml(text).replace('<w:r>', '<w:r><w:rPr><w:b/></w:rPr>');
+}

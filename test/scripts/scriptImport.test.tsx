@@ -1,18 +1,25 @@
 import { screen } from '@testing-library/react-native';
 
+import { createTestPhone } from '@/test/createTestPhone';
+import { renderApp } from '@/test/renderScreen';
 import { createDocx, createParagraphXml } from '@/test/scripts/createDocx';
+import { createPickedDocument } from '@/test/scripts/createPickedDocument';
 import { renderList, setUpScriptList } from '@/test/scripts/renderScriptList';
 
 setUpScriptList();
+
+async function pickFiles(...documents) {
+  const list = await renderList();
+  list.phone.system.documentToPick = documents;
+  await list.pressControl('Import');
+  return list;
+}
 
 test.each([
   ['is too long', async () => new Uint8Array(50_001).fill(0x61), /more than 50,000 characters/],
   ['cannot be read', () => Promise.reject(new Error('read failed')), /couldn’t be opened/],
 ])('names the cause when a picked file %s', async (_description, readBytes, expectedMessage) => {
-  const list = await renderList();
-  list.phone.system.documentToPick = { fileName: 'Talk.txt', sizeBytes: 50_001, readBytes };
-
-  await list.pressControl('Import');
+  await pickFiles({ ...createPickedDocument('Talk.txt', 'Hello'), readBytes });
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
@@ -20,25 +27,49 @@ test.each([
 // This Jest project has Expo's TextDecoder, which reads only UTF-8, as a phone does.
 test.each([
   ['UTF-16.txt', Buffer.from('\uFEFFCafé 你好', 'utf16le')],
-  ['Markdown.md', Buffer.from('**Caf&eacute;** 你好')],
+  ['Markdown.md', Buffer.from('_Caf&eacute;_ 你好')],
   ['Word.docx', createDocx(createParagraphXml('Café 你好'))],
+  ['WordPad.rtf', Buffer.from("{\\rtf1{\\fonttbl{\\f1\\fcharset134 Song;}}Caf\\'e9 \\f1\\'c4\\'e3\\'ba\\'c3}")],
 ])('imports %s', async (fileName, bytes) => {
-  const list = await renderList();
-  list.phone.system.documentToPick = {
-    fileName,
-    sizeBytes: bytes.length,
-    readBytes: async () => Uint8Array.from(bytes),
-  };
+  const { phone } = await pickFiles(createPickedDocument(fileName, bytes));
 
-  await list.pressControl('Import');
+  expect(phone.runtime.scriptLibrary.scripts).toMatchObject([{ body: 'Café 你好' }]);
+});
 
-  expect(list.phone.runtime.scriptLibrary.scripts).toMatchObject([{ body: 'Café 你好' }]);
+test('counts several imported files', async () => {
+  await pickFiles(createPickedDocument('A.txt', 'One'), createPickedDocument('B.txt', 'Two'));
+
+  expect(screen.getByText('2 scripts imported')).toBeOnTheScreen();
 });
 
 test('shows no message when the picker is cancelled', async () => {
+  await pickFiles();
+
+  expect(screen.queryByText(/file|imported/)).toBeNull();
+});
+
+test('opens pasted text in the editor', async () => {
+  const list = await renderList();
+  list.phone.system.clipboardText = 'Hello there';
+
+  await list.pressControl('Paste');
+
+  expect(list.getPathname()).toBe(`/script/${list.phone.runtime.scriptLibrary.scripts[0].id}`);
+});
+
+test('says so when there is no text to paste', async () => {
   const list = await renderList();
 
-  await list.pressControl('Import');
+  await list.pressControl('Paste');
 
-  expect(screen.queryByText(/file/)).toBeNull();
+  expect(screen.getByText(/no text to paste/)).toBeOnTheScreen();
+});
+
+test('opens a file that another app shares', async () => {
+  const phone = await createTestPhone();
+  const app = await renderApp(phone);
+
+  await app.runAction(() => phone.system.receiveSource([createPickedDocument('Intro.txt', 'Hello')]));
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Intro');
 });

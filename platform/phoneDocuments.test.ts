@@ -1,0 +1,110 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { getSharedPayloads, shareAsync } from 'expo-sharing';
+import { Linking, Platform } from 'react-native';
+
+import { redirectSystemPath } from '@/app/+native-intent';
+import { phoneDocuments } from '@/platform/phoneDocuments';
+
+const mockFiles = new Map();
+jest.mock('expo-clipboard', () => ({}));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-linking', () => ({ getLinkingURL: () => 'file:///Inbox/Intro.md', clearInitialURL: () => {} }));
+jest.mock('expo-sharing', () => ({
+  shareAsync: jest.fn(),
+  getSharedPayloads: jest.fn(),
+  clearSharedPayloads: () => {},
+}));
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  FileMode: {},
+  File: jest.fn((...segments) => {
+    const uri = segments.join('/');
+    let offset = 0;
+    return {
+      uri,
+      name: uri.split('/').at(-1),
+      type: 'application/rtf',
+      size: mockFiles.get(uri)?.length,
+      create: () => {},
+      write: (bytes) => mockFiles.set(uri, bytes),
+      delete: () => mockFiles.delete(uri),
+      open: () => ({ readBytes: (length) => mockFiles.get(uri).subarray(offset, (offset += length)), close: () => {} }),
+    };
+  }),
+}));
+
+async function pickFile(bytes) {
+  mockFiles.set('file:///cache/7f3a', bytes);
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ name: 'Intro.DOCX', uri: 'file:///cache/7f3a' }] });
+  return (await phoneDocuments.pickDocuments())[0];
+}
+
+async function getLaunchSources(platformName, androidUrl = null) {
+  jest.replaceProperty(Platform, 'OS', platformName);
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(androidUrl);
+  const sources = [];
+  phoneDocuments.onSourceReceived((getSource) => sources.push(getSource()));
+  await new Promise(setImmediate);
+  return sources;
+}
+
+test('resolves with no documents when the picker is cancelled', async () => {
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await phoneDocuments.pickDocuments()).toEqual([]);
+});
+
+test("reports the picked file's original name and its size", async () => {
+  expect(await pickFile(new Uint8Array(1_200))).toMatchObject({ fileName: 'Intro.DOCX', sizeBytes: 1_200 });
+});
+
+test('reads a file of several chunks to its end', async () => {
+  const bytes = new Uint8Array(9_000_000).fill(7, -1);
+
+  expect(Buffer.compare(await (await pickFile(bytes)).readBytes(Infinity), bytes)).toBe(0);
+});
+
+test("deletes the picked file's cached copy", async () => {
+  (await pickFile(new Uint8Array(1))).deleteCopy();
+
+  expect(mockFiles.has('file:///cache/7f3a')).toBe(false);
+});
+
+test('shares a file that holds the text', async () => {
+  await phoneDocuments.shareDocument({ fileName: 'Intro.txt', mimeType: 'text/plain', text: 'Hello' });
+
+  expect(Buffer.from(mockFiles.get(shareAsync.mock.lastCall[0])).toString()).toBe('Hello');
+});
+
+test('receives the file that launched the app on an iPhone', async () => {
+  expect(await getLaunchSources('ios')).toMatchObject([[{ fileName: 'Intro.md' }]]);
+});
+
+test.each([
+  ['content://files/document/primary%3ADownload%2FMy%20intro.rtf', 'My intro.rtf'],
+  ['content://media/external/file/42', '.rtf'],
+])('names the file that Android opens as %s', async (url, fileName) => {
+  expect(await getLaunchSources('android', url)).toMatchObject([[{ fileName }]]);
+});
+
+test.each([
+  ['Hello there', 'Hello there'],
+  ['content://notes/Intro.txt', [{ fileName: 'Intro.txt' }]],
+])('receives the Android share of %s', async (value, expectedSource) => {
+  getSharedPayloads.mockReturnValue([{ value }]);
+
+  expect(await getLaunchSources('android', 'viewpair://expo-sharing')).toMatchObject([expectedSource]);
+});
+
+test('ignores a file URL on Android', async () => {
+  expect(await getLaunchSources('android', 'file:///data/data/app.viewpair/databases/RKStorage')).toEqual([]);
+});
+
+test.each([
+  ['viewpair://expo-sharing', null],
+  ['content://notes/Intro.txt', null],
+  ['file:///Inbox/Intro.md', null],
+  ['viewpair://scripts', 'viewpair://scripts'],
+])('routes %s to %s', (path, expectedPath) => {
+  expect(redirectSystemPath({ path })).toBe(expectedPath);
+});
