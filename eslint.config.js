@@ -3,29 +3,34 @@ const prettierConfig = require('eslint-config-prettier/flat');
 const i18next = require('eslint-plugin-i18next');
 const { defineConfig } = require('eslint/config');
 
+const noDirectoryCycle = require('./scripts/eslint/noDirectoryCycle');
+
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
-const DIRECTORIES = 'app components hooks styles stores services platform modules dev test e2e bench'.split(' ');
+const DIRECTORIES = 'app components hooks styles services platform modules dev test e2e bench'.split(' ');
 
 /** The directories that each production directory may import, besides itself. */
 const ALLOWED_IMPORTS = {
   app: ['components', 'hooks'],
-  components: ['hooks', 'styles', 'stores', 'services'],
-  hooks: ['styles', 'stores', 'services'],
+  components: ['hooks', 'styles', 'services'],
+  hooks: ['styles', 'services'],
   styles: [],
-  stores: ['services'],
-  services: ['stores'],
-  platform: ['hooks', 'services', 'modules'],
+  services: [],
+  platform: ['services', 'modules'],
   modules: ['services'],
 };
-const PLAIN_TYPESCRIPT_DIRECTORIES = ['services', 'stores'];
 
 function createImportRule(directory) {
   const forbidden = DIRECTORIES.filter((name) => name !== directory && !ALLOWED_IMPORTS[directory].includes(name));
+  // Hooks need the type of the platform, and none of its implementations.
+  const exception = directory === 'hooks' ? '(?!platform/AppPlatform$)' : '';
   const patterns = [
-    { regex: `^@/(${forbidden.join('|')})(/|$)`, message: 'See the import direction in docs/architecture.md.' },
+    {
+      regex: `^@/${exception}(${forbidden.join('|')})(/|$)`,
+      message: 'See the import direction in docs/architecture.md.',
+    },
     { regex: '^\\.\\./', message: 'Import through the @/ alias.' },
   ];
-  if (PLAIN_TYPESCRIPT_DIRECTORIES.includes(directory)) {
+  if (directory === 'services') {
     patterns.push({ regex: '^(@?react|@?expo|zustand$)', message: `${directory}/ is plain TypeScript.` });
   }
   return {
@@ -48,11 +53,17 @@ module.exports = defineConfig([
   },
   ...Object.keys(ALLOWED_IMPORTS).map(createImportRule),
   {
+    files: ['{app,components,hooks,styles,services,platform,modules,dev}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    plugins: { viewpair: { rules: { 'no-directory-cycle': noDirectoryCycle } } },
+    rules: { 'viewpair/no-directory-cycle': 'error' },
+  },
+  {
     files: ['index.tsx'],
     rules: { 'no-restricted-imports': ['error', { patterns: [{ regex: '^(@|\\.)/(dev|test|e2e|bench)/' }] }] },
   },
   {
-    files: ['{services,stores}/**/*.ts'],
+    files: ['services/**/*.ts'],
     ignores: TEST_FILES,
     rules: {
       'no-restricted-globals': [

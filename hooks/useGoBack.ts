@@ -1,8 +1,8 @@
 import { useRouter } from 'expo-router';
 import { useCallback } from 'react';
 
-import { useSessionStore } from '@/hooks/useStores';
-import { getSessionScreen, type SessionScreen } from '@/services/session/sessionStore';
+import { useConnectionStore } from '@/hooks/useStores';
+import { getSessionScreen, type SessionScreen } from '@/services/session/connectionStore';
 
 const SESSION_PATHS = {
   cameraSetup: '/camera/setup',
@@ -13,7 +13,7 @@ const SESSION_PATHS = {
 /** Returns to the previous screen. A deep link has none, so it leads to the session's screen or Home. */
 export function useGoBack(): () => void {
   const router = useRouter();
-  const sessionScreen = useSessionStore(getSessionScreen);
+  const sessionScreen = useConnectionStore(getSessionScreen);
 
   return useCallback(() => {
     if (router.canGoBack()) router.back();

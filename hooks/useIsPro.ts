@@ -1,8 +1,7 @@
-import { useEntitlementStore, useSessionStore } from '@/hooks/useStores';
+import { useEntitlementStore, useTierStore } from '@/hooks/useStores';
+import { hasProAccess } from '@/services/session/tierStore';
 
-/** True when this phone owns Pro, or the other phone of the current session does. */
 export function useIsPro(): boolean {
-  const ownsPro = useEntitlementStore((entitlement) => entitlement.pro);
-  const isSessionPro = useSessionStore((session) => session.proActive);
-  return ownsPro || isSessionPro;
+  const entitlement = useEntitlementStore((state) => state);
+  return useTierStore((tier) => hasProAccess(entitlement, tier));
 }

@@ -1,11 +1,12 @@
-import { useStore, type StoreApi } from 'zustand';
+import { useStore } from 'zustand';
 
 import { useRuntime } from '@/hooks/useRuntime';
 import type { AppStores } from '@/services/createAppStores';
+import type { ReadonlyStore } from '@/services/state/storeAccess';
 
 type StoreHook<State> = <Selection>(selector: (state: State) => Selection) => Selection;
 
-function createStoreHook<State>(getStore: (stores: AppStores) => StoreApi<State>): StoreHook<State> {
+function createStoreHook<State>(getStore: (stores: AppStores) => ReadonlyStore<State>): StoreHook<State> {
   return function useSelection(selector) {
     return useStore(getStore(useRuntime().stores), selector);
   };
@@ -13,12 +14,17 @@ function createStoreHook<State>(getStore: (stores: AppStores) => StoreApi<State>
 
 export const useAdvertisingStore = createStoreHook((stores) => stores.advertising);
 export const useAudioStore = createStoreHook((stores) => stores.audio);
+export const useCameraStore = createStoreHook((stores) => stores.camera);
 export const useCameraRoleStore = createStoreHook((stores) => stores.cameraRole);
 export const useConnectStore = createStoreHook((stores) => stores.connect);
+export const useConnectionStore = createStoreHook((stores) => stores.connection);
 export const useEntitlementStore = createStoreHook((stores) => stores.entitlement);
+export const useNoticesStore = createStoreHook((stores) => stores.notices);
 export const usePairedDevicesStore = createStoreHook((stores) => stores.pairedDevices);
 export const usePrefsStore = createStoreHook((stores) => stores.prefs);
 export const usePrompterStore = createStoreHook((stores) => stores.prompter);
+export const useRecordingFlowStore = createStoreHook((stores) => stores.recordingFlow);
+export const useRecoveryStore = createStoreHook((stores) => stores.recovery);
 export const useScriptsStore = createStoreHook((stores) => stores.scripts);
-export const useSessionStore = createStoreHook((stores) => stores.session);
+export const useTierStore = createStoreHook((stores) => stores.tier);
 export const useVideoStore = createStoreHook((stores) => stores.video);

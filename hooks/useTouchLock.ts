@@ -1,15 +1,16 @@
 import { useEffect, useState } from 'react';
 
 import { useRuntime } from '@/hooks/useRuntime';
-import { useSessionStore } from '@/hooks/useStores';
+import { useCameraStore } from '@/hooks/useStores';
+import { isRecorderBusy } from '@/services/session/cameraStore';
 
 const RELOCK_TIMEOUT_MS = 15_000;
 
 /** Locks the camera phone's controls during a recording. An unlock expires, and never carries over to the next take. */
 export function useTouchLock(): { isLocked: boolean; unlockTouches(): void } {
   const { clock } = useRuntime().platform;
-  const isRecording = useSessionStore((session) => session.recordingPhase !== 'idle');
-  const takeNumber = useSessionStore((session) => session.takeNumber);
+  const isBusyRecording = useCameraStore(isRecorderBusy);
+  const takeNumber = useCameraStore((camera) => camera.takeNumber);
   const [unlockedTakeNumber, setUnlockedTakeNumber] = useState<number | null>(null);
 
   useEffect(() => {
@@ -18,7 +19,7 @@ export function useTouchLock(): { isLocked: boolean; unlockTouches(): void } {
   }, [clock, unlockedTakeNumber]);
 
   return {
-    isLocked: isRecording && unlockedTakeNumber !== takeNumber,
+    isLocked: isBusyRecording && unlockedTakeNumber !== takeNumber,
     unlockTouches: () => setUnlockedTakeNumber(takeNumber),
   };
 }

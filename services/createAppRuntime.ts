@@ -8,9 +8,9 @@ import type { ServicePlatform } from '@/services/platform/ServicePlatform';
 import { Preferences } from '@/services/preferences/Preferences';
 import { PrompterController } from '@/services/prompter/PrompterController';
 import { MAX_DEVICE_NAME_LENGTH } from '@/services/protocol/deviceIdentity';
+import { RemoteControl } from '@/services/remote/RemoteControl';
 import { ScriptLibrary } from '@/services/scripts/ScriptLibrary';
-import { startSessionEffects } from '@/services/session/sessionEffects';
-import { SoundCheck } from '@/services/session/SoundCheck';
+import { NoticeQueue } from '@/services/session/NoticeQueue';
 
 /** One app instance. It lives outside React, because Android can unmount React during a recording. */
 export interface AppRuntime<Platform extends ServicePlatform = ServicePlatform> {
@@ -24,6 +24,7 @@ export interface AppRuntime<Platform extends ServicePlatform = ServicePlatform> 
   prompterController: PrompterController;
   cameraController: CameraController;
   monitorController: MonitorController;
+  remoteControl: RemoteControl;
   /** Loads stored data once. Screens render after it resolves; after a rejection, call it again to retry. */
   load(): Promise<void>;
 }
@@ -34,16 +35,17 @@ export function createAppRuntime<Platform extends ServicePlatform>(platform: Pla
     name: platform.deviceInfo.modelName.slice(0, MAX_DEVICE_NAME_LENGTH),
   });
   const context = { platform, stores };
-  const preferences = new Preferences(context);
+  const preferences = new Preferences(context, stores.prefs);
   const localization = new Localization(context);
-  const pairedDevices = new PairedDeviceRepository(context);
-  const entitlements = new EntitlementService(context);
-  const scriptLibrary = new ScriptLibrary(context);
-  const soundCheck = new SoundCheck(context);
-  const cameraController = new CameraController(context, { preferences, localization, pairedDevices, soundCheck });
-  const monitorController = new MonitorController(context, pairedDevices, soundCheck);
-  const prompterController = new PrompterController(context, preferences, monitorController);
-  startSessionEffects(context);
+  const pairedDevices = new PairedDeviceRepository(context, stores.pairedDevices);
+  const entitlements = new EntitlementService(context, stores.entitlement);
+  const scriptLibrary = new ScriptLibrary(context, stores.scripts);
+  const notices = new NoticeQueue(platform.clock, stores.notices);
+  const prompterController = new PrompterController(context, stores.prompter, preferences);
+  const { scriptedTake } = prompterController;
+  const cameraController = new CameraController(context, stores, { preferences, localization, pairedDevices, notices });
+  const monitorController = new MonitorController(context, stores, { pairedDevices, notices, scriptedTake });
+  const remoteControl = new RemoteControl(context, prompterController, monitorController);
 
   let loading: Promise<void> | null = null;
 
@@ -69,6 +71,7 @@ export function createAppRuntime<Platform extends ServicePlatform>(platform: Pla
     prompterController,
     cameraController,
     monitorController,
+    remoteControl,
     load: () => (loading ??= loadStoredData()),
   };
 }

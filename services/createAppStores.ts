@@ -1,27 +1,37 @@
 import { createEntitlementStore, type EntitlementStore } from '@/services/billing/entitlementStore';
 import { createCameraRoleStore, type CameraRoleStore } from '@/services/camera/cameraRoleStore';
+import { createRecoveryStore, type RecoveryStore } from '@/services/camera/recoveryStore';
 import { createAdvertisingStore, type AdvertisingStore } from '@/services/connection/advertisingStore';
 import { createConnectStore, type ConnectStore } from '@/services/connection/connectStore';
+import { createRecordingFlowStore, type RecordingFlowStore } from '@/services/monitor/recordingFlowStore';
 import { createPairedDevicesStore, type PairedDevicesStore } from '@/services/pairing/pairedDevicesStore';
 import type { LocalDevice } from '@/services/preferences/preferenceSchemas';
 import { createPrefsStore, type PrefsStore } from '@/services/preferences/prefsStore';
 import { createPrompterStore, type PrompterStore } from '@/services/prompter/prompterStore';
 import { createScriptsStore, type ScriptsStore } from '@/services/scripts/scriptsStore';
 import { createAudioStore, type AudioStore } from '@/services/session/audioStore';
-import { createSessionStore, type SessionStore } from '@/services/session/sessionStore';
+import { createCameraStore, type CameraStore } from '@/services/session/cameraStore';
+import { createConnectionStore, type ConnectionStore } from '@/services/session/connectionStore';
+import { createNoticesStore, type NoticesStore } from '@/services/session/noticesStore';
+import { createTierStore, type TierStore } from '@/services/session/tierStore';
 import { createVideoStore, type VideoStore } from '@/services/video/videoStore';
 
 export interface AppStores {
   advertising: AdvertisingStore;
   audio: AudioStore;
+  camera: CameraStore;
   cameraRole: CameraRoleStore;
   connect: ConnectStore;
+  connection: ConnectionStore;
   entitlement: EntitlementStore;
+  notices: NoticesStore;
   pairedDevices: PairedDevicesStore;
   prefs: PrefsStore;
   prompter: PrompterStore;
+  recordingFlow: RecordingFlowStore;
+  recovery: RecoveryStore;
   scripts: ScriptsStore;
-  session: SessionStore;
+  tier: TierStore;
   video: VideoStore;
 }
 
@@ -29,14 +39,19 @@ export function createAppStores(defaultDevice: LocalDevice): AppStores {
   return {
     advertising: createAdvertisingStore(),
     audio: createAudioStore(),
+    camera: createCameraStore(),
     cameraRole: createCameraRoleStore(),
     connect: createConnectStore(),
+    connection: createConnectionStore(),
     entitlement: createEntitlementStore(),
+    notices: createNoticesStore(),
     pairedDevices: createPairedDevicesStore(),
     prefs: createPrefsStore(defaultDevice),
     prompter: createPrompterStore(),
+    recordingFlow: createRecordingFlowStore(),
+    recovery: createRecoveryStore(),
     scripts: createScriptsStore(),
-    session: createSessionStore(),
+    tier: createTierStore(),
     video: createVideoStore(),
   };
 }

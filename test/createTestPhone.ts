@@ -7,6 +7,7 @@ import { FakeCamera, FakeGallery } from '@/test/FakeCamera';
 import { FakeClock } from '@/test/FakeClock';
 import { FakeScreenCapture } from '@/test/FakeScreenCapture';
 import { FakeSystem } from '@/test/FakeSystem';
+import { getSessionSnapshot } from '@/test/getSessionSnapshot';
 import { MemoryStorage } from '@/test/MemoryStorage';
 import { FakeNetwork } from '@/test/network/FakeNetwork';
 import { nodeCipher } from '@/test/network/nodeCipher';
@@ -78,7 +79,7 @@ export async function createTestPhone<PhoneClock extends Clock = FakeClock>(
     runtime,
     stores: runtime.stores,
     deviceId: runtime.stores.prefs.getState().device.id,
-    getSession: () => runtime.stores.session.getState(),
+    getSession: () => getSessionSnapshot(runtime),
     clock,
     network,
     networkPhone,

@@ -8,7 +8,9 @@ import { HoldButton } from '@/components/ui/HoldButton';
 import { PinnedBarTheme } from '@/components/ui/PinnedBarTheme';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useSessionStore } from '@/hooks/useStores';
+import { useCameraStore, useConnectionStore } from '@/hooks/useStores';
+import { isRecorderBusy } from '@/services/session/cameraStore';
+import { hasSessionEnded } from '@/services/session/connectionStore';
 import { spacing } from '@/styles/designTokens';
 
 interface CameraActionsProps {
@@ -19,9 +21,9 @@ interface CameraActionsProps {
 export function CameraActions({ isLocked, onUnlock }: CameraActionsProps): ReactElement {
   const { t } = useTranslation();
   const { cameraController } = useRuntime();
-  const isRecording = useSessionStore((session) => session.recordingPhase !== 'idle');
-  const hasEnded = useSessionStore((session) => session.connectionState === 'ended');
-  const isMirroring = useSessionStore((session) => session.mode === 'mirror');
+  const isBusyRecording = useCameraStore(isRecorderBusy);
+  const hasEnded = useConnectionStore(hasSessionEnded);
+  const isMirroring = useCameraStore((camera) => camera.mode === 'mirror');
   const mainAction = useMainAction(isLocked);
   const [isConfirmingDisconnect, setIsConfirmingDisconnect] = useState(false);
   // An open confirmation would leave Disconnect one stray touch away after the lock returns.
@@ -56,7 +58,7 @@ export function CameraActions({ isLocked, onUnlock }: CameraActionsProps): React
             variant="outlined"
             icon="link-off"
             label={t('session.disconnect')}
-            onPress={isRecording ? () => setIsConfirmingDisconnect(true) : disconnectMonitor}
+            onPress={isBusyRecording ? () => setIsConfirmingDisconnect(true) : disconnectMonitor}
           />
         )}
       </PinnedBarTheme>
@@ -73,9 +75,9 @@ export function CameraActions({ isLocked, onUnlock }: CameraActionsProps): React
 function useMainAction(isLocked: boolean): Action | null {
   const { t } = useTranslation();
   const { cameraController } = useRuntime();
-  const recordingPhase = useSessionStore((session) => session.recordingPhase);
-  const hasEnded = useSessionStore((session) => session.connectionState === 'ended');
-  const captureState = useSessionStore((session) => session.captureState);
+  const recordingPhase = useCameraStore((camera) => camera.recordingPhase);
+  const hasEnded = useConnectionStore(hasSessionEnded);
+  const captureState = useCameraStore((camera) => camera.captureState);
   const wakeCamera = (): void => void cameraController.wakeCamera();
 
   if (isLocked) return null;

@@ -9,14 +9,16 @@ import { AppText } from '@/components/ui/AppText';
 import { IconTile } from '@/components/ui/IconTile';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
-import { useSessionStore } from '@/hooks/useStores';
+import { useCameraStore, useConnectionStore } from '@/hooks/useStores';
+import { isRecorderBusy } from '@/services/session/cameraStore';
+import { hasSessionEnded } from '@/services/session/connectionStore';
 import { spacing } from '@/styles/designTokens';
 
 /** What the camera is doing now: its recording clock, or the reason why it shows none. */
 export function CameraActivity(): ReactElement {
   const { t } = useTranslation();
   const isShortScreen = useIsShortScreen();
-  const hasEnded = useSessionStore((session) => session.connectionState === 'ended');
+  const hasEnded = useConnectionStore(hasSessionEnded);
   const explanation = useActivityExplanation();
   useAnnouncement(explanation?.title ?? null);
 
@@ -40,12 +42,12 @@ export function CameraActivity(): ReactElement {
 function useActivityExplanation(): SessionExplanation | null {
   const { t } = useTranslation();
   const { describeCaptureState, describeEndReason } = useSessionMessages();
-  const isRecording = useSessionStore((session) => session.recordingPhase !== 'idle');
-  const endReason = useSessionStore((session) => session.endReason);
-  const captureState = useSessionStore((session) => session.captureState);
-  const mode = useSessionStore((session) => session.mode);
+  const isBusyRecording = useCameraStore(isRecorderBusy);
+  const endReason = useConnectionStore((connection) => connection.endReason);
+  const captureState = useCameraStore((camera) => camera.captureState);
+  const mode = useCameraStore((camera) => camera.mode);
 
-  if (isRecording) return null;
+  if (isBusyRecording) return null;
   // `cameraLeft` is this phone's own Disconnect, which is about to leave the screen.
   if (endReason !== null && endReason !== 'cameraLeft') return describeEndReason(endReason);
   if (captureState !== 'active') return describeCaptureState(captureState);

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useSessionMessages } from '@/components/session/useSessionMessages';
 import { Banner } from '@/components/ui/Banner';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useAudioStore, useSessionStore } from '@/hooks/useStores';
+import { useAudioStore, useCameraStore, useConnectionStore, useNoticesStore } from '@/hooks/useStores';
+import { isRecordingRunning } from '@/services/session/cameraStore';
 import { getCameraWarnings } from '@/services/session/cameraWarnings';
 
 /** The one most urgent message. The status cards keep showing the conditions that it outranks. */
@@ -12,14 +13,13 @@ export function CameraAlerts({ isLocked }: { isLocked: boolean }): ReactElement 
   const { t } = useTranslation();
   const { cameraController } = useRuntime();
   const { describeAudioWarning, describeNotice, describeWarning } = useSessionMessages();
-  const notice = useSessionStore((session) => session.notices.at(-1));
+  const notice = useNoticesStore(({ notices }) => notices.at(-1));
   const audioWarning = useAudioStore((audio) => audio.warning);
-  const cameraWarning = useSessionStore(({ cameraStatus, mode, settings }) =>
+  const cameraWarning = useCameraStore(({ cameraStatus, mode, settings }) =>
     cameraStatus === null ? undefined : getCameraWarnings(cameraStatus, mode, settings).at(0),
   );
-  const isRecordingWithoutLink = useSessionStore(
-    (session) => session.connectionState === 'reconnecting' && session.recordingPhase === 'recording',
-  );
+  const isReconnecting = useConnectionStore((connection) => connection.phase === 'reconnecting');
+  const isRecordingWithoutLink = useCameraStore(isRecordingRunning) && isReconnecting;
 
   if (notice) {
     const dismissNotice = (): void => cameraController.dismissNotice(notice.kind);

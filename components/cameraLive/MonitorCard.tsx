@@ -8,22 +8,22 @@ import { TRANSPORT_LABEL_KEYS } from '@/components/session/transports';
 import { AppText } from '@/components/ui/AppText';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useSessionStore } from '@/hooks/useStores';
-import type { ConnectionState } from '@/services/session/sessionStore';
+import { useConnectionStore } from '@/hooks/useStores';
+import type { ConnectionPhase } from '@/services/session/reduceConnection';
 import { spacing, type ColorRole } from '@/styles/designTokens';
 
-function getLinkStatus(connectionState: ConnectionState): { labelKey: ParseKeys; color: ColorRole } {
-  if (connectionState === 'live') return { labelKey: 'cameraLive.connected', color: 'success' };
-  if (connectionState === 'reconnecting') return { labelKey: 'session.reconnecting', color: 'caution' };
+function getLinkStatus(phase: ConnectionPhase): { labelKey: ParseKeys; color: ColorRole } {
+  if (phase === 'live') return { labelKey: 'cameraLive.connected', color: 'success' };
+  if (phase === 'reconnecting') return { labelKey: 'session.reconnecting', color: 'caution' };
   return { labelKey: 'cameraLive.notConnected', color: 'onSurfaceVariant' };
 }
 
 export function MonitorCard(): ReactElement {
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();
-  const monitorName = useSessionStore((session) => session.peer?.name ?? '');
-  const transport = useSessionStore((session) => session.transport);
-  const { labelKey, color } = getLinkStatus(useSessionStore((session) => session.connectionState));
+  const monitorName = useConnectionStore((connection) => connection.peer?.name ?? '');
+  const transport = useConnectionStore((connection) => connection.transport);
+  const { labelKey, color } = getLinkStatus(useConnectionStore((connection) => connection.phase));
   useAnnouncement(t(labelKey));
 
   return (

@@ -9,7 +9,7 @@ import { useElapsedSec } from '@/hooks/useElapsedSec';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
 import { useRemainingSec } from '@/hooks/useRemainingSec';
-import { useSessionStore } from '@/hooks/useStores';
+import { useCameraStore } from '@/hooks/useStores';
 import { spacing } from '@/styles/designTokens';
 
 const PHASE_KEYS = {
@@ -25,12 +25,12 @@ export function RecordingClock(): ReactElement {
   const { formatNumber, formatTimecode, joinDetails } = useFormatters();
   const colors = useColors();
   const isSmallPhone = useIsSmallPhone();
-  const phase = useSessionStore((session) => session.recordingPhase);
-  const takeNumber = useSessionStore((session) => session.takeNumber);
-  const resolution = useSessionStore((session) => session.settings.resolution);
-  const fps = useSessionStore((session) => session.settings.fps);
-  const countdown = useSessionStore((session) => session.countdown);
-  const elapsedSec = useElapsedSec(useSessionStore((session) => session.recordingStartedAtMs));
+  const phase = useCameraStore((camera) => camera.recordingPhase);
+  const takeNumber = useCameraStore((camera) => camera.takeNumber);
+  const resolution = useCameraStore((camera) => camera.settings.resolution);
+  const fps = useCameraStore((camera) => camera.settings.fps);
+  const countdown = useCameraStore((camera) => camera.countdown);
+  const elapsedSec = useElapsedSec(useCameraStore((camera) => camera.recordingStartedAtMs));
   const countdownSec = useRemainingSec(countdown?.endsAtMs ?? null);
 
   const phaseLabel = countdown ? t('cameraLive.countdown') : t(PHASE_KEYS[phase]);

@@ -12,7 +12,7 @@ import { useBackHandler } from '@/hooks/useBackHandler';
 import { useColors } from '@/hooks/useColors';
 import { useHoldGesture } from '@/hooks/useHoldGesture';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useSessionStore } from '@/hooks/useStores';
+import { useNoticesStore } from '@/hooks/useStores';
 import { liveColors, radius, spacing } from '@/styles/designTokens';
 
 const HINT_TIMEOUT_MS = 2500;
@@ -23,7 +23,7 @@ export function ScreenOffView(): ReactElement {
   const colors = useColors();
   const { cameraController, platform } = useRuntime();
   const { describeNotice } = useSessionMessages();
-  const notice = useSessionStore(({ notices }) => notices.find(({ kind }) => kind === 'recordingEnded'));
+  const notice = useNoticesStore(({ notices }) => notices.find(({ kind }) => kind === 'recordingEnded'));
   const message = notice && describeNotice(notice);
   const [isHintShown, setIsHintShown] = useState(true);
   const { isHeld, progressStyle, pressableProps } = useHoldGesture(() => cameraController.setScreenOff(false));

@@ -7,7 +7,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useSessionStore } from '@/hooks/useStores';
+import { useCameraStore } from '@/hooks/useStores';
 import type { CaptureMode } from '@/services/protocol/sessionTypes';
 import { spacing } from '@/styles/designTokens';
 
@@ -29,7 +29,7 @@ const MODES = [
 export function ModePicker(): ReactElement {
   const { t } = useTranslation();
   const { cameraController } = useRuntime();
-  const selectedMode = useSessionStore((session) => session.mode);
+  const selectedMode = useCameraStore((camera) => camera.mode);
   const isShortScreen = useIsShortScreen();
   const isLargeText = useIsLargeText();
 

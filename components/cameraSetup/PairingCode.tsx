@@ -9,7 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Spinner } from '@/components/ui/Spinner';
 import { useColors } from '@/hooks/useColors';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useAdvertisingStore, useSessionStore } from '@/hooks/useStores';
+import { useAdvertisingStore, useConnectionStore } from '@/hooks/useStores';
 import { clampToRange } from '@/services/math/clampToRange';
 import type { PhonePlatform } from '@/services/protocol/deviceIdentity';
 import type { Transport } from '@/services/protocol/transports';
@@ -32,7 +32,7 @@ export function PairingCode(): ReactElement {
   const colors = useColors();
   const { deviceInfo } = useRuntime().platform;
   const pairingCode = useAdvertisingStore((advertising) => advertising.pairingCode);
-  const transport = useSessionStore((session) => session.transport);
+  const transport = useConnectionStore((connection) => connection.transport);
   const preferredSize = Math.round(useWindowDimensions().height * TILE_TO_WINDOW_HEIGHT_RATIO);
   const tileSize = clampToRange(preferredSize, { min: MIN_TILE_SIZE, max: MAX_TILE_SIZE });
   const tileStyle = [styles.tile, { width: tileSize, height: tileSize }];

@@ -7,13 +7,13 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useOpenSettingsAction } from '@/hooks/useOpenSettingsAction';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useSessionStore } from '@/hooks/useStores';
+import { useConnectionStore } from '@/hooks/useStores';
 import type { Transport } from '@/services/protocol/transports';
 
 export function SetupBlockerState({ blocker }: { blocker: SetupBlocker }): ReactElement {
   const { t } = useTranslation();
   const { cameraController } = useRuntime();
-  const selectedTransport = useSessionStore((session) => session.transport);
+  const selectedTransport = useConnectionStore((connection) => connection.transport);
   const openSettingsAction = useOpenSettingsAction();
   const title = t(blocker.titleKey);
   useAnnouncement(title);

@@ -5,13 +5,13 @@ import { TRANSPORT_ICONS, TRANSPORT_LABEL_KEYS } from '@/components/session/tran
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useSessionStore } from '@/hooks/useStores';
+import { useConnectionStore } from '@/hooks/useStores';
 import { TRANSPORTS, type Transport } from '@/services/protocol/transports';
 
 export function TransportPicker(): ReactElement {
   const { t } = useTranslation();
   const { cameraController } = useRuntime();
-  const selectedTransport = useSessionStore((session) => session.transport);
+  const selectedTransport = useConnectionStore((connection) => connection.transport);
   const isLargeText = useIsLargeText();
   const options = TRANSPORTS.map((transport) => ({
     value: transport,

@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useSessionMessages } from '@/components/session/useSessionMessages';
 import { Banner } from '@/components/ui/Banner';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useCameraRoleStore, useSessionStore } from '@/hooks/useStores';
+import { useNoticesStore, useRecoveryStore } from '@/hooks/useStores';
 
 /** Confirms the videos that were saved outside a session: by Disconnect, or by recovery at launch. */
 export function HomeNotices(): ReactElement {
   const { t } = useTranslation();
   const { cameraController } = useRuntime();
   const { describeNotice } = useSessionMessages();
-  const recoveredCount = useCameraRoleStore(({ recoveredVideos }) => recoveredVideos.length);
-  const notice = useSessionStore(({ notices }) => notices.find(({ kind }) => kind === 'recordingEnded'));
+  const recoveredCount = useRecoveryStore(({ recoveredVideos }) => recoveredVideos.length);
+  const notice = useNoticesStore(({ notices }) => notices.find(({ kind }) => kind === 'recordingEnded'));
 
   return (
     <>

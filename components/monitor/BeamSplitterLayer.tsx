@@ -12,16 +12,17 @@ import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { useIsConnected } from '@/hooks/monitor/useIsConnected';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useSessionStore } from '@/hooks/useStores';
+import { useCameraStore } from '@/hooks/useStores';
+import { isRecordingRunning } from '@/services/session/cameraStore';
 
 export function BeamSplitterLayer({ messageStack }: { messageStack: ReactElement }): ReactElement {
   const { t } = useTranslation();
-  const { prompterController } = useRuntime();
+  const { monitorController } = useRuntime();
   const isConnected = useIsConnected();
-  const hasCamera = useSessionStore((session) => session.mode === 'camera');
-  const isRecording = useSessionStore((session) => session.recordingPhase === 'recording');
-  const takeNumber = useSessionStore((session) => session.takeNumber);
-  const isCountingDown = useSessionStore((session) => session.countdown !== null);
+  const hasCamera = useCameraStore((camera) => camera.mode === 'camera');
+  const isRecording = useCameraStore(isRecordingRunning);
+  const takeNumber = useCameraStore((camera) => camera.takeNumber);
+  const isCountingDown = useCameraStore((camera) => camera.countdown !== null);
 
   return (
     <BeamSplitterView
@@ -43,7 +44,7 @@ export function BeamSplitterLayer({ messageStack }: { messageStack: ReactElement
               label={t('monitor.retake')}
               variant="tonal"
               isDisabled={!isConnected || !isRecording}
-              onPress={() => prompterController.retakeRecording()}
+              onPress={() => monitorController.retakeRecording()}
             />
             <RecordButton />
           </>

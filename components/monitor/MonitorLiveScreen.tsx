@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BeamSplitterLayer } from '@/components/monitor/BeamSplitterLayer';
+import { CapacityDialog } from '@/components/monitor/CapacityDialog';
 import { CaptureBar } from '@/components/monitor/controls/CaptureBar';
 import { MonitorStage } from '@/components/monitor/MonitorStage';
 import { Picture } from '@/components/monitor/picture/Picture';
 import { MonitorSheet } from '@/components/monitor/sheets/MonitorSheet';
 import { MessageStack } from '@/components/monitor/status/MessageStack';
 import { useMonitorMessages } from '@/components/monitor/status/useMonitorMessages';
-import { CapacityDialog } from '@/components/prompter/CapacityDialog';
 import { DisconnectDialog } from '@/components/session/DisconnectDialog';
 import { RecordingBorder } from '@/components/session/RecordingBorder';
 import { LiveTheme } from '@/components/ui/LiveTheme';
@@ -24,7 +24,9 @@ import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useLogicalInsets } from '@/hooks/useLogicalInsets';
 import { useRotation } from '@/hooks/useRotation';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useSessionStore } from '@/hooks/useStores';
+import { useCameraStore, useConnectionStore } from '@/hooks/useStores';
+import { isRecordingRunning } from '@/services/session/cameraStore';
+import { hasSessionEnded } from '@/services/session/connectionStore';
 import { liveColors, MAX_LIVE_FONT_SCALE } from '@/styles/designTokens';
 
 /**
@@ -36,8 +38,8 @@ export function MonitorLiveScreen(): ReactElement {
   const { monitorController } = useRuntime();
   const insets = useLogicalInsets();
   const isLandscape = useIsLandscape();
-  const isRecording = useSessionStore((session) => session.recordingPhase === 'recording');
-  const hasEnded = useSessionStore((session) => session.endReason !== null);
+  const isRecording = useCameraStore(isRecordingRunning);
+  const hasEnded = useConnectionStore(hasSessionEnded);
   const isBeamSplitterActive = useIsBeamSplitterActive();
   const sheets = useMonitorSheets();
   const messageStack = <MessageStack messages={useMonitorMessages()} />;

@@ -9,14 +9,14 @@ import { HistogramPanel } from '@/components/monitor/status/HistogramPanel';
 import { PictureStatusCard } from '@/components/monitor/status/PictureStatusCard';
 import { TOP_BAR_HEIGHT, TopBar } from '@/components/monitor/status/TopBar';
 import { useActiveOverlays } from '@/hooks/monitor/useActiveOverlays';
-import { useIsSessionOver } from '@/hooks/monitor/useIsSessionOver';
 import type { MonitorSheets } from '@/hooks/monitor/useMonitorSheets';
 import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useLogicalInsets } from '@/hooks/useLogicalInsets';
-import { usePrompterStore, useSessionStore } from '@/hooks/useStores';
+import { useCameraStore, useConnectionStore, usePrompterStore } from '@/hooks/useStores';
 import type { Size } from '@/services/overlays/pictureGeometry';
 import { hasPicture } from '@/services/overlays/pictureStatus';
+import { hasSessionEndedOnBothPhones } from '@/services/session/connectionStore';
 import { spacing } from '@/styles/designTokens';
 
 interface MonitorStageProps {
@@ -32,8 +32,8 @@ export function MonitorStage({ size, sheets, messageStack, onDisconnect }: Monit
   const bottomInset = useIsLandscape() ? insets.bottom : 0;
   const status = usePictureStatus();
   const { histogram } = useActiveOverlays();
-  const isCountingDown = useSessionStore((session) => session.countdown !== null);
-  const isSessionOver = useIsSessionOver();
+  const isCountingDown = useCameraStore((camera) => camera.countdown !== null);
+  const isSessionOver = useConnectionStore(hasSessionEndedOnBothPhones);
   // A paused script would cover the face while a sheet adjusts the picture.
   const isPrompterVisible = usePrompterStore(
     ({ isOpen, isPlaying }) => isOpen && !isSessionOver && (isPlaying || !sheets.isAdjustingPicture),

@@ -5,12 +5,12 @@ import { RetakeButton } from '@/components/monitor/controls/RetakeButton';
 import { AudioMeter } from '@/components/monitor/status/AudioMeter';
 import { FreeTimeChip } from '@/components/monitor/status/FreeTimeChip';
 import { PictureStatusCard } from '@/components/monitor/status/PictureStatusCard';
-import { getCenterChip, TOP_BAR_HEIGHT } from '@/components/monitor/status/TopBar';
+import { TOP_BAR_HEIGHT } from '@/components/monitor/status/TopBar';
 import { PrompterOverlay } from '@/components/prompter/PrompterOverlay';
+import { useCenterChip } from '@/hooks/monitor/useCenterChip';
 import type { MonitorSheets } from '@/hooks/monitor/useMonitorSheets';
 import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
-import { useSessionStore } from '@/hooks/useStores';
 import { hasPicture } from '@/services/overlays/pictureStatus';
 import { spacing } from '@/styles/designTokens';
 
@@ -23,7 +23,7 @@ interface PrompterLayerProps {
 /** The teleprompter, with the monitor's warnings and meters in the space that its text leaves. */
 export function PrompterLayer({ bottomInset, sheets, messageStack }: PrompterLayerProps): ReactElement {
   const status = usePictureStatus();
-  const centerChip = useSessionStore(getCenterChip);
+  const centerChip = useCenterChip();
   const isLandscape = useIsLandscape();
   const isSheetOpen = sheets.activeSheet !== null;
 

@@ -4,15 +4,15 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { ThemeContext } from '@/hooks/useColors';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
-import { useSessionStore } from '@/hooks/useStores';
-import { getSessionScreen } from '@/services/session/sessionStore';
+import { useConnectionStore } from '@/hooks/useStores';
+import { getSessionScreen } from '@/services/session/connectionStore';
 
 /**
  * The session decides which screen is at the bottom of the stack: when a guard turns false, its screens are removed
  * and the first permitted one opens. Routes with no guard, such as the Paywall, open above any of them.
  */
 export function RootNavigator(): ReactElement {
-  const sessionScreen = useSessionStore(getSessionScreen);
+  const sessionScreen = useConnectionStore(getSessionScreen);
   const direction = useLayoutDirection();
   const isMotionReduced = useReducedMotion();
   const { colors, isDark } = useContext(ThemeContext);

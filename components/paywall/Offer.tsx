@@ -5,12 +5,12 @@ import { PurchaseForm } from '@/components/paywall/PurchaseForm';
 import { PurchaseFormSkeleton } from '@/components/paywall/PurchaseFormSkeleton';
 import { StoreOutcomeCard } from '@/components/paywall/StoreOutcomeCard';
 import { useProducts } from '@/hooks/paywall/useProducts';
-import type { StoreRequest } from '@/hooks/paywall/useStoreRequest';
+import type { PurchaseRequest } from '@/hooks/paywall/usePurchaseRequest';
 import { useGoBack } from '@/hooks/useGoBack';
 import type { Product } from '@/services/platform/Billing';
 
 /** The store's plans. An outcome other than Pro replaces them until the user has answered it. */
-export function Offer({ request }: { request: StoreRequest }): ReactElement {
+export function Offer({ request }: { request: PurchaseRequest }): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { query, retryQuery } = useProducts();

@@ -9,7 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
-import type { StoreRequest } from '@/hooks/paywall/useStoreRequest';
+import type { PurchaseRequest } from '@/hooks/paywall/usePurchaseRequest';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/hooks/useColors';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -17,7 +17,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useEntitlementStore } from '@/hooks/useStores';
 import { radius, spacing } from '@/styles/designTokens';
 
-export function OwnedPlan({ request }: { request: StoreRequest }): ReactElement {
+export function OwnedPlan({ request }: { request: PurchaseRequest }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const goBack = useGoBack();

@@ -7,7 +7,7 @@ import { PlanCard } from '@/components/paywall/PlanCard';
 import { StoreWaitingBanner } from '@/components/paywall/StoreWaitingBanner';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import type { StoreRequest } from '@/hooks/paywall/useStoreRequest';
+import type { PurchaseRequest } from '@/hooks/paywall/usePurchaseRequest';
 import type { Product } from '@/services/platform/Billing';
 import { spacing } from '@/styles/designTokens';
 
@@ -15,7 +15,7 @@ interface PurchaseFormProps {
   products: Product[];
   selectedProduct: Product;
   onSelect(product: Product): void;
-  request: StoreRequest;
+  request: PurchaseRequest;
 }
 
 export function PurchaseForm({ products, selectedProduct, onSelect, request }: PurchaseFormProps): ReactElement {

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { OUTCOME_MESSAGES } from '@/components/paywall/storeLabels';
 import { Banner } from '@/components/ui/Banner';
-import type { StoreRequest } from '@/hooks/paywall/useStoreRequest';
+import type { PurchaseRequest } from '@/hooks/paywall/usePurchaseRequest';
 
-export function StoreOutcomeBanner({ request }: { request: StoreRequest }): ReactElement | null {
+export function StoreOutcomeBanner({ request }: { request: PurchaseRequest }): ReactElement | null {
   const { t } = useTranslation();
   if (request.outcome === null) return null;
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { OUTCOME_MESSAGES } from '@/components/paywall/storeLabels';
 import type { Action } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import type { StoreOutcome } from '@/hooks/paywall/useStoreRequest';
+import type { StoreOutcome } from '@/hooks/paywall/usePurchaseRequest';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/hooks/useColors';
 import { radius, spacing } from '@/styles/designTokens';

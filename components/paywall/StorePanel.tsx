@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Offer } from '@/components/paywall/Offer';
 import { OwnedPlan } from '@/components/paywall/OwnedPlan';
 import { Button, type Action } from '@/components/ui/Button';
-import { useStoreRequest } from '@/hooks/paywall/useStoreRequest';
+import { usePurchaseRequest } from '@/hooks/paywall/usePurchaseRequest';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useEntitlementStore } from '@/hooks/useStores';
 import { spacing } from '@/styles/designTokens';
@@ -14,7 +14,7 @@ import { spacing } from '@/styles/designTokens';
 export function StorePanel(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const request = useStoreRequest();
+  const request = usePurchaseRequest();
   const isCompact = useIsShortScreen();
   const ownsPro = useEntitlementStore((entitlement) => entitlement.pro);
   const links: Action[] = [

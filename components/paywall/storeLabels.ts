@@ -2,7 +2,7 @@ import type { ParseKeys } from 'i18next';
 
 import type { BannerTone } from '@/components/ui/Banner';
 import type { IconName } from '@/components/ui/Icon';
-import type { StoreOutcome } from '@/hooks/paywall/useStoreRequest';
+import type { StoreOutcome } from '@/hooks/paywall/usePurchaseRequest';
 import type { ProductId } from '@/services/platform/Billing';
 
 export const PRODUCT_NAME_KEYS = {

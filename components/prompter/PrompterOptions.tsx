@@ -12,7 +12,7 @@ import { useLensEdge } from '@/hooks/prompter/useLensEdge';
 import { useTimeLeftLabel } from '@/hooks/prompter/useTimeLeftLabel';
 import { useIsPro } from '@/hooks/useIsPro';
 import { useRuntime } from '@/hooks/useRuntime';
-import { usePrefsStore, usePrompterStore, useSessionStore } from '@/hooks/useStores';
+import { useCameraStore, usePrefsStore, usePrompterStore } from '@/hooks/useStores';
 import { isFeatureLocked } from '@/services/billing/proFeatures';
 import { LENS_EDGES } from '@/services/preferences/prompterPrefs';
 import { spacing } from '@/styles/designTokens';
@@ -27,7 +27,7 @@ const LENS_EDGE_LABEL_KEYS = {
 /** Shows only what applies: Rehearse has no picture, and a mirrored screen has no recording or microphone. */
 export function PrompterOptions(): ReactElement {
   const isRehearsing = usePrompterStore((state) => state.isRehearsing);
-  const isCameraMode = useSessionStore((session) => session.mode === 'camera');
+  const isCameraMode = useCameraStore((camera) => camera.mode === 'camera');
 
   return (
     <View style={styles.options}>

@@ -14,7 +14,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useCameraPermission } from '@/hooks/useCameraPermission';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useConnectStore, useSessionStore } from '@/hooks/useStores';
+import { useConnectionStore, useConnectStore } from '@/hooks/useStores';
 import { liveColors, MAX_CONTENT_WIDTH, radius, spacing } from '@/styles/designTokens';
 
 export function ScanScreen(): ReactElement {
@@ -24,7 +24,7 @@ export function ScanScreen(): ReactElement {
   const isFocused = useIsFocused();
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
-  const isConnecting = useSessionStore((session) => session.role === 'monitor');
+  const isConnecting = useConnectionStore((connection) => connection.role === 'monitor');
   // The viewfinder reports an unrelated code by itself, while scanning goes on.
   const failureReason = useConnectStore((connect) =>
     connect.failureReason === 'unrelatedCode' ? null : connect.failureReason,

@@ -8,8 +8,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { PinnedBarTheme } from '@/components/ui/PinnedBarTheme';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useSessionStore } from '@/hooks/useStores';
+import { useCameraStore } from '@/hooks/useStores';
 import type { Script } from '@/services/scripts/Script';
+import { isRecordingRunning } from '@/services/session/cameraStore';
 
 interface EditorHeaderProps {
   /** Undefined until the first edit of a new script. */
@@ -23,7 +24,7 @@ interface EditorHeaderProps {
 export function EditorHeader({ script, isTyping, onStopTyping, onShare }: EditorHeaderProps): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const isRecording = useSessionStore((session) => session.recordingPhase === 'recording');
+  const isRecording = useCameraStore(isRecordingRunning);
 
   return (
     <PinnedBarTheme>

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/ui/Dialog';
-import { useSessionStore } from '@/hooks/useStores';
-import type { SessionState } from '@/services/session/sessionStore';
+import { useCameraStore, useConnectionStore } from '@/hooks/useStores';
+import { isRecorderBusy } from '@/services/session/cameraStore';
+import type { ConnectionState } from '@/services/session/reduceConnection';
 
 const MESSAGE_KEYS = {
   endsSession: 'session.disconnectDialog.endsSession',
@@ -17,14 +18,15 @@ interface DisconnectDialogProps {
   onClose(): void;
 }
 
-function getDisconnectEffect({ recordingPhase, role, connectionState }: SessionState): keyof typeof MESSAGE_KEYS {
-  if (recordingPhase === 'idle') return 'endsSession';
-  return role === 'monitor' && connectionState !== 'live' ? 'leavesRecording' : 'stopsRecording';
+function getDisconnectEffect({ role, phase }: ConnectionState, hasRecording: boolean): keyof typeof MESSAGE_KEYS {
+  if (!hasRecording) return 'endsSession';
+  return role === 'monitor' && phase !== 'live' ? 'leavesRecording' : 'stopsRecording';
 }
 
 export function DisconnectDialog({ isOpen, onConfirm, onClose }: DisconnectDialogProps): ReactElement {
   const { t } = useTranslation();
-  const effect = useSessionStore(getDisconnectEffect);
+  const hasRecording = useCameraStore(isRecorderBusy);
+  const effect = useConnectionStore((connection) => getDisconnectEffect(connection, hasRecording));
   return (
     <Dialog
       isOpen={isOpen}

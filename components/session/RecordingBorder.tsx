@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useSessionStore } from '@/hooks/useStores';
+import { useCameraStore } from '@/hooks/useStores';
+import { isRecordingRunning } from '@/services/session/cameraStore';
 import { liveColors } from '@/styles/designTokens';
 
 const VISIBLE_WIDTH = 4;
@@ -11,7 +12,7 @@ const OVERFLOW_WIDTH = 32;
 
 /** A red frame around the whole screen while the camera records. Render it last, in a view that fills the screen. */
 export function RecordingBorder(): ReactElement | null {
-  const isRecording = useSessionStore((session) => session.recordingPhase === 'recording');
+  const isRecording = useCameraStore(isRecordingRunning);
   const { top, left, right } = useSafeAreaInsets();
   if (!isRecording) return null;
 

@@ -7,7 +7,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { PinnedBarTheme } from '@/components/ui/PinnedBarTheme';
 import { useIsConnected } from '@/hooks/monitor/useIsConnected';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useSessionStore } from '@/hooks/useStores';
+import { useCameraStore } from '@/hooks/useStores';
+import { isRecordingRunning } from '@/services/session/cameraStore';
 import { spacing } from '@/styles/designTokens';
 
 /** Keeps Stop one tap away on a screen that covers the monitor during a recording. */
@@ -15,9 +16,7 @@ export function RecordingControls({ style }: { style?: StyleProp<ViewStyle> }): 
   const { t } = useTranslation();
   const { monitorController } = useRuntime();
   const isConnected = useIsConnected();
-  const isRecording = useSessionStore(
-    (session) => session.role === 'monitor' && session.recordingPhase === 'recording',
-  );
+  const isRecording = useCameraStore(isRecordingRunning);
   if (!isRecording) return null;
 
   return (

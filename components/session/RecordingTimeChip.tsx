@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { RecordingChip } from '@/components/session/RecordingChip';
 import { useElapsedSec } from '@/hooks/useElapsedSec';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useSessionStore } from '@/hooks/useStores';
+import { useCameraStore } from '@/hooks/useStores';
 
 /** The running time of the current recording. It renders nothing when there is none. */
 export function RecordingTimeChip(): ReactElement | null {
   const { t } = useTranslation();
   const { formatTimecode } = useFormatters();
-  const startedAtMs = useSessionStore((session) => session.recordingStartedAtMs);
+  const startedAtMs = useCameraStore((camera) => camera.recordingStartedAtMs);
   const time = formatTimecode(useElapsedSec(startedAtMs));
   if (startedAtMs === null) return null;
 

@@ -15,13 +15,13 @@ import {
 } from '@/components/session/sessionMessageKeys';
 import type { IconName } from '@/components/ui/Icon';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useSessionStore } from '@/hooks/useStores';
+import { useConnectionStore } from '@/hooks/useStores';
 import type { ConnectFailureReason } from '@/services/pairing/ConnectError';
 import type { AudioInput } from '@/services/protocol/audioState';
 import type { CaptureState, Recording, SessionEndReason, ThermalLevel } from '@/services/protocol/sessionTypes';
 import type { AudioWarning } from '@/services/session/audioStore';
 import type { CameraWarning } from '@/services/session/cameraWarnings';
-import type { SessionNotice } from '@/services/session/sessionStore';
+import type { SessionNotice } from '@/services/session/noticesStore';
 
 /** The props of a `Banner`. */
 export interface SessionMessage {
@@ -52,7 +52,7 @@ interface SessionMessages {
 export function useSessionMessages(): SessionMessages {
   const { t } = useTranslation();
   const { formatClock, formatDuration } = useFormatters();
-  const remoteCameraName = useSessionStore(({ role, peer }) => (role === 'monitor' ? peer?.name : undefined));
+  const remoteCameraName = useConnectionStore(({ role, peer }) => (role === 'monitor' ? peer?.name : undefined));
 
   function createCaution({ icon, messageKey }: MessageKeys): SessionMessage {
     return { icon, tone: 'caution', message: t(messageKey) };

@@ -9,7 +9,7 @@ import { StoreWaitingBanner } from '@/components/paywall/StoreWaitingBanner';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { PressableSurface } from '@/components/ui/PressableSurface';
-import { useStoreRequest } from '@/hooks/paywall/useStoreRequest';
+import { usePurchaseRequest } from '@/hooks/paywall/usePurchaseRequest';
 import { useColors } from '@/hooks/useColors';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useEntitlementStore } from '@/hooks/useStores';
@@ -22,7 +22,7 @@ export function ProSection(): ReactElement {
   const colors = useColors();
   const router = useRouter();
   const isLargeText = useIsLargeText();
-  const request = useStoreRequest();
+  const request = usePurchaseRequest();
   const productId = useEntitlementStore((entitlement) => entitlement.product);
 
   return (

@@ -74,7 +74,7 @@ test('teleprompter in a free session', async ({ preview, monitor, captureLiveSta
   await captureLiveState('prompter-pro-prompt');
 
   await monitor.evaluateRuntime(({ stores }) =>
-    stores.prompter.setState({ capacityShortfall: { resource: 'storage', requiredSec: 1500, availableSec: 840 } }),
+    stores.recordingFlow.setState({ capacityShortfall: { resource: 'storage', requiredSec: 1500, availableSec: 840 } }),
   );
   await captureLiveState('prompter-capacity');
 });

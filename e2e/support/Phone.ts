@@ -3,6 +3,7 @@ import { expect, type FrameLocator, type Locator, type Page } from '@playwright/
 import type { PhoneConditions } from '@/dev/simulation/conditions';
 import type { PhoneId } from '@/dev/simulation/Simulation';
 import type { AppRuntime } from '@/services/createAppRuntime';
+import { getSessionSnapshot } from '@/test/getSessionSnapshot';
 
 const LAUNCH_TIMEOUT_MS = 90_000;
 
@@ -67,7 +68,7 @@ export class Phone {
   }
 
   getSession() {
-    return this.evaluateRuntime(({ stores }) => stores.session.getState());
+    return this.evaluateRuntime(getSessionSnapshot);
   }
 
   /** Includes unfinished recordings, whose `url` is null. */

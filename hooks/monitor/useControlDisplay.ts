@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useFormatDecimal } from '@/hooks/monitor/useFormatDecimal';
-import { useSessionStore } from '@/hooks/useStores';
+import { useCameraStore } from '@/hooks/useStores';
 import { formatControlValue, getControlReading, type ControlReading } from '@/services/controls/controlReadings';
 import type { RulerControl } from '@/services/controls/rulerStops';
 
@@ -23,7 +23,7 @@ interface ControlDisplay extends ControlReading {
 export function useControlDisplay(control: RulerControl): ControlDisplay {
   const { t } = useTranslation();
   const formatDecimal = useFormatDecimal();
-  const { mode, value } = useSessionStore(
+  const { mode, value } = useCameraStore(
     useShallow(({ settings, sensorValues }) => getControlReading(control, settings, sensorValues)),
   );
   // The lens position changes constantly under autofocus, and tells the user nothing.

@@ -1,6 +1,7 @@
-import { useSessionStore } from '@/hooks/useStores';
+import { useConnectionStore } from '@/hooks/useStores';
+import { isLinkLive } from '@/services/session/connectionStore';
 
 /** True while commands can reach the camera. */
 export function useIsConnected(): boolean {
-  return useSessionStore((session) => session.connectionState === 'live');
+  return useConnectionStore(isLinkLive);
 }

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 
-import { useSessionStore } from '@/hooks/useStores';
+import { useCameraStore } from '@/hooks/useStores';
 import { getSupportedControls, type RulerControl } from '@/services/controls/rulerStops';
 
 export function useSupportedControls(): RulerControl[] {
-  const capabilities = useSessionStore((session) => session.capabilities);
-  const fps = useSessionStore((session) => session.settings.fps);
+  const capabilities = useCameraStore((camera) => camera.capabilities);
+  const fps = useCameraStore((camera) => camera.settings.fps);
   return useMemo(() => (capabilities === null ? [] : getSupportedControls(capabilities, fps)), [capabilities, fps]);
 }

@@ -1,12 +1,13 @@
-import { usePrefsStore, usePrompterStore, useSessionStore } from '@/hooks/useStores';
+import { useConnectionStore, usePrefsStore, usePrompterStore } from '@/hooks/useStores';
 import { hasScriptText } from '@/services/prompter/prompterStore';
+import { hasSessionEnded } from '@/services/session/connectionStore';
 
 /** True while the script replaces the monitor's picture. The picture returns between recordings. */
 export function useIsBeamSplitterActive(): boolean {
   const usesBeamSplitter = usePrefsStore((prefs) => prefs.prompter.usesBeamSplitter);
   const showsScript = usePrompterStore((state) => state.isOpen && !state.isRehearsing && hasScriptText(state));
-  const hasSessionEnded = useSessionStore((session) => session.endReason !== null);
+  const hasEnded = useConnectionStore(hasSessionEnded);
   // A lost link never ends the take, so a stopped script must reveal the Reconnect button.
-  const isReading = usePrompterStore((state) => state.isPlaying || (state.isTakeInProgress && !hasSessionEnded));
+  const isReading = usePrompterStore((state) => state.isPlaying || (state.isTakeInProgress && !hasEnded));
   return usesBeamSplitter && showsScript && isReading;
 }

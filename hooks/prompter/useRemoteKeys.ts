@@ -14,8 +14,8 @@ function suppressBack({ backHandler, clock }: AppPlatform): void {
 
 /** Lets a Bluetooth remote or keyboard control the script and the recording while the calling screen is focused. */
 export function useRemoteKeys(): void {
-  const { prompterController, platform } = useRuntime();
-  useFocusEffect(useCallback(() => prompterController.captureKeys(), [prompterController]));
+  const { remoteControl, platform } = useRuntime();
+  useFocusEffect(useCallback(() => remoteControl.captureKeys(), [remoteControl]));
   useFocusEffect(
     useCallback(
       () =>

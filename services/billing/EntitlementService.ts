@@ -1,3 +1,4 @@
+import type { EntitlementStore } from '@/services/billing/entitlementStore';
 import { TaskQueue } from '@/services/events/TaskQueue';
 import { entitlementSchema, type Entitlement, type ProductId, type PurchaseResult } from '@/services/platform/Billing';
 import { getPlatformErrorCode } from '@/services/platform/PlatformError';
@@ -12,7 +13,10 @@ const RECORD_FORMAT: RecordFormat<Entitlement> = { version: 1, schema: entitleme
 export class EntitlementService {
   private readonly writeQueue = new TaskQueue();
 
-  constructor(private readonly context: ServiceContext) {
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly store: EntitlementStore,
+  ) {
     const { billing, appLifecycle } = context.platform;
     billing.onEntitlementChange((entitlement) => void this.updateCache(entitlement));
     appLifecycle.onForegroundChange((isForeground) => {
@@ -21,20 +25,20 @@ export class EntitlementService {
   }
 
   async load(): Promise<void> {
-    const { platform, stores } = this.context;
+    const { platform } = this.context;
     const cachedEntitlement = await loadRecord(platform, STORAGE_KEY, RECORD_FORMAT);
-    const hasStoreAnswered = stores.entitlement.getState().checkedAt !== null;
-    if (cachedEntitlement !== null && !hasStoreAnswered) stores.entitlement.setState(cachedEntitlement);
+    const hasStoreAnswered = this.store.getState().checkedAt !== null;
+    if (cachedEntitlement !== null && !hasStoreAnswered) this.store.setState(cachedEntitlement);
   }
 
   /** Never rejects. */
   async refresh(): Promise<void> {
-    const { platform, stores } = this.context;
-    const entitlementAtStart = stores.entitlement.getState();
+    const { platform } = this.context;
+    const entitlementAtStart = this.store.getState();
     try {
       const entitlement = await platform.billing.getEntitlement();
       // A purchase that completed during this query is newer than its answer.
-      if (stores.entitlement.getState() === entitlementAtStart) await this.updateCache(entitlement);
+      if (this.store.getState() === entitlementAtStart) await this.updateCache(entitlement);
     } catch (error) {
       // The app is made to be used offline, so an unreachable store is not a fault.
       if (getPlatformErrorCode(error) !== 'ERR_STORE_UNREACHABLE') platform.logError('billing.getEntitlement', error);
@@ -56,7 +60,7 @@ export class EntitlementService {
 
   private async updateCache(entitlement: Entitlement): Promise<void> {
     const { storage, logError } = this.context.platform;
-    this.context.stores.entitlement.setState(entitlement);
+    this.store.setState(entitlement);
     try {
       await this.writeQueue.enqueue(() => storage.setItem(STORAGE_KEY, serializeRecord(RECORD_FORMAT, entitlement)));
     } catch (error) {

@@ -4,18 +4,31 @@ import type { CommandExecutor } from '@/services/camera/CommandExecutor';
 import { MonitorChannel } from '@/services/camera/MonitorChannel';
 import type { Recorder } from '@/services/camera/Recorder';
 import { TaskQueue } from '@/services/events/TaskQueue';
-import type { ServiceContext } from '@/services/platform/ServiceContext';
 import type { SessionEndReason } from '@/services/protocol/sessionTypes';
+import { isRecorderBusy } from '@/services/session/cameraStore';
+import { isLinkLive, isSessionInProgress, type ConnectionStore } from '@/services/session/connectionStore';
+import type { NoticeQueue } from '@/services/session/NoticeQueue';
 import { RECONNECT_WINDOW_MS } from '@/services/session/reconnectTiming';
-import { isCameraInSession, type SessionStore } from '@/services/session/sessionStore';
+import type { ConnectionState } from '@/services/session/reduceConnection';
+import type { RoleContext } from '@/services/session/RoleContext';
 import { getProSource } from '@/services/session/shareEntitlement';
+import { NO_SESSION_TIER, type TierState } from '@/services/session/tierStore';
+import type { StoreWriter } from '@/services/state/storeAccess';
 import { watchSelection } from '@/services/state/watchSelection';
 import { RestartableTimer } from '@/services/time/RestartableTimer';
-import type { PeerConnection } from '@/services/transport/PeerConnection';
+import type { Peer, PeerConnection } from '@/services/transport/PeerConnection';
+
+interface CameraSessionDependencies {
+  connectionStore: ConnectionStore;
+  tierWriter: StoreWriter<TierState>;
+  notices: NoticeQueue;
+  capture: CaptureCoordinator;
+  recorder: Recorder;
+  commands: CommandExecutor;
+}
 
 /** Begins, resumes and ends sessions on the camera, which decides their tier and their free deadline. */
 export class CameraSession {
-  private readonly store: SessionStore;
   /** Ending waits for the recording to be saved, and the next session waits for that. */
   private readonly transitions = new TaskQueue();
   private readonly freeTimer: RestartableTimer;
@@ -23,25 +36,20 @@ export class CameraSession {
   private channel: MonitorChannel | null = null;
 
   constructor(
-    private readonly context: ServiceContext,
-    private readonly capture: CaptureCoordinator,
-    private readonly recorder: Recorder,
-    private readonly commands: CommandExecutor,
+    private readonly context: RoleContext,
+    private readonly dependencies: CameraSessionDependencies,
   ) {
-    this.store = context.stores.session;
     this.freeTimer = new RestartableTimer(context.platform.clock);
     this.reconnectTimer = new RestartableTimer(context.platform.clock);
-    context.stores.entitlement.subscribe(() => this.updatePro());
-    watchSelection(
-      this.store,
-      (session) => session.recordingPhase,
-      () => this.endAbandonedSession(),
+    context.cleanup.add(
+      context.stores.entitlement.subscribe(() => this.updatePro()),
+      watchSelection(context.stores.camera, isRecorderBusy, () => this.endAbandonedSession()),
     );
   }
 
   /** True while the session or the connection belongs to a monitor other than `deviceId`. */
   isBusyFor(deviceId: string): boolean {
-    const monitor = this.isInProgress() ? this.store.getState().peer : this.channel?.connection.peer;
+    const monitor = this.isInProgress() ? this.getConnection().peer : this.channel?.connection.peer;
     return monitor ? monitor.deviceId !== deviceId : false;
   }
 
@@ -49,7 +57,7 @@ export class CameraSession {
   acceptConnection(connection: PeerConnection): void {
     if (this.isBusyFor(connection.peer.deviceId)) return connection.close();
     this.closeConnection();
-    const channel = new MonitorChannel(this.context, connection, this.commands, {
+    const channel = new MonitorChannel(this.context, connection, this.dependencies.commands, {
       onSessionRequest: (sessionId) =>
         void this.transitions.enqueue(async () => this.answerRequest(channel, sessionId)),
       onEntitlementChange: () => this.updatePro(),
@@ -57,9 +65,7 @@ export class CameraSession {
       onClose: () => this.handleClose(),
     });
     this.channel = channel;
-    if (this.store.getState().connectionState === 'advertising') {
-      this.store.setState({ connectionState: 'authenticated' });
-    }
+    this.dependencies.connectionStore.dispatch({ type: 'peerAuthenticated' });
     channel.open();
   }
 
@@ -71,52 +77,55 @@ export class CameraSession {
   endSession(reason: SessionEndReason): Promise<void> {
     return this.transitions.enqueue(async () => {
       if (!this.isInProgress()) return;
+      const { capture, connectionStore, recorder, tierWriter } = this.dependencies;
       const channel = this.channel;
       this.freeTimer.cancel();
       this.reconnectTimer.cancel();
-      this.capture.setConnection(null);
-      this.store.setState({ connectionState: 'ended', endReason: reason, reconnectEndsAtMs: null });
+      capture.setConnection(null);
+      connectionStore.dispatch({ type: 'sessionEnded', reason });
 
-      await this.recorder.stopRecording(reason === 'limit' ? 'limit' : 'link');
+      await recorder.stopRecording(reason === 'limit' ? 'limit' : 'link');
       channel?.endSession(reason);
-      this.store.setState({ proActive: false, proSource: null, freeEndsAtMs: null });
-      this.capture.setPaused('resting', false);
-      await this.capture.synchronizeHardware();
+      tierWriter.setState(NO_SESSION_TIER);
+      capture.setPaused('resting', false);
+      await capture.synchronizeHardware();
     });
   }
 
+  private getConnection(): ConnectionState {
+    return this.context.stores.connection.getState();
+  }
+
   private isInProgress(): boolean {
-    return isCameraInSession(this.store.getState());
+    return isSessionInProgress(this.getConnection());
   }
 
   private answerRequest(channel: MonitorChannel, requestedSessionId: string | null): void {
     if (channel !== this.channel) return;
-    const { sessionId, endReason } = this.store.getState();
+    const { sessionId: lastSessionId, endReason } = this.getConnection();
     // This app has restarted, or has left the camera role, since the requested session.
-    if (requestedSessionId !== null && requestedSessionId !== sessionId) return channel.endSession('cameraLeft');
+    if (requestedSessionId !== null && requestedSessionId !== lastSessionId) return channel.endSession('cameraLeft');
     if (requestedSessionId !== null && endReason !== null) return channel.endSession(endReason);
 
     const { peer, transport } = channel.connection;
-    if (!this.isInProgress()) this.beginSession(peer.deviceId);
+    const sessionId = lastSessionId !== null && this.isInProgress() ? lastSessionId : this.beginSession(peer);
     this.reconnectTimer.cancel();
-    this.store.setState({ connectionState: 'live', peer, transport, reconnectEndsAtMs: null });
+    this.dependencies.connectionStore.dispatch({ type: 'sessionJoined', sessionId, peer, transport });
     this.updatePro();
     channel.startSession();
-    this.capture.setConnection(channel.connection);
+    this.dependencies.capture.setConnection(channel.connection);
   }
 
-  private beginSession(monitorDeviceId: string): void {
+  /** Returns the id of the new session. */
+  private beginSession(monitor: Peer): string {
     const { clock, random } = this.context.platform;
-    const { peer: previousMonitor, lastRecording } = this.store.getState();
+    const { notices, recorder, tierWriter } = this.dependencies;
     this.freeTimer.restart(FREE_LIMITS.sessionDurationMs, () => void this.endSession('limit'));
-    this.store.setState({
-      sessionId: random.createUuid(),
-      endReason: null,
-      freeEndsAtMs: clock.getMonotonicMs() + FREE_LIMITS.sessionDurationMs,
-      notices: [],
-      // A monitor that lost the link during the previous session has yet to learn how its recording ended.
-      lastRecording: previousMonitor?.deviceId === monitorDeviceId ? lastRecording : null,
-    });
+    tierWriter.setState({ freeEndsAtMs: clock.getMonotonicMs() + FREE_LIMITS.sessionDurationMs });
+    notices.dismissAllNotices();
+    // A monitor that lost the link during the previous session has yet to learn how its recording ended.
+    if (this.getConnection().peer?.deviceId !== monitor.deviceId) recorder.forgetLastRecording();
+    return random.createUuid();
   }
 
   /** Once either phone has reported Pro, it lasts until the session ends. */
@@ -125,28 +134,29 @@ export class CameraSession {
     const hasPro = entitlement.getState().pro || this.channel?.isMonitorPro === true;
     if (!hasPro || !this.isInProgress()) return;
     this.freeTimer.cancel();
-    this.store.setState({ proActive: true, proSource: getProSource(entitlement), freeEndsAtMs: null });
+    this.dependencies.tierWriter.setState({
+      proActive: true,
+      proSource: getProSource(entitlement),
+      freeEndsAtMs: null,
+    });
   }
 
   private handleClose(): void {
+    const { capture, connectionStore } = this.dependencies;
     this.channel = null;
-    this.capture.setConnection(null);
-    const { connectionState } = this.store.getState();
-    if (connectionState === 'authenticated') this.store.setState({ connectionState: 'advertising' });
-    if (connectionState !== 'live') return;
-
-    this.reconnectTimer.restart(RECONNECT_WINDOW_MS, () => {
-      this.store.setState({ reconnectEndsAtMs: null });
-      this.endAbandonedSession();
-    });
-    const reconnectEndsAtMs = this.context.platform.clock.getMonotonicMs() + RECONNECT_WINDOW_MS;
-    this.store.setState({ connectionState: 'reconnecting', reconnectEndsAtMs });
+    capture.setConnection(null);
+    if (isLinkLive(this.getConnection())) {
+      this.reconnectTimer.restart(RECONNECT_WINDOW_MS, () => {
+        connectionStore.dispatch({ type: 'reconnectWindowElapsed' });
+        this.endAbandonedSession();
+      });
+    }
+    connectionStore.dispatch({ type: 'linkLost', atMs: this.context.platform.clock.getMonotonicMs() });
   }
 
   /** A session whose monitor has not returned lasts as long as its recording. */
   private endAbandonedSession(): void {
-    const { role, connectionState, recordingPhase } = this.store.getState();
-    const isAbandoned = role === 'camera' && connectionState === 'reconnecting' && !this.reconnectTimer.isPending;
-    if (isAbandoned && recordingPhase === 'idle') void this.endSession('linkLost');
+    const isAbandoned = this.getConnection().phase === 'reconnecting' && !this.reconnectTimer.isPending;
+    if (isAbandoned && !isRecorderBusy(this.context.stores.camera.getState())) void this.endSession('linkLost');
   }
 }

@@ -2,11 +2,14 @@ import { getTierLimits } from '@/services/billing/proFeatures';
 import { PreviewStream } from '@/services/camera/PreviewStream';
 import { SensorControl } from '@/services/camera/SensorControl';
 import { TaskQueue } from '@/services/events/TaskQueue';
-import type { ServiceContext } from '@/services/platform/ServiceContext';
 import type { StreamFormat } from '@/services/platform/VideoSource';
 import type { CaptureState } from '@/services/protocol/sessionTypes';
+import { hasOpenFile, type CameraState } from '@/services/session/cameraStore';
+import { isSessionInProgress } from '@/services/session/connectionStore';
 import { isThermalThrottled } from '@/services/session/recordingRules';
-import { isCameraInSession, type SessionState } from '@/services/session/sessionStore';
+import type { RoleContext } from '@/services/session/RoleContext';
+import type { TierState } from '@/services/session/tierStore';
+import type { StoreWriter } from '@/services/state/storeAccess';
 import { watchSelection } from '@/services/state/watchSelection';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
 
@@ -17,13 +20,9 @@ const MIRRORING_FPS = 30;
 const PAUSE_REASONS = ['resting', 'screenLocked', 'interrupted', 'failed'] as const satisfies CaptureState[];
 type PauseReason = (typeof PAUSE_REASONS)[number];
 
-function getStreamFormat({ mode, proActive, settings }: SessionState): StreamFormat {
+function getStreamFormat({ mode, settings }: CameraState, { proActive }: TierState): StreamFormat {
   if (mode === 'mirror') return { shortSidePx: getTierLimits(proActive).mirrorShortSidePx, fps: MIRRORING_FPS };
   return { shortSidePx: CAMERA_PREVIEW_SHORT_SIDE_PX, fps: settings.fps };
-}
-
-function hasOpenFile({ recordingPhase }: SessionState): boolean {
-  return recordingPhase === 'recording' || recordingPhase === 'saving';
 }
 
 /** Makes the sensor and the preview stream follow the session, one hardware call at a time. */
@@ -35,28 +34,26 @@ export class CaptureCoordinator {
   private connection: PeerConnection | null = null;
   private queuedSynchronization: Promise<boolean> | null = null;
 
-  constructor(private readonly context: ServiceContext) {
-    const { camera, screenCapture } = context.platform;
-    const { session } = context.stores;
-    this.sensor = new SensorControl(camera);
+  constructor(
+    private readonly context: RoleContext,
+    private readonly cameraWriter: StoreWriter<CameraState, 'captureState' | 'sensorValues'>,
+  ) {
+    const { platform, stores, cleanup } = context;
+    this.sensor = new SensorControl(platform.camera);
     this.previewStream = new PreviewStream(context);
 
-    camera.onSensorValues((sensorValues) => session.setState({ sensorValues }));
-    camera.onInterruptionChange((isInterrupted) => this.setPaused('interrupted', isInterrupted));
-    screenCapture.onLockChange((isLocked) => this.setPaused('screenLocked', isLocked));
-    watchSelection(
-      session,
-      (state) => [
-        isCameraInSession(state),
-        state.captureState,
-        state.settings,
-        state.proActive,
-        state.recordingPhase,
-        isThermalThrottled(state.cameraStatus),
-      ],
-      () => {
-        if (session.getState().role === 'camera') void this.synchronizeHardware();
-      },
+    const synchronizeHardware = (): void => void this.synchronizeHardware();
+    cleanup.add(
+      platform.camera.onSensorValues((sensorValues) => cameraWriter.setState({ sensorValues })),
+      platform.camera.onInterruptionChange((isInterrupted) => this.setPaused('interrupted', isInterrupted)),
+      platform.screenCapture.onLockChange((isLocked) => this.setPaused('screenLocked', isLocked)),
+      watchSelection(stores.connection, isSessionInProgress, synchronizeHardware),
+      watchSelection(stores.tier, (tier) => tier.proActive, synchronizeHardware),
+      watchSelection(
+        stores.camera,
+        (state) => [state.captureState, state.settings, state.recordingPhase, isThermalThrottled(state.cameraStatus)],
+        synchronizeHardware,
+      ),
     );
   }
 
@@ -93,26 +90,25 @@ export class CaptureCoordinator {
   }
 
   private publishCaptureState(): void {
-    const { session } = this.context.stores;
     const captureState = PAUSE_REASONS.find((reason) => this.pauseReasons.has(reason)) ?? 'active';
-    if (session.getState().role === 'camera') session.setState({ captureState });
+    this.cameraWriter.setState({ captureState });
   }
 
   private async applySessionState(): Promise<boolean> {
     const isSensorSynchronized = await this.tryOperation('synchronizeSensor', () => this.synchronizeSensor());
     const isStreamSynchronized = await this.tryOperation('synchronizeStream', () => this.synchronizeStream());
     // A sensor that rejects a change during a recording keeps running.
-    const isSensorWorking = isSensorSynchronized || hasOpenFile(this.context.stores.session.getState());
+    const isSensorWorking = isSensorSynchronized || hasOpenFile(this.context.stores.camera.getState());
     this.setPaused('failed', !isSensorWorking || !isStreamSynchronized);
     return this.sensor.isReady;
   }
 
   private async synchronizeSensor(): Promise<void> {
-    const session = this.context.stores.session.getState();
-    const { mode, settings } = session;
-    const isRecording = hasOpenFile(session);
-    const needsPreview = isCameraInSession(session) && !this.pauseReasons.has('resting');
-    if (mode === 'camera' && (needsPreview || isRecording)) return this.sensor.applySettings(settings, isRecording);
+    const { camera, connection } = this.context.stores;
+    const { mode, settings } = camera.getState();
+    const isFileOpen = hasOpenFile(camera.getState());
+    const needsPreview = isSessionInProgress(connection.getState()) && !this.pauseReasons.has('resting');
+    if (mode === 'camera' && (needsPreview || isFileOpen)) return this.sensor.applySettings(settings, isFileOpen);
 
     // A stopped camera does not report the end of an interruption.
     this.setPaused('interrupted', false);
@@ -122,11 +118,12 @@ export class CaptureCoordinator {
   private async synchronizeStream(): Promise<void> {
     if (this.connection === null || this.pauseReasons.has('resting')) return this.previewStream.stop();
 
-    const { camera, screenCapture } = this.context.platform;
-    const session = this.context.stores.session.getState();
-    const source = session.mode === 'camera' ? camera : screenCapture;
-    const sender = await this.previewStream.ensureRunning(source, this.connection, getStreamFormat(session));
-    sender.setThermalThrottled(isThermalThrottled(session.cameraStatus));
+    const { platform, stores } = this.context;
+    const camera = stores.camera.getState();
+    const source = camera.mode === 'camera' ? platform.camera : platform.screenCapture;
+    const format = getStreamFormat(camera, stores.tier.getState());
+    const sender = await this.previewStream.ensureRunning(source, this.connection, format);
+    sender.setThermalThrottled(isThermalThrottled(camera.cameraStatus));
   }
 
   private async tryOperation(name: string, operation: () => Promise<void>): Promise<boolean> {

@@ -1,22 +1,22 @@
 import { isFeatureLocked } from '@/services/billing/proFeatures';
 import type { CaptureCoordinator } from '@/services/camera/CaptureCoordinator';
-import { Countdown } from '@/services/camera/Countdown';
+import type { Countdown } from '@/services/camera/Countdown';
 import { IdleTimer } from '@/services/camera/IdleTimer';
 import type { Recorder } from '@/services/camera/Recorder';
 import type { SettingsAuthority } from '@/services/camera/SettingsAuthority';
 import { EventChannel } from '@/services/events/EventChannel';
 import type { SavedPhoto } from '@/services/platform/CameraDevice';
 import { getPlatformErrorCode } from '@/services/platform/PlatformError';
-import type { ServiceContext } from '@/services/platform/ServiceContext';
 import type { FramePoint } from '@/services/protocol/cameraSettings';
 import type { Command } from '@/services/protocol/controlMessages';
 import type { CountdownAction, RefusalReason } from '@/services/protocol/sessionTypes';
-import { isCameraInSession } from '@/services/session/sessionStore';
+import { isRecorderBusy } from '@/services/session/cameraStore';
+import { isSessionInProgress } from '@/services/session/connectionStore';
+import type { RoleContext } from '@/services/session/RoleContext';
 
 /** Carries out commands on the camera, and lets it rest when none arrives. */
 export class CommandExecutor {
   private readonly savedPhotos = new EventChannel<SavedPhoto>();
-  private readonly countdown: Countdown;
   private readonly restTimer: IdleTimer;
   /** A start that has to wait compares this before and after, so that a later Stop overrides it. */
   private stopCount = 0;
@@ -24,14 +24,15 @@ export class CommandExecutor {
   readonly onPhotoSaved = this.savedPhotos.subscribe;
 
   constructor(
-    private readonly context: ServiceContext,
+    private readonly context: RoleContext,
     private readonly capture: CaptureCoordinator,
     private readonly settings: SettingsAuthority,
     private readonly recorder: Recorder,
+    private readonly countdown: Countdown,
   ) {
-    this.countdown = new Countdown(context);
     this.restTimer = new IdleTimer(
       context,
+      [context.stores.connection, context.stores.camera],
       () => this.canRest(),
       () => capture.setPaused('resting', true),
     );
@@ -45,7 +46,7 @@ export class CommandExecutor {
       await this.capture.synchronizeHardware();
       return null;
     }
-    if (this.context.stores.session.getState().mode === 'mirror') return 'unsupported';
+    if (this.context.stores.camera.getState().mode === 'mirror') return 'unsupported';
 
     switch (command.type) {
       case 'settings.set':
@@ -67,12 +68,13 @@ export class CommandExecutor {
   }
 
   private canRest(): boolean {
-    const session = this.context.stores.session.getState();
-    return isCameraInSession(session) && session.mode === 'camera' && session.recordingPhase === 'idle';
+    const camera = this.context.stores.camera.getState();
+    const connection = this.context.stores.connection.getState();
+    return isSessionInProgress(connection) && camera.mode === 'camera' && !isRecorderBusy(camera);
   }
 
   private async startRecording(): Promise<RefusalReason | null> {
-    const { settings, recordingPhase } = this.context.stores.session.getState();
+    const { settings, recordingPhase } = this.context.stores.camera.getState();
     if (recordingPhase === 'starting' || recordingPhase === 'recording') return null;
     if (settings.timerSec === 0) return this.recorder.startRecording();
 
@@ -104,9 +106,9 @@ export class CommandExecutor {
   }
 
   private async focusAtPoint(point: FramePoint): Promise<RefusalReason | null> {
-    const { proActive, capabilities } = this.context.stores.session.getState();
-    if (isFeatureLocked('focus', proActive)) return 'proRequired';
-    if (!capabilities?.hasPointFocus) return 'unsupported';
+    const { camera, tier } = this.context.stores;
+    if (isFeatureLocked('focus', tier.getState().proActive)) return 'proRequired';
+    if (!camera.getState().capabilities?.hasPointFocus) return 'unsupported';
     const refusalReason = await this.settings.changeSettings({ focus: null });
     if (refusalReason !== null) return refusalReason;
     return this.callCamera('camera.focusAtPoint', () => this.context.platform.camera.focusAtPoint(point));
@@ -114,13 +116,13 @@ export class CommandExecutor {
 
   /** Resolves with false when the countdown is cancelled, or when the same action is already counting down. */
   private async waitForTimer(action: CountdownAction): Promise<boolean> {
-    const { settings, countdown } = this.context.stores.session.getState();
+    const { settings, countdown } = this.context.stores.camera.getState();
     if (countdown?.action === action) return false;
     return settings.timerSec === 0 || (await this.countdown.start(action, settings.timerSec * 1000)) === 'elapsed';
   }
 
   private async callCamera(operation: string, call: () => Promise<void>): Promise<RefusalReason | null> {
-    if (this.context.stores.session.getState().captureState === 'interrupted') return 'unavailable';
+    if (this.context.stores.camera.getState().captureState === 'interrupted') return 'unavailable';
     if (!(await this.capture.synchronizeHardware())) return 'failed';
     try {
       await call();

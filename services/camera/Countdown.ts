@@ -1,6 +1,8 @@
-import type { ServiceContext } from '@/services/platform/ServiceContext';
 import type { CountdownAction } from '@/services/protocol/sessionTypes';
-import { isSessionInProgress } from '@/services/session/sessionStore';
+import type { CameraState } from '@/services/session/cameraStore';
+import { isSessionInProgress } from '@/services/session/connectionStore';
+import type { RoleContext } from '@/services/session/RoleContext';
+import type { StoreWriter } from '@/services/state/storeAccess';
 import { watchSelection } from '@/services/state/watchSelection';
 import { RestartableTimer } from '@/services/time/RestartableTimer';
 
@@ -11,16 +13,19 @@ export class Countdown {
   private readonly timer: RestartableTimer;
   private resolveOutcome: ((outcome: CountdownOutcome) => void) | null = null;
 
-  constructor(private readonly context: ServiceContext) {
+  constructor(
+    private readonly context: RoleContext,
+    private readonly cameraWriter: StoreWriter<CameraState, 'countdown'>,
+  ) {
     this.timer = new RestartableTimer(context.platform.clock);
-    watchSelection(context.stores.session, isSessionInProgress, () => this.cancel());
+    context.cleanup.add(watchSelection(context.stores.connection, isSessionInProgress, () => this.cancel()));
   }
 
   /** Replaces a running countdown. */
   start(action: CountdownAction, durationMs: number): Promise<CountdownOutcome> {
     this.cancel();
     const endsAtMs = this.context.platform.clock.getMonotonicMs() + durationMs;
-    this.context.stores.session.setState({ countdown: { action, endsAtMs } });
+    this.cameraWriter.setState({ countdown: { action, endsAtMs } });
     this.timer.restart(durationMs, () => this.finishCountdown('elapsed'));
     return new Promise((resolve) => {
       this.resolveOutcome = resolve;
@@ -36,6 +41,6 @@ export class Countdown {
     this.timer.cancel();
     this.resolveOutcome(outcome);
     this.resolveOutcome = null;
-    this.context.stores.session.setState({ countdown: null });
+    this.cameraWriter.setState({ countdown: null });
   }
 }

@@ -1,4 +1,5 @@
-import type { ServiceContext } from '@/services/platform/ServiceContext';
+import type { RoleContext } from '@/services/session/RoleContext';
+import type { ReadonlyStore } from '@/services/state/storeAccess';
 import { watchSelection } from '@/services/state/watchSelection';
 import { RestartableTimer } from '@/services/time/RestartableTimer';
 
@@ -7,13 +8,17 @@ export class IdleTimer {
   private readonly timer: RestartableTimer;
 
   constructor(
-    private readonly context: ServiceContext,
+    private readonly context: RoleContext,
+    /** The stores that `isIdle` reads. */
+    watchedStores: ReadonlyStore<unknown>[],
     private readonly isIdle: () => boolean,
     private readonly onTimeout: () => void,
   ) {
     this.timer = new RestartableTimer(context.platform.clock);
-    watchSelection(context.stores.session, isIdle, () => this.restart());
-    watchSelection(context.stores.cameraRole, isIdle, () => this.restart());
+    context.cleanup.add(
+      () => this.timer.cancel(),
+      ...watchedStores.map((store) => watchSelection(store, isIdle, () => this.restart())),
+    );
   }
 
   restart(): void {

@@ -1,9 +1,10 @@
 import type { CommandExecutor } from '@/services/camera/CommandExecutor';
 import { StatePublisher } from '@/services/camera/StatePublisher';
 import { CleanupList } from '@/services/events/CleanupList';
-import type { ServiceContext } from '@/services/platform/ServiceContext';
 import { isCommand, type Command } from '@/services/protocol/controlMessages';
 import type { SessionEndReason } from '@/services/protocol/sessionTypes';
+import { isLinkLive } from '@/services/session/connectionStore';
+import type { RoleContext } from '@/services/session/RoleContext';
 import { shareEntitlement } from '@/services/session/shareEntitlement';
 import type { PeerConnection, ReceivedMessage } from '@/services/transport/PeerConnection';
 
@@ -23,7 +24,7 @@ export class MonitorChannel {
   private readonly cleanup = new CleanupList();
 
   constructor(
-    private readonly context: ServiceContext,
+    private readonly context: RoleContext,
     readonly connection: PeerConnection,
     private readonly commands: CommandExecutor,
     private readonly listener: MonitorChannelListener,
@@ -74,10 +75,10 @@ export class MonitorChannel {
   }
 
   private async answerCommand(command: Command, commandSeq: number): Promise<void> {
-    const isLive = this.context.stores.session.getState().connectionState === 'live';
+    const isLive = isLinkLive(this.context.stores.connection.getState());
     const refusalReason = isLive ? await this.commands.executeCommand(command) : 'unavailable';
-    if (command.type === 'settings.set' || command.type === 'focus.set') this.publisher.sendSettingsState();
-    else this.publisher.sendRecordState();
+    // A change of settings has been published already, and the monitor holds unchanged ones.
+    if (command.type !== 'settings.set' && command.type !== 'focus.set') this.publisher.sendRecordState();
     this.connection.sendMessage({ type: 'command.result', payload: { commandSeq, refusalReason } });
   }
 }

@@ -4,18 +4,22 @@ import type { StatusWatcher } from '@/services/camera/StatusWatcher';
 import { TaskQueue } from '@/services/events/TaskQueue';
 import type { SavedVideo, Watermark } from '@/services/platform/CameraDevice';
 import { getPlatformErrorCode } from '@/services/platform/PlatformError';
-import type { ServiceContext } from '@/services/platform/ServiceContext';
 import type { Recording, RecordingEndReason, RefusalReason } from '@/services/protocol/sessionTypes';
+import type { CameraState } from '@/services/session/cameraStore';
+import { isSessionInProgress } from '@/services/session/connectionStore';
+import type { NoticeQueue } from '@/services/session/NoticeQueue';
 import {
   getVideoBitrateBps,
   MIN_STORAGE_TO_CONTINUE_MB,
   MIN_STORAGE_TO_START_MB,
 } from '@/services/session/recordingRules';
-import { addNotice, isCameraInSession } from '@/services/session/sessionStore';
+import type { RoleContext } from '@/services/session/RoleContext';
+import type { StoreWriter } from '@/services/state/storeAccess';
 import { watchSelection } from '@/services/state/watchSelection';
 
 const WATERMARK: Watermark = { text: 'Viewpair', fontSizeFraction: 0.04, marginFraction: 0.035, opacity: 0.8 };
 
+type RecordingField = 'recordingPhase' | 'recordingStartedAtMs' | 'takeNumber' | 'lastRecording';
 type ActiveRecording = Omit<Recording, 'durationSec' | 'galleryUri' | 'endReason'>;
 
 /** Starts, protects and saves recordings. It never looks at the link, so a lost link cannot stop one. */
@@ -24,15 +28,19 @@ export class Recorder {
   private activeRecording: ActiveRecording | null = null;
 
   constructor(
-    private readonly context: ServiceContext,
+    private readonly context: RoleContext,
+    private readonly cameraWriter: StoreWriter<CameraState, RecordingField>,
+    private readonly notices: NoticeQueue,
     private readonly capture: CaptureCoordinator,
     private readonly statusWatcher: StatusWatcher,
   ) {
-    context.platform.camera.onRecordingAborted(({ cause, video }) => this.finishRecording(cause, video));
-    watchSelection(
-      context.stores.session,
-      (session) => [session.cameraStatus, session.recordingPhase],
-      () => this.protectRecording(),
+    context.cleanup.add(
+      context.platform.camera.onRecordingAborted(({ cause, video }) => this.finishRecording(cause, video)),
+      watchSelection(
+        context.stores.camera,
+        (camera) => [camera.cameraStatus, camera.recordingPhase],
+        () => this.protectRecording(),
+      ),
     );
   }
 
@@ -43,11 +51,10 @@ export class Recorder {
       const refusalReason = await this.findRefusalReason();
       if (refusalReason !== null) return refusalReason;
 
-      const { session } = this.context.stores;
-      session.setState({ recordingPhase: 'starting' });
+      this.cameraWriter.setState({ recordingPhase: 'starting' });
       const hasStarted = await this.capture.runExclusively(async (isReady) => isReady && this.openFile());
       if (hasStarted) return null;
-      session.setState({ recordingPhase: 'idle' });
+      this.cameraWriter.setState({ recordingPhase: 'idle' });
       return 'failed';
     });
   }
@@ -57,7 +64,7 @@ export class Recorder {
     return this.queue.enqueue(async () => {
       if (this.activeRecording === null) return;
       const { camera, logError } = this.context.platform;
-      this.context.stores.session.setState({ recordingPhase: 'saving' });
+      this.cameraWriter.setState({ recordingPhase: 'saving' });
       try {
         this.finishRecording(endReason, await camera.stopRecording());
       } catch (error) {
@@ -70,16 +77,20 @@ export class Recorder {
 
   async findRefusalReason(): Promise<RefusalReason | null> {
     await this.statusWatcher.refreshStatus();
-    const session = this.context.stores.session.getState();
-    if (!isCameraInSession(session) || session.captureState === 'interrupted') return 'unavailable';
+    const { camera, connection } = this.context.stores;
+    const isAvailable = isSessionInProgress(connection.getState()) && camera.getState().captureState !== 'interrupted';
+    if (!isAvailable) return 'unavailable';
     return this.statusWatcher.getProtectionReason(MIN_STORAGE_TO_START_MB);
+  }
+
+  forgetLastRecording(): void {
+    this.cameraWriter.setState({ lastRecording: null });
   }
 
   private async openFile(): Promise<boolean> {
     const { camera, clock, random, logError } = this.context.platform;
-    const { session } = this.context.stores;
-    const { settings, proActive, takeNumber } = session.getState();
-    const { isWatermarked } = getTierLimits(proActive);
+    const { settings, takeNumber } = this.context.stores.camera.getState();
+    const { isWatermarked } = getTierLimits(this.context.stores.tier.getState().proActive);
     try {
       const watermark = isWatermarked ? WATERMARK : null;
       await camera.startRecording({ videoBitrateBps: getVideoBitrateBps(settings), watermark });
@@ -95,7 +106,7 @@ export class Recorder {
       resolution: settings.resolution,
       watermarked: isWatermarked,
     };
-    session.setState({
+    this.cameraWriter.setState({
       recordingPhase: 'recording',
       recordingStartedAtMs: clock.getMonotonicMs(),
       takeNumber: this.activeRecording.takeNumber,
@@ -117,9 +128,9 @@ export class Recorder {
   /** Only the first call for a recording counts: native code can abort it while `stopRecording` is on its way. */
   private finishRecording(endReason: RecordingEndReason, video: SavedVideo | null): void {
     if (this.activeRecording === null) return;
-    const { session } = this.context.stores;
     const nowMs = this.context.platform.clock.getMonotonicMs();
-    const durationMs = video?.durationMs ?? nowMs - (session.getState().recordingStartedAtMs ?? nowMs);
+    const { recordingStartedAtMs } = this.context.stores.camera.getState();
+    const durationMs = video?.durationMs ?? nowMs - (recordingStartedAtMs ?? nowMs);
     const recording: Recording = {
       ...this.activeRecording,
       durationSec: Math.round(durationMs / 1000),
@@ -127,7 +138,7 @@ export class Recorder {
       endReason,
     };
     this.activeRecording = null;
-    session.setState({ recordingPhase: 'idle', recordingStartedAtMs: null, lastRecording: recording });
-    addNotice(session, { kind: 'recordingEnded', recording });
+    this.cameraWriter.setState({ recordingPhase: 'idle', recordingStartedAtMs: null, lastRecording: recording });
+    this.notices.reportRecording(recording);
   }
 }

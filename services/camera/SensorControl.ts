@@ -23,13 +23,13 @@ export class SensorControl {
     return this.appliedFormat !== null && this.appliedControls !== null;
   }
 
-  async applySettings(settings: CameraSettings, isRecording: boolean): Promise<void> {
+  async applySettings(settings: CameraSettings, isFileOpen: boolean): Promise<void> {
     const format = captureFormatSchema.parse(settings);
     if (!shallow(this.appliedFormat, format)) {
       this.isStarted = true;
       this.appliedFormat = null;
       this.appliedControls = null;
-      await (isRecording ? this.camera.limitFrameRate(format.fps) : this.camera.startCapture(format));
+      await (isFileOpen ? this.camera.limitFrameRate(format.fps) : this.camera.startCapture(format));
       this.appliedFormat = format;
     }
 

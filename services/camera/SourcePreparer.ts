@@ -1,12 +1,14 @@
-import type { SourcePreparation } from '@/services/camera/cameraRoleStore';
-import { TaskQueue } from '@/services/events/TaskQueue';
+import type { CameraRoleState, SourcePreparation } from '@/services/camera/cameraRoleStore';
+import type { TaskQueue } from '@/services/events/TaskQueue';
 import type { Localization } from '@/services/i18n/Localization';
 import type { NotificationText } from '@/services/platform/CameraDevice';
 import type { PermissionName } from '@/services/platform/Permissions';
 import { getPlatformErrorCode } from '@/services/platform/PlatformError';
-import type { ServiceContext } from '@/services/platform/ServiceContext';
 import type { CameraCapabilities } from '@/services/protocol/cameraSettings';
 import type { CaptureMode } from '@/services/protocol/sessionTypes';
+import type { CameraState } from '@/services/session/cameraStore';
+import type { RoleContext } from '@/services/session/RoleContext';
+import type { StoreWriter } from '@/services/state/storeAccess';
 
 /** Gallery access is settled here, so that no recording ends with nowhere to go. */
 const CAMERA_MODE_PERMISSIONS: PermissionName[] = ['camera', 'microphone', 'gallery'];
@@ -19,33 +21,37 @@ interface OpenSource {
 
 /** Obtains permissions and consent, and holds the camera or the screen open for the whole camera role. */
 export class SourcePreparer {
-  private readonly queue = new TaskQueue();
   private openSource: OpenSource | null = null;
   /** Identifies the newest request. An older one that a system prompt delayed must not change the state. */
   private requestCount = 0;
 
   constructor(
-    private readonly context: ServiceContext,
+    private readonly context: RoleContext<{ cameraRole: CameraRoleState }>,
+    private readonly cameraWriter: StoreWriter<CameraState, 'mode' | 'capabilities'>,
+    private readonly roleWriter: StoreWriter<CameraRoleState, 'preparation'>,
     private readonly localization: Localization,
+    /** Outlasts the role, so that a source opens only after the previous role's has closed. */
+    private readonly queue: TaskQueue,
   ) {}
 
   /** Resolves with true when the source is open and this is still the newest request. Never rejects. */
   prepareSource(mode: CaptureMode): Promise<boolean> {
+    this.cameraWriter.setState({ mode });
     void this.closeSource();
     const requestNumber = this.requestCount;
     return this.queue.enqueue(async () => {
       if (requestNumber !== this.requestCount) return false;
       const preparation = await this.tryOpenSource(mode);
       if (requestNumber !== this.requestCount) return false;
-      this.context.stores.session.setState({ capabilities: this.openSource?.capabilities ?? null });
-      this.context.stores.cameraRole.setState({ preparation });
+      this.cameraWriter.setState({ capabilities: this.openSource?.capabilities ?? null });
+      this.roleWriter.setState({ preparation });
       return preparation.status === 'ready';
     });
   }
 
-  closeSource(): Promise<void> {
+  closeSource(status: 'preparing' | 'mirroringStopped' = 'preparing'): Promise<void> {
     this.requestCount += 1;
-    this.context.stores.cameraRole.setState({ preparation: { status: 'preparing' } });
+    this.roleWriter.setState({ preparation: { status } });
     return this.queue.enqueue(async () => {
       const source = this.openSource;
       if (source === null) return;

@@ -1,6 +1,6 @@
 import { CleanupList } from '@/services/events/CleanupList';
-import type { ServiceContext } from '@/services/platform/ServiceContext';
-import type { SessionState } from '@/services/session/sessionStore';
+import type { CameraState } from '@/services/session/cameraStore';
+import type { RoleContext } from '@/services/session/RoleContext';
 import { watchSelection } from '@/services/state/watchSelection';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
 
@@ -9,12 +9,12 @@ export class StatePublisher {
   private readonly cleanup = new CleanupList();
 
   constructor(
-    private readonly context: ServiceContext,
+    private readonly context: RoleContext,
     private readonly connection: PeerConnection,
   ) {}
 
   start(): void {
-    const { audio } = this.context.stores;
+    const { audio, tier } = this.context.stores;
     this.sendAudioInput();
     this.cleanup.add(
       watchSelection(
@@ -29,25 +29,32 @@ export class StatePublisher {
       }),
     );
     this.publishSelection(
-      (session) => [session.settings, session.capabilities],
+      (camera) => [camera.settings, camera.capabilities],
       () => this.sendSettingsState(),
     );
     this.publishSelection(
-      (session) => [session.recordingPhase, session.countdown],
+      (camera) => [camera.recordingPhase, camera.countdown],
       () => this.sendRecordState(),
     );
     this.publishSelection(
-      (session) => session.cameraStatus,
+      (camera) => camera.cameraStatus,
       () => this.sendStatus(),
     );
     this.publishSelection(
-      (session) => session.sensorValues,
+      (camera) => camera.sensorValues,
       () => this.sendSensorValues(),
     );
     // Last, because the monitor goes live on this message.
     this.publishSelection(
-      (session) => [session.proActive, session.captureState],
+      (camera) => camera.captureState,
       () => this.sendSessionState(),
+    );
+    this.cleanup.add(
+      watchSelection(
+        tier,
+        (state) => state.proActive,
+        () => this.sendSessionState(),
+      ),
     );
   }
 
@@ -55,15 +62,10 @@ export class StatePublisher {
     this.cleanup.runAll();
   }
 
-  sendSettingsState(): void {
-    const { settings, capabilities } = this.context.stores.session.getState();
-    this.connection.sendMessage({ type: 'settings.state', payload: { settings, capabilities } });
-  }
-
   sendRecordState(): void {
     const nowMs = this.context.platform.clock.getMonotonicMs();
     const { recordingPhase, recordingStartedAtMs, takeNumber, countdown, lastRecording } =
-      this.context.stores.session.getState();
+      this.context.stores.camera.getState();
     this.connection.sendMessage({
       type: 'record.state',
       payload: {
@@ -76,13 +78,21 @@ export class StatePublisher {
     });
   }
 
-  private publishSelection(select: (session: SessionState) => unknown, send: () => void): void {
+  private publishSelection(select: (camera: CameraState) => unknown, send: () => void): void {
     send();
-    this.cleanup.add(watchSelection(this.context.stores.session, select, send));
+    this.cleanup.add(watchSelection(this.context.stores.camera, select, send));
+  }
+
+  private sendSettingsState(): void {
+    const { settings, capabilities } = this.context.stores.camera.getState();
+    this.connection.sendMessage({ type: 'settings.state', payload: { settings, capabilities } });
   }
 
   private sendSessionState(): void {
-    const { sessionId, mode, proActive, freeEndsAtMs, captureState } = this.context.stores.session.getState();
+    const { camera, connection, tier } = this.context.stores;
+    const { sessionId } = connection.getState();
+    const { mode, captureState } = camera.getState();
+    const { proActive, freeEndsAtMs } = tier.getState();
     if (sessionId === null) return;
     const freeRemainingMs = freeEndsAtMs === null ? null : freeEndsAtMs - this.context.platform.clock.getMonotonicMs();
     this.connection.sendMessage({
@@ -93,7 +103,7 @@ export class StatePublisher {
 
   private sendStatus(): void {
     const { platform, stores } = this.context;
-    const { cameraStatus } = stores.session.getState();
+    const { cameraStatus } = stores.camera.getState();
     if (cameraStatus === null) return;
     const sharesStorage = platform.deviceInfo.platform !== 'ios' || stores.prefs.getState().app.sharesFreeStorage;
     const storageFreeMb = sharesStorage ? cameraStatus.storageFreeMb : null;
@@ -103,7 +113,7 @@ export class StatePublisher {
   private sendSensorValues(): void {
     this.connection.sendMessage({
       type: 'sensor.values',
-      payload: this.context.stores.session.getState().sensorValues,
+      payload: this.context.stores.camera.getState().sensorValues,
     });
   }
 

@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { SavedVideo } from '@/services/platform/CameraDevice';
 import type { PermissionName } from '@/services/platform/Permissions';
 
 /** Whether the camera or the screen is ready. Advertising starts only at `ready`. */
@@ -18,8 +17,6 @@ export type SourcePreparation =
 export interface CameraRoleState {
   preparation: SourcePreparation;
   isScreenOff: boolean;
-  /** Unfinished recordings that this launch put in the gallery. */
-  recoveredVideos: SavedVideo[];
 }
 
 export type CameraRoleStore = StoreApi<CameraRoleState>;
@@ -28,6 +25,5 @@ export function createCameraRoleStore(): CameraRoleStore {
   return createStore<CameraRoleState>(() => ({
     preparation: { status: 'preparing' },
     isScreenOff: false,
-    recoveredVideos: [],
   }));
 }

@@ -1,9 +1,10 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 
+import type { AdvertisingState } from '@/services/connection/advertisingStore';
 import { CameraListeners } from '@/services/connection/CameraListeners';
 import { ConnectionAcceptor } from '@/services/connection/ConnectionAcceptor';
 import { prepareCameraRoute, type CameraRoute } from '@/services/connection/prepareCameraRoute';
-import { WifiGroupHost } from '@/services/connection/WifiGroupHost';
+import type { WifiGroupHost } from '@/services/connection/WifiGroupHost';
 import { CleanupList } from '@/services/events/CleanupList';
 import type { Subscribe } from '@/services/events/EventChannel';
 import { TaskQueue } from '@/services/events/TaskQueue';
@@ -13,9 +14,11 @@ import { serializePairingPayload } from '@/services/pairing/pairingPayload';
 import { QrSecret } from '@/services/pairing/QrSecret';
 import { getPlatformErrorCode, type PlatformErrorCode } from '@/services/platform/PlatformError';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
+import type { PrefsState } from '@/services/preferences/prefsStore';
 import { DEFAULT_PORT, PROTOCOL_VERSION } from '@/services/protocol/pairingSchemas';
 import type { CaptureMode } from '@/services/protocol/sessionTypes';
 import type { Transport } from '@/services/protocol/transports';
+import type { StoreWriter } from '@/services/state/storeAccess';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
 
 /** A hotspot starts and stops without an event. Polling also retries whatever failed. */
@@ -26,6 +29,12 @@ const ROUTES_BY_ERROR_CODE: Partial<Record<PlatformErrorCode, CameraRoute>> = {
   ERR_PERMISSION_DENIED: { status: 'nearbyWifiDenied' },
   ERR_UNSUPPORTED: { status: 'unsupported' },
 };
+
+interface AdvertiserDependencies {
+  pairedDevices: PairedDeviceRepository;
+  groupHost: WifiGroupHost;
+  isBusyFor(monitorDeviceId: string): boolean;
+}
 
 /** Keeps the camera reachable on the selected transport, and publishes its status and QR code. */
 export class CameraAdvertiser {
@@ -44,16 +53,16 @@ export class CameraAdvertiser {
   readonly onConnection: Subscribe<PeerConnection>;
 
   constructor(
-    private readonly context: ServiceContext,
-    pairedDevices: PairedDeviceRepository,
-    isBusyFor: (monitorDeviceId: string) => boolean,
+    private readonly context: ServiceContext<{ advertising: AdvertisingState; prefs: PrefsState }>,
+    private readonly advertisingWriter: StoreWriter<AdvertisingState>,
+    { pairedDevices, groupHost, isBusyFor }: AdvertiserDependencies,
   ) {
     const { platform } = context;
     this.qrSecret = new QrSecret(platform.random, () => this.publishState());
     const handshake = new CameraHandshake(context, pairedDevices, this.qrSecret, isBusyFor);
     this.acceptor = new ConnectionAcceptor(platform, handshake);
     this.onConnection = this.acceptor.onConnection;
-    this.groupHost = new WifiGroupHost(platform, pairedDevices.keychain);
+    this.groupHost = groupHost;
     this.listeners = new CameraListeners(context, {
       onStream: (stream) => (this.selection ? void this.acceptor.acceptStream(stream) : stream.close()),
       onFailure: () => this.reopenTcpListener(),
@@ -160,7 +169,7 @@ export class CameraAdvertiser {
     const { advertising } = this.context.stores;
     const state = { status: this.route.status, pairingCode: this.createPairingCode() };
     const { status, pairingCode } = advertising.getState();
-    if (state.status !== status || state.pairingCode !== pairingCode) advertising.setState(state);
+    if (state.status !== status || state.pairingCode !== pairingCode) this.advertisingWriter.setState(state);
   }
 
   private createPairingCode(): string | null {

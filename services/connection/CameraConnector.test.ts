@@ -228,7 +228,7 @@ test.each([0, 10, 30, 50, 70, 90, 110, 130])('an abort after %i ms leaves no str
   clock.startTimeout(abortAtMs, () => attempt.abort());
 
   const connecting = monitor.connectToCamera(camera, { signal: attempt.signal });
-  await expect(waitFor(connecting)).rejects.toMatchObject({ name: 'ConnectError' });
+  await expect(waitFor(connecting)).rejects.toMatchObject({ name: 'AbortError' });
   await clock.advanceTime(100);
 
   expect(network.openStreamCount).toBe(0);

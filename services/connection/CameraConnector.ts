@@ -1,6 +1,7 @@
-import { rejectOnAbort } from '@/services/connection/abortSignals';
+import { AbortError, rejectOnAbort } from '@/services/connection/abortSignals';
 import { CameraDialer } from '@/services/connection/CameraDialer';
 import { CameraSearch } from '@/services/connection/CameraSearch';
+import type { ConnectState } from '@/services/connection/connectStore';
 import type { NetworkSnapshot } from '@/services/connection/listCandidates';
 import { ReadyCameraWatcher } from '@/services/connection/ReadyCameraWatcher';
 import { WifiGroupClient } from '@/services/connection/WifiGroupClient';
@@ -14,9 +15,12 @@ import {
 import { ConnectError } from '@/services/pairing/ConnectError';
 import { MonitorHandshake } from '@/services/pairing/MonitorHandshake';
 import type { PairedDeviceRepository } from '@/services/pairing/PairedDeviceRepository';
+import type { PairedDevicesState } from '@/services/pairing/pairedDevicesStore';
 import type { DiscoveredPeer } from '@/services/platform/PeerDiscovery';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
+import type { PrefsState } from '@/services/preferences/prefsStore';
 import type { PairingPayload } from '@/services/protocol/pairingSchemas';
+import type { StoreWriter } from '@/services/state/storeAccess';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
 import { getUsbLink } from '@/services/transport/usb/UsbLink';
 
@@ -28,7 +32,7 @@ interface PairConnectOptions {
   joinsDirectWifi?: boolean;
 }
 
-/** Finds a camera and connects to it. Both connect methods reject only with `ConnectError`. */
+/** Finds a camera and connects to it. Both connect methods reject with `ConnectError` or `AbortError`. */
 export class CameraConnector {
   private readonly dialer: CameraDialer;
   private readonly groupClient: WifiGroupClient;
@@ -38,12 +42,13 @@ export class CameraConnector {
   private releaseUsbPort: Unsubscribe | null = null;
 
   constructor(
-    private readonly context: ServiceContext,
+    private readonly context: ServiceContext<{ pairedDevices: PairedDevicesState; prefs: PrefsState }>,
+    private readonly connectWriter: StoreWriter<ConnectState, 'isJoiningDirectWifi' | 'readyTransports'>,
     private readonly pairedDevices: PairedDeviceRepository,
   ) {
     this.dialer = new CameraDialer(context.platform, new MonitorHandshake(context, pairedDevices));
     this.groupClient = new WifiGroupClient(context.platform);
-    this.readyCameras = new ReadyCameraWatcher(context);
+    this.readyCameras = new ReadyCameraWatcher(context, connectWriter);
   }
 
   /** True while the system may be showing its dialog for joining direct Wi-Fi. */
@@ -88,6 +93,7 @@ export class CameraConnector {
       if (connection.transport !== 'direct') this.groupClient.releaseGroup();
       return connection;
     } catch (error) {
+      if (options.signal.aborted) throw new AbortError();
       if (error instanceof ConnectError) throw error;
       platform.logError('connector.connectToTarget', error);
       throw new ConnectError('timeout', 'a platform call failed during the search', { cause: error });
@@ -116,17 +122,17 @@ export class CameraConnector {
   }
 
   private async joinGroup(group: WifiGroup, { signal, isRetry }: PairConnectOptions): Promise<void> {
-    const { platform, stores } = this.context;
+    const { platform } = this.context;
     const addresses = await platform.localNetwork.getAddresses();
     if (signal.aborted) return;
     if (isRetry) return this.groupClient.rejoinGroup(group, addresses);
 
-    stores.connect.setState({ isJoiningDirectWifi: true });
+    this.connectWriter.setState({ isJoiningDirectWifi: true });
     try {
       const failure = await rejectOnAbort(this.groupClient.joinGroup(group, addresses), signal);
       if (failure) throw failure;
     } finally {
-      stores.connect.setState({ isJoiningDirectWifi: false });
+      this.connectWriter.setState({ isJoiningDirectWifi: false });
     }
   }
 

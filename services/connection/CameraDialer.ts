@@ -1,4 +1,4 @@
-import { rejectOnAbort } from '@/services/connection/abortSignals';
+import { AbortError, rejectOnAbort } from '@/services/connection/abortSignals';
 import { CleanupList } from '@/services/events/CleanupList';
 import type { CameraTarget, Candidate } from '@/services/pairing/cameraTarget';
 import { ConnectError, type ConnectFailureReason } from '@/services/pairing/ConnectError';
@@ -31,7 +31,7 @@ export class CameraDialer {
     private readonly handshake: MonitorHandshake,
   ) {}
 
-  /** Rejects only with `ConnectError`, and then leaves no stream open. */
+  /** Rejects with `ConnectError` or `AbortError`, and then leaves no stream open. */
   async dialCandidate(target: CameraTarget, candidate: Candidate, signal: AbortSignal): Promise<PeerConnection> {
     const failureCleanups = new CleanupList();
     const openStream = (streamName: StreamName): Promise<FrameStream> =>
@@ -49,7 +49,7 @@ export class CameraDialer {
       return new EncryptedConnection(this.platform, { control, video }, peer, candidate.transport);
     } catch (error) {
       failureCleanups.runAll();
-      throw this.convertError(error);
+      throw error instanceof AbortError ? error : this.convertError(error);
     }
   }
 

@@ -1,6 +1,7 @@
 import { CleanupList } from '@/services/events/CleanupList';
 import type { ByteStream, Link, LinkListener, ListenOptions } from '@/services/platform/Link';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
+import type { PrefsState } from '@/services/preferences/prefsStore';
 import { DEFAULT_PORT } from '@/services/protocol/pairingSchemas';
 import type { Transport } from '@/services/protocol/transports';
 import { getUsbLink } from '@/services/transport/usb/UsbLink';
@@ -19,7 +20,7 @@ export class CameraListeners {
   private isDiscoverable = false;
 
   constructor(
-    private readonly context: ServiceContext,
+    private readonly context: ServiceContext<{ prefs: PrefsState }>,
     private readonly callbacks: ListenerCallbacks,
   ) {}
 

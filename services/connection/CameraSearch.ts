@@ -1,4 +1,4 @@
-import { subscribeToAbort } from '@/services/connection/abortSignals';
+import { AbortError, subscribeToAbort } from '@/services/connection/abortSignals';
 import type { CameraDialer } from '@/services/connection/CameraDialer';
 import { diagnoseFailure, FINAL_REASONS } from '@/services/connection/diagnoseFailure';
 import { listCandidates, type NetworkSnapshot } from '@/services/connection/listCandidates';
@@ -47,6 +47,7 @@ export class CameraSearch {
       try {
         return await this.dialer.dialCandidate(this.target, candidate, signal);
       } catch (error) {
+        if (error instanceof AbortError) break;
         if (!(error instanceof ConnectError)) throw error;
         // A refusal is unauthenticated, so even a final one does not rule out the remaining candidates.
         errorsByEndpoint.set(JSON.stringify(candidate.endpoint), error);

@@ -3,11 +3,14 @@ import { listDiscoveredCandidates } from '@/services/connection/listCandidates';
 import { CleanupList } from '@/services/events/CleanupList';
 import type { Unsubscribe } from '@/services/events/EventChannel';
 import { createHelloBody, decodePayload } from '@/services/pairing/handshakeMessages';
+import type { PairedDevicesState } from '@/services/pairing/pairedDevicesStore';
 import type { LocalAddress } from '@/services/platform/LocalNetwork';
 import type { DiscoveredPeer } from '@/services/platform/PeerDiscovery';
 import { PlatformError } from '@/services/platform/PlatformError';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
+import type { PrefsState } from '@/services/preferences/prefsStore';
 import { helloIdentitySchema } from '@/services/protocol/handshakeSchemas';
+import type { StoreWriter } from '@/services/state/storeAccess';
 import { FrameStream } from '@/services/transport/FrameStream';
 import { StreamClosedError } from '@/services/transport/StreamClosedError';
 import { getUsbLink } from '@/services/transport/usb/UsbLink';
@@ -23,7 +26,10 @@ export class ReadyCameraWatcher {
   private addresses: LocalAddress[] = [];
   private usbCameraId: string | null = null;
 
-  constructor(private readonly context: ServiceContext) {}
+  constructor(
+    private readonly context: ServiceContext<{ pairedDevices: PairedDevicesState; prefs: PrefsState }>,
+    private readonly connectWriter: StoreWriter<ConnectState, 'readyTransports'>,
+  ) {}
 
   /** Keeps `readyTransports` current until every caller has unsubscribed. */
   watchCameras(): Unsubscribe {
@@ -50,7 +56,7 @@ export class ReadyCameraWatcher {
 
   private stop(): void {
     this.cleanups.runAll();
-    this.context.stores.connect.setState({ readyTransports: {} });
+    this.connectWriter.setState({ readyTransports: {} });
   }
 
   private async updateDiscoveredPeers(peers: DiscoveredPeer[]): Promise<void> {
@@ -93,7 +99,7 @@ export class ReadyCameraWatcher {
 
   private publishTransports(): void {
     if (this.subscribers.size === 0) return;
-    const { connect, pairedDevices } = this.context.stores;
+    const { pairedDevices } = this.context.stores;
     const network = { addresses: this.addresses, discoveredPeers: this.discoveredPeers };
     const readyTransports: ConnectState['readyTransports'] = {};
     for (const { id: deviceId, lastTransport: transport } of pairedDevices.getState().devices) {
@@ -101,6 +107,6 @@ export class ReadyCameraWatcher {
       if (deviceId === this.usbCameraId) readyTransports[deviceId] = 'usb';
       else if (candidate) readyTransports[deviceId] = candidate.transport;
     }
-    connect.setState({ readyTransports });
+    this.connectWriter.setState({ readyTransports });
   }
 }

@@ -4,7 +4,7 @@ import { CLOSE_LINGER_MS } from '@/services/platform/Link';
 import type { LocalAddress } from '@/services/platform/LocalNetwork';
 import { getPlatformErrorCode, PlatformError, type PlatformErrorCode } from '@/services/platform/PlatformError';
 import type { ServicePlatform } from '@/services/platform/ServicePlatform';
-import type { CancelTimer } from '@/services/time/Clock';
+import { RestartableTimer } from '@/services/time/RestartableTimer';
 import { findSubnetInterface } from '@/services/transport/localAddresses';
 
 /** Spaces automatic requests: each can show a system dialog, and iOS gets its address some time after joining. */
@@ -25,11 +25,13 @@ interface JoinRequest {
 
 /** The monitor's membership of a camera's Wi-Fi Direct group. It keeps at most one join request pending. */
 export class WifiGroupClient {
+  private readonly leaveTimer: RestartableTimer;
   private request: JoinRequest | null = null;
   private nextRejoinAtMs = 0;
-  private cancelLeave: CancelTimer | null = null;
 
-  constructor(private readonly platform: Pick<ServicePlatform, 'clock' | 'directWifi' | 'logError' | 'permissions'>) {}
+  constructor(private readonly platform: Pick<ServicePlatform, 'clock' | 'directWifi' | 'logError' | 'permissions'>) {
+    this.leaveTimer = new RestartableTimer(platform.clock);
+  }
 
   get isJoinPending(): boolean {
     return this.request?.status === 'pending';
@@ -60,14 +62,13 @@ export class WifiGroupClient {
 
   /** Cancels a `releaseGroup` that has not taken effect. */
   retainGroup(): void {
-    this.cancelLeave?.();
-    this.cancelLeave = null;
+    this.leaveTimer.cancel();
   }
 
   /** Cancels a pending request at once. A member stays until a closed connection has delivered its last messages. */
   releaseGroup(): void {
     if (this.request?.status !== 'joined') void this.leaveGroup();
-    else this.cancelLeave ??= this.platform.clock.startTimeout(CLOSE_LINGER_MS, () => void this.leaveGroup());
+    else this.leaveTimer.startUnlessPending(CLOSE_LINGER_MS, () => void this.leaveGroup());
   }
 
   private getRequest({ credentials }: WifiGroup): JoinRequest | null {

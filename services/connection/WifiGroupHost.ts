@@ -4,7 +4,7 @@ import type { WifiCredentials } from '@/services/platform/DirectWifi';
 import { CLOSE_LINGER_MS } from '@/services/platform/Link';
 import type { LocalAddress } from '@/services/platform/LocalNetwork';
 import type { ServicePlatform } from '@/services/platform/ServicePlatform';
-import type { CancelTimer } from '@/services/time/Clock';
+import { RestartableTimer } from '@/services/time/RestartableTimer';
 
 interface HostedGroup {
   host: string;
@@ -14,19 +14,20 @@ interface HostedGroup {
 /** The Wi-Fi Direct group of an Android camera. */
 export class WifiGroupHost {
   private readonly nativeCalls = new TaskQueue();
+  private readonly stopTimer: RestartableTimer;
   private group: HostedGroup | null = null;
   private hadGroupAddress = false;
-  private cancelStop: CancelTimer | null = null;
 
   constructor(
     private readonly platform: Pick<ServicePlatform, 'clock' | 'directWifi' | 'logError'>,
     private readonly keychain: PairingKeychain,
-  ) {}
+  ) {
+    this.stopTimer = new RestartableTimer(platform.clock);
+  }
 
   /** Starts the group unless it is running. Rejects as `DirectWifi.startGroup` does. */
   async ensureGroup(addresses: LocalAddress[]): Promise<HostedGroup> {
-    this.cancelStop?.();
-    this.cancelStop = null;
+    this.stopTimer.cancel();
 
     // The system removes a group without an event, which shows only as the loss of its address.
     const hasGroupAddress = addresses.some(({ address }) => address === this.group?.host);
@@ -42,7 +43,7 @@ export class WifiGroupHost {
 
   /** Stops the group once a connection that has just closed has had time to deliver its last messages. */
   releaseGroup(): void {
-    if (this.group) this.cancelStop ??= this.platform.clock.startTimeout(CLOSE_LINGER_MS, () => this.stopGroup());
+    if (this.group) this.stopTimer.startUnlessPending(CLOSE_LINGER_MS, () => this.stopGroup());
   }
 
   stopGroup(): void {

@@ -4,6 +4,7 @@ import { DEFAULT_LANGUAGE_CODE, matchLanguageCode, type LanguageCode } from '@/s
 import { installPluralRules } from '@/services/i18n/pluralRules';
 import { TRANSLATION_LOADERS } from '@/services/i18n/translationLoaders';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
+import type { PrefsState } from '@/services/preferences/prefsStore';
 
 const NAMESPACE = 'translation';
 
@@ -11,7 +12,7 @@ const NAMESPACE = 'translation';
 export class Localization {
   readonly i18n: I18n = createInstance();
 
-  constructor(private readonly context: ServiceContext) {
+  constructor(private readonly context: ServiceContext<{ prefs: PrefsState }>) {
     installPluralRules();
     // With no backend and `initAsync` off, `init` and `changeLanguage` take effect before they return.
     void this.i18n.init({

@@ -1,5 +1,6 @@
 import { CleanupList } from '@/services/events/CleanupList';
-import type { ServiceContext } from '@/services/platform/ServiceContext';
+import type { PrompterState } from '@/services/prompter/prompterStore';
+import type { RoleContext } from '@/services/session/RoleContext';
 import { watchSelection } from '@/services/state/watchSelection';
 
 const TOUCH_REPORT_INTERVAL_MS = 1_000;
@@ -11,11 +12,11 @@ export class ActivityReporter {
   private lastReportAtMs = -Infinity;
 
   constructor(
-    private readonly context: ServiceContext,
+    private readonly context: RoleContext<{ prompter: PrompterState }>,
     private readonly sendWake: () => void,
   ) {
     const prompterTimers = new CleanupList();
-    watchSelection(
+    const unsubscribe = watchSelection(
       context.stores.prompter,
       (prompter) => prompter.isPlaying,
       (isPlaying) => {
@@ -25,6 +26,7 @@ export class ActivityReporter {
         prompterTimers.add(context.platform.clock.startInterval(PROMPTER_REPORT_INTERVAL_MS, sendWake));
       },
     );
+    context.cleanup.add(unsubscribe, () => prompterTimers.runAll());
   }
 
   reportActivity(): void {

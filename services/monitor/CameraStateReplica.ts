@@ -1,79 +1,100 @@
-import type { ServiceContext } from '@/services/platform/ServiceContext';
+import isEqual from 'fast-deep-equal';
+
+import type { CameraCapabilities } from '@/services/protocol/cameraSettings';
 import type { ControlMessage, Payload } from '@/services/protocol/controlMessages';
-import type { Recording } from '@/services/protocol/sessionTypes';
-import { addNotice } from '@/services/session/sessionStore';
+import type { AudioLevelMonitor } from '@/services/session/AudioLevelMonitor';
+import { isRecordingRunning, type CameraState } from '@/services/session/cameraStore';
+import type { NoticeQueue } from '@/services/session/NoticeQueue';
+import type { RoleContext } from '@/services/session/RoleContext';
 import { getProSource } from '@/services/session/shareEntitlement';
-import type { SoundCheck } from '@/services/session/SoundCheck';
+import { NO_SESSION_TIER, type TierState } from '@/services/session/tierStore';
+import type { StoreWriter } from '@/services/state/storeAccess';
+
+interface ReplicaTargets {
+  /** `SettingsCoalescer` owns `settings`, which include unconfirmed changes. */
+  cameraWriter: StoreWriter<CameraState, Exclude<keyof CameraState, 'settings'>>;
+  tierWriter: StoreWriter<TierState>;
+  audioMonitor: AudioLevelMonitor;
+  notices: NoticeQueue;
+}
 
 /** Copies the camera's reports into the monitor's stores, and converts their durations to this phone's clock. */
 export class CameraStateReplica {
-  /** The camera repeats its last recording in each `record.state`; the user is told once. */
-  private reportedRecordingId: string | null = null;
-
   constructor(
-    private readonly context: ServiceContext,
-    private readonly soundCheck: SoundCheck,
+    private readonly context: RoleContext,
+    private readonly targets: ReplicaTargets,
   ) {}
 
   applyMessage({ type, payload }: ControlMessage): void {
-    const { session } = this.context.stores;
+    const { audioMonitor, cameraWriter, notices } = this.targets;
     switch (type) {
       case 'session.state':
         return this.applySessionState(payload);
       case 'record.state':
         return this.applyRecordState(payload);
       case 'settings.state':
-        return session.setState({ capabilities: payload.capabilities });
+        return this.applyCapabilities(payload.capabilities);
       case 'status':
-        return session.setState({ cameraStatus: payload });
+        return cameraWriter.setState({ cameraStatus: payload });
       case 'sensor.values':
-        return session.setState({ sensorValues: payload });
+        return cameraWriter.setState({ sensorValues: payload });
       case 'audio.level':
-        return this.soundCheck.reportLevel(payload);
+        return audioMonitor.reportLevel(payload);
       case 'audio.input':
-        return this.soundCheck.reportInput(payload.input);
+        return audioMonitor.reportInput(payload.input);
       case 'photo.saved':
         this.context.platform.haptics.playEffect('photo');
-        return addNotice(session, { kind: 'photoSaved', thumbnailBase64: payload.thumbnailBase64 });
+        return notices.addNotice({ kind: 'photoSaved', thumbnailBase64: payload.thumbnailBase64 });
       case 'command.result':
-        if (payload.refusalReason !== null) {
-          addNotice(session, { kind: 'commandRefused', reason: payload.refusalReason });
-        }
+        if (payload.refusalReason !== null)
+          notices.addNotice({ kind: 'commandRefused', reason: payload.refusalReason });
     }
   }
 
-  private applySessionState({ freeRemainingMs, ...state }: Payload<'session.state'>): void {
+  /** Without a link, the monitor would not learn that the countdown was cancelled. */
+  forgetCountdown(): void {
+    this.targets.cameraWriter.setState({ countdown: null });
+  }
+
+  /** Keeps Pro, so that an open teleprompter plays its whole script while the camera may still be recording. */
+  forgetFreeDeadline(): void {
+    this.targets.tierWriter.setState({ freeEndsAtMs: null });
+  }
+
+  forgetTier(): void {
+    this.targets.tierWriter.setState(NO_SESSION_TIER);
+  }
+
+  /** Every `settings.state` repeats them, and a new object would render every control again. */
+  private applyCapabilities(capabilities: CameraCapabilities | null): void {
+    if (isEqual(capabilities, this.context.stores.camera.getState().capabilities)) return;
+    this.targets.cameraWriter.setState({ capabilities });
+  }
+
+  private applySessionState({ mode, captureState, proActive, freeRemainingMs }: Payload<'session.state'>): void {
     const { platform, stores } = this.context;
-    stores.session.setState({
-      ...state,
-      proSource: state.proActive ? getProSource(stores.entitlement) : null,
+    this.targets.cameraWriter.setState({ mode, captureState });
+    this.targets.tierWriter.setState({
+      proActive,
+      proSource: proActive ? getProSource(stores.entitlement) : null,
       freeEndsAtMs: freeRemainingMs === null ? null : platform.clock.getMonotonicMs() + freeRemainingMs,
-      connectionState: 'live',
-      reconnectEndsAtMs: null,
-      endReason: null,
     });
   }
 
   private applyRecordState({ phase, elapsedMs, takeNumber, countdown, lastRecording }: Payload<'record.state'>): void {
     const { clock, haptics } = this.context.platform;
-    const { session } = this.context.stores;
+    const { camera } = this.context.stores;
     const nowMs = clock.getMonotonicMs();
-    const wasRecording = session.getState().recordingPhase === 'recording';
+    const wasRunning = isRecordingRunning(camera.getState());
     // Before the phase changes, so that a running recording clears the alert about its predecessor.
-    if (lastRecording !== null) this.reportRecording(lastRecording);
-    session.setState({
+    if (lastRecording !== null) this.targets.notices.reportRecording(lastRecording);
+    this.targets.cameraWriter.setState({
       recordingPhase: phase,
       recordingStartedAtMs: elapsedMs === null ? null : nowMs - elapsedMs,
       takeNumber,
       countdown: countdown && { action: countdown.action, endsAtMs: nowMs + countdown.remainingMs },
       lastRecording,
     });
-    if (wasRecording !== (phase === 'recording')) haptics.playEffect('record');
-  }
-
-  private reportRecording(recording: Recording): void {
-    if (recording.id === this.reportedRecordingId) return;
-    this.reportedRecordingId = recording.id;
-    addNotice(this.context.stores.session, { kind: 'recordingEnded', recording });
+    if (wasRunning !== isRecordingRunning(camera.getState())) haptics.playEffect('record');
   }
 }

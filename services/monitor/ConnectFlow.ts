@@ -1,13 +1,22 @@
 import type { CameraConnector } from '@/services/connection/CameraConnector';
-import type { CameraIdentity } from '@/services/connection/connectStore';
+import type { CameraIdentity, ConnectState } from '@/services/connection/connectStore';
 import type { MonitorSession } from '@/services/monitor/MonitorSession';
 import { ConnectError, type ConnectFailureReason } from '@/services/pairing/ConnectError';
+import type { PairedDevicesState } from '@/services/pairing/pairedDevicesStore';
 import { parsePairingPayload } from '@/services/pairing/pairingPayload';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
+import { canEnterRole, type ConnectionState } from '@/services/session/reduceConnection';
+import type { StoreWriter } from '@/services/state/storeAccess';
 import { RestartableTimer } from '@/services/time/RestartableTimer';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
 
 const UNRELATED_CODE_MESSAGE_MS = 3_000;
+
+export interface ConnectFlowStates {
+  connect: ConnectState;
+  connection: ConnectionState;
+  pairedDevices: PairedDevicesState;
+}
 
 interface ConnectTarget {
   camera: CameraIdentity;
@@ -17,22 +26,24 @@ interface ConnectTarget {
 /** A connection attempt that the user started: its progress, its failure, and trying again. */
 export class ConnectFlow {
   private readonly unrelatedCodeTimer: RestartableTimer;
-  private attempt: AbortController | null = null;
+  private attempt: { abortController: AbortController; session: MonitorSession } | null = null;
   private failedTarget: ConnectTarget | null = null;
 
   constructor(
-    private readonly context: ServiceContext,
+    private readonly context: ServiceContext<ConnectFlowStates>,
+    private readonly connectWriter: StoreWriter<ConnectState, 'camera' | 'failureReason'>,
     private readonly connector: CameraConnector,
-    private readonly session: MonitorSession,
+    private readonly enterRole: () => MonitorSession,
   ) {
     this.unrelatedCodeTimer = new RestartableTimer(context.platform.clock);
   }
 
   /** The scanner repeats a code while it is in view, so codes are ignored until a failure is dismissed. */
   async connectByCode(text: string): Promise<void> {
-    const { connect } = this.context.stores;
+    const { connect, connection } = this.context.stores;
     const { failureReason } = connect.getState();
-    if (!this.canStartAttempt() || (failureReason !== null && failureReason !== 'unrelatedCode')) return;
+    const isFailureShown = failureReason !== null && failureReason !== 'unrelatedCode';
+    if (isFailureShown || !canEnterRole(connection.getState(), 'monitor')) return;
     try {
       const payload = parsePairingPayload(text);
       await this.connectToTarget({
@@ -60,59 +71,52 @@ export class ConnectFlow {
 
   /** Aborts the attempt, or dismisses its failure. */
   cancelConnecting(): void {
-    const { connect, session } = this.context.stores;
-    if (this.attempt !== null) {
-      this.attempt.abort();
-      this.session.closeChannel();
-      this.endAttempt();
-    }
+    this.attempt?.abortController.abort();
+    this.abandonAttempt();
     this.failedTarget = null;
     this.unrelatedCodeTimer.cancel();
-    connect.setState({ camera: null, failureReason: null });
-    if (session.getState().role === null) this.connector.release();
+    this.connectWriter.setState({ camera: null, failureReason: null });
+    if (this.context.stores.connection.getState().role === null) this.connector.release();
   }
 
-  private canStartAttempt(): boolean {
-    const { role, connectionState } = this.context.stores.session.getState();
-    return role === null || (role === 'monitor' && connectionState === 'ended');
+  setFailureReason(failureReason: ConnectFailureReason | null): void {
+    this.connectWriter.setState({ failureReason });
   }
 
   private async connectToTarget(target: ConnectTarget): Promise<void> {
-    if (!this.canStartAttempt()) return;
-    const { connect, session } = this.context.stores;
-    this.attempt = new AbortController();
-    const { signal } = this.attempt;
+    if (!canEnterRole(this.context.stores.connection.getState(), 'monitor')) return;
+    const abortController = new AbortController();
+    const { signal } = abortController;
+    const session = this.enterRole();
+    this.attempt = { abortController, session };
     this.failedTarget = null;
     this.unrelatedCodeTimer.cancel();
-    connect.setState({ camera: target.camera, failureReason: null });
-    session.setState({ role: 'monitor', connectionState: 'connecting' });
+    this.connectWriter.setState({ camera: target.camera, failureReason: null });
+    session.startAttempt();
     try {
       const connection = await target.openConnection(signal);
       if (signal.aborted) return connection.close();
-      session.setState({ connectionState: 'authenticated', notices: [] });
-      await this.session.joinSession(connection, null);
+      await session.completeAttempt(connection);
       this.attempt = null;
     } catch (error) {
       if (signal.aborted) return;
       this.failedTarget = target;
       this.showFailure(target.camera, error);
-      this.endAttempt();
+      this.abandonAttempt();
     }
   }
 
-  /** Returns to the ended session that "Start again" was pressed on, or else leaves the monitor role. */
-  private endAttempt(): void {
-    const { session } = this.context.stores;
+  private abandonAttempt(): void {
+    const session = this.attempt?.session;
     this.attempt = null;
-    session.setState(session.getState().sessionId === null ? session.getInitialState() : { connectionState: 'ended' });
+    session?.abandonAttempt();
   }
 
   private showFailure(camera: CameraIdentity | null, error: unknown): void {
-    const { connect } = this.context.stores;
     if (!(error instanceof ConnectError)) this.context.platform.logError('connect to camera', error);
     const failureReason: ConnectFailureReason = error instanceof ConnectError ? error.reason : 'timeout';
-    connect.setState({ camera, failureReason });
+    this.connectWriter.setState({ camera, failureReason });
     if (failureReason !== 'unrelatedCode') return this.unrelatedCodeTimer.cancel();
-    this.unrelatedCodeTimer.restart(UNRELATED_CODE_MESSAGE_MS, () => connect.setState({ failureReason: null }));
+    this.unrelatedCodeTimer.restart(UNRELATED_CODE_MESSAGE_MS, () => this.setFailureReason(null));
   }
 }

@@ -1,34 +1,44 @@
 import { CameraConnector } from '@/services/connection/CameraConnector';
+import type { ConnectStore } from '@/services/connection/connectStore';
 import type { Unsubscribe } from '@/services/events/EventChannel';
-import { ActivityReporter } from '@/services/monitor/ActivityReporter';
-import { CameraStateReplica } from '@/services/monitor/CameraStateReplica';
-import { ConnectFlow } from '@/services/monitor/ConnectFlow';
-import { MonitorSession } from '@/services/monitor/MonitorSession';
+import { ConnectFlow, type ConnectFlowStates } from '@/services/monitor/ConnectFlow';
+import {
+  createMonitorRole,
+  type MonitorRole,
+  type MonitorRoleDependencies,
+  type MonitorRoleStores,
+  type MonitorStates,
+} from '@/services/monitor/createMonitorRole';
 import type { PairedDeviceRepository } from '@/services/pairing/PairedDeviceRepository';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
 import type { CameraSettings, FramePoint } from '@/services/protocol/cameraSettings';
-import type { Command } from '@/services/protocol/controlMessages';
-import { dismissNotice, type SessionNotice } from '@/services/session/sessionStore';
-import type { SoundCheck } from '@/services/session/SoundCheck';
+import type { SessionNotice } from '@/services/session/noticesStore';
+import type { SessionStates } from '@/services/session/RoleContext';
+
+interface MonitorDependencies extends Omit<MonitorRoleDependencies, 'connector' | 'connectFlow'> {
+  pairedDevices: PairedDeviceRepository;
+}
 
 /** Everything that the monitor's screens can do. No method rejects: outcomes are in the stores. */
 export class MonitorController {
+  // These two serve Monitor scan, which shows ready cameras and failed attempts without a role.
   private readonly connector: CameraConnector;
-  private readonly session: MonitorSession;
   private readonly connectFlow: ConnectFlow;
-  private readonly activityReporter: ActivityReporter;
+  private role: MonitorRole | null = null;
 
   constructor(
-    private readonly context: ServiceContext,
-    pairedDevices: PairedDeviceRepository,
-    private readonly soundCheck: SoundCheck,
+    private readonly context: ServiceContext<SessionStates & MonitorStates & ConnectFlowStates>,
+    private readonly stores: MonitorRoleStores & { connect: ConnectStore },
+    private readonly dependencies: MonitorDependencies,
   ) {
-    this.connector = new CameraConnector(context, pairedDevices);
-    this.session = new MonitorSession(context, this.connector, new CameraStateReplica(context, soundCheck));
-    this.connectFlow = new ConnectFlow(context, this.connector, this.session);
-    this.activityReporter = new ActivityReporter(context, () => this.sendCommand({ type: 'camera.wake', payload: {} }));
+    const { pairedDevices } = dependencies;
+    this.connector = new CameraConnector(context, stores.connect, pairedDevices);
+    this.connectFlow = new ConnectFlow(context, stores.connect, this.connector, () => this.ensureRole().session);
+    stores.connection.subscribe(({ role }) => {
+      if (role === null) this.disposeRole();
+    });
     pairedDevices.onForget((deviceId) => {
-      if (context.stores.session.getState().peer?.deviceId === deviceId) this.disconnect();
+      if (stores.connection.getState().peer?.deviceId === deviceId) this.disconnect();
     });
   }
 
@@ -54,59 +64,75 @@ export class MonitorController {
   }
 
   /** After an ended session: rejoins the camera's session if it still has one, or else starts another. */
-  async startAgain(): Promise<void> {
-    const { peer } = this.context.stores.session.getState();
+  async restartSession(): Promise<void> {
+    const { peer } = this.stores.connection.getState();
     if (peer !== null) await this.connectFlow.connectToPair(peer.deviceId);
   }
 
   disconnect(): void {
-    if (this.context.stores.session.getState().role !== 'monitor') return;
+    if (this.role === null) return;
+    // Cancelling the first attempt leaves the role already.
     this.connectFlow.cancelConnecting();
-    this.session.disconnect();
+    this.role?.session.disconnect();
   }
 
+  toggleRecording(): void {
+    this.role?.recordingFlow.toggleRecording();
+  }
+
+  /** Records without the capacity check. */
   startRecording(): void {
-    this.sendCommand({ type: 'record.start', payload: {} });
+    this.role?.recordingFlow.startRecording();
   }
 
   stopRecording(): void {
-    this.sendCommand({ type: 'record.stop', payload: {} });
+    this.role?.recordingFlow.stopRecording();
   }
 
-  /** Saves the current recording and starts the next. It is one command, so a lost link cannot split it. */
   retakeRecording(): void {
-    this.sendCommand({ type: 'record.retake', payload: {} });
-  }
-
-  takePhoto(): void {
-    this.sendCommand({ type: 'photo.take', payload: {} });
+    this.role?.recordingFlow.retakeRecording();
   }
 
   cancelCountdown(): void {
-    this.sendCommand({ type: 'countdown.cancel', payload: {} });
+    this.role?.recordingFlow.cancelCountdown();
+  }
+
+  dismissShortfall(): void {
+    this.role?.recordingFlow.dismissShortfall();
+  }
+
+  takePhoto(): void {
+    this.role?.session.sendCommand({ type: 'photo.take', payload: {} });
   }
 
   focusAtPoint(point: FramePoint): void {
-    this.sendCommand({ type: 'focus.set', payload: point });
+    this.role?.session.sendCommand({ type: 'focus.set', payload: point });
   }
 
   changeSettings(changes: Partial<CameraSettings>): void {
-    this.session.liveChannel?.settings.changeSettings(changes);
+    this.role?.session.liveChannel?.settings.changeSettings(changes);
   }
 
   reportActivity(): void {
-    this.activityReporter.reportActivity();
+    this.role?.activityReporter.reportActivity();
   }
 
   dismissNotice(kind: SessionNotice['kind']): void {
-    dismissNotice(this.context.stores.session, kind);
+    this.dependencies.notices.dismissNotice(kind);
   }
 
   dismissAudioWarning(): void {
-    this.soundCheck.dismissWarning();
+    this.role?.audioMonitor.dismissWarning();
   }
 
-  private sendCommand(command: Command): void {
-    this.session.liveChannel?.connection.sendMessage(command);
+  private ensureRole(): MonitorRole {
+    const { connector, connectFlow } = this;
+    this.role ??= createMonitorRole(this.context, this.stores, { ...this.dependencies, connector, connectFlow });
+    return this.role;
+  }
+
+  private disposeRole(): void {
+    this.role?.dispose();
+    this.role = null;
   }
 }

@@ -1,17 +1,25 @@
 import type { CameraConnector } from '@/services/connection/CameraConnector';
-import { CameraChannel } from '@/services/monitor/CameraChannel';
-import type { CameraStateReplica } from '@/services/monitor/CameraStateReplica';
+import { CameraChannel, type CameraChannelDependencies } from '@/services/monitor/CameraChannel';
 import { ReconnectLoop } from '@/services/monitor/ReconnectLoop';
-import { ConnectError } from '@/services/pairing/ConnectError';
-import type { ServiceContext } from '@/services/platform/ServiceContext';
+import { ConnectError, type ConnectFailureReason } from '@/services/pairing/ConnectError';
+import type { Command } from '@/services/protocol/controlMessages';
 import type { SessionEndReason } from '@/services/protocol/sessionTypes';
-import { RECONNECT_WINDOW_MS } from '@/services/session/reconnectTiming';
-import { resetSession, type SessionStore } from '@/services/session/sessionStore';
+import { isRecorderBusy } from '@/services/session/cameraStore';
+import { isLinkLive, type ConnectionStore } from '@/services/session/connectionStore';
+import type { RoleContext } from '@/services/session/RoleContext';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
+import type { VideoState } from '@/services/video/videoStore';
+
+interface MonitorSessionDependencies extends CameraChannelDependencies {
+  connectionStore: ConnectionStore;
+  connector: CameraConnector;
+  /** Called with the camera's refusal of an automatic retry, and with null when retries start or run out. */
+  onRetryOutcome(refusalReason: ConnectFailureReason | null): void;
+}
 
 /** The monitor's side of a session: joining it, getting it back after a lost link, and leaving it. */
 export class MonitorSession {
-  private readonly store: SessionStore;
+  private readonly store: ConnectionStore;
   private readonly reconnectLoop: ReconnectLoop;
   private channel: CameraChannel | null = null;
   /** True after Disconnect, while the camera saves its recording. */
@@ -21,42 +29,69 @@ export class MonitorSession {
   private isCoveredByJoinDialog = false;
 
   constructor(
-    private readonly context: ServiceContext,
-    private readonly connector: CameraConnector,
-    private readonly replica: CameraStateReplica,
+    private readonly context: RoleContext<{ video: VideoState }>,
+    private readonly dependencies: MonitorSessionDependencies,
   ) {
-    this.store = context.stores.session;
+    this.store = dependencies.connectionStore;
     this.reconnectLoop = new ReconnectLoop(
       context.platform.clock,
       (signal) => this.resumeSession(signal),
-      (refusalReason) => {
-        this.closeChannel();
-        this.canResume = refusalReason === null;
-        context.stores.connect.setState({ failureReason: refusalReason });
-        this.showEnded('linkLost');
-      },
+      (refusalReason) => this.handleRetriesFailed(refusalReason),
     );
-    context.platform.appLifecycle.onForegroundChange((isForeground) => this.handleForegroundChange(isForeground));
+    context.cleanup.add(
+      context.platform.appLifecycle.onForegroundChange((isForeground) => this.handleForegroundChange(isForeground)),
+      () => this.reconnectLoop.stop(),
+      () => this.closeChannel(),
+    );
   }
 
   /** Null unless the session is live, so that no command waits for a link. */
   get liveChannel(): CameraChannel | null {
-    return this.store.getState().connectionState === 'live' && !this.isLeaving ? this.channel : null;
+    return isLinkLive(this.store.getState()) && !this.isLeaving ? this.channel : null;
+  }
+
+  sendCommand(command: Command): void {
+    this.liveChannel?.connection.sendMessage(command);
+  }
+
+  startAttempt(): void {
+    this.store.dispatch({ type: 'attemptStarted' });
   }
 
   /** Resolves when the camera has answered. Rejects with `ConnectError` when there is no session to show. */
-  joinSession(connection: PeerConnection, sessionId: string | null): Promise<void> {
+  completeAttempt(connection: PeerConnection): Promise<void> {
+    this.dependencies.notices.dismissAllNotices();
+    this.store.dispatch({ type: 'peerAuthenticated' });
+    return this.joinSession(connection, null);
+  }
+
+  /** Returns to the ended session that "Start again" was pressed on, or else leaves the monitor role. */
+  abandonAttempt(): void {
     this.closeChannel();
-    this.store.setState({ peer: connection.peer, transport: connection.transport });
+    this.store.dispatch({ type: 'attemptEnded' });
+  }
+
+  /** Ends the session on both phones. During a recording, it waits until the camera has saved the file. */
+  disconnect(): void {
+    const channel = this.liveChannel;
+    channel?.connection.sendMessage({ type: 'session.end', payload: { reason: 'monitorLeft' } });
+    if (channel !== null && isRecorderBusy(this.context.stores.camera.getState())) this.isLeaving = true;
+    else this.store.dispatch({ type: 'roleLeft' });
+  }
+
+  private joinSession(connection: PeerConnection, requestedSessionId: string | null): Promise<void> {
+    const { peer, transport } = connection;
+    this.closeChannel();
     return new Promise((resolve, reject) => {
-      this.channel = new CameraChannel(this.context, connection, this.replica, {
-        onSessionState: () => {
+      this.channel = new CameraChannel(this.context, connection, this.dependencies, {
+        onSessionState: (sessionId) => {
+          this.store.dispatch({ type: 'sessionJoined', sessionId, peer, transport });
           this.reconnectLoop.stop();
           resolve();
         },
         onSessionEnd: (reason) => {
           this.channel = null;
-          if (this.store.getState().connectionState === 'authenticated') {
+          if (this.store.getState().phase === 'authenticated') {
             return reject(new ConnectError('refused', `session.end with reason ${reason} preceded session.state`));
           }
           this.handleSessionEnd(reason);
@@ -67,75 +102,60 @@ export class MonitorSession {
           reject(new ConnectError('timeout', 'the connection closed before session.state arrived'));
         },
       });
-      this.channel.requestSession(sessionId);
+      this.channel.requestSession(requestedSessionId);
     });
   }
 
-  /** Ends the session on both phones. During a recording, it waits until the camera has saved the file. */
-  disconnect(): void {
-    const channel = this.liveChannel;
-    channel?.connection.sendMessage({ type: 'session.end', payload: { reason: 'monitorLeft' } });
-    if (channel !== null && this.store.getState().recordingPhase !== 'idle') this.isLeaving = true;
-    else this.leaveRole();
-  }
-
-  closeChannel(): void {
+  private closeChannel(): void {
     this.channel?.close();
     this.channel = null;
   }
 
-  private leaveRole(): void {
-    const { video } = this.context.stores;
-    this.reconnectLoop.stop();
-    this.closeChannel();
-    this.isLeaving = false;
-    this.connector.release();
-    resetSession(this.store);
-    video.setState(video.getInitialState());
-  }
-
   private handleSessionEnd(reason: SessionEndReason): void {
-    if (this.isLeaving || reason === 'monitorLeft') return this.leaveRole();
+    if (this.isLeaving || reason === 'monitorLeft') return this.store.dispatch({ type: 'roleLeft' });
     this.reconnectLoop.stop();
     this.canResume = false;
-    this.showEnded(reason);
-    this.store.setState({ proActive: false, proSource: null });
+    this.store.dispatch({ type: 'sessionEnded', reason });
+    this.dependencies.replica.forgetTier();
   }
 
   private handleLinkLost(): void {
     this.channel = null;
     // The camera may not have received the Disconnect, and would then record on unattended.
     this.isLeaving = false;
-    if (this.store.getState().connectionState === 'live') this.startReconnecting();
+    if (isLinkLive(this.store.getState())) this.startReconnecting('linkLost');
   }
 
   /** Android counts its Wi-Fi join dialog as the background. New retries after it would reopen it without end. */
   private handleForegroundChange(isForeground: boolean): void {
-    if (!isForeground) this.isCoveredByJoinDialog = this.connector.isJoinPending;
+    if (!isForeground) this.isCoveredByJoinDialog = this.dependencies.connector.isJoinPending;
     if (!isForeground || this.isCoveredByJoinDialog) return;
 
-    const { role, connectionState } = this.store.getState();
-    const hasLostLink = connectionState === 'reconnecting' || (connectionState === 'ended' && this.canResume);
-    if (role === 'monitor' && hasLostLink) this.startReconnecting();
+    const { phase } = this.store.getState();
+    if (phase === 'reconnecting' || (phase === 'ended' && this.canResume)) this.startReconnecting('retriesRestarted');
   }
 
-  private startReconnecting(): void {
+  private startReconnecting(eventType: 'linkLost' | 'retriesRestarted'): void {
     this.closeChannel();
-    const reconnectEndsAtMs = this.context.platform.clock.getMonotonicMs() + RECONNECT_WINDOW_MS;
-    this.context.stores.connect.setState({ failureReason: null });
-    this.store.setState({ connectionState: 'reconnecting', reconnectEndsAtMs, endReason: null, countdown: null });
+    this.dependencies.onRetryOutcome(null);
+    this.store.dispatch({ type: eventType, atMs: this.context.platform.clock.getMonotonicMs() });
+    this.dependencies.replica.forgetCountdown();
     this.reconnectLoop.restart();
   }
 
   private async resumeSession(signal: AbortSignal): Promise<void> {
     const { peer, sessionId } = this.store.getState();
     if (peer === null) return;
-    const connection = await this.connector.connectToPair(peer.deviceId, { signal, isRetry: true });
+    const connection = await this.dependencies.connector.connectToPair(peer.deviceId, { signal, isRetry: true });
     if (signal.aborted) return connection.close();
     await this.joinSession(connection, sessionId);
   }
 
-  private showEnded(endReason: SessionEndReason): void {
-    this.store.setState({ connectionState: 'ended', endReason, freeEndsAtMs: null, reconnectEndsAtMs: null });
+  private handleRetriesFailed(refusalReason: ConnectFailureReason | null): void {
+    this.closeChannel();
+    this.canResume = refusalReason === null;
+    this.dependencies.onRetryOutcome(refusalReason);
+    this.store.dispatch({ type: 'sessionEnded', reason: 'linkLost' });
+    this.dependencies.replica.forgetFreeDeadline();
   }
 }

@@ -1,6 +1,10 @@
-import type { ServiceContext } from '@/services/platform/ServiceContext';
+import { shallow } from 'zustand/vanilla/shallow';
+
 import type { CameraSettings } from '@/services/protocol/cameraSettings';
-import { addNotice, type SessionStore } from '@/services/session/sessionStore';
+import type { CameraState } from '@/services/session/cameraStore';
+import type { NoticeQueue } from '@/services/session/NoticeQueue';
+import type { RoleContext } from '@/services/session/RoleContext';
+import type { StoreWriter } from '@/services/state/storeAccess';
 import { RestartableTimer } from '@/services/time/RestartableTimer';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
 
@@ -9,19 +13,19 @@ const RESULT_TIMEOUT_MS = 10_000;
 
 /** Keeps one `settings.set` in flight, and shows the newest value until the camera has answered. */
 export class SettingsCoalescer {
-  private readonly store: SessionStore;
   private readonly resultTimer: RestartableTimer;
   private confirmedSettings: CameraSettings;
   private inFlight: { seq: number; changes: Partial<CameraSettings> } | null = null;
   private queuedChanges: Partial<CameraSettings> | null = null;
 
   constructor(
-    { platform, stores }: ServiceContext,
+    private readonly context: RoleContext,
+    private readonly cameraWriter: StoreWriter<CameraState, 'settings'>,
+    private readonly notices: NoticeQueue,
     private readonly connection: PeerConnection,
   ) {
-    this.store = stores.session;
-    this.resultTimer = new RestartableTimer(platform.clock);
-    this.confirmedSettings = this.store.getState().settings;
+    this.resultTimer = new RestartableTimer(context.platform.clock);
+    this.confirmedSettings = context.stores.camera.getState().settings;
   }
 
   changeSettings(changes: Partial<CameraSettings>): void {
@@ -61,11 +65,12 @@ export class SettingsCoalescer {
   }
 
   private failCommand(commandSeq: number): void {
-    addNotice(this.store, { kind: 'commandRefused', reason: 'failed' });
+    this.notices.addNotice({ kind: 'commandRefused', reason: 'failed' });
     this.completeCommand(commandSeq);
   }
 
   private showSettings(): void {
-    this.store.setState({ settings: { ...this.confirmedSettings, ...this.inFlight?.changes, ...this.queuedChanges } });
+    const settings = { ...this.confirmedSettings, ...this.inFlight?.changes, ...this.queuedChanges };
+    if (!shallow(settings, this.context.stores.camera.getState().settings)) this.cameraWriter.setState({ settings });
   }
 }

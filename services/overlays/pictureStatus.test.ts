@@ -2,7 +2,7 @@ import { getPictureStatus } from '@/services/overlays/pictureStatus';
 
 function getStatus(overrides) {
   return getPictureStatus({
-    connectionState: 'live',
+    connectionPhase: 'live',
     captureState: 'active',
     hasFrame: true,
     isStale: false,
@@ -27,9 +27,9 @@ test('prefers the capture state to staleness', () => {
 });
 
 test('prefers a lost link to the last known capture state', () => {
-  expect(getStatus({ connectionState: 'reconnecting', captureState: 'resting' })).toBe('reconnecting');
+  expect(getStatus({ connectionPhase: 'reconnecting', captureState: 'resting' })).toBe('reconnecting');
 });
 
-test.each(['connecting', 'authenticated'])('is restarting while the connection is %s', (connectionState) => {
-  expect(getStatus({ connectionState })).toBe('restarting');
+test.each(['connecting', 'authenticated'])('is restarting while the connection is %s', (connectionPhase) => {
+  expect(getStatus({ connectionPhase })).toBe('restarting');
 });

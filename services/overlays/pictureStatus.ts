@@ -1,24 +1,26 @@
 import type { CaptureState } from '@/services/protocol/sessionTypes';
-import type { SessionState } from '@/services/session/sessionStore';
+import type { ConnectionPhase } from '@/services/session/reduceConnection';
 
 /** Why there is no picture. `restarting` is the connection attempt after "Start again". */
 export type NoPictureStatus = 'waiting' | 'reconnecting' | 'restarting' | 'ended' | Exclude<CaptureState, 'active'>;
 export type PictureStatus = 'live' | 'stale' | NoPictureStatus;
 
-interface PictureStatusInputs extends Pick<SessionState, 'connectionState' | 'captureState'> {
+interface PictureStatusInputs {
+  connectionPhase: ConnectionPhase;
+  captureState: CaptureState;
   hasFrame: boolean;
   isStale: boolean;
 }
 
 /** The most specific explanation for the picture: the link first, then the camera, then the stream. */
 export function getPictureStatus({
-  connectionState,
+  connectionPhase,
   captureState,
   hasFrame,
   isStale,
 }: PictureStatusInputs): PictureStatus {
-  if (connectionState === 'ended' || connectionState === 'reconnecting') return connectionState;
-  if (connectionState === 'connecting' || connectionState === 'authenticated') return 'restarting';
+  if (connectionPhase === 'ended' || connectionPhase === 'reconnecting') return connectionPhase;
+  if (connectionPhase === 'connecting' || connectionPhase === 'authenticated') return 'restarting';
   if (captureState !== 'active') return captureState;
   if (!hasFrame) return 'waiting';
   return isStale ? 'stale' : 'live';

@@ -12,6 +12,7 @@ import type { PairedDeviceRepository } from '@/services/pairing/PairedDeviceRepo
 import { PeerInfoExchange } from '@/services/pairing/PeerInfoExchange';
 import type { QrSecret } from '@/services/pairing/QrSecret';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
+import type { PrefsState } from '@/services/preferences/prefsStore';
 import {
   authSchema,
   helloIdentitySchema,
@@ -30,7 +31,7 @@ export class CameraHandshake {
   private readonly peerInfoExchange: PeerInfoExchange;
 
   constructor(
-    private readonly context: ServiceContext,
+    private readonly context: ServiceContext<{ prefs: PrefsState }>,
     private readonly pairedDevices: PairedDeviceRepository,
     private readonly qrSecret: QrSecret,
     private readonly isBusyFor: (monitorDeviceId: string) => boolean,

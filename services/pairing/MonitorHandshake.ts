@@ -18,6 +18,7 @@ import {
 import type { PairedDeviceRepository } from '@/services/pairing/PairedDeviceRepository';
 import { PeerInfoExchange } from '@/services/pairing/PeerInfoExchange';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
+import type { PrefsState } from '@/services/preferences/prefsStore';
 import {
   authSchema,
   cameraHelloSchema,
@@ -36,7 +37,7 @@ export class MonitorHandshake {
   private redeemedQrSecret: string | null = null;
 
   constructor(
-    private readonly context: ServiceContext,
+    private readonly context: ServiceContext<{ prefs: PrefsState }>,
     private readonly pairedDevices: PairedDeviceRepository,
   ) {
     this.peerInfoExchange = new PeerInfoExchange(context, pairedDevices);

@@ -6,7 +6,7 @@ import { createPairedFixture } from '@/test/link/createLinkFixture';
 
 async function reloadRepository({ platform, deviceId }) {
   const stores = createAppStores({ id: deviceId, name: 'Desk phone' });
-  const repository = new PairedDeviceRepository({ platform, stores });
+  const repository = new PairedDeviceRepository({ platform, stores }, stores.pairedDevices);
   await repository.load();
   return { repository, devices: stores.pairedDevices.getState().devices };
 }

@@ -2,9 +2,11 @@ import { z } from 'zod';
 
 import { EventChannel } from '@/services/events/EventChannel';
 import { TaskQueue } from '@/services/events/TaskQueue';
+import type { PairedDevicesStore } from '@/services/pairing/pairedDevicesStore';
 import { PairingKeychain } from '@/services/pairing/PairingKeychain';
 import type { WifiCredentials } from '@/services/platform/DirectWifi';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
+import type { PrefsState } from '@/services/preferences/prefsStore';
 import { deviceNameSchema, PHONE_PLATFORMS } from '@/services/protocol/deviceIdentity';
 import { hostSchema, portSchema } from '@/services/protocol/pairingSchemas';
 import { TRANSPORTS } from '@/services/protocol/transports';
@@ -38,7 +40,10 @@ export class PairedDeviceRepository {
   /** Emits the `deviceId` as soon as its secret is deleted. */
   readonly onForget = this.forgotten.subscribe;
 
-  constructor(private readonly context: ServiceContext) {
+  constructor(
+    private readonly context: ServiceContext<{ prefs: PrefsState }>,
+    private readonly store: PairedDevicesStore,
+  ) {
     this.keychain = new PairingKeychain(context);
   }
 
@@ -94,6 +99,6 @@ export class PairedDeviceRepository {
     const devices = [...this.pairsById.values()]
       .sort((first, second) => Date.parse(second.lastSeen) - Date.parse(first.lastSeen))
       .map(({ platform, lastAddress, ...device }) => device);
-    this.context.stores.pairedDevices.setState({ devices });
+    this.store.setState({ devices });
   }
 }

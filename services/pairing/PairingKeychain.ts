@@ -4,6 +4,7 @@ import { toHex } from '@exodus/bytes/hex.js';
 import { TaskQueue } from '@/services/events/TaskQueue';
 import type { WifiCredentials } from '@/services/platform/DirectWifi';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
+import type { PrefsState } from '@/services/preferences/prefsStore';
 import { base64Of32BytesSchema, wifiCredentialsSchema } from '@/services/protocol/pairingSchemas';
 import { parseRecord, serializeRecord, StoredRecordError, type RecordFormat } from '@/services/storage/storedRecord';
 
@@ -20,7 +21,7 @@ const WIFI_CREDENTIALS_FORMAT = { keyPrefix: 'wifiCredentials', version: 1, sche
 export class PairingKeychain {
   private readonly ownCredentialsQueue = new TaskQueue();
 
-  constructor(private readonly context: ServiceContext) {}
+  constructor(private readonly context: ServiceContext<{ prefs: PrefsState }>) {}
 
   async getSharedSecret(deviceId: string): Promise<Uint8Array | null> {
     const sharedSecret = await this.readSecret(SHARED_SECRET_FORMAT, deviceId);

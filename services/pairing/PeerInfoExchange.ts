@@ -3,6 +3,7 @@ import { decodePayload, encodeHandshakeMessage } from '@/services/pairing/handsh
 import type { PairedDeviceRepository } from '@/services/pairing/PairedDeviceRepository';
 import type { SocketAddress } from '@/services/platform/Link';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
+import type { PrefsState } from '@/services/preferences/prefsStore';
 import { peerInfoSchema, type PeerInfo } from '@/services/protocol/handshakeSchemas';
 import { DEFAULT_PORT } from '@/services/protocol/pairingSchemas';
 import type { Transport } from '@/services/protocol/transports';
@@ -22,7 +23,7 @@ interface AuthenticatedPeer {
 /** Sends, reads and stores `device.info`, the first encrypted message in each direction of the control stream. */
 export class PeerInfoExchange {
   constructor(
-    private readonly context: ServiceContext,
+    private readonly context: ServiceContext<{ prefs: PrefsState }>,
     private readonly pairedDevices: PairedDeviceRepository,
   ) {}
 

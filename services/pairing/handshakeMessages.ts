@@ -3,6 +3,7 @@ import type { z } from 'zod';
 
 import { ConnectError } from '@/services/pairing/ConnectError';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
+import type { PrefsState } from '@/services/preferences/prefsStore';
 import { authErrorSchema, type StreamRequest } from '@/services/protocol/handshakeSchemas';
 import { decodeMessage, encodeMessage } from '@/services/protocol/messageCodec';
 import { PROTOCOL_VERSION } from '@/services/protocol/pairingSchemas';
@@ -19,7 +20,10 @@ export function encodeHandshakeMessage(type: HandshakeType, payload: object): Ui
 }
 
 /** Encodes this phone's `hello` with a fresh nonce. Only a monitor passes `request`. */
-export function createHelloBody({ platform, stores }: ServiceContext, request?: StreamRequest): Uint8Array {
+export function createHelloBody(
+  { platform, stores }: ServiceContext<{ prefs: PrefsState }>,
+  request?: StreamRequest,
+): Uint8Array {
   return encodeHandshakeMessage('hello', {
     v: PROTOCOL_VERSION,
     deviceId: stores.prefs.getState().device.id,

@@ -1,7 +1,7 @@
 import { TaskQueue } from '@/services/events/TaskQueue';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
 import { appPrefsSchema, localDeviceSchema, overlayPrefsSchema } from '@/services/preferences/preferenceSchemas';
-import type { PrefsSections } from '@/services/preferences/prefsStore';
+import type { PrefsSections, PrefsStore } from '@/services/preferences/prefsStore';
 import { prompterPrefsSchema } from '@/services/preferences/prompterPrefs';
 import { loadRecord } from '@/services/storage/loadRecord';
 import { serializeRecord, type RecordFormat } from '@/services/storage/storedRecord';
@@ -20,7 +20,10 @@ export class Preferences {
   private readonly unsavedSections = new Set<SectionName>();
   private readonly writeQueue = new TaskQueue();
 
-  constructor(private readonly context: ServiceContext) {}
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly store: PrefsStore,
+  ) {}
 
   async load(): Promise<void> {
     const [hasStoredDevice] = await Promise.all([
@@ -36,7 +39,7 @@ export class Preferences {
   /** Throws when `changes` is invalid. A failed write sets `hasSaveFailed` instead of rejecting. */
   updateSection<Name extends SectionName>(name: Name, changes: Partial<PrefsSections[Name]>): Promise<void> {
     const section = RECORD_FORMATS[name].schema.parse({ ...this.getSection(name), ...changes });
-    this.context.stores.prefs.setState({ [name]: section });
+    this.store.setState({ [name]: section });
     this.unsavedSections.add(name);
     return this.saveChanges();
   }
@@ -45,18 +48,18 @@ export class Preferences {
   saveChanges(): Promise<void> {
     return this.writeQueue.enqueue(async () => {
       const results = await Promise.all([...this.unsavedSections].map((name) => this.writeSection(name)));
-      this.context.stores.prefs.setState({ hasSaveFailed: results.includes('failed') });
+      this.store.setState({ hasSaveFailed: results.includes('failed') });
     });
   }
 
   private getSection<Name extends SectionName>(name: Name): PrefsSections[Name] {
-    const sections: PrefsSections = this.context.stores.prefs.getState();
+    const sections: PrefsSections = this.store.getState();
     return sections[name];
   }
 
   private async loadSection<Name extends SectionName>(name: Name): Promise<boolean> {
     const section = await loadRecord(this.context.platform, `prefs/${name}`, RECORD_FORMATS[name]);
-    if (section !== null) this.context.stores.prefs.setState({ [name]: section });
+    if (section !== null) this.store.setState({ [name]: section });
     return section !== null;
   }
 

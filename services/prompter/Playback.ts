@@ -1,19 +1,28 @@
-import type { ServiceContext } from '@/services/platform/ServiceContext';
 import { findLineIndexAtOffset, getLineOffset, type LineLayout } from '@/services/prompter/lineLayout';
+import type { PrompterContext } from '@/services/prompter/PrompterContext';
 import type { PrompterScript } from '@/services/prompter/prompterScript';
 import { isAtScriptEnd, type PrompterState } from '@/services/prompter/prompterStore';
 import { getLinePosition, type Timeline } from '@/services/prompter/timeline';
 import { getReadingTimeMs } from '@/services/scriptText/wordCount';
-import type { CancelTimer } from '@/services/time/Clock';
+import type { StoreWriter } from '@/services/state/storeAccess';
+import { RestartableTimer } from '@/services/time/RestartableTimer';
 
 const LEAD_IN_SEC = 2;
 
+type PlaybackState = Omit<PrompterState, 'isOpen' | 'isRehearsing' | 'isTakeInProgress'>;
+
 /** Moves the reading position through the lines. It alone writes the position and the timeline. */
 export class Playback {
-  private cancelLineTimer: CancelTimer | null = null;
-  private cancelLeadInTimer: CancelTimer | null = null;
+  private readonly lineTimer: RestartableTimer;
+  private readonly leadInTimer: RestartableTimer;
 
-  constructor(private readonly context: ServiceContext) {}
+  constructor(
+    private readonly context: PrompterContext,
+    private readonly prompterWriter: StoreWriter<PlaybackState>,
+  ) {
+    this.lineTimer = new RestartableTimer(context.platform.clock);
+    this.leadInTimer = new RestartableTimer(context.platform.clock);
+  }
 
   /** The same script keeps its character offset; another script starts paused at its beginning. */
   setContent(script: PrompterScript | null, layout: LineLayout): void {
@@ -35,7 +44,7 @@ export class Playback {
   }
 
   pause(): void {
-    this.cancelLeadInTimer?.();
+    this.leadInTimer.cancel();
     this.updateState({ isPlaying: false, leadInRemainingSec: 0 });
   }
 
@@ -64,10 +73,10 @@ export class Playback {
   }
 
   private countDownLeadIn(leadInRemainingSec: number): void {
-    this.cancelLeadInTimer?.();
+    this.leadInTimer.cancel();
     if (leadInRemainingSec > 0) {
       const countDown = (): void => this.countDownLeadIn(leadInRemainingSec - 1);
-      this.cancelLeadInTimer = this.context.platform.clock.startTimeout(1000, countDown);
+      this.leadInTimer.restart(1000, countDown);
     }
     this.updateState({ isPlaying: true, leadInRemainingSec });
   }
@@ -82,12 +91,12 @@ export class Playback {
     return Math.max(0, getLinePosition(timeline, this.context.platform.clock.getMonotonicMs()) - lineIndex);
   }
 
-  private updateState(changes: Partial<PrompterState>): void {
+  private updateState(changes: Partial<PlaybackState>): void {
     this.publishState(changes, this.getLineFraction());
   }
 
   /** Applies `changes` and starts a new timeline, `lineFraction` into the line at the character offset. */
-  private publishState(changes: Partial<PrompterState>, lineFraction: number): void {
+  private publishState(changes: Partial<PlaybackState>, lineFraction: number): void {
     const { platform, stores } = this.context;
     const state = { ...this.getState(), ...changes };
     const lineCount = state.layout.lines.length;
@@ -102,17 +111,17 @@ export class Playback {
       lineDurationMs: getReadingTimeMs(wordsPerLine, stores.prefs.getState().prompter.speedWpm),
       isAdvancing: isPlaying && state.leadInRemainingSec === 0 && !state.isDragging && !state.isWaitingForSpeech,
     };
-    stores.prompter.setState({ ...changes, isPlaying, lineIndex, timeline });
+    this.prompterWriter.setState({ ...changes, isPlaying, lineIndex, timeline });
     this.scheduleNextLine();
   }
 
   /** Each delay is measured from the timeline's origin, so late timers do not add up. */
   private scheduleNextLine(): void {
-    this.cancelLineTimer?.();
+    this.lineTimer.cancel();
     const { timeline } = this.getState();
     if (!timeline.isAdvancing) return;
     const delayMs = Math.max(0, 1 - this.getLineFraction()) * timeline.lineDurationMs;
-    this.cancelLineTimer = this.context.platform.clock.startTimeout(delayMs, () => this.advanceLine());
+    this.lineTimer.restart(delayMs, () => this.advanceLine());
   }
 
   private advanceLine(): void {
@@ -122,7 +131,7 @@ export class Playback {
       this.seekToLine(lineIndex);
       return;
     }
-    this.context.stores.prompter.setState({ lineIndex, characterOffset: getLineOffset(layout, lineIndex) });
+    this.prompterWriter.setState({ lineIndex, characterOffset: getLineOffset(layout, lineIndex) });
     this.scheduleNextLine();
   }
 }

@@ -1,47 +1,34 @@
-import type { Unsubscribe } from '@/services/events/EventChannel';
-import type { ServiceContext } from '@/services/platform/ServiceContext';
 import type { Preferences } from '@/services/preferences/Preferences';
 import { FONT_PT_RANGE, SPEED_WPM_RANGE, stepValue, type PrompterPrefs } from '@/services/preferences/prompterPrefs';
-import { getKeyAction, type KeyAction } from '@/services/prompter/keyBindings';
 import { findNearestLineIndex } from '@/services/prompter/lineLayout';
 import { Playback } from '@/services/prompter/Playback';
-import type { PrompterState } from '@/services/prompter/prompterStore';
-import { ScriptedRecording, type RecordingCommands } from '@/services/prompter/ScriptedRecording';
+import type { PrompterContext } from '@/services/prompter/PrompterContext';
+import { isPrompterActive, type PrompterState, type PrompterStore } from '@/services/prompter/prompterStore';
+import { ScriptedTake } from '@/services/prompter/ScriptedTake';
 import { ScriptLoader } from '@/services/prompter/ScriptLoader';
 import { VoicePacer } from '@/services/prompter/VoicePacer';
 
 const KEEP_AWAKE_TAG = 'prompter';
 
-/** The teleprompter, on the monitor and in Rehearse, and recording with a script. */
+/** The teleprompter, on the monitor and in Rehearse. */
 export class PrompterController {
+  readonly scriptedTake: ScriptedTake;
   private readonly playback: Playback;
   private readonly scriptLoader: ScriptLoader;
   private readonly voicePacer: VoicePacer;
-  private readonly recording: ScriptedRecording;
   private isActive = false;
 
-  private readonly keyHandlers: Record<KeyAction, () => void> = {
-    togglePlayback: () => this.togglePlayback(),
-    previousLine: () => this.stepLine(-1),
-    nextLine: () => this.stepLine(1),
-    slower: () => this.stepSpeed(-1),
-    faster: () => this.stepSpeed(1),
-    restart: () => this.restartScript(),
-    toggleRecording: () => this.recording.toggleRecording(),
-    retake: () => this.retakeRecording(),
-  };
-
   constructor(
-    private readonly context: ServiceContext,
+    private readonly context: PrompterContext,
+    private readonly store: PrompterStore,
     private readonly preferences: Preferences,
-    recordingCommands: RecordingCommands,
   ) {
-    this.playback = new Playback(context);
+    this.playback = new Playback(context, store);
     this.scriptLoader = new ScriptLoader(context, this.playback);
     this.voicePacer = new VoicePacer(context, this.playback);
-    this.recording = new ScriptedRecording(context, this.playback, recordingCommands);
+    this.scriptedTake = new ScriptedTake(context, store, this.playback);
 
-    context.stores.session.subscribe(({ sessionId, endReason }, previous) => {
+    context.stores.connection.subscribe(({ sessionId, endReason }, previous) => {
       // After a lost link the camera may still be recording, so the reader keeps the script.
       if (endReason !== previous.endReason && endReason !== null && endReason !== 'linkLost') this.playback.pause();
       if (sessionId === null && previous.sessionId !== null) this.closePrompter();
@@ -128,32 +115,6 @@ export class PrompterController {
     void this.preferences.updateSection('prompter', changes);
   }
 
-  /** Records, unless the script outlasts the camera: then it sets `capacityShortfall` for the user to decide. */
-  requestRecording(): void {
-    this.recording.requestRecording();
-  }
-
-  recordDespiteShortfall(): void {
-    this.recording.startRecording();
-  }
-
-  dismissShortfall(): void {
-    this.recording.dismissShortfall();
-  }
-
-  retakeRecording(): void {
-    this.recording.retakeRecording();
-  }
-
-  /** Call this only for a focused screen: a captured key does not reach a text field. */
-  captureKeys(): Unsubscribe {
-    return this.context.platform.hardwareKeys.onKeyPress((keyCode) => {
-      const action = getKeyAction(keyCode);
-      if (action === null) return;
-      if (this.isActive || action === 'toggleRecording' || action === 'retake') this.keyHandlers[action]();
-    });
-  }
-
   private getState(): PrompterState {
     return this.context.stores.prompter.getState();
   }
@@ -163,10 +124,10 @@ export class PrompterController {
   }
 
   private setVisibility(changes: Partial<Pick<PrompterState, 'isOpen' | 'isRehearsing'>>): void {
-    const { platform, stores } = this.context;
-    stores.prompter.setState(changes);
+    const { platform } = this.context;
+    this.store.setState(changes);
     this.playback.pause();
-    const isActive = this.getState().isOpen || this.getState().isRehearsing;
+    const isActive = isPrompterActive(this.getState());
     if (isActive === this.isActive) return;
 
     this.isActive = isActive;

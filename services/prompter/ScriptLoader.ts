@@ -1,12 +1,12 @@
 import { CleanupList } from '@/services/events/CleanupList';
-import type { ServiceContext } from '@/services/platform/ServiceContext';
 import { layOutLines } from '@/services/prompter/lineLayout';
 import type { Playback } from '@/services/prompter/Playback';
-import { hasProAccess } from '@/services/prompter/proAccess';
+import type { PrompterContext } from '@/services/prompter/PrompterContext';
 import { createPrompterScript, type PrompterScript } from '@/services/prompter/prompterScript';
 import { TextSegmenter } from '@/services/prompter/TextSegmenter';
 import type { Script } from '@/services/scripts/Script';
-import type { CancelTimer } from '@/services/time/Clock';
+import { hasProAccess } from '@/services/session/tierStore';
+import { RestartableTimer } from '@/services/time/RestartableTimer';
 
 /** The editor changes the scripts store on every keystroke, and can be open above the teleprompter. */
 const EDIT_DEBOUNCE_MS = 300;
@@ -14,23 +14,25 @@ const EDIT_DEBOUNCE_MS = 300;
 /** Keeps the playback's lines up to date with the selected script, the Pro status and the text size. */
 export class ScriptLoader {
   private readonly subscriptions = new CleanupList();
+  private readonly reloadTimer: RestartableTimer;
   private source: { script: Script | undefined; isPro: boolean } | null = null;
   private script: PrompterScript | null = null;
   private segmenter = new TextSegmenter('');
-  private cancelReload: CancelTimer | null = null;
 
   constructor(
-    private readonly context: ServiceContext,
+    private readonly context: PrompterContext,
     private readonly playback: Playback,
-  ) {}
+  ) {
+    this.reloadTimer = new RestartableTimer(context.platform.clock);
+  }
 
   start(): void {
-    const { scripts, entitlement, session, prefs } = this.context.stores;
+    const { scripts, entitlement, tier, prefs } = this.context.stores;
     const loadScript = (): void => this.loadScript();
     this.subscriptions.add(
       scripts.subscribe(() => this.scheduleReload()),
       entitlement.subscribe(loadScript),
-      session.subscribe(loadScript),
+      tier.subscribe(loadScript),
       prefs.subscribe(({ prompter }, { prompter: previous }) => {
         if (prompter.lastScriptId !== previous.lastScriptId) this.loadScript();
         if (prompter.fontPt !== previous.fontPt) this.updateLayout();
@@ -42,7 +44,7 @@ export class ScriptLoader {
 
   stop(): void {
     this.subscriptions.runAll();
-    this.cancelReload?.();
+    this.reloadTimer.cancel();
     this.source = null;
   }
 
@@ -52,15 +54,15 @@ export class ScriptLoader {
   }
 
   private scheduleReload(): void {
-    this.cancelReload?.();
-    this.cancelReload = this.context.platform.clock.startTimeout(EDIT_DEBOUNCE_MS, () => this.loadScript());
+    this.reloadTimer.restart(EDIT_DEBOUNCE_MS, () => this.loadScript());
   }
 
   private loadScript(): void {
     const { scripts } = this.context.stores.scripts.getState();
     const { lastScriptId } = this.context.stores.prefs.getState().prompter;
     const script = scripts.find(({ id }) => id === lastScriptId) ?? scripts.at(0);
-    const isPro = hasProAccess(this.context.stores);
+    const { entitlement, tier } = this.context.stores;
+    const isPro = hasProAccess(entitlement.getState(), tier.getState());
     if (this.source !== null && script === this.source.script && isPro === this.source.isPro) return;
 
     this.source = { script, isPro };

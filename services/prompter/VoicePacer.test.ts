@@ -59,8 +59,8 @@ test('follows the voice again after a reconnect', async () => {
 });
 
 test('falls back to a constant speed when the microphone has no signal', async () => {
-  const { camera, prompter, clock, getState } = await playInQuietRoom();
-  prompter.requestRecording();
+  const { monitor, camera, clock, getState } = await playInQuietRoom();
+  monitor.controller.toggleRecording();
 
   camera.fakes.camera.audioLevel = { averageDb: -120, peakDb: -120 };
   await clock.advanceTime(6000);

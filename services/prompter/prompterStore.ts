@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { CapacityShortfall } from '@/services/prompter/capacityCheck';
 import type { LineLayout } from '@/services/prompter/lineLayout';
 import type { PrompterScript } from '@/services/prompter/prompterScript';
 import { EMPTY_TIMELINE, getRemainingMs, type Timeline } from '@/services/prompter/timeline';
@@ -24,8 +23,6 @@ export interface PrompterState {
   isWaitingForSpeech: boolean;
   /** From the timer or the start of a recording until shortly after it is saved. It stays true through a retake. */
   isTakeInProgress: boolean;
-  /** Set while the user decides whether to record anyway. */
-  capacityShortfall: CapacityShortfall | null;
 }
 
 export type PrompterStore = StoreApi<PrompterState>;
@@ -47,8 +44,11 @@ export function createPrompterStore(): PrompterStore {
     isDragging: false,
     isWaitingForSpeech: false,
     isTakeInProgress: false,
-    capacityShortfall: null,
   }));
+}
+
+export function isPrompterActive({ isOpen, isRehearsing }: PrompterState): boolean {
+  return isOpen || isRehearsing;
 }
 
 export function hasScriptText({ layout }: PrompterState): boolean {

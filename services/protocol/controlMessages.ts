@@ -22,7 +22,7 @@ import { videoPayloadSchemas } from '@/services/protocol/videoMessages';
 
 const emptyPayloadSchema = z.object({});
 
-/** From the monitor. The camera answers each with its new state, then with `command.result`. */
+/** From the monitor. The camera reports what each one changed, then answers with `command.result`. */
 const commandPayloadSchemas = {
   'settings.set': cameraSettingsSchema.partial(),
   'focus.set': framePointSchema,

@@ -3,6 +3,7 @@ import { MAX_TITLE_LENGTH, scriptContentSchema, type Script, type ScriptContent 
 import { fitToLine } from '@/services/scripts/scriptExcerpts';
 import { appendScripts, insertScript } from '@/services/scripts/scriptOrder';
 import { ScriptPersistence } from '@/services/scripts/ScriptPersistence';
+import type { ScriptsStore } from '@/services/scripts/scriptsStore';
 
 export interface ScriptDeletion {
   script: Script;
@@ -16,12 +17,15 @@ export interface ScriptDeletion {
 export class ScriptLibrary {
   private readonly persistence: ScriptPersistence;
 
-  constructor(private readonly context: ServiceContext) {
-    this.persistence = new ScriptPersistence(context);
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly store: ScriptsStore,
+  ) {
+    this.persistence = new ScriptPersistence(context, store);
   }
 
   get scripts(): Script[] {
-    return this.context.stores.scripts.getState().scripts;
+    return this.store.getState().scripts;
   }
 
   load(): Promise<void> {
@@ -45,7 +49,7 @@ export class ScriptLibrary {
     const current = this.scripts[this.getIndex(id)];
     const content = scriptContentSchema.parse({ ...current, ...changes });
     const updated = { ...current, ...content, updatedAt: this.getTimestamp() };
-    this.context.stores.scripts.setState({ scripts: this.scripts.map((item) => (item === current ? updated : item)) });
+    this.store.setState({ scripts: this.scripts.map((item) => (item === current ? updated : item)) });
     this.persistence.setScript(updated);
   }
 
@@ -67,7 +71,7 @@ export class ScriptLibrary {
   deleteScript(id: string): ScriptDeletion {
     const index = this.getIndex(id);
     const script = this.scripts[index];
-    this.context.stores.scripts.setState({ scripts: this.scripts.filter((item) => item !== script) });
+    this.store.setState({ scripts: this.scripts.filter((item) => item !== script) });
     this.persistence.removeScript(id);
     void this.saveChanges();
     return { script, index };
@@ -101,7 +105,7 @@ export class ScriptLibrary {
   }
 
   dismissUnreadableNotice(): void {
-    this.context.stores.scripts.setState({ unreadableRecordCount: 0 });
+    this.store.setState({ unreadableRecordCount: 0 });
   }
 
   /** The id is always new, so a restored script overwrites no record, readable or not. */
@@ -122,7 +126,7 @@ export class ScriptLibrary {
 
   private saveScripts(scripts: Script[]): void {
     const unchanged = new Set(this.scripts);
-    this.context.stores.scripts.setState({ scripts });
+    this.store.setState({ scripts });
     for (const script of scripts) {
       if (!unchanged.has(script)) this.persistence.setScript(script);
     }

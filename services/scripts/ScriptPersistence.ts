@@ -1,5 +1,6 @@
 import type { ServiceContext } from '@/services/platform/ServiceContext';
 import { scriptSchema, type Script } from '@/services/scripts/Script';
+import type { ScriptsStore } from '@/services/scripts/scriptsStore';
 import { RecordStorage } from '@/services/storage/RecordStorage';
 import { parseRecord, type RecordFormat } from '@/services/storage/storedRecord';
 
@@ -10,8 +11,11 @@ const RECORD_FORMAT: RecordFormat<Script> = { version: 1, schema: scriptSchema }
 export class ScriptPersistence {
   private readonly records: RecordStorage;
 
-  constructor(private readonly context: ServiceContext) {
-    this.records = new RecordStorage(context.platform, (saveState) => context.stores.scripts.setState({ saveState }));
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly store: ScriptsStore,
+  ) {
+    this.records = new RecordStorage(context.platform, (saveState) => store.setState({ saveState }));
   }
 
   /** An unreadable record stays under its key, where the release that wrote it can still read it. */
@@ -29,7 +33,7 @@ export class ScriptPersistence {
       }
     }
     scripts.sort((first, second) => first.position - second.position);
-    this.context.stores.scripts.setState({ scripts, unreadableRecordCount: records.length - scripts.length });
+    this.store.setState({ scripts, unreadableRecordCount: records.length - scripts.length });
   }
 
   setScript(script: Script): void {

@@ -1,11 +1,11 @@
 import { shallow } from 'zustand/vanilla/shallow';
-import type { StoreApi } from 'zustand/vanilla';
 
 import type { Unsubscribe } from '@/services/events/EventChannel';
+import type { ReadonlyStore } from '@/services/state/storeAccess';
 
 /** Calls `listener` whenever the result of `select` changes, compared shallowly. */
 export function watchSelection<State, Selection>(
-  store: StoreApi<State>,
+  store: ReadonlyStore<State>,
   select: (state: State) => Selection,
   listener: (selection: Selection, previousSelection: Selection) => void,
 ): Unsubscribe {

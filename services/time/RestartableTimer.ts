@@ -18,6 +18,10 @@ export class RestartableTimer {
     });
   }
 
+  startUnlessPending(delayMs: number, callback: () => void): void {
+    if (!this.isPending) this.restart(delayMs, callback);
+  }
+
   cancel(): void {
     this.cancelTimer?.();
     this.cancelTimer = null;

@@ -4,7 +4,7 @@ import type { ServicePlatform } from '@/services/platform/ServicePlatform';
 import { payloadSchemas, type ControlMessage } from '@/services/protocol/controlMessages';
 import { decodeMessage, encodeMessage } from '@/services/protocol/messageCodec';
 import type { StreamName, Transport } from '@/services/protocol/transports';
-import type { CancelTimer } from '@/services/time/Clock';
+import { RestartableTimer } from '@/services/time/RestartableTimer';
 import type { FrameStream } from '@/services/transport/FrameStream';
 import { Heartbeat } from '@/services/transport/Heartbeat';
 import type { Peer, PeerConnection, ReceivedMessage } from '@/services/transport/PeerConnection';
@@ -16,9 +16,9 @@ export class EncryptedConnection implements PeerConnection {
   private readonly videoBodies = new EventChannel<Uint8Array>();
   private readonly closed = new EventChannel();
   private readonly heartbeat: Heartbeat;
+  private readonly lingerTimer: RestartableTimer;
   private state: 'buffering' | 'receiving' | 'closed' = 'buffering';
   private lastSeq = 0;
-  private cancelLinger: CancelTimer | null = null;
 
   readonly onMessage = this.messages.subscribe;
   readonly onVideoBody = this.videoBodies.subscribe;
@@ -30,6 +30,7 @@ export class EncryptedConnection implements PeerConnection {
     readonly peer: Peer,
     readonly transport: Transport,
   ) {
+    this.lingerTimer = new RestartableTimer(platform.clock);
     this.heartbeat = new Heartbeat(
       platform.clock,
       (message) => this.sendMessage(message),
@@ -77,7 +78,7 @@ export class EncryptedConnection implements PeerConnection {
     if (this.state === 'closed') return;
     this.state = 'closed';
     this.heartbeat.stop();
-    this.cancelLinger?.();
+    this.lingerTimer.cancel();
     this.streams.control.close();
     this.streams.video.close();
     this.closed.emit();
@@ -109,7 +110,7 @@ export class EncryptedConnection implements PeerConnection {
       this.close();
     } else if (streamName === 'video') {
       // The close of the video stream can overtake the peer's last control messages, such as `session.end`.
-      this.cancelLinger = this.platform.clock.startTimeout(CLOSE_LINGER_MS, () => this.close());
+      this.lingerTimer.restart(CLOSE_LINGER_MS, () => this.close());
     } else {
       this.close();
     }

@@ -1,5 +1,6 @@
 import type { ControlMessage, Payload } from '@/services/protocol/controlMessages';
-import type { CancelTimer, Clock } from '@/services/time/Clock';
+import type { Clock } from '@/services/time/Clock';
+import { RestartableTimer } from '@/services/time/RestartableTimer';
 
 const PING_INTERVAL_MS = 1000;
 const SILENCE_TIMEOUT_MS = 3000;
@@ -15,12 +16,12 @@ interface ClockSample {
 /** Pings the peer, detects its silence and estimates its clock. Link time starts at construction, to hide uptime. */
 export class Heartbeat {
   private readonly originMs: number;
+  private readonly pingTimer: RestartableTimer;
+  private readonly silenceTimer: RestartableTimer;
   private lastReceivedAtMs = 0;
   private samples: ClockSample[] = [];
   private offsetMs: number | null = null;
   private minRoundTripMs: number | null = null;
-  private cancelPings: CancelTimer | null = null;
-  private cancelSilenceCheck: CancelTimer | null = null;
 
   constructor(
     private readonly clock: Clock,
@@ -28,18 +29,19 @@ export class Heartbeat {
     private readonly onTimeout: () => void,
   ) {
     this.originMs = clock.getMonotonicMs();
+    this.pingTimer = new RestartableTimer(clock);
+    this.silenceTimer = new RestartableTimer(clock);
   }
 
   start(): void {
     this.recordActivity();
     this.checkSilence();
-    this.cancelPings = this.clock.startInterval(PING_INTERVAL_MS, () => this.sendPing());
     this.sendPing();
   }
 
   stop(): void {
-    this.cancelPings?.();
-    this.cancelSilenceCheck?.();
+    this.pingTimer.cancel();
+    this.silenceTimer.cancel();
   }
 
   recordActivity(): void {
@@ -79,6 +81,7 @@ export class Heartbeat {
   }
 
   private sendPing(): void {
+    this.pingTimer.restart(PING_INTERVAL_MS, () => this.sendPing());
     this.sendMessage({ type: 'ping', payload: { sentAtMs: this.getLinkTimeMs() } });
   }
 
@@ -86,6 +89,6 @@ export class Heartbeat {
   private checkSilence(): void {
     const remainingMs = Math.round(this.lastReceivedAtMs + SILENCE_TIMEOUT_MS - this.getLinkTimeMs());
     if (remainingMs <= 0) this.onTimeout();
-    else this.cancelSilenceCheck = this.clock.startTimeout(remainingMs, () => this.checkSilence());
+    else this.silenceTimer.restart(remainingMs, () => this.checkSilence());
   }
 }

@@ -2,12 +2,15 @@ import { CleanupList } from '@/services/events/CleanupList';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
 import type { ServicePlatform } from '@/services/platform/ServicePlatform';
 import type { FrameSize } from '@/services/platform/VideoDecoder';
+import type { CameraState } from '@/services/session/cameraStore';
+import type { StoreWriter } from '@/services/state/storeAccess';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
+import { FrameStatistics } from '@/services/video/FrameStatistics';
 import { PacketAcknowledger } from '@/services/video/PacketAcknowledger';
-import { PictureStatus } from '@/services/video/PictureStatus';
 import { readFrameSize } from '@/services/video/readFrameSize';
 import { rewriteSps } from '@/services/video/rewriteSps';
 import { parseVideoBody, type VideoBody } from '@/services/video/videoBody';
+import type { VideoState } from '@/services/video/videoStore';
 
 /** Repeats a request that the encoder lost, and keeps a failing decoder from making every frame a keyframe. */
 const KEYFRAME_REQUEST_INTERVAL_MS = 500;
@@ -20,7 +23,7 @@ const DEFAULT_FRAME_SIZE: FrameSize = { width: 1280, height: 720 };
 export class VideoReceiver {
   private readonly platform: ServicePlatform;
   private readonly acknowledger: PacketAcknowledger;
-  private readonly pictureStatus: PictureStatus;
+  private readonly frameStatistics: FrameStatistics;
   private readonly cleanup = new CleanupList();
   private undrawnHeaders: Omit<VideoBody, 'accessUnit'>[] = [];
   private frameSize = DEFAULT_FRAME_SIZE;
@@ -29,12 +32,13 @@ export class VideoReceiver {
   private keyframeRequestedAtMs = -Infinity;
 
   constructor(
-    context: ServiceContext,
+    context: ServiceContext<{ camera: CameraState; video: VideoState }>,
+    videoWriter: StoreWriter<VideoState>,
     private readonly connection: PeerConnection,
   ) {
     this.platform = context.platform;
     this.acknowledger = new PacketAcknowledger(context.platform.clock, connection);
-    this.pictureStatus = new PictureStatus(context);
+    this.frameStatistics = new FrameStatistics(context, videoWriter);
   }
 
   /** Call before the camera can send: it closes a connection whose packets are not acknowledged. */
@@ -43,7 +47,7 @@ export class VideoReceiver {
     this.isStarted = true;
     const { videoDecoder } = this.platform;
     this.needsKeyframe = true;
-    this.pictureStatus.start();
+    this.frameStatistics.start();
     this.cleanup.add(
       this.connection.onVideoBody((bytes) => this.receiveBody(bytes)),
       videoDecoder.onFrameDrawn((frame) => this.handleDrawnFrame(frame.sequenceNumber, frame)),
@@ -58,7 +62,7 @@ export class VideoReceiver {
     this.isStarted = false;
     this.cleanup.runAll();
     this.acknowledger.stop();
-    this.pictureStatus.stop();
+    this.frameStatistics.stop();
     this.platform.videoDecoder.reset();
   }
 
@@ -114,7 +118,7 @@ export class VideoReceiver {
     const { captureLinkTimeMs, rotationDegrees, isCongested } = this.undrawnHeaders[index];
     this.undrawnHeaders.splice(0, index + 1);
     this.acknowledger.markConsumed(sequenceNumber);
-    this.pictureStatus.addDrawnFrame({
+    this.frameStatistics.addDrawnFrame({
       layout: { width, height, rotationDegrees },
       capturedAtMs: this.connection.fromPeerLinkTimeMs(captureLinkTimeMs),
       isCongested,

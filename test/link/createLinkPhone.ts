@@ -1,5 +1,6 @@
 import { CameraAdvertiser } from '@/services/connection/CameraAdvertiser';
 import { CameraConnector } from '@/services/connection/CameraConnector';
+import { WifiGroupHost } from '@/services/connection/WifiGroupHost';
 import { createAppStores } from '@/services/createAppStores';
 import { EventChannel } from '@/services/events/EventChannel';
 import { PairedDeviceRepository } from '@/services/pairing/PairedDeviceRepository';
@@ -48,9 +49,10 @@ export function createLinkPhone({ clock, network, name, platform = 'android', de
   const acceptedEnds = [];
   const isBusyFor = (monitorId) =>
     acceptedEnds.some(({ connection, closeCount }) => closeCount === 0 && connection.peer.deviceId !== monitorId);
-  const pairedDevices = new PairedDeviceRepository(context);
-  const advertiser = new CameraAdvertiser(context, pairedDevices, isBusyFor);
-  const connector = new CameraConnector(context, pairedDevices);
+  const pairedDevices = new PairedDeviceRepository(context, context.stores.pairedDevices);
+  const groupHost = new WifiGroupHost(context.platform, pairedDevices.keychain);
+  const advertiser = new CameraAdvertiser(context, context.stores.advertising, { pairedDevices, groupHost, isBusyFor });
+  const connector = new CameraConnector(context, context.stores.connect, pairedDevices);
   advertiser.onConnection((connection) => acceptedEnds.push(observeConnection(connection)));
 
   return {

@@ -21,9 +21,9 @@ export function createTestPrompter({ bodies, isPro = true, prefs = {}, clock = n
   };
   const stores = createAppStores({ id: '7b0e1c52-5d1b-4a4e-9c59-0d6f6f3f2a11', name: 'Monitor' });
   const context = { platform, stores };
-  const controller = new PrompterController(context, new Preferences(context), {});
+  const controller = new PrompterController(context, stores.prompter, new Preferences(context, stores.prefs));
   stores.entitlement.setState({ pro: isPro });
   stores.scripts.setState({ scripts: bodies.map((body, index) => ({ id: `script${index}`, title: 'Script', body })) });
   controller.changePrefs(prefs);
-  return { controller, stores, clock, keys, foreground, keepAwakeTags, getState: stores.prompter.getState };
+  return { context, controller, stores, clock, keys, foreground, keepAwakeTags, getState: stores.prompter.getState };
 }

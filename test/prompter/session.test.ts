@@ -2,8 +2,8 @@ import { restartPhone } from '@/test/createTestPhone';
 import { connectWithScript } from '@/test/prompter/connectWithScript';
 
 test("plays past word 150 through a lost link, on the camera phone's Pro", async () => {
-  const { monitor, prompter, clock, getState } = await connectWithScript({ wordCount: 300, camera: { isPro: true } });
-  prompter.requestRecording();
+  const { monitor, clock, getState } = await connectWithScript({ wordCount: 300, camera: { isPro: true } });
+  monitor.controller.toggleRecording();
   await clock.advanceTime(2500);
 
   monitor.networkPhone.setWifiEnabled(false);
@@ -14,14 +14,14 @@ test("plays past word 150 through a lost link, on the camera phone's Pro", async
 });
 
 test('does not repeat the lead-in when it rejoins the same recording', async () => {
-  const { monitor, prompter, clock, getState } = await connectWithScript();
-  prompter.requestRecording();
+  const { monitor, clock, getState } = await connectWithScript();
+  monitor.controller.toggleRecording();
   await clock.advanceTime(2500);
   monitor.networkPhone.setWifiEnabled(false);
   await clock.advanceTime(40_000);
 
   monitor.networkPhone.setWifiEnabled(true);
-  void monitor.controller.startAgain();
+  void monitor.controller.restartSession();
   await clock.advanceTime(10_000);
 
   expect(monitor.getSession().connectionState).toBe('live');

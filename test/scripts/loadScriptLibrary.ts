@@ -18,7 +18,7 @@ export async function loadScriptLibrary(storage = new MemoryStorage()) {
     appLifecycle: { onForegroundChange: foregroundChanges.subscribe },
     logError: (operation: string) => loggedOperations.push(operation),
   };
-  const library = new ScriptLibrary({ platform, stores: { scripts: store } });
+  const library = new ScriptLibrary({ platform }, store);
   await library.load();
   return { library, store, storage, clock, foregroundChanges, loggedOperations };
 }

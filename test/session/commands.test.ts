@@ -210,3 +210,15 @@ describe('timer', () => {
     expect(camera.getSession().recordingPhase).toBe('recording');
   });
 });
+
+test('the record control cancels a photo countdown and starts nothing', async () => {
+  const { camera, monitor, clock } = await connectPhones({ isPro: true });
+  monitor.controller.changeSettings({ timerSec: 3 });
+  monitor.controller.takePhoto();
+  await clock.advanceTime(1_000);
+
+  monitor.controller.toggleRecording();
+  await clock.advanceTime(ROUND_TRIP_MS);
+
+  expect(camera.getSession()).toMatchObject({ countdown: null, recordingPhase: 'idle' });
+});

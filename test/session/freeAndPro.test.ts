@@ -89,7 +89,7 @@ describe('a free session', () => {
     const { monitor, clock } = await connectPhones();
     await clock.advanceTime(FREE_SESSION_MS + ROUND_TRIP_MS);
 
-    await clock.advanceUntilResolved(monitor.controller.startAgain());
+    await clock.advanceUntilResolved(monitor.controller.restartSession());
 
     expect(monitor.getSession().freeEndsAtMs! - clock.getMonotonicMs()).toBeCloseTo(FREE_SESSION_MS, -2);
   });
@@ -146,7 +146,7 @@ describe('Pro sharing', () => {
     camera.fakes.billing.setOwnedProduct(null);
     monitor.networkPhone.setWifiEnabled(true);
 
-    await clock.advanceUntilResolved(monitor.controller.startAgain());
+    await clock.advanceUntilResolved(monitor.controller.restartSession());
 
     expect(monitor.getSession()).toMatchObject({ connectionState: 'live', proActive: false });
   });
@@ -162,4 +162,15 @@ describe('Pro sharing', () => {
 
     expect(camera.fakes.camera.controls).toMatchObject({ zoom: 1, iso: null });
   });
+});
+
+test('a free session that reconnected still ends 10 minutes after its start', async () => {
+  const { camera, monitor, clock } = await connectPhones();
+  monitor.networkPhone.setWifiEnabled(false);
+  await clock.advanceTime(10_000);
+  monitor.networkPhone.setWifiEnabled(true);
+
+  await clock.advanceTime(590_000 + ROUND_TRIP_MS);
+
+  expect(camera.getSession().endReason).toBe('limit');
 });

@@ -1,4 +1,4 @@
-import { getSessionScreen } from '@/services/session/sessionStore';
+import { getSessionScreen } from '@/services/session/connectionStore';
 import { connectPhones, createPhones, ROUND_TRIP_MS, showPairingCode } from '@/test/connectPhones';
 
 describe('screen mirroring', () => {

@@ -196,7 +196,7 @@ describe('recovery at launch', () => {
     const relaunchedCamera = await restartPhone(camera);
     await clock.advanceTime(0);
 
-    const [video] = relaunchedCamera.stores.cameraRole.getState().recoveredVideos;
+    const [video] = relaunchedCamera.stores.recovery.getState().recoveredVideos;
     expect(Math.round(video.durationMs / 1000)).toBe(60);
   });
 

@@ -9,8 +9,8 @@ describe('connecting', () => {
     const states: Record<string, string[]> = { camera: [], monitor: [] };
     for (const role of ['camera', 'monitor'] as const) {
       watchSelection(
-        phones[role].stores.session,
-        (session) => session.connectionState,
+        phones[role].stores.connection,
+        (connection) => connection.phase,
         (state) => states[role].push(state),
       );
     }
@@ -37,8 +37,8 @@ describe('connecting', () => {
     const { camera, monitor, clock, network } = await connectPhones();
     const { runtime, stores, getSession } = await restartPhone(monitor);
     network.delayMs = 50;
-    stores.session.subscribe(({ connectionState }) => {
-      if (connectionState === 'authenticated') void camera.controller.disconnect();
+    stores.connection.subscribe(({ phase }) => {
+      if (phase === 'authenticated') void camera.controller.disconnect();
     });
 
     await clock.advanceUntilResolved(runtime.monitorController.connectToPair(camera.deviceId));
@@ -152,7 +152,7 @@ describe('a recording that outlasts the retries', () => {
     const { monitor, clock } = await loseLinkWhileRecording();
     const { sessionId } = monitor.getSession();
 
-    await clock.advanceUntilResolved(monitor.controller.startAgain());
+    await clock.advanceUntilResolved(monitor.controller.restartSession());
 
     expect(monitor.getSession()).toMatchObject({ connectionState: 'live', recordingPhase: 'recording', sessionId });
   });
@@ -189,7 +189,7 @@ describe('a recording that outlasts the retries', () => {
     camera.system.setStatus({ batteryPercent: 4 });
     await clock.advanceTime(2_000);
 
-    await clock.advanceUntilResolved(monitor.controller.startAgain());
+    await clock.advanceUntilResolved(monitor.controller.restartSession());
 
     expect(monitor.getSession().notices).toMatchObject([{ recording: { endReason: 'battery' } }]);
   });
@@ -227,7 +227,7 @@ describe.each(['wifi', 'usb'] as const)('a restarted app over %s', (transport) =
     void relaunchedCamera.runtime.cameraController.openSetup();
     await clock.advanceTime(10_000);
 
-    void monitor.controller.startAgain();
+    void monitor.controller.restartSession();
     await clock.advanceTime(5_000);
 
     expect([monitor.getSession().transport, monitor.stores.video.getState().isStale]).toEqual([transport, false]);

@@ -1,4 +1,5 @@
-import { connectAndRecord, connectPhones, ROUND_TRIP_MS } from '@/test/connectPhones';
+import { EncryptedConnection } from '@/services/transport/EncryptedConnection';
+import { connectAndRecord, connectPhones, createPhones, pairPhones, ROUND_TRIP_MS } from '@/test/connectPhones';
 
 test('a change on the monitor reaches the camera hardware', async () => {
   const { camera, monitor, clock } = await connectPhones({ isPro: true });
@@ -97,4 +98,43 @@ test('a focus tap replaces manual focus', async () => {
   await clock.advanceTime(ROUND_TRIP_MS);
 
   expect(camera.fakes.camera).toMatchObject({ controls: { focus: null }, focusPoint: { x: 0.25, y: 0.75 } });
+});
+
+test('one zoom step sends settings.state once', async () => {
+  const { monitor, clock } = await connectPhones({ isPro: true });
+  const sendMessage = jest.spyOn(EncryptedConnection.prototype, 'sendMessage');
+
+  monitor.controller.changeSettings({ zoom: 2 });
+  await clock.advanceTime(ROUND_TRIP_MS);
+
+  expect(sendMessage.mock.calls.filter(([{ type }]) => type === 'settings.state')).toHaveLength(1);
+});
+
+test('a zoom step keeps the capabilities object on the monitor', async () => {
+  const { monitor, clock } = await connectPhones({ isPro: true });
+  const { capabilities } = monitor.getSession();
+
+  monitor.controller.changeSettings({ zoom: 2 });
+  await clock.advanceTime(ROUND_TRIP_MS);
+
+  expect(monitor.getSession().capabilities).toBe(capabilities);
+});
+
+test('a recording that heat slowed keeps 30 fps after cooling, although the camera has no such format', async () => {
+  const phones = await createPhones({ isPro: true });
+  const { camera, monitor, clock } = phones;
+  camera.fakes.camera.capabilities = {
+    ...camera.fakes.camera.capabilities,
+    formats: [{ resolution: '1080p', fps: 60 }],
+  };
+  await pairPhones(phones);
+  monitor.controller.startRecording();
+  await clock.advanceTime(1_000);
+  camera.system.setStatus({ thermalLevel: 2 });
+  await clock.advanceTime(2_000);
+
+  camera.system.setStatus({ thermalLevel: 0 });
+  await clock.advanceTime(2_000);
+
+  expect(camera.getSession()).toMatchObject({ recordingPhase: 'recording', settings: { fps: 30 } });
 });

@@ -15,11 +15,13 @@ export class FreeLimitAudit {
 
   watchCamera(camera: TestPhone) {
     watchSelection(
-      camera.stores.session,
-      (session) => session.sessionId,
+      camera.stores.connection,
+      (connection) => connection.sessionId,
       () => (this.expectedDeadlineMs = camera.clock.getMonotonicMs() + FREE_SESSION_MS),
     );
-    camera.stores.session.subscribe(() => this.checkFeatures(camera));
+    for (const name of ['connection', 'tier', 'camera'] as const) {
+      camera.stores[name].subscribe(() => this.checkFeatures(camera));
+    }
   }
 
   private checkFeatures({ clock, fakes, gallery, getSession }: TestPhone) {

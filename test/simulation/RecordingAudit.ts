@@ -27,8 +27,8 @@ export class RecordingAudit {
   watchCamera(camera: TestPhone) {
     let requestedAtMs = 0;
     watchSelection(
-      camera.stores.session,
-      (session) => session.recordingPhase,
+      camera.stores.camera,
+      (state) => state.recordingPhase,
       (phase, previousPhase) => {
         if (phase === 'starting') requestedAtMs = this.clock.getMonotonicMs();
         if (phase !== 'idle' || previousPhase === 'starting') return;

@@ -29,7 +29,7 @@ export async function startVideoStream(format: StreamFormat = { shortSidePx: 720
 
   const source = new FakeVideoSource(parts.clock);
   const sender = new VideoSender(context, source, cameraEnd);
-  const receiver = new VideoReceiver(context, monitorEnd);
+  const receiver = new VideoReceiver(context, parts.stores.video, monitorEnd);
   receiver.start();
   await sender.start(format);
   return { ...parts, link, cameraEnd, monitorEnd, source, sender, receiver };

@@ -7,12 +7,12 @@ import { TimerButton } from '@/components/monitor/controls/TimerButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { useFeatureGate } from '@/hooks/monitor/useFeatureGate';
 import { useIsConnected } from '@/hooks/monitor/useIsConnected';
-import { useIsSessionOver } from '@/hooks/monitor/useIsSessionOver';
 import type { MonitorSheets } from '@/hooks/monitor/useMonitorSheets';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useLogicalInsets } from '@/hooks/useLogicalInsets';
 import { useRuntime } from '@/hooks/useRuntime';
-import { usePrompterStore, useSessionStore } from '@/hooks/useStores';
+import { useCameraStore, useConnectionStore, usePrompterStore } from '@/hooks/useStores';
+import { hasSessionEndedOnBothPhones } from '@/services/session/connectionStore';
 import { liveColors, spacing } from '@/styles/designTokens';
 
 const MAX_LENGTH = 480;
@@ -24,8 +24,8 @@ export function CaptureBar({ sheets }: { sheets: MonitorSheets }): ReactElement 
   const isLandscape = useIsLandscape();
   const insets = useLogicalInsets();
   const isConnected = useIsConnected();
-  const isSessionOver = useIsSessionOver();
-  const hasCamera = useSessionStore((session) => session.mode === 'camera');
+  const isSessionOver = useConnectionStore(hasSessionEndedOnBothPhones);
+  const hasCamera = useCameraStore((camera) => camera.mode === 'camera');
   const isPrompterOpen = usePrompterStore((prompter) => prompter.isOpen);
   const isDrawerOpen = sheets.activeSheet === 'settings';
   const settingsGate = useFeatureGate(

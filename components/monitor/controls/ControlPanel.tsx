@@ -6,7 +6,7 @@ import { ZoomControl } from '@/components/monitor/controls/ZoomControl';
 import { useSupportedControls } from '@/hooks/monitor/useSupportedControls';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useIsPro } from '@/hooks/useIsPro';
-import { useSessionStore } from '@/hooks/useStores';
+import { useCameraStore } from '@/hooks/useStores';
 import { isFeatureLocked } from '@/services/billing/proFeatures';
 import type { RulerControl } from '@/services/controls/rulerStops';
 import { liveColors, radius, spacing } from '@/styles/designTokens';
@@ -18,7 +18,7 @@ export function ControlPanel({ onOpenRuler }: { onOpenRuler(control: RulerContro
   const isLandscape = useIsLandscape();
   const controls = useSupportedControls();
   const hasValues = !isFeatureLocked('exposure', useIsPro()) && controls.length > 0;
-  const maxZoom = useSessionStore((session) => session.capabilities?.maxZoom ?? 1);
+  const maxZoom = useCameraStore((camera) => camera.capabilities?.maxZoom ?? 1);
 
   const zoomControl = maxZoom > 1 && <ZoomControl maxZoom={maxZoom} />;
   const valueStrip = hasValues && <ValueStrip controls={controls} onSelect={onOpenRuler} />;

@@ -6,8 +6,8 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { useIsConnected } from '@/hooks/monitor/useIsConnected';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useSessionStore } from '@/hooks/useStores';
-import type { SessionState } from '@/services/session/sessionStore';
+import { useCameraStore } from '@/hooks/useStores';
+import { getRecordControlState } from '@/services/monitor/RecordingFlow';
 import { DISABLED_OPACITY, liveColors, motion, radius } from '@/styles/designTokens';
 
 const RING_DIAMETER = 72;
@@ -22,16 +22,10 @@ const LABEL_KEYS = {
   saving: 'monitor.saving',
 } as const;
 
-function getButtonState({ recordingPhase, countdown }: SessionState): keyof typeof LABEL_KEYS {
-  if (recordingPhase === 'saving') return 'saving';
-  if (recordingPhase !== 'idle') return 'recording';
-  return countdown?.action === 'record' ? 'countingDown' : 'ready';
-}
-
 export function RecordButton({ onRecord }: { onRecord?(): void }): ReactElement {
   const { t } = useTranslation();
-  const { monitorController, prompterController } = useRuntime();
-  const state = useSessionStore(getButtonState);
+  const { monitorController } = useRuntime();
+  const state = useCameraStore(getRecordControlState);
   const isDisabled = !useIsConnected() || state === 'saving';
   const isSquare = state !== 'ready';
 
@@ -41,10 +35,8 @@ export function RecordButton({ onRecord }: { onRecord?(): void }): ReactElement 
   }));
 
   function handlePress(): void {
-    if (state === 'recording') return monitorController.stopRecording();
-    if (state === 'countingDown') return monitorController.cancelCountdown();
-    onRecord?.();
-    prompterController.requestRecording();
+    if (state === 'ready') onRecord?.();
+    monitorController.toggleRecording();
   }
 
   return (

@@ -7,16 +7,16 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { useIsConnected } from '@/hooks/monitor/useIsConnected';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useSessionStore } from '@/hooks/useStores';
+import { useCameraStore } from '@/hooks/useStores';
 import { darkColors, DISABLED_OPACITY, liveColors, MIN_TOUCH_SIZE, radius, spacing } from '@/styles/designTokens';
 
 /** The take number and the Retake button. It renders nothing between recordings. */
 export function RetakeButton(): ReactElement | null {
   const { t } = useTranslation();
-  const { prompterController } = useRuntime();
+  const { monitorController } = useRuntime();
   const isConnected = useIsConnected();
-  const recordingPhase = useSessionStore((session) => session.recordingPhase);
-  const takeNumber = useSessionStore((session) => session.takeNumber);
+  const recordingPhase = useCameraStore((camera) => camera.recordingPhase);
+  const takeNumber = useCameraStore((camera) => camera.takeNumber);
   if (recordingPhase !== 'recording' && recordingPhase !== 'saving') return null;
 
   const isDisabled = !isConnected || recordingPhase === 'saving';
@@ -29,7 +29,7 @@ export function RetakeButton(): ReactElement | null {
       <PressableSurface
         aria-label={t('monitor.retake')}
         disabled={isDisabled}
-        onPress={() => prompterController.retakeRecording()}
+        onPress={() => monitorController.retakeRecording()}
         style={[styles.button, isDisabled && styles.disabled]}
       >
         <Icon name="replay" size={20} />

@@ -6,7 +6,7 @@ import { useFeatureGate } from '@/hooks/monitor/useFeatureGate';
 import { useIsConnected } from '@/hooks/monitor/useIsConnected';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useSessionStore } from '@/hooks/useStores';
+import { useCameraStore } from '@/hooks/useStores';
 
 const TIMER_STEPS = {
   0: { icon: 'timer', nextTimerSec: 3 },
@@ -20,7 +20,7 @@ export function TimerButton(): ReactElement {
   const { formatDuration } = useFormatters();
   const { monitorController } = useRuntime();
   const isConnected = useIsConnected();
-  const timerSec = useSessionStore((session) => session.settings.timerSec);
+  const timerSec = useCameraStore((camera) => camera.settings.timerSec);
   const { icon, nextTimerSec } = TIMER_STEPS[timerSec];
   const gate = useFeatureGate('timer', () => monitorController.changeSettings({ timerSec: nextTimerSec }));
 

@@ -12,7 +12,7 @@ import { useFormatDecimal } from '@/hooks/monitor/useFormatDecimal';
 import { useOpenPaywall } from '@/hooks/monitor/useOpenPaywall';
 import { useIsPro } from '@/hooks/useIsPro';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useSessionStore } from '@/hooks/useStores';
+import { useCameraStore } from '@/hooks/useStores';
 import { isFeatureLocked } from '@/services/billing/proFeatures';
 import { convertPositionToZoom, convertZoomToPosition } from '@/services/controls/zoomScale';
 import { radius, spacing } from '@/styles/designTokens';
@@ -23,7 +23,7 @@ export function ZoomControl({ maxZoom }: { maxZoom: number }): ReactElement {
   const { monitorController } = useRuntime();
   const openPaywall = useOpenPaywall();
   const isLocked = isFeatureLocked('zoom', useIsPro());
-  const zoom = useSessionStore((session) => session.settings.zoom);
+  const zoom = useCameraStore((camera) => camera.settings.zoom);
   const label = t('monitor.controls.zoom');
   const zoomText = `${formatDecimal(zoom, 1)}×`;
 

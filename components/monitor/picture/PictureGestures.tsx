@@ -9,7 +9,7 @@ import { FocusReticle } from '@/components/monitor/picture/FocusReticle';
 import { useActiveOverlays } from '@/hooks/monitor/useActiveOverlays';
 import { useIsPro } from '@/hooks/useIsPro';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useSessionStore, useVideoStore } from '@/hooks/useStores';
+import { useCameraStore, useVideoStore } from '@/hooks/useStores';
 import { isFeatureLocked } from '@/services/billing/proFeatures';
 import { clampZoom } from '@/services/controls/zoomScale';
 import {
@@ -35,9 +35,9 @@ export function PictureGestures({ stageSize, isEnabled }: PictureGesturesProps):
   const isPro = useIsPro();
   const { isVideoFlipped } = useActiveOverlays();
   const frameLayout = useVideoStore((video) => video.frameLayout);
-  const hasPointFocus = useSessionStore((session) => session.capabilities?.hasPointFocus ?? false);
-  const maxZoom = useSessionStore((session) => session.capabilities?.maxZoom ?? 1);
-  const zoom = useSessionStore((session) => session.settings.zoom);
+  const hasPointFocus = useCameraStore((camera) => camera.capabilities?.hasPointFocus ?? false);
+  const maxZoom = useCameraStore((camera) => camera.capabilities?.maxZoom ?? 1);
+  const zoom = useCameraStore((camera) => camera.settings.zoom);
   const [reticleOffset, setReticleOffset] = useState<Point | null>(null);
   const pinchStartZoom = useSharedValue(1);
 

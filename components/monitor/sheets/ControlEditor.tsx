@@ -11,7 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useControlDisplay } from '@/hooks/monitor/useControlDisplay';
 import { useFormatDecimal } from '@/hooks/monitor/useFormatDecimal';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useSessionStore } from '@/hooks/useStores';
+import { useCameraStore } from '@/hooks/useStores';
 import { formatControlValue, getAutomaticSettings } from '@/services/controls/controlReadings';
 import { findNearestStopIndex, getRulerStops, type RulerControl } from '@/services/controls/rulerStops';
 import { spacing } from '@/styles/designTokens';
@@ -22,7 +22,7 @@ export function ControlEditor({ control }: { control: RulerControl }): ReactElem
   const formatDecimal = useFormatDecimal();
   const { monitorController } = useRuntime();
   const { mode, value, fullName, valueText } = useControlDisplay(control);
-  const stops = useSessionStore(
+  const stops = useCameraStore(
     useShallow(({ capabilities, settings }) =>
       capabilities === null ? [] : getRulerStops(control, capabilities, settings.fps),
     ),

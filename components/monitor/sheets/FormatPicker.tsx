@@ -8,9 +8,10 @@ import { useOpenPaywall } from '@/hooks/monitor/useOpenPaywall';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsPro } from '@/hooks/useIsPro';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useSessionStore } from '@/hooks/useStores';
+import { useCameraStore } from '@/hooks/useStores';
 import { isResolutionLocked } from '@/services/billing/proFeatures';
 import { FRAME_RATES, RESOLUTIONS, type Resolution } from '@/services/protocol/cameraSettings';
+import { isRecorderBusy } from '@/services/session/cameraStore';
 import { spacing } from '@/styles/designTokens';
 
 /** The camera's resolutions, and its frame rates at the selected one. */
@@ -20,10 +21,10 @@ export function FormatPicker(): ReactElement {
   const { monitorController } = useRuntime();
   const openPaywall = useOpenPaywall();
   const isPro = useIsPro();
-  const formats = useSessionStore((session) => session.capabilities?.formats) ?? [];
-  const selectedResolution = useSessionStore((session) => session.settings.resolution);
-  const selectedFps = useSessionStore((session) => session.settings.fps);
-  const isRecording = useSessionStore((session) => session.recordingPhase !== 'idle');
+  const formats = useCameraStore((camera) => camera.capabilities?.formats) ?? [];
+  const selectedResolution = useCameraStore((camera) => camera.settings.resolution);
+  const selectedFps = useCameraStore((camera) => camera.settings.fps);
+  const isBusyRecording = useCameraStore(isRecorderBusy);
 
   const resolutions = RESOLUTIONS.filter((resolution) => formats.some((format) => format.resolution === resolution));
   const frameRates = FRAME_RATES.filter((fps) =>
@@ -43,7 +44,7 @@ export function FormatPicker(): ReactElement {
           options={resolutions.map((value) => ({ value, label: value, hasProBadge: isResolutionLocked(value, isPro) }))}
           value={selectedResolution}
           onChange={selectResolution}
-          isDisabled={isRecording}
+          isDisabled={isBusyRecording}
           style={[styles.group, !isPro && styles.badgedGroup]}
         />
         <SegmentedControl
@@ -55,11 +56,11 @@ export function FormatPicker(): ReactElement {
           }))}
           value={selectedFps}
           onChange={(fps) => monitorController.changeSettings({ fps })}
-          isDisabled={isRecording}
+          isDisabled={isBusyRecording}
           style={styles.group}
         />
       </View>
-      {isRecording && (
+      {isBusyRecording && (
         <AppText variant="caption" color="onSurfaceVariant" isCentered>
           {t('session.refused.recording')}
         </AppText>

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useSessionStore } from '@/hooks/useStores';
+import { useCameraStore } from '@/hooks/useStores';
 import { darkColors, DISABLED_OPACITY, liveColors, MIN_TOUCH_SIZE, radius, spacing } from '@/styles/designTokens';
 
 interface LockToggleProps {
@@ -18,8 +18,8 @@ interface LockToggleProps {
 
 function LockToggle({ label, lock, manualSetting }: LockToggleProps): ReactElement {
   const { monitorController } = useRuntime();
-  const isManual = useSessionStore((session) => session.settings[manualSetting] !== null);
-  const isLocked = useSessionStore((session) => session.settings[lock]) && !isManual;
+  const isManual = useCameraStore((camera) => camera.settings[manualSetting] !== null);
+  const isLocked = useCameraStore((camera) => camera.settings[lock]) && !isManual;
 
   return (
     <PressableSurface
@@ -40,8 +40,8 @@ function LockToggle({ label, lock, manualSetting }: LockToggleProps): ReactEleme
 
 export function LockToggles(): ReactElement | null {
   const { t } = useTranslation();
-  const hasAeLock = useSessionStore((session) => session.capabilities?.hasAeLock);
-  const hasAwbLock = useSessionStore((session) => session.capabilities?.hasAwbLock);
+  const hasAeLock = useCameraStore((camera) => camera.capabilities?.hasAeLock);
+  const hasAwbLock = useCameraStore((camera) => camera.capabilities?.hasAwbLock);
   if (!hasAeLock && !hasAwbLock) return null;
 
   return (

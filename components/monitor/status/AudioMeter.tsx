@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { DirectionView } from '@/components/ui/DirectionView';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useAudioStore, useSessionStore } from '@/hooks/useStores';
+import { useAudioStore, useCameraStore } from '@/hooks/useStores';
 import { countLitSegments, METER_SEGMENTS } from '@/services/overlays/audioMeterScale';
 import { darkColors, liveColors } from '@/styles/designTokens';
 
@@ -35,7 +35,7 @@ export function AudioMeter({ isCompact }: { isCompact: boolean }): ReactElement 
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();
   const { getMicrophoneName } = useSessionMessages();
-  const isMirroring = useSessionStore((session) => session.mode === 'mirror');
+  const isMirroring = useCameraStore((camera) => camera.mode === 'mirror');
   const input = useAudioStore((audio) => audio.input);
   const isClipping = useAudioStore((audio) => audio.isClipping);
   if (isMirroring) return null;

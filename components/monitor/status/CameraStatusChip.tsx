@@ -8,7 +8,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { useCameraWarnings } from '@/hooks/monitor/useCameraWarnings';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useSessionStore } from '@/hooks/useStores';
+import { useCameraStore } from '@/hooks/useStores';
 import type { CameraStatus } from '@/services/protocol/sessionTypes';
 import { darkColors, liveColors, spacing } from '@/styles/designTokens';
 
@@ -34,7 +34,7 @@ export function CameraStatusChip({ isCompact }: { isCompact: boolean }): ReactEl
   const { t } = useTranslation();
   const { formatPercent, joinDetails } = useFormatters();
   const { getThermalLabel } = useSessionMessages();
-  const status = useSessionStore((session) => session.cameraStatus);
+  const status = useCameraStore((camera) => camera.cameraStatus);
   const warnings = useCameraWarnings();
   if (status === null) return null;
 

@@ -9,7 +9,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRemainingSec } from '@/hooks/useRemainingSec';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useSessionStore } from '@/hooks/useStores';
+import { useCameraStore } from '@/hooks/useStores';
 import { liveColors, MIN_TOUCH_SIZE, radius, spacing, typography } from '@/styles/designTokens';
 
 /** The timer's seconds, as large as two digits and the Cancel button allow in the parent. */
@@ -18,7 +18,7 @@ export function Countdown(): ReactElement {
   const { formatNumber } = useFormatters();
   const { monitorController } = useRuntime();
   const [{ width, height }, handleLayout] = useLayoutSize();
-  const endsAtMs = useSessionStore((session) => session.countdown?.endsAtMs ?? null);
+  const endsAtMs = useCameraStore((camera) => camera.countdown?.endsAtMs ?? null);
   // The camera ends the countdown, so 1 stays until its message arrives.
   const secondsText = formatNumber(Math.max(1, useRemainingSec(endsAtMs)));
   const fontSize = Math.max(typography.display.fontSize, Math.round(Math.min(width * 0.7, height * 0.55)));

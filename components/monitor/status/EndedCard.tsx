@@ -7,7 +7,8 @@ import type { Action } from '@/components/ui/Button';
 import { useOpenPaywall } from '@/hooks/monitor/useOpenPaywall';
 import { useIsPro } from '@/hooks/useIsPro';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useConnectStore, useSessionStore } from '@/hooks/useStores';
+import { useCameraStore, useConnectionStore, useConnectStore } from '@/hooks/useStores';
+import { isRecorderBusy } from '@/services/session/cameraStore';
 
 interface EndedCardProps {
   isRestarting: boolean;
@@ -21,9 +22,9 @@ export function EndedCard({ isRestarting, isCompact }: EndedCardProps): ReactEle
   const { describeEndReason, describeConnectFailure } = useSessionMessages();
   const openPaywall = useOpenPaywall();
   const isPro = useIsPro();
-  const endReason = useSessionStore((session) => session.endReason ?? 'linkLost');
-  const name = useSessionStore((session) => session.peer?.name ?? '');
-  const mayBeRecording = useSessionStore((session) => session.recordingPhase !== 'idle') && endReason === 'linkLost';
+  const endReason = useConnectionStore((connection) => connection.endReason ?? 'linkLost');
+  const name = useConnectionStore((connection) => connection.peer?.name ?? '');
+  const mayBeRecording = useCameraStore(isRecorderBusy) && endReason === 'linkLost';
   const failureReason = useConnectStore((connect) => connect.failureReason);
 
   const { icon, title, message } =
@@ -31,7 +32,7 @@ export function EndedCard({ isRestarting, isCompact }: EndedCardProps): ReactEle
   const mainAction: Action = {
     label: endReason === 'linkLost' ? t('monitor.status.reconnect') : t('monitor.status.startAgain'),
     isBusy: isRestarting,
-    onPress: () => void monitorController.startAgain(),
+    onPress: () => void monitorController.restartSession(),
   };
 
   function getSecondaryAction(): Action {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { useIsConnected } from '@/hooks/monitor/useIsConnected';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useSessionStore } from '@/hooks/useStores';
+import { useCameraStore } from '@/hooks/useStores';
 
 /** The recording format. It renders nothing while mirroring. */
 export function FormatChip({
@@ -17,9 +17,9 @@ export function FormatChip({
   const { t } = useTranslation();
   const { formatNumber, joinDetails } = useFormatters();
   const isConnected = useIsConnected();
-  const isMirroring = useSessionStore((session) => session.mode === 'mirror');
-  const resolution = useSessionStore((session) => session.settings.resolution);
-  const fps = useSessionStore((session) => session.settings.fps);
+  const isMirroring = useCameraStore((camera) => camera.mode === 'mirror');
+  const resolution = useCameraStore((camera) => camera.settings.resolution);
+  const fps = useCameraStore((camera) => camera.settings.fps);
   if (isMirroring) return null;
 
   return (

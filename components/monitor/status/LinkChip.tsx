@@ -7,7 +7,7 @@ import { Chip } from '@/components/ui/Chip';
 import { useIsConnected } from '@/hooks/monitor/useIsConnected';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useSessionStore, useVideoStore } from '@/hooks/useStores';
+import { useConnectionStore, useVideoStore } from '@/hooks/useStores';
 import { darkColors, liveColors } from '@/styles/designTokens';
 
 const QUALITY_INDICATORS = {
@@ -26,7 +26,7 @@ export function LinkChip({ isCompact = false }: { isCompact?: boolean }): ReactE
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();
   const isConnected = useIsConnected();
-  const isUsb = useSessionStore((session) => session.transport === 'usb');
+  const isUsb = useConnectionStore((connection) => connection.transport === 'usb');
   const latencyMs = useVideoStore((video) => video.latencyMs);
   const quality = useVideoStore((video) => (video.isLatencyHigh ? 'slow' : video.linkQuality));
   const { icon, color, labelKey } = QUALITY_INDICATORS[quality];

@@ -6,8 +6,9 @@ import { StateCard } from '@/components/monitor/status/StateCard';
 import { useSessionMessages } from '@/components/session/useSessionMessages';
 import { useRemainingSec } from '@/hooks/useRemainingSec';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useSessionStore } from '@/hooks/useStores';
+import { useCameraStore, useConnectionStore } from '@/hooks/useStores';
 import type { NoPictureStatus } from '@/services/overlays/pictureStatus';
+import { isRecordingRunning } from '@/services/session/cameraStore';
 
 interface PictureStatusCardProps {
   status: NoPictureStatus;
@@ -18,9 +19,9 @@ export function PictureStatusCard({ status, isCompact }: PictureStatusCardProps)
   const { t } = useTranslation();
   const { monitorController } = useRuntime();
   const { describeCaptureState } = useSessionMessages();
-  const name = useSessionStore((session) => session.peer?.name ?? '');
-  const isRecording = useSessionStore((session) => session.recordingPhase === 'recording');
-  const retryRemainingSec = useRemainingSec(useSessionStore((session) => session.reconnectEndsAtMs));
+  const name = useConnectionStore((connection) => connection.peer?.name ?? '');
+  const isRecording = useCameraStore(isRecordingRunning);
+  const retryRemainingSec = useRemainingSec(useConnectionStore((connection) => connection.reconnectEndsAtMs));
 
   if (status === 'ended' || status === 'restarting') {
     return <EndedCard isRestarting={status === 'restarting'} isCompact={isCompact} />;

@@ -4,16 +4,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { FormatChip } from '@/components/monitor/status/FormatChip';
 import { FreeTimeChip } from '@/components/monitor/status/FreeTimeChip';
-import { getCenterChip } from '@/components/monitor/status/TopBar';
 import { Chip } from '@/components/ui/Chip';
 import { useCameraWarnings } from '@/hooks/monitor/useCameraWarnings';
+import { useCenterChip } from '@/hooks/monitor/useCenterChip';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useSessionStore } from '@/hooks/useStores';
+import { useCameraStore } from '@/hooks/useStores';
+import type { CameraState } from '@/services/session/cameraStore';
 import { getStorageRemainingSec } from '@/services/session/recordingRules';
-import type { SessionState } from '@/services/session/sessionStore';
 import { liveColors, MIN_TOUCH_SIZE, spacing } from '@/styles/designTokens';
 
-function getRecordableSec({ mode, cameraStatus, settings }: SessionState): number | null {
+function getRecordableSec({ mode, cameraStatus, settings }: CameraState): number | null {
   const storageFreeMb = cameraStatus?.storageFreeMb ?? null;
   return mode === 'mirror' || storageFreeMb === null ? null : getStorageRemainingSec(storageFreeMb, settings);
 }
@@ -22,8 +22,8 @@ function getRecordableSec({ mode, cameraStatus, settings }: SessionState): numbe
 export function SecondaryChips({ onOpenFormat }: { onOpenFormat(): void }): ReactElement {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
-  const centerChip = useSessionStore(getCenterChip);
-  const recordableSec = useSessionStore(getRecordableSec);
+  const centerChip = useCenterChip();
+  const recordableSec = useCameraStore(getRecordableSec);
   const isStorageLow = useCameraWarnings().includes('storageLow');
   const duration = recordableSec === null ? null : formatDuration(recordableSec);
 

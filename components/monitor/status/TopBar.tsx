@@ -8,8 +8,9 @@ import { FreeTimeChip } from '@/components/monitor/status/FreeTimeChip';
 import { LinkChip } from '@/components/monitor/status/LinkChip';
 import { RecordingTimeChip } from '@/components/session/RecordingTimeChip';
 import { IconButton } from '@/components/ui/IconButton';
-import { useSessionStore } from '@/hooks/useStores';
-import type { SessionState } from '@/services/session/sessionStore';
+import { useCenterChip } from '@/hooks/monitor/useCenterChip';
+import { useConnectionStore } from '@/hooks/useStores';
+import { hasSessionEnded } from '@/services/session/connectionStore';
 import { MAX_LIVE_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '@/styles/designTokens';
 
 export const TOP_BAR_HEIGHT = spacing.xs + MIN_TOUCH_SIZE;
@@ -25,17 +26,11 @@ interface TopBarProps {
   onOpenFormat(): void;
 }
 
-/** The most important of these three is in the center of the top bar, and the others are in the second row. */
-export function getCenterChip(session: SessionState): 'recordingTime' | 'freeTime' | 'format' {
-  if (session.recordingStartedAtMs !== null) return 'recordingTime';
-  return session.freeEndsAtMs === null ? 'format' : 'freeTime';
-}
-
 export function TopBar({ width, onDisconnect, onOpenFormat }: TopBarProps): ReactElement {
   const { t } = useTranslation();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_LIVE_FONT_SCALE);
-  const centerChip = useSessionStore(getCenterChip);
-  const hasEnded = useSessionStore((session) => session.endReason !== null);
+  const centerChip = useCenterChip();
+  const hasEnded = useConnectionStore(hasSessionEnded);
 
   const isCompact = width / fontScale < MIN_WIDTH_FOR_FULL_CHIPS;
   const isTooNarrow = width > 0 && width < MIN_WIDTH_FOR_SIDE_CHIPS;

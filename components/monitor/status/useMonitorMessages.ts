@@ -8,9 +8,9 @@ import { useIsConnected } from '@/hooks/monitor/useIsConnected';
 import { useOpenPaywall } from '@/hooks/monitor/useOpenPaywall';
 import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useAudioStore, useSessionStore } from '@/hooks/useStores';
+import { useAudioStore, useNoticesStore } from '@/hooks/useStores';
 import type { CameraWarning } from '@/services/session/cameraWarnings';
-import type { SessionNotice } from '@/services/session/sessionStore';
+import type { SessionNotice } from '@/services/session/noticesStore';
 
 export interface MonitorMessage extends SessionMessage {
   id: string;
@@ -42,7 +42,7 @@ function useNoticeMessages(): MonitorMessage[] {
   const { monitorController } = useRuntime();
   const { describeNotice } = useSessionMessages();
   const openPaywall = useOpenPaywall();
-  const notices = useSessionStore((session) => session.notices);
+  const notices = useNoticesStore(({ notices }) => notices);
 
   function createMessage(notice: SessionNotice): MonitorMessage {
     const message = { ...describeNotice(notice), id: notice.kind };

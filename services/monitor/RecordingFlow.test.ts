@@ -3,13 +3,13 @@ import { connectWithScript } from '@/test/prompter/connectWithScript';
 
 async function recordWithScript(durationMs, options) {
   const phones = await connectWithScript(options);
-  phones.prompter.requestRecording();
+  phones.monitor.controller.toggleRecording();
   await phones.clock.advanceTime(ROUND_TRIP_MS + durationMs);
   return phones;
 }
 
 async function pressKey({ monitor, clock }, keyCode) {
-  const releaseKeys = monitor.runtime.prompterController.captureKeys();
+  const releaseKeys = monitor.runtime.remoteControl.captureKeys();
   monitor.system.pressKey(keyCode);
   releaseKeys();
   await clock.advanceTime(ROUND_TRIP_MS);
@@ -17,10 +17,10 @@ async function pressKey({ monitor, clock }, keyCode) {
 
 describe('record and read together', () => {
   test('waits until the camera confirms that it is recording', async () => {
-    const { camera, prompter, clock, getState } = await connectWithScript();
+    const { monitor, camera, clock, getState } = await connectWithScript();
     camera.fakes.camera.callDurationMs = 1500;
 
-    prompter.requestRecording();
+    monitor.controller.toggleRecording();
     await clock.advanceTime(1400);
 
     expect(getState().isPlaying).toBe(false);
@@ -49,10 +49,10 @@ describe('record and read together', () => {
   });
 
   test('does not start the script when the recording fails to start', async () => {
-    const { camera, prompter, clock, getState } = await connectWithScript();
+    const { monitor, camera, clock, getState } = await connectWithScript();
     camera.system.setStatus({ thermalLevel: 3 });
 
-    prompter.requestRecording();
+    monitor.controller.toggleRecording();
     await clock.advanceTime(3000);
 
     expect(getState().isPlaying).toBe(false);
@@ -65,10 +65,10 @@ describe('record and read together', () => {
   });
 
   test('starts a finished script from its beginning', async () => {
-    const { prompter, clock, getState } = await connectWithScript();
+    const { monitor, prompter, clock, getState } = await connectWithScript();
     prompter.seekToLine(100);
 
-    prompter.requestRecording();
+    monitor.controller.toggleRecording();
     await clock.advanceTime(ROUND_TRIP_MS);
 
     expect(getState()).toMatchObject({ isPlaying: true, lineIndex: 0 });
@@ -112,12 +112,12 @@ describe('record and read together', () => {
 
 describe('retake', () => {
   test('returns to the line where that recording began, with the lead-in', async () => {
-    const { prompter, clock, getState } = await connectWithScript();
+    const { monitor, prompter, clock, getState } = await connectWithScript();
     prompter.seekToLine(20);
-    prompter.requestRecording();
+    monitor.controller.toggleRecording();
     await clock.advanceTime(9000);
 
-    prompter.retakeRecording();
+    monitor.controller.retakeRecording();
     await clock.advanceTime(ROUND_TRIP_MS);
 
     expect(getState()).toMatchObject({ lineIndex: 20, isPlaying: true, leadInRemainingSec: 2 });
@@ -136,12 +136,12 @@ describe('retake', () => {
   });
 
   test('keeps the take in progress, so beam-splitter mode does not flash the picture', async () => {
-    const { camera, monitor, prompter, clock } = await recordWithScript(3000);
+    const { camera, monitor, clock } = await recordWithScript(3000);
     camera.fakes.camera.callDurationMs = 300;
     const progressValues = new Set();
     monitor.stores.prompter.subscribe(({ isTakeInProgress }) => progressValues.add(isTakeInProgress));
 
-    prompter.retakeRecording();
+    monitor.controller.retakeRecording();
     await clock.advanceTime(2000);
 
     expect(progressValues).toEqual(new Set([true]));
@@ -157,11 +157,11 @@ describe('retake', () => {
   });
 
   test('leaves the script playing when the link is down', async () => {
-    const { monitor, prompter, clock, getState } = await recordWithScript(2000);
+    const { monitor, clock, getState } = await recordWithScript(2000);
     monitor.networkPhone.setWifiEnabled(false);
     await clock.advanceTime(10_000);
 
-    prompter.retakeRecording();
+    monitor.controller.retakeRecording();
 
     expect(getState()).toMatchObject({ lineIndex: 10, isPlaying: true });
   });
@@ -177,9 +177,13 @@ describe('capacity check', () => {
   }
 
   test('reports a 25 min script and space for 14 min', async () => {
-    const { getState } = await requestWithLowStorage();
+    const { monitor } = await requestWithLowStorage();
 
-    expect(getState().capacityShortfall).toEqual({ resource: 'storage', requiredSec: 1500, availableSec: 840 });
+    expect(monitor.stores.recordingFlow.getState().capacityShortfall).toEqual({
+      resource: 'storage',
+      requiredSec: 1500,
+      availableSec: 840,
+    });
   });
 
   test('does not record until the user decides', async () => {
@@ -197,22 +201,22 @@ describe('capacity check', () => {
   });
 
   test('counts only the part of the script that is left', async () => {
-    const { prompter, getState } = await requestWithLowStorage();
-    prompter.dismissShortfall();
+    const { monitor, prompter } = await requestWithLowStorage();
+    monitor.controller.dismissShortfall();
     prompter.seekToLine(1000);
 
-    prompter.requestRecording();
+    monitor.controller.toggleRecording();
 
-    expect(getState().capacityShortfall).toBeNull();
+    expect(monitor.stores.recordingFlow.getState().capacityShortfall).toBeNull();
   });
 
   test('does not apply with the teleprompter closed', async () => {
-    const { prompter, getState } = await requestWithLowStorage();
-    prompter.dismissShortfall();
+    const { monitor, prompter } = await requestWithLowStorage();
+    monitor.controller.dismissShortfall();
     prompter.closePrompter();
 
-    prompter.requestRecording();
+    monitor.controller.toggleRecording();
 
-    expect(getState().capacityShortfall).toBeNull();
+    expect(monitor.stores.recordingFlow.getState().capacityShortfall).toBeNull();
   });
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/ui/Dialog';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRuntime } from '@/hooks/useRuntime';
-import { usePrompterStore } from '@/hooks/useStores';
+import { useRecordingFlowStore } from '@/hooks/useStores';
 
 const MESSAGE_KEYS = {
   storage: 'prompter.capacity.storage',
@@ -14,9 +14,9 @@ const MESSAGE_KEYS = {
 
 export function CapacityDialog(): ReactElement | null {
   const { t } = useTranslation();
-  const { prompterController } = useRuntime();
+  const { monitorController } = useRuntime();
   const { formatDuration, formatClock } = useFormatters();
-  const shortfall = usePrompterStore((state) => state.capacityShortfall);
+  const shortfall = useRecordingFlowStore((state) => state.capacityShortfall);
   if (shortfall === null) return null;
 
   const { resource, requiredSec, availableSec } = shortfall;
@@ -29,9 +29,9 @@ export function CapacityDialog(): ReactElement | null {
       message={t(MESSAGE_KEYS[resource], { required: formatTime(requiredSec), available: formatTime(availableSec) })}
       confirmAction={{
         label: t('prompter.capacity.recordAnyway'),
-        onPress: () => prompterController.recordDespiteShortfall(),
+        onPress: () => monitorController.startRecording(),
       }}
-      onClose={() => prompterController.dismissShortfall()}
+      onClose={() => monitorController.dismissShortfall()}
     />
   );
 }

@@ -1,9 +1,11 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import type { ServiceContext } from '@/services/platform/ServiceContext';
 import type { AudioInput, AudioLevel } from '@/services/protocol/audioState';
-import type { AudioWarning } from '@/services/session/audioStore';
-import { isCameraInSession, type SessionState } from '@/services/session/sessionStore';
+import type { AudioState, AudioWarning } from '@/services/session/audioStore';
+import { isRecordingRunning } from '@/services/session/cameraStore';
+import type { ConnectionState } from '@/services/session/reduceConnection';
+import type { RoleContext } from '@/services/session/RoleContext';
+import type { StoreWriter } from '@/services/state/storeAccess';
 import { watchSelection } from '@/services/state/watchSelection';
 import { RestartableTimer } from '@/services/time/RestartableTimer';
 
@@ -15,57 +17,54 @@ const CLIPPING_HOLD_MS = 1_500;
 
 const WARNINGS_BY_PRIORITY: AudioWarning[] = ['interrupted', 'noSignal', 'inputChanged'];
 
-function isLevelExpected(session: SessionState): boolean {
-  const hasSource = isCameraInSession(session) || session.connectionState === 'live';
-  return hasSource && session.mode === 'camera' && session.captureState === 'active';
-}
-
 /** Turns the camera microphone's reports into the audio store's level, clipping and warnings, in either role. */
-export class SoundCheck {
+export class AudioLevelMonitor {
   private readonly noSignalTimer: RestartableTimer;
   private readonly warnings = new Set<AudioWarning>();
   /** Outlasts an interruption, since a microphone that is pulled out can leave a moment with no input. */
   private lastInput: AudioInput | null = null;
   private clippingEndsAtMs = -Infinity;
+  private isLevelExpected = false;
 
-  constructor(private readonly context: ServiceContext) {
-    const { session, audio } = context.stores;
+  constructor(
+    private readonly context: RoleContext,
+    private readonly audioWriter: StoreWriter<AudioState>,
+    /** The camera has its own microphone throughout a session, and the monitor only while the link is live. */
+    private readonly receivesLevels: (connection: ConnectionState) => boolean,
+  ) {
+    const { camera, connection } = context.stores;
     this.noSignalTimer = new RestartableTimer(context.platform.clock);
-    watchSelection(session, isLevelExpected, () => {
-      audio.setState({ level: null, isClipping: false });
-      this.restartNoSignalTimer();
-    });
-    watchSelection(
-      session,
-      (state) => state.recordingPhase,
-      () => this.setWarning('inputChanged', false),
-    );
-    watchSelection(
-      session,
-      (state) => [state.role, state.mode],
-      () => {
-        this.warnings.clear();
-        this.lastInput = null;
-        audio.setState(audio.getInitialState());
-      },
+    context.cleanup.add(
+      () => this.noSignalTimer.cancel(),
+      connection.subscribe(() => this.updateExpectation()),
+      camera.subscribe(() => this.updateExpectation()),
+      watchSelection(
+        camera,
+        (state) => state.recordingPhase,
+        () => this.setWarning('inputChanged', false),
+      ),
+      watchSelection(
+        camera,
+        (state) => state.mode,
+        () => this.forgetMicrophone(),
+      ),
     );
   }
 
   reportLevel(level: AudioLevel): void {
-    if (!isLevelExpected(this.context.stores.session.getState())) return;
+    if (!this.isLevelExpected) return;
     const nowMs = this.context.platform.clock.getMonotonicMs();
     if (level.peakDb >= MIN_CLIPPING_PEAK_DB) this.clippingEndsAtMs = nowMs + CLIPPING_HOLD_MS;
     if (level.peakDb >= MIN_SIGNAL_PEAK_DB) this.restartNoSignalTimer();
     // A copy, so that subscribers see each report even when the level is unchanged.
-    this.context.stores.audio.setState({ level: { ...level }, isClipping: nowMs < this.clippingEndsAtMs });
+    this.audioWriter.setState({ level: { ...level }, isClipping: nowMs < this.clippingEndsAtMs });
   }
 
   reportInput(input: AudioInput | null): void {
-    const { session, audio } = this.context.stores;
     const hasSwitched = input !== null && this.lastInput !== null && !shallow(input, this.lastInput);
     this.lastInput = input ?? this.lastInput;
-    if (hasSwitched && session.getState().recordingPhase === 'recording') this.setWarning('inputChanged', true);
-    audio.setState({ input });
+    if (hasSwitched && isRecordingRunning(this.context.stores.camera.getState())) this.setWarning('inputChanged', true);
+    this.audioWriter.setState({ input });
     this.setWarning('interrupted', input === null);
   }
 
@@ -74,9 +73,26 @@ export class SoundCheck {
     if (warning !== null) this.setWarning(warning, false);
   }
 
+  private updateExpectation(): void {
+    const { camera, connection } = this.context.stores;
+    const { mode, captureState } = camera.getState();
+    const isLevelExpected =
+      this.receivesLevels(connection.getState()) && mode === 'camera' && captureState === 'active';
+    if (isLevelExpected === this.isLevelExpected) return;
+    this.isLevelExpected = isLevelExpected;
+    this.audioWriter.setState({ level: null, isClipping: false });
+    this.restartNoSignalTimer();
+  }
+
+  private forgetMicrophone(): void {
+    this.warnings.clear();
+    this.lastInput = null;
+    this.audioWriter.setState(this.context.stores.audio.getInitialState());
+  }
+
   private restartNoSignalTimer(): void {
     this.setWarning('noSignal', false);
-    if (!isLevelExpected(this.context.stores.session.getState())) return this.noSignalTimer.cancel();
+    if (!this.isLevelExpected) return this.noSignalTimer.cancel();
     this.noSignalTimer.restart(NO_SIGNAL_TIMEOUT_MS, () => this.setWarning('noSignal', true));
   }
 
@@ -84,7 +100,7 @@ export class SoundCheck {
     if (this.warnings.has(warning) === isActive) return;
     if (isActive) this.warnings.add(warning);
     else this.warnings.delete(warning);
-    this.context.stores.audio.setState({
+    this.audioWriter.setState({
       warning: WARNINGS_BY_PRIORITY.find((name) => this.warnings.has(name)) ?? null,
     });
   }

@@ -1,9 +1,9 @@
-import { PictureStatus } from '@/services/video/PictureStatus';
+import { FrameStatistics } from '@/services/video/FrameStatistics';
 import { createVideoContext } from '@/test/video/startVideoStream';
 
 function startStatus() {
   const { context, clock, stores, decoder } = createVideoContext();
-  const status = new PictureStatus(context);
+  const status = new FrameStatistics(context, context.stores.video);
   status.start();
 
   function drawFrame(latencyMs: number | null, isCongested = false) {
@@ -116,7 +116,7 @@ describe('link quality', () => {
     const { clock, stores, drawFrame, getVideo } = startStatus();
     drawFrame(60);
 
-    stores.session.setState({ captureState: 'resting' });
+    stores.camera.setState({ captureState: 'resting' });
     await clock.advanceTime(10_000);
 
     expect(getVideo()).toMatchObject({ linkQuality: 'good', isLatencyHigh: false });
@@ -125,10 +125,10 @@ describe('link quality', () => {
   test('stays good in the moment between waking and the first frame', async () => {
     const { clock, stores, drawFrame, getVideo } = startStatus();
     drawFrame(60);
-    stores.session.setState({ captureState: 'resting' });
+    stores.camera.setState({ captureState: 'resting' });
     await clock.advanceTime(9900);
 
-    stores.session.setState({ captureState: 'active' });
+    stores.camera.setState({ captureState: 'active' });
     await clock.advanceTime(500);
 
     expect(getVideo().linkQuality).toBe('good');

@@ -2,9 +2,11 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { CleanupList } from '@/services/events/CleanupList';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
+import type { CameraState } from '@/services/session/cameraStore';
+import type { StoreWriter } from '@/services/state/storeAccess';
 import type { Clock } from '@/services/time/Clock';
 import { DeadlineTimer } from '@/services/video/DeadlineTimer';
-import type { FrameLayout, VideoState, VideoStore } from '@/services/video/videoStore';
+import type { FrameLayout, VideoState } from '@/services/video/videoStore';
 
 const REPORT_INTERVAL_MS = 1000;
 const MAX_FRESH_AGE_MS = 1000;
@@ -30,9 +32,8 @@ function getLinkQuality(latencyMs: number, isCongested: boolean): VideoState['li
 }
 
 /** Summarizes drawn frames in the video store, without writing to it for each frame. */
-export class PictureStatus {
+export class FrameStatistics {
   private readonly clock: Clock;
-  private readonly store: VideoStore;
   private readonly staleTimer: DeadlineTimer;
   private readonly cleanup = new CleanupList();
   private latenciesMs: number[] = [];
@@ -40,10 +41,12 @@ export class PictureStatus {
   private isCongested = false;
   private wasFrameExpected = false;
 
-  constructor(private readonly context: ServiceContext) {
+  constructor(
+    private readonly context: ServiceContext<{ camera: CameraState; video: VideoState }>,
+    private readonly videoWriter: StoreWriter<VideoState>,
+  ) {
     this.clock = context.platform.clock;
-    this.store = context.stores.video;
-    this.staleTimer = new DeadlineTimer(this.clock, () => this.store.setState({ isStale: true }));
+    this.staleTimer = new DeadlineTimer(this.clock, () => this.videoWriter.setState({ isStale: true }));
   }
 
   start(): void {
@@ -55,7 +58,7 @@ export class PictureStatus {
     this.staleTimer.stop();
     this.latenciesMs = [];
     this.highLatencyDurationMs = 0;
-    this.store.setState({ isStale: true, latencyMs: null, isLatencyHigh: false });
+    this.videoWriter.setState({ isStale: true, latencyMs: null, isLatencyHigh: false });
   }
 
   addDrawnFrame({ layout, capturedAtMs, isCongested }: DrawnFrame): void {
@@ -67,14 +70,14 @@ export class PictureStatus {
 
     const isStale = ageMs > MAX_FRESH_AGE_MS;
     this.staleTimer.setDeadline(isStale ? null : nowMs - ageMs + MAX_FRESH_AGE_MS + 1);
-    const state = this.store.getState();
-    if (isStale !== state.isStale) this.store.setState({ isStale });
-    if (!shallow(layout, state.frameLayout)) this.store.setState({ frameLayout: layout });
+    const state = this.context.stores.video.getState();
+    if (isStale !== state.isStale) this.videoWriter.setState({ isStale });
+    if (!shallow(layout, state.frameLayout)) this.videoWriter.setState({ frameLayout: layout });
   }
 
   private reportLatency(): void {
     const isFrameExpected = this.isFrameExpected();
-    const isStalled = this.wasFrameExpected && isFrameExpected && this.store.getState().isStale;
+    const isStalled = this.wasFrameExpected && isFrameExpected && this.context.stores.video.getState().isStale;
     this.wasFrameExpected = isFrameExpected;
 
     const latenciesMs = this.latenciesMs.splice(0);
@@ -89,12 +92,12 @@ export class PictureStatus {
   /** Nothing is drawn while the camera rests or the picture is covered, which is no fault of the link. */
   private isFrameExpected(): boolean {
     const { platform, stores } = this.context;
-    return stores.session.getState().captureState === 'active' && platform.videoDecoder.hasSurface();
+    return stores.camera.getState().captureState === 'active' && platform.videoDecoder.hasSurface();
   }
 
   private publishReport(latencyMs: number | null, linkQuality: VideoState['linkQuality']): void {
     this.highLatencyDurationMs = linkQuality === 'poor' ? this.highLatencyDurationMs + REPORT_INTERVAL_MS : 0;
     const isLatencyHigh = this.highLatencyDurationMs >= HIGH_LATENCY_WARNING_DELAY_MS;
-    this.store.setState({ latencyMs, linkQuality, isLatencyHigh });
+    this.videoWriter.setState({ latencyMs, linkQuality, isLatencyHigh });
   }
 }

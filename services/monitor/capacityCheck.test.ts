@@ -1,4 +1,4 @@
-import { findCapacityShortfall } from '@/services/prompter/capacityCheck';
+import { findCapacityShortfall } from '@/services/monitor/capacityCheck';
 
 const NOW_MS = 50_000;
 

@@ -1,7 +1,10 @@
+import type { CameraState } from '@/services/session/cameraStore';
 import { getStorageRemainingSec } from '@/services/session/recordingRules';
-import type { SessionState } from '@/services/session/sessionStore';
+import type { TierState } from '@/services/session/tierStore';
 
 type CapacityResource = 'storage' | 'battery' | 'freeTime';
+
+type CapacityInputs = Pick<CameraState, 'cameraStatus' | 'settings'> & Pick<TierState, 'freeEndsAtMs'>;
 
 export interface CapacityShortfall {
   resource: CapacityResource;
@@ -12,7 +15,7 @@ export interface CapacityShortfall {
 /** Returns the resource that would end the recording first, or null when all that are known last `requiredSec`. */
 export function findCapacityShortfall(
   requiredSec: number,
-  { cameraStatus, settings, freeEndsAtMs }: Pick<SessionState, 'cameraStatus' | 'settings' | 'freeEndsAtMs'>,
+  { cameraStatus, settings, freeEndsAtMs }: CapacityInputs,
   nowMs: number,
 ): CapacityShortfall | null {
   const storageFreeMb = cameraStatus?.storageFreeMb ?? null;

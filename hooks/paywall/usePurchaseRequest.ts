@@ -6,7 +6,7 @@ import type { ProductId } from '@/services/platform/Billing';
 
 export type StoreOutcome = StoreFailure | 'pending' | 'restored' | 'nothingToRestore';
 
-export interface StoreRequest {
+export interface PurchaseRequest {
   isWaiting: boolean;
   /** The result of the last request, or null when there is nothing to tell the user. */
   outcome: StoreOutcome | null;
@@ -18,7 +18,7 @@ export interface StoreRequest {
 }
 
 /** Runs one purchase or restore at a time. */
-export function useStoreRequest(): StoreRequest {
+export function usePurchaseRequest(): PurchaseRequest {
   const { entitlements, stores } = useRuntime();
   const [isWaiting, setIsWaiting] = useState(false);
   const [outcome, setOutcome] = useState<StoreOutcome | null>(null);

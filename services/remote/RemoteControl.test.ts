@@ -1,3 +1,4 @@
+import { RemoteControl } from '@/services/remote/RemoteControl';
 import { createTestPrompter } from '@/test/prompter/createTestPrompter';
 import { createNumberedWords } from '@/test/prompter/scriptSamples';
 
@@ -5,7 +6,7 @@ function openAtLineFive() {
   const prompter = createTestPrompter({ bodies: [createNumberedWords(100)] });
   prompter.controller.openPrompter();
   prompter.controller.stepLine(5);
-  return { ...prompter, releaseKeys: prompter.controller.captureKeys() };
+  return { ...prompter, releaseKeys: new RemoteControl(prompter.context, prompter.controller, {}).captureKeys() };
 }
 
 describe('a presentation remote', () => {

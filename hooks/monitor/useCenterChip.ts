@@ -1,0 +1,9 @@
+import { useCameraStore, useTierStore } from '@/hooks/useStores';
+
+/** The most important of these three is in the center of the top bar, and the others are in the second row. */
+export function useCenterChip(): 'recordingTime' | 'freeTime' | 'format' {
+  const hasRecordingTime = useCameraStore((camera) => camera.recordingStartedAtMs !== null);
+  const hasFreeDeadline = useTierStore((tier) => tier.freeEndsAtMs !== null);
+  if (hasRecordingTime) return 'recordingTime';
+  return hasFreeDeadline ? 'freeTime' : 'format';
+}

@@ -1,0 +1,73 @@
+import type { Playback } from '@/services/prompter/Playback';
+import type { PrompterContext } from '@/services/prompter/PrompterContext';
+import { getRemainingSec, type PrompterState } from '@/services/prompter/prompterStore';
+import { isRecordingRunning, isTakeUnderway, type CameraState } from '@/services/session/cameraStore';
+import type { StoreWriter } from '@/services/state/storeAccess';
+import { watchSelection } from '@/services/state/watchSelection';
+import { RestartableTimer } from '@/services/time/RestartableTimer';
+
+/** The camera reports `idle` for a moment between the two recordings of a retake. */
+const TAKE_END_DELAY_MS = 500;
+
+function getRunningTakeNumber(camera: CameraState): number | null {
+  return isRecordingRunning(camera) ? camera.takeNumber : null;
+}
+
+/** The script's side of a recording: where a take starts, and playing and pausing with the camera. */
+export class ScriptedTake {
+  private readonly takeEndTimer: RestartableTimer;
+  private takeStart: { scriptId: string; characterOffset: number } | null = null;
+
+  constructor(
+    private readonly context: PrompterContext,
+    private readonly prompterWriter: StoreWriter<PrompterState, 'isTakeInProgress'>,
+    private readonly playback: Playback,
+  ) {
+    const { camera } = context.stores;
+    this.takeEndTimer = new RestartableTimer(context.platform.clock);
+    watchSelection(camera, isTakeUnderway, (isUnderway) => this.updateTakeProgress(isUnderway));
+    watchSelection(camera, getRunningTakeNumber, (takeNumber) => {
+      if (takeNumber !== null) this.handleTakeStart();
+      else if (this.isFollowingRecording()) playback.pause();
+    });
+  }
+
+  /** Moves to the position at which the next take starts. */
+  prepareTake(): void {
+    this.playback.rewindIfAtEnd();
+  }
+
+  /** The time that the rest of the script takes to read, or null while the teleprompter is closed. */
+  getRequiredSec(): number | null {
+    const prompter = this.context.stores.prompter.getState();
+    return prompter.isOpen ? getRemainingSec(prompter) : null;
+  }
+
+  rewindToTakeStart(): void {
+    const { script } = this.context.stores.prompter.getState();
+    const takeStart = this.takeStart?.scriptId === script?.id ? this.takeStart : null;
+    this.playback.pause();
+    this.playback.seekToOffset(takeStart?.characterOffset ?? 0);
+  }
+
+  private updateTakeProgress(isTakeInProgress: boolean): void {
+    const publishProgress = (): void => this.prompterWriter.setState({ isTakeInProgress });
+    this.takeEndTimer.cancel();
+    if (isTakeInProgress) publishProgress();
+    else this.takeEndTimer.restart(TAKE_END_DELAY_MS, publishProgress);
+  }
+
+  private handleTakeStart(): void {
+    const { script, characterOffset } = this.context.stores.prompter.getState();
+    this.takeStart = script && { scriptId: script.id, characterOffset };
+    if (!this.isFollowingRecording()) return;
+    // Seeking gives the first line its whole duration.
+    this.playback.seekToOffset(characterOffset);
+    this.playback.playAfterLeadIn();
+  }
+
+  private isFollowingRecording(): boolean {
+    const { prompter, prefs } = this.context.stores;
+    return prompter.getState().isOpen && prefs.getState().prompter.followsRecording;
+  }
+}

@@ -1,0 +1,76 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import {
+  DEFAULT_CAMERA_SETTINGS,
+  UNKNOWN_SENSOR_VALUES,
+  type CameraCapabilities,
+  type CameraSettings,
+  type SensorValues,
+} from '@/services/protocol/cameraSettings';
+import type {
+  CameraStatus,
+  CaptureMode,
+  CaptureState,
+  CountdownAction,
+  Recording,
+  RecordingPhase,
+} from '@/services/protocol/sessionTypes';
+
+/**
+ * What the camera reports: the truth on the camera phone, and the last known copy on the monitor. Every `…AtMs` value
+ * is this phone's `Clock` time.
+ */
+export interface CameraState {
+  mode: CaptureMode;
+  captureState: CaptureState;
+  recordingPhase: RecordingPhase;
+  recordingStartedAtMs: number | null;
+  /** The number of the current or latest recording; 0 before the first. */
+  takeNumber: number;
+  lastRecording: Recording | null;
+  countdown: { action: CountdownAction; endsAtMs: number } | null;
+  /** On the monitor, this includes changes that the camera has not confirmed yet. */
+  settings: CameraSettings;
+  /** Null while mirroring. */
+  capabilities: CameraCapabilities | null;
+  sensorValues: SensorValues;
+  cameraStatus: CameraStatus | null;
+}
+
+export type CameraStore = StoreApi<CameraState>;
+
+export function createCameraStore(): CameraStore {
+  return createStore<CameraState>(() => ({
+    mode: 'camera',
+    captureState: 'active',
+    recordingPhase: 'idle',
+    recordingStartedAtMs: null,
+    takeNumber: 0,
+    lastRecording: null,
+    countdown: null,
+    settings: DEFAULT_CAMERA_SETTINGS,
+    capabilities: null,
+    sensorValues: UNKNOWN_SENSOR_VALUES,
+    cameraStatus: null,
+  }));
+}
+
+/** True while frames go into a file. */
+export function isRecordingRunning({ recordingPhase }: CameraState): boolean {
+  return recordingPhase === 'recording';
+}
+
+/** True from the first frame of a recording until it is saved. */
+export function hasOpenFile({ recordingPhase }: CameraState): boolean {
+  return recordingPhase === 'recording' || recordingPhase === 'saving';
+}
+
+/** True from the request for a recording until it is saved. The format cannot change meanwhile. */
+export function isRecorderBusy({ recordingPhase }: CameraState): boolean {
+  return recordingPhase !== 'idle';
+}
+
+/** True also while the timer counts down to a recording. */
+export function isTakeUnderway(camera: CameraState): boolean {
+  return isRecorderBusy(camera) || camera.countdown?.action === 'record';
+}

@@ -1,0 +1,52 @@
+import { CleanupList } from '@/services/events/CleanupList';
+import { isRecordingRunning } from '@/services/session/cameraStore';
+import type { NoticeQueue } from '@/services/session/NoticeQueue';
+import type { RoleContext } from '@/services/session/RoleContext';
+import { watchSelection } from '@/services/state/watchSelection';
+
+const FREE_TIME_WARNINGS_SEC = [60, 10];
+
+function dismissAlertsOnRecording({ stores: { camera }, cleanup }: RoleContext, notices: NoticeQueue): void {
+  cleanup.add(
+    watchSelection(camera, isRecordingRunning, (isRunning) => {
+      // A retake follows its save at once, so the report of a failed save has to outlive the next start.
+      const isSaved = camera.getState().lastRecording?.galleryUri !== null;
+      if (isRunning && isSaved) notices.dismissAlerts();
+    }),
+  );
+}
+
+function warnBeforeFreeLimit({ platform: { clock }, stores, cleanup }: RoleContext, notices: NoticeQueue): void {
+  const timers = new CleanupList();
+
+  function scheduleWarnings(freeEndsAtMs: number | null): void {
+    timers.runAll();
+    if (freeEndsAtMs === null) return notices.dismissNotice('freeTimeWarning');
+    for (const remainingSec of FREE_TIME_WARNINGS_SEC) {
+      const delayMs = freeEndsAtMs - remainingSec * 1000 - clock.getMonotonicMs();
+      if (delayMs < 0) continue;
+      timers.add(clock.startTimeout(delayMs, () => notices.addNotice({ kind: 'freeTimeWarning', remainingSec })));
+    }
+  }
+
+  cleanup.add(
+    watchSelection(stores.tier, (tier) => tier.freeEndsAtMs, scheduleWarnings),
+    () => timers.runAll(),
+  );
+}
+
+function keepScreenAwake({ platform: { display, logError }, cleanup }: RoleContext): void {
+  function setKeepAwake(isEnabled: boolean): void {
+    display.setKeepAwake('session', isEnabled).catch((error: unknown) => logError('display.setKeepAwake', error));
+  }
+
+  setKeepAwake(true);
+  cleanup.add(() => setKeepAwake(false));
+}
+
+/** Starts what both roles do alike, until the phone leaves its role. */
+export function startRoleEffects(context: RoleContext, notices: NoticeQueue): void {
+  dismissAlertsOnRecording(context, notices);
+  warnBeforeFreeLimit(context, notices);
+  keepScreenAwake(context);
+}
