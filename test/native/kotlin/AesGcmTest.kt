@@ -46,6 +46,20 @@ class AesGcmTest {
   }
 
   @Test
+  fun `encrypts each message under its own nonce`() {
+    val (message) = AesGcm.encryptMessages(vector.key, listOf(vector.nonce + vector.plaintext))
+
+    assertContentEquals(vector.nonce + vector.ciphertext, message)
+  }
+
+  @Test
+  fun `omits the messages that are truncated or forged`() {
+    val messages = listOf(ByteArray(3), vector.nonce + vector.ciphertext, ByteArray(40))
+
+    assertContentEquals(vector.nonce + vector.plaintext, AesGcm.decryptMessages(vector.key, messages).single())
+  }
+
+  @Test
   fun `rejects a key that would select AES-128`() {
     assertFailsWith<IllegalArgumentException> { AesGcm.encrypt(ByteArray(16), vector.nonce, vector.plaintext) }
   }

@@ -35,11 +35,13 @@ class TcpSocketsTest : AutoCloseable {
       events.addEvent("data $socketId")
     }
 
+    override fun onDatagrams(socketId: Int, batch: ByteArray) = events.addEvent("datagrams $socketId")
+
     override fun onSocketClosed(socketId: Int) = events.addEvent("closed $socketId")
 
     override fun onListenerFailed(message: String) = events.addEvent("listener failed")
   }
-  private val sockets = TcpSockets(eventRecorder, { _, _ -> beforeConnect() }, usageChanges::addEvent)
+  private val sockets = TcpSockets(eventRecorder, { _, _ -> beforeConnect() }, { _, _ -> }, usageChanges::addEvent)
 
   override fun close() {
     sockets.closeAll()
