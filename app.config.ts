@@ -35,7 +35,7 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-localization',
     'expo-camera',
-    ['expo-media-library', { granularPermissions: [], photosPermission: false }],
+    ['expo-media-library', { granularPermissions: [] }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

@@ -5,6 +5,9 @@ import { AndroidConfig, withAndroidManifest, withGradleProperties, withPlugins }
 /** Android 10 added thermal status and Wi-Fi Direct groups with chosen credentials. */
 const MIN_SDK_VERSION = 29;
 
+/** From 37, Wi-Fi pairing fails unless the app also declares and requests ACCESS_LOCAL_NETWORK. */
+const TARGET_SDK_VERSION = 36;
+
 /** AsyncStorage's default of 6 MB holds about 40 scripts of the maximum length in Chinese or Thai. */
 const DATABASE_SIZE_MB = 200;
 
@@ -59,7 +62,7 @@ function withNavigationConfigChange(config: ExpoConfig): ExpoConfig {
 /** Each module in modules/ declares the permissions that it uses in its own manifest. */
 export default function withAndroid(config: ExpoConfig): ExpoConfig {
   return withPlugins(config, [
-    [withBuildProperties, { android: { minSdkVersion: MIN_SDK_VERSION } }],
+    [withBuildProperties, { android: { minSdkVersion: MIN_SDK_VERSION, targetSdkVersion: TARGET_SDK_VERSION } }],
     withDatabaseSize,
     withUsbFilters,
     withNavigationConfigChange,

@@ -15,6 +15,8 @@ function readUsageDescriptions(languageCode: string): UsageDescriptions {
     NSLocalNetworkUsageDescription: permissionPrompts.localNetwork,
     NSMicrophoneUsageDescription: permissionPrompts.microphone,
     NSPhotoLibraryAddUsageDescription: permissionPrompts.photos,
+    // Never shown. App Store Connect rejects a binary that links read access to Photos without it.
+    NSPhotoLibraryUsageDescription: permissionPrompts.photos,
     NSScreenCaptureUsageDescription: permissionPrompts.screenCapture,
   };
   for (const [plistKey, text] of Object.entries(descriptions)) {

@@ -43,6 +43,7 @@ const EXPECTED_USB_ACTIONS = [
 
 const EXPECTED_GRADLE_PROPERTIES = [
   'android.minSdkVersion=29',
+  'android.targetSdkVersion=36',
   'AsyncStorage_db_size_in_MB=200',
   'edgeToEdgeEnabled=true',
   'hermesEnabled=true',

@@ -12,6 +12,7 @@ const EXPECTED_PROMPT_KEYS = {
   NSLocalNetworkUsageDescription: 'localNetwork',
   NSMicrophoneUsageDescription: 'microphone',
   NSPhotoLibraryAddUsageDescription: 'photos',
+  NSPhotoLibraryUsageDescription: 'photos',
   NSScreenCaptureUsageDescription: 'screenCapture',
 };
 
