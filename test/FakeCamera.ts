@@ -1,6 +1,12 @@
 import { CleanupList } from '@/services/events/CleanupList';
 import { EventChannel } from '@/services/events/EventChannel';
-import type { AbortedRecording, CameraDevice, RecordingOptions, SavedVideo } from '@/services/platform/CameraDevice';
+import type {
+  AbortedRecording,
+  CameraDevice,
+  RecordingOptions,
+  SavedVideo,
+  UnsavedFile,
+} from '@/services/platform/CameraDevice';
 import { PlatformError, type PlatformErrorCode } from '@/services/platform/PlatformError';
 import type { AudioInput, AudioLevel } from '@/services/protocol/audioState';
 import {
@@ -18,10 +24,20 @@ export interface GalleryVideo extends SavedVideo, CaptureFormat {
   isWatermarked: boolean;
 }
 
+const FILE_BYTES_PER_MS = 2000;
+
+function describeUnsavedFile({ galleryUri, durationMs }: SavedVideo, isPlayable: boolean): UnsavedFile {
+  return { fileUri: galleryUri, sizeBytes: durationMs * FILE_BYTES_PER_MS, isPlayable };
+}
+
 /** What survives a restart of the app. */
 export class FakeGallery {
   readonly videos: GalleryVideo[] = [];
   readonly unfinishedVideos: GalleryVideo[] = [];
+  /** What a crash left in a state that does not play. */
+  unplayableFiles: UnsavedFile[] = [];
+  /** While true, every video stays unfinished, in `stopRecording`, an abort and `recoverRecordings` alike. */
+  refusesVideos = false;
   photoCount = 0;
   startedRecordingCount = 0;
 
@@ -51,6 +67,10 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
   callDurationMs = 0;
   /** The code with which each named method rejects. */
   failures: Partial<Record<keyof CameraDevice, PlatformErrorCode>> = {};
+  /** How much shorter than its picture each file's sound is. Infinity leaves no audio track. */
+  lostAudioMs = 0;
+  /** False imitates 4K on a Tensor phone, where `kill` leaves a file that does not play. */
+  isFileCrashSafe = true;
   audioLevelIntervalMs = 100;
   audioLevel: AudioLevel = { averageDb: -58, peakDb: -48 };
   sensorValues: SensorValues = { iso: 400, shutterNs: 10_000_000, focus: 0.6, wbKelvin: 5200 };
@@ -64,7 +84,7 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
 
   private isInterrupted = false;
   private audioInput: AudioInput | null = { kind: 'builtIn', name: 'Microphone' };
-  private openFile: (Omit<GalleryVideo, 'durationMs'> & { startedAtMs: number }) | null = null;
+  private openFile: (Omit<GalleryVideo, 'durationMs' | 'audioDurationMs'> & { startedAtMs: number }) | null = null;
   /** An aborted recording that is still being saved. */
   private abortedVideo: GalleryVideo | null = null;
   private readonly captureTimers = new CleanupList();
@@ -73,6 +93,10 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
   private readonly sensorReports = new EventChannel<SensorValues>();
   private readonly audioLevels = new EventChannel<AudioLevel>();
   private readonly audioInputChanges = new EventChannel<AudioInput | null>();
+  private readonly restartRequests = new EventChannel<void>();
+  private readonly tiltReports = new EventChannel<number | null>();
+  readonly onRestartRequired = this.restartRequests.subscribe;
+  readonly onTilt = this.tiltReports.subscribe;
   readonly onRecordingAborted = this.abortedRecordings.subscribe;
   readonly onInterruptionChange = this.interruptionChanges.subscribe;
   readonly onSensorValues = this.sensorReports.subscribe;
@@ -124,11 +148,17 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
   async applyControls(controls: CameraControls) {
     await this.runCall('applyControls', this.captureFormat !== null);
     this.controls = controls;
+    if (controls.focus !== null) this.focusPoint = null;
   }
 
   async focusAtPoint(point: FramePoint) {
     await this.runCall('focusAtPoint', this.captureFormat !== null);
     this.focusPoint = point;
+  }
+
+  async releaseFocusPoint() {
+    await this.runCall('releaseFocusPoint', this.captureFormat !== null);
+    this.focusPoint = null;
   }
 
   async startRecording({ watermark }: RecordingOptions) {
@@ -140,6 +170,7 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
       isWatermarked: watermark !== null,
       startedAtMs: this.clock.getMonotonicMs(),
     };
+    return { rotationDegrees: this.rotationDegrees };
   }
 
   /** As on a phone, it takes over an aborted recording that is still being saved, which then has no event. */
@@ -147,6 +178,7 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
     const video = this.abortedVideo ?? this.closeFile();
     this.abortedVideo = null;
     await this.runCall('stopRecording', video !== null);
+    if (this.gallery.refusesVideos) throw new PlatformError('ERR_GALLERY_FAILED', 'the gallery refuses videos');
     this.gallery.finishVideo(video!);
     return video!;
   }
@@ -158,10 +190,24 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
   }
 
   async recoverRecordings() {
-    await this.runCall('recoverRecordings', true);
+    await this.runCall('recoverRecordings', !this.isRecording);
+    if (this.gallery.refusesVideos) return [];
     const videos = this.gallery.unfinishedVideos.splice(0);
     this.gallery.videos.push(...videos);
     return videos;
+  }
+
+  async listUnsavedFiles(): Promise<UnsavedFile[]> {
+    await this.runCall('listUnsavedFiles', !this.isRecording);
+    const playableFiles = this.gallery.unfinishedVideos.map((video) => describeUnsavedFile(video, true));
+    return [...playableFiles, ...this.gallery.unplayableFiles];
+  }
+
+  /** Deleting a file that plays would lose a take, so it counts as a violation. */
+  async deleteUnsavedFile(fileUri: string) {
+    const isPlayable = this.gallery.unfinishedVideos.some(({ galleryUri }) => galleryUri === fileUri);
+    await this.runCall('deleteUnsavedFile', !this.isRecording && !isPlayable);
+    this.gallery.unplayableFiles = this.gallery.unplayableFiles.filter((file) => file.fileUri !== fileUri);
   }
 
   /** As on a phone, an interruption finalizes a running recording natively. */
@@ -180,8 +226,9 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
     const finishSave = () => {
       if (this.abortedVideo !== video) return;
       this.abortedVideo = null;
-      this.gallery.finishVideo(video);
-      this.abortedRecordings.emit({ cause, video });
+      const { refusesVideos } = this.gallery;
+      if (!refusesVideos) this.gallery.finishVideo(video);
+      this.abortedRecordings.emit({ cause, video: refusesVideos ? null : video });
     };
     if (this.callDurationMs === 0) finishSave();
     else this.clock.startTimeout(this.callDurationMs, finishSave);
@@ -194,13 +241,17 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
 
   /** Imitates a killed app, which leaves its recording unfinished. */
   kill() {
-    this.closeFile();
+    const video = this.closeFile();
+    if (video === null || this.isFileCrashSafe) return;
+    this.gallery.unfinishedVideos.pop();
+    this.gallery.unplayableFiles.push(describeUnsavedFile(video, false));
   }
 
   private closeFile(): GalleryVideo | null {
     if (this.openFile === null) return null;
     const { startedAtMs, ...file } = this.openFile;
-    const video = { ...file, durationMs: this.clock.getMonotonicMs() - startedAtMs };
+    const durationMs = this.clock.getMonotonicMs() - startedAtMs;
+    const video = { ...file, durationMs, audioDurationMs: Math.max(0, durationMs - this.lostAudioMs) };
     this.openFile = null;
     this.gallery.unfinishedVideos.push(video);
     return video;
@@ -210,6 +261,7 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
     this.captureTimers.runAll();
     this.captureFormat = null;
     this.controls = null;
+    this.focusPoint = null;
   }
 
   private async runCall(method: keyof CameraDevice, isAllowed: boolean) {

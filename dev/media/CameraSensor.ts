@@ -35,7 +35,11 @@ export class CameraSensor {
 
   applyControls(controls: CameraControls): void {
     this.controls = controls;
-    if (controls.focus !== null) this.autoValues.focus = SUBJECT_FOCUS;
+    if (controls.focus !== null) this.releaseFocusPoint();
+  }
+
+  releaseFocusPoint(): void {
+    this.autoValues.focus = SUBJECT_FOCUS;
   }
 
   focusAtPoint({ x, y }: FramePoint): void {

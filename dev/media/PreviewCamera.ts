@@ -6,6 +6,7 @@ import { getAudioInput, getAudioLevel } from '@/dev/media/microphone';
 import { Recorder } from '@/dev/media/Recorder';
 import type { Scene } from '@/dev/media/Scene';
 import { StreamEncoder, type CapturedFrame } from '@/dev/media/StreamEncoder';
+import { VideoFiles } from '@/dev/media/VideoFiles';
 import type { PhoneConditions } from '@/dev/simulation/conditions';
 import type { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
 import { CleanupList } from '@/services/events/CleanupList';
@@ -16,6 +17,8 @@ import type {
   RecordingOptions,
   SavedPhoto,
   SavedVideo,
+  StartedRecording,
+  UnsavedFile,
 } from '@/services/platform/CameraDevice';
 import { PlatformError } from '@/services/platform/PlatformError';
 import type { FrameSize } from '@/services/platform/VideoDecoder';
@@ -73,13 +76,18 @@ export class PreviewCamera extends StreamEncoder implements CameraDevice {
   private readonly sensorValues = new EventChannel<SensorValues>();
   private readonly audioLevels = new EventChannel<AudioLevel>();
   private readonly audioInputs = new EventChannel<AudioInput | null>();
+  private readonly tilts = new EventChannel<number | null>();
   private readonly captureCleanups = new CleanupList();
   private readonly sensor: CameraSensor;
+  private readonly videoFiles: VideoFiles;
   private resolution = DEFAULT_CAMERA_SETTINGS.resolution;
   private recorder: Recorder | null = null;
 
   readonly onRecordingAborted = this.abortedRecordings.subscribe;
   readonly onInterruptionChange = this.interruptions.subscribe;
+  /** The preview's microphone changes without a restart. */
+  readonly onRestartRequired = new EventChannel<void>().subscribe;
+  readonly onTilt = this.tilts.subscribe;
   readonly onSensorValues = this.sensorValues.subscribe;
   readonly onAudioLevel = this.audioLevels.subscribe;
   readonly onAudioInputChange = this.audioInputs.subscribe;
@@ -90,6 +98,7 @@ export class PreviewCamera extends StreamEncoder implements CameraDevice {
   ) {
     super(environment);
     this.sensor = new CameraSensor(environment, scene);
+    this.videoFiles = new VideoFiles(environment);
     const onInterruptionChange = environment.watchValue(() => this.isInterrupted());
     onInterruptionChange((isInterrupted) => {
       this.interruptions.emit(isInterrupted);
@@ -150,13 +159,18 @@ export class PreviewCamera extends StreamEncoder implements CameraDevice {
     this.sensor.focusAtPoint(point);
   }
 
-  async startRecording(options: RecordingOptions): Promise<void> {
+  async releaseFocusPoint(): Promise<void> {
+    this.sensor.releaseFocusPoint();
+  }
+
+  async startRecording(options: RecordingOptions): Promise<StartedRecording> {
     this.environment.throwOnFault('recordingFails', 'ERR_RECORDING_FAILED');
     const firstFrame = this.sensor.captureFrame();
     const { rotationDegrees } = firstFrame;
     const recorder = new Recorder(this.environment, { ...options, resolution: this.resolution, rotationDegrees });
     await recorder.start(firstFrame);
     this.recorder = recorder;
+    return { rotationDegrees };
   }
 
   async stopRecording(): Promise<SavedVideo> {
@@ -164,7 +178,7 @@ export class PreviewCamera extends StreamEncoder implements CameraDevice {
     if (recorder === null) throw new PlatformError('ERR_RECORDING_FAILED', 'stopRecording found no recording');
     this.recorder = null;
     await recorder.finalize();
-    return this.publishFile(recorder.fileIndex);
+    return this.videoFiles.publishFile(recorder.fileIndex);
   }
 
   async takePhoto(): Promise<SavedPhoto> {
@@ -181,10 +195,15 @@ export class PreviewCamera extends StreamEncoder implements CameraDevice {
   }
 
   async recoverRecordings(): Promise<SavedVideo[]> {
-    return this.environment.phone.gallery
-      .getUnpublishedFileIndexes()
-      .filter((fileIndex) => fileIndex !== this.recorder?.fileIndex)
-      .map((fileIndex) => this.publishFile(fileIndex));
+    return this.requireIdleFiles().recoverFiles();
+  }
+
+  async listUnsavedFiles(): Promise<UnsavedFile[]> {
+    return this.requireIdleFiles().listUnsavedFiles();
+  }
+
+  async deleteUnsavedFile(fileUri: string): Promise<void> {
+    this.requireIdleFiles().deleteUnsavedFile(fileUri);
   }
 
   protected processFrame(): void {
@@ -204,9 +223,9 @@ export class PreviewCamera extends StreamEncoder implements CameraDevice {
     return conditions.isCameraInterrupted || (platform === 'ios' && conditions.appState !== 'foreground');
   }
 
-  private publishFile(fileIndex: number): SavedVideo {
-    this.environment.throwOnFault('galleryFails', 'ERR_GALLERY_FAILED');
-    return this.environment.phone.gallery.publishFile(fileIndex);
+  private requireIdleFiles(): VideoFiles {
+    if (this.recorder !== null) throw new PlatformError('ERR_GALLERY_FAILED', 'A recording is active');
+    return this.videoFiles;
   }
 
   private async abortRecording(cause: AbortedRecording['cause']): Promise<void> {

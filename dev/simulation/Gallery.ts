@@ -40,6 +40,10 @@ export class Gallery {
     return { galleryUri: url, durationMs };
   }
 
+  truncateFile(fileIndex: number): void {
+    this.updateFile(fileIndex, { blob: new Blob() });
+  }
+
   getUnpublishedFileIndexes(): number[] {
     return this.store
       .getState()

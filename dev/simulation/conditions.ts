@@ -49,6 +49,8 @@ export const FAULTS = [
   'encoderHangs',
   'recordingFails',
   'galleryFails',
+  'soundIsLost',
+  'unsavedFileIsDamaged',
   'scannerCrashes',
 ] as const;
 export type Fault = (typeof FAULTS)[number];

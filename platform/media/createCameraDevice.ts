@@ -5,38 +5,60 @@ import type { CaptureModule } from '@/modules/media';
 import { createVideoSource } from '@/platform/media/createVideoSource';
 import { mapNativeError, toUnsubscribe } from '@/platform/native/nativeCalls';
 import type { CameraDevice, SavedPhoto } from '@/services/platform/CameraDevice';
+import { cameraCapabilitiesSchema, FRAME_RATES } from '@/services/protocol/cameraSettings';
 import { getVideoBitrateBps } from '@/services/session/recordingRules';
 
 const THUMBNAIL_SIZE_PX = 160;
+const MAX_ZOOM = 10;
 
 async function takePhoto(module: CaptureModule): Promise<SavedPhoto> {
   const { fileUri, thumbnailBase64 } = await mapNativeError(module.capturePhoto(THUMBNAIL_SIZE_PX), 'ERR_PHOTO_FAILED');
-  await mapNativeError(Asset.create(fileUri), 'ERR_GALLERY_FAILED');
-  new File(fileUri).delete();
+  try {
+    await mapNativeError(Asset.create(fileUri), 'ERR_GALLERY_FAILED');
+  } finally {
+    new File(fileUri).delete();
+  }
   return { thumbnailBase64 };
 }
 
 export function createCameraDevice(module: CaptureModule): CameraDevice {
+  let lensId = '';
   return {
     ...createVideoSource(module),
-    open: (notification) => mapNativeError(module.openCamera(notification), 'ERR_CAMERA_UNAVAILABLE'),
+    async open(notification) {
+      const [mainLens] = await mapNativeError(module.openCamera(notification, FRAME_RATES), 'ERR_CAMERA_UNAVAILABLE');
+      lensId = mainLens.id;
+      return cameraCapabilitiesSchema.parse({ ...mainLens, maxZoom: Math.min(mainLens.maxZoom, MAX_ZOOM) });
+    },
     close: () => mapNativeError(module.closeCamera(), 'ERR_CAMERA_UNAVAILABLE'),
     startCapture: (format) =>
       mapNativeError(
-        module.startCapture(format.resolution, format.fps, getVideoBitrateBps(format)),
+        module.startCapture({
+          ...format,
+          lensId,
+          videoBitrateBps: getVideoBitrateBps(format),
+          isStabilized: false,
+          isWatermarked: true,
+        }),
         'ERR_CAMERA_UNAVAILABLE',
       ),
     stopCapture: () => mapNativeError(module.stopCapture(), 'ERR_CAMERA_UNAVAILABLE'),
     limitFrameRate: (fps) => mapNativeError(module.limitFrameRate(fps), 'ERR_CONTROL_FAILED'),
-    applyControls: (controls) => mapNativeError(module.applyControls(controls), 'ERR_CONTROL_FAILED'),
+    applyControls: (controls) =>
+      mapNativeError(module.applyControls({ ...controls, mainsHz: null }), 'ERR_CONTROL_FAILED'),
     focusAtPoint: ({ x, y }) => mapNativeError(module.focusAtPoint(x, y), 'ERR_CONTROL_FAILED'),
+    releaseFocusPoint: () => mapNativeError(module.releaseFocusPoint(), 'ERR_CONTROL_FAILED'),
     startRecording: (options) => mapNativeError(module.startRecording(options), 'ERR_RECORDING_FAILED'),
     stopRecording: () => mapNativeError(module.stopRecording(), 'ERR_RECORDING_FAILED'),
     takePhoto: () => takePhoto(module),
     recoverRecordings: () => mapNativeError(module.recoverRecordings(), 'ERR_GALLERY_FAILED'),
+    listUnsavedFiles: () => mapNativeError(module.listUnsavedFiles(), 'ERR_GALLERY_FAILED'),
+    deleteUnsavedFile: (fileUri) => mapNativeError(module.deleteUnsavedFile(fileUri), 'ERR_GALLERY_FAILED'),
     onRecordingAborted: (listener) => toUnsubscribe(module.addListener('onRecordingAborted', listener)),
     onInterruptionChange: (listener) =>
       toUnsubscribe(module.addListener('onInterruptionChange', ({ isInterrupted }) => listener(isInterrupted))),
+    onRestartRequired: (listener) => toUnsubscribe(module.addListener('onRestartRequired', listener)),
+    onTilt: (listener) => toUnsubscribe(module.addListener('onTilt', ({ tiltDegrees }) => listener(tiltDegrees))),
     onSensorValues: (listener) => toUnsubscribe(module.addListener('onSensorValues', listener)),
     onAudioLevel: (listener) => toUnsubscribe(module.addListener('onAudioLevel', listener)),
     onAudioInputChange: (listener) =>

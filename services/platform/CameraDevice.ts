@@ -1,5 +1,5 @@
 import type { Subscribe } from '@/services/events/EventChannel';
-import type { VideoSource } from '@/services/platform/VideoSource';
+import type { RotationDegrees, VideoSource } from '@/services/platform/VideoSource';
 import type { AudioInput, AudioLevel } from '@/services/protocol/audioState';
 import type {
   CameraCapabilities,
@@ -32,7 +32,51 @@ export interface RecordingOptions {
 /** A file that the gallery has confirmed. */
 export interface SavedVideo {
   galleryUri: string;
+  /** Of the video track, as read from the file. */
   durationMs: number;
+  /** Of the audio track, without silence that replaced a lost microphone. 0 when the file has no such track. */
+  audioDurationMs: number;
+}
+
+/** A recording that is on the phone but not in the gallery. */
+export interface UnsavedFile {
+  fileUri: string;
+  sizeBytes: number;
+  /** False when no recovery can save it. */
+  isPlayable: boolean;
+}
+
+export interface StartedRecording {
+  /** The rotation that the file keeps, however the phone is turned later. */
+  rotationDegrees: RotationDegrees;
+}
+
+export interface LensFormat extends CaptureFormat {
+  /** The camera lowers the frame rate in dim light. */
+  isRateVariable: boolean;
+  /** The camera takes no photos in this format. */
+  isVideoOnly: boolean;
+  hasStabilization: boolean;
+}
+
+/** One back camera as the phone reports it. Changing to another restarts capture. */
+export interface Lens extends Omit<CameraCapabilities, 'formats'> {
+  id: string;
+  /** Its magnification relative to the main lens. Its other zoom values are multiples of this one. */
+  baseZoom: number;
+  minZoom: number;
+  /** The lenses among which this camera switches by itself as it zooms. */
+  innerLensZooms: number[];
+  formats: LensFormat[];
+}
+
+/** What only a restart of capture can change. */
+export interface CaptureConfig extends CaptureFormat {
+  lensId: string;
+  videoBitrateBps: number;
+  isStabilized: boolean;
+  /** Whether recordings may have a watermark, for which Android copies every frame. */
+  isWatermarked: boolean;
 }
 
 export interface SavedPhoto {
@@ -60,20 +104,32 @@ export interface CameraDevice extends VideoSource {
   limitFrameRate(fps: number): Promise<void>;
   /** `iso` and `shutterNs` are both null or both set. Call again after each `startCapture`. */
   applyControls(controls: CameraControls): Promise<void>;
-  /** Focuses on `point`, until the next call or a manual `focus`. */
+  /** Focuses on `point`, until the next call, `releaseFocusPoint`, a manual `focus` or `startCapture`. */
   focusAtPoint(point: FramePoint): Promise<void>;
+  /** Returns to continuous autofocus. Changes nothing under a manual `focus`. */
+  releaseFocusPoint(): Promise<void>;
   /** Resolves once the file is being written. Rejects with ERR_RECORDING_FAILED. */
-  startRecording(options: RecordingOptions): Promise<void>;
+  startRecording(options: RecordingOptions): Promise<StartedRecording>;
   /** Rejects with ERR_RECORDING_FAILED, or with ERR_GALLERY_FAILED, which keeps the file for recovery. */
   stopRecording(): Promise<SavedVideo>;
   /** Saves a photo to the gallery. Rejects with ERR_PHOTO_FAILED or ERR_GALLERY_FAILED. */
   takePhoto(): Promise<SavedPhoto>;
-  /** Puts unfinished recordings of earlier runs in the gallery. Needs no `open`. */
+  /**
+   * Puts the unsaved recordings of this run and of earlier ones in the gallery, and resolves with those that got there.
+   * This and the next two need no `open`, and must not be called during a recording. They reject with ERR_GALLERY_FAILED.
+   */
   recoverRecordings(): Promise<SavedVideo[]>;
+  listUnsavedFiles(): Promise<UnsavedFile[]>;
+  /** Ignores a `fileUri` that `listUnsavedFiles` would not list. */
+  deleteUnsavedFile(fileUri: string): Promise<void>;
   /** Native code finalized a recording for which `stopRecording` had not been called. */
   onRecordingAborted: Subscribe<AbortedRecording>;
   /** True while the operating system withholds the camera. Capture resumes by itself. */
   onInterruptionChange: Subscribe<boolean>;
+  /** Capture needs another `startCapture` once no recording runs, as after a microphone is attached on Android. */
+  onRestartRequired: Subscribe<void>;
+  /** The phone's clockwise angle from portrait, ten times per second during capture. Null while it lies flat. */
+  onTilt: Subscribe<number | null>;
   /** Twice per second during capture. */
   onSensorValues: Subscribe<SensorValues>;
   /** Ten times per second during capture. */

@@ -1,0 +1,37 @@
+import type { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
+import type { SavedVideo, UnsavedFile } from '@/services/platform/CameraDevice';
+
+/** How much of a recording has sound under the `soundIsLost` fault. */
+const REMAINING_SOUND_FRACTION = 0.25;
+
+/** Moves recordings into the phone's gallery, subject to its faults. An unsaved file's URI is its index. */
+export class VideoFiles {
+  constructor(private readonly environment: PhoneEnvironment) {}
+
+  publishFile(fileIndex: number): SavedVideo {
+    this.environment.throwOnFault('galleryFails', 'ERR_GALLERY_FAILED');
+    const video = this.environment.phone.gallery.publishFile(fileIndex);
+    const soundFraction = this.environment.conditions.fault === 'soundIsLost' ? REMAINING_SOUND_FRACTION : 1;
+    return { ...video, audioDurationMs: video.durationMs * soundFraction };
+  }
+
+  recoverFiles(): SavedVideo[] {
+    if (this.environment.conditions.fault === 'galleryFails') return [];
+    const playableFiles = this.listUnsavedFiles().filter(({ isPlayable }) => isPlayable);
+    return playableFiles.map(({ fileUri }) => this.publishFile(Number(fileUri)));
+  }
+
+  listUnsavedFiles(): UnsavedFile[] {
+    const { gallery } = this.environment.phone;
+    return gallery.getUnpublishedFileIndexes().map((fileIndex) => ({
+      fileUri: String(fileIndex),
+      sizeBytes: gallery.store.getState().files[fileIndex].blob.size,
+      isPlayable: this.environment.conditions.fault !== 'unsavedFileIsDamaged',
+    }));
+  }
+
+  deleteUnsavedFile(fileUri: string): void {
+    const isListed = this.listUnsavedFiles().some((file) => file.fileUri === fileUri);
+    if (isListed) this.environment.phone.gallery.truncateFile(Number(fileUri));
+  }
+}
