@@ -1,6 +1,6 @@
 import { parse, type SgNode } from '@ast-grep/napi';
 
-import type { NativeCall, NativeLanguage } from '@/test/native/NativeLanguage';
+import type { MapLiteral, NativeCall, NativeLanguage } from '@/test/native/NativeLanguage';
 import { findChildren } from '@/test/native/syntaxTree';
 
 const SAMPLE_MODULE = `
@@ -30,10 +30,19 @@ function readCall(call: SgNode): NativeCall[] {
   const strings = findChildren(call, 'call_suffix/value_arguments/value_argument/string_literal/string_content');
   const parameters = findClosureParameters(call).filter((parameter) => !parameter.text().endsWith(': Promise'));
   return findChildren(call, 'simple_identifier').map((callee) => ({
+    node: call,
     calleeName: callee.text(),
     stringArguments: strings.map((node) => node.text()),
     closureParameterCount: parameters.length,
   }));
+}
+
+function findMapLiterals(root: SgNode): MapLiteral[] {
+  const calls = root.findAll({ rule: { kind: 'call_expression', regex: '^mapOf[<(]' } });
+  return calls.map((node) => {
+    const entries = findChildren(node, 'call_suffix/value_arguments/value_argument');
+    return { node, keys: entries.flatMap((entry) => entry.text().match(/^"([^"]+)" to\s/)?.[1] ?? []) };
+  });
 }
 
 /** The grammar misparses `fun interface`, `..<` and a call of a value named `open`, so the sources avoid them. */
@@ -44,6 +53,7 @@ export const kotlinLanguage: NativeLanguage = {
   sampleModule: SAMPLE_MODULE,
   parseSource: (source) => parse('kotlin', source).root(),
   findCalls: (root) => root.findAll({ rule: { kind: 'call_expression' } }).flatMap(readCall),
+  findMapLiterals,
   findModuleClassName(source) {
     const className = source.match(/^class (\w+) : Module\(\)/m)?.[1];
     return className ? `${source.match(/^package (\S+)/m)?.[1]}.${className}` : null;

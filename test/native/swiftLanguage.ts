@@ -1,6 +1,6 @@
 import { parse, type SgNode } from '@ast-grep/napi';
 
-import type { NativeCall, NativeLanguage } from '@/test/native/NativeLanguage';
+import type { MapLiteral, NativeCall, NativeLanguage } from '@/test/native/NativeLanguage';
 import { findChildren } from '@/test/native/syntaxTree';
 
 const SAMPLE_MODULE = `
@@ -30,9 +30,17 @@ function readCall(call: SgNode): NativeCall[] {
     ...findChildren(call, 'navigation_expression/navigation_suffix/simple_identifier'),
   ];
   return callees.map((callee) => ({
+    node: call,
     calleeName: callee.text(),
     stringArguments: strings.map((node) => node.text()),
     closureParameterCount: parameters.length,
+  }));
+}
+
+function findMapLiterals(root: SgNode): MapLiteral[] {
+  return root.findAll({ rule: { kind: 'dictionary_literal' } }).map((node) => ({
+    node,
+    keys: node.fieldChildren('key').flatMap((key) => findChildren(key, 'line_str_text').map((text) => text.text())),
   }));
 }
 
@@ -44,5 +52,6 @@ export const swiftLanguage: NativeLanguage = {
   sampleModule: SAMPLE_MODULE,
   parseSource: (source) => parse('swift', source).root(),
   findCalls: (root) => root.findAll({ rule: { kind: 'call_expression' } }).flatMap(readCall),
+  findMapLiterals,
   findModuleClassName: (source) => source.match(/^public final class (\w+): Module\b/m)?.[1] ?? null,
 };
