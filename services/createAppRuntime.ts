@@ -9,8 +9,10 @@ import { Preferences } from '@/services/preferences/Preferences';
 import { PrompterController } from '@/services/prompter/PrompterController';
 import { MAX_DEVICE_NAME_LENGTH } from '@/services/protocol/deviceIdentity';
 import { RemoteControl } from '@/services/remote/RemoteControl';
+import { ScriptImporter } from '@/services/scripts/ScriptImporter';
 import { ScriptLibrary } from '@/services/scripts/ScriptLibrary';
 import { NoticeQueue } from '@/services/session/NoticeQueue';
+import type { BackupSection } from '@/services/storage/BackupSection';
 
 /** One app instance. It lives outside React, because Android can unmount React during a recording. */
 export interface AppRuntime<Platform extends ServicePlatform = ServicePlatform> {
@@ -21,6 +23,8 @@ export interface AppRuntime<Platform extends ServicePlatform = ServicePlatform> 
   pairedDevices: PairedDeviceRepository;
   entitlements: EntitlementService;
   scriptLibrary: ScriptLibrary;
+  scriptImporter: ScriptImporter;
+  backupSections: BackupSection[];
   prompterController: PrompterController;
   cameraController: CameraController;
   monitorController: MonitorController;
@@ -45,7 +49,9 @@ export function createAppRuntime<Platform extends ServicePlatform>(platform: Pla
   const { scriptedTake } = prompterController;
   const cameraController = new CameraController(context, stores, { preferences, localization, pairedDevices, notices });
   const monitorController = new MonitorController(context, stores, { pairedDevices, notices, scriptedTake });
-  const remoteControl = new RemoteControl(context, prompterController, monitorController);
+  const remoteControl = new RemoteControl(context, { prompter: prompterController, monitor: monitorController });
+  const backupSections: BackupSection[] = [];
+  const scriptImporter = new ScriptImporter(scriptLibrary, backupSections, platform.logError);
 
   let loading: Promise<void> | null = null;
 
@@ -68,6 +74,8 @@ export function createAppRuntime<Platform extends ServicePlatform>(platform: Pla
     pairedDevices,
     entitlements,
     scriptLibrary,
+    scriptImporter,
+    backupSections,
     prompterController,
     cameraController,
     monitorController,

@@ -32,7 +32,7 @@ import { spacing } from '@/styles/designTokens';
 export function ScriptsScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { scriptLibrary, platform } = useRuntime();
+  const { scriptLibrary, backupSections, platform } = useRuntime();
   const scripts = useScriptsStore((state) => state.scripts);
 
   // Null while the search bar is closed.
@@ -81,7 +81,7 @@ export function ScriptsScreen(): ReactElement {
         onSearch={() => setQuery('')}
         onImport={pickFiles}
         onPaste={pasteText}
-        onBackUp={() => shareDocument(createBackupDocument(scripts, platform.clock.getDate()))}
+        onBackUp={() => shareDocument(createBackupDocument(scripts, platform.clock.getDate(), backupSections))}
       />
     ) : (
       <ScriptSearchBar query={query} onChangeQuery={setQuery} onClose={() => setQuery(null)} />

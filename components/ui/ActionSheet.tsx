@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 
 import { BottomSheet, type BottomSheetProps } from '@/components/ui/BottomSheet';
 import type { Action } from '@/components/ui/Button';
@@ -9,7 +9,21 @@ interface ActionSheetProps extends Omit<BottomSheetProps, 'children'> {
 }
 
 /** A menu. Choosing an action calls `onClose`, then the action. */
-export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
+export function ActionSheet(props: ActionSheetProps): ReactElement | null {
+  return props.isOpen ? <OpenActionSheet {...props} /> : null;
+}
+
+function OpenActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
+  // The rows stay on screen while the sheet slides away, where the second tap of a double tap can reach them.
+  const hasChosen = useRef(false);
+
+  function chooseAction(action: Action): void {
+    if (hasChosen.current) return;
+    hasChosen.current = true;
+    sheetProps.onClose();
+    action.onPress();
+  }
+
   return (
     <BottomSheet {...sheetProps}>
       {actions.map((action) => (
@@ -20,10 +34,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
           trailing={null}
           isDestructive={action.isDestructive}
           isDisabled={action.isDisabled}
-          onPress={() => {
-            sheetProps.onClose();
-            action.onPress();
-          }}
+          onPress={() => chooseAction(action)}
         />
       ))}
     </BottomSheet>

@@ -1,7 +1,8 @@
-import { createContext, useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { createContext, useEffect, useMemo, useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ModalLayer, type ModalContent } from '@/components/ui/ModalLayer';
+import { HasOpenModalContext } from '@/hooks/HasOpenModalContext';
 import { useRuntime } from '@/hooks/useRuntime';
 import { motion } from '@/styles/designTokens';
 
@@ -9,6 +10,7 @@ interface ModalRegistry {
   /** Opens the modal with this `id`, or replaces its content. */
   showModal(id: string, content: ModalContent): void;
   hideModal(id: string): void;
+  hasOpenModal(): boolean;
 }
 
 interface ModalEntry {
@@ -31,11 +33,18 @@ function upsertEntry(entries: ModalEntry[], newEntry: ModalEntry): ModalEntry[] 
 export function ModalHost({ children }: PropsWithChildren): ReactElement {
   const { clock } = useRuntime().platform;
   const [entries, setEntries] = useState<ModalEntry[]>([]);
+  const openIds = useRef(new Set<string>());
   const registry = useMemo<ModalRegistry>(
     () => ({
-      showModal: (id, content) => setEntries((current) => upsertEntry(current, { id, content, isOpen: true })),
-      hideModal: (id) =>
-        setEntries((current) => current.map((entry) => (entry.id === id ? { ...entry, isOpen: false } : entry))),
+      showModal(id, content) {
+        openIds.current.add(id);
+        setEntries((current) => upsertEntry(current, { id, content, isOpen: true }));
+      },
+      hideModal(id) {
+        openIds.current.delete(id);
+        setEntries((current) => current.map((entry) => (entry.id === id ? { ...entry, isOpen: false } : entry)));
+      },
+      hasOpenModal: () => openIds.current.size > 0,
     }),
     [],
   );
@@ -51,7 +60,7 @@ export function ModalHost({ children }: PropsWithChildren): ReactElement {
   return (
     <ModalRegistryContext value={registry}>
       <View aria-hidden={topEntry !== undefined} collapsable={false} style={styles.content}>
-        {children}
+        <HasOpenModalContext value={registry.hasOpenModal}>{children}</HasOpenModalContext>
       </View>
       {entries.map((entry) => (
         <ModalLayer key={entry.id} {...entry.content} isOpen={entry.isOpen} isOnTop={entry === topEntry} />

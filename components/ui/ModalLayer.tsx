@@ -62,6 +62,7 @@ export function ModalLayer({
               styles.frame,
               isSheet ? styles.sheetFrame : [styles.dialogFrame, { marginBottom: insets.bottom }],
               { marginTop: insets.top, marginStart: insets.start, marginEnd: insets.end },
+              !isOpen && styles.closed,
             ]}
           >
             <Animated.View

@@ -1,6 +1,7 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { useCallback, useContext } from 'react';
 
+import { HasOpenModalContext } from '@/hooks/HasOpenModalContext';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { AppPlatform } from '@/platform/AppPlatform';
 
@@ -15,7 +16,8 @@ function suppressBack({ backHandler, clock }: AppPlatform): void {
 /** Lets a Bluetooth remote or keyboard control the script and the recording while the calling screen is focused. */
 export function useRemoteKeys(): void {
   const { remoteControl, platform } = useRuntime();
-  useFocusEffect(useCallback(() => remoteControl.captureKeys(), [remoteControl]));
+  const hasOpenModal = useContext(HasOpenModalContext);
+  useFocusEffect(useCallback(() => remoteControl.captureKeys(hasOpenModal), [remoteControl, hasOpenModal]));
   useFocusEffect(
     useCallback(
       () =>

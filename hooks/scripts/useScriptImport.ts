@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import { useRuntime } from '@/hooks/useRuntime';
 import type { ImportSource } from '@/services/platform/DocumentExchange';
-import { ScriptImporter, type ImportKind, type ImportResult } from '@/services/scripts/ScriptImporter';
+import type { ImportKind, ImportResult } from '@/services/scripts/ScriptImporter';
 
 type GetSource = () => ImportSource | Promise<ImportSource>;
 
@@ -23,8 +23,7 @@ interface ScriptImport {
 }
 
 export function useScriptImport(onResult: (result: ImportResult) => void): ScriptImport {
-  const { scriptLibrary, platform } = useRuntime();
-  const scriptImporter = new ScriptImporter(scriptLibrary, [], platform.logError);
+  const { scriptImporter, platform } = useRuntime();
   const [isImporting, setIsImporting] = useState(false);
   const [failure, setFailure] = useState<ImportFailure | null>(null);
   // State would still be stale for the second tap of a double tap.

@@ -1,22 +1,22 @@
 import type { EntitlementStore } from '@/services/billing/entitlementStore';
-import { TaskQueue } from '@/services/events/TaskQueue';
 import { entitlementSchema, type Entitlement, type ProductId, type PurchaseResult } from '@/services/platform/Billing';
 import { getPlatformErrorCode } from '@/services/platform/PlatformError';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
-import { loadRecord } from '@/services/storage/loadRecord';
-import { serializeRecord, type RecordFormat } from '@/services/storage/storedRecord';
+import { RecordStorage } from '@/services/storage/RecordStorage';
+import type { RecordFormat } from '@/services/storage/storedRecord';
 
 const STORAGE_KEY = 'entitlement';
 const RECORD_FORMAT: RecordFormat<Entitlement> = { version: 1, schema: entitlementSchema };
 
 /** Keeps the cached entitlement, which only a successful store answer changes. */
 export class EntitlementService {
-  private readonly writeQueue = new TaskQueue();
+  private readonly records: RecordStorage;
 
   constructor(
     private readonly context: ServiceContext,
     private readonly store: EntitlementStore,
   ) {
+    this.records = new RecordStorage(context.platform);
     const { billing, appLifecycle } = context.platform;
     billing.onEntitlementChange((entitlement) => void this.updateCache(entitlement));
     appLifecycle.onForegroundChange((isForeground) => {
@@ -25,8 +25,7 @@ export class EntitlementService {
   }
 
   async load(): Promise<void> {
-    const { platform } = this.context;
-    const cachedEntitlement = await loadRecord(platform, STORAGE_KEY, RECORD_FORMAT);
+    const cachedEntitlement = await this.records.loadRecord(STORAGE_KEY, RECORD_FORMAT);
     const hasStoreAnswered = this.store.getState().checkedAt !== null;
     if (cachedEntitlement !== null && !hasStoreAnswered) this.store.setState(cachedEntitlement);
   }
@@ -58,14 +57,9 @@ export class EntitlementService {
     return entitlement;
   }
 
-  private async updateCache(entitlement: Entitlement): Promise<void> {
-    const { storage, logError } = this.context.platform;
+  private updateCache(entitlement: Entitlement): Promise<void> {
     this.store.setState(entitlement);
-    try {
-      await this.writeQueue.enqueue(() => storage.setItem(STORAGE_KEY, serializeRecord(RECORD_FORMAT, entitlement)));
-    } catch (error) {
-      // The store still holds the purchase, and the next refresh writes it again.
-      logError(`storage.setItem ${STORAGE_KEY}`, error);
-    }
+    this.records.setRecord(STORAGE_KEY, RECORD_FORMAT, entitlement);
+    return this.records.saveChanges();
   }
 }

@@ -10,7 +10,7 @@ import type { PrefsState } from '@/services/preferences/prefsStore';
 import { deviceNameSchema, PHONE_PLATFORMS } from '@/services/protocol/deviceIdentity';
 import { hostSchema, portSchema } from '@/services/protocol/pairingSchemas';
 import { TRANSPORTS } from '@/services/protocol/transports';
-import { loadRecord } from '@/services/storage/loadRecord';
+import { RecordStorage } from '@/services/storage/RecordStorage';
 import { serializeRecord } from '@/services/storage/storedRecord';
 
 const KEY_PREFIX = 'pairs/';
@@ -50,7 +50,8 @@ export class PairedDeviceRepository {
   async load(): Promise<void> {
     const { platform } = this.context;
     const items = await platform.storage.getItemsByPrefix(KEY_PREFIX);
-    const pairs = await Promise.all(items.map(([key]) => loadRecord(platform, key, PAIR_FORMAT)));
+    const records = new RecordStorage(platform);
+    const pairs = await Promise.all(items.map(([key]) => records.loadRecord(key, PAIR_FORMAT)));
     for (const pair of pairs) {
       if (pair) this.pairsById.set(pair.id, pair);
     }

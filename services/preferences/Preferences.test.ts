@@ -53,3 +53,14 @@ test('writes a failed change when it is retried', async () => {
 
   expect((await restartPhone(phone)).stores.prefs.getState().app.defaultFps).toBe(24);
 });
+
+test.each(['prefs/app', 'prefs/device', 'entitlement', 'pairs/1'])(
+  'loads with defaults when %s is damaged and the disk is full',
+  async (key) => {
+    const phone = await createTestPhone();
+    phone.fakes.storage.items.set(key, '{"version":9');
+    phone.fakes.storage.failsWrites = true;
+
+    expect((await restartPhone(phone)).stores.prefs.getState().app.idleTimeoutMin).toBe(2);
+  },
+);

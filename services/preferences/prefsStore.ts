@@ -8,6 +8,7 @@ import {
   type OverlayPrefs,
 } from '@/services/preferences/preferenceSchemas';
 import { prompterPrefsSchema, type PrompterPrefs } from '@/services/preferences/prompterPrefs';
+import { remotePrefsSchema, type RemotePrefs } from '@/services/preferences/remotePrefs';
 
 /** Each section is one stored record. */
 export interface PrefsSections {
@@ -15,6 +16,7 @@ export interface PrefsSections {
   app: AppPrefs;
   overlays: OverlayPrefs;
   prompter: PrompterPrefs;
+  remote: RemotePrefs;
 }
 
 export interface PrefsState extends PrefsSections {
@@ -29,6 +31,7 @@ export function createPrefsStore(defaultDevice: LocalDevice): PrefsStore {
     app: appPrefsSchema.parse({}),
     overlays: overlayPrefsSchema.parse({}),
     prompter: prompterPrefsSchema.parse({}),
+    remote: remotePrefsSchema.parse({}),
     hasSaveFailed: false,
   }));
 }

@@ -6,7 +6,10 @@ function openAtLineFive() {
   const prompter = createTestPrompter({ bodies: [createNumberedWords(100)] });
   prompter.controller.openPrompter();
   prompter.controller.stepLine(5);
-  return { ...prompter, releaseKeys: new RemoteControl(prompter.context, prompter.controller, {}).captureKeys() };
+  const monitor = { reportActivity: () => {}, toggleRecording: jest.fn() };
+  const onKeyPress = jest.spyOn(prompter.context.platform.hardwareKeys, 'onKeyPress');
+  const releaseKeys = new RemoteControl(prompter.context, { prompter: prompter.controller, monitor }).captureKeys();
+  return { ...prompter, monitor, releaseKeys, usedMediaKeys: onKeyPress.mock.lastCall[1] };
 }
 
 describe('a presentation remote', () => {
@@ -74,4 +77,19 @@ test('releasing the keys leaves no listener', () => {
   releaseKeys();
 
   expect(keys.listenerCount).toBe(0);
+});
+
+test('a shutter button that sends two keys toggles the recording once', () => {
+  const { keys, monitor } = openAtLineFive();
+
+  keys.emit('Enter');
+  keys.emit('AudioVolumeUp');
+
+  expect(monitor.toggleRecording).toHaveBeenCalledTimes(1);
+});
+
+test('takes only the volume key that has an action from the system', () => {
+  const { usedMediaKeys } = openAtLineFive();
+
+  expect(usedMediaKeys.filter((keyCode) => keyCode.startsWith('Audio'))).toEqual(['AudioVolumeUp']);
 });

@@ -1,42 +1,70 @@
 import type { Unsubscribe } from '@/services/events/EventChannel';
-import type { MonitorController } from '@/services/monitor/MonitorController';
+import type { RecordingFlowState } from '@/services/monitor/recordingFlowStore';
+import { MEDIA_KEY_CODES } from '@/services/platform/HardwareKeys';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
-import type { PrompterController } from '@/services/prompter/PrompterController';
+import type { PrefsState } from '@/services/preferences/prefsStore';
 import { isPrompterActive, type PrompterState } from '@/services/prompter/prompterStore';
-import { getKeyAction, type KeyAction } from '@/services/remote/keyBindings';
+import { findKeyAction } from '@/services/remote/keyBindings';
+import type { RemoteAction, RemoteTargets } from '@/services/remote/remoteActions';
 
-/** Turns the keys of a remote or keyboard into teleprompter and recording actions. */
+/** One button of a shutter remote can send both Enter and AudioVolumeUp. */
+const SAME_PRESS_MS = 100;
+
+/** Turns the keys of a remote or keyboard into the actions of `REMOTE_ACTIONS`. */
 export class RemoteControl {
-  private readonly handlers: Record<KeyAction, () => void>;
+  private lastPress: { action: RemoteAction; keyCode: string; atMs: number } | null = null;
 
   constructor(
-    private readonly context: ServiceContext<{ prompter: PrompterState }>,
-    prompter: PrompterController,
-    monitor: MonitorController,
-  ) {
-    this.handlers = {
-      togglePlayback: () => prompter.togglePlayback(),
-      previousLine: () => prompter.stepLine(-1),
-      nextLine: () => prompter.stepLine(1),
-      slower: () => prompter.stepSpeed(-1),
-      faster: () => prompter.stepSpeed(1),
-      restart: () => prompter.restartScript(),
-      toggleRecording: () => monitor.toggleRecording(),
-      retake: () => monitor.retakeRecording(),
-    };
-  }
+    private readonly context: ServiceContext<{
+      prefs: PrefsState;
+      prompter: PrompterState;
+      recordingFlow: RecordingFlowState;
+    }>,
+    private readonly targets: RemoteTargets,
+  ) {}
 
   /** Call this only for a focused screen: a captured key does not reach a text field. */
-  captureKeys(): Unsubscribe {
-    return this.context.platform.hardwareKeys.onKeyPress((keyCode) => {
-      const action = getKeyAction(keyCode);
-      if (action !== null && this.isActionAvailable(action)) this.handlers[action]();
+  captureKeys(isDialogOpen: () => boolean = () => false): Unsubscribe {
+    const usedMediaKeys = MEDIA_KEY_CODES.filter((keyCode) => {
+      const action = this.findAction(keyCode);
+      return action !== undefined && this.isOnCurrentScreen(action);
     });
+    return this.context.platform.hardwareKeys.onKeyPress(
+      (keyCode) => this.handleKey(keyCode, isDialogOpen()),
+      usedMediaKeys,
+    );
   }
 
-  private isActionAvailable(action: KeyAction): boolean {
-    const prompter = this.context.stores.prompter.getState();
-    const isRecordingAction = action === 'toggleRecording' || action === 'retake';
-    return isRecordingAction ? !prompter.isRehearsing : isPrompterActive(prompter);
+  private handleKey(keyCode: string, isDialogOpen: boolean): void {
+    this.targets.monitor.reportActivity();
+    const action = this.findAction(keyCode);
+    if (!action || !this.isAvailable(action, isDialogOpen)) return;
+
+    const { lastPress } = this;
+    const atMs = this.context.platform.clock.getMonotonicMs();
+    if (
+      lastPress?.action === action &&
+      lastPress.keyCode !== keyCode &&
+      action.group === 'monitor' &&
+      atMs - lastPress.atMs < SAME_PRESS_MS
+    )
+      return;
+    this.lastPress = { action, keyCode, atMs };
+    action.run(this.targets);
+  }
+
+  private findAction(keyCode: string): RemoteAction | undefined {
+    return findKeyAction(keyCode, this.context.stores.prefs.getState().remote.learnedKeys);
+  }
+
+  private isOnCurrentScreen(action: RemoteAction): boolean {
+    return action.group === 'script' || !this.context.stores.prompter.getState().isRehearsing;
+  }
+
+  private isAvailable(action: RemoteAction, isDialogOpen: boolean): boolean {
+    const { prompter, recordingFlow } = this.context.stores;
+    // The record key opens the capacity dialog, so it must be able to answer it from across the room.
+    if (isDialogOpen) return action.id === 'toggleRecording' && recordingFlow.getState().capacityShortfall !== null;
+    return action.group === 'script' ? isPrompterActive(prompter.getState()) : this.isOnCurrentScreen(action);
   }
 }

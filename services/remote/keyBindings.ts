@@ -1,21 +1,23 @@
-export type KeyAction =
-  'togglePlayback' | 'previousLine' | 'nextLine' | 'slower' | 'faster' | 'restart' | 'toggleRecording' | 'retake';
+import type { LearnedKeys } from '@/services/preferences/remotePrefs';
+import { REMOTE_ACTIONS, type RemoteAction } from '@/services/remote/remoteActions';
 
-/**
- * W3C key codes. A presentation remote sends PageUp and PageDown, F5 and Escape in turn from its start button, and
- * Period or KeyB from its blank-screen button. A shutter remote sends Enter.
- */
-const KEY_BINDINGS: [action: KeyAction, keyCodes: string[]][] = [
-  ['togglePlayback', ['Space', 'F5', 'Escape']],
-  ['previousLine', ['ArrowUp', 'PageUp']],
-  ['nextLine', ['ArrowDown', 'PageDown']],
-  ['slower', ['ArrowLeft', 'Minus']],
-  ['faster', ['ArrowRight', 'Equal']],
-  ['restart', ['Home']],
-  ['toggleRecording', ['KeyR', 'Enter', 'Period', 'KeyB']],
-  ['retake', ['KeyT', 'Backspace']],
-];
+/** The most recently learned key comes first. A learned key loses its default action. */
+export function listActionKeys(action: RemoteAction, learnedKeys: LearnedKeys): string[] {
+  const learned = Object.keys(learnedKeys).filter((keyCode) => learnedKeys[keyCode] === action.id);
+  return [...learned.reverse(), ...action.defaultKeys.filter((keyCode) => !(keyCode in learnedKeys))];
+}
 
-export function getKeyAction(keyCode: string): KeyAction | null {
-  return KEY_BINDINGS.find(([, keyCodes]) => keyCodes.includes(keyCode))?.[0] ?? null;
+export function findKeyAction(keyCode: string, learnedKeys: LearnedKeys): RemoteAction | undefined {
+  return REMOTE_ACTIONS.find((action) => listActionKeys(action, learnedKeys).includes(keyCode));
+}
+
+/** The action keeps its other keys, because some buttons send two keys in turn. */
+export function addActionKey(action: RemoteAction, keyCode: string, learnedKeys: LearnedKeys): LearnedKeys {
+  const { [keyCode]: _formerActionId, ...otherKeys } = learnedKeys;
+  return { ...otherKeys, [keyCode]: action.id };
+}
+
+export function clearActionKeys(action: RemoteAction, learnedKeys: LearnedKeys): LearnedKeys {
+  const clearedEntries = listActionKeys(action, learnedKeys).map((keyCode) => [keyCode, null]);
+  return { ...learnedKeys, ...Object.fromEntries(clearedEntries) };
 }

@@ -124,6 +124,18 @@ describe('saving', () => {
     expect(await loadStoredScripts(storage)).toMatchObject([{ body: 'Typed' }]);
   });
 
+  test('saves a failed edit by itself within 5 s after storage recovers', async () => {
+    const { library, storage, clock, ids } = await createLibrary('A');
+    storage.failsWrites = true;
+    library.updateScript(ids[0], { body: 'Typed' });
+    await clock.advanceTime(1000);
+
+    storage.failsWrites = false;
+    await clock.advanceTime(5000);
+
+    expect(await loadStoredScripts(storage)).toMatchObject([{ body: 'Typed' }]);
+  });
+
   test('saves the other scripts when one write fails', async () => {
     const { library, storage, ids } = await createLibrary('A', 'B');
     jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('database is full'));

@@ -102,6 +102,22 @@ test('duplicates a title with markup exactly as typed', async () => {
   expect(getTitles()).toEqual([title, `${title} (copy)`]);
 });
 
+test.each([
+  ['Delete', []],
+  ['Duplicate', ['A', 'A (copy)']],
+])('a double tap on %s acts once', async (action, expectedTitles) => {
+  const list = await renderList('A');
+  await list.pressControl('Options for A');
+  const row = screen.getByRole('button', { name: action });
+
+  await list.runAction(() => {
+    fireEvent.press(row);
+    fireEvent.press(row);
+  });
+
+  expect(getTitles()).toEqual(expectedTitles);
+});
+
 test('undoes two deletions with one press', async () => {
   const list = await renderList('A', 'B');
   await chooseAction(list, 'A', 'Delete');

@@ -1,0 +1,59 @@
+import { addActionKey, clearActionKeys, findKeyAction, listActionKeys } from '@/services/remote/keyBindings';
+import { REMOTE_ACTIONS } from '@/services/remote/remoteActions';
+import { connectPhones } from '@/test/connectPhones';
+import { createTestPhone, restartPhone } from '@/test/createTestPhone';
+import storedPrefs from '@/test/storedRemotePrefsVersion1.json';
+
+const RESTART = REMOTE_ACTIONS.find(({ id }) => id === 'restart');
+
+async function pressOnMonitor(keyCodes, { learnedKeys = {}, isDialogOpen = false, idleMs = 0 } = {}) {
+  const { camera, monitor, clock } = await connectPhones();
+  await monitor.runtime.preferences.updateSection('remote', { learnedKeys });
+  monitor.runtime.remoteControl.captureKeys(() => isDialogOpen);
+  await clock.advanceTime(idleMs);
+  keyCodes.forEach((keyCode) => monitor.system.pressKey(keyCode));
+  await clock.advanceTime(1000);
+  return camera.getSession();
+}
+
+test('no key is the default of two actions', () => {
+  const keyCodes = REMOTE_ACTIONS.flatMap(({ defaultKeys }) => defaultKeys);
+
+  expect(keyCodes).toEqual([...new Set(keyCodes)]);
+});
+
+test('a learned key leaves its default action', () => {
+  expect(findKeyAction('Enter', addActionKey(RESTART, 'Enter', {}))).toBe(RESTART);
+});
+
+test('clearing an action removes its learned and its default keys', () => {
+  expect(listActionKeys(RESTART, clearActionKeys(RESTART, { KeyZ: 'restart' }))).toEqual([]);
+});
+
+test.each(['AudioVolumeUp', 'NumpadEnter'])('%s records by default', async (keyCode) => {
+  expect((await pressOnMonitor([keyCode])).recordingPhase).toBe('recording');
+});
+
+test('a learned gamepad button records', async () => {
+  const session = await pressOnMonitor(['ButtonX'], { learnedKeys: { ButtonX: 'toggleRecording' } });
+
+  expect(session.recordingPhase).toBe('recording');
+});
+
+test('Enter does not record behind a dialog', async () => {
+  expect((await pressOnMonitor(['Enter'], { isDialogOpen: true })).recordingPhase).toBe('idle');
+});
+
+test.each([
+  [[], 'resting'],
+  [['F9'], 'running'],
+])('after the idle timeout, the keys %j leave captureState %s', async (keyCodes, captureState) => {
+  expect(await pressOnMonitor(keyCodes, { idleMs: 125_000 })).toMatchObject({ captureState });
+});
+
+test('opens the keys stored in version 1', async () => {
+  const phone = await createTestPhone();
+  phone.fakes.storage.items.set('prefs/remote', JSON.stringify(storedPrefs));
+
+  expect((await restartPhone(phone)).stores.prefs.getState().remote).toEqual(storedPrefs.data);
+});
