@@ -48,6 +48,7 @@ const config: ExpoConfig = {
     ],
     './plugins/withAndroid',
     './plugins/withAndroidPrivacy',
+    './plugins/withFonts',
     './plugins/withIos',
     './plugins/withIosLocalization',
   ],

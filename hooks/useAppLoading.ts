@@ -1,19 +1,10 @@
-// The package's index would bundle all 18 font files.
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import { loadAsync } from 'expo-font';
 import { useCallback, useEffect, useState } from 'react';
 
 import type { AppRuntime } from '@/services/createAppRuntime';
 
-const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...MaterialIcons.font };
-
 type LoadingStatus = 'loading' | 'ready' | 'failed';
 
-/** Only the stored data is essential: the app still works in the system font, or without the portrait lock. */
+/** Only the stored data is essential: the app still works without the portrait lock. */
 async function loadApp(runtime: AppRuntime): Promise<LoadingStatus> {
   const { display, logError } = runtime.platform;
   const [status] = await Promise.all([
@@ -24,7 +15,6 @@ async function loadApp(runtime: AppRuntime): Promise<LoadingStatus> {
         return 'failed';
       },
     ),
-    loadAsync(FONTS).catch((error: unknown) => logError('font.loadAsync', error)),
     display.setRotationAllowed(false).catch((error: unknown) => logError('display.setRotationAllowed', error)),
   ]);
   return status;

@@ -14,6 +14,7 @@ async function checkNativeConfig(): Promise<void> {
 
   console.log('Checking the iOS project');
   checkIosProject(projectDirectory);
+  checkFonts(projectDirectory);
   checkAutolinking('apple');
 
   console.log('Exporting the Android and iOS bundles');

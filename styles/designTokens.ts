@@ -78,11 +78,13 @@ export const radius = { badge: 6, control: 12, card: 16, sheet: 24, full: 999 } 
 
 export const motion = { pressMs: 150, sheetMs: 250 } as const;
 
+export const ICON_FONT_FAMILY = 'MaterialIcons-Regular';
+
 export const fontFamilies = {
-  regular: 'Inter_400Regular',
-  medium: 'Inter_500Medium',
-  semibold: 'Inter_600SemiBold',
-  bold: 'Inter_700Bold',
+  regular: 'Inter-Regular',
+  medium: 'Inter-Medium',
+  semibold: 'Inter-SemiBold',
+  bold: 'Inter-Bold',
 } as const;
 
 export type FontWeight = keyof typeof fontFamilies;

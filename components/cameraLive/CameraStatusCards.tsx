@@ -22,13 +22,14 @@ export function CameraStatusCards(): ReactElement | null {
   const fillsColumn = useIsShortScreen() && isLandscape;
   const status = useCameraStore((camera) => camera.cameraStatus);
   const mode = useCameraStore((camera) => camera.mode);
-  const settings = useCameraStore((camera) => camera.settings);
+  const resolution = useCameraStore((camera) => camera.settings.resolution);
+  const fps = useCameraStore((camera) => camera.settings.fps);
   const audioInput = useAudioStore((audio) => audio.input);
   const hasAudioWarning = useAudioStore((audio) => audio.warning !== null);
   if (status === null) return null;
 
   const { batteryPercent, isCharging, storageFreeMb, thermalLevel } = status;
-  const warnings = getCameraWarnings(status, mode, settings);
+  const warnings = getCameraWarnings(status, mode, { resolution, fps });
   const isSingleColumn = isLargeText || (fillsColumn && mode === 'mirror');
   const cardStyle = isSingleColumn ? styles.fullWidthCard : styles.halfWidthCard;
 
@@ -54,7 +55,9 @@ export function CameraStatusCards(): ReactElement | null {
           <StatusCard
             icon="sd-card"
             label={t('cameraLive.spaceLeft')}
-            value={storageFreeMb === null ? null : formatDuration(getStorageRemainingSec(storageFreeMb, settings))}
+            value={
+              storageFreeMb === null ? null : formatDuration(getStorageRemainingSec(storageFreeMb, { resolution, fps }))
+            }
             hasWarning={warnings.includes('storageLow')}
             style={cardStyle}
           />

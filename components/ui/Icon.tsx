@@ -1,9 +1,10 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import { useColors } from '@/hooks/useColors';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
+import { ICON_FONT_FAMILY } from '@/styles/designTokens';
 
 export type IconName = keyof typeof MaterialIcons.glyphMap;
 
@@ -21,16 +22,18 @@ export function Icon({ name, size = 24, color }: IconProps): ReactElement {
   const colors = useColors();
   const isMirrored = useLayoutDirection() === 'rtl' && DIRECTIONAL_ICONS.includes(name);
   return (
-    <MaterialIcons
+    <Text
       aria-hidden
-      name={name}
-      size={size}
-      color={color ?? colors.onSurface}
-      style={isMirrored && styles.mirrored}
-    />
+      selectable={false}
+      allowFontScaling={false}
+      style={[styles.glyph, { fontSize: size, color: color ?? colors.onSurface }, isMirrored && styles.mirrored]}
+    >
+      {String.fromCodePoint(MaterialIcons.glyphMap[name] as number)}
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
+  glyph: { fontFamily: ICON_FONT_FAMILY },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

@@ -1,8 +1,5 @@
 import '@/dev/page/previewPage.css';
 
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
@@ -24,7 +21,6 @@ function useScreenMetrics(phone: SimulatedPhone): ScreenMetrics {
 }
 
 export function PreviewPage({ simulation }: { simulation: Simulation }): ReactNode {
-  useFonts({ Inter_400Regular, Inter_600SemiBold });
   const { left, right } = simulation.phones;
   const page = useWindowDimensions();
   const leftScreen = useScreenMetrics(left);

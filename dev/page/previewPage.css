@@ -13,7 +13,7 @@
   background: var(--page);
   color: var(--text);
   font:
-    12px/16px Inter_400Regular,
+    12px/16px Inter-Regular,
     sans-serif;
 
   @media (prefers-color-scheme: dark) {
@@ -96,7 +96,7 @@
   & h1 {
     margin: 20px 0 4px;
     font:
-      20px/28px Inter_600SemiBold,
+      20px/28px Inter-SemiBold,
       sans-serif;
   }
 
@@ -116,7 +116,7 @@
   & summary {
     padding: 12px 0;
     font:
-      13px/18px Inter_600SemiBold,
+      13px/18px Inter-SemiBold,
       sans-serif;
     cursor: pointer;
   }
@@ -152,7 +152,7 @@
   & button,
   & a {
     color: var(--accent);
-    font-family: Inter_600SemiBold, sans-serif;
+    font-family: Inter-SemiBold, sans-serif;
   }
 
   & button:active,

@@ -3,6 +3,7 @@ import '@/dev/preview/phoneDocument.css';
 import { registerRootComponent } from 'expo';
 
 import { App } from '@/components/App';
+import { loadFonts } from '@/dev/page/loadFonts';
 import { PreviewPage } from '@/dev/page/PreviewPage';
 import { createPreviewPlatform } from '@/dev/preview/createPreviewPlatform';
 import { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
@@ -39,5 +40,4 @@ function startApp(phoneId: PhoneId): void {
 
 // The page and its two iframes load this same bundle.
 const phoneId = PHONE_IDS.find((id) => id === window.name);
-if (phoneId) startApp(phoneId);
-else startPage();
+void loadFonts().then(() => (phoneId ? startApp(phoneId) : startPage()));
