@@ -46,7 +46,7 @@ test('Enter does not record behind a dialog', async () => {
 
 test.each([
   [[], 'resting'],
-  [['F9'], 'running'],
+  [['F9'], 'active'],
 ])('after the idle timeout, the keys %j leave captureState %s', async (keyCodes, captureState) => {
   expect(await pressOnMonitor(keyCodes, { idleMs: 125_000 })).toMatchObject({ captureState });
 });
