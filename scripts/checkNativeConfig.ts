@@ -1,6 +1,7 @@
 import { checkAndroidProject } from '@/scripts/nativeConfig/checkAndroidProject';
 import { checkAutolinking } from '@/scripts/nativeConfig/checkAutolinking';
 import { checkBundles } from '@/scripts/nativeConfig/checkBundles';
+import { checkFonts } from '@/scripts/nativeConfig/checkFonts';
 import { checkIosProject } from '@/scripts/nativeConfig/checkIosProject';
 import { generateNativeProjects } from '@/scripts/nativeConfig/generateNativeProjects';
 
