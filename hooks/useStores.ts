@@ -26,5 +26,6 @@ export const usePrompterStore = createStoreHook((stores) => stores.prompter);
 export const useRecordingFlowStore = createStoreHook((stores) => stores.recordingFlow);
 export const useRecoveryStore = createStoreHook((stores) => stores.recovery);
 export const useScriptsStore = createStoreHook((stores) => stores.scripts);
+export const useTakesStore = createStoreHook((stores) => stores.takes);
 export const useTierStore = createStoreHook((stores) => stores.tier);
 export const useVideoStore = createStoreHook((stores) => stores.video);

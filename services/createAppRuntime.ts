@@ -13,6 +13,7 @@ import { ScriptImporter } from '@/services/scripts/ScriptImporter';
 import { ScriptLibrary } from '@/services/scripts/ScriptLibrary';
 import { NoticeQueue } from '@/services/session/NoticeQueue';
 import type { BackupSection } from '@/services/storage/BackupSection';
+import { TakeLog } from '@/services/takes/TakeLog';
 
 /** One app instance. It lives outside React, because Android can unmount React during a recording. */
 export interface AppRuntime<Platform extends ServicePlatform = ServicePlatform> {
@@ -24,6 +25,7 @@ export interface AppRuntime<Platform extends ServicePlatform = ServicePlatform> 
   entitlements: EntitlementService;
   scriptLibrary: ScriptLibrary;
   scriptImporter: ScriptImporter;
+  takeLog: TakeLog;
   backupSections: BackupSection[];
   prompterController: PrompterController;
   cameraController: CameraController;
@@ -44,13 +46,14 @@ export function createAppRuntime<Platform extends ServicePlatform>(platform: Pla
   const pairedDevices = new PairedDeviceRepository(context, stores.pairedDevices);
   const entitlements = new EntitlementService(context, stores.entitlement);
   const scriptLibrary = new ScriptLibrary(context, stores.scripts);
+  const takeLog = new TakeLog(context, stores.takes);
   const notices = new NoticeQueue(platform.clock, stores.notices);
   const prompterController = new PrompterController(context, stores.prompter, preferences);
   const { scriptedTake } = prompterController;
   const cameraController = new CameraController(context, stores, { preferences, localization, pairedDevices, notices });
   const monitorController = new MonitorController(context, stores, { pairedDevices, notices, scriptedTake });
   const remoteControl = new RemoteControl(context, { prompter: prompterController, monitor: monitorController });
-  const backupSections: BackupSection[] = [];
+  const backupSections: BackupSection[] = [takeLog.backupSection];
   const scriptImporter = new ScriptImporter(scriptLibrary, backupSections, platform.logError);
 
   let loading: Promise<void> | null = null;
@@ -58,6 +61,7 @@ export function createAppRuntime<Platform extends ServicePlatform>(platform: Pla
   async function loadStoredData(): Promise<void> {
     try {
       await Promise.all([preferences.load(), pairedDevices.load(), entitlements.load(), scriptLibrary.load()]);
+      await takeLog.load();
     } catch (error) {
       loading = null;
       throw error;
@@ -75,6 +79,7 @@ export function createAppRuntime<Platform extends ServicePlatform>(platform: Pla
     entitlements,
     scriptLibrary,
     scriptImporter,
+    takeLog,
     backupSections,
     prompterController,
     cameraController,

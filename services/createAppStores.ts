@@ -14,6 +14,7 @@ import { createCameraStore, type CameraStore } from '@/services/session/cameraSt
 import { createConnectionStore, type ConnectionStore } from '@/services/session/connectionStore';
 import { createNoticesStore, type NoticesStore } from '@/services/session/noticesStore';
 import { createTierStore, type TierStore } from '@/services/session/tierStore';
+import { createTakesStore, type TakesStore } from '@/services/takes/takesStore';
 import { createVideoStore, type VideoStore } from '@/services/video/videoStore';
 
 export interface AppStores {
@@ -31,6 +32,7 @@ export interface AppStores {
   recordingFlow: RecordingFlowStore;
   recovery: RecoveryStore;
   scripts: ScriptsStore;
+  takes: TakesStore;
   tier: TierStore;
   video: VideoStore;
 }
@@ -51,6 +53,7 @@ export function createAppStores(defaultDevice: LocalDevice): AppStores {
     recordingFlow: createRecordingFlowStore(),
     recovery: createRecoveryStore(),
     scripts: createScriptsStore(),
+    takes: createTakesStore(),
     tier: createTierStore(),
     video: createVideoStore(),
   };
