@@ -51,6 +51,7 @@ const config: ExpoConfig = {
     './plugins/withFonts',
     './plugins/withIos',
     './plugins/withIosLocalization',
+    './plugins/withScriptDocuments',
   ],
 };
 

@@ -19,6 +19,12 @@ const ALLOWED_IMPORTS = {
   modules: ['services'],
 };
 
+const SHARE_RESOLVERS = {
+  name: 'expo-sharing',
+  importNames: ['useIncomingShare', 'getResolvedSharedPayloadsAsync'],
+  message: 'These send an HTTP request to a shared URL. Use getSharedPayloads.',
+};
+
 function createImportRule(directory) {
   const forbidden = DIRECTORIES.filter((name) => name !== directory && !ALLOWED_IMPORTS[directory].includes(name));
   // Hooks need the type of the platform, and none of its implementations.
@@ -36,7 +42,7 @@ function createImportRule(directory) {
   return {
     files: [`${directory}/**/*.{ts,tsx}`],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns }] },
+    rules: { 'no-restricted-imports': ['error', { patterns, paths: [SHARE_RESOLVERS] }] },
   };
 }
 

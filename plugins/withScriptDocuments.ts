@@ -1,7 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 import { withPlugins } from 'expo/config-plugins';
 
-import documentTypes from '../services/documents/documentTypes.json';
+import documentTypes from '../platform/documents/documentTypes.json';
 
 const MIME_TYPES = documentTypes.flatMap(({ mimeTypes }) => mimeTypes);
 

@@ -3,6 +3,7 @@ import { checkAutolinking } from '@/scripts/nativeConfig/checkAutolinking';
 import { checkBundles } from '@/scripts/nativeConfig/checkBundles';
 import { checkFonts } from '@/scripts/nativeConfig/checkFonts';
 import { checkIosProject } from '@/scripts/nativeConfig/checkIosProject';
+import { checkScriptDocuments } from '@/scripts/nativeConfig/checkScriptDocuments';
 import { generateNativeProjects } from '@/scripts/nativeConfig/generateNativeProjects';
 
 async function checkNativeConfig(): Promise<void> {
@@ -16,6 +17,7 @@ async function checkNativeConfig(): Promise<void> {
   console.log('Checking the iOS project');
   checkIosProject(projectDirectory);
   checkFonts(projectDirectory);
+  checkScriptDocuments(projectDirectory);
   checkAutolinking('apple');
 
   console.log('Exporting the Android and iOS bundles');

@@ -20,6 +20,7 @@ export function AppSection(): ReactElement {
     <ListSection title={t('settings.app')}>
       <LanguageRow />
       <PhoneNameRow />
+      <ListRow icon="settings-remote" title={t('remote.title')} onPress={() => router.navigate('/remote')} />
       {platform.deviceInfo.platform === 'ios' && (
         <ListRow
           icon="sd-storage"

@@ -1,7 +1,7 @@
 import { File, FileMode } from 'expo-file-system';
 
 import { getFileExtension } from '@/services/documents/documentText';
-import documentTypes from '@/services/documents/documentTypes.json';
+import documentTypes from '@/platform/documents/documentTypes.json';
 import type { PickedDocument } from '@/services/platform/DocumentExchange';
 
 /** Android passes a file's bytes through the Java heap, which a large backup would exhaust in one piece. */

@@ -4,7 +4,14 @@ import path from 'node:path';
 import { createTemporaryDirectory } from '@/scripts/createTemporaryDirectory';
 import { runExpo } from '@/scripts/nativeConfig/expoCommands';
 
-const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets', 'locales', 'plugins'];
+const PREBUILD_INPUTS = [
+  'app.config.ts',
+  'package.json',
+  'assets',
+  'locales',
+  'plugins',
+  'platform/documents/documentTypes.json',
+];
 
 /** Runs `expo prebuild` on a temporary copy, and returns the directory that holds android/ and ios/. */
 export function generateNativeProjects(): string {

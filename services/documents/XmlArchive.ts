@@ -41,7 +41,7 @@ export class XmlArchive {
       decoder ??= new TextDecoder(getBOMEncoding(chunk) ?? 'utf-8', { fatal: true });
       stream.writeText(decoder.decode(chunk, { stream: true }));
     });
-    stream.assertComplete();
+    stream.finishParsing();
   }
 
   /** Streams, because `unzipSync` trusts the declared size: it inflates an understated entry to its end and truncates it. */

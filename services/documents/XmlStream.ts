@@ -1,6 +1,10 @@
 import { Parser } from 'htmlparser2';
 
-import { assertMarkupSize } from '@/services/documents/documentLimits';
+import { assertMarkupSize, assertParagraphCount } from '@/services/documents/documentLimits';
+
+const PARAGRAPH_TAG_PATTERN = /<(?:w|text):p[ />]/g;
+/** Counting paragraphs is far faster than parsing them, so it runs this many characters ahead. */
+const LOOKAHEAD_LENGTH = 1_500_000;
 
 export type XmlAttributes = Partial<Record<string, string>>;
 
@@ -17,6 +21,8 @@ export interface XmlHandler {
 export class XmlStream {
   private readonly parser: Parser;
   private readonly path: string[] = [];
+  private pendingXml = '';
+  private paragraphCount = 0;
   private elementCount = 0;
   /** The depth of the open element whose content is skipped. */
   private skippedDepth = Infinity;
@@ -35,11 +41,17 @@ export class XmlStream {
   }
 
   writeText(xml: string): void {
-    this.parser.write(xml);
+    this.paragraphCount += xml.match(PARAGRAPH_TAG_PATTERN)?.length ?? 0;
+    assertParagraphCount(this.paragraphCount);
+    this.pendingXml += xml;
+    if (this.pendingXml.length < LOOKAHEAD_LENGTH) return;
+    this.parser.write(this.pendingXml);
+    this.pendingXml = '';
   }
 
-  /** The parser itself accepts truncated XML. */
-  assertComplete(): void {
+  finishParsing(): void {
+    // The parser's own `end` would close the open elements of truncated XML.
+    this.parser.write(this.pendingXml);
     if (this.elementCount === 0 || this.path.length > 0) throw new SyntaxError('xml has no complete root element');
   }
 

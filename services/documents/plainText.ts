@@ -7,7 +7,10 @@ import { ScriptFileError } from '@/services/documents/ScriptFileError';
 /** Bounds the work on a source. No script that fits is nine tenths markup or white space. */
 const MAX_SOURCE_RATIO = 10;
 
-/** Control characters come from binary data, or from UTF-16 without its byte-order mark. */
+/** More control characters than this mean binary data, or UTF-16 without its byte-order mark. */
+const MAX_CONTROL_RATIO = 0.05;
+const SAMPLE_LENGTH = 10_000;
+
 const CONTROL_PATTERN = /[\x00-\x08\x0E-\x1F]/g;
 const LINE_END_PATTERN = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
 
@@ -27,12 +30,12 @@ export function normalizeText(text: string): string {
 
 /** Refuses a source that cannot be a script of `maxLength` characters, and normalizes any other. */
 export function prepareSource(source: string, maxLength: number): string {
-  const maxSourceLength = maxLength * MAX_SOURCE_RATIO;
-  const controlIndex = source.slice(0, maxSourceLength).search(CONTROL_PATTERN);
-  if (controlIndex !== -1) {
-    throw new ScriptFileError('undecodable', `encoding is not UTF-8 or UTF-16: character ${controlIndex} is a control`);
+  const sample = source.slice(0, SAMPLE_LENGTH);
+  const controlCount = sample.match(CONTROL_PATTERN)?.length ?? 0;
+  if (controlCount > sample.length * MAX_CONTROL_RATIO) {
+    throw new ScriptFileError('undecodable', `text starts with ${controlCount} control characters in ${sample.length}`);
   }
-  assertTextLength(source.length, maxSourceLength);
+  assertTextLength(source.length, maxLength * MAX_SOURCE_RATIO);
   return normalizeText(source);
 }
 

@@ -15,6 +15,10 @@ test.each([40, 60, 72, 80, 120])('joins paragraphs that were wrapped at column %
   expect(reflowText(`${wrapText(ENGLISH, column)}\n\n${wrapText(GERMAN, column)}`)).toBe(`${ENGLISH}\n\n${GERMAN}`);
 });
 
+test('joins lines whose accents are separate characters', () => {
+  expect(reflowText(wrapText(`${ENGLISH} ${'éé '.repeat(20)}fin.`, 40).normalize('NFD'))).not.toContain('\n');
+});
+
 test('joins Chinese lines without a space', () => {
   expect(reflowText(CHINESE.replace(/.{30}/g, '$&\n'))).toBe(CHINESE);
 });

@@ -11,6 +11,7 @@ const MIN_CONTINUATION_RATIO = 1 / 3;
 /** Chinese and Japanese characters take two columns, and no space separates them. */
 const UNSPACED_PATTERN = /[\u2E80-\u30FF\u3400-\u9FFF\uF900-\uFAFF\uFF00-\uFF60]/;
 const DOUBLE_WIDTH_PATTERN = new RegExp(`${UNSPACED_PATTERN.source}|[\\uAC00-\\uD7A3]`, 'g');
+const COMBINING_MARK_PATTERN = /[\u0300-\u036F]/g;
 /** A heading, list item, quotation, table row, cue or speaker's name. */
 const BLOCK_START_PATTERN =
   /^\s*(?:#+\s|[-*+•–—]\s|\d{1,3}[.)]\s|[>|]|\[[^\]]*\](?::|$)|\p{Lu}[\p{L}\d]*(?: [\p{Lu}\d]\S*)?:\s)/u;
@@ -30,7 +31,7 @@ interface LineBreak {
 }
 
 function measureWidth(text: string): number {
-  return text.length + (text.match(DOUBLE_WIDTH_PATTERN)?.length ?? 0);
+  return text.replace(COMBINING_MARK_PATTERN, '').length + (text.match(DOUBLE_WIDTH_PATTERN)?.length ?? 0);
 }
 
 /** Returns null for a break that wrapping cannot have made. */
@@ -73,7 +74,7 @@ function estimateColumn(continuations: LineBreak[]): number | null {
     .map(({ lineWidth }) => lineWidth)
     .filter((width) => width >= WRAP_COLUMN_RANGE.min)
     .sort((first, second) => first - second);
-  const medianWidth = widths[Math.floor(widths.length / 2)];
+  const medianWidth = widths[Math.floor((widths.length - 1) / 2)];
   if (medianWidth >= WIDE_COLUMN) return medianWidth * WIDE_FILL_RATIO;
   return widths.length >= MIN_NARROW_CONTINUATION_COUNT ? widths[widths.length - 1] : null;
 }
@@ -99,7 +100,7 @@ export function reflowText(text: string): string {
     .map((line, index) => {
       if (!wrappedIndexes.has(index - 1)) return index === 0 ? line : `\n${line}`;
       const continuation = line.trimStart();
-      const isUnspaced = UNSPACED_PATTERN.test(lines[index - 1].slice(-1)) || UNSPACED_PATTERN.test(continuation[0]);
+      const isUnspaced = UNSPACED_PATTERN.test(lines[index - 1].slice(-1)) && UNSPACED_PATTERN.test(continuation[0]);
       return isUnspaced ? continuation : ` ${continuation}`;
     })
     .join('');

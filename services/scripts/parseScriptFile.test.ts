@@ -54,6 +54,10 @@ describe('.txt', () => {
     expect(parseScriptFile('Talk.txt', strToU8('Caf\uFFFD')).body).toBe('Caf\uFFFD');
   });
 
+  test('drops a stray control character', () => {
+    expect(parseScriptFile('Talk.txt', strToU8(`${TEXT}\0`)).body).toBe(TEXT);
+  });
+
   test('keeps markup as text', () => {
     expect(parseScriptFile('Talk.txt', strToU8('# <b>*Hi*</b> &amp;')).body).toBe('# <b>*Hi*</b> &amp;');
   });

@@ -1,0 +1,1 @@
+export { RemoteSetupScreen as default } from '@/components/remote/RemoteSetupScreen';
