@@ -13,6 +13,7 @@ import { PhoneDisplay } from '@/platform/device/PhoneDisplay';
 import { phoneLifecycle } from '@/platform/device/phoneLifecycle';
 import { phonePermissions } from '@/platform/device/phonePermissions';
 import { phoneRandom } from '@/platform/device/phoneRandom';
+import { createCipher } from '@/platform/link/createCipher';
 import { createDirectWifi } from '@/platform/link/createDirectWifi';
 import { createLocalNetwork } from '@/platform/link/createLocalNetwork';
 import { createUsbPort } from '@/platform/link/createUsbPort';
@@ -47,7 +48,7 @@ export function createNativePlatform(): NativePlatform {
     backHandler: BackHandler,
     billing: new StoreBilling(requireBillingModule(), clock, logError),
     camera: createCameraDevice(captureModule),
-    cipher: linkModule,
+    cipher: createCipher(linkModule),
     clock,
     deviceInfo: createDeviceInfo(),
     directWifi: createDirectWifi(linkModule),

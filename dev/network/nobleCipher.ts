@@ -1,9 +1,10 @@
 import { gcm } from '@noble/ciphers/aes.js';
 
+import { addBatchMethods } from '@/dev/network/addBatchMethods';
 import type { Cipher } from '@/services/platform/Cipher';
 
 /** The browser's own AES-GCM is asynchronous, and `Cipher` is not. */
-export const nobleCipher: Cipher = {
+export const nobleCipher: Cipher = addBatchMethods({
   encrypt: (key, nonce, plaintext) => gcm(key, nonce).encrypt(plaintext),
   decrypt(key, nonce, ciphertext) {
     const cipher = gcm(key, nonce);
@@ -13,4 +14,4 @@ export const nobleCipher: Cipher = {
       return null;
     }
   },
-};
+});

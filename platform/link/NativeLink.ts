@@ -1,6 +1,8 @@
 import type { LinkModule, ServiceInterfaceType } from '@/modules/link';
+import { packBatch, unpackBatch } from '@/platform/link/batchCodec';
 import { mapNativeError, toUnsubscribe } from '@/platform/native/nativeCalls';
 import { EventChannel } from '@/services/events/EventChannel';
+import type { DatagramSocket } from '@/services/platform/DatagramSocket';
 import type { ByteStream, ConnectOptions, Endpoint, Link, LinkListener, ListenOptions } from '@/services/platform/Link';
 import { PlatformError } from '@/services/platform/PlatformError';
 import type { Transport } from '@/services/protocol/transports';
@@ -18,9 +20,10 @@ interface SocketEvents {
   close: EventChannel;
 }
 
-/** TCP through the link module, which identifies each socket by a number. */
+/** TCP and UDP through the link module, which identifies each socket by a number. */
 export class NativeLink implements Link {
   private readonly sockets = new Map<number, SocketEvents>();
+  private readonly datagramSockets = new Map<number, EventChannel<Uint8Array[]>>();
   private acceptedStreams: EventChannel<ByteStream> | null = null;
   private lastSocketId = 0;
 
@@ -30,6 +33,9 @@ export class NativeLink implements Link {
       else module.closeSocket(socketId);
     });
     module.addListener('onSocketData', ({ socketId, bytes }) => this.sockets.get(socketId)?.data.emit(bytes));
+    module.addListener('onDatagrams', ({ socketId, batch }) => {
+      this.datagramSockets.get(socketId)?.emit(unpackBatch(batch));
+    });
     module.addListener('onSocketClosed', ({ socketId }) => {
       const events = this.sockets.get(socketId);
       this.sockets.delete(socketId);
@@ -94,6 +100,23 @@ export class NativeLink implements Link {
       },
       close: () => {
         if (this.sockets.delete(socketId)) this.module.closeSocket(socketId);
+      },
+      openDatagramSocket: () => this.openDatagramSocket(socketId),
+    };
+  }
+
+  /** The module releases the native socket with its TCP socket. */
+  private openDatagramSocket(socketId: number): DatagramSocket {
+    const arrivals = new EventChannel<Uint8Array[]>();
+    this.datagramSockets.set(socketId, arrivals);
+    this.module.openDatagramSocket(socketId);
+    return {
+      onDatagrams: arrivals.subscribe,
+      send: (datagrams) => {
+        if (this.datagramSockets.has(socketId)) this.module.sendDatagrams(socketId, packBatch(datagrams));
+      },
+      close: () => {
+        this.datagramSockets.delete(socketId);
       },
     };
   }

@@ -1,5 +1,6 @@
 import type { Subscribe } from '@/services/events/EventChannel';
 import type { StreamName, Transport } from '@/services/protocol/transports';
+import type { DatagramSocket } from '@/services/platform/DatagramSocket';
 
 /** How long the last bytes of a closed stream may take to arrive, before their transport is shut down. */
 export const CLOSE_LINGER_MS = 500;
@@ -21,6 +22,8 @@ export interface ByteStream {
   write(bytes: Uint8Array): void;
   /** Sends the queued bytes, then closes. */
   close(): void;
+  /** Only a TCP stream has it. Call it at most once. The socket stops working when this stream closes. */
+  openDatagramSocket?(): DatagramSocket;
   onData: Subscribe<Uint8Array>;
   /** Emitted once when the peer closes or the transport fails; not emitted by a local `close()`. */
   onClose: Subscribe;

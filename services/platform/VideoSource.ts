@@ -19,7 +19,8 @@ export interface StreamFormat {
   fps: number;
 }
 
-export const MAX_FRAME_CREDITS = 3;
+/** Enough for the first packet of an encoder that holds three frames. */
+export const MAX_FRAME_CREDITS = 4;
 
 /** An H.264 encoder that encodes one frame per credit and skips the frames that arrive without one. */
 export interface VideoSource {

@@ -2,6 +2,6 @@ import { z } from 'zod';
 
 /** Messages from `VideoReceiver` to `VideoSender`. */
 export const videoPayloadSchemas = {
-  'video.ack': z.object({ receivedSeq: z.int(), consumedSeq: z.int() }),
+  'decoder.state': z.object({ isFull: z.boolean() }),
   'keyframe.request': z.object({}),
 };

@@ -1,4 +1,4 @@
-import { EventChannel } from '@/services/events/EventChannel';
+import { EventChannel, type Subscribe } from '@/services/events/EventChannel';
 import { CLOSE_LINGER_MS } from '@/services/platform/Link';
 import type { ServicePlatform } from '@/services/platform/ServicePlatform';
 import { payloadSchemas, type ControlMessage } from '@/services/protocol/controlMessages';
@@ -7,26 +7,29 @@ import type { StreamName, Transport } from '@/services/protocol/transports';
 import { RestartableTimer } from '@/services/time/RestartableTimer';
 import type { FrameStream } from '@/services/transport/FrameStream';
 import { Heartbeat } from '@/services/transport/Heartbeat';
-import type { Peer, PeerConnection, ReceivedMessage } from '@/services/transport/PeerConnection';
+import { PacketRouter } from '@/services/transport/PacketRouter';
+import type { Peer, PeerConnection, ReceivedMessage, VideoDelivery } from '@/services/transport/PeerConnection';
 import { StreamClosedError } from '@/services/transport/StreamClosedError';
 
 /** A `PeerConnection` over two streams that have completed their handshakes. */
 export class EncryptedConnection implements PeerConnection {
   private readonly messages = new EventChannel<ReceivedMessage>();
-  private readonly videoBodies = new EventChannel<Uint8Array>();
   private readonly closed = new EventChannel();
+  private readonly router: PacketRouter;
   private readonly heartbeat: Heartbeat;
   private readonly lingerTimer: RestartableTimer;
   private state: 'buffering' | 'receiving' | 'closed' = 'buffering';
   private lastSeq = 0;
 
   readonly onMessage = this.messages.subscribe;
-  readonly onVideoBody = this.videoBodies.subscribe;
+  readonly onVideoBody: Subscribe<Uint8Array>;
+  readonly onVideoDelivery: Subscribe<VideoDelivery>;
+  readonly onVideoRetransmit: Subscribe;
   readonly onClose = this.closed.subscribe;
 
   constructor(
     private readonly platform: Pick<ServicePlatform, 'clock' | 'logError'>,
-    private readonly streams: Record<StreamName, FrameStream>,
+    streams: Record<StreamName, FrameStream>,
     readonly peer: Peer,
     readonly transport: Transport,
   ) {
@@ -36,30 +39,33 @@ export class EncryptedConnection implements PeerConnection {
       (message) => this.sendMessage(message),
       () => this.close(),
     );
+    // A cable loses no packets, also where the phones reach each other through it by TCP.
+    const datagramPath = transport === 'usb' ? null : streams.video.openDatagramPath(platform.logError);
+    this.router = new PacketRouter(platform.clock, streams, datagramPath, {
+      getLinkTimeMs: () => this.toLinkTimeMs(platform.clock.getMonotonicMs()),
+      onControlBody: (body) => this.receiveControlBody(body),
+      onStreamEnd: (streamName, reason) => this.handleStreamEnd(streamName, reason),
+    });
+    this.onVideoBody = this.router.bodyReceiver.onBody;
+    this.onVideoDelivery = this.router.bodySender.onDelivery;
+    this.onVideoRetransmit = this.router.bodySender.onRetransmit;
   }
 
   startReceiving(): void {
     if (this.state !== 'buffering') return;
     this.state = 'receiving';
     this.heartbeat.start();
-    this.streams.control.setReceiver({
-      onFrame: (body) => this.receiveControlBody(body),
-      onEnd: (reason) => this.handleStreamEnd('control', reason),
-    });
-    this.streams.video.setReceiver({
-      onFrame: (body) => this.videoBodies.emit(body),
-      onEnd: (reason) => this.handleStreamEnd('video', reason),
-    });
+    this.router.startReceiving();
   }
 
   sendMessage({ type, payload }: ControlMessage): number {
     this.lastSeq += 1;
-    this.streams.control.writeFrame(encodeMessage(type, this.lastSeq, payload));
+    this.router.sendControlBody(encodeMessage(type, this.lastSeq, payload));
     return this.lastSeq;
   }
 
-  sendVideoBody(body: Uint8Array): void {
-    this.streams.video.writeFrame(body);
+  sendVideoBody(body: Uint8Array): number {
+    return this.router.sendVideoBody(body);
   }
 
   toLinkTimeMs(monotonicMs: number): number {
@@ -79,8 +85,7 @@ export class EncryptedConnection implements PeerConnection {
     this.state = 'closed';
     this.heartbeat.stop();
     this.lingerTimer.cancel();
-    this.streams.control.close();
-    this.streams.video.close();
+    this.router.close();
     this.closed.emit();
   }
 

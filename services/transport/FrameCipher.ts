@@ -1,9 +1,9 @@
 import { createView } from '@noble/hashes/utils.js';
 
-import type { Cipher } from '@/services/platform/Cipher';
+import { NONCE_BYTES, type Cipher } from '@/services/platform/Cipher';
 import { ProtocolError } from '@/services/protocol/ProtocolError';
-
-const NONCE_BYTES = 12;
+import { writeUint64 } from '@/services/protocol/uint64';
+import { DatagramCipher } from '@/services/transport/datagram/DatagramCipher';
 
 export interface FrameKeys {
   sendKey: Uint8Array;
@@ -30,12 +30,14 @@ export class FrameCipher {
     if (plaintext === null) throw new ProtocolError(`the frame at frameIndex ${frameIndex} failed authentication`);
     return plaintext;
   }
+
+  deriveDatagramCipher(): DatagramCipher {
+    return new DatagramCipher(this.cipher, this.keys);
+  }
 }
 
 function createNonce(frameIndex: number): Uint8Array {
   const nonce = new Uint8Array(NONCE_BYTES);
-  const view = createView(nonce);
-  view.setUint32(4, Math.floor(frameIndex / 2 ** 32));
-  view.setUint32(8, frameIndex % 2 ** 32);
+  writeUint64(createView(nonce), 4, frameIndex);
   return nonce;
 }

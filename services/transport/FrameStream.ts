@@ -2,9 +2,11 @@ import { createView } from '@noble/hashes/utils.js';
 
 import { CleanupList } from '@/services/events/CleanupList';
 import type { ByteStream } from '@/services/platform/Link';
+import type { LogError } from '@/services/platform/ServicePlatform';
 import { ProtocolError } from '@/services/protocol/ProtocolError';
 import type { StreamName } from '@/services/protocol/transports';
 import { ByteQueue } from '@/services/transport/ByteQueue';
+import { DatagramPath } from '@/services/transport/datagram/DatagramPath';
 import type { FrameCipher } from '@/services/transport/FrameCipher';
 import { StreamClosedError } from '@/services/transport/StreamClosedError';
 
@@ -53,6 +55,12 @@ export class FrameStream {
   startEncryption(cipher: FrameCipher, streamName: StreamName): void {
     this.cipher = cipher;
     this.maxFrameBytes = MAX_FRAME_BYTES[streamName];
+  }
+
+  /** Returns null unless this is an encrypted TCP stream. Call it at most once, because each path counts from 1. */
+  openDatagramPath(logError: LogError): DatagramPath | null {
+    if (!this.cipher || !this.stream.openDatagramSocket) return null;
+    return new DatagramPath(this.stream.openDatagramSocket(), this.cipher.deriveDatagramCipher(), logError);
   }
 
   writeFrame(body: Uint8Array): void {

@@ -12,7 +12,14 @@ export interface Peer {
 /** A validated message with the `seq` that its sender gave it. */
 export type ReceivedMessage = ControlMessage & { seq: number };
 
-/** Both authenticated, encrypted streams to one peer. It answers pings and detects silence itself. */
+export interface VideoDelivery {
+  /** Every body up to this sequence number has arrived. */
+  deliveredSeq: number;
+  /** In the peer's link time. */
+  deliveredAtMs: number;
+}
+
+/** The authenticated, encrypted link to one peer. It answers pings and detects silence itself. */
 export interface PeerConnection {
   readonly peer: Peer;
   readonly transport: Transport;
@@ -20,7 +27,8 @@ export interface PeerConnection {
   startReceiving(): void;
   /** Returns the message's `seq`. Does nothing after the connection has closed. */
   sendMessage(message: ControlMessage): number;
-  sendVideoBody(body: Uint8Array): void;
+  /** Every body arrives once and in order. Returns its sequence number. */
+  sendVideoBody(body: Uint8Array): number;
   /** Converts this phone's `Clock` time to the connection-relative time that travels on the link. */
   toLinkTimeMs(monotonicMs: number): number;
   /** Converts the peer's link time to this phone's `Clock` time. Null before the first pong. */
@@ -31,6 +39,9 @@ export interface PeerConnection {
   close(): void;
   onMessage: Subscribe<ReceivedMessage>;
   onVideoBody: Subscribe<Uint8Array>;
+  onVideoDelivery: Subscribe<VideoDelivery>;
+  /** The link lost part of a body, which has just been sent again. */
+  onVideoRetransmit: Subscribe;
   /** Emitted exactly once, whichever side or fault closed the connection. */
   onClose: Subscribe;
 }

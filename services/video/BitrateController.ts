@@ -10,23 +10,24 @@ const MIN_BITRATE_FRACTION = 0.1;
 const DECREASE_QUEUE_DELAY_MS = 50;
 const DECREASE_WINDOW_MS = 120;
 const DECREASE_QUEUE_GROWTH_MS = 25;
-const DECREASE_TO_DELIVERED_FRACTION = 0.85;
-const MIN_DECREASE_FACTOR = 0.35;
+const DECREASE_TO_CAPACITY_FRACTION = 0.8;
+const MIN_DECREASE_FACTOR = 0.2;
 
 const INCREASE_WINDOW_MS = 250;
-const INCREASE_MIN_DELIVERED_FRACTION = 0.7;
-const INCREASE_FACTOR = 1.25;
-const INCREASE_MAX_UTILIZATION = 0.4;
-const FAST_INCREASE_FACTOR = 1.6;
-const FAST_INCREASE_MAX_UTILIZATION = 0.25;
+const INCREASE_TO_CAPACITY_FRACTION = 0.7;
+const MIN_INCREASE_FACTOR = 1.05;
+const MAX_INCREASE_FACTOR = 1.6;
+/** Loss and jitter slow many packets of a fast link, and a busy monitor makes a few seem too fast. */
+const CAPACITY_QUANTILE = 0.7;
 
 function getDurationMs(receipts: Receipt[]): number {
-  return receipts[receipts.length - 1].receivedAtMs - receipts[0].receivedAtMs;
+  return receipts[receipts.length - 1].deliveredAtMs - receipts[0].deliveredAtMs;
 }
 
-function getDeliveredBps(receipts: Receipt[]): number {
-  // The first receipt's bytes crossed the link before the measured interval began.
-  return (sumBytes(receipts.slice(1)) * 8 * 1000) / getDurationMs(receipts);
+/** The rate while the link was busy. It does not depend on how much of its bitrate the encoder uses. */
+function getCapacityBps(receipts: Receipt[]): number {
+  const busyMs = receipts.reduce((total, { transmissionMs }) => total + transmissionMs, 0);
+  return (sumBytes(receipts) * 8 * 1000) / busyMs;
 }
 
 /** Keeps the encoder's bitrate just below what the link delivers. */
@@ -74,26 +75,32 @@ export class BitrateController {
 
   addReceipt(receipt: Receipt): void {
     this.recentReceipts.push(receipt);
-    if (receipt.queueDelayMs > DECREASE_QUEUE_DELAY_MS) this.delayedReceipts.push(receipt);
+    if (receipt.queueDelayMs > DECREASE_QUEUE_DELAY_MS + receipt.jitterAllowanceMs) this.delayedReceipts.push(receipt);
     else this.delayedReceipts = [];
 
     if (this.isLinkOverloaded()) {
       if (this.canBitrateReduceQueue()) this.decreaseBitrate();
       this.clearReceipts();
     } else if (getDurationMs(this.recentReceipts) >= INCREASE_WINDOW_MS) {
-      this.increaseBitrate(this.getIncreaseFactor());
+      if (this.delayedReceipts.length === 0) this.increaseBitrate();
       this.recentReceipts = [receipt];
     }
   }
 
   private decreaseBitrate(): void {
     const { bitrateBps } = this;
-    const sustainableBps = getDeliveredBps(this.delayedReceipts) * DECREASE_TO_DELIVERED_FRACTION;
+    // The link may have slowed in the middle of the first delayed packet.
+    const sustainableBps = getCapacityBps(this.delayedReceipts.slice(1)) * DECREASE_TO_CAPACITY_FRACTION;
     this.linkLimitBps = clampToRange(sustainableBps, { min: bitrateBps * MIN_DECREASE_FACTOR, max: bitrateBps });
   }
 
-  private increaseBitrate(factor: number): void {
-    const increasedBps = this.bitrateBps * factor;
+  private increaseBitrate(): void {
+    const { bitrateBps } = this;
+    const capacitiesBps = this.recentReceipts.map((receipt) => getCapacityBps([receipt]));
+    capacitiesBps.sort((first, second) => first - second);
+    const capacityBps = capacitiesBps[Math.floor((capacitiesBps.length - 1) * CAPACITY_QUANTILE)];
+    const increasedBps = Math.min(capacityBps * INCREASE_TO_CAPACITY_FRACTION, bitrateBps * MAX_INCREASE_FACTOR);
+    if (increasedBps < bitrateBps * MIN_INCREASE_FACTOR) return;
     this.linkLimitBps = increasedBps < this.ceilingBps ? increasedBps : Infinity;
   }
 
@@ -109,16 +116,6 @@ export class BitrateController {
   private canBitrateReduceQueue(): boolean {
     const floorPacketBytes = this.floorBps / 8 / this.format.fps;
     return this.delayedReceipts.slice(1).some(({ byteCount }) => byteCount > floorPacketBytes);
-  }
-
-  private getIncreaseFactor(): number {
-    // A static scene uses little of its bitrate, which proves nothing about the link.
-    if (getDeliveredBps(this.recentReceipts) < this.bitrateBps * INCREASE_MIN_DELIVERED_FRACTION) return 1;
-
-    // With no queue ahead of it, a packet's delay is the part of a frame interval for which it occupies the link.
-    const utilizations = this.recentReceipts.map(({ queueDelayMs }) => (queueDelayMs * this.format.fps) / 1000);
-    if (Math.max(...utilizations) < FAST_INCREASE_MAX_UTILIZATION) return FAST_INCREASE_FACTOR;
-    return Math.min(...utilizations) < INCREASE_MAX_UTILIZATION ? INCREASE_FACTOR : 1;
   }
 
   private clearReceipts(): void {

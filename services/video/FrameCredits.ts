@@ -1,3 +1,4 @@
+import { clampToRange } from '@/services/math/clampToRange';
 import { MAX_FRAME_CREDITS, type VideoSource } from '@/services/platform/VideoSource';
 
 export const CREDIT_CHECK_INTERVAL_MS = 500;
@@ -5,6 +6,8 @@ const MIN_EXPECTED_FRAME_FRACTION = 0.75;
 /** Time for a grant to reach the encoder's thread before the next frame does. */
 const GRANT_MARGIN_MS = 8;
 const ENCODE_DELAY_DECAY_PER_FRAME = 0.95;
+/** An overloaded encoder turns every credit into delay, so it gets more only if even its fastest frame needed them. */
+const CREDIT_LIMIT_RANGE = { min: 3, max: 6 };
 
 /**
  * Keeps one stream's encoder supplied with as few credits as its frame rate needs.
@@ -13,6 +16,8 @@ const ENCODE_DELAY_DECAY_PER_FRAME = 0.95;
 export class FrameCredits {
   private outstandingCount = 0;
   private peakEncodeDelayMs = 0;
+  /** Null before the first packet. */
+  private minEncodeDelayMs: number | null = null;
   private spentCountSinceCheck = 0;
   private replacementCountSinceOutput = 0;
   private wasWithheldSinceCheck = false;
@@ -23,10 +28,22 @@ export class FrameCredits {
     private readonly fps: number,
   ) {}
 
+  /** The duration of the frames that are inside the encoder when it emits a packet. */
+  get committedMs(): number {
+    return ((this.neededCount - 1) * 1000) / this.fps;
+  }
+
+  private get neededCount(): number {
+    // Some encoders emit nothing until several frames have entered.
+    if (this.minEncodeDelayMs === null) return MAX_FRAME_CREDITS;
+    const creditLimit = clampToRange(this.countCreditsForDelay(this.minEncodeDelayMs), CREDIT_LIMIT_RANGE);
+    return Math.min(this.countCreditsForDelay(this.peakEncodeDelayMs), creditLimit);
+  }
+
   grantCredits(): void {
     this.isWithheld = false;
-    const neededCount = Math.ceil(((this.peakEncodeDelayMs + GRANT_MARGIN_MS) * this.fps) / 1000);
-    while (this.outstandingCount < Math.min(neededCount, MAX_FRAME_CREDITS)) {
+    const { neededCount } = this;
+    while (this.outstandingCount < neededCount) {
       this.outstandingCount++;
       this.source.grantFrameCredit();
     }
@@ -46,6 +63,7 @@ export class FrameCredits {
   }
 
   recordEncodeDelay(encodeDelayMs: number): void {
+    this.minEncodeDelayMs = Math.min(encodeDelayMs, this.minEncodeDelayMs ?? Infinity);
     this.peakEncodeDelayMs = Math.max(encodeDelayMs, this.peakEncodeDelayMs * ENCODE_DELAY_DECAY_PER_FRAME);
   }
 
@@ -64,10 +82,14 @@ export class FrameCredits {
     this.wasWithheldSinceCheck = this.isWithheld;
   }
 
+  private countCreditsForDelay(encodeDelayMs: number): number {
+    return Math.ceil(((encodeDelayMs + GRANT_MARGIN_MS) * this.fps) / 1000);
+  }
+
   private isEncoderUnderused(): boolean {
     const outputFps = (this.spentCountSinceCheck * 1000) / CREDIT_CHECK_INTERVAL_MS;
     // An overloaded encoder also has a low frame rate, but it is full, and another credit would lengthen its queue.
     const framesInEncoder = (outputFps * this.peakEncodeDelayMs) / 1000;
-    return outputFps < this.fps * MIN_EXPECTED_FRAME_FRACTION && framesInEncoder < MAX_FRAME_CREDITS - 1;
+    return outputFps < this.fps * MIN_EXPECTED_FRAME_FRACTION && framesInEncoder < CREDIT_LIMIT_RANGE.min - 1;
   }
 }

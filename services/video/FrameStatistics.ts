@@ -5,7 +5,7 @@ import type { ServiceContext } from '@/services/platform/ServiceContext';
 import type { CameraState } from '@/services/session/cameraStore';
 import type { StoreWriter } from '@/services/state/storeAccess';
 import type { Clock } from '@/services/time/Clock';
-import { DeadlineTimer } from '@/services/video/DeadlineTimer';
+import { DeadlineTimer } from '@/services/time/DeadlineTimer';
 import type { FrameLayout, VideoState } from '@/services/video/videoStore';
 
 const REPORT_INTERVAL_MS = 1000;

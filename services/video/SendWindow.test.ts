@@ -1,75 +1,93 @@
 import { SendWindow } from '@/services/video/SendWindow';
 
-/** Packet 1 has set the base round trip to 20 ms. */
-function createWindow(minPingRttMs: number | null = null) {
-  const window = new SendWindow(() => minPingRttMs);
-  window.addPacket(1000, 0);
-  window.acknowledgePackets({ receivedSeq: 1, consumedSeq: 1 }, 20);
-  return window;
+const MONITOR_CLOCK_OFFSET_MS = 7000;
+
+/** One packet has set the base delay to 10 ms in each direction. */
+function createWindow(minPingRoundTripMs: number | null = null) {
+  const window = new SendWindow({
+    getMinRoundTripMs: () => minPingRoundTripMs,
+    fromPeerLinkTimeMs: (timeMs) => timeMs - MONITOR_CLOCK_OFFSET_MS,
+  });
+  let sequenceNumber = 0;
+
+  function sendPacket(sentAtMs: number, byteCount = 1000) {
+    window.addPacket({ sequenceNumber: ++sequenceNumber, byteCount, sentAtMs });
+  }
+
+  function deliverPacket(sentAtMs: number, transitMs: number, returnMs = 10) {
+    sendPacket(sentAtMs);
+    const deliveredAtMs = sentAtMs + transitMs + MONITOR_CLOCK_OFFSET_MS;
+    return window.acknowledgePackets({ deliveredSeq: sequenceNumber, deliveredAtMs }, sentAtMs + transitMs + returnMs)!;
+  }
+
+  deliverPacket(0, 10);
+  return { window, sendPacket, deliverPacket };
 }
 
-function measureQueueDelayMs(window: SendWindow, sentAtMs: number, rttMs: number) {
-  const seq = window.addPacket(1000, sentAtMs);
-  return window.acknowledgePackets({ receivedSeq: seq, consumedSeq: seq }, sentAtMs + rttMs)?.queueDelayMs;
-}
+describe('isLinkFull', () => {
+  test.each([
+    { ageMs: 70, committedMs: 0, expected: false },
+    { ageMs: 71, committedMs: 0, expected: true },
+    { ageMs: 40, committedMs: 33, expected: false },
+    { ageMs: 41, committedMs: 33, expected: true },
+  ])(
+    'is $expected for a packet of age $ageMs and $committedMs ms in the encoder',
+    ({ ageMs, committedMs, expected }) => {
+      const { window, sendPacket } = createWindow();
 
-test.each([
-  [70, false],
-  [71, true],
-])('with a packet unacknowledged for %i ms, isLinkFull is %s', (ageMs, expected) => {
-  const window = createWindow();
-  window.addPacket(1000, 100);
+      sendPacket(100);
 
-  expect(window.isLinkFull(4_000_000, 100 + ageMs)).toBe(expected);
+      expect(window.isLinkFull(committedMs, 100 + ageMs)).toBe(expected);
+    },
+  );
+
+  test.each([
+    [9000, false],
+    [9100, true],
+  ])('with %i bytes in flight on a link of 100 bytes per ms is %s', (byteCount, expected) => {
+    const { window, sendPacket, deliverPacket } = createWindow();
+    deliverPacket(100, 20);
+
+    sendPacket(200, byteCount);
+
+    expect(window.isLinkFull(0, 200)).toBe(expected);
+  });
+
+  test('is false once an old packet has been retransmitted', () => {
+    const { window, sendPacket } = createWindow();
+    sendPacket(100);
+
+    window.recordRetransmission(350);
+
+    expect(window.isLinkFull(0, 350)).toBe(false);
+  });
 });
 
-test.each([
-  [50_000, 4_000_000, false],
-  [50_001, 4_000_000, true],
-  [16_000, 400_000, false],
-  [16_001, 400_000, true],
-])('with %i bytes in flight at %i bit/s, isLinkFull is %s', (byteCount, bitrateBps, expected) => {
-  const window = createWindow();
-  window.addPacket(byteCount, 100);
+describe('queue delay', () => {
+  test('is the one-way delay beyond the fastest recent one', () => {
+    expect(createWindow().deliverPacket(4900, 110).queueDelayMs).toBe(100);
+  });
 
-  expect(window.isLinkFull(bitrateBps, 100)).toBe(expected);
+  test('ignores a fastest delay that is over 5 s old', () => {
+    expect(createWindow().deliverPacket(4901, 110).queueDelayMs).toBe(0);
+  });
+
+  test('counts from half the round trip of a faster ping', () => {
+    expect(createWindow(6).deliverPacket(100, 110).queueDelayMs).toBe(107);
+  });
+
+  test('excludes a delay on the way back', () => {
+    expect(createWindow().deliverPacket(100, 10, 300).queueDelayMs).toBe(0);
+  });
 });
 
-test.each([
-  [2, 30, false],
-  [3, 30, true],
-  [5, 60, false],
-  [6, 60, true],
-])('with %i unconsumed packets at %i fps, isDecoderFull is %s', (packetCount, fps, expected) => {
-  const window = createWindow();
-  for (let index = 0; index < packetCount; index++) window.addPacket(1000, 100);
-  window.acknowledgePackets({ receivedSeq: 1 + packetCount, consumedSeq: 1 }, 120);
+test('the transmission time of a queued packet starts when the one before it arrives', () => {
+  const { deliverPacket } = createWindow();
+  deliverPacket(100, 100);
 
-  expect(window.isDecoderFull(fps)).toBe(expected);
+  expect(deliverPacket(130, 160).transmissionMs).toBe(90);
 });
 
-test('queue delay is the round trip beyond the fastest recent one', () => {
-  expect(measureQueueDelayMs(createWindow(), 4900, 120)).toBe(100);
-});
-
-test('a round trip stops counting as the fastest after 5 s', () => {
-  expect(measureQueueDelayMs(createWindow(), 4901, 120)).toBe(0);
-});
-
-test('a faster ping lowers the base round trip', () => {
-  expect(measureQueueDelayMs(createWindow(5), 100, 120)).toBe(115);
-});
-
-test('a repeated acknowledgement gives no receipt', () => {
-  expect(createWindow().acknowledgePackets({ receivedSeq: 1, consumedSeq: 1 }, 30)).toBeNull();
-});
-
-test('an acknowledgement of unsent packets does not disable the decoder limit', () => {
-  const window = createWindow();
-  window.acknowledgePackets({ receivedSeq: 1000, consumedSeq: 1000 }, 30);
-
-  for (let index = 0; index < 3; index++) window.addPacket(1000, 100);
-  window.acknowledgePackets({ receivedSeq: 4, consumedSeq: 1 }, 120);
-
-  expect(window.isDecoderFull(30)).toBe(true);
+test('a repeated delivery gives no receipt', () => {
+  expect(createWindow().window.acknowledgePackets({ deliveredSeq: 1, deliveredAtMs: 7010 }, 30)).toBeNull();
 });

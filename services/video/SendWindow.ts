@@ -1,13 +1,18 @@
-import { clampToRange } from '@/services/math/clampToRange';
-import type { Payload } from '@/services/protocol/controlMessages';
+import { WindowedMinimum } from '@/services/math/WindowedMinimum';
+import type { PeerConnection, VideoDelivery } from '@/services/transport/PeerConnection';
 
-const BASE_RTT_WINDOW_MS = 5000;
+// docs/performance.md explains these rules and lists the links on which they were tuned.
+const BASE_DELAY_WINDOW_MS = 5000;
 const MAX_QUEUE_DELAY_MS = 50;
-const MAX_IN_FLIGHT_DURATION_MS = 80;
-const MIN_IN_FLIGHT_LIMIT_BYTES = 16_000;
-const MAX_DECODER_BACKLOG_MS = 100;
-/** The sender never waits for a decoder that has fewer unconsumed packets than this. */
-export const MIN_DECODER_BACKLOG_LIMIT = 3;
+const MIN_QUEUE_DELAY_LIMIT_MS = 20;
+const MAX_DRAIN_DURATION_MS = 70;
+const TIMING_RESOLUTION_MS = 1;
+
+const JITTER_GAIN = 1 / 32;
+const JITTER_ALLOWANCE_FACTOR = 5;
+const MAX_JITTER_ALLOWANCE_MS = 120;
+/** Limits what one stall adds to the estimate. */
+const MAX_JITTER_SAMPLE_MS = 60;
 
 interface InFlightPacket {
   sequenceNumber: number;
@@ -15,75 +20,104 @@ interface InFlightPacket {
   sentAtMs: number;
 }
 
-/** What one acknowledgement says about the link. */
+/** What one delivery says about the link. */
 export interface Receipt {
-  receivedAtMs: number;
+  /** In the monitor's link time, so that a delay on the way back does not distort it. */
+  deliveredAtMs: number;
   byteCount: number;
-  /** The round trip in excess of the fastest recent one. */
+  /** How long the link was busy with these bytes. */
+  transmissionMs: number;
+  /** The one-way delay in excess of the fastest recent one. */
   queueDelayMs: number;
+  /** How much of a delay the link's jitter can explain. */
+  jitterAllowanceMs: number;
 }
 
-/** Tracks the packets that the monitor has not received or consumed, and decides whether another may be encoded. */
+/** Tracks the packets that the monitor has not received, and decides whether the link has room for another. */
 export class SendWindow {
   private inFlightPackets: InFlightPacket[] = [];
-  private sentSeq = 0;
-  private consumedSeq = 0;
-  private baseRttMs = 0;
-  /** Ascending in both fields, so the first entry is the minimum of the last `BASE_RTT_WINDOW_MS`. */
-  private rttSamples: { measuredAtMs: number; rttMs: number }[] = [];
+  private readonly roundTrips = new WindowedMinimum(BASE_DELAY_WINDOW_MS);
+  /** One-way delays, plus the constant offset between the two phones' clocks. */
+  private readonly transits = new WindowedMinimum(BASE_DELAY_WINDOW_MS);
+  private baseRoundTripMs = 0;
+  private jitterMs = 0;
+  private lastReceipt: Receipt | null = null;
+  private lastDeliveredSentAtMs = -Infinity;
+  private retransmittedAtMs = -Infinity;
 
-  constructor(private readonly getMinPingRttMs: () => number | null) {}
+  constructor(private readonly pings: Pick<PeerConnection, 'getMinRoundTripMs' | 'fromPeerLinkTimeMs'>) {}
 
   get oldestSentAtMs(): number | null {
     return this.inFlightPackets.at(0)?.sentAtMs ?? null;
   }
 
-  /** Returns the packet's sequence number. */
-  addPacket(byteCount: number, nowMs: number): number {
-    this.sentSeq++;
-    this.inFlightPackets.push({ sequenceNumber: this.sentSeq, byteCount, sentAtMs: nowMs });
-    return this.sentSeq;
+  private get jitterAllowanceMs(): number {
+    return Math.min(this.jitterMs * JITTER_ALLOWANCE_FACTOR, MAX_JITTER_ALLOWANCE_MS);
   }
 
-  /** Returns null when the acknowledgement names no newly received packet. */
-  acknowledgePackets({ receivedSeq, consumedSeq }: Payload<'video.ack'>, nowMs: number): Receipt | null {
-    this.consumedSeq = clampToRange(consumedSeq, { min: this.consumedSeq, max: this.sentSeq });
-    const receivedPackets = this.inFlightPackets.filter(({ sequenceNumber }) => sequenceNumber <= receivedSeq);
-    const newestPacket = receivedPackets.at(-1);
-    if (!newestPacket) return null;
-
-    this.inFlightPackets.splice(0, receivedPackets.length);
-    const rttMs = nowMs - newestPacket.sentAtMs;
-    this.updateBaseRtt(rttMs, nowMs);
-    return { receivedAtMs: nowMs, byteCount: sumBytes(receivedPackets), queueDelayMs: rttMs - this.baseRttMs };
+  addPacket(packet: InFlightPacket): void {
+    this.inFlightPackets.push(packet);
   }
 
-  /** Treats every packet as consumed. Sequence numbers continue, so late acknowledgements change nothing. */
+  /** The packets in flight were lost, not queued, so their age no longer shows a full link. */
+  recordRetransmission(nowMs: number): void {
+    this.retransmittedAtMs = nowMs;
+  }
+
+  /** Returns null when `delivery` names no packet in flight. */
+  acknowledgePackets({ deliveredSeq, deliveredAtMs }: VideoDelivery, nowMs: number): Receipt | null {
+    const packets = this.inFlightPackets.filter(({ sequenceNumber }) => sequenceNumber <= deliveredSeq);
+    if (packets.length === 0) return null;
+    this.inFlightPackets.splice(0, packets.length);
+
+    const { sentAtMs } = packets[packets.length - 1];
+    const baseTransitMs = this.updateBaseDelays(deliveredAtMs - sentAtMs, nowMs - sentAtMs, nowMs);
+    const previousDeliveredAtMs = this.lastReceipt?.deliveredAtMs ?? -Infinity;
+    const transmissionStartMs = Math.max(previousDeliveredAtMs, packets[0].sentAtMs + baseTransitMs);
+
+    // A packet that has caught up with the one before it was not held by a slow link, so its delay was jitter.
+    const hasCaughtUp = deliveredAtMs - previousDeliveredAtMs < (sentAtMs - this.lastDeliveredSentAtMs) / 2;
+    const jitterSampleMs = hasCaughtUp ? nowMs - sentAtMs - this.baseRoundTripMs : 0;
+    this.jitterMs += (Math.min(jitterSampleMs, MAX_JITTER_SAMPLE_MS) - this.jitterMs) * JITTER_GAIN;
+
+    this.lastDeliveredSentAtMs = sentAtMs;
+    this.lastReceipt = {
+      deliveredAtMs,
+      byteCount: sumBytes(packets),
+      transmissionMs: Math.max(TIMING_RESOLUTION_MS, deliveredAtMs - transmissionStartMs),
+      queueDelayMs: deliveredAtMs - sentAtMs - baseTransitMs,
+      jitterAllowanceMs: this.jitterAllowanceMs,
+    };
+    return this.lastReceipt;
+  }
+
+  /** Later deliveries of these packets give no receipt. */
   forgetPackets(): void {
     this.inFlightPackets = [];
-    this.consumedSeq = this.sentSeq;
   }
 
-  isLinkFull(bitrateBps: number, nowMs: number): boolean {
-    const { oldestSentAtMs, baseRttMs } = this;
+  /** `committedMs` is the video that the encoder will emit even if it gets no more credits. */
+  isLinkFull(committedMs: number, nowMs: number): boolean {
+    const { oldestSentAtMs } = this;
     if (oldestSentAtMs === null) return false;
-    if (nowMs - oldestSentAtMs > baseRttMs + MAX_QUEUE_DELAY_MS) return true;
-    const limitBytes = ((bitrateBps / 8) * (baseRttMs + MAX_IN_FLIGHT_DURATION_MS)) / 1000;
-    return sumBytes(this.inFlightPackets) > Math.max(MIN_IN_FLIGHT_LIMIT_BYTES, limitBytes);
+    const expectedMs = this.baseRoundTripMs + this.jitterAllowanceMs;
+    const queueDelayMs = nowMs - Math.max(oldestSentAtMs, this.retransmittedAtMs) - expectedMs;
+    if (queueDelayMs > Math.max(MIN_QUEUE_DELAY_LIMIT_MS, MAX_QUEUE_DELAY_MS - committedMs)) return true;
+    return this.getDrainDurationMs() - expectedMs > MAX_DRAIN_DURATION_MS;
   }
 
-  isDecoderFull(fps: number): boolean {
-    const backlogCount = this.sentSeq - this.inFlightPackets.length - this.consumedSeq;
-    return backlogCount >= Math.max(MIN_DECODER_BACKLOG_LIMIT, (fps * MAX_DECODER_BACKLOG_MS) / 1000);
+  /** How long the bytes in flight will take at the rate of the last receipt. */
+  private getDrainDurationMs(): number {
+    if (!this.lastReceipt) return 0;
+    return (sumBytes(this.inFlightPackets) * this.lastReceipt.transmissionMs) / this.lastReceipt.byteCount;
   }
 
-  private updateBaseRtt(rttMs: number, nowMs: number): void {
-    this.rttSamples = this.rttSamples.filter(
-      (sample) => sample.rttMs < rttMs && nowMs - sample.measuredAtMs <= BASE_RTT_WINDOW_MS,
-    );
-    this.rttSamples.push({ measuredAtMs: nowMs, rttMs });
-    // On a link that stays slow, every packet's round trip includes its transmission time. A ping's does not.
-    this.baseRttMs = Math.min(this.rttSamples[0].rttMs, this.getMinPingRttMs() ?? Infinity);
+  /** Returns the base transit. On a link that stays slow, every packet's delay includes its transmission. A ping's does not. */
+  private updateBaseDelays(transitMs: number, roundTripMs: number, nowMs: number): number {
+    const pingRoundTripMs = this.pings.getMinRoundTripMs() ?? Infinity;
+    const pingTransitMs = pingRoundTripMs / 2 - (this.pings.fromPeerLinkTimeMs(0) ?? 0);
+    this.baseRoundTripMs = Math.min(this.roundTrips.addValue(roundTripMs, nowMs), pingRoundTripMs);
+    return Math.min(this.transits.addValue(transitMs, nowMs), pingTransitMs);
   }
 }
 

@@ -5,8 +5,8 @@ import type { FrameSize } from '@/services/platform/VideoDecoder';
 import type { CameraState } from '@/services/session/cameraStore';
 import type { StoreWriter } from '@/services/state/storeAccess';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
+import { DecoderBacklog } from '@/services/video/DecoderBacklog';
 import { FrameStatistics } from '@/services/video/FrameStatistics';
-import { PacketAcknowledger } from '@/services/video/PacketAcknowledger';
 import { readFrameSize } from '@/services/video/readFrameSize';
 import { rewriteSps } from '@/services/video/rewriteSps';
 import { parseVideoBody, type VideoBody } from '@/services/video/videoBody';
@@ -14,18 +14,16 @@ import type { VideoState } from '@/services/video/videoStore';
 
 /** Repeats a request that the encoder lost, and keeps a failing decoder from making every frame a keyframe. */
 const KEYFRAME_REQUEST_INTERVAL_MS = 500;
-/** No H.264 decoder holds back more frames than this. */
-const MAX_UNDRAWN_PACKETS = 16;
 /** The camera stream's size, which stands until an SPS has been read. */
 const DEFAULT_FRAME_SIZE: FrameSize = { width: 1280, height: 720 };
 
-/** Passes one connection's packets to the decoder, acknowledges them, and asks for a keyframe when it needs one. */
+/** Passes one connection's packets to the decoder, and asks the sender for a pause or a keyframe when it needs one. */
 export class VideoReceiver {
   private readonly platform: ServicePlatform;
-  private readonly acknowledger: PacketAcknowledger;
+  private readonly backlog: DecoderBacklog;
   private readonly frameStatistics: FrameStatistics;
   private readonly cleanup = new CleanupList();
-  private undrawnHeaders: Omit<VideoBody, 'accessUnit'>[] = [];
+  private lastSequenceNumber = 0;
   private frameSize = DEFAULT_FRAME_SIZE;
   private isStarted = false;
   private needsKeyframe = true;
@@ -37,11 +35,12 @@ export class VideoReceiver {
     private readonly connection: PeerConnection,
   ) {
     this.platform = context.platform;
-    this.acknowledger = new PacketAcknowledger(context.platform.clock, connection);
+    this.backlog = new DecoderBacklog(context.platform.clock, (isFull) => {
+      connection.sendMessage({ type: 'decoder.state', payload: { isFull } });
+    });
     this.frameStatistics = new FrameStatistics(context, videoWriter);
   }
 
-  /** Call before the camera can send: it closes a connection whose packets are not acknowledged. */
   start(): void {
     if (this.isStarted) return;
     this.isStarted = true;
@@ -61,7 +60,7 @@ export class VideoReceiver {
     if (!this.isStarted) return;
     this.isStarted = false;
     this.cleanup.runAll();
-    this.acknowledger.stop();
+    this.backlog.clear();
     this.frameStatistics.stop();
     this.platform.videoDecoder.reset();
   }
@@ -78,23 +77,19 @@ export class VideoReceiver {
 
     if (body.isKeyframe) this.needsKeyframe = false;
     if (!this.platform.videoDecoder.hasSurface()) this.needsKeyframe = true;
-    if (this.needsKeyframe) {
-      this.acknowledger.markDiscarded(body.sequenceNumber);
-      this.requestKeyframe();
-    } else {
-      this.decodeBody(body);
-    }
+    if (this.needsKeyframe) this.requestKeyframe();
+    else this.decodeBody(body);
   }
 
   private decodeBody({ accessUnit, ...header }: VideoBody): void {
-    const { sequenceNumber, isKeyframe } = header;
-    this.undrawnHeaders.push(header);
-    if (this.undrawnHeaders.length > MAX_UNDRAWN_PACKETS) {
+    const { isKeyframe } = header;
+    if (this.backlog.isStalled) {
       // The decoder may be waiting for a keyframe after an error whose event was lost.
-      this.undrawnHeaders = [header];
+      this.backlog.clear();
       this.requestKeyframe();
     }
-    this.acknowledger.markReceived(sequenceNumber);
+    const sequenceNumber = ++this.lastSequenceNumber;
+    this.backlog.addPacket(sequenceNumber, header);
     const decoderInput = isKeyframe ? this.prepareKeyframe(accessUnit) : accessUnit;
     this.platform.videoDecoder.decodePacket(sequenceNumber, isKeyframe, decoderInput, this.frameSize);
   }
@@ -111,13 +106,11 @@ export class VideoReceiver {
   }
 
   private handleDrawnFrame(sequenceNumber: number, { width, height }: FrameSize): void {
-    const index = this.undrawnHeaders.findIndex((header) => header.sequenceNumber === sequenceNumber);
+    const header = this.backlog.takeDrawnPacket(sequenceNumber);
     // An event for a packet of the previous connection can still be in the native queue.
-    if (index === -1) return;
+    if (header === null) return;
 
-    const { captureLinkTimeMs, rotationDegrees, isCongested } = this.undrawnHeaders[index];
-    this.undrawnHeaders.splice(0, index + 1);
-    this.acknowledger.markConsumed(sequenceNumber);
+    const { captureLinkTimeMs, rotationDegrees, isCongested } = header;
     this.frameStatistics.addDrawnFrame({
       layout: { width, height, rotationDegrees },
       capturedAtMs: this.connection.fromPeerLinkTimeMs(captureLinkTimeMs),
@@ -139,7 +132,7 @@ export class VideoReceiver {
   private restartFromKeyframe(): void {
     this.needsKeyframe = true;
     this.requestKeyframe();
-    this.acknowledger.markAllConsumed();
+    this.backlog.clear();
   }
 
   private requestKeyframe(): void {

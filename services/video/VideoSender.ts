@@ -2,9 +2,9 @@ import { CleanupList } from '@/services/events/CleanupList';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
 import type { EncodedPacket, StreamFormat, VideoSource } from '@/services/platform/VideoSource';
 import type { Clock } from '@/services/time/Clock';
-import type { PeerConnection, ReceivedMessage } from '@/services/transport/PeerConnection';
+import type { PeerConnection, ReceivedMessage, VideoDelivery } from '@/services/transport/PeerConnection';
 import { BitrateController } from '@/services/video/BitrateController';
-import { DeadlineTimer } from '@/services/video/DeadlineTimer';
+import { DeadlineTimer } from '@/services/time/DeadlineTimer';
 import { CREDIT_CHECK_INTERVAL_MS, FrameCredits } from '@/services/video/FrameCredits';
 import { SendWindow } from '@/services/video/SendWindow';
 import { encodeVideoBody } from '@/services/video/videoBody';
@@ -12,9 +12,9 @@ import { encodeVideoBody } from '@/services/video/videoBody';
 const RECEIPT_TIMEOUT_MS = 3000;
 
 interface RunningStream {
-  fps: number;
   credits: FrameCredits;
   encoderBitrateBps: number;
+  isDecoderFull: boolean;
 }
 
 /**
@@ -23,7 +23,7 @@ interface RunningStream {
  */
 export class VideoSender {
   private readonly clock: Clock;
-  private readonly window = new SendWindow(() => this.connection.getMinRoundTripMs());
+  private readonly window: SendWindow;
   private readonly bitrateController = new BitrateController();
   private readonly receiptTimer: DeadlineTimer;
   private readonly cleanup = new CleanupList();
@@ -35,7 +35,8 @@ export class VideoSender {
     private readonly connection: PeerConnection,
   ) {
     this.clock = context.platform.clock;
-    // Pings travel on the control stream, so they cannot reveal that only the video stream has failed.
+    this.window = new SendWindow(connection);
+    // Pings do not travel with the video, so they cannot reveal that only the video has stopped.
     this.receiptTimer = new DeadlineTimer(this.clock, () => connection.close());
   }
 
@@ -47,11 +48,13 @@ export class VideoSender {
     await this.source.startStream(format, encoderBitrateBps);
 
     const credits = new FrameCredits(this.source, format.fps);
-    this.stream = { fps: format.fps, credits, encoderBitrateBps };
+    this.stream = { credits, encoderBitrateBps, isDecoderFull: false };
     this.cleanup.add(
       this.source.onPacket((packet) => this.sendPacket(packet, credits)),
       this.source.onFrameDropped(() => this.handleDroppedFrame(credits)),
       this.connection.onMessage((message) => this.handleMessage(message)),
+      this.connection.onVideoDelivery((delivery) => this.handleDelivery(delivery)),
+      this.connection.onVideoRetransmit(() => this.handleRetransmission()),
       this.clock.startInterval(CREDIT_CHECK_INTERVAL_MS, () => credits.replaceLostCredit()),
     );
     this.updateEncoder();
@@ -76,15 +79,15 @@ export class VideoSender {
     const nowMs = this.clock.getMonotonicMs();
     const { accessUnit, isKeyframe, captureTimeMs, rotationDegrees } = packet;
     const body = encodeVideoBody({
-      sequenceNumber: this.window.addPacket(accessUnit.length, nowMs),
       captureLinkTimeMs: this.connection.toLinkTimeMs(captureTimeMs),
       isKeyframe,
       isCongested: this.bitrateController.isCongested,
       rotationDegrees,
       accessUnit,
     });
+    const sequenceNumber = this.connection.sendVideoBody(body);
+    this.window.addPacket({ sequenceNumber, byteCount: accessUnit.length, sentAtMs: nowMs });
     this.updateReceiptDeadline();
-    this.connection.sendVideoBody(body);
 
     credits.recordSpentCredit();
     credits.recordEncodeDelay(nowMs - captureTimeMs);
@@ -98,9 +101,18 @@ export class VideoSender {
 
   private handleMessage(message: ReceivedMessage): void {
     if (message.type === 'keyframe.request') this.source.requestKeyframe();
-    if (message.type !== 'video.ack') return;
+    if (message.type !== 'decoder.state' || !this.stream) return;
+    this.stream.isDecoderFull = message.payload.isFull;
+    this.updateEncoder();
+  }
 
-    const receipt = this.window.acknowledgePackets(message.payload, this.clock.getMonotonicMs());
+  private handleRetransmission(): void {
+    this.window.recordRetransmission(this.clock.getMonotonicMs());
+    this.updateEncoder();
+  }
+
+  private handleDelivery(delivery: VideoDelivery): void {
+    const receipt = this.window.acknowledgePackets(delivery, this.clock.getMonotonicMs());
     if (receipt) this.bitrateController.addReceipt(receipt);
     this.updateReceiptDeadline();
     this.updateEncoder();
@@ -121,7 +133,7 @@ export class VideoSender {
       this.source.setBitrate(bitrateBps);
     }
 
-    if (window.isLinkFull(bitrateBps, this.clock.getMonotonicMs()) || window.isDecoderFull(stream.fps)) {
+    if (stream.isDecoderFull || window.isLinkFull(stream.credits.committedMs, this.clock.getMonotonicMs())) {
       stream.credits.withholdCredits();
     } else {
       stream.credits.grantCredits();

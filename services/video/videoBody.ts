@@ -1,30 +1,32 @@
 // A video body is a big-endian header and one access unit:
 //
 //   offset  size  field
-//   0       4     sequence number, from 1 on each connection
-//   4       8     capture time in microseconds of the camera's link time
-//   12      1     flags: 0x01 keyframe, 0x02 congested; other bits are ignored
-//   13      1     clockwise quarter turns that make the frame upright, 0 to 3
-//   14            H.264 Annex B access unit, at least one byte
+//   0       8     capture time in microseconds of the camera's link time
+//   8       1     flags: 0x01 keyframe, 0x02 congested; other bits are ignored
+//   9       1     clockwise quarter turns that make the frame upright, 0 to 3
+//   10            H.264 Annex B access unit, at least one byte
 
 import type { RotationDegrees } from '@/services/platform/VideoSource';
 import { ProtocolError } from '@/services/protocol/ProtocolError';
+import { readUint64, writeUint64 } from '@/services/protocol/uint64';
 
-const CAPTURE_TIME_OFFSET = 4;
-const FLAGS_OFFSET = 12;
-const ROTATION_OFFSET = 13;
-const HEADER_BYTES = 14;
+const CAPTURE_TIME_OFFSET = 0;
+const FLAGS_OFFSET = 8;
+const ROTATION_OFFSET = 9;
+const HEADER_BYTES = 10;
 const KEYFRAME_FLAG = 0x01;
 const CONGESTED_FLAG = 0x02;
 const ROTATIONS: readonly RotationDegrees[] = [0, 90, 180, 270];
 
-export interface VideoBody {
-  sequenceNumber: number;
+export interface VideoHeader {
   captureLinkTimeMs: number;
   isKeyframe: boolean;
   /** The link has forced the bitrate below half of its ceiling. */
   isCongested: boolean;
   rotationDegrees: RotationDegrees;
+}
+
+export interface VideoBody extends VideoHeader {
   accessUnit: Uint8Array;
 }
 
@@ -33,8 +35,7 @@ export function encodeVideoBody(body: VideoBody): Uint8Array {
   const view = new DataView(bytes.buffer);
   // The first frame can be exposed before the connection's time origin.
   const captureTimeUs = Math.max(0, Math.round(body.captureLinkTimeMs * 1000));
-  view.setUint32(0, body.sequenceNumber);
-  view.setBigUint64(CAPTURE_TIME_OFFSET, BigInt(captureTimeUs));
+  writeUint64(view, CAPTURE_TIME_OFFSET, captureTimeUs);
   bytes[FLAGS_OFFSET] = (body.isKeyframe ? KEYFRAME_FLAG : 0) | (body.isCongested ? CONGESTED_FLAG : 0);
   bytes[ROTATION_OFFSET] = ROTATIONS.indexOf(body.rotationDegrees);
   bytes.set(body.accessUnit, HEADER_BYTES);
@@ -52,8 +53,7 @@ export function parseVideoBody(bytes: Uint8Array): VideoBody {
   }
   const view = new DataView(bytes.buffer, bytes.byteOffset, HEADER_BYTES);
   return {
-    sequenceNumber: view.getUint32(0),
-    captureLinkTimeMs: Number(view.getBigUint64(CAPTURE_TIME_OFFSET)) / 1000,
+    captureLinkTimeMs: readUint64(view, CAPTURE_TIME_OFFSET) / 1000,
     isKeyframe: (bytes[FLAGS_OFFSET] & KEYFRAME_FLAG) !== 0,
     isCongested: (bytes[FLAGS_OFFSET] & CONGESTED_FLAG) !== 0,
     rotationDegrees: ROTATIONS[quarterTurnCount],

@@ -1,10 +1,9 @@
 import { createCipheriv, createDecipheriv } from 'node:crypto';
 
-import type { Cipher } from '@/services/platform/Cipher';
+import { addBatchMethods } from '@/dev/network/addBatchMethods';
+import { TAG_BYTES, type Cipher } from '@/services/platform/Cipher';
 
-const TAG_BYTES = 16;
-
-export const nodeCipher: Cipher = {
+export const nodeCipher: Cipher = addBatchMethods({
   encrypt(key, nonce, plaintext) {
     const cipher = createCipheriv('aes-256-gcm', key, nonce);
     const ciphertext = new Uint8Array(plaintext.length + TAG_BYTES);
@@ -25,4 +24,4 @@ export const nodeCipher: Cipher = {
     }
     return new Uint8Array(plaintext.buffer, plaintext.byteOffset, plaintext.length);
   },
-};
+});

@@ -3,10 +3,16 @@ import type { FrameSize, LumaImage, VideoDecoder } from '@/services/platform/Vid
 import type { CancelTimer, Clock } from '@/services/time/Clock';
 import { parseFakeAccessUnit, type FakePicture } from '@/test/video/fakeAccessUnit';
 
-/** Decodes the packets of `FakeVideoSource`, one at a time, and fails on a frame whose reference is missing. */
+/** Decodes the packets of `FakeVideoSource`, and fails on a frame whose reference is missing. */
 export class FakeVideoDecoder implements VideoDecoder {
   /** 0 draws within `decodePacket`; 50 makes a decoder that manages 20 fps. */
   decodeDurationMs = 0;
+  /** When true, frames overlap, so `decodeDurationMs` delays each one without limiting the frame rate. */
+  isPipelined = false;
+  /** The decoder works on a frame only once this many more have arrived. */
+  heldFrameCount = 0;
+  /** No frame is decoded before this `Clock` time, as while a codec starts. */
+  busyUntilMs = 0;
   /** While true, frames are drawn but their events are lost. */
   losesDrawEvents = false;
 
@@ -19,7 +25,7 @@ export class FakeVideoDecoder implements VideoDecoder {
   /** Null until a keyframe arrives. */
   private referenceFrameIndex: number | null = null;
   private queue: { sequenceNumber: number; picture: FakePicture }[] = [];
-  private cancelDecode: CancelTimer | null = null;
+  private readonly decodeTimers = new Set<CancelTimer>();
   private readonly surfaceChanges = new EventChannel<boolean>();
   private readonly drawnFrames = new EventChannel<FrameSize & { sequenceNumber: number }>();
   private readonly lumaImages = new EventChannel<LumaImage>();
@@ -55,11 +61,13 @@ export class FakeVideoDecoder implements VideoDecoder {
     if (isKeyframe) this.lastKeyframe = accessUnit;
     this.referenceFrameIndex = picture.frameIndex;
     this.queue.push({ sequenceNumber, picture });
-    if (this.queue.length === 1) this.decodeNextPacket();
+    while (this.queue.length - this.decodeTimers.size > this.heldFrameCount) this.decodeNextPacket();
   }
 
   reset(): void {
-    this.cancelDecode?.();
+    for (const cancelTimer of this.decodeTimers) cancelTimer();
+    this.decodeTimers.clear();
+    this.busyUntilMs = 0;
     this.queue = [];
     this.referenceFrameIndex = null;
   }
@@ -84,8 +92,16 @@ export class FakeVideoDecoder implements VideoDecoder {
   }
 
   private decodeNextPacket(): void {
-    if (this.decodeDurationMs === 0) this.drawFrame();
-    else this.cancelDecode = this.clock.startTimeout(this.decodeDurationMs, () => this.drawFrame());
+    const nowMs = this.clock.getMonotonicMs();
+    const drawAtMs = Math.max(nowMs, this.busyUntilMs) + this.decodeDurationMs;
+    if (drawAtMs === nowMs && this.decodeTimers.size === 0) return this.drawFrame();
+
+    if (!this.isPipelined) this.busyUntilMs = drawAtMs;
+    const cancelTimer = this.clock.startTimeout(drawAtMs - nowMs, () => {
+      this.decodeTimers.delete(cancelTimer);
+      this.drawFrame();
+    });
+    this.decodeTimers.add(cancelTimer);
   }
 
   private drawFrame(): void {
@@ -93,6 +109,5 @@ export class FakeVideoDecoder implements VideoDecoder {
     this.drawnFrameCount++;
     this.displayedPicture = picture;
     this.drawnFrames.emit({ sequenceNumber, width: picture.width, height: picture.height });
-    if (this.queue.length > 0) this.decodeNextPacket();
   }
 }

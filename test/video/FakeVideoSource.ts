@@ -21,6 +21,10 @@ export class FakeVideoSource implements VideoSource {
   encodeDelayMs = 0;
   /** When false, each frame waits for the previous one, so `encodeDelayMs` also limits the frame rate. */
   isPipelined = true;
+  /** The encoder works on a frame only once this many more have entered it. */
+  heldFrameCount = 0;
+  /** The part of the requested bitrate that the encoder emits. */
+  bitrateFraction = 1;
   rotationDegrees: RotationDegrees = 0;
   /** While true, no frame reaches the encoder, as during an interruption. */
   isPaused = false;
@@ -35,10 +39,12 @@ export class FakeVideoSource implements VideoSource {
   creditCount = 0;
   packetCount = 0;
   keyframeCount = 0;
+  encodedByteCount = 0;
 
   private isPortrait = false;
   private isKeyframeDue = false;
   private busyUntilMs = 0;
+  private heldPackets: EncodedPacket[] = [];
   private readonly streamTimers = new Set<CancelTimer>();
   private readonly packets = new EventChannel<EncodedPacket>();
   private readonly droppedFrames = new EventChannel();
@@ -87,6 +93,7 @@ export class FakeVideoSource implements VideoSource {
     this.streamTimers.clear();
     this.streamFormat = null;
     this.creditCount = 0;
+    this.heldPackets = [];
   }
 
   private captureFrame(format: StreamFormat): void {
@@ -98,7 +105,10 @@ export class FakeVideoSource implements VideoSource {
       return;
     }
 
-    const packet = this.encodeFrame(format);
+    this.heldPackets.push(this.encodeFrame(format));
+    if (this.heldPackets.length <= this.heldFrameCount) return;
+
+    const packet = this.heldPackets.shift()!;
     if (this.pendingLostEventCount > 0) this.pendingLostEventCount--;
     else if (this.encodeDelayMs > 0) this.emitPacketLater(packet);
     else this.packets.emit(packet);
@@ -111,7 +121,9 @@ export class FakeVideoSource implements VideoSource {
     const frameIndex = this.packetCount++;
 
     const sizeFactor = isKeyframe ? KEYFRAME_SIZE_FACTOR : FRAME_SIZE_FACTORS[frameIndex % FRAME_SIZE_FACTORS.length];
-    const byteCount = Math.min(this.maxPacketBytes, Math.round((this.bitrateBps / 8 / fps) * sizeFactor));
+    const meanByteCount = (this.bitrateBps * this.bitrateFraction) / 8 / fps;
+    const byteCount = Math.min(this.maxPacketBytes, Math.round(meanByteCount * sizeFactor));
+    this.encodedByteCount += byteCount;
     const longSidePx = (shortSidePx * 16) / 9;
     const [width, height] = this.isPortrait ? [shortSidePx, longSidePx] : [longSidePx, shortSidePx];
     const captureTimeMs = this.clock.getMonotonicMs();

@@ -1,12 +1,26 @@
+import { FakeMedium } from '@/dev/network/FakeMedium';
 import { createAppStores } from '@/services/createAppStores';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
 import type { StreamFormat } from '@/services/platform/VideoSource';
 import { VideoReceiver } from '@/services/video/VideoReceiver';
 import { VideoSender } from '@/services/video/VideoSender';
 import { FakeClock } from '@/test/FakeClock';
-import { FakePeerConnection } from '@/test/video/FakePeerConnection';
+import { createConnectionPair } from '@/test/video/createConnectionPair';
+import { recordDraws, summarizeDraws } from '@/test/video/drawStatistics';
 import { FakeVideoDecoder } from '@/test/video/FakeVideoDecoder';
 import { FakeVideoSource } from '@/test/video/FakeVideoSource';
+
+const WARM_UP_MS = 1010;
+
+export interface VideoStreamOptions {
+  format?: StreamFormat;
+  /** Over `usb` the connection has no datagrams. */
+  transport?: 'wifi' | 'usb';
+  /** These three set the fakes' controls before the stream starts. */
+  link?: Partial<FakeMedium>;
+  source?: Partial<FakeVideoSource>;
+  decoder?: Partial<FakeVideoDecoder>;
+}
 
 /** A context with only the parts of the platform that services/video uses. */
 export function createVideoContext() {
@@ -19,18 +33,37 @@ export function createVideoContext() {
 }
 
 /** Streams from a real sender to a real receiver in virtual time. Assign to `link` to change its conditions. */
-export async function startVideoStream(format: StreamFormat = { shortSidePx: 720, fps: 30 }) {
+export async function startVideoStream(options: VideoStreamOptions = {}) {
+  const { format = { shortSidePx: 720, fps: 30 }, transport = 'wifi' } = options;
   const { context, ...parts } = createVideoContext();
-  const link = { delayMs: 2, bitsPerSecond: Infinity };
-  const cameraEnd = new FakePeerConnection(parts.clock, link);
-  const monitorEnd = new FakePeerConnection(parts.clock, link);
-  cameraEnd.remoteEnd = monitorEnd;
-  monitorEnd.remoteEnd = cameraEnd;
+  const link = Object.assign(new FakeMedium(parts.clock), { delayMs: 2 }, options.link);
+  const source = Object.assign(new FakeVideoSource(parts.clock), options.source);
+  Object.assign(parts.decoder, options.decoder);
 
-  const source = new FakeVideoSource(parts.clock);
+  const { cameraEnd, monitorEnd } = createConnectionPair(link, transport, context.platform.logError);
   const sender = new VideoSender(context, source, cameraEnd);
   const receiver = new VideoReceiver(context, parts.stores.video, monitorEnd);
   receiver.start();
+  cameraEnd.startReceiving();
+  monitorEnd.startReceiving();
   await sender.start(format);
   return { ...parts, link, cameraEnd, monitorEnd, source, sender, receiver };
+}
+
+/** Like `startVideoStream`, and resolves after a second of streaming. */
+export async function startSteadyStream(options: VideoStreamOptions = {}) {
+  const stream = await startVideoStream(options);
+  const { clock, source, decoder } = stream;
+  const draws = recordDraws(decoder, clock);
+  await clock.advanceTime(WARM_UP_MS);
+
+  /** Advances the time. */
+  async function measurePicture(durationMs: number) {
+    const [startMs, initialByteCount] = [clock.getMonotonicMs(), source.encodedByteCount];
+    await clock.advanceTime(durationMs);
+    const bitrateMbps = ((source.encodedByteCount - initialByteCount) * 8) / durationMs / 1000;
+    return { ...summarizeDraws(draws, startMs, startMs + durationMs), bitrateMbps };
+  }
+
+  return { ...stream, draws, measurePicture };
 }

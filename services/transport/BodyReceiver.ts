@@ -1,0 +1,63 @@
+import { EventChannel } from '@/services/events/EventChannel';
+import type { Packet, ReportPacket } from '@/services/protocol/packets';
+import { BodyReassembler } from '@/services/transport/datagram/BodyReassembler';
+import type { ArrivalStatistics, DatagramPath } from '@/services/transport/datagram/DatagramPath';
+import type { Route } from '@/services/transport/datagram/RouteSelector';
+
+/** A report in the middle of a slow frame tells the sender that the link is slow and not down. */
+const MAX_REPORT_DELAY_MS = 15;
+const NO_ARRIVALS: ArrivalStatistics = { highestCounter: 0, lossFraction: 0, isReordering: false };
+
+function requestsReport(packet: Packet): boolean {
+  return packet.kind === 'shard' ? packet.requestsReport : packet.kind === 'probe';
+}
+
+/** Emits each video body once and in order, whichever route it took, and reports what has arrived. */
+export class BodyReceiver {
+  private readonly reassembler = new BodyReassembler();
+  private readonly bodies = new EventChannel<Uint8Array>();
+  private deliveredAtMs = 0;
+  private reportDeadlineMs = Infinity;
+
+  readonly onBody = this.bodies.subscribe;
+
+  constructor(
+    private readonly sendOnStream: (packet: Packet) => void,
+    private readonly datagramPath: DatagramPath | null,
+  ) {}
+
+  /** Takes the bodies, shards and probes among `packets`, and answers them with at most one report. */
+  receivePackets(packets: Packet[], route: Route, linkTimeMs: number): void {
+    const completeBodies: Uint8Array[] = [];
+    for (const packet of packets) {
+      if (packet.kind === 'body') {
+        this.reassembler.addBody(packet);
+      } else if (packet.kind === 'shard') {
+        this.reassembler.addShard(packet);
+        this.reportDeadlineMs = Math.min(this.reportDeadlineMs, linkTimeMs + MAX_REPORT_DELAY_MS);
+      }
+      completeBodies.push(...this.reassembler.takeCompleteBodies());
+    }
+
+    if (completeBodies.length > 0) this.deliveredAtMs = linkTimeMs;
+    if (completeBodies.length > 0 || packets.some(requestsReport) || linkTimeMs >= this.reportDeadlineMs) {
+      this.sendReport(route);
+    }
+    for (const body of completeBodies) this.bodies.emit(body);
+  }
+
+  private sendReport(route: Route): void {
+    const { reassembler, datagramPath } = this;
+    const report: ReportPacket = {
+      kind: 'report',
+      ...(datagramPath?.arrivalStatistics ?? NO_ARRIVALS),
+      deliveredSeq: reassembler.deliveredSeq,
+      deliveredAtMs: this.deliveredAtMs,
+      newestSeq: reassembler.newestSeq,
+      missingRanges: reassembler.listMissingRanges(),
+    };
+    this.reportDeadlineMs = Infinity;
+    if (route === 'stream') this.sendOnStream(report);
+    else datagramPath?.sendPackets([report]);
+  }
+}

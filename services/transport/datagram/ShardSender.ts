@@ -1,0 +1,140 @@
+import {
+  countDataShards,
+  type BodyPacket,
+  type Packet,
+  type ReportPacket,
+  type ShardPacket,
+} from '@/services/protocol/packets';
+import type { Clock } from '@/services/time/Clock';
+import type { DatagramPath } from '@/services/transport/datagram/DatagramPath';
+import { ProbeTimer } from '@/services/transport/datagram/ProbeTimer';
+import { ShardSet } from '@/services/transport/datagram/ShardSet';
+
+const MIN_PROTECTED_LOSS_FRACTION = 0.003;
+/** At 5% loss, this leaves about one frame in ten to retransmission. */
+const PARITY_SHARDS_PER_LOSS = 5;
+const MAX_PARITY_FRACTION = 1 / 3;
+
+/** Datagrams sent together. The last one requests a report. */
+interface Burst {
+  lastCounter: number;
+  sentAtMs: number;
+}
+
+interface TrackedBody {
+  sequenceNumber: number;
+  shards: ShardSet;
+  /** The latest burst with any of its shards. */
+  burst: Burst;
+}
+
+function getParityCount(bodyLength: number, lossFraction: number): number {
+  if (lossFraction < MIN_PROTECTED_LOSS_FRACTION) return 0;
+  return Math.ceil(countDataShards(bodyLength) * Math.min(lossFraction * PARITY_SHARDS_PER_LOSS, MAX_PARITY_FRACTION));
+}
+
+function listIndexes(count: number): number[] {
+  return Array.from({ length: count }, (_, index) => index);
+}
+
+function createShardPackets(sequenceNumber: number, shards: ShardSet, shardIndexes: number[]): ShardPacket[] {
+  const { bodyLength, parityCount } = shards;
+  return shardIndexes.map((shardIndex, position) => ({
+    kind: 'shard',
+    requestsReport: position === shardIndexes.length - 1,
+    sequenceNumber,
+    bodyLength,
+    parityCount,
+    shardIndex,
+    payload: shards.getPayload(shardIndex),
+  }));
+}
+
+function listMissingIndexes({ sequenceNumber, shards }: TrackedBody, report: ReportPacket): number[] {
+  const dataIndexes = listIndexes(shards.dataCount);
+  if (sequenceNumber > report.newestSeq) return dataIndexes;
+  const ranges = report.missingRanges.filter((range) => range.sequenceNumber === sequenceNumber);
+  return dataIndexes.filter((index) => ranges.some((range) => range.firstIndex <= index && index <= range.lastIndex));
+}
+
+/**
+ * Sends bodies as shards with parity, and retransmits until each is delivered. A shard counts as lost only once a
+ * later datagram has arrived, never after a timeout, so a link that has merely slowed gets nothing twice.
+ */
+export class ShardSender {
+  private bodies: TrackedBody[] = [];
+  private unansweredBursts: Burst[] = [];
+  private lossFraction = 0;
+  private readonly probeTimer: ProbeTimer;
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly path: DatagramPath,
+    private readonly onRetransmit: () => void,
+  ) {
+    this.probeTimer = new ProbeTimer(clock, () => this.sendProbe());
+  }
+
+  sendBody({ sequenceNumber, body }: BodyPacket): void {
+    const shards = ShardSet.fromBody(body, getParityCount(body.length, this.lossFraction));
+    const shardIndexes = listIndexes(shards.dataCount + shards.parityCount);
+    const burst = this.sendBurst(createShardPackets(sequenceNumber, shards, shardIndexes));
+    this.trackBody({ sequenceNumber, shards, burst });
+  }
+
+  /** Takes over a body that was sent on the stream, and sends it only if a probe overtakes it. */
+  adoptBody({ sequenceNumber, body }: BodyPacket): void {
+    this.trackBody({ sequenceNumber, shards: ShardSet.fromBody(body, 0), burst: this.sendProbe() });
+  }
+
+  handleReport(report: ReportPacket): void {
+    const nowMs = this.clock.getMonotonicMs();
+    this.lossFraction = report.lossFraction;
+    this.bodies = this.bodies.filter(({ sequenceNumber }) => sequenceNumber > report.deliveredSeq);
+
+    const answeredBurst = this.unansweredBursts.findLast(({ lastCounter }) => lastCounter <= report.highestCounter);
+    if (answeredBurst) {
+      this.unansweredBursts = this.unansweredBursts.filter(({ lastCounter }) => lastCounter > report.highestCounter);
+      this.probeTimer.addRoundTrip(nowMs - answeredBurst.sentAtMs);
+      this.retransmitLostShards(report, answeredBurst);
+    }
+
+    if (this.bodies.length > 0) this.probeTimer.expectReport(nowMs);
+    else this.probeTimer.suspend();
+  }
+
+  /** Forgets every body. */
+  stop(): void {
+    this.bodies = [];
+    this.unansweredBursts = [];
+    this.probeTimer.stop();
+  }
+
+  private trackBody(body: TrackedBody): void {
+    if (this.bodies.length === 0) this.probeTimer.expectReport(body.burst.sentAtMs);
+    this.bodies.push(body);
+  }
+
+  private retransmitLostShards(report: ReportPacket, answeredBurst: Burst): void {
+    const reorderingMs = report.isReordering ? this.probeTimer.roundTripMs : 0;
+    for (const body of this.bodies) {
+      const { lastCounter, sentAtMs } = body.burst;
+      if (lastCounter > answeredBurst.lastCounter || sentAtMs + reorderingMs > answeredBurst.sentAtMs) continue;
+      const missingIndexes = listMissingIndexes(body, report);
+      if (missingIndexes.length === 0) continue;
+      body.burst = this.sendBurst(createShardPackets(body.sequenceNumber, body.shards, missingIndexes));
+      this.onRetransmit();
+    }
+  }
+
+  private sendProbe(): Burst {
+    return this.sendBurst([{ kind: 'probe', paddingLength: 0 }]);
+  }
+
+  private sendBurst(packets: Packet[]): Burst {
+    this.path.sendPackets(packets);
+    const burst = { lastCounter: this.path.sentCounter, sentAtMs: this.clock.getMonotonicMs() };
+    this.unansweredBursts.push(burst);
+    return burst;
+  }
+}

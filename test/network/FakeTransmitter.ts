@@ -1,1 +1,0 @@
-export { FakeTransmitter, type LinkConditions } from '@/dev/network/FakeTransmitter';
