@@ -77,7 +77,6 @@ describe('test vectors', () => {
 
   test('match the video body', () => {
     const body = encodeVideoBody({
-      sequenceNumber: 1,
       captureLinkTimeMs: 1500,
       isKeyframe: true,
       isCongested: false,
