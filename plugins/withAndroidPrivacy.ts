@@ -9,6 +9,7 @@ interface NamedElement {
 
 /** Expo's template and libraries declare these for features that the app does not use. */
 const UNUSED_PERMISSIONS = [
+  'android.permission.MODIFY_AUDIO_SETTINGS',
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
   'android.permission.SYSTEM_ALERT_WINDOW',
