@@ -10,9 +10,9 @@ import { ProtocolError } from '@/services/protocol/ProtocolError';
 import { readUint64, writeUint64 } from '@/services/protocol/uint64';
 
 /** A packet's first byte is its index in this list. */
-const KINDS = ['body', 'shard', 'probe', 'report', 'control', 'controlAck'] as const;
+const KINDS = ['body', 'shard', 'probe', 'report', 'control', 'controlAck', 'audio'] as const;
 
-export const HEADER_BYTES = { body: 5, shard: 14, probe: 1, report: 28, control: 5, controlAck: 5 };
+export const HEADER_BYTES = { body: 5, shard: 14, probe: 1, report: 28, control: 5, controlAck: 5, audio: 5 };
 const RANGE_BYTES = 8;
 const MAX_BODY_BYTES = 4 * 1024 * 1024;
 const REQUESTS_REPORT_FLAG = 0x01;
@@ -33,6 +33,8 @@ export function encodePacket(packet: Packet): Uint8Array {
       return encodeNumberedPacket('control', packet.messageNumber, packet.body);
     case 'controlAck':
       return encodeNumberedPacket('controlAck', packet.messageNumber, new Uint8Array());
+    case 'audio':
+      return encodeNumberedPacket('audio', packet.transferId, packet.bytes);
   }
 }
 
@@ -60,6 +62,8 @@ export function parsePacket(bytes: Uint8Array): Packet | null {
       return { kind, messageNumber: view.getUint32(1), body: payload };
     case 'controlAck':
       return { kind, messageNumber: view.getUint32(1) };
+    case 'audio':
+      return { kind, transferId: view.getUint32(1), bytes: payload };
   }
 }
 

@@ -65,7 +65,19 @@ export interface ControlAckPacket {
   messageNumber: number;
 }
 
-export type Packet = BodyPacket | ShardPacket | ProbePacket | ReportPacket | ControlPacket | ControlAckPacket;
+/** The next bytes of the sound that `take.media.request` asked for. */
+export interface AudioChunk {
+  transferId: number;
+  bytes: Uint8Array;
+}
+
+/** On the video stream only. */
+interface AudioPacket extends AudioChunk {
+  kind: 'audio';
+}
+
+export type Packet =
+  BodyPacket | ShardPacket | ProbePacket | ReportPacket | ControlPacket | ControlAckPacket | AudioPacket;
 
 export function countDataShards(bodyLength: number): number {
   return Math.ceil(bodyLength / SHARD_BYTES);

@@ -3,6 +3,7 @@ import { CLOSE_LINGER_MS } from '@/services/platform/Link';
 import type { ServicePlatform } from '@/services/platform/ServicePlatform';
 import { payloadSchemas, type ControlMessage } from '@/services/protocol/controlMessages';
 import { decodeMessage, encodeMessage } from '@/services/protocol/messageCodec';
+import type { AudioChunk } from '@/services/protocol/packets';
 import type { StreamName, Transport } from '@/services/protocol/transports';
 import { RestartableTimer } from '@/services/time/RestartableTimer';
 import type { FrameStream } from '@/services/transport/FrameStream';
@@ -14,6 +15,7 @@ import { StreamClosedError } from '@/services/transport/StreamClosedError';
 /** A `PeerConnection` over two streams that have completed their handshakes. */
 export class EncryptedConnection implements PeerConnection {
   private readonly messages = new EventChannel<ReceivedMessage>();
+  private readonly audioChunks = new EventChannel<AudioChunk>();
   private readonly closed = new EventChannel();
   private readonly router: PacketRouter;
   private readonly heartbeat: Heartbeat;
@@ -25,6 +27,7 @@ export class EncryptedConnection implements PeerConnection {
   readonly onVideoBody: Subscribe<Uint8Array>;
   readonly onVideoDelivery: Subscribe<VideoDelivery>;
   readonly onVideoRetransmit: Subscribe;
+  readonly onAudioChunk = this.audioChunks.subscribe;
   readonly onClose = this.closed.subscribe;
 
   constructor(
@@ -44,6 +47,7 @@ export class EncryptedConnection implements PeerConnection {
     this.router = new PacketRouter(platform.clock, streams, datagramPath, {
       getLinkTimeMs: () => this.toLinkTimeMs(platform.clock.getMonotonicMs()),
       onControlBody: (body) => this.receiveControlBody(body),
+      onAudioChunk: (chunk) => this.audioChunks.emit(chunk),
       onStreamEnd: (streamName, reason) => this.handleStreamEnd(streamName, reason),
     });
     this.onVideoBody = this.router.bodyReceiver.onBody;
@@ -66,6 +70,10 @@ export class EncryptedConnection implements PeerConnection {
 
   sendVideoBody(body: Uint8Array): number {
     return this.router.sendVideoBody(body);
+  }
+
+  sendAudioChunk(chunk: AudioChunk): void {
+    this.router.sendAudioChunk(chunk);
   }
 
   toLinkTimeMs(monotonicMs: number): number {

@@ -1,5 +1,5 @@
 import { encodePacket, parsePacket } from '@/services/protocol/packetCodec';
-import type { Packet } from '@/services/protocol/packets';
+import type { AudioChunk, Packet } from '@/services/protocol/packets';
 import { ProtocolError } from '@/services/protocol/ProtocolError';
 import type { StreamName } from '@/services/protocol/transports';
 import type { Clock } from '@/services/time/Clock';
@@ -14,6 +14,7 @@ interface RouterListener {
   getLinkTimeMs(): number;
   /** Called once for each control message, in order. */
   onControlBody(body: Uint8Array): void;
+  onAudioChunk(chunk: AudioChunk): void;
   onStreamEnd(streamName: StreamName, reason: unknown): void;
 }
 
@@ -64,6 +65,10 @@ export class PacketRouter {
     return this.bodySender.sentSeq;
   }
 
+  sendAudioChunk(chunk: AudioChunk): void {
+    this.streams.video.writeFrame(encodePacket({ kind: 'audio', ...chunk }));
+  }
+
   close(): void {
     this.isClosed = true;
     this.bodySender.stop();
@@ -100,6 +105,8 @@ export class PacketRouter {
         return this.receiveControlBody(packet.messageNumber, packet.body);
       case 'controlAck':
         return this.controlRepeater?.acknowledgeMessages(packet.messageNumber);
+      case 'audio':
+        return this.listener.onAudioChunk(packet);
       case 'report': {
         const { sentSeq } = this.bodySender;
         if (packet.deliveredSeq <= sentSeq) return this.bodySender.handleReport(packet, route);

@@ -1,6 +1,7 @@
 import type { Subscribe } from '@/services/events/EventChannel';
 import type { ControlMessage } from '@/services/protocol/controlMessages';
 import type { PhonePlatform } from '@/services/protocol/deviceIdentity';
+import type { AudioChunk } from '@/services/protocol/packets';
 import type { Transport } from '@/services/protocol/transports';
 
 export interface Peer {
@@ -29,6 +30,8 @@ export interface PeerConnection {
   sendMessage(message: ControlMessage): number;
   /** Every body arrives once and in order. Returns its sequence number. */
   sendVideoBody(body: Uint8Array): number;
+  /** Chunks arrive in order, and never delay a control message on its stream. */
+  sendAudioChunk(chunk: AudioChunk): void;
   /** Converts this phone's `Clock` time to the connection-relative time that travels on the link. */
   toLinkTimeMs(monotonicMs: number): number;
   /** Converts the peer's link time to this phone's `Clock` time. Null before the first pong. */
@@ -42,6 +45,7 @@ export interface PeerConnection {
   onVideoDelivery: Subscribe<VideoDelivery>;
   /** The link lost part of a body, which has just been sent again. */
   onVideoRetransmit: Subscribe;
+  onAudioChunk: Subscribe<AudioChunk>;
   /** Emitted exactly once, whichever side or fault closed the connection. */
   onClose: Subscribe;
 }

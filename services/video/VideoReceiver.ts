@@ -1,4 +1,5 @@
 import { CleanupList } from '@/services/events/CleanupList';
+import { EventChannel } from '@/services/events/EventChannel';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
 import type { ServicePlatform } from '@/services/platform/ServicePlatform';
 import type { FrameSize } from '@/services/platform/VideoDecoder';
@@ -6,28 +7,30 @@ import type { CameraState } from '@/services/session/cameraStore';
 import type { StoreWriter } from '@/services/state/storeAccess';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
 import { DecoderBacklog } from '@/services/video/DecoderBacklog';
+import { DecoderInput } from '@/services/video/DecoderInput';
 import { FrameStatistics } from '@/services/video/FrameStatistics';
-import { readFrameSize } from '@/services/video/readFrameSize';
-import { rewriteSps } from '@/services/video/rewriteSps';
 import { parseVideoBody, type VideoBody } from '@/services/video/videoBody';
 import type { VideoState } from '@/services/video/videoStore';
 
 /** Repeats a request that the encoder lost, and keeps a failing decoder from making every frame a keyframe. */
 const KEYFRAME_REQUEST_INTERVAL_MS = 500;
-/** The camera stream's size, which stands until an SPS has been read. */
-const DEFAULT_FRAME_SIZE: FrameSize = { width: 1280, height: 720 };
 
 /** Passes one connection's packets to the decoder, and asks the sender for a pause or a keyframe when it needs one. */
 export class VideoReceiver {
   private readonly platform: ServicePlatform;
   private readonly backlog: DecoderBacklog;
   private readonly frameStatistics: FrameStatistics;
+  private readonly decoderInput: DecoderInput;
+  private readonly bodies = new EventChannel<VideoBody>();
   private readonly cleanup = new CleanupList();
   private lastSequenceNumber = 0;
-  private frameSize = DEFAULT_FRAME_SIZE;
   private isStarted = false;
+  private isPaused = false;
   private needsKeyframe = true;
   private keyframeRequestedAtMs = -Infinity;
+
+  /** Every body, decoded or not, after the decoder has had it. */
+  readonly onBody = this.bodies.subscribe;
 
   constructor(
     context: ServiceContext<{ camera: CameraState; video: VideoState }>,
@@ -35,9 +38,8 @@ export class VideoReceiver {
     private readonly connection: PeerConnection,
   ) {
     this.platform = context.platform;
-    this.backlog = new DecoderBacklog(context.platform.clock, (isFull) => {
-      connection.sendMessage({ type: 'decoder.state', payload: { isFull } });
-    });
+    this.backlog = new DecoderBacklog(context.platform.clock, (isFull) => this.reportDecoderState(isFull));
+    this.decoderInput = new DecoderInput(context.platform);
     this.frameStatistics = new FrameStatistics(context, videoWriter);
   }
 
@@ -50,7 +52,7 @@ export class VideoReceiver {
     this.cleanup.add(
       this.connection.onVideoBody((bytes) => this.receiveBody(bytes)),
       videoDecoder.onFrameDrawn((frame) => this.handleDrawnFrame(frame.sequenceNumber, frame)),
-      videoDecoder.onSurfaceChange(() => this.handleSurfaceChange()),
+      videoDecoder.onSurfaceChange(() => this.handleDecoderChange()),
       videoDecoder.onError((error) => this.handleDecoderError(error)),
     );
   }
@@ -62,7 +64,21 @@ export class VideoReceiver {
     this.cleanup.runAll();
     this.backlog.clear();
     this.frameStatistics.stop();
-    this.platform.videoDecoder.reset();
+    if (!this.isPaused) this.platform.videoDecoder.reset();
+  }
+
+  /** While paused, it leaves the decoder to replay, and the camera encodes nothing. Call it after `start`. */
+  setPaused(isPaused: boolean): void {
+    if (isPaused === this.isPaused) return;
+    this.isPaused = isPaused;
+    this.handleDecoderChange();
+    this.reportDecoderState(isPaused);
+    if (isPaused) this.frameStatistics.stop();
+    else this.frameStatistics.start();
+  }
+
+  private reportDecoderState(isFull: boolean): void {
+    this.connection.sendMessage({ type: 'decoder.state', payload: { isFull } });
   }
 
   private receiveBody(bytes: Uint8Array): void {
@@ -75,6 +91,13 @@ export class VideoReceiver {
       return;
     }
 
+    // The report is repeated, because a sender that has restarted its stream no longer knows it.
+    if (this.isPaused) this.reportDecoderState(true);
+    else this.showBody(body);
+    this.bodies.emit(body);
+  }
+
+  private showBody(body: VideoBody): void {
     if (body.isKeyframe) this.needsKeyframe = false;
     if (!this.platform.videoDecoder.hasSurface()) this.needsKeyframe = true;
     if (this.needsKeyframe) this.requestKeyframe();
@@ -82,7 +105,6 @@ export class VideoReceiver {
   }
 
   private decodeBody({ accessUnit, ...header }: VideoBody): void {
-    const { isKeyframe } = header;
     if (this.backlog.isStalled) {
       // The decoder may be waiting for a keyframe after an error whose event was lost.
       this.backlog.clear();
@@ -90,19 +112,7 @@ export class VideoReceiver {
     }
     const sequenceNumber = ++this.lastSequenceNumber;
     this.backlog.addPacket(sequenceNumber, header);
-    const decoderInput = isKeyframe ? this.prepareKeyframe(accessUnit) : accessUnit;
-    this.platform.videoDecoder.decodePacket(sequenceNumber, isKeyframe, decoderInput, this.frameSize);
-  }
-
-  private prepareKeyframe(accessUnit: Uint8Array): Uint8Array {
-    try {
-      this.frameSize = readFrameSize(accessUnit);
-      return rewriteSps(accessUnit);
-    } catch (error) {
-      // The decoder may accept an SPS that the parser does not, and a delayed picture is better than none.
-      this.platform.logError('video.rewriteSps', error);
-      return accessUnit;
-    }
+    this.decoderInput.decodePacket(sequenceNumber, header.isKeyframe, accessUnit);
   }
 
   private handleDrawnFrame(sequenceNumber: number, { width, height }: FrameSize): void {
@@ -118,7 +128,7 @@ export class VideoReceiver {
     });
   }
 
-  private handleSurfaceChange(): void {
+  private handleDecoderChange(): void {
     this.keyframeRequestedAtMs = -Infinity;
     this.restartFromKeyframe();
   }
