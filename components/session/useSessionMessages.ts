@@ -13,11 +13,13 @@ import {
   type ExplanationKeys,
   type MessageKeys,
 } from '@/components/session/sessionMessageKeys';
+import { TRANSPORT_ICONS, TRANSPORT_LABEL_KEYS } from '@/components/session/transports';
 import type { IconName } from '@/components/ui/Icon';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useConnectionStore } from '@/hooks/useStores';
 import type { ConnectFailureReason } from '@/services/pairing/ConnectError';
 import type { AudioInput } from '@/services/protocol/audioState';
+import { removeUnsafeCharacters } from '@/services/protocol/deviceIdentity';
 import type { CaptureState, Recording, SessionEndReason, ThermalLevel } from '@/services/protocol/sessionTypes';
 import type { AudioWarning } from '@/services/session/audioStore';
 import type { CameraWarning } from '@/services/session/cameraWarnings';
@@ -82,6 +84,19 @@ export function useSessionMessages(): SessionMessages {
         return { icon: 'check-circle', tone: 'success', message: t('session.photoSaved') };
       case 'commandRefused':
         return createCaution(REFUSAL_KEYS[notice.reason]);
+      case 'newerPeer':
+        return createCaution({ icon: 'system-update', messageKey: 'session.newerPeer' });
+      case 'transportFallback': {
+        const transport = t(TRANSPORT_LABEL_KEYS[notice.transport]);
+        const message =
+          notice.selectedTransport === 'usb'
+            ? t('session.fallback.noCable', { transport })
+            : t('session.fallback.unavailable', {
+                transport,
+                selectedTransport: t(TRANSPORT_LABEL_KEYS[notice.selectedTransport]),
+              });
+        return { icon: TRANSPORT_ICONS[notice.transport], tone: 'caution', message };
+      }
       case 'freeTimeWarning': {
         const message = t('session.freeTimeWarning', { time: formatDuration(notice.remainingSec) });
         return { icon: 'hourglass-bottom', tone: 'caution', message };
@@ -98,7 +113,7 @@ export function useSessionMessages(): SessionMessages {
     describeConnectFailure: (reason) => createExplanation(CONNECT_FAILURE_KEYS[reason]),
     // Android reports the phone's model as the product name of a built-in or wired microphone.
     getMicrophoneName: ({ kind, name }) =>
-      kind === 'builtIn' || kind === 'wired' || name === '' ? t(MICROPHONE_KEYS[kind]) : name,
+      kind === 'builtIn' || kind === 'wired' || name === '' ? t(MICROPHONE_KEYS[kind]) : removeUnsafeCharacters(name),
     getThermalLabel: (thermalLevel) => t(THERMAL_LEVEL_KEYS[thermalLevel]),
   };
 }

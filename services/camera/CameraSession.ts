@@ -1,6 +1,7 @@
 import { FREE_LIMITS } from '@/services/billing/proFeatures';
 import type { CaptureCoordinator } from '@/services/camera/CaptureCoordinator';
 import type { CommandExecutor } from '@/services/camera/CommandExecutor';
+import { CommandRateLimiter } from '@/services/camera/CommandRateLimiter';
 import { MonitorChannel } from '@/services/camera/MonitorChannel';
 import type { Recorder } from '@/services/camera/Recorder';
 import { TaskQueue } from '@/services/events/TaskQueue';
@@ -33,6 +34,8 @@ export class CameraSession {
   private readonly transitions = new TaskQueue();
   private readonly freeTimer: RestartableTimer;
   private readonly reconnectTimer: RestartableTimer;
+  /** Outlasts each link, so that reconnecting does not refill it. */
+  private readonly rateLimiter: CommandRateLimiter;
   private channel: MonitorChannel | null = null;
 
   constructor(
@@ -41,6 +44,7 @@ export class CameraSession {
   ) {
     this.freeTimer = new RestartableTimer(context.platform.clock);
     this.reconnectTimer = new RestartableTimer(context.platform.clock);
+    this.rateLimiter = new CommandRateLimiter(context.platform.clock);
     context.cleanup.add(
       context.stores.entitlement.subscribe(() => this.updatePro()),
       watchSelection(context.stores.camera, isRecorderBusy, () => this.endAbandonedSession()),
@@ -57,10 +61,12 @@ export class CameraSession {
   acceptConnection(connection: PeerConnection): void {
     if (this.isBusyFor(connection.peer.deviceId)) return connection.close();
     this.closeConnection();
-    const channel = new MonitorChannel(this.context, connection, this.dependencies.commands, {
+    const { commands, notices } = this.dependencies;
+    const channel = new MonitorChannel(this.context, connection, commands, this.rateLimiter, {
       onSessionRequest: (sessionId) =>
         void this.transitions.enqueue(async () => this.answerRequest(channel, sessionId)),
       onEntitlementChange: () => this.updatePro(),
+      onNewerMonitor: () => notices.addNotice({ kind: 'newerPeer' }),
       onLeave: () => void this.endSession('monitorLeft'),
       onClose: () => this.handleClose(),
     });

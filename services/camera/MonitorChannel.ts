@@ -1,8 +1,10 @@
 import type { CommandExecutor } from '@/services/camera/CommandExecutor';
+import type { CommandRateLimiter } from '@/services/camera/CommandRateLimiter';
 import { StatePublisher } from '@/services/camera/StatePublisher';
 import { CleanupList } from '@/services/events/CleanupList';
 import { isCommand, type Command } from '@/services/protocol/controlMessages';
-import type { SessionEndReason } from '@/services/protocol/sessionTypes';
+import type { MessageMismatch } from '@/services/protocol/decodeControlMessage';
+import type { RefusalReason, SessionEndReason } from '@/services/protocol/sessionTypes';
 import { isLinkLive } from '@/services/session/connectionStore';
 import type { RoleContext } from '@/services/session/RoleContext';
 import { shareEntitlement } from '@/services/session/shareEntitlement';
@@ -11,6 +13,7 @@ import type { PeerConnection, ReceivedMessage } from '@/services/transport/PeerC
 interface MonitorChannelListener {
   onSessionRequest(sessionId: string | null): void;
   onEntitlementChange(): void;
+  onNewerMonitor(): void;
   onLeave(): void;
   onClose(): void;
 }
@@ -27,6 +30,7 @@ export class MonitorChannel {
     private readonly context: RoleContext,
     readonly connection: PeerConnection,
     private readonly commands: CommandExecutor,
+    private readonly rateLimiter: CommandRateLimiter,
     private readonly listener: MonitorChannelListener,
   ) {
     this.publisher = new StatePublisher(context, connection);
@@ -35,6 +39,7 @@ export class MonitorChannel {
   open(): void {
     this.cleanup.add(
       this.connection.onMessage((message) => this.handleMessage(message)),
+      this.connection.onMismatch((mismatch) => this.handleMismatch(mismatch)),
       this.connection.onClose(() => {
         this.cleanup.runAll();
         this.listener.onClose();
@@ -69,9 +74,22 @@ export class MonitorChannel {
       this.listener.onSessionRequest(message.payload.sessionId);
     } else if (message.type === 'session.end' && this.state === 'live') {
       this.listener.onLeave();
-    } else if (isCommand(message) && this.state === 'live') {
-      void this.answerCommand(message, message.seq);
+    } else if (isCommand(message)) {
+      this.handleCommand(message, message.seq);
     }
+  }
+
+  /** A skipped message may be a command, which this version cannot tell, so each gets a result. */
+  private handleMismatch({ seq, isSkipped }: MessageMismatch): void {
+    if (!isSkipped) return;
+    this.sendResult(seq, 'updateRequired');
+    this.listener.onNewerMonitor();
+  }
+
+  private handleCommand(command: Command, commandSeq: number): void {
+    if (this.state !== 'live') this.sendResult(commandSeq, 'unavailable');
+    else if (!this.rateLimiter.admitCommand(command)) this.sendResult(commandSeq, 'rateLimited');
+    else void this.answerCommand(command, commandSeq);
   }
 
   private async answerCommand(command: Command, commandSeq: number): Promise<void> {
@@ -79,6 +97,10 @@ export class MonitorChannel {
     const refusalReason = isLive ? await this.commands.executeCommand(command) : 'unavailable';
     // A change of settings has been published already, and the monitor holds unchanged ones.
     if (command.type !== 'settings.set' && command.type !== 'focus.set') this.publisher.sendRecordState();
+    this.sendResult(commandSeq, refusalReason);
+  }
+
+  private sendResult(commandSeq: number, refusalReason: RefusalReason | null): void {
     this.connection.sendMessage({ type: 'command.result', payload: { commandSeq, refusalReason } });
   }
 }

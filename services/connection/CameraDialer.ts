@@ -45,7 +45,7 @@ export class CameraDialer {
       failureCleanups.add(() => video.close());
       await this.limitHandshake(video, this.handshake.openVideo(video, target), signal);
 
-      const peer = { deviceId: target.deviceId, name: info.name, platform: info.platform };
+      const peer = { deviceId: target.deviceId, name: info.name, features: info.features };
       return new EncryptedConnection(this.platform, { control, video }, peer, candidate.transport);
     } catch (error) {
       failureCleanups.runAll();

@@ -80,7 +80,7 @@ export class ConnectionAcceptor {
     if (!pendingControl?.control.isOpen) throw new StreamClosedError(`deviceId ${deviceId} has no control stream`);
 
     const { control, info } = pendingControl;
-    const peer = { deviceId, name: info.name, platform: info.platform };
+    const peer = { deviceId, name: info.name, features: info.features };
     this.connections.emit(new EncryptedConnection(this.platform, { control, video }, peer, info.transport));
   }
 

@@ -2,15 +2,22 @@ import { CleanupList } from '@/services/events/CleanupList';
 import type { CameraStateReplica } from '@/services/monitor/CameraStateReplica';
 import { SettingsCoalescer } from '@/services/monitor/SettingsCoalescer';
 import type { ControlMessage } from '@/services/protocol/controlMessages';
+import type { MessageMismatch } from '@/services/protocol/decodeControlMessage';
 import type { SessionEndReason } from '@/services/protocol/sessionTypes';
 import type { CameraState } from '@/services/session/cameraStore';
 import type { NoticeQueue } from '@/services/session/NoticeQueue';
 import type { RoleContext } from '@/services/session/RoleContext';
 import { shareEntitlement } from '@/services/session/shareEntitlement';
 import type { StoreWriter } from '@/services/state/storeAccess';
+import { RestartableTimer } from '@/services/time/RestartableTimer';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
 import { VideoReceiver } from '@/services/video/VideoReceiver';
 import type { VideoState } from '@/services/video/videoStore';
+
+/** The camera answers at once, unless it is still saving the previous session's recording. */
+const SESSION_REQUEST_TIMEOUT_MS = 8000;
+/** Without one of these, the monitor would say something false about the session or the recording. */
+const ESSENTIAL_MESSAGE_TYPES = ['session.state', 'record.state'];
 
 export interface CameraChannelDependencies {
   replica: CameraStateReplica;
@@ -22,7 +29,9 @@ export interface CameraChannelDependencies {
 interface CameraChannelListener {
   onSessionState(sessionId: string): void;
   onSessionEnd(reason: SessionEndReason): void;
-  /** Not called after `close` or `onSessionEnd`. */
+  /** One phone cannot read a message that the session depends on. */
+  onUpdateRequired(): void;
+  /** Not called after `close`, `onSessionEnd` or `onUpdateRequired`. */
   onLinkLost(): void;
 }
 
@@ -30,6 +39,9 @@ interface CameraChannelListener {
 export class CameraChannel {
   readonly settings: SettingsCoalescer;
   private readonly cleanup = new CleanupList();
+  /** Pending until the camera has reported its session. */
+  private readonly requestTimer: RestartableTimer;
+  private hasShownUpdateNotice = false;
 
   constructor(
     private readonly context: RoleContext<{ video: VideoState }>,
@@ -37,6 +49,7 @@ export class CameraChannel {
     private readonly dependencies: CameraChannelDependencies,
     private readonly listener: CameraChannelListener,
   ) {
+    this.requestTimer = new RestartableTimer(context.platform.clock);
     this.settings = new SettingsCoalescer(context, dependencies.settingsWriter, dependencies.notices, connection);
   }
 
@@ -47,8 +60,10 @@ export class CameraChannel {
     videoReceiver.start();
     this.cleanup.add(
       () => videoReceiver.stop(),
+      () => this.requestTimer.cancel(),
       () => this.settings.discardChanges(),
       connection.onMessage((message) => this.handleMessage(message)),
+      connection.onMismatch((mismatch) => this.handleMismatch(mismatch)),
       connection.onClose(() => {
         this.cleanup.runAll();
         this.listener.onLinkLost();
@@ -56,6 +71,7 @@ export class CameraChannel {
       shareEntitlement(this.context.stores.entitlement, connection),
     );
     connection.sendMessage({ type: 'session.start', payload: { sessionId } });
+    this.requestTimer.restart(SESSION_REQUEST_TIMEOUT_MS, () => connection.close());
     connection.startReceiving();
   }
 
@@ -64,14 +80,28 @@ export class CameraChannel {
     this.connection.close();
   }
 
+  private closeForUpdate(): void {
+    this.close();
+    this.listener.onUpdateRequired();
+  }
+
+  private handleMismatch({ type, isSkipped }: MessageMismatch): void {
+    if (isSkipped && ESSENTIAL_MESSAGE_TYPES.includes(type)) return this.closeForUpdate();
+    if (!this.hasShownUpdateNotice) this.dependencies.notices.addNotice({ kind: 'newerPeer' });
+    this.hasShownUpdateNotice = true;
+  }
+
   private handleMessage(message: ControlMessage): void {
     this.dependencies.replica.applyMessage(message);
     switch (message.type) {
       case 'settings.state':
         return this.settings.confirmSettings(message.payload.settings);
       case 'command.result':
+        if (this.requestTimer.isPending && message.payload.refusalReason === 'updateRequired')
+          return this.closeForUpdate();
         return this.settings.completeCommand(message.payload.commandSeq);
       case 'session.state':
+        this.requestTimer.cancel();
         return this.listener.onSessionState(message.payload.sessionId);
       case 'session.end':
         this.close();

@@ -5,7 +5,7 @@ import { ConnectError, type ConnectFailureReason } from '@/services/pairing/Conn
 import type { Command } from '@/services/protocol/controlMessages';
 import type { SessionEndReason } from '@/services/protocol/sessionTypes';
 import { isRecorderBusy } from '@/services/session/cameraStore';
-import { isLinkLive, type ConnectionStore } from '@/services/session/connectionStore';
+import { isLinkLive, isSessionInProgress, type ConnectionStore } from '@/services/session/connectionStore';
 import type { RoleContext } from '@/services/session/RoleContext';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
 import type { VideoState } from '@/services/video/videoStore';
@@ -97,9 +97,14 @@ export class MonitorSession {
           this.handleSessionEnd(reason);
           resolve();
         },
+        onUpdateRequired: () => {
+          this.reconnectLoop.stop();
+          if (isSessionInProgress(this.store.getState())) this.handleRetriesFailed('version');
+          reject(new ConnectError('version', 'one phone cannot read a message that the session depends on'));
+        },
         onLinkLost: () => {
           this.handleLinkLost();
-          reject(new ConnectError('timeout', 'the connection closed before session.state arrived'));
+          reject(new ConnectError('refused', 'the connection closed before session.state arrived'));
         },
       });
       this.channel.requestSession(requestedSessionId);

@@ -7,7 +7,7 @@ import { PairingKeychain } from '@/services/pairing/PairingKeychain';
 import type { WifiCredentials } from '@/services/platform/DirectWifi';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
 import type { PrefsState } from '@/services/preferences/prefsStore';
-import { deviceNameSchema, PHONE_PLATFORMS } from '@/services/protocol/deviceIdentity';
+import { peerNameSchema, peerPlatformSchema } from '@/services/protocol/deviceIdentity';
 import { hostSchema, portSchema } from '@/services/protocol/pairingSchemas';
 import { TRANSPORTS } from '@/services/protocol/transports';
 import { RecordStorage } from '@/services/storage/RecordStorage';
@@ -17,8 +17,8 @@ const KEY_PREFIX = 'pairs/';
 
 const storedPairSchema = z.object({
   id: z.uuid(),
-  name: deviceNameSchema,
-  platform: z.enum(PHONE_PLATFORMS),
+  name: peerNameSchema,
+  platform: peerPlatformSchema,
   lastRole: z.enum(['camera', 'monitor']),
   lastTransport: z.enum(TRANSPORTS),
   lastSeen: z.iso.datetime(),

@@ -4,6 +4,7 @@ import type { PairedDeviceRepository } from '@/services/pairing/PairedDeviceRepo
 import type { SocketAddress } from '@/services/platform/Link';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
 import type { PrefsState } from '@/services/preferences/prefsStore';
+import { PROTOCOL_FEATURES } from '@/services/protocol/controlMessages';
 import { peerInfoSchema, type PeerInfo } from '@/services/protocol/handshakeSchemas';
 import { DEFAULT_PORT } from '@/services/protocol/pairingSchemas';
 import type { Transport } from '@/services/protocol/transports';
@@ -30,7 +31,14 @@ export class PeerInfoExchange {
   async sendOwnInfo(control: FrameStream, transport: Transport): Promise<void> {
     const { platform, appVersion } = this.context.platform.deviceInfo;
     const { name } = this.context.stores.prefs.getState().device;
-    const info: PeerInfo = { name, platform, appVersion, transport, ...(await this.getReconnectHints(transport)) };
+    const info: PeerInfo = {
+      name,
+      platform,
+      appVersion,
+      features: PROTOCOL_FEATURES,
+      transport,
+      ...(await this.getReconnectHints(transport)),
+    };
     control.writeFrame(encodeHandshakeMessage('device.info', info));
   }
 

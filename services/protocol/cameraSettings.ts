@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { createClampedNumberSchema, createTolerantListSchema } from '@/services/protocol/tolerantSchemas';
+
 export const RESOLUTIONS = ['720p', '1080p', '4K'] as const;
 export const FRAME_RATES = [24, 30, 60] as const;
 const TIMER_DURATIONS_SEC = [0, 3, 10] as const;
@@ -9,14 +11,21 @@ export type CaptureFormat = z.infer<typeof captureFormatSchema>;
 export type Resolution = CaptureFormat['resolution'];
 export type FrameRate = CaptureFormat['fps'];
 
+// These bounds are far outside every phone's limits, to which the camera clamps its settings as well.
+const zoomSchema = createClampedNumberSchema(0.1, 1000);
+const evBiasSchema = createClampedNumberSchema(-100, 100);
+const isoSchema = createClampedNumberSchema(1, 1e7);
+const shutterNsSchema = createClampedNumberSchema(1, 1e12);
+const wbKelvinSchema = createClampedNumberSchema(1, 1e5);
+
 /** Null selects the automatic mode. `focus` runs from 0 (nearest) to 1 (infinity). */
 export const cameraControlsSchema = z.object({
-  zoom: z.number(),
-  evBias: z.number(),
-  iso: z.number().nullable(),
-  shutterNs: z.number().nullable(),
-  focus: z.number().nullable(),
-  wbKelvin: z.number().nullable(),
+  zoom: zoomSchema,
+  evBias: evBiasSchema,
+  iso: isoSchema.nullable(),
+  shutterNs: shutterNsSchema.nullable(),
+  focus: createClampedNumberSchema(0, 1).nullable(),
+  wbKelvin: wbKelvinSchema.nullable(),
   aeLock: z.boolean(),
   awbLock: z.boolean(),
 });
@@ -28,6 +37,13 @@ export const cameraSettingsSchema = z.object({
   timerSec: z.literal(TIMER_DURATIONS_SEC),
 });
 export type CameraSettings = z.infer<typeof cameraSettingsSchema>;
+
+/** Unlike a requested value, a reported one has a fallback. */
+export const reportedSettingsSchema = cameraSettingsSchema.extend({
+  resolution: cameraSettingsSchema.shape.resolution.catch('1080p'),
+  fps: cameraSettingsSchema.shape.fps.catch(30),
+  timerSec: cameraSettingsSchema.shape.timerSec.catch(0),
+});
 
 export const DEFAULT_CAMERA_SETTINGS: CameraSettings = {
   zoom: 1,
@@ -43,17 +59,23 @@ export const DEFAULT_CAMERA_SETTINGS: CameraSettings = {
   fps: 30,
 };
 
-const valueRangeSchema = z.object({ min: z.number(), max: z.number() });
-export type ValueRange = z.infer<typeof valueRangeSchema>;
+export interface ValueRange {
+  min: number;
+  max: number;
+}
+
+function createRangeSchema(valueSchema: z.ZodNumber): z.ZodType<ValueRange | null> {
+  return z.object({ min: valueSchema, max: valueSchema }).nullable();
+}
 
 /** A null range is a control that the camera lacks. */
 export const cameraCapabilitiesSchema = z.object({
-  formats: z.array(captureFormatSchema).min(1),
-  maxZoom: z.number(),
-  evBiasRange: valueRangeSchema.nullable(),
-  isoRange: valueRangeSchema.nullable(),
-  shutterNsRange: valueRangeSchema.nullable(),
-  wbKelvinRange: valueRangeSchema.nullable(),
+  formats: createTolerantListSchema(captureFormatSchema).refine((formats) => formats.length > 0),
+  maxZoom: zoomSchema,
+  evBiasRange: createRangeSchema(evBiasSchema),
+  isoRange: createRangeSchema(isoSchema),
+  shutterNsRange: createRangeSchema(shutterNsSchema),
+  wbKelvinRange: createRangeSchema(wbKelvinSchema),
   hasManualFocus: z.boolean(),
   hasPointFocus: z.boolean(),
   hasAeLock: z.boolean(),

@@ -5,6 +5,7 @@ import {
   cameraCapabilitiesSchema,
   cameraSettingsSchema,
   framePointSchema,
+  reportedSettingsSchema,
   sensorValuesSchema,
 } from '@/services/protocol/cameraSettings';
 import { linkPayloadSchemas } from '@/services/protocol/linkMessages';
@@ -18,13 +19,15 @@ import {
   refusalReasonSchema,
   sessionEndReasonSchema,
 } from '@/services/protocol/sessionTypes';
+import { durationMsSchema } from '@/services/protocol/tolerantSchemas';
 import { videoPayloadSchemas } from '@/services/protocol/videoMessages';
 
 const emptyPayloadSchema = z.object({});
 
 /** From the monitor. The camera reports what each one changed, then answers with `command.result`. */
 const commandPayloadSchemas = {
-  'settings.set': cameraSettingsSchema.partial(),
+  // Strict, because ignoring an unknown setting would report it as applied.
+  'settings.set': cameraSettingsSchema.partial().strict(),
   'focus.set': framePointSchema,
   'record.start': emptyPayloadSchema,
   'record.stop': emptyPayloadSchema,
@@ -47,15 +50,21 @@ const cameraPayloadSchemas = {
     sessionId: z.string(),
     mode: z.enum(CAPTURE_MODES),
     proActive: z.boolean(),
-    freeRemainingMs: z.number().nullable(),
+    freeRemainingMs: durationMsSchema.nullable(),
     captureState: captureStateSchema,
   }),
-  'settings.state': z.object({ settings: cameraSettingsSchema, capabilities: cameraCapabilitiesSchema.nullable() }),
+  'settings.state': z.object({
+    settings: reportedSettingsSchema,
+    capabilities: cameraCapabilitiesSchema.nullable().catch(null),
+  }),
   'record.state': z.object({
-    phase: z.enum(RECORDING_PHASES),
-    elapsedMs: z.number().nullable(),
+    // The fallback keeps Stop available.
+    phase: z.enum(RECORDING_PHASES).catch('recording'),
+    elapsedMs: durationMsSchema.nullable(),
     takeNumber: z.int(),
-    countdown: z.object({ action: z.enum(COUNTDOWN_ACTIONS), remainingMs: z.number() }).nullable(),
+    countdown: z
+      .object({ action: z.enum(COUNTDOWN_ACTIONS).catch('record'), remainingMs: durationMsSchema })
+      .nullable(),
     lastRecording: recordingSchema.nullable(),
   }),
   status: cameraStatusSchema,
@@ -73,6 +82,12 @@ export const payloadSchemas = {
   ...commandPayloadSchemas,
   ...cameraPayloadSchemas,
 };
+
+/** What this version announces in `device.info`: each message type and each setting that it understands. */
+export const PROTOCOL_FEATURES = [
+  ...Object.keys(payloadSchemas),
+  ...Object.keys(cameraSettingsSchema.shape).map((name) => `settings.set.${name}`),
+];
 
 type MessageType = keyof typeof payloadSchemas;
 export type Payload<Type extends MessageType> = z.infer<(typeof payloadSchemas)[Type]>;

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
+import { durationMsSchema } from '@/services/protocol/tolerantSchemas';
+
 /** Messages that a `PeerConnection` handles itself. */
 export const linkPayloadSchemas = {
-  ping: z.object({ sentAtMs: z.number() }),
-  pong: z.object({ pingSentAtMs: z.number(), repliedAtMs: z.number() }),
+  ping: z.object({ sentAtMs: durationMsSchema }),
+  pong: z.object({ pingSentAtMs: durationMsSchema, repliedAtMs: durationMsSchema }),
 };

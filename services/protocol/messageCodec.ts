@@ -16,13 +16,18 @@ export function encodeMessage(type: string, seq: number, payload: object): Uint8
   return utf8fromString(JSON.stringify({ type, seq, payload }));
 }
 
+/** Throws unless `body` is JSON with a `type` and a `seq`. */
+export function decodeEnvelope(body: Uint8Array): z.infer<typeof envelopeSchema> {
+  return envelopeSchema.parse(JSON.parse(utf8toString(body)));
+}
+
 /** Returns null for a type that `payloadSchemas` lacks. Throws `ProtocolError` for a malformed message. */
 export function decodeMessage<Schemas extends PayloadSchemas>(
   body: Uint8Array,
   payloadSchemas: Schemas,
 ): MessageOf<Schemas> | null {
   try {
-    const { type, seq, payload } = envelopeSchema.parse(JSON.parse(utf8toString(body)));
+    const { type, seq, payload } = decodeEnvelope(body);
     if (!Object.hasOwn(payloadSchemas, type)) return null;
     return { type, seq, payload: payloadSchemas[type].parse(payload) } as MessageOf<Schemas>;
   } catch (error) {

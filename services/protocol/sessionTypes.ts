@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { RESOLUTIONS } from '@/services/protocol/cameraSettings';
+import { createClampedNumberSchema } from '@/services/protocol/tolerantSchemas';
 
 // Each `catch` maps a value from a newer app to a general one, so that its message is not lost.
 
@@ -28,6 +29,8 @@ export const refusalReasonSchema = z
     'unsupported',
     'unavailable',
     'gallery',
+    'updateRequired',
+    'rateLimited',
     'failed',
   ])
   .catch('failed');
@@ -43,7 +46,8 @@ export const recordingSchema = z.object({
   takeNumber: z.int(),
   startedAt: z.iso.datetime(),
   durationSec: z.int(),
-  resolution: z.enum(RESOLUTIONS),
+  /** Null on the monitor for a resolution that this version does not know. */
+  resolution: z.enum(RESOLUTIONS).nullable().catch(null),
   watermarked: z.boolean(),
   /** Null when the file did not reach the gallery. The camera tries to recover it at the next launch. */
   galleryUri: z.string().nullable(),
@@ -61,12 +65,12 @@ export const THERMAL_LEVELS = [0, 1, 2, 3] as const;
 export type ThermalLevel = (typeof THERMAL_LEVELS)[number];
 
 export const cameraStatusSchema = z.object({
-  batteryPercent: z.number().nullable(),
+  batteryPercent: createClampedNumberSchema(0, 100).nullable(),
   isCharging: z.boolean(),
   /** Until the battery stops a recording, at the measured drain. Null while unknown or not draining. */
-  batteryRemainingSec: z.number().nullable(),
-  thermalLevel: z.literal(THERMAL_LEVELS),
+  batteryRemainingSec: createClampedNumberSchema(0, 1e9).nullable(),
+  thermalLevel: z.literal(THERMAL_LEVELS).catch(3),
   /** Null on the monitor when an iPhone's owner declined to share it. */
-  storageFreeMb: z.number().nullable(),
+  storageFreeMb: createClampedNumberSchema(0, 1e9).nullable(),
 });
 export type CameraStatus = z.infer<typeof cameraStatusSchema>;

@@ -6,6 +6,8 @@ const NOTICE_DURATIONS_MS: Record<SessionNotice['kind'], number> = {
   recordingEnded: 5_000,
   photoSaved: 4_000,
   commandRefused: 7_000,
+  newerPeer: 30_000,
+  transportFallback: 15_000,
   freeTimeWarning: 10_000,
 };
 

@@ -1,8 +1,13 @@
 import { EventChannel, type Subscribe } from '@/services/events/EventChannel';
 import { CLOSE_LINGER_MS } from '@/services/platform/Link';
 import type { ServicePlatform } from '@/services/platform/ServicePlatform';
-import { payloadSchemas, type ControlMessage } from '@/services/protocol/controlMessages';
-import { decodeMessage, encodeMessage } from '@/services/protocol/messageCodec';
+import type { ControlMessage } from '@/services/protocol/controlMessages';
+import {
+  decodeControlMessage,
+  type DecodedMessage,
+  type MessageMismatch,
+} from '@/services/protocol/decodeControlMessage';
+import { encodeMessage } from '@/services/protocol/messageCodec';
 import type { AudioChunk } from '@/services/protocol/packets';
 import type { StreamName, Transport } from '@/services/protocol/transports';
 import { RestartableTimer } from '@/services/time/RestartableTimer';
@@ -16,6 +21,7 @@ import { StreamClosedError } from '@/services/transport/StreamClosedError';
 export class EncryptedConnection implements PeerConnection {
   private readonly messages = new EventChannel<ReceivedMessage>();
   private readonly audioChunks = new EventChannel<AudioChunk>();
+  private readonly mismatches = new EventChannel<MessageMismatch>();
   private readonly closed = new EventChannel();
   private readonly router: PacketRouter;
   private readonly heartbeat: Heartbeat;
@@ -24,6 +30,7 @@ export class EncryptedConnection implements PeerConnection {
   private lastSeq = 0;
 
   readonly onMessage = this.messages.subscribe;
+  readonly onMismatch = this.mismatches.subscribe;
   readonly onVideoBody: Subscribe<Uint8Array>;
   readonly onVideoDelivery: Subscribe<VideoDelivery>;
   readonly onVideoRetransmit: Subscribe;
@@ -99,20 +106,20 @@ export class EncryptedConnection implements PeerConnection {
 
   private receiveControlBody(body: Uint8Array): void {
     this.heartbeat.recordActivity();
-    const message = this.decodeControlBody(body);
-    if (message === null) return;
-    if (message.type === 'ping') this.heartbeat.answerPing(message.payload);
-    else if (message.type === 'pong') this.heartbeat.recordPong(message.payload);
-    else this.messages.emit(message);
+    const { message, mismatch } = this.decodeControlBody(body);
+    if (mismatch) this.mismatches.emit(mismatch);
+    if (message?.type === 'ping') this.heartbeat.answerPing(message.payload);
+    else if (message?.type === 'pong') this.heartbeat.recordPong(message.payload);
+    else if (message) this.messages.emit(message);
   }
 
-  private decodeControlBody(body: Uint8Array): ReceivedMessage | null {
+  private decodeControlBody(body: Uint8Array): DecodedMessage {
     try {
-      return decodeMessage(body, payloadSchemas);
+      return decodeControlMessage(body);
     } catch (error) {
       // The frame was authentic, so the peer would only send it again after a reconnect.
       this.platform.logError('connection.decodeMessage', error);
-      return null;
+      return { message: null, mismatch: null };
     }
   }
 

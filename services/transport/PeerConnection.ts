@@ -1,13 +1,14 @@
 import type { Subscribe } from '@/services/events/EventChannel';
 import type { ControlMessage } from '@/services/protocol/controlMessages';
-import type { PhonePlatform } from '@/services/protocol/deviceIdentity';
+import type { MessageMismatch } from '@/services/protocol/decodeControlMessage';
 import type { AudioChunk } from '@/services/protocol/packets';
 import type { Transport } from '@/services/protocol/transports';
 
 export interface Peer {
   deviceId: string;
   name: string;
-  platform: PhonePlatform;
+  /** The peer's `PROTOCOL_FEATURES`. */
+  features: readonly string[];
 }
 
 /** A validated message with the `seq` that its sender gave it. */
@@ -41,6 +42,8 @@ export interface PeerConnection {
   /** Sends what is queued, closes both streams and emits `onClose`. */
   close(): void;
   onMessage: Subscribe<ReceivedMessage>;
+  /** Emitted before `onMessage`, or instead of it for a skipped message. */
+  onMismatch: Subscribe<MessageMismatch>;
   onVideoBody: Subscribe<Uint8Array>;
   onVideoDelivery: Subscribe<VideoDelivery>;
   /** The link lost part of a body, which has just been sent again. */
