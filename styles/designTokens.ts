@@ -45,6 +45,9 @@ export const darkColors: Colors = {
   onError: '#690005',
 };
 
+/** Black at this opacity gives text a contrast of 4.5:1 over a white picture. */
+export const AREA_SCRIM_OPACITY = 0.7;
+
 /** Colors on and around the picture. They are the same in both themes. */
 export const liveColors = {
   background: '#000000',
@@ -52,9 +55,13 @@ export const liveColors = {
   /** Behind a control. It darkens the picture as much as `areaScrim`, but stays visible on the black letterbox. */
   scrim: 'rgba(30, 29, 36, 0.8)',
   /** Over a large area of the picture. */
-  areaScrim: 'rgba(0, 0, 0, 0.7)',
+  areaScrim: `rgba(0, 0, 0, ${AREA_SCRIM_OPACITY})`,
+  /** Darker, so that the script's dimmed lines keep their contrast over a white picture. */
+  scriptScrim: 'rgba(0, 0, 0, 0.8)',
   sheet: darkColors.sheet,
   control: '#26252C',
+  /** The empty part of a meter or a scale over the picture. */
+  track: 'rgba(255, 255, 255, 0.3)',
   recording: '#FF3B30',
   /** Darker than `recording`, so that white text on it has a contrast of 4.5:1. */
   recordingSurface: '#D92D24',
@@ -91,6 +98,8 @@ export type FontWeight = keyof typeof fontFamilies;
 
 export const typography = {
   display: { weight: 'semibold', fontSize: 76, lineHeight: 88 },
+  /** Its capitals are 4.4 mm tall, which normal sight (5 minutes of arc) reads from three metres. */
+  distant: { weight: 'bold', fontSize: 36, lineHeight: 42 },
   headline: { weight: 'bold', fontSize: 28, lineHeight: 34 },
   title: { weight: 'semibold', fontSize: 22, lineHeight: 28 },
   subtitle: { weight: 'semibold', fontSize: 16, lineHeight: 24 },

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { RecordButton } from '@/components/monitor/controls/RecordButton';
 import { AudioMeter } from '@/components/monitor/status/AudioMeter';
 import { Countdown } from '@/components/monitor/status/Countdown';
-import { FreeTimeChip } from '@/components/monitor/status/FreeTimeChip';
-import { LinkChip } from '@/components/monitor/status/LinkChip';
+import { FreeTime } from '@/components/monitor/status/FreeTime';
+import { LinkStatus } from '@/components/monitor/status/LinkStatus';
+import { StatusItem } from '@/components/monitor/status/StatusItem';
 import { BeamSplitterView } from '@/components/prompter/BeamSplitterView';
 import { RecordingTimeChip } from '@/components/session/RecordingTimeChip';
-import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { useIsConnected } from '@/hooks/monitor/useIsConnected';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -28,10 +28,10 @@ export function BeamSplitterLayer({ messageStack }: { messageStack: ReactElement
     <BeamSplitterView
       status={
         <>
-          <RecordingTimeChip />
-          {isRecording && <Chip label={t('session.take', { takeNumber })} />}
-          <FreeTimeChip isCompact />
-          {isConnected ? <AudioMeter isCompact /> : <LinkChip />}
+          <RecordingTimeChip size="distant" />
+          {isRecording && <StatusItem value={t('session.take', { takeNumber })} />}
+          <FreeTime isCompact />
+          {isConnected ? <AudioMeter /> : <LinkStatus />}
         </>
       }
       warnings={messageStack}

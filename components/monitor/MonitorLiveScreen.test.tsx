@@ -10,7 +10,7 @@ describe('recording', () => {
     await advanceTime(2100);
 
     expect(screen.getByText('00:02')).toBeOnTheScreen();
-    expect(screen.getByText('9:57 left')).toBeOnTheScreen();
+    expect(screen.getByLabelText('9:57 left')).toBeOnTheScreen();
   });
 
   test('announces the start of a recording', async () => {
@@ -21,18 +21,15 @@ describe('recording', () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Recording');
   });
 
-  test.each(['Camera settings', 'Monitoring tools', /^Video format/])(
-    'stops in one press while %s is open',
-    async (label) => {
-      const { pressLabel, advanceTime } = await renderRecordingMonitor({ isPro: true });
-      await pressLabel(label);
-      await advanceTime(2000);
+  test.each(['Camera settings', 'Monitoring tools', /^ISO/])('stops in one press while %s is open', async (label) => {
+    const { pressLabel, advanceTime } = await renderRecordingMonitor({ isPro: true });
+    await pressLabel(label);
+    await advanceTime(2000);
 
-      await pressLabel('Stop recording');
+    await pressLabel('Stop recording');
 
-      expect(screen.getByText('Take 1 saved on Pixel 9 · 0:02')).toBeOnTheScreen();
-    },
-  );
+    expect(screen.getByText('Take 1 saved on Pixel 9 · 0:02')).toBeOnTheScreen();
+  });
 
   test('Retake starts the next take', async () => {
     const { pressLabel } = await renderRecordingMonitor();

@@ -7,7 +7,9 @@ import { CapacityDialog } from '@/components/monitor/CapacityDialog';
 import { CaptureBar } from '@/components/monitor/controls/CaptureBar';
 import { MonitorStage } from '@/components/monitor/MonitorStage';
 import { Picture } from '@/components/monitor/picture/Picture';
+import { PictureGestures } from '@/components/monitor/picture/PictureGestures';
 import { MonitorSheet } from '@/components/monitor/sheets/MonitorSheet';
+import { Countdown } from '@/components/monitor/status/Countdown';
 import { MessageStack } from '@/components/monitor/status/MessageStack';
 import { useMonitorMessages } from '@/components/monitor/status/useMonitorMessages';
 import { DisconnectDialog } from '@/components/session/DisconnectDialog';
@@ -16,6 +18,7 @@ import { LiveTheme } from '@/components/ui/LiveTheme';
 import { SystemBars } from '@/components/ui/SystemBars';
 import { useLayoutSize } from '@/hooks/monitor/useLayoutSize';
 import { useMonitorSheets } from '@/hooks/monitor/useMonitorSheets';
+import { useStage } from '@/hooks/monitor/useStage';
 import { useIsBeamSplitterActive } from '@/hooks/prompter/useIsBeamSplitterActive';
 import { useRemoteKeys } from '@/hooks/prompter/useRemoteKeys';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -39,12 +42,13 @@ export function MonitorLiveScreen(): ReactElement {
   const insets = useLogicalInsets();
   const isLandscape = useIsLandscape();
   const isRecording = useCameraStore(isRecordingRunning);
+  const isCountingDown = useCameraStore((camera) => camera.countdown !== null);
   const hasEnded = useConnectionStore(hasSessionEnded);
   const isBeamSplitterActive = useIsBeamSplitterActive();
   const sheets = useMonitorSheets();
+  const stage = useStage(sheets);
   const messageStack = <MessageStack messages={useMonitorMessages()} />;
   const [viewportSize, handleViewportLayout] = useLayoutSize();
-  const [stageSize, handleStageLayout] = useLayoutSize();
   const [isConfirmingDisconnect, setIsConfirmingDisconnect] = useState(false);
 
   function leaveSession(): void {
@@ -65,7 +69,7 @@ export function MonitorLiveScreen(): ReactElement {
 
   useRotation();
   useRemoteKeys();
-  useBackHandler(sheets.activeSheet === null ? requestDisconnect : sheets.closeSheet);
+  useBackHandler(sheets.hasSheetOrRuler ? sheets.closeSheet : requestDisconnect);
   useAnnouncement(isRecording ? t('session.recording') : null);
 
   const flexDirection = isLandscape ? 'row' : 'column';
@@ -76,15 +80,19 @@ export function MonitorLiveScreen(): ReactElement {
       <View style={styles.screen} onStartShouldSetResponderCapture={reportTouch}>
         <View style={[styles.content, { flexDirection, paddingTop: insets.top, paddingStart: insets.start }]}>
           <View style={[styles.viewport, { flexDirection }]} onLayout={handleViewportLayout}>
-            <Picture viewportSize={viewportSize} stageSize={stageSize} />
-            <View testID="monitor-stage" style={styles.stage} onLayout={handleStageLayout}>
+            <Picture viewportSize={viewportSize} stage={stage} />
+            <View testID="monitor-stage" style={styles.stage} onLayout={stage.handleLayout}>
               {!isBeamSplitterActive && (
-                <MonitorStage
-                  size={stageSize}
-                  sheets={sheets}
-                  messageStack={messageStack}
-                  onDisconnect={requestDisconnect}
-                />
+                <>
+                  <PictureGestures stage={stage} sheets={sheets} />
+                  <MonitorStage
+                    stage={stage}
+                    sheets={sheets}
+                    messageStack={messageStack}
+                    onDisconnect={requestDisconnect}
+                  />
+                  {isCountingDown && <Countdown />}
+                </>
               )}
             </View>
             {!isBeamSplitterActive && <MonitorSheet sheets={sheets} />}

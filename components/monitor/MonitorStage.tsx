@@ -1,88 +1,74 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LiveHud } from '@/components/monitor/LiveHud';
-import { PictureGestures } from '@/components/monitor/picture/PictureGestures';
-import { PrompterLayer } from '@/components/monitor/PrompterLayer';
-import { Countdown } from '@/components/monitor/status/Countdown';
+import { CameraLine } from '@/components/monitor/lines/CameraLine';
+import { ScriptControlsLine } from '@/components/monitor/lines/ScriptControlsLine';
+import { TopLine } from '@/components/monitor/lines/TopLine';
+import { StageFrame } from '@/components/monitor/stage/StageFrame';
 import { HistogramPanel } from '@/components/monitor/status/HistogramPanel';
 import { PictureStatusCard } from '@/components/monitor/status/PictureStatusCard';
-import { TOP_BAR_HEIGHT, TopBar } from '@/components/monitor/status/TopBar';
+import { ScriptPane } from '@/components/prompter/ScriptPane';
 import { useActiveOverlays } from '@/hooks/monitor/useActiveOverlays';
 import type { MonitorSheets } from '@/hooks/monitor/useMonitorSheets';
 import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
-import { useIsLandscape } from '@/hooks/useIsLandscape';
-import { useLogicalInsets } from '@/hooks/useLogicalInsets';
-import { useCameraStore, useConnectionStore, usePrompterStore } from '@/hooks/useStores';
-import type { Size } from '@/services/overlays/pictureGeometry';
+import type { Stage } from '@/hooks/monitor/useStage';
+import { useCameraStore } from '@/hooks/useStores';
 import { hasPicture } from '@/services/overlays/pictureStatus';
-import { hasSessionEndedOnBothPhones } from '@/services/session/connectionStore';
 import { spacing } from '@/styles/designTokens';
 
 interface MonitorStageProps {
-  size: Size;
+  stage: Stage;
   sheets: MonitorSheets;
   messageStack: ReactElement;
   onDisconnect(): void;
 }
 
-/** Everything that is drawn over the picture. */
-export function MonitorStage({ size, sheets, messageStack, onDisconnect }: MonitorStageProps): ReactElement {
-  const insets = useLogicalInsets();
-  const bottomInset = useIsLandscape() ? insets.bottom : 0;
+/** The live picture's status and controls. */
+export function MonitorStage({ stage, sheets, messageStack, onDisconnect }: MonitorStageProps): ReactElement {
   const status = usePictureStatus();
-  const { histogram } = useActiveOverlays();
+  const overlays = useActiveOverlays();
+  const isMirroring = useCameraStore((camera) => camera.mode === 'mirror');
   const isCountingDown = useCameraStore((camera) => camera.countdown !== null);
-  const isSessionOver = useConnectionStore(hasSessionEndedOnBothPhones);
-  // A paused script would cover the face while a sheet adjusts the picture.
-  const isPrompterVisible = usePrompterStore(
-    ({ isOpen, isPlaying }) => isOpen && !isSessionOver && (isPlaying || !sheets.isAdjustingPicture),
-  );
+  const isSheetOpen = sheets.activeSheet !== null;
+  const hasScript = stage.script !== null;
+  const histogram = overlays.histogram && hasPicture(status) && <HistogramPanel />;
 
-  function renderHud(): ReactElement {
-    if (!hasPicture(status)) {
-      return (
-        <>
-          <View style={styles.cardArea}>
-            <PictureStatusCard status={status} isCompact={sheets.activeSheet !== null} />
-          </View>
-          {messageStack}
-        </>
-      );
-    }
-    if (sheets.activeSheet !== null || isCountingDown) {
-      return (
-        <>
-          <View style={styles.histogramArea}>{histogram && !isCountingDown && <HistogramPanel />}</View>
-          {messageStack}
-        </>
-      );
-    }
-    return <LiveHud width={size.width} sheets={sheets} messageStack={messageStack} />;
+  function renderBottomLine(): ReactElement | null {
+    if (isSheetOpen || isCountingDown || status === 'ended' || status === 'restarting') return null;
+    if (hasScript && sheets.rulerControl === null) return <ScriptControlsLine stage={stage} sheets={sheets} />;
+    return hasPicture(status) && !isMirroring ? <CameraLine stage={stage} sheets={sheets} /> : null;
   }
 
   return (
-    <>
-      <PictureGestures stageSize={size} isEnabled={status === 'live' && !isPrompterVisible} />
-      {isPrompterVisible ? (
-        <PrompterLayer bottomInset={bottomInset} sheets={sheets} messageStack={messageStack} />
-      ) : (
-        <View style={[styles.hud, { paddingBottom: Math.max(spacing.md, bottomInset) }]}>{renderHud()}</View>
+    <StageFrame
+      stage={stage}
+      topLine={<TopLine stage={stage} sheets={sheets} onDisconnect={onDisconnect} />}
+      bottomLine={renderBottomLine()}
+      script={<ScriptPane onChooseScript={() => sheets.openSheet('scriptPicker')} />}
+      messages={
+        <>
+          {/* A mirrored screen makes room for whatever is here. */}
+          {isMirroring && histogram}
+          {messageStack}
+        </>
+      }
+    >
+      {!isMirroring && histogram}
+      {!hasPicture(status) && (
+        <View style={styles.cardArea}>
+          <PictureStatusCard status={status} isCompact={isSheetOpen || hasScript} />
+        </View>
       )}
-      {isCountingDown && <Countdown />}
-      <TopBar width={size.width} onDisconnect={onDisconnect} onOpenFormat={() => sheets.openSheet('format')} />
-    </>
+    </StageFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  hud: {
-    flex: 1,
-    gap: spacing.sm,
-    paddingTop: TOP_BAR_HEIGHT,
-    paddingHorizontal: spacing.md,
+  cardArea: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
     pointerEvents: 'box-none',
   },
-  cardArea: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
-  histogramArea: { flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none' },
 });

@@ -103,10 +103,10 @@ describe('remote control', () => {
     await renderMonitor({ isPro: true, mode: 'mirror' });
 
     expect(screen.getAllByRole('button').map((button) => button.props.accessibilityLabel)).toEqual([
+      'Disconnect',
       'Grid',
       'Flip picture',
       'Monitoring tools',
-      'Disconnect',
       'Teleprompter',
     ]);
   });

@@ -1,22 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PlayPauseButton } from '@/components/prompter/PlayPauseButton';
 import { ScriptTitleButton } from '@/components/prompter/ScriptTitleButton';
 import { Stepper } from '@/components/prompter/Stepper';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
+import { useLayoutSize } from '@/hooks/monitor/useLayoutSize';
 import { useTimeLeftLabel } from '@/hooks/prompter/useTimeLeftLabel';
 import { useRuntime } from '@/hooks/useRuntime';
 import { usePrefsStore, usePrompterStore } from '@/hooks/useStores';
 import { FONT_PT_RANGE, SPEED_WPM_RANGE } from '@/services/preferences/prompterPrefs';
 import { areControlsCollapsed } from '@/services/prompter/prompterStore';
-import { darkColors, liveColors, radius, spacing } from '@/styles/designTokens';
+import { liveColors, spacing } from '@/styles/designTokens';
 
-export const MAX_CONTROLS_WIDTH_DP = 720;
-/** Below this window width, Restart moves to the first row. */
-const MIN_REGULAR_WIDTH_DP = 360;
+const MAX_CONTROLS_WIDTH_DP = 720;
+/** Below this width, Restart moves to the first row. */
+const MIN_REGULAR_WIDTH_DP = 340;
 
 export type PrompterSheet = 'scriptPicker' | 'prompterOptions';
 
@@ -33,7 +34,7 @@ function CollapsedControls(): ReactElement {
   const timeLeft = useTimeLeftLabel();
 
   return (
-    <View style={styles.pill}>
+    <View style={styles.collapsed}>
       <PlayPauseButton variant="plain" />
       <AppText variant="labelLarge" isTabular>
         {timeLeft}
@@ -46,13 +47,18 @@ function ExpandedControls({ onOpenSheet }: PrompterControlsProps): ReactElement 
   const { t } = useTranslation();
   const { prompterController } = useRuntime();
   const { speedWpm, fontPt, mirrored } = usePrefsStore((prefs) => prefs.prompter);
-  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH_DP;
+  const [{ width }, handleLayout] = useLayoutSize();
+  const isNarrow = width < MIN_REGULAR_WIDTH_DP;
   const restartButton = (
-    <IconButton icon="replay" label={t('prompter.restart')} onPress={() => prompterController.restartScript()} />
+    <IconButton
+      icon="vertical-align-top"
+      label={t('prompter.restart')}
+      onPress={() => prompterController.restartScript()}
+    />
   );
 
   return (
-    <View style={styles.panel}>
+    <View style={styles.panel} onLayout={handleLayout}>
       <View style={[styles.group, styles.scriptGroup]}>
         <ScriptTitleButton onPress={() => onOpenSheet('scriptPicker')} />
         {isNarrow && restartButton}
@@ -101,23 +107,13 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: spacing.xs,
+    columnGap: spacing.xs,
     width: '100%',
     maxWidth: MAX_CONTROLS_WIDTH_DP,
-    padding: spacing.sm,
-    borderRadius: radius.card,
-    backgroundColor: liveColors.sheet,
   },
   group: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
   scriptGroup: { flexBasis: 250 },
   playbackGroup: { flexBasis: 350 },
-  pill: {
-    alignSelf: 'flex-start',
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingEnd: spacing.lg,
-    borderRadius: radius.full,
-    backgroundColor: liveColors.scrim,
-  },
-  divider: { width: 1, height: spacing.xl, backgroundColor: darkColors.outlineVariant },
+  collapsed: { alignSelf: 'flex-start', flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.sm },
+  divider: { width: 1, height: spacing.xl, backgroundColor: liveColors.track },
 });

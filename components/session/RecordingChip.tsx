@@ -4,15 +4,32 @@ import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { liveColors, radius, spacing } from '@/styles/designTokens';
 
+/** `distant` reads from three metres, and `narrow` is the same text for a 320 dp line. */
+const SIZES = {
+  regular: { variant: 'subtitle', dotSize: 8, paddingHorizontal: 10, borderRadius: spacing.sm },
+  narrow: { variant: 'distant', dotSize: 0, paddingHorizontal: spacing.xs, borderRadius: spacing.sm },
+  distant: { variant: 'distant', dotSize: 10, paddingHorizontal: spacing.sm, borderRadius: radius.control },
+  display: { variant: 'display', dotSize: 20, paddingHorizontal: spacing.lg, borderRadius: radius.card },
+} as const;
+
+export type RecordingChipSize = keyof typeof SIZES;
+
 interface RecordingChipProps extends Pick<AccessibilityProps, 'role' | 'aria-label'> {
   label: string;
+  size?: RecordingChipSize;
 }
 
-export function RecordingChip({ label, ...accessibilityProps }: RecordingChipProps): ReactElement {
+export function RecordingChip({ label, size = 'regular', ...accessibilityProps }: RecordingChipProps): ReactElement {
+  const { variant, dotSize, ...shapeStyle } = SIZES[size];
   return (
-    <View accessible {...accessibilityProps} style={styles.chip}>
-      <View style={styles.dot} />
-      <AppText variant="subtitle" isTabular style={styles.label}>
+    <View accessible {...accessibilityProps} style={[styles.chip, shapeStyle]}>
+      {dotSize > 0 && <View style={[styles.dot, { width: dotSize, height: dotSize, marginEnd: dotSize * 0.6 }]} />}
+      <AppText
+        variant={variant}
+        isTabular
+        allowFontScaling={size === 'regular'}
+        style={[styles.label, size !== 'regular' && styles.largeLabel]}
+      >
         {label}
       </AppText>
     </View>
@@ -20,15 +37,8 @@ export function RecordingChip({ label, ...accessibilityProps }: RecordingChipPro
 }
 
 const styles = StyleSheet.create({
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: 10,
-    paddingVertical: spacing.xs,
-    borderRadius: spacing.sm,
-    backgroundColor: liveColors.recordingSurface,
-  },
-  dot: { width: 8, height: 8, borderRadius: radius.full, backgroundColor: liveColors.onBackground },
+  chip: { flexDirection: 'row', alignItems: 'center', minHeight: 32, backgroundColor: liveColors.recordingSurface },
+  dot: { borderRadius: radius.full, backgroundColor: liveColors.onBackground },
   label: { color: liveColors.onBackground },
+  largeLabel: { letterSpacing: -1 },
 });

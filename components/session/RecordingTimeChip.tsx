@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RecordingChip } from '@/components/session/RecordingChip';
+import { RecordingChip, type RecordingChipSize } from '@/components/session/RecordingChip';
 import { useElapsedSec } from '@/hooks/useElapsedSec';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useCameraStore } from '@/hooks/useStores';
 
 /** The running time of the current recording. It renders nothing when there is none. */
-export function RecordingTimeChip(): ReactElement | null {
+export function RecordingTimeChip({ size }: { size?: RecordingChipSize }): ReactElement | null {
   const { t } = useTranslation();
   const { formatTimecode } = useFormatters();
   const startedAtMs = useCameraStore((camera) => camera.recordingStartedAtMs);
   const time = formatTimecode(useElapsedSec(startedAtMs));
   if (startedAtMs === null) return null;
 
-  return <RecordingChip role="timer" aria-label={t('session.recordingTime', { time })} label={time} />;
+  return <RecordingChip role="timer" aria-label={t('session.recordingTime', { time })} label={time} size={size} />;
 }

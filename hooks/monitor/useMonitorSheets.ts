@@ -1,40 +1,50 @@
 import { useState } from 'react';
 
 import { useIsConnected } from '@/hooks/monitor/useIsConnected';
+import { useSupportedControls } from '@/hooks/monitor/useSupportedControls';
+import { useIsPro } from '@/hooks/useIsPro';
+import { isFeatureLocked } from '@/services/billing/proFeatures';
 import type { RulerControl } from '@/services/controls/rulerStops';
 
 export type SheetName = 'settings' | 'tools' | 'format' | 'scriptPicker' | 'prompterOptions';
 
 const PICTURE_SHEETS: SheetName[] = ['settings', 'tools', 'format'];
 
+/** At most one sheet or one ruler is open. */
 export interface MonitorSheets {
   activeSheet: SheetName | null;
   /** True while the open sheet changes the picture or its overlays. Losing the link closes such a sheet. */
   isAdjustingPicture: boolean;
-  /** The control whose ruler the settings drawer shows. */
-  selectedControl: RulerControl;
+  /** The control whose ruler is over the picture. */
+  rulerControl: RulerControl | null;
+  hasSheetOrRuler: boolean;
   openSheet(name: SheetName): void;
   openRuler(control: RulerControl): void;
+  /** Closes the sheet or the ruler. */
   closeSheet(): void;
 }
 
 export function useMonitorSheets(): MonitorSheets {
-  const [activeSheet, setActiveSheet] = useState<SheetName | null>(null);
-  const [selectedControl, setSelectedControl] = useState<RulerControl>('evBias');
+  const [{ activeSheet = null, rulerControl = null }, setSelection] = useState<{
+    activeSheet?: SheetName;
+    rulerControl?: RulerControl;
+  }>({});
   const isConnected = useIsConnected();
+  const areControlsLocked = isFeatureLocked('exposure', useIsPro());
+  const controls = useSupportedControls();
+  const closeSheet = (): void => setSelection({});
 
   const isAdjustingPicture = activeSheet !== null && PICTURE_SHEETS.includes(activeSheet);
-  if (isAdjustingPicture && !isConnected) setActiveSheet(null);
+  if (isAdjustingPicture && !isConnected) closeSheet();
+  if (rulerControl !== null && (!isConnected || areControlsLocked || !controls.includes(rulerControl))) closeSheet();
 
   return {
     activeSheet,
     isAdjustingPicture,
-    selectedControl,
-    openSheet: setActiveSheet,
-    openRuler(control) {
-      setSelectedControl(control);
-      setActiveSheet('settings');
-    },
-    closeSheet: () => setActiveSheet(null),
+    rulerControl,
+    hasSheetOrRuler: activeSheet !== null || rulerControl !== null,
+    openSheet: (name) => setSelection({ activeSheet: name }),
+    openRuler: (control) => setSelection({ rulerControl: control }),
+    closeSheet,
   };
 }

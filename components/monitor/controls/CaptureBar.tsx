@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RecordButton } from '@/components/monitor/controls/RecordButton';
 import { TimerButton } from '@/components/monitor/controls/TimerButton';
+import { ViewTools } from '@/components/monitor/controls/ViewTools';
 import { IconButton } from '@/components/ui/IconButton';
 import { useFeatureGate } from '@/hooks/monitor/useFeatureGate';
 import { useIsConnected } from '@/hooks/monitor/useIsConnected';
@@ -17,7 +18,10 @@ import { liveColors, spacing } from '@/styles/designTokens';
 
 const MAX_LENGTH = 480;
 
-/** No sheet covers this bar, so Stop is always one tap away. While mirroring, the other app owns the camera. */
+/**
+ * No sheet covers this bar, so Stop is always one tap away. While mirroring, the other app owns the camera, and the
+ * view tools move here so that they cover none of its controls.
+ */
 export function CaptureBar({ sheets }: { sheets: MonitorSheets }): ReactElement {
   const { t } = useTranslation();
   const { monitorController, prompterController } = useRuntime();
@@ -57,6 +61,7 @@ export function CaptureBar({ sheets }: { sheets: MonitorSheets }): ReactElement 
             <RecordButton onRecord={sheets.closeSheet} />
           </>
         )}
+        {!hasCamera && <ViewTools onOpenTools={() => sheets.openSheet('tools')} />}
         <IconButton
           icon="subject"
           label={t('monitor.teleprompter')}
@@ -85,5 +90,5 @@ const styles = StyleSheet.create({
   besideSheet: { backgroundColor: liveColors.sheet },
   buttons: { alignItems: 'center', justifyContent: 'space-evenly' },
   row: { flexDirection: 'row', width: '100%', maxWidth: MAX_LENGTH, paddingVertical: spacing.xs },
-  column: { flex: 1, flexDirection: 'column-reverse', maxHeight: MAX_LENGTH, paddingHorizontal: spacing.sm },
+  column: { flex: 1, flexDirection: 'column-reverse', maxHeight: MAX_LENGTH, paddingHorizontal: spacing.xs },
 });

@@ -4,13 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import {
-  getScaleWidth,
-  RULER_HEIGHT,
-  RulerEdgeFade,
-  RulerScale,
-  STOP_SPACING,
-} from '@/components/monitor/controls/RulerScale';
+import { getScaleWidth, RULER_HEIGHT, RulerScale, STOP_SPACING } from '@/components/monitor/controls/RulerScale';
 import { createAdjustableProps } from '@/components/ui/createAdjustableProps';
 import { useLayoutSize } from '@/hooks/monitor/useLayoutSize';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -71,9 +65,13 @@ export function Ruler({ label, stopLabels, selectedIndex, valueText, isManual, o
         style={styles.ruler}
       >
         <Animated.View style={[styles.scale, { width: getScaleWidth(stopLabels.length) }, scaleStyle]}>
-          <RulerScale stopLabels={stopLabels} highlightedIndex={isManual ? selectedIndex : null} />
+          <RulerScale
+            stopLabels={stopLabels}
+            highlightedIndex={isManual ? selectedIndex : null}
+            position={position}
+            visibleWidth={width}
+          />
         </Animated.View>
-        <RulerEdgeFade width={width} />
         <View style={[styles.needle, isManual && styles.manualNeedle]} />
       </View>
     </GestureDetector>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/AppText';
 import { DirectionView } from '@/components/ui/DirectionView';
@@ -11,10 +12,15 @@ export const RULER_HEIGHT = 52;
 
 const LABEL_WIDTH = 64;
 const TICK_BASELINE = 27;
+/** A label is invisible once its center is this close to an end of the ruler, so that none is cut in half. */
+const LABEL_FADE_MARGIN = 14;
 
 interface RulerScaleProps {
   stopLabels: (string | null)[];
   highlightedIndex: number | null;
+  /** The fractional stop index under the needle. */
+  position: SharedValue<number>;
+  visibleWidth: number;
 }
 
 export function getScaleWidth(stopCount: number): number {
@@ -27,8 +33,30 @@ function createTickPath(positions: number[], tickHeight: number): string {
     .join(' ');
 }
 
+function StopLabel({
+  index,
+  stopLabels,
+  highlightedIndex,
+  position,
+  visibleWidth,
+}: RulerScaleProps & { index: number }): ReactElement {
+  const fadeStyle = useAnimatedStyle(() => {
+    const distanceToEnd = visibleWidth / 2 - Math.abs(index - position.get()) * STOP_SPACING;
+    return { opacity: clamp(distanceToEnd / LABEL_FADE_MARGIN - 1, 0, 1) };
+  });
+
+  return (
+    <Animated.View style={[styles.label, { start: index * STOP_SPACING }, fadeStyle]}>
+      <AppText variant="label" color={index === highlightedIndex ? 'caution' : 'onSurfaceVariant'} isCentered isTabular>
+        {stopLabels[index]}
+      </AppText>
+    </Animated.View>
+  );
+}
+
 /** The ticks and labels. They increase to the right in every language. */
-export function RulerScale({ stopLabels, highlightedIndex }: RulerScaleProps): ReactElement {
+export function RulerScale(props: RulerScaleProps): ReactElement {
+  const { stopLabels } = props;
   const indexes = stopLabels.map((_, index) => index);
   const majorIndexes = indexes.filter((index) => stopLabels[index] !== null);
   const halfStopPositions = indexes.slice(1).map((index) => index - 0.5);
@@ -37,40 +65,14 @@ export function RulerScale({ stopLabels, highlightedIndex }: RulerScaleProps): R
   return (
     <DirectionView direction="ltr" style={size}>
       <Svg {...size} strokeLinecap="round">
-        <Path d={createTickPath(halfStopPositions, 7)} stroke={darkColors.outlineVariant} strokeWidth={1.5} />
-        <Path d={createTickPath(indexes, 12)} stroke={darkColors.outline} strokeWidth={1.5} />
-        <Path d={createTickPath(majorIndexes, 19)} stroke={darkColors.onSurface} strokeWidth={2} />
+        <Path d={createTickPath(halfStopPositions, 7)} stroke={liveColors.track} strokeWidth={1.5} />
+        <Path d={createTickPath(indexes, 12)} stroke={darkColors.onSurfaceVariant} strokeWidth={1.5} />
+        <Path d={createTickPath(majorIndexes, 19)} stroke={liveColors.onBackground} strokeWidth={2} />
       </Svg>
       {majorIndexes.map((index) => (
-        <AppText
-          key={index}
-          variant="label"
-          color={index === highlightedIndex ? 'caution' : 'onSurfaceVariant'}
-          isCentered
-          isTabular
-          style={[styles.label, { start: index * STOP_SPACING }]}
-        >
-          {stopLabels[index]}
-        </AppText>
+        <StopLabel key={index} {...props} index={index} />
       ))}
     </DirectionView>
-  );
-}
-
-/** Fades both ends of the scale into the sheet. */
-export function RulerEdgeFade({ width }: { width: number }): ReactElement {
-  return (
-    <Svg width={width} height={RULER_HEIGHT} style={StyleSheet.absoluteFill}>
-      <Defs>
-        <LinearGradient id="rulerEdgeFade" x1="0" y1="0" x2="1" y2="0">
-          <Stop offset={0} stopColor={liveColors.sheet} stopOpacity={1} />
-          <Stop offset={0.18} stopColor={liveColors.sheet} stopOpacity={0} />
-          <Stop offset={0.82} stopColor={liveColors.sheet} stopOpacity={0} />
-          <Stop offset={1} stopColor={liveColors.sheet} stopOpacity={1} />
-        </LinearGradient>
-      </Defs>
-      <Rect width={width} height={RULER_HEIGHT} fill="url(#rulerEdgeFade)" />
-    </Svg>
   );
 }
 

@@ -69,7 +69,7 @@ function ValueButton({ control, isSelected, onPress }: ValueButtonProps): ReactE
 
 interface ValueStripProps {
   controls: RulerControl[];
-  selectedControl?: RulerControl;
+  selectedControl?: RulerControl | null;
   onSelect(control: RulerControl): void;
 }
 

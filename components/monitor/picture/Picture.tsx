@@ -5,25 +5,24 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { Guides } from '@/components/monitor/picture/Guides';
 import { useActiveOverlays } from '@/hooks/monitor/useActiveOverlays';
 import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
+import type { Stage } from '@/hooks/monitor/useStage';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useVideoStore } from '@/hooks/useStores';
 import { createOverlayUniforms } from '@/services/overlays/activeOverlays';
-import { fitRectangle, getFitTransform, getUprightAspectRatio, type Size } from '@/services/overlays/pictureGeometry';
+import { fitRectangle, getFitTransform, type Size } from '@/services/overlays/pictureGeometry';
 import { BACKDROP_COLOR, motion } from '@/styles/designTokens';
 
-/** The decoder needs a surface before it can report the first frame's size. */
-const INITIAL_ASPECT_RATIO = 9 / 16;
 const TIMING = { duration: motion.sheetMs };
 
 interface PictureProps {
   viewportSize: Size;
-  /** Of the part that no sheet covers, which is at the viewport's top and start edges. */
-  stageSize: Size;
+  /** It is at the viewport's top and start edges. */
+  stage: Stage;
 }
 
-/** The video and its guides. Beside a sheet it is scaled by a transform, so the decoder's surface keeps its size. */
-export function Picture({ viewportSize, stageSize }: PictureProps): ReactElement {
+/** The video and its guides. A transform moves and scales it, so the decoder's surface keeps its size. */
+export function Picture({ viewportSize, stage }: PictureProps): ReactElement {
   const { VideoView } = useRuntime().platform;
   const isRightToLeft = useLayoutDirection() === 'rtl';
   const overlays = useActiveOverlays();
@@ -36,10 +35,11 @@ export function Picture({ viewportSize, stageSize }: PictureProps): ReactElement
     [overlays, rotationDegrees, isStale],
   );
 
-  const aspectRatio = frameLayout === null ? INITIAL_ASPECT_RATIO : getUprightAspectRatio(frameLayout);
+  const { aspectRatio, physicalPicture } = stage;
   const { width, height } = fitRectangle(viewportSize, aspectRatio);
-  const stageBounds = { ...stageSize, x: isRightToLeft ? viewportSize.width - stageSize.width : 0, y: 0 };
-  const { translateX, translateY, scale } = getFitTransform(viewportSize, stageBounds, aspectRatio);
+  const stageX = isRightToLeft ? viewportSize.width - stage.size.width : 0;
+  const target = { ...physicalPicture, x: stageX + physicalPicture.x };
+  const { translateX, translateY, scale } = getFitTransform(viewportSize, target, aspectRatio);
   const transformStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: withTiming(translateX, TIMING) },

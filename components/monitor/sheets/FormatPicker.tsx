@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SpaceLeftNote } from '@/components/monitor/sheets/SpaceLeftNote';
 import { AppText } from '@/components/ui/AppText';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useOpenPaywall } from '@/hooks/monitor/useOpenPaywall';
@@ -60,6 +61,7 @@ export function FormatPicker(): ReactElement {
           style={styles.group}
         />
       </View>
+      <SpaceLeftNote />
       {isBusyRecording && (
         <AppText variant="caption" color="onSurfaceVariant" isCentered>
           {t('session.refused.recording')}

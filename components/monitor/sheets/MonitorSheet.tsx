@@ -25,7 +25,7 @@ const TITLE_KEYS: Partial<Record<SheetName, ParseKeys>> = {
 function renderContent(name: SheetName, sheets: MonitorSheets): ReactElement {
   switch (name) {
     case 'settings':
-      return <SettingsDrawer selectedControl={sheets.selectedControl} onSelectControl={sheets.openRuler} />;
+      return <SettingsDrawer onSelectControl={sheets.openRuler} />;
     case 'tools':
       return <MonitoringTools />;
     case 'format':

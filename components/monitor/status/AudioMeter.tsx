@@ -2,27 +2,28 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { StatusItem } from '@/components/monitor/status/StatusItem';
 import { useSessionMessages } from '@/components/session/useSessionMessages';
 import { AppText } from '@/components/ui/AppText';
-import { Chip } from '@/components/ui/Chip';
 import { DirectionView } from '@/components/ui/DirectionView';
+import { Icon } from '@/components/ui/Icon';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAudioStore, useCameraStore } from '@/hooks/useStores';
 import { countLitSegments, METER_SEGMENTS } from '@/services/overlays/audioMeterScale';
-import { darkColors, liveColors } from '@/styles/designTokens';
+import { darkColors, liveColors, spacing } from '@/styles/designTokens';
 
 /** The only component that renders at the rate of the audio level. */
-function LevelSegments({ isClipping }: { isClipping: boolean }): ReactElement {
+function LevelSegments({ isClipping, isLarge }: { isClipping: boolean; isLarge: boolean }): ReactElement {
   const litCount = useAudioStore(({ level }) => (level === null ? 0 : countLitSegments(level.peakDb)));
 
   function getSegmentColor(index: number, isLoud: boolean): string {
     if (isClipping && isLoud) return liveColors.recording;
-    if (index >= litCount) return darkColors.outlineVariant;
+    if (index >= litCount) return liveColors.track;
     return isLoud ? liveColors.amber : darkColors.success;
   }
 
   return (
-    <DirectionView direction="ltr" style={styles.segments}>
+    <DirectionView direction="ltr" style={[styles.segments, isLarge && styles.largeSegments]}>
       {METER_SEGMENTS.map(({ thresholdDb, isLoud }, index) => (
         <View key={thresholdDb} style={[styles.segment, { backgroundColor: getSegmentColor(index, isLoud) }]} />
       ))}
@@ -30,8 +31,8 @@ function LevelSegments({ isClipping }: { isClipping: boolean }): ReactElement {
   );
 }
 
-/** The level and name of the camera's microphone. With `isCompact`, only an external microphone is named. */
-export function AudioMeter({ isCompact }: { isCompact: boolean }): ReactElement | null {
+/** The level of the camera's microphone, and its name unless it is the built-in one. */
+export function AudioMeter({ isLarge = false }: { isLarge?: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();
   const { getMicrophoneName } = useSessionMessages();
@@ -39,31 +40,48 @@ export function AudioMeter({ isCompact }: { isCompact: boolean }): ReactElement 
   const input = useAudioStore((audio) => audio.input);
   const isClipping = useAudioStore((audio) => audio.isClipping);
   if (isMirroring) return null;
-  if (input === null)
-    return <Chip icon="mic-off" iconColor={liveColors.amber} label={t('monitor.audio.unavailable')} />;
+  if (input === null) return <StatusItem icon="mic-off" alert={t('monitor.audio.unavailable')} />;
 
   const name = getMicrophoneName(input);
   const description = t('monitor.audio.meter', { name });
   return (
-    <Chip
-      icon={isClipping ? 'error' : 'mic'}
-      iconColor={isClipping ? liveColors.recording : undefined}
-      accessibilityLabel={isClipping ? joinDetails([description, t('monitor.audio.clipping')]) : description}
-      style={styles.chip}
+    <View
+      accessible
+      aria-label={isClipping ? joinDetails([description, t('monitor.audio.clipping')]) : description}
+      style={styles.meter}
     >
-      <LevelSegments isClipping={isClipping} />
-      {(isClipping || !isCompact || input.kind !== 'builtIn') && (
-        <AppText variant="label" numberOfLines={1} style={styles.name}>
+      <Icon
+        name={isClipping ? 'error' : 'mic'}
+        size={isLarge ? 24 : 16}
+        color={isClipping ? liveColors.recording : undefined}
+      />
+      <LevelSegments isClipping={isClipping} isLarge={isLarge} />
+      {(isClipping || input.kind !== 'builtIn') && (
+        <AppText
+          variant={isClipping || isLarge ? 'labelLarge' : 'label'}
+          color={isClipping ? 'caution' : 'onSurface'}
+          numberOfLines={1}
+          style={!isClipping && styles.name}
+        >
           {isClipping ? t('monitor.audio.clipping') : name}
         </AppText>
       )}
-    </Chip>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chip: { flexShrink: 1, maxWidth: 210 },
-  segments: { flexDirection: 'row', gap: 2, paddingHorizontal: 2 },
-  segment: { width: 3, height: 12, borderRadius: 1 },
-  name: { flexShrink: 1 },
+  // In a crowded line the meter narrows before any text beside it is cut.
+  meter: { flexShrink: 1000, flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minWidth: 44 },
+  segments: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    width: 60,
+    minWidth: 24,
+    height: 11,
+  },
+  largeSegments: { width: 108, height: 20 },
+  segment: { width: `${65 / METER_SEGMENTS.length}%`, borderRadius: 1 },
+  name: { flexShrink: 1000, maxWidth: 120 },
 });

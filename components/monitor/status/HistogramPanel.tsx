@@ -9,7 +9,6 @@ import { createHistogramPath } from '@/services/overlays/histogramPath';
 import { liveColors, radius, spacing } from '@/styles/designTokens';
 
 const PLOT_SIZE = { width: 100, height: 40 };
-export const HISTOGRAM_WIDTH = PLOT_SIZE.width + 2 * spacing.sm;
 const CLIPPING_BAR = { y: 0, width: 3, height: PLOT_SIZE.height, rx: 1, fill: liveColors.recording };
 
 export function HistogramPanel(): ReactElement {
@@ -41,5 +40,12 @@ export function HistogramPanel(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panel: { padding: spacing.sm, borderRadius: radius.control, backgroundColor: liveColors.scrim },
+  panel: {
+    alignSelf: 'flex-start',
+    marginVertical: spacing.xs,
+    pointerEvents: 'none',
+    padding: spacing.sm,
+    borderRadius: radius.control,
+    backgroundColor: liveColors.scrim,
+  },
 });

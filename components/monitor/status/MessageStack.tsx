@@ -39,6 +39,6 @@ export function MessageStack({ messages }: { messages: MonitorMessage[] }): Reac
 }
 
 const styles = StyleSheet.create({
-  stack: { alignSelf: 'center', width: '100%', maxWidth: 480, gap: spacing.sm },
+  stack: { alignSelf: 'center', width: '100%', maxWidth: 480, gap: spacing.sm, paddingVertical: spacing.xs },
   thumbnail: { width: 48, height: 48, marginStart: -spacing.sm, borderRadius: spacing.sm },
 });

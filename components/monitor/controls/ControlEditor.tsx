@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Ruler } from '@/components/monitor/controls/Ruler';
-import { RULER_HEIGHT } from '@/components/monitor/controls/RulerScale';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -37,7 +36,7 @@ export function ControlEditor({ control }: { control: RulerControl }): ReactElem
           isCompact
           onPress={() => monitorController.changeSettings(getAutomaticSettings('iso'))}
         />
-        <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.explanation}>
+        <AppText variant="caption" numberOfLines={3} style={styles.explanation}>
           {t('monitor.controls.evBiasDisabled')}
         </AppText>
       </View>
@@ -70,6 +69,6 @@ export function ControlEditor({ control }: { control: RulerControl }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: RULER_HEIGHT },
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   explanation: { flex: 1 },
 });

@@ -1,14 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@/components/ui/Chip';
+import { StatusItem } from '@/components/monitor/status/StatusItem';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRemainingSec } from '@/hooks/useRemainingSec';
 import { useTierStore } from '@/hooks/useStores';
 import { liveColors } from '@/styles/designTokens';
 
+interface FreeTimeProps {
+  isPrimary?: boolean;
+  /** Shows the time without a word. */
+  isCompact?: boolean;
+}
+
 /** The time left in a free session. It renders nothing with Pro. */
-export function FreeTimeChip({ isCompact = false }: { isCompact?: boolean }): ReactElement | null {
+export function FreeTime({ isPrimary, isCompact }: FreeTimeProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatClock } = useFormatters();
   const freeEndsAtMs = useTierStore((tier) => tier.freeEndsAtMs);
@@ -17,10 +23,11 @@ export function FreeTimeChip({ isCompact = false }: { isCompact?: boolean }): Re
 
   const timeLeft = t('session.timeLeft', { time });
   return (
-    <Chip
+    <StatusItem
       icon="hourglass-top"
       iconColor={liveColors.amber}
-      label={isCompact ? time : timeLeft}
+      isPrimary={isPrimary}
+      value={isCompact ? time : timeLeft}
       accessibilityLabel={timeLeft}
     />
   );

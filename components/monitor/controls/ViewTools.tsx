@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
+import { ToolButton } from '@/components/monitor/controls/ToolButton';
 import { useActiveOverlays } from '@/hooks/monitor/useActiveOverlays';
 import { useFeatureGate } from '@/hooks/monitor/useFeatureGate';
 import { useRuntime } from '@/hooks/useRuntime';
-import { spacing } from '@/styles/designTokens';
 
-export function ToolRail({ onOpenTools }: { onOpenTools(): void }): ReactElement {
+/** The buttons that change only what the monitor shows. */
+export function ViewTools({ onOpenTools }: { onOpenTools(): void }): ReactElement {
   const { t } = useTranslation();
   const { preferences } = useRuntime();
   const { grid, isVideoFlipped, zebra, peaking, histogram, falseColor, safeArea, cropGuide } = useActiveOverlays();
@@ -22,26 +21,10 @@ export function ToolRail({ onOpenTools }: { onOpenTools(): void }): ReactElement
   const toolsGate = useFeatureGate('zebra', onOpenTools);
 
   return (
-    <View style={styles.rail}>
-      <IconButton {...gridGate} icon="grid-3x3" label={t('monitor.tools.grid')} variant="scrim" isSelected={grid} />
-      <IconButton
-        {...flipGate}
-        icon="flip"
-        label={t('monitor.tools.flip')}
-        variant="scrim"
-        isSelected={isVideoFlipped}
-      />
-      <IconButton
-        {...toolsGate}
-        icon="layers"
-        label={t('monitor.tools.title')}
-        variant="scrim"
-        isSelected={hasActiveTool}
-      />
-    </View>
+    <>
+      <ToolButton {...gridGate} icon="grid-3x3" label={t('monitor.tools.grid')} isSelected={grid} />
+      <ToolButton {...flipGate} icon="swap-horiz" label={t('monitor.tools.flip')} isSelected={isVideoFlipped} />
+      <ToolButton {...toolsGate} icon="layers" label={t('monitor.tools.title')} isSelected={hasActiveTool} />
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  rail: { gap: spacing.sm },
-});

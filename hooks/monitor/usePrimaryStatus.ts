@@ -1,7 +1,7 @@
 import { useCameraStore, useTierStore } from '@/hooks/useStores';
 
-/** The most important of these three is in the center of the top bar, and the others are in the second row. */
-export function useCenterChip(): 'recordingTime' | 'freeTime' | 'format' {
+/** The most important of these three is in the center of the top line, and the others are beside the meter. */
+export function usePrimaryStatus(): 'recordingTime' | 'freeTime' | 'format' {
   const hasRecordingTime = useCameraStore((camera) => camera.recordingStartedAtMs !== null);
   const hasFreeDeadline = useTierStore((tier) => tier.freeEndsAtMs !== null);
   if (hasRecordingTime) return 'recordingTime';

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { StatusItem } from '@/components/monitor/status/StatusItem';
 import { useSessionMessages } from '@/components/session/useSessionMessages';
-import { AppText } from '@/components/ui/AppText';
-import { Chip } from '@/components/ui/Chip';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import type { IconName } from '@/components/ui/Icon';
 import { useCameraWarnings } from '@/hooks/monitor/useCameraWarnings';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useCameraStore } from '@/hooks/useStores';
 import type { CameraStatus } from '@/services/protocol/sessionTypes';
-import { darkColors, liveColors, spacing } from '@/styles/designTokens';
+import { darkColors, spacing } from '@/styles/designTokens';
 
 const BATTERY_ICONS: IconName[] = [
   'battery-0-bar',
@@ -30,7 +29,7 @@ function getBatteryIcon({ batteryPercent, isCharging }: CameraStatus): IconName 
 }
 
 /** The camera phone's battery and temperature. */
-export function CameraStatusChip({ isCompact }: { isCompact: boolean }): ReactElement | null {
+export function CameraHealth(): ReactElement | null {
   const { t } = useTranslation();
   const { formatPercent, joinDetails } = useFormatters();
   const { getThermalLabel } = useSessionMessages();
@@ -38,7 +37,6 @@ export function CameraStatusChip({ isCompact }: { isCompact: boolean }): ReactEl
   const warnings = useCameraWarnings();
   if (status === null) return null;
 
-  const isHot = warnings.includes('hot') || warnings.includes('tooHot');
   const percent = status.batteryPercent === null ? undefined : formatPercent(status.batteryPercent);
   const thermalLabel = getThermalLabel(status.thermalLevel);
   const details = [
@@ -48,28 +46,21 @@ export function CameraStatusChip({ isCompact }: { isCompact: boolean }): ReactEl
   ];
 
   return (
-    <Chip
-      icon={getBatteryIcon(status)}
-      iconColor={warnings.includes('batteryLow') ? liveColors.amber : undefined}
-      label={percent}
-      accessibilityLabel={joinDetails(details)}
-      style={styles.chip}
-    >
-      <Icon
-        name={isHot ? 'local-fire-department' : 'device-thermostat'}
-        size={16}
-        color={isHot ? liveColors.amber : darkColors.success}
+    <View accessible aria-label={joinDetails(details)} style={styles.row}>
+      <StatusItem
+        icon={getBatteryIcon(status)}
+        value={percent}
+        alert={warnings.includes('batteryLow') ? t('monitor.alerts.batteryLow') : undefined}
       />
-      {!isCompact && (
-        <AppText variant="label" color={isHot ? 'caution' : 'onSurface'} numberOfLines={1} style={styles.thermalLabel}>
-          {status.thermalLevel === 0 ? t('monitor.camera.temperatureOk') : thermalLabel}
-        </AppText>
-      )}
-    </Chip>
+      <StatusItem
+        icon="device-thermostat"
+        iconColor={darkColors.success}
+        alert={status.thermalLevel > 0 ? thermalLabel : undefined}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chip: { flexShrink: 1, gap: 2, marginEnd: spacing.sm, paddingStart: 6, paddingEnd: spacing.sm },
-  thermalLabel: { flexShrink: 100 },
+  row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

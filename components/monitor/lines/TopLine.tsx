@@ -1,0 +1,108 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { ViewTools } from '@/components/monitor/controls/ViewTools';
+import { AudioMeter } from '@/components/monitor/status/AudioMeter';
+import { CameraHealth } from '@/components/monitor/status/CameraHealth';
+import { FormatButton } from '@/components/monitor/status/FormatButton';
+import { FreeTime } from '@/components/monitor/status/FreeTime';
+import { LinkStatus } from '@/components/monitor/status/LinkStatus';
+import { SecondaryStatus } from '@/components/monitor/status/SecondaryStatus';
+import { RecordingTimeChip } from '@/components/session/RecordingTimeChip';
+import { IconButton } from '@/components/ui/IconButton';
+import type { MonitorSheets } from '@/hooks/monitor/useMonitorSheets';
+import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
+import { usePrimaryStatus } from '@/hooks/monitor/usePrimaryStatus';
+import type { Stage } from '@/hooks/monitor/useStage';
+import { useCameraStore, useConnectionStore } from '@/hooks/useStores';
+import { hasPicture } from '@/services/overlays/pictureStatus';
+import { TOP_ROW_HEIGHT } from '@/services/overlays/stageLayout';
+import { hasSessionEnded } from '@/services/session/connectionStore';
+import { MAX_LIVE_FONT_SCALE, spacing } from '@/styles/designTokens';
+
+/** Below this width, the status drops its optional words. */
+const MIN_REGULAR_WIDTH = 370;
+/** Below this width, which occurs beside a sheet on a small phone, only the primary status shows. */
+const MIN_WIDTH_FOR_HEALTH = 300;
+
+interface TopLineProps {
+  stage: Stage;
+  sheets: MonitorSheets;
+  onDisconnect(): void;
+}
+
+/** The session's status and the view tools. A narrow panel puts the meter and the tools in a second row. */
+export function TopLine({ stage, sheets, onDisconnect }: TopLineProps): ReactElement {
+  const { t } = useTranslation();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_LIVE_FONT_SCALE);
+  const primaryStatus = usePrimaryStatus();
+  const hasEnded = useConnectionStore(hasSessionEnded);
+  const hasCamera = useCameraStore((camera) => camera.mode === 'camera');
+  const hasTools = hasPicture(usePictureStatus()) && hasCamera && sheets.activeSheet === null;
+
+  const { width } = stage.panel;
+  const isCompact = width / fontScale < MIN_REGULAR_WIDTH;
+  const isTooNarrow = width > 0 && width < MIN_WIDTH_FOR_HEALTH;
+  const hasHealth = !hasEnded && !isTooNarrow;
+  const hasInlineTools = hasTools && stage.hasSingleTopRow;
+  const hasSecondRow = hasTools && !stage.hasSingleTopRow && stage.script === null;
+  const openFormat = (): void => sheets.openSheet('format');
+  const viewTools = <ViewTools onOpenTools={() => sheets.openSheet('tools')} />;
+
+  return (
+    <>
+      <View style={[styles.row, !isCompact && styles.spacedRow]}>
+        <View style={[styles.side, !isCompact && styles.equalSide]}>
+          <IconButton icon="close" label={t('session.disconnect')} onPress={onDisconnect} />
+          <View style={styles.items}>
+            {hasHealth && <LinkStatus />}
+            {hasInlineTools && <AudioMeter />}
+            {hasInlineTools && <SecondaryStatus isCompact onOpenFormat={openFormat} />}
+          </View>
+        </View>
+        {!hasEnded && (
+          <View style={styles.center}>
+            {primaryStatus === 'recordingTime' && <RecordingTimeChip size={isCompact ? 'narrow' : 'distant'} />}
+            {primaryStatus === 'freeTime' && <FreeTime isPrimary isCompact={isCompact} />}
+            {primaryStatus === 'format' && <FormatButton isPrimary onPress={openFormat} />}
+          </View>
+        )}
+        <View style={[styles.side, styles.endSide, !isCompact && styles.equalSide]}>
+          <View style={[styles.items, styles.health]}>{hasHealth && <CameraHealth />}</View>
+          {hasInlineTools && viewTools}
+        </View>
+      </View>
+      {hasSecondRow && (
+        <View style={[styles.row, !isCompact && styles.spacedRow]}>
+          <View style={[styles.details, isCompact && styles.compactDetails]}>
+            <AudioMeter />
+            <SecondaryStatus isCompact={isCompact} onOpenFormat={openFormat} />
+          </View>
+          {viewTools}
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', height: TOP_ROW_HEIGHT, pointerEvents: 'box-none' },
+  spacedRow: { paddingHorizontal: spacing.xs },
+  center: { marginHorizontal: spacing.xs },
+  side: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', pointerEvents: 'box-none' },
+  endSide: { justifyContent: 'flex-end' },
+  // Equal sides keep the center still while the latency changes.
+  equalSide: { flexBasis: 0 },
+  items: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  health: { marginEnd: spacing.sm },
+  details: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingStart: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  compactDetails: { gap: spacing.xs, paddingStart: spacing.sm },
+});

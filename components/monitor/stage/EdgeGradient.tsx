@@ -1,0 +1,46 @@
+import { useId, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+
+import type { Size } from '@/services/overlays/pictureGeometry';
+import { AREA_SCRIM_OPACITY, liveColors } from '@/styles/designTokens';
+
+const EDGE_OPACITY = 0.8;
+const FADE_HEIGHT = 56;
+/** A row's text ends this far inside its touch targets, so the fade can begin there. */
+const TEXT_MARGIN = 8;
+/** An ease-in-out curve. A straight fade shows a line at each of its ends. */
+const FADE_CURVE = [1, 0.9, 0.66, 0.36, 0.12, 0];
+
+/** Darkens the picture behind a line of `size`, and fades out beyond it. Render it first in the line's view. */
+export function EdgeGradient({ edge, size }: { edge: 'top' | 'bottom'; size: Size }): ReactElement {
+  const gradientId = useId();
+  const textHeight = Math.max(0, size.height - TEXT_MARGIN);
+  const height = textHeight + FADE_HEIGHT;
+  const stops = [
+    { distance: 0, opacity: EDGE_OPACITY },
+    ...FADE_CURVE.map((fraction, index) => ({
+      distance: textHeight + (FADE_HEIGHT * index) / (FADE_CURVE.length - 1),
+      opacity: AREA_SCRIM_OPACITY * fraction,
+    })),
+  ];
+
+  return (
+    <View style={[styles.gradient, { [edge]: 0 }]}>
+      <Svg width={size.width} height={height}>
+        <Defs>
+          <LinearGradient id={gradientId} x1={0} x2={0} y1={edge === 'top' ? 0 : 1} y2={edge === 'top' ? 1 : 0}>
+            {stops.map(({ distance, opacity }, index) => (
+              <Stop key={index} offset={distance / height} stopColor={liveColors.background} stopOpacity={opacity} />
+            ))}
+          </LinearGradient>
+        </Defs>
+        <Rect width={size.width} height={height} fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  gradient: { position: 'absolute', start: 0, pointerEvents: 'none' },
+});

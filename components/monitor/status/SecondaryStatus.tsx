@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { FormatButton } from '@/components/monitor/status/FormatButton';
+import { FreeTime } from '@/components/monitor/status/FreeTime';
+import { StatusItem } from '@/components/monitor/status/StatusItem';
+import { useCameraWarnings } from '@/hooks/monitor/useCameraWarnings';
+import { usePrimaryStatus } from '@/hooks/monitor/usePrimaryStatus';
+import { useSpaceLeft } from '@/hooks/monitor/useSpaceLeft';
+import { useCameraStore } from '@/hooks/useStores';
+
+interface SecondaryStatusProps {
+  isCompact: boolean;
+  onOpenFormat(): void;
+}
+
+/** What the center of the top line has no room for. Once space is short, it replaces the format or the take. */
+export function SecondaryStatus({ isCompact, onOpenFormat }: SecondaryStatusProps): ReactElement | null {
+  const { t } = useTranslation();
+  const primaryStatus = usePrimaryStatus();
+  const takeNumber = useCameraStore((camera) => camera.takeNumber);
+  const duration = useSpaceLeft();
+  const isStorageLow = useCameraWarnings().includes('storageLow');
+
+  const spaceLeft =
+    isStorageLow && duration !== null ? (
+      <StatusItem
+        icon="sd-card-alert"
+        value={duration}
+        alert={t('monitor.alerts.spaceLeft')}
+        accessibilityLabel={t('monitor.camera.storage', { duration })}
+      />
+    ) : null;
+
+  if (primaryStatus === 'format') return spaceLeft;
+  if (primaryStatus === 'freeTime') return <FormatButton onPress={onOpenFormat}>{spaceLeft}</FormatButton>;
+  return (
+    <View style={styles.column}>
+      <FreeTime isCompact={isCompact} />
+      {spaceLeft ?? <StatusItem value={t('session.take', { takeNumber })} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { alignItems: 'center' },
+});

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+import { useLayoutSize } from '@/hooks/monitor/useLayoutSize';
+import type { MonitorSheets } from '@/hooks/monitor/useMonitorSheets';
+import { useScriptArea } from '@/hooks/monitor/useScriptArea';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
+import { useLayoutDirection } from '@/hooks/useLayoutDirection';
+import { useLogicalInsets } from '@/hooks/useLogicalInsets';
+import { useCameraStore, useConnectionStore, usePrompterStore, useVideoStore } from '@/hooks/useStores';
+import { getUprightAspectRatio, type Rectangle, type Size } from '@/services/overlays/pictureGeometry';
+import { getStageLayout, type StageLayout } from '@/services/overlays/stageLayout';
+import { hasSessionEndedOnBothPhones } from '@/services/session/connectionStore';
+import { spacing } from '@/styles/designTokens';
+
+/** The decoder needs a surface before it can report the first frame's size. */
+const INITIAL_ASPECT_RATIO = 9 / 16;
+
+/** The part of the monitor that neither a sheet nor the capture bar takes. */
+export interface Stage extends StageLayout {
+  size: Size;
+  aspectRatio: number;
+  /** `picture` with `x` from the left edge in every layout direction, as touches and transforms are measured. */
+  physicalPicture: Rectangle;
+  handleLayout(event: LayoutChangeEvent): void;
+  setFooterHeight(height: number): void;
+}
+
+export function useStage(sheets: MonitorSheets): Stage {
+  const [size, handleLayout] = useLayoutSize();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const insets = useLogicalInsets();
+  const isLandscape = useIsLandscape();
+  const isRightToLeft = useLayoutDirection() === 'rtl';
+  const scriptArea = useScriptArea();
+  const isMirroring = useCameraStore((camera) => camera.mode === 'mirror');
+  const isSessionOver = useConnectionStore(hasSessionEndedOnBothPhones);
+  const aspectRatio = useVideoStore(({ frameLayout }) =>
+    frameLayout === null ? INITIAL_ASPECT_RATIO : getUprightAspectRatio(frameLayout),
+  );
+  // Only one `ScriptViewport` may be mounted, and Rehearse has its own. A paused script gives way to a picture sheet.
+  const hasScript = usePrompterStore(
+    ({ isOpen, isRehearsing, isPlaying }) =>
+      isOpen && !isRehearsing && !isSessionOver && (isPlaying || !sheets.isAdjustingPicture),
+  );
+
+  const layout = getStageLayout({
+    stage: size,
+    aspectRatio,
+    bottomInset: Math.max(spacing.xs, isLandscape ? insets.bottom : 0),
+    script: hasScript ? scriptArea : null,
+    isSheetOpen: sheets.activeSheet !== null,
+    mirroringFooterHeight: isMirroring ? footerHeight : null,
+  });
+  const { picture } = layout;
+  const physicalPicture = isRightToLeft ? { ...picture, x: size.width - picture.x - picture.width } : picture;
+  return { ...layout, size, aspectRatio, physicalPicture, handleLayout, setFooterHeight };
+}
