@@ -69,6 +69,7 @@ export function createNativePlatform(): NativePlatform {
     systemStatus: createSystemStatus(deviceModule, captureModule),
     usbPort: createUsbPort(linkModule),
     videoDecoder: createVideoDecoder(requireDecoderModule()),
+    wordBreaker: deviceModule,
     VideoView: NativeVideoView,
     QrScanner: CameraQrScanner,
   };

@@ -61,6 +61,7 @@ export function createAppRuntime<Platform extends ServicePlatform>(platform: Pla
   async function loadStoredData(): Promise<void> {
     try {
       await Promise.all([preferences.load(), pairedDevices.load(), entitlements.load(), scriptLibrary.load()]);
+      await prompterController.load();
       await takeLog.load();
     } catch (error) {
       loading = null;

@@ -1,3 +1,4 @@
+import { intlWordBreaker } from '@/dev/device/intlWordBreaker';
 import { EventChannel } from '@/services/events/EventChannel';
 import type { ImportSource, PickedDocument, TextDocument } from '@/services/platform/DocumentExchange';
 import type { HapticEffect } from '@/services/platform/Haptics';
@@ -50,6 +51,7 @@ export class FakeSystem {
     const getPermissionStatus = async (name: PermissionName) => this.permissionStatuses[name] ?? 'granted';
     return {
       appLifecycle: { onForegroundChange: this.foregroundChanges.subscribe },
+      wordBreaker: intlWordBreaker,
       display: {
         setKeepAwake: async (tag: string, isEnabled: boolean) => {
           if (isEnabled) this.keepAwakeTags.add(tag);

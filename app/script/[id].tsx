@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { ScriptEditorScreen } from '@/components/scripts/ScriptEditorScreen';
 
 export default function ScriptRoute(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <ScriptEditorScreen key={id} initialScriptId={id === 'new' ? null : id} />;
+  const { id, from } = useLocalSearchParams<{ id: string; from?: string }>();
+  return (
+    <ScriptEditorScreen key={id} initialScriptId={id === 'new' ? null : id} isFromPrompter={from === 'prompter'} />
+  );
 }

@@ -1,9 +1,10 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import Animated, { Extrapolation, interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import type { LineLayout, PrompterLine } from '@/services/prompter/lineLayout';
-import { liveColors } from '@/styles/designTokens';
+import { findVisibleSpans, getVisibleText, type PrompterScript } from '@/services/prompter/prompterScript';
+import { darkColors, liveColors } from '@/styles/designTokens';
 import { getFontStyle } from '@/styles/getFontStyle';
 
 /** Android takes a text's direction from its first letter, which in a wrapped line may be that of a foreign name. */
@@ -12,13 +13,13 @@ const DIRECTION_MARKS = { ltr: '\u200E', rtl: '\u200F' } as const;
 const TEXT_HEIGHT_EM = 2.2;
 /** In column widths: wide enough that the platform never wraps a line again. */
 const TEXT_BOX_WIDTH_RATIO = 4;
-const DISTANCES_IN_LINES = [-1, 0, 1, 2];
-const OPACITIES = [0.55, 1, 0.85, 0.62];
+/** The opacity above the reading line. A heading disappears there, because the section label then shows it. */
+const PASSED_OPACITIES = { speech: 0.55, cue: 1, heading: 0 };
 /** A line fades out between these fractions of its height outside the viewport, so none rests half cut off. */
 const EDGE_FADE_FRACTIONS = [0.12, 0.28];
 
 interface ScriptLineProps {
-  scriptText: string;
+  script: PrompterScript;
   line: PrompterLine;
   layout: LineLayout;
   scrollTopDp: SharedValue<number>;
@@ -26,16 +27,38 @@ interface ScriptLineProps {
   viewportHeightDp: number;
 }
 
+function renderText(script: PrompterScript, line: PrompterLine): ReactNode {
+  const spans = findVisibleSpans(script, line);
+  const directionMark = DIRECTION_MARKS[line.direction];
+  const hasEmphasis = line.kind === 'speech' && spans.some(({ isEmphasized }) => isEmphasized);
+  if (!hasEmphasis) return directionMark + getVisibleText(script, line);
+
+  const emphasisStyle = [styles.emphasis, getFontStyle(getVisibleText(script, line), 'bold')];
+  return [
+    directionMark,
+    ...spans.map((span) => (
+      <Text key={span.start} style={span.isEmphasized && emphasisStyle}>
+        {getVisibleText(script, span)}
+      </Text>
+    )),
+  ];
+}
+
 export const ScriptLine = memo(function ScriptLine({
-  scriptText,
-  line: { start, end, topDp, direction },
-  layout: { fontPt, lineHeightDp, columnWidthDp },
+  script,
+  line,
+  layout,
   scrollTopDp,
   readingLineTopDp,
   viewportHeightDp,
 }: ScriptLineProps): ReactElement {
   const [scale, setScale] = useState(1);
-  const text = scriptText.slice(start, end).replace(/\s+/g, ' ');
+  const { kind, topDp, direction } = line;
+  const { columnWidthDp } = layout;
+  const fontPt = kind === 'speech' ? layout.fontPt : layout.noteFontPt;
+  const lineHeightDp = kind === 'speech' ? layout.lineHeightDp : layout.noteLineHeightDp;
+  const passedOpacity = PASSED_OPACITIES[kind];
+  const text = getVisibleText(script, line);
   const textHeightDp = Math.round(fontPt * TEXT_HEIGHT_EM);
 
   const scrollStyle = useAnimatedStyle(() => {
@@ -43,8 +66,8 @@ export const ScriptLine = memo(function ScriptLine({
     const translateY = readingLineTopDp + distanceDp;
     const overflowDp = Math.max(-translateY, translateY + lineHeightDp - viewportHeightDp);
     const edgeOpacity = interpolate(overflowDp / lineHeightDp, EDGE_FADE_FRACTIONS, [1, 0], Extrapolation.CLAMP);
-    const emphasis = interpolate(distanceDp / lineHeightDp, DISTANCES_IN_LINES, OPACITIES, Extrapolation.CLAMP);
-    return { opacity: edgeOpacity * emphasis, transform: [{ translateY }] };
+    const readingOpacity = interpolate(distanceDp / lineHeightDp, [-1, 0], [passedOpacity, 1], Extrapolation.CLAMP);
+    return { opacity: edgeOpacity * readingOpacity, transform: [{ translateY }] };
   });
 
   return (
@@ -56,16 +79,17 @@ export const ScriptLine = memo(function ScriptLine({
       ]}
     >
       <Text
-        testID="script-line"
+        testID={kind === 'speech' ? 'script-line' : `script-${kind}`}
         allowFontScaling={false}
         onLayout={({ nativeEvent }) => setScale(Math.min(1, columnWidthDp / nativeEvent.layout.width))}
         style={[
           styles.text,
-          getFontStyle(text, 'semibold'),
+          styles[kind],
+          kind !== 'cue' && getFontStyle(text, 'semibold'),
           { fontSize: fontPt, lineHeight: textHeightDp, writingDirection: direction, transform: [{ scale }] },
         ]}
       >
-        {DIRECTION_MARKS[direction] + text}
+        {renderText(script, line)}
       </Text>
     </Animated.View>
   );
@@ -73,5 +97,10 @@ export const ScriptLine = memo(function ScriptLine({
 
 const styles = StyleSheet.create({
   box: { position: 'absolute', alignSelf: 'center', alignItems: 'center', pointerEvents: 'none' },
-  text: { color: liveColors.onBackground, textAlign: 'center' },
+  text: { textAlign: 'center' },
+  speech: { color: liveColors.onBackground },
+  heading: { color: darkColors.primary },
+  // In the system font, since the app ships no italic Inter.
+  cue: { color: darkColors.onSurfaceVariant, fontStyle: 'italic', fontWeight: '500' },
+  emphasis: { color: liveColors.amber },
 });

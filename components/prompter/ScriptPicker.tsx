@@ -32,12 +32,13 @@ export function ScriptPicker({ onDone }: { onDone(): void }): ReactElement {
 
   function openEditor(scriptId: string): void {
     onDone();
-    router.push(`/script/${scriptId}`);
+    router.push(`/script/${scriptId}?from=prompter`);
   }
 
   return (
     <View style={styles.list}>
-      {scripts.slice(0, rowCount).map(({ id, title, body }) => {
+      {scripts.slice(0, rowCount).map((script) => {
+        const { id, title } = script;
         const isSelected = id === selectedId;
         return (
           <View key={id} style={[styles.row, isSelected && styles.selectedRow]}>
@@ -53,7 +54,7 @@ export function ScriptPicker({ onDone }: { onDone(): void }): ReactElement {
               />
               <View style={styles.texts}>
                 <ScriptTitle title={title} variant="subtitle" />
-                <ScriptStats body={body} />
+                <ScriptStats script={script} />
               </View>
             </PressableSurface>
             {isSelected && canEdit && (

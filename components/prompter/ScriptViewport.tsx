@@ -4,9 +4,11 @@ import { StyleSheet, View, type LayoutChangeEvent, type StyleProp, type ViewStyl
 
 import { MARKER_WIDTH_DP, ReadingMarker } from '@/components/prompter/ReadingMarker';
 import { ScrollingScript } from '@/components/prompter/ScrollingScript';
+import { SectionLabel } from '@/components/prompter/SectionLabel';
 import { AppText } from '@/components/ui/AppText';
 import { useRuntime } from '@/hooks/useRuntime';
 import { usePrompterStore } from '@/hooks/useStores';
+import type { LineLayout } from '@/services/prompter/lineLayout';
 import { darkColors, radius, spacing } from '@/styles/designTokens';
 
 const LEAD_IN_HEIGHT_DP = 30;
@@ -21,21 +23,26 @@ interface ScriptViewportProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function getReadingLineTopDp(maxTopDp: number, lineHeightDp: number, viewportHeightDp: number): number {
+function getReadingLineTopDp(maxTopDp: number, layout: LineLayout, viewportHeightDp: number): number {
+  const { lineHeightDp, noteLineHeightDp, noteLines } = layout;
   const availableDp = Math.min(maxTopDp, viewportHeightDp - MIN_LINES_FROM_READING_LINE * lineHeightDp);
   const lineCount = Math.floor(availableDp / lineHeightDp);
-  return lineCount > 0 ? Math.round((lineCount + TOP_MARGIN_LINES) * lineHeightDp) : 0;
+  if (lineCount > 0) return Math.round((lineCount + TOP_MARGIN_LINES) * lineHeightDp);
+  // A cue that opens a section lies above the reading line, and would never be seen.
+  const hasRoomForCue = noteLineHeightDp + lineHeightDp <= viewportHeightDp;
+  return hasRoomForCue && noteLines.some(({ kind }) => kind === 'cue') ? noteLineHeightDp : 0;
 }
 
 /** The script with its reading line. Only one may be mounted, because its width decides the line breaks. */
 export function ScriptViewport({ maxReadingLineTopDp, style }: ScriptViewportProps): ReactElement {
   const { t } = useTranslation();
   const { prompterController } = useRuntime();
-  const scriptId = usePrompterStore((state) => state.script?.id);
-  const { fontPt, columnWidthDp, lineHeightDp } = usePrompterStore((state) => state.layout);
+  const script = usePrompterStore((state) => state.script);
+  const lineLayout = usePrompterStore((state) => state.layout);
+  const { fontPt, columnWidthDp, lineHeightDp } = lineLayout;
   const leadInRemainingSec = usePrompterStore((state) => (state.isPlaying ? state.leadInRemainingSec : 0));
   const [heightDp, setHeightDp] = useState(0);
-  const readingLineTopDp = getReadingLineTopDp(maxReadingLineTopDp, lineHeightDp, heightDp);
+  const readingLineTopDp = getReadingLineTopDp(maxReadingLineTopDp, lineLayout, heightDp);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen that another one covers can report an empty layout.
@@ -45,31 +52,38 @@ export function ScriptViewport({ maxReadingLineTopDp, style }: ScriptViewportPro
   }
 
   return (
-    <View testID="script-viewport" onLayout={handleLayout} style={[styles.viewport, style]}>
-      {/* The key makes new line breaks appear in position, without an animation from the old ones. */}
-      <ScrollingScript
-        key={`${scriptId}/${fontPt}/${columnWidthDp}`}
-        readingLineTopDp={readingLineTopDp}
-        viewportHeightDp={Math.max(heightDp, lineHeightDp)}
-      />
-      <ReadingMarker topDp={readingLineTopDp} />
-      {leadInRemainingSec > 0 && (
-        <View
-          style={[
-            styles.leadIn,
-            readingLineTopDp > 0 ? { top: readingLineTopDp - LEAD_IN_HEIGHT_DP - spacing.xs } : styles.leadInBelow,
-          ]}
-        >
-          <AppText variant="subtitle" color="onPrimary" isTabular>
-            {t('prompter.leadIn', { seconds: leadInRemainingSec })}
-          </AppText>
-        </View>
-      )}
+    <View testID="script-viewport" style={[styles.fill, style]}>
+      <SectionLabel />
+      <View onLayout={handleLayout} style={styles.viewport}>
+        {/* The key makes new line breaks appear in position, without an animation from the old ones. */}
+        {script && (
+          <ScrollingScript
+            key={`${script.id}/${fontPt}/${columnWidthDp}`}
+            script={script}
+            readingLineTopDp={readingLineTopDp}
+            viewportHeightDp={Math.max(heightDp, lineHeightDp)}
+          />
+        )}
+        <ReadingMarker topDp={readingLineTopDp} />
+        {leadInRemainingSec > 0 && (
+          <View
+            style={[
+              styles.leadIn,
+              readingLineTopDp > 0 ? { top: readingLineTopDp - LEAD_IN_HEIGHT_DP - spacing.xs } : styles.leadInBelow,
+            ]}
+          >
+            <AppText variant="subtitle" color="onPrimary" isTabular>
+              {t('prompter.leadIn', { seconds: leadInRemainingSec })}
+            </AppText>
+          </View>
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   viewport: { flex: 1, overflow: 'hidden' },
   leadIn: {
     position: 'absolute',

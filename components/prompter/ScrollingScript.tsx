@@ -10,24 +10,29 @@ import { createAdjustableProps } from '@/components/ui/createAdjustableProps';
 import { useScriptScroll } from '@/hooks/prompter/useScriptScroll';
 import { useRuntime } from '@/hooks/useRuntime';
 import { usePrompterStore } from '@/hooks/useStores';
-import { findRenderedLineIndices } from '@/services/prompter/lineLayout';
+import { findRenderedLineIndices, findRenderedNoteLines } from '@/services/prompter/lineLayout';
+import type { PrompterScript } from '@/services/prompter/prompterScript';
 import { getReadingLineText } from '@/services/prompter/prompterStore';
 
 interface ScrollingScriptProps {
+  script: PrompterScript;
   readingLineTopDp: number;
   viewportHeightDp: number;
 }
 
 /** The lines in and near the viewport, each as its own text view, and the card that follows the last line. */
-export function ScrollingScript({ readingLineTopDp, viewportHeightDp }: ScrollingScriptProps): ReactElement {
+export function ScrollingScript({ script, readingLineTopDp, viewportHeightDp }: ScrollingScriptProps): ReactElement {
   const { t } = useTranslation();
   const { prompterController } = useRuntime();
-  const scriptText = usePrompterStore((state) => state.script?.text ?? '');
   const layout = usePrompterStore((state) => state.layout);
   const lineIndex = usePrompterStore((state) => state.lineIndex);
   const readingLineText = usePrompterStore(getReadingLineText);
   const { lines, endTopDp, columnWidthDp } = layout;
   const lineIndices = findRenderedLineIndices(layout, lineIndex, readingLineTopDp, viewportHeightDp);
+  const renderedLines = [
+    ...lineIndices.filter((index) => index < lines.length).map((index) => lines[index]),
+    ...findRenderedNoteLines(layout, lineIndex, lineIndices),
+  ];
   const { scrollTopDp, gesture } = useScriptScroll(lineIndices);
   const endCardStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: readingLineTopDp + endTopDp - scrollTopDp.get() }],
@@ -42,19 +47,17 @@ export function ScrollingScript({ readingLineTopDp, viewportHeightDp }: Scrollin
     <>
       <GestureDetector gesture={gesture}>
         <View {...adjustableProps} style={StyleSheet.absoluteFill}>
-          {lineIndices
-            .filter((index) => index < lines.length)
-            .map((index) => (
-              <ScriptLine
-                key={index}
-                scriptText={scriptText}
-                line={lines[index]}
-                layout={layout}
-                scrollTopDp={scrollTopDp}
-                readingLineTopDp={readingLineTopDp}
-                viewportHeightDp={viewportHeightDp}
-              />
-            ))}
+          {renderedLines.map((line) => (
+            <ScriptLine
+              key={line.start}
+              script={script}
+              line={line}
+              layout={layout}
+              scrollTopDp={scrollTopDp}
+              readingLineTopDp={readingLineTopDp}
+              viewportHeightDp={viewportHeightDp}
+            />
+          ))}
         </View>
       </GestureDetector>
       {lineIndices.includes(lines.length) && (

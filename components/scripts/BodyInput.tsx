@@ -1,26 +1,36 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
-import { EditorInput, type EditorInputProps } from '@/components/scripts/EditorInput';
-import { useColors } from '@/hooks/useColors';
+import { EDITOR_PADDING_DP, EditorInput, type EditorInputProps } from '@/components/scripts/EditorInput';
+import { MarkedBody } from '@/components/scripts/MarkedBody';
 import type { WordLimit } from '@/services/scriptText/wordCount';
-import { fontFamilies, liveColors, spacing } from '@/styles/designTokens';
+import { fontFamilies, MAX_FONT_SCALE, spacing } from '@/styles/designTokens';
 
-interface BodyInputProps extends Pick<EditorInputProps, 'ref' | 'onFocus'> {
+interface BodyInputProps extends Omit<EditorInputProps, 'onBlur'> {
   body: string;
-  /** The word to highlight. The text after it is muted. */
   wordLimit: WordLimit | null;
+  /** Where the caret starts. Null opens the editor without a caret. */
+  initialOffset: number | null;
+  /** Called once, with the distance from the top of the field to the line of `initialOffset`. */
+  onMeasureInitialOffset(topDp: number): void;
   /** Returns false to refuse the edit. */
   onChangeBody(body: string): boolean;
   onBlur(): void;
 }
 
-export function BodyInput({ body, wordLimit, onChangeBody, ...inputProps }: BodyInputProps): ReactElement {
+export function BodyInput({
+  body,
+  wordLimit,
+  initialOffset,
+  onMeasureInitialOffset,
+  onChangeBody,
+  ...inputProps
+}: BodyInputProps): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
   // React Native reverts refused text only for `value`, which excludes styled children. A new key reverts it here.
   const [refusalCount, setRefusalCount] = useState(0);
+  const [unmeasuredOffset, setUnmeasuredOffset] = useState(initialOffset);
 
   function changeText(text: string): void {
     if (onChangeBody(text)) return;
@@ -30,35 +40,39 @@ export function BodyInput({ body, wordLimit, onChangeBody, ...inputProps }: Body
   }
 
   return (
-    <EditorInput
-      key={refusalCount}
-      {...inputProps}
-      aria-label={t('editor.body')}
-      placeholder={t('editor.bodyPlaceholder')}
-      onChangeText={changeText}
-      style={styles.body}
-    >
-      {wordLimit === null ? (
-        <Text>{body}</Text>
-      ) : (
-        <Text>
-          {body.slice(0, wordLimit.wordStart)}
-          <Text style={styles.lastFreeWord}>{body.slice(wordLimit.wordStart, wordLimit.wordEnd)}</Text>
-          <Text style={{ color: colors.onSurfaceMuted }}>{body.slice(wordLimit.wordEnd)}</Text>
+    <View style={styles.fill}>
+      {/* A `TextInput` reports no caret coordinates, so an invisible copy of the text above the caret is measured. */}
+      {unmeasuredOffset !== null && (
+        <Text
+          aria-hidden
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          onLayout={({ nativeEvent }) => {
+            setUnmeasuredOffset(null);
+            onMeasureInitialOffset(nativeEvent.layout.height);
+          }}
+          style={[styles.text, styles.measuredText]}
+        >
+          <MarkedBody body={body.slice(0, unmeasuredOffset)} wordLimit={null} />
         </Text>
       )}
-    </EditorInput>
+      <EditorInput
+        key={refusalCount}
+        {...inputProps}
+        aria-label={t('editor.body')}
+        placeholder={t('editor.bodyPlaceholder')}
+        autoFocus={unmeasuredOffset !== null}
+        onChangeText={changeText}
+        style={[styles.fill, styles.text, styles.body]}
+      >
+        <MarkedBody body={body} wordLimit={wordLimit} />
+      </EditorInput>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  body: {
-    flexGrow: 1,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.xl,
-    fontFamily: fontFamilies.regular,
-    fontSize: 17,
-    lineHeight: 28,
-  },
-  lastFreeWord: { color: liveColors.onAmber, backgroundColor: liveColors.amber },
+  fill: { flexGrow: 1 },
+  text: { fontFamily: fontFamilies.regular, fontSize: 17, lineHeight: 28 },
+  body: { paddingTop: spacing.xs, paddingBottom: spacing.xl },
+  measuredText: { position: 'absolute', start: EDITOR_PADDING_DP, end: EDITOR_PADDING_DP, opacity: 0 },
 });

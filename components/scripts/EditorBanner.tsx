@@ -9,14 +9,16 @@ import type { ScriptDraft } from '@/hooks/scripts/useScriptDraft';
 import { useScriptsStore } from '@/hooks/useStores';
 import { FREE_LIMITS } from '@/services/billing/proFeatures';
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from '@/services/scripts/Script';
+import { NOTE_WORD_LIMIT, type WordLimit } from '@/services/scriptText/wordCount';
 
 interface EditorBannerProps {
   refusedField: ScriptDraft['refusedField'];
-  showsFreeLimit: boolean;
+  /** The limit to explain. */
+  wordLimit: WordLimit | null;
 }
 
 /** Only the most urgent message, since the keyboard leaves room for one. */
-export function EditorBanner({ refusedField, showsFreeLimit }: EditorBannerProps): ReactElement | null {
+export function EditorBanner({ refusedField, wordLimit }: EditorBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const router = useRouter();
   const hasSaveFailed = useScriptsStore((state) => state.saveState === 'failed');
@@ -34,12 +36,16 @@ export function EditorBanner({ refusedField, showsFreeLimit }: EditorBannerProps
     return <Banner isFullBleed icon="error" tone="error" message={message} />;
   }
   if (hasSaveFailed) return <UnsavedScriptsBanner isFullBleed />;
-  if (!showsFreeLimit) return null;
+  if (wordLimit === null) return null;
   return (
     <Banner
       isFullBleed
       icon="lock"
-      message={t('editor.freeLimit', { wordNumber: FREE_LIMITS.prompterWordCount })}
+      message={
+        wordLimit.isInNote
+          ? t('prompter.limit.notesMessage', { wordCount: NOTE_WORD_LIMIT })
+          : t('editor.freeLimit', { wordNumber: FREE_LIMITS.prompterWordCount })
+      }
       action={{ label: t('common.getPro'), onPress: openPaywall }}
     />
   );

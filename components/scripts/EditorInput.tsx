@@ -5,6 +5,8 @@ import { useColors } from '@/hooks/useColors';
 import { useInputTheme } from '@/hooks/useInputTheme';
 import { useRuntime } from '@/hooks/useRuntime';
 
+export const EDITOR_PADDING_DP = 20;
+
 export interface EditorInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
@@ -28,5 +30,5 @@ export function EditorInput({ style, ...inputProps }: EditorInputProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  input: { paddingHorizontal: 20, textAlignVertical: 'top' },
+  input: { paddingHorizontal: EDITOR_PADDING_DP, textAlignVertical: 'top' },
 });

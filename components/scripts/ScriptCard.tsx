@@ -13,7 +13,7 @@ import { useColors } from '@/hooks/useColors';
 import { useRuntime } from '@/hooks/useRuntime';
 import { markDirection } from '@/services/i18n/languages';
 import type { Script } from '@/services/scripts/Script';
-import { fitToLine } from '@/services/scripts/scriptExcerpts';
+import { createExcerpt } from '@/services/scripts/scriptExcerpts';
 import { getTextDirection } from '@/services/scripts/textDirection';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/styles/designTokens';
 
@@ -41,7 +41,7 @@ export function ScriptCard({
   const colors = useColors();
   const { dragListOverrides } = useRuntime().platform;
   const moveActions = useMoveActions(script.id);
-  const excerpt = fitToLine(script.body, EXCERPT_LENGTH);
+  const excerpt = createExcerpt(script.body, EXCERPT_LENGTH);
   const direction = getTextDirection(excerpt || script.title);
   const backgroundColor = isDragging ? colors.surfaceContainerHighest : colors.surfaceContainer;
 
@@ -70,7 +70,7 @@ export function ScriptCard({
             </AppText>
           )}
         </DirectionView>
-        <ScriptStats body={script.body} />
+        <ScriptStats script={script} />
       </PressableSurface>
       {isReorderable && (
         <Pressable

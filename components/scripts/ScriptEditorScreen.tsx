@@ -2,7 +2,11 @@ import { useRouter } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BodyInput } from '@/components/scripts/BodyInput';
@@ -16,6 +20,8 @@ import { RecordingBorder } from '@/components/session/RecordingBorder';
 import { DirectionView } from '@/components/ui/DirectionView';
 import { PinnedBarTheme } from '@/components/ui/PinnedBarTheme';
 import { Screen } from '@/components/ui/Screen';
+import { useBodyEditing } from '@/hooks/scripts/useBodyEditing';
+import { usePrompterDuringEdit } from '@/hooks/scripts/usePrompterDuringEdit';
 import { useScriptDraft } from '@/hooks/scripts/useScriptDraft';
 import { useShareDocument } from '@/hooks/scripts/useShareDocument';
 import { useIsPro } from '@/hooks/useIsPro';
@@ -24,18 +30,23 @@ import { useLayoutDirection } from '@/hooks/useLayoutDirection';
 import { getTierLimits } from '@/services/billing/proFeatures';
 import { createScriptDocument } from '@/services/scripts/scriptTransfer';
 import { getTextDirection } from '@/services/scripts/textDirection';
+import type { MarkKind } from '@/services/scriptText/markEdits';
 import { findWordLimit } from '@/services/scriptText/wordCount';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, radius, spacing, typography } from '@/styles/designTokens';
 import { getFontStyle } from '@/styles/getFontStyle';
 
 const MAX_TITLE_FONT_SCALE = 1.4;
+/** The text that stays visible above the reading line when the editor opens there. */
+const READING_LINE_MARGIN_DP = 56;
 
 interface ScriptEditorScreenProps {
   /** Null for a new script, which is stored from its first character. */
   initialScriptId: string | null;
+  /** The editor then opens at the reading line, and the teleprompter loads the script afterwards. */
+  isFromPrompter?: boolean;
 }
 
-export function ScriptEditorScreen({ initialScriptId }: ScriptEditorScreenProps): ReactElement {
+export function ScriptEditorScreen({ initialScriptId, isFromPrompter = false }: ScriptEditorScreenProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const insets = useSafeAreaInsets();
@@ -43,8 +54,12 @@ export function ScriptEditorScreen({ initialScriptId }: ScriptEditorScreenProps)
   const isWiderThanColumn = useWindowDimensions().width > MAX_CONTENT_WIDTH;
   const layoutDirection = useLayoutDirection();
   const { prompterWordCount } = getTierLimits(useIsPro());
-  const { script, title, body, refusedField, changeTitle, changeBody } = useScriptDraft(initialScriptId);
+  const draft = useScriptDraft(initialScriptId);
+  const { script, title, body, refusedField, changeTitle } = draft;
+  const initialOffset = usePrompterDuringEdit(script, isFromPrompter);
+  const editing = useBodyEditing(draft, initialOffset);
 
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   const bodyInput = useRef<TextInput>(null);
   const [isTyping, setIsTyping] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -60,6 +75,11 @@ export function ScriptEditorScreen({ initialScriptId }: ScriptEditorScreenProps)
   function stopTyping(): void {
     Keyboard.dismiss();
     setIsTyping(false);
+  }
+
+  function toggleMark(kind: MarkKind): void {
+    editing.toggleSelectedMark(kind);
+    bodyInput.current?.focus();
   }
 
   function openRehearsal(): void {
@@ -87,8 +107,8 @@ export function ScriptEditorScreen({ initialScriptId }: ScriptEditorScreenProps)
           <TransferSnackbar notice={notice} onTimeout={() => setNotice(null)} />
         </View>
       )}
-      <EditorBanner refusedField={refusedField} showsFreeLimit={wordLimit !== null && !(isTyping && isShortScreen)} />
-      <EditorToolbar body={body} isCompact={isTyping || isShortScreen} onRehearse={openRehearsal} />
+      <EditorBanner refusedField={refusedField} wordLimit={isTyping && isShortScreen ? null : wordLimit} />
+      <EditorToolbar script={script} isTyping={isTyping} onToggleMark={toggleMark} onRehearse={openRehearsal} />
     </KeyboardStickyView>
   );
 
@@ -96,6 +116,7 @@ export function ScriptEditorScreen({ initialScriptId }: ScriptEditorScreenProps)
     <>
       <Screen header={header} footer={<PinnedBarTheme>{footer}</PinnedBarTheme>} edges={['top']}>
         <KeyboardAwareScrollView
+          ref={scrollView}
           // The footer moves up with the keyboard, with its safe-area padding behind the keys.
           bottomOffset={footerHeight - insets.bottom + spacing.xl}
           keyboardDismissMode="interactive"
@@ -116,7 +137,19 @@ export function ScriptEditorScreen({ initialScriptId }: ScriptEditorScreenProps)
               onSubmitEditing={() => bodyInput.current?.focus()}
               style={[styles.title, getFontStyle(title || t('editor.title'), 'bold')]}
             />
-            <BodyInput {...focusProps} ref={bodyInput} body={body} wordLimit={wordLimit} onChangeBody={changeBody} />
+            <BodyInput
+              {...focusProps}
+              ref={bodyInput}
+              body={body}
+              wordLimit={wordLimit}
+              initialOffset={initialOffset}
+              selection={editing.requestedSelection}
+              onMeasureInitialOffset={(topDp) =>
+                scrollView.current?.scrollTo({ y: Math.max(0, topDp - READING_LINE_MARGIN_DP), animated: false })
+              }
+              onSelectionChange={editing.handleSelectionChange}
+              onChangeBody={editing.handleTextChange}
+            />
           </DirectionView>
         </KeyboardAwareScrollView>
       </Screen>

@@ -4,6 +4,7 @@ import { createBackHandler } from '@/dev/device/createBackHandler';
 import { createDeviceStandIns } from '@/dev/device/createDeviceStandIns';
 import { createNetworkStandIns } from '@/dev/device/createNetworkStandIns';
 import { createPreviewBilling } from '@/dev/device/createPreviewBilling';
+import { intlWordBreaker } from '@/dev/device/intlWordBreaker';
 import { createQrScanner } from '@/dev/media/createQrScanner';
 import { createVideoView } from '@/dev/media/createVideoView';
 import { PreviewCamera } from '@/dev/media/PreviewCamera';
@@ -31,6 +32,7 @@ export function createPreviewPlatform(environment: PhoneEnvironment): AppPlatfor
     screenCapture: new PreviewScreenCapture(environment, scene),
     screenReader: { sendAccessibilityEvent: () => {} },
     videoDecoder,
+    wordBreaker: intlWordBreaker,
     QrScanner: createQrScanner(environment),
     StyledTextInput: BrowserStyledTextInput,
     VideoView: createVideoView(videoDecoder),

@@ -25,3 +25,9 @@ input,
 textarea {
   outline: none;
 }
+
+/* A textarea has one font. The text under it is made bold with an outline, so that both wrap at the same words. */
+[data-styled-text] span[style*='font-'] {
+  font: inherit !important;
+  -webkit-text-stroke: 0.7px;
+}

@@ -16,12 +16,16 @@ export interface ScriptDraft extends ScriptContent {
   changeBody(body: string): boolean;
 }
 
-/** The editor's fields. Each edit goes straight to the library, so closing the editor can lose nothing. */
+/**
+ * The editor's fields. Each edit goes straight to the library, so closing the editor can lose nothing. A new
+ * script that is left blank is deleted.
+ */
 export function useScriptDraft(initialScriptId: string | null): ScriptDraft {
   const { t } = useTranslation();
   const { scriptLibrary } = useRuntime();
   // A ref, because two keystrokes can arrive before one render and must not create two scripts.
   const scriptId = useRef(initialScriptId);
+  const isBlank = useRef(false);
   const [renderedScriptId, setRenderedScriptId] = useState(initialScriptId);
   const script = useScriptsStore((state) => state.scripts.find(({ id }) => id === renderedScriptId));
   // While the title field is empty, the stored title follows the opening words of the body.
@@ -30,12 +34,19 @@ export function useScriptDraft(initialScriptId: string | null): ScriptDraft {
   const title = isTitleEmpty ? '' : (script?.title ?? '');
   const body = script?.body ?? '';
 
-  useEffect(() => () => void scriptLibrary.saveChanges(), [scriptLibrary]);
+  useEffect(() => {
+    return () => {
+      const isNewAndBlank = initialScriptId === null && isBlank.current;
+      if (isNewAndBlank && scriptId.current !== null) scriptLibrary.deleteScript(scriptId.current);
+      else void scriptLibrary.saveChanges();
+    };
+  }, [initialScriptId, scriptLibrary]);
 
   function storeFields(fields: ScriptContent): void {
     const content = { ...fields, title: fields.title || deriveTitle(fields.body) || t('editor.untitled') };
     if (scriptId.current === null) scriptId.current = scriptLibrary.createScript(content);
     else scriptLibrary.updateScript(scriptId.current, content);
+    isBlank.current = fields.title === '' && fields.body.trim() === '';
     setRenderedScriptId(scriptId.current);
     setIsTitleEmpty(fields.title === '');
   }

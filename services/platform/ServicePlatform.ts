@@ -18,6 +18,7 @@ import type { ScreenCapture } from '@/services/platform/ScreenCapture';
 import type { SystemStatusProvider } from '@/services/platform/SystemStatusProvider';
 import type { UsbPort } from '@/services/platform/UsbPort';
 import type { VideoDecoder } from '@/services/platform/VideoDecoder';
+import type { WordBreaker } from '@/services/platform/WordBreaker';
 import type { Clock } from '@/services/time/Clock';
 
 /** Writes to the phone's own log. `operation` names what failed, such as "camera.stopCapture". */
@@ -48,4 +49,5 @@ export interface ServicePlatform {
   systemStatus: SystemStatusProvider;
   usbPort: UsbPort;
   videoDecoder: VideoDecoder;
+  wordBreaker: WordBreaker;
 }

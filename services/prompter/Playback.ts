@@ -1,15 +1,15 @@
 import { findLineIndexAtOffset, getLineOffset, type LineLayout } from '@/services/prompter/lineLayout';
 import type { PrompterContext } from '@/services/prompter/PrompterContext';
 import type { PrompterScript } from '@/services/prompter/prompterScript';
-import { isAtScriptEnd, type PrompterState } from '@/services/prompter/prompterStore';
+import { getScriptSpeedWpm, isAtScriptEnd, type PrompterState } from '@/services/prompter/prompterStore';
 import { getLinePosition, type Timeline } from '@/services/prompter/timeline';
 import { getReadingTimeMs } from '@/services/scriptText/wordCount';
 import type { StoreWriter } from '@/services/state/storeAccess';
 import { RestartableTimer } from '@/services/time/RestartableTimer';
 
-const LEAD_IN_SEC = 2;
+export const LEAD_IN_SEC = 2;
 
-type PlaybackState = Omit<PrompterState, 'isOpen' | 'isRehearsing' | 'isTakeInProgress'>;
+type PlaybackState = Omit<PrompterState, 'isOpen' | 'isRehearsing' | 'isTakeInProgress' | 'speedsByScriptId'>;
 
 /** Moves the reading position through the lines. It alone writes the position and the timeline. */
 export class Playback {
@@ -24,15 +24,11 @@ export class Playback {
     this.leadInTimer = new RestartableTimer(context.platform.clock);
   }
 
-  /** The same script keeps its character offset; another script starts paused at its beginning. */
-  setContent(script: PrompterScript | null, layout: LineLayout): void {
-    const { script: previousScript, characterOffset } = this.getState();
-    if (script?.id === previousScript?.id) {
-      this.publishState({ script, layout, characterOffset }, this.getLineFraction());
-      return;
-    }
-    this.pause();
-    this.publishState({ script, layout, characterOffset: 0 }, 0);
+  /** The same script keeps playing; another one starts paused. */
+  setContent(script: PrompterScript | null, layout: LineLayout, characterOffset: number): void {
+    const isSameScript = script?.id === this.getState().script?.id;
+    if (!isSameScript) this.pause();
+    this.publishState({ script, layout, characterOffset }, isSameScript ? this.getLineFraction() : 0);
   }
 
   play(): void {
@@ -104,11 +100,12 @@ export class Playback {
     const isPlaying = state.isPlaying && lineIndex < lineCount;
     // A script of only emoji or punctuation has no words; each of its lines counts as one.
     const wordsPerLine = state.script?.wordCount ? state.script.wordCount / lineCount : 1;
+    const speedWpm = getScriptSpeedWpm(state, state.script?.id, stores.prefs.getState().prompter.speedWpm);
     const timeline: Timeline = {
       linePosition: Math.min(lineCount, lineIndex + lineFraction),
       originMs: platform.clock.getMonotonicMs(),
       lineCount,
-      lineDurationMs: getReadingTimeMs(wordsPerLine, stores.prefs.getState().prompter.speedWpm),
+      lineDurationMs: getReadingTimeMs(wordsPerLine, speedWpm),
       isAdvancing: isPlaying && state.leadInRemainingSec === 0 && !state.isDragging && !state.isWaitingForSpeech,
     };
     this.prompterWriter.setState({ ...changes, isPlaying, lineIndex, timeline });

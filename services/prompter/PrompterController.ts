@@ -3,9 +3,16 @@ import { FONT_PT_RANGE, SPEED_WPM_RANGE, stepValue, type PrompterPrefs } from '@
 import { findNearestLineIndex } from '@/services/prompter/lineLayout';
 import { Playback } from '@/services/prompter/Playback';
 import type { PrompterContext } from '@/services/prompter/PrompterContext';
-import { isPrompterActive, type PrompterState, type PrompterStore } from '@/services/prompter/prompterStore';
+import {
+  getScriptSpeedWpm,
+  isPrompterActive,
+  type PrompterState,
+  type PrompterStore,
+} from '@/services/prompter/prompterStore';
+import { ScriptBookmarks } from '@/services/prompter/ScriptBookmarks';
 import { ScriptedTake } from '@/services/prompter/ScriptedTake';
 import { ScriptLoader } from '@/services/prompter/ScriptLoader';
+import { ScriptNavigator } from '@/services/prompter/ScriptNavigator';
 import { VoicePacer } from '@/services/prompter/VoicePacer';
 
 const KEEP_AWAKE_TAG = 'prompter';
@@ -14,6 +21,8 @@ const KEEP_AWAKE_TAG = 'prompter';
 export class PrompterController {
   readonly scriptedTake: ScriptedTake;
   private readonly playback: Playback;
+  private readonly bookmarks: ScriptBookmarks;
+  private readonly navigator: ScriptNavigator;
   private readonly scriptLoader: ScriptLoader;
   private readonly voicePacer: VoicePacer;
   private isActive = false;
@@ -24,9 +33,11 @@ export class PrompterController {
     private readonly preferences: Preferences,
   ) {
     this.playback = new Playback(context, store);
-    this.scriptLoader = new ScriptLoader(context, this.playback);
+    this.bookmarks = new ScriptBookmarks(context, store);
+    this.navigator = new ScriptNavigator(context, this.playback);
+    this.scriptLoader = new ScriptLoader(context, this.playback, this.bookmarks);
     this.voicePacer = new VoicePacer(context, this.playback);
-    this.scriptedTake = new ScriptedTake(context, store, this.playback);
+    this.scriptedTake = new ScriptedTake(context, store, this.playback, this.bookmarks);
 
     context.stores.connection.subscribe(({ sessionId, endReason }, previous) => {
       // After a lost link the camera may still be recording, so the reader keeps the script.
@@ -36,6 +47,11 @@ export class PrompterController {
     context.platform.appLifecycle.onForegroundChange((isForeground) => {
       if (!isForeground) this.playback.pause();
     });
+  }
+
+  /** Call it after the library has loaded. */
+  load(): Promise<void> {
+    return this.bookmarks.load();
   }
 
   openPrompter(): void {
@@ -48,18 +64,30 @@ export class PrompterController {
 
   startRehearsal(scriptId: string): void {
     this.selectScript(scriptId);
+    this.setEditing(false);
     this.setVisibility({ isRehearsing: true });
-    this.restartScript();
+    this.playback.rewindIfAtEnd();
   }
 
-  /** Rewinds, so that a recording does not begin where the rehearsal stopped. */
+  /** Returns to the stored position, so that a recording does not begin where the rehearsal stopped. */
   endRehearsal(): void {
+    this.playback.seekToOffset(this.bookmarks.findStoredOffset(this.getState().script, 'readingPosition'));
     this.setVisibility({ isRehearsing: false });
-    this.restartScript();
   }
 
   selectScript(scriptId: string): void {
     this.changePrefs({ lastScriptId: scriptId });
+  }
+
+  /** Loads the script that follows a finished one. A take that is running continues with it. */
+  continueWithScript(scriptId: string): void {
+    this.selectScript(scriptId);
+    this.playback.rewindIfAtEnd();
+    this.scriptedTake.continueTake();
+  }
+
+  setEditing(isEditing: boolean): void {
+    this.scriptLoader.setEditing(isEditing);
   }
 
   setColumnWidth(columnWidthDp: number): void {
@@ -77,6 +105,18 @@ export class PrompterController {
 
   restartScript(): void {
     this.playback.seekToOffset(0);
+  }
+
+  sayAgain(): void {
+    this.navigator.sayAgain();
+  }
+
+  stepSection(direction: 1 | -1): void {
+    this.navigator.stepSection(direction);
+  }
+
+  seekToSection(sectionIndex: number): void {
+    this.navigator.seekToSection(sectionIndex);
   }
 
   stepLine(stepCount: number): void {
@@ -98,21 +138,28 @@ export class PrompterController {
   }
 
   stepSpeed(stepCount: number): void {
-    this.changePrefs({ speedWpm: stepValue(this.getPrefs().speedWpm, stepCount, SPEED_WPM_RANGE) });
+    const state = this.getState();
+    const speedWpm = getScriptSpeedWpm(state, state.script?.id, this.getPrefs().speedWpm);
+    this.changePrefs({ speedWpm: stepValue(speedWpm, stepCount, SPEED_WPM_RANGE) });
   }
 
   stepFontSize(stepCount: number): void {
     this.changePrefs({ fontPt: stepValue(this.getPrefs().fontPt, stepCount, FONT_PT_RANGE) });
   }
 
-  /** Most glass needs the horizontal flip, so `mirrored` follows the mode unless the vertical flip was chosen. */
+  /** Most glass needs the horizontal flip, so the mode turns `mirrored` on unless the vertical flip was chosen. */
   setBeamSplitter(usesBeamSplitter: boolean): void {
     const { mirrored, isFlippedVertically } = this.getPrefs();
-    this.changePrefs({ usesBeamSplitter, mirrored: isFlippedVertically ? mirrored : usesBeamSplitter });
+    this.changePrefs({ usesBeamSplitter, mirrored: usesBeamSplitter && (mirrored || !isFlippedVertically) });
   }
 
+  /** A speed applies to the script that is shown, and to scripts that have never been shown. */
   changePrefs(changes: Partial<PrompterPrefs>): void {
     void this.preferences.updateSection('prompter', changes);
+    const { script } = this.getState();
+    if (changes.speedWpm === undefined || script === null || !this.isActive) return;
+    this.bookmarks.setSpeed(script.id, changes.speedWpm);
+    this.playback.applySpeedChange();
   }
 
   private getState(): PrompterState {
@@ -137,6 +184,7 @@ export class PrompterController {
     } else {
       this.scriptLoader.stop();
       this.voicePacer.stop();
+      void this.bookmarks.saveChanges();
     }
     platform.display
       .setKeepAwake(KEEP_AWAKE_TAG, isActive)

@@ -1,14 +1,16 @@
 import { CleanupList } from '@/services/events/CleanupList';
-import { layOutLines } from '@/services/prompter/lineLayout';
+import { EMPTY_LAYOUT, layOutLines, type LineLayout } from '@/services/prompter/lineLayout';
 import type { Playback } from '@/services/prompter/Playback';
 import type { PrompterContext } from '@/services/prompter/PrompterContext';
 import { createPrompterScript, type PrompterScript } from '@/services/prompter/prompterScript';
+import { isPrompterActive, type PrompterState } from '@/services/prompter/prompterStore';
+import type { ScriptBookmarks } from '@/services/prompter/ScriptBookmarks';
 import { TextSegmenter } from '@/services/prompter/TextSegmenter';
 import type { Script } from '@/services/scripts/Script';
 import { hasProAccess } from '@/services/session/tierStore';
 import { RestartableTimer } from '@/services/time/RestartableTimer';
 
-/** The editor changes the scripts store on every keystroke, and can be open above the teleprompter. */
+/** Joins the changes of one operation on the library, such as an import of several files. */
 const EDIT_DEBOUNCE_MS = 300;
 
 /** Keeps the playback's lines up to date with the selected script, the Pro status and the text size. */
@@ -16,12 +18,13 @@ export class ScriptLoader {
   private readonly subscriptions = new CleanupList();
   private readonly reloadTimer: RestartableTimer;
   private source: { script: Script | undefined; isPro: boolean } | null = null;
-  private script: PrompterScript | null = null;
-  private segmenter = new TextSegmenter('');
+  private segmenter: TextSegmenter | null = null;
+  private isEditing = false;
 
   constructor(
     private readonly context: PrompterContext,
     private readonly playback: Playback,
+    private readonly bookmarks: ScriptBookmarks,
   ) {
     this.reloadTimer = new RestartableTimer(context.platform.clock);
   }
@@ -36,7 +39,6 @@ export class ScriptLoader {
       prefs.subscribe(({ prompter }, { prompter: previous }) => {
         if (prompter.lastScriptId !== previous.lastScriptId) this.loadScript();
         if (prompter.fontPt !== previous.fontPt) this.updateLayout();
-        if (prompter.speedWpm !== previous.speedWpm) this.playback.applySpeedChange();
       }),
     );
     this.loadScript();
@@ -49,12 +51,21 @@ export class ScriptLoader {
   }
 
   setColumnWidth(columnWidthDp: number): void {
-    if (columnWidthDp !== this.context.stores.prompter.getState().layout.columnWidthDp)
-      this.updateLayout(columnWidthDp);
+    if (columnWidthDp !== this.getState().layout.columnWidthDp) this.updateLayout(columnWidthDp);
+  }
+
+  /** Loading a long script takes longer than a keystroke may, so edits are loaded when the editor closes. */
+  setEditing(isEditing: boolean): void {
+    this.isEditing = isEditing;
+    if (!isEditing && isPrompterActive(this.getState())) this.loadScript();
+  }
+
+  private getState(): PrompterState {
+    return this.context.stores.prompter.getState();
   }
 
   private scheduleReload(): void {
-    this.reloadTimer.restart(EDIT_DEBOUNCE_MS, () => this.loadScript());
+    if (!this.isEditing) this.reloadTimer.restart(EDIT_DEBOUNCE_MS, () => this.loadScript());
   }
 
   private loadScript(): void {
@@ -66,13 +77,26 @@ export class ScriptLoader {
     if (this.source !== null && script === this.source.script && isPro === this.source.isPro) return;
 
     this.source = { script, isPro };
-    this.script = script === undefined ? null : createPrompterScript(script, isPro);
-    this.segmenter = new TextSegmenter(this.script?.text ?? '');
-    this.updateLayout();
+    if (script !== undefined) this.bookmarks.addScript(script.id);
+    this.showScript(script === undefined ? null : createPrompterScript(script, isPro));
   }
 
-  private updateLayout(columnWidthDp = this.context.stores.prompter.getState().layout.columnWidthDp): void {
-    const { fontPt } = this.context.stores.prefs.getState().prompter;
-    this.playback.setContent(this.script, layOutLines(this.segmenter, fontPt, columnWidthDp));
+  private showScript(script: PrompterScript | null): void {
+    const { script: previous, characterOffset, layout } = this.getState();
+    // The offset of a rehearsal is not stored, and has to outlast a purchase of Pro.
+    const isSameText = script?.id === previous?.id && script?.parsed.body === previous?.parsed.body;
+    const offset = isSameText ? characterOffset : this.bookmarks.findStoredOffset(script, 'readingPosition');
+    this.segmenter = script && new TextSegmenter(script, this.context.platform.wordBreaker);
+    this.playback.setContent(script, this.createLayout(layout.columnWidthDp), offset);
+  }
+
+  private updateLayout(columnWidthDp = this.getState().layout.columnWidthDp): void {
+    const { script, characterOffset } = this.getState();
+    this.playback.setContent(script, this.createLayout(columnWidthDp), characterOffset);
+  }
+
+  private createLayout(columnWidthDp: number): LineLayout {
+    if (this.segmenter === null) return { ...EMPTY_LAYOUT, columnWidthDp };
+    return layOutLines(this.segmenter, this.context.stores.prefs.getState().prompter.fontPt, columnWidthDp);
   }
 }

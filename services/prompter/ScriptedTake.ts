@@ -1,6 +1,12 @@
 import type { Playback } from '@/services/prompter/Playback';
 import type { PrompterContext } from '@/services/prompter/PrompterContext';
-import { getRemainingSec, type PrompterState } from '@/services/prompter/prompterStore';
+import {
+  getRemainingSec,
+  getSentenceStart,
+  isAtScriptEnd,
+  type PrompterState,
+} from '@/services/prompter/prompterStore';
+import type { ScriptBookmarks } from '@/services/prompter/ScriptBookmarks';
 import { isRecordingRunning, isTakeUnderway, type CameraState } from '@/services/session/cameraStore';
 import type { StoreWriter } from '@/services/state/storeAccess';
 import { watchSelection } from '@/services/state/watchSelection';
@@ -16,12 +22,12 @@ function getRunningTakeNumber(camera: CameraState): number | null {
 /** The script's side of a recording: where a take starts, and playing and pausing with the camera. */
 export class ScriptedTake {
   private readonly takeEndTimer: RestartableTimer;
-  private takeStart: { scriptId: string; characterOffset: number } | null = null;
 
   constructor(
     private readonly context: PrompterContext,
     private readonly prompterWriter: StoreWriter<PrompterState, 'isTakeInProgress'>,
     private readonly playback: Playback,
+    private readonly bookmarks: ScriptBookmarks,
   ) {
     const { camera } = context.stores;
     this.takeEndTimer = new RestartableTimer(context.platform.clock);
@@ -34,7 +40,9 @@ export class ScriptedTake {
 
   /** Moves to the position at which the next take starts. */
   prepareTake(): void {
+    if (!this.context.stores.prompter.getState().isOpen) return;
     this.playback.rewindIfAtEnd();
+    this.seekToSentenceStart();
   }
 
   /** The time that the rest of the script takes to read, or null while the teleprompter is closed. */
@@ -45,9 +53,13 @@ export class ScriptedTake {
 
   rewindToTakeStart(): void {
     const { script } = this.context.stores.prompter.getState();
-    const takeStart = this.takeStart?.scriptId === script?.id ? this.takeStart : null;
     this.playback.pause();
-    this.playback.seekToOffset(takeStart?.characterOffset ?? 0);
+    this.playback.seekToOffset(this.bookmarks.findStoredOffset(script, 'takeStart'));
+  }
+
+  /** Makes a script that was loaded during a take a part of it. */
+  continueTake(): void {
+    if (isRecordingRunning(this.context.stores.camera.getState())) this.handleTakeStart();
   }
 
   private updateTakeProgress(isTakeInProgress: boolean): void {
@@ -58,12 +70,15 @@ export class ScriptedTake {
   }
 
   private handleTakeStart(): void {
-    const { script, characterOffset } = this.context.stores.prompter.getState();
-    this.takeStart = script && { scriptId: script.id, characterOffset };
-    if (!this.isFollowingRecording()) return;
-    // Seeking gives the first line its whole duration.
-    this.playback.seekToOffset(characterOffset);
-    this.playback.playAfterLeadIn();
+    // The script can move during the timer, and the camera phone can start a take too.
+    this.seekToSentenceStart();
+    this.bookmarks.storeCurrentPosition('takeStart');
+    if (this.isFollowingRecording()) this.playback.playAfterLeadIn();
+  }
+
+  private seekToSentenceStart(): void {
+    const state = this.context.stores.prompter.getState();
+    if (state.isOpen && !isAtScriptEnd(state)) this.playback.seekToOffset(getSentenceStart(state, 0));
   }
 
   private isFollowingRecording(): boolean {

@@ -1,45 +1,61 @@
 import { graphemeSegments } from 'unicode-segmenter/grapheme';
 
-import { getCharacterMetrics, SPACE_WIDTH_EM, type CharacterMetrics } from '@/services/prompter/characterMetrics';
-import { getTextDirection, type TextDirection } from '@/services/scripts/textDirection';
+import {
+  getCharacterMetrics,
+  SPACE_WIDTH_EM,
+  type CharacterMetrics,
+  type SpaceKind,
+} from '@/services/prompter/characterMetrics';
+import type { WordBreaker } from '@/services/platform/WordBreaker';
+import type { PrompterScript } from '@/services/prompter/prompterScript';
+import { findTextBlocks, type TextBlock } from '@/services/prompter/textBlocks';
+import type { TextRange } from '@/services/scriptText/TextRange';
 
-const PARAGRAPH_PATTERN = /\S.*/g;
+/** A word joiner, which is as invisible as the delimiter that it replaces. */
+const DELIMITER_PLACEHOLDER = '\u2060';
+/** Thai, Lao, Burmese, Khmer, kana and Han, which set no spaces between words. */
+const UNSPACED_PATTERN = /[\u0E01-\u0EDF\u1000-\u109F\u1780-\u17DD\u3041-\u30FF\u3400-\u9FFF]/;
+const HIRAGANA_PATTERN = /[\u3041-\u309F]/;
 
-/** A run of text with no line break opportunity inside, usually a word. Offsets are in UTF-16 code units. */
-export interface Segment {
-  start: number;
-  end: number;
+/** A run of text with no line break opportunity inside, usually a word. */
+export interface Segment extends TextRange {
   widthEm: number;
 }
 
-interface Paragraph {
-  direction: TextDirection;
-  segments: Segment[];
-}
+/** A phrase keeps together the words around a no-break space, and a Japanese word with its endings and particles. */
+type SegmentUnit = 'phrase' | 'word';
 
 function isBreakForbidden(before: CharacterMetrics, after: CharacterMetrics): boolean {
   return before.breakAfter === 'forbidden' || after.breakBefore === 'forbidden';
 }
 
-function isBreakAllowed(before: CharacterMetrics, after: CharacterMetrics, hasSpace: boolean): boolean {
-  const hasOpportunity = hasSpace || before.breakAfter === 'allowed' || after.breakBefore === 'allowed';
-  return hasOpportunity && !isBreakForbidden(before, after);
+function isBreakAllowed(before: CharacterMetrics, after: CharacterMetrics, isBetweenWords: boolean): boolean {
+  return (isBetweenWords || before.breakAfter === 'allowed') && !isBreakForbidden(before, after);
 }
 
-/** Measures a text once, in em, so that a new text size or column width only has to refill the lines. */
+/** Measures a script once, in em, so that a new text size or column width only has to refill the lines. */
 export class TextSegmenter {
-  readonly paragraphs: Paragraph[];
+  /** The script's text, with the delimiters of marks replaced. */
+  readonly text: string;
+  readonly blocks: (TextBlock & { segments: Segment[] })[];
+  private readonly wordStarts: Set<number>;
   private readonly metricsCache = new Map<string, CharacterMetrics>();
 
-  constructor(readonly text: string) {
-    this.paragraphs = Array.from(text.matchAll(PARAGRAPH_PATTERN), (match) => ({
-      direction: getTextDirection(match[0]),
-      segments: this.findSegments(match[0], match.index),
-    }));
+  constructor(script: PrompterScript, wordBreaker: WordBreaker) {
+    const parts = script.parsed.spans.map(({ start, end, isDelimiter }) =>
+      isDelimiter ? DELIMITER_PLACEHOLDER.repeat(end - start) : script.text.slice(start, end),
+    );
+    this.text = parts.join('').slice(0, script.text.length);
+    this.wordStarts = new Set(UNSPACED_PATTERN.test(this.text) ? wordBreaker.findWordStarts(this.text) : []);
+    this.blocks = findTextBlocks(script).map((block) => ({ ...block, segments: this.findSegments(block, 'phrase') }));
+  }
+
+  splitIntoWords(segment: Segment): Segment[] {
+    return this.findSegments(segment, 'word');
   }
 
   /** Splits `segment` between grapheme clusters, into parts of about `maxWidthEm` at most. */
-  splitSegment(segment: Segment, maxWidthEm: number): Segment[] {
+  splitWord(segment: Segment, maxWidthEm: number): Segment[] {
     const parts: Segment[] = [];
     for (const cluster of this.findClusters(segment)) {
       const part = parts.at(-1);
@@ -49,27 +65,36 @@ export class TextSegmenter {
     return parts;
   }
 
-  private findSegments(paragraphText: string, paragraphStart: number): Segment[] {
-    let segment: Segment = { start: paragraphStart, end: paragraphStart, widthEm: 0 };
-    const segments = [segment];
+  private findSegments(range: TextRange, unit: SegmentUnit): Segment[] {
+    const segments: Segment[] = [];
     let previous: CharacterMetrics | null = null;
-    let end = paragraphStart;
-    for (const character of paragraphText) {
+    let spaceKind: SpaceKind | null = null;
+    let end = range.start;
+    for (const character of this.text.slice(range.start, range.end)) {
       const start = end;
       end += character.length;
+      if (character === DELIMITER_PLACEHOLDER) continue;
       const metrics = this.getMetrics(character);
-      if (metrics.isSpace) continue;
-      const hasSpace = segment.end < start;
-      if (previous !== null && isBreakAllowed(previous, metrics, hasSpace)) {
-        segment = { start, end, widthEm: metrics.widthEm };
-        segments.push(segment);
-      } else {
-        extendSegment(segment, end, metrics.widthEm + (hasSpace ? SPACE_WIDTH_EM : 0));
+      if (metrics.spaceKind !== null) {
+        if (spaceKind !== 'breaking') spaceKind = unit === 'word' ? 'breaking' : metrics.spaceKind;
+        continue;
       }
+      const isBetweenWords = spaceKind === 'breaking' || this.isUnspacedStart(start, unit);
+      if (previous === null || isBreakAllowed(previous, metrics, isBetweenWords)) {
+        segments.push({ start, end, widthEm: metrics.widthEm });
+      } else {
+        extendSegment(segments[segments.length - 1], end, metrics.widthEm + (spaceKind === null ? 0 : SPACE_WIDTH_EM));
+      }
+      spaceKind = null;
       // A combining mark keeps the break rule of its base character.
-      if (metrics.widthEm > 0) previous = metrics;
+      if (metrics.widthEm > 0 || previous === null) previous = metrics;
     }
     return segments;
+  }
+
+  private isUnspacedStart(offset: number, unit: SegmentUnit): boolean {
+    if (!this.wordStarts.has(offset) || !UNSPACED_PATTERN.test(this.text.slice(offset - 1, offset + 1))) return false;
+    return unit === 'word' || !HIRAGANA_PATTERN.test(this.text[offset]);
   }
 
   /** Grapheme clusters, joined where a break between them is forbidden. */

@@ -1,9 +1,12 @@
-/** A line may break where one side allows it or a space stands, unless one side forbids it. */
+/** A line may break at a space, between words or where one side allows it, unless one side forbids it. */
 type BreakRule = 'allowed' | 'forbidden' | 'neutral';
+
+export type SpaceKind = 'breaking' | 'noBreak';
 
 export interface CharacterMetrics {
   widthEm: number;
-  isSpace: boolean;
+  /** Null for every character but whitespace. */
+  spaceKind: SpaceKind | null;
   breakBefore: BreakRule;
   breakAfter: BreakRule;
 }
@@ -45,17 +48,17 @@ const DEFAULT_WIDTH_EM = 0.6;
 const BREAK_RULES: [pattern: RegExp, before: BreakRule, after: BreakRule][] = [
   [/[、。，．：；！？）］｝〉》」』】〕・ー々ぁぃぅぇぉっゃゅょァィゥェォッャュョ]/u, 'forbidden', 'allowed'],
   [/[\p{Ps}¿¡]/u, 'neutral', 'forbidden'],
-  [/[\p{Pe}\p{M}.,:;!?%…”،؛؟।]/u, 'forbidden', 'neutral'],
-  [/[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]/u, 'allowed', 'allowed'],
-  // Thai has no spaces between words. These vowels open or close a syllable.
-  [/[เแโใไ]/u, 'allowed', 'forbidden'],
-  [/[ะำๆฯ]/u, 'forbidden', 'allowed'],
-  [/[าๅ]/u, 'forbidden', 'neutral'],
+  [/[\p{Pe}\p{M}.,:;!?%…”،؛؟।។៕၊။]/u, 'forbidden', 'neutral'],
+  // These Thai and Lao vowels open or close a syllable.
+  [/[เแโใไເແໂໃໄ]/u, 'neutral', 'forbidden'],
+  [/[ะาำๅๆฯະາຳໆ]/u, 'forbidden', 'neutral'],
   [/[-–—]/u, 'neutral', 'allowed'],
 ];
 
-/** Whitespace other than the no-break spaces. */
-const SPACE_PATTERN = /[^\S\u00A0\u202F]/;
+function getSpaceKind(character: string): SpaceKind | null {
+  if (/[\u00A0\u2007\u202F]/.test(character)) return 'noBreak';
+  return /\s/.test(character) ? 'breaking' : null;
+}
 
 function estimateWidthEm(character: string): number {
   const [baseCharacter] = character.normalize('NFD');
@@ -70,7 +73,7 @@ export function getCharacterMetrics(character: string): CharacterMetrics {
   const rule = BREAK_RULES.find(([pattern]) => pattern.test(character));
   return {
     widthEm: estimateWidthEm(character),
-    isSpace: SPACE_PATTERN.test(character),
+    spaceKind: getSpaceKind(character),
     breakBefore: rule?.[1] ?? 'neutral',
     breakAfter: rule?.[2] ?? 'neutral',
   };

@@ -1,11 +1,14 @@
 import * as fc from 'fast-check';
 
+import { intlWordBreaker } from '@/dev/device/intlWordBreaker';
 import { layOutLines } from '@/services/prompter/lineLayout';
+import { createPrompterScript } from '@/services/prompter/prompterScript';
 import { TextSegmenter } from '@/services/prompter/TextSegmenter';
 import { SCRIPT_SAMPLES } from '@/test/prompter/scriptSamples';
 
 function layOutText(text, fontPt = 32, columnWidthDp = 330) {
-  return layOutLines(new TextSegmenter(text), fontPt, columnWidthDp);
+  const script = createPrompterScript({ id: 'script', title: 'Script', body: text }, true);
+  return layOutLines(new TextSegmenter(script, intlWordBreaker), fontPt, columnWidthDp);
 }
 
 function wrapText(text, fontPt, columnWidthDp) {
@@ -15,8 +18,6 @@ function wrapText(text, fontPt, columnWidthDp) {
 function wrapAtEverySize(text) {
   return Array.from({ length: 19 }, (_, index) => wrapText(text, 24 + index * 4)).flat();
 }
-
-const removeWhitespace = (text) => text.replace(/\s/g, '');
 
 test('fills each line with whole words', () => {
   expect(wrapText(SCRIPT_SAMPLES.english)).toEqual([
@@ -56,6 +57,47 @@ test('breaks after a hyphen', () => {
 
 test('does not break at a no-break space', () => {
   expect(wrapText('Move it back by 20\u00A0cm')).toEqual(['Move it back by', '20\u00A0cm']);
+});
+
+test('breaks between words in a paragraph that has only no-break spaces', () => {
+  expect(wrapText('Most people film with the wrong camera'.replaceAll(' ', '\u00A0'))).toEqual([
+    'Most\u00A0people\u00A0film\u00A0with',
+    'the\u00A0wrong\u00A0camera',
+  ]);
+});
+
+test.each([
+  ['Thai', ['บันทึก', 'วิดีโอ', 'ด้วย', 'ไมโครโฟน', 'ของ', 'กล้อง']],
+  ['Lao', ['ຂ້ອຍ', 'ມັກ', 'ກິນ', 'ອາຫານ', 'ລາວ', 'ຫຼາຍ']],
+  ['Japanese', ['カメラを', '三脚に', '固定して', '照明を', '調整']],
+  ['Chinese', ['今天', '我们', '学习', '如何', '使用', '灯光']],
+])('breaks %s only between words', (_language, words) => {
+  const wholeWordsPattern = new RegExp(`^(${words.join('|')})+$`);
+  const lines = [24, 32, 40, 48, 56, 64].flatMap((fontPt) => wrapText(words.join(''), fontPt));
+
+  expect(lines.filter((line) => !wholeWordsPattern.test(line))).toEqual([]);
+});
+
+test('starts each sentence on a new line', () => {
+  expect(wrapText('Hi. Look here.')).toEqual(['Hi.', 'Look here.']);
+});
+
+test('puts a heading and a cue on smaller lines of their own', () => {
+  expect(layOutText('# Hook\nHello [wave], all')).toMatchObject({
+    noteLines: [
+      { kind: 'heading', topDp: 0 },
+      { kind: 'cue', topDp: 70 },
+    ],
+    lines: [{ topDp: 28 }, { topDp: 98 }],
+  });
+});
+
+test('gives the delimiters of emphasis no width', () => {
+  expect(wrapText('**Most** **people** **film** with')).toHaveLength(1);
+});
+
+test('scrolls through a script that holds only cues', () => {
+  expect(wrapText('[Wave]\n[Smile]')).toEqual(['Wave', 'Smile']);
 });
 
 test('keeps spaced French punctuation with its word', () => {
@@ -105,9 +147,10 @@ test('an Arabic paragraph with Latin names is right to left beside an English on
 test('keeps every character of any text, in order', () => {
   const fragment = fc.oneof(
     fc.string({ unit: 'binary' }),
-    fc.constantFrom(' ', '\n', '\u00A0', ...Object.values(SCRIPT_SAMPLES)),
+    fc.constantFrom(' ', '\n', '\u00A0', '# ', '[', ']', '**', ...Object.values(SCRIPT_SAMPLES)),
   );
   const anyText = fc.array(fragment).map((fragments) => fragments.join(''));
+  const removeDelimiters = (text) => text.replace(/[\s#*[\]:：\u2060]/g, '');
 
   fc.assert(
     fc.property(
@@ -115,7 +158,10 @@ test('keeps every character of any text, in order', () => {
       fc.integer({ min: 24, max: 96 }),
       fc.integer({ min: 1, max: 1200 }),
       (text, fontPt, widthDp) => {
-        expect(removeWhitespace(wrapText(text, fontPt, widthDp).join(''))).toBe(removeWhitespace(text));
+        const { lines, noteLines } = layOutText(text, fontPt, widthDp);
+        const allLines = [...lines, ...noteLines].sort((first, second) => first.topDp - second.topDp);
+        const shownText = allLines.map(({ start, end }) => text.slice(start, end)).join('');
+        expect(removeDelimiters(shownText)).toBe(removeDelimiters(text));
       },
     ),
   );

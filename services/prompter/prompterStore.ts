@@ -1,8 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { LineLayout } from '@/services/prompter/lineLayout';
-import type { PrompterScript } from '@/services/prompter/prompterScript';
+import { EMPTY_LAYOUT, type LineLayout } from '@/services/prompter/lineLayout';
+import { getVisibleText, type PrompterScript } from '@/services/prompter/prompterScript';
 import { EMPTY_TIMELINE, getRemainingMs, type Timeline } from '@/services/prompter/timeline';
+import { findLastIndexAtMost, findRangeIndex } from '@/services/scriptText/TextRange';
 
 export interface PrompterState {
   /** Open on the monitor's live screen. */
@@ -23,19 +24,18 @@ export interface PrompterState {
   isWaitingForSpeech: boolean;
   /** From the timer or the start of a recording until shortly after it is saved. It stays true through a retake. */
   isTakeInProgress: boolean;
+  /** Of every script that the teleprompter has shown. */
+  speedsByScriptId: ReadonlyMap<string, number>;
 }
 
 export type PrompterStore = StoreApi<PrompterState>;
-
-/** Its column width applies until a view reports the real one. */
-const INITIAL_LAYOUT: LineLayout = { lines: [], fontPt: 0, columnWidthDp: 320, lineHeightDp: 0, endTopDp: 0 };
 
 export function createPrompterStore(): PrompterStore {
   return createStore<PrompterState>(() => ({
     isOpen: false,
     isRehearsing: false,
     script: null,
-    layout: INITIAL_LAYOUT,
+    layout: EMPTY_LAYOUT,
     characterOffset: 0,
     lineIndex: 0,
     timeline: EMPTY_TIMELINE,
@@ -44,6 +44,7 @@ export function createPrompterStore(): PrompterStore {
     isDragging: false,
     isWaitingForSpeech: false,
     isTakeInProgress: false,
+    speedsByScriptId: new Map(),
   }));
 }
 
@@ -72,5 +73,34 @@ export function getRemainingSec({ timeline, lineIndex }: PrompterState): number 
 /** Null at the end of the script. */
 export function getReadingLineText({ script, layout, lineIndex }: PrompterState): string | null {
   const line = layout.lines.at(lineIndex);
-  return script && line ? script.text.slice(line.start, line.end) : null;
+  return script && line ? getVisibleText(script, line) : null;
+}
+
+/** A script that the teleprompter has yet to show has `latestSpeedWpm`. */
+export function getScriptSpeedWpm(state: PrompterState, scriptId: string | undefined, latestSpeedWpm: number): number {
+  return state.speedsByScriptId.get(scriptId ?? '') ?? latestSpeedWpm;
+}
+
+export function hasHeadings({ script }: PrompterState): boolean {
+  return script?.parsed.sections.some(({ title }, index) => title !== '' || index > 0) ?? false;
+}
+
+/** The start of the reading line. At the end of the script, that of the last line. */
+function getReadingLineStart({ layout: { lines }, lineIndex }: PrompterState): number {
+  return (lines.at(lineIndex) ?? lines.at(-1))?.start ?? 0;
+}
+
+/** The section of the reading line, and at the end of the script the last one that was read. */
+export function getSectionIndex(state: PrompterState): number {
+  return findRangeIndex(state.script?.parsed.sections ?? [], getReadingLineStart(state));
+}
+
+/** The sentence on the reading line, or else the last one before it; -1 when there is none. */
+export function getSentenceIndex(state: PrompterState): number {
+  return findLastIndexAtMost(state.script?.parsed.sentences ?? [], 'start', getReadingLineStart(state));
+}
+
+/** The offset of the sentence that lies `sentencesBack` before the current one, or 0 past the first. */
+export function getSentenceStart(state: PrompterState, sentencesBack: number): number {
+  return state.script?.parsed.sentences[getSentenceIndex(state) - sentencesBack]?.start ?? 0;
 }

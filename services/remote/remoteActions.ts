@@ -49,6 +49,14 @@ export const REMOTE_ACTIONS = [
     run: ({ prompter }) => prompter.togglePlayback(),
   },
   {
+    id: 'sayAgain',
+    group: 'script',
+    labelKey: 'prompter.sayAgain',
+    icon: 'undo',
+    defaultKeys: ['KeyA', 'Numpad1', 'ButtonX'],
+    run: ({ prompter }) => prompter.sayAgain(),
+  },
+  {
     id: 'previousLine',
     group: 'script',
     labelKey: 'remote.actions.previousLine',
@@ -63,6 +71,22 @@ export const REMOTE_ACTIONS = [
     icon: 'keyboard-arrow-down',
     defaultKeys: ['ArrowDown', 'PageDown', 'Numpad2', 'Numpad3', 'MediaTrackNext'],
     run: ({ prompter }) => prompter.stepLine(1),
+  },
+  {
+    id: 'previousSection',
+    group: 'script',
+    labelKey: 'remote.actions.previousSection',
+    icon: 'keyboard-double-arrow-up',
+    defaultKeys: ['BracketLeft'],
+    run: ({ prompter }) => prompter.stepSection(-1),
+  },
+  {
+    id: 'nextSection',
+    group: 'script',
+    labelKey: 'remote.actions.nextSection',
+    icon: 'keyboard-double-arrow-down',
+    defaultKeys: ['BracketRight'],
+    run: ({ prompter }) => prompter.stepSection(1),
   },
   {
     id: 'slower',

@@ -3,6 +3,8 @@ import { str as calculateCrc32 } from 'crc-32';
 import { getSpokenText, type ParsedScript } from '@/services/scriptText/parseScript';
 
 const FIELD_SEPARATOR = '.';
+/** For each field of the context: the number of the occurrence, the two near hashes and the two far ones. */
+const CONTEXT_WEIGHTS = [1, 4, 4, 2, 2];
 
 function hashText(text: string): string {
   return (calculateCrc32(text) >>> 0).toString(36);
@@ -57,12 +59,15 @@ export class SentenceAnchors {
     const indices = this.getIndices(wordHash);
     // A sentence that was repeated must match some context, or deleting it would select one of its copies.
     let bestIndex = context[0] === formatOccurrence(0, 1) ? (indices[0] ?? null) : null;
-    let bestMatchCount = 0;
+    let bestScore = 0;
     for (const index of indices) {
-      const matchCount = this.getContext(index).filter((field, fieldIndex) => field === context[fieldIndex]).length;
-      if (matchCount <= bestMatchCount) continue;
+      const score = this.getContext(index).reduce(
+        (sum, field, fieldIndex) => (field === context[fieldIndex] ? sum + CONTEXT_WEIGHTS[fieldIndex] : sum),
+        0,
+      );
+      if (score <= bestScore) continue;
       bestIndex = index;
-      bestMatchCount = matchCount;
+      bestScore = score;
     }
     return bestIndex;
   }

@@ -93,6 +93,7 @@ describe('sentences', () => {
     ['continues over a hard-wrapped line', 'Put the lamp\r\non the desk.', ['Put the lamp on the desk.']],
     ['splits text without capitals', 'hi all. new lamp\nlook', ['hi all.', 'new lamp', 'look']],
     ['ignores a period inside a cue', 'Put it [Cut. Zoom.] here.', ['Put it here.']],
+    ['leaves out the colon of a speaker label', '[Host]: Welcome.', ['Welcome.']],
     ['ends a sentence inside emphasis', '**Stop.** Go on.', ['Stop.', 'Go on.']],
     ['ends a sentence after a year', 'It was 2020. Then it broke.', ['It was 2020.', 'Then it broke.']],
     ['finds no sentence in a rule', 'One.\n---\nTwo.', ['One.', 'Two.']],

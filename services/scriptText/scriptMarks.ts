@@ -3,7 +3,10 @@ import type { TextRange } from '@/services/scriptText/TextRange';
 export const EMPHASIS_DELIMITER = '**';
 
 // No mark continues past its line, so one that is left open cannot take in the paragraphs after it.
-const NOTE_PATTERN = /^(#+[ \t\u00A0\u3000]+).*|\[[^[\]\n\r\u2028\u2029]+\]/gm;
+const HEADING = '^(#+[ \\t\\u00A0\\u3000]+).*';
+const CUE = '\\[[^[\\]\\n\\r\\u2028\\u2029]+\\]';
+/** The colon of a speaker's label, as in "[Host]: Hello", is a part of the cue's closing delimiter. */
+const NOTE_PATTERN = new RegExp(`${HEADING}|^${CUE}[:：]|${CUE}`, 'gm');
 const EMPHASIS_PATTERN = /\*\*(?![\s*])(?:(?!\*\*).)*?\S\*\*/g;
 
 /** The range includes the delimiters, and `content` excludes them. */
@@ -21,7 +24,7 @@ export function findNotes(body: string): Note[] {
     const start = match.index;
     const end = start + match[0].length;
     return match[1] === undefined
-      ? { kind: 'cue', start, end, content: { start: start + 1, end: end - 1 } }
+      ? { kind: 'cue', start, end, content: { start: start + 1, end: start + match[0].indexOf(']') } }
       : { kind: 'heading', start, end, content: { start: start + match[1].length, end } };
   });
 }

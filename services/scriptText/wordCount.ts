@@ -44,6 +44,8 @@ export interface Token {
 export interface WordLimit {
   wordStart: number;
   wordEnd: number;
+  /** Set when it is the limit on headings and cues. */
+  isInNote?: true;
 }
 
 function getTokenWeight(match: RegExpExecArray): number {
@@ -104,8 +106,8 @@ function findLastAllowedWord(tokens: Iterable<Token>, wordCount: number): WordLi
 export function findWordLimit(body: string, wordCount: number): WordLimit | null {
   const spokenLimit = findLastAllowedWord(tokenizeText(maskNotes(body)), wordCount);
   const noteLimit = findLastAllowedWord(tokenizeNotes(body), NOTE_WORD_LIMIT);
-  if (spokenLimit === null || noteLimit === null) return spokenLimit ?? noteLimit;
-  return spokenLimit.wordEnd < noteLimit.wordEnd ? spokenLimit : noteLimit;
+  const isNoteLimitFirst = noteLimit !== null && noteLimit.wordEnd < (spokenLimit?.wordEnd ?? Infinity);
+  return isNoteLimitFirst ? { ...noteLimit, isInNote: true } : spokenLimit;
 }
 
 export function getReadingTimeMs(wordCount: number, speedWpm: number): number {

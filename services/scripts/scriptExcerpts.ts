@@ -1,6 +1,8 @@
+import { findTextSpans } from '@/services/scriptText/textSpans';
 import { tokenizeText } from '@/services/scriptText/wordCount';
 
 const DERIVED_TITLE_LENGTH = 40;
+const MARK_LOOKAHEAD_LENGTH = 500;
 
 /** Returns the whole tokens within the first `maxLength` characters of `text`, on one line. */
 export function fitToLine(text: string, maxLength: number): string {
@@ -12,8 +14,16 @@ export function fitToLine(text: string, maxLength: number): string {
   return excerpt.replace(/\s+/g, ' ');
 }
 
+/** Returns the opening of `body` on one line, without the delimiters of headings and emphasis. */
+export function createExcerpt(body: string, maxLength: number): string {
+  // The extra length covers the delimiters, and closes a mark that starts within `maxLength`.
+  const opening = body.trimStart().slice(0, maxLength + MARK_LOOKAHEAD_LENGTH);
+  const shownSpans = findTextSpans(opening).filter(({ kind, isDelimiter }) => kind === 'cue' || !isDelimiter);
+  return fitToLine(shownSpans.map(({ start, end }) => opening.slice(start, end)).join(''), maxLength);
+}
+
 /** The opening words of `body`, for a script without a title. Empty when `body` is blank. */
 export function deriveTitle(body: string): string {
   const [firstLine] = body.trimStart().split('\n', 1);
-  return fitToLine(firstLine, DERIVED_TITLE_LENGTH);
+  return createExcerpt(firstLine, DERIVED_TITLE_LENGTH);
 }

@@ -1,3 +1,4 @@
+import { intlWordBreaker } from '@/dev/device/intlWordBreaker';
 import { createAppStores } from '@/services/createAppStores';
 import { EventChannel } from '@/services/events/EventChannel';
 import { Preferences } from '@/services/preferences/Preferences';
@@ -13,6 +14,7 @@ export function createTestPrompter({ bodies, isPro = true, prefs = {}, clock = n
   const platform = {
     clock,
     storage: new MemoryStorage(),
+    wordBreaker: intlWordBreaker,
     hardwareKeys: { onKeyPress: keys.subscribe },
     appLifecycle: { onForegroundChange: foreground.subscribe },
     display: {

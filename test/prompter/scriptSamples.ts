@@ -18,3 +18,13 @@ export const SCRIPT_SAMPLES = {
   emoji: 'Welcome 👩🏽‍🚀👨‍👩‍👧‍👦🇧🇷🇯🇵🎬🎬🎬🎬🎬🎬🎬🎬🎬🎬🎬🎬🎬🎬 back ❤️',
   longWord: 'Visit viewpair.example/WWWWWWWWWWWWWWWWWWWWWWWWWWWWWWWWWWWWWWWW today',
 };
+
+export const SECTIONED_SCRIPT = `# Hook
+Most people film with the **wrong** camera.
+
+# Key light
+Find a window. Turn until the light [Point to the left] falls on one side.
+
+# Outro
+[Smile]
+Thanks, all.`;

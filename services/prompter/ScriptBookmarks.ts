@@ -1,0 +1,99 @@
+import { z } from 'zod';
+
+import { SPEED_WPM_RANGE } from '@/services/preferences/prompterPrefs';
+import type { PrompterContext } from '@/services/prompter/PrompterContext';
+import type { PrompterScript } from '@/services/prompter/prompterScript';
+import type { PrompterState } from '@/services/prompter/prompterStore';
+import { createTextPosition, findOffset, SCRIPT_START, textPositionSchema } from '@/services/scriptText/textPosition';
+import type { StoreWriter } from '@/services/state/storeAccess';
+import { RecordStorage } from '@/services/storage/RecordStorage';
+import { parseRecord, type RecordFormat } from '@/services/storage/storedRecord';
+
+const KEY_PREFIX = 'bookmarks/';
+
+const bookmarkSchema = z.object({
+  speedWpm: z.int().min(SPEED_WPM_RANGE.min).max(SPEED_WPM_RANGE.max),
+  readingPosition: textPositionSchema,
+  /** Where the latest take of the script began. */
+  takeStart: textPositionSchema,
+});
+type Bookmark = z.infer<typeof bookmarkSchema>;
+type PositionName = 'readingPosition' | 'takeStart';
+
+const RECORD_FORMAT: RecordFormat<Bookmark> = { version: 1, schema: bookmarkSchema };
+
+/** Stores the speed and the positions of each script that the teleprompter has shown. A rehearsal moves no position. */
+export class ScriptBookmarks {
+  private readonly bookmarks = new Map<string, Bookmark>();
+  private readonly records: RecordStorage;
+
+  constructor(
+    private readonly context: PrompterContext,
+    private readonly prompterWriter: StoreWriter<PrompterState, 'speedsByScriptId'>,
+  ) {
+    this.records = new RecordStorage(context.platform);
+    context.stores.prompter.subscribe(({ script, characterOffset, isRehearsing }, previous) => {
+      // An edit keeps the stored position, so a sentence that is cut and then pasted is found again.
+      const hasReaderMoved = script === previous.script && characterOffset !== previous.characterOffset;
+      if (hasReaderMoved && !isRehearsing) this.storeCurrentPosition('readingPosition');
+    });
+  }
+
+  /** Call it after the library has loaded. A deleted script's record is removed only here, so that Undo keeps it. */
+  async load(): Promise<void> {
+    const { platform, stores } = this.context;
+    const { scripts, unreadableRecordCount } = stores.scripts.getState();
+    const scriptIds = new Set(scripts.map(({ id }) => id));
+    for (const [key, text] of await platform.storage.getItemsByPrefix(KEY_PREFIX)) {
+      const scriptId = key.slice(KEY_PREFIX.length);
+      try {
+        if (scriptIds.has(scriptId)) this.bookmarks.set(scriptId, parseRecord(RECORD_FORMAT, text));
+        else if (unreadableRecordCount === 0) this.records.removeRecord(key);
+      } catch (error) {
+        platform.logError(`parseRecord ${key}`, error);
+      }
+    }
+    this.publishSpeeds();
+  }
+
+  saveChanges(): Promise<void> {
+    return this.records.saveChanges();
+  }
+
+  /** A script starts with the speed that was set last, and keeps its own from then on. */
+  addScript(scriptId: string): void {
+    if (this.bookmarks.has(scriptId)) return;
+    const { speedWpm } = this.context.stores.prefs.getState().prompter;
+    this.bookmarks.set(scriptId, { speedWpm, readingPosition: SCRIPT_START, takeStart: SCRIPT_START });
+    this.setSpeed(scriptId, speedWpm);
+  }
+
+  setSpeed(scriptId: string, speedWpm: number): void {
+    this.updateBookmark(scriptId, { speedWpm });
+    this.publishSpeeds();
+  }
+
+  storeCurrentPosition(name: PositionName): void {
+    const { script, characterOffset, lineIndex } = this.context.stores.prompter.getState();
+    if (script === null) return;
+    const position = lineIndex === 0 ? SCRIPT_START : createTextPosition(script, characterOffset);
+    this.updateBookmark(script.id, { [name]: position });
+  }
+
+  findStoredOffset(script: PrompterScript | null, name: PositionName): number {
+    return script === null ? 0 : findOffset(script, this.bookmarks.get(script.id)?.[name] ?? SCRIPT_START);
+  }
+
+  private updateBookmark(scriptId: string, changes: Partial<Bookmark>): void {
+    const current = this.bookmarks.get(scriptId);
+    if (current === undefined) throw new RangeError(`no bookmark has scriptId ${scriptId}`);
+    const bookmark = { ...current, ...changes };
+    this.bookmarks.set(scriptId, bookmark);
+    this.records.setRecord(KEY_PREFIX + scriptId, RECORD_FORMAT, bookmark);
+  }
+
+  private publishSpeeds(): void {
+    const speeds = Array.from(this.bookmarks, ([scriptId, { speedWpm }]) => [scriptId, speedWpm] as const);
+    this.prompterWriter.setState({ speedsByScriptId: new Map(speeds) });
+  }
+}
