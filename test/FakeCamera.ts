@@ -3,6 +3,8 @@ import { EventChannel } from '@/services/events/EventChannel';
 import type {
   AbortedRecording,
   CameraDevice,
+  CaptureConfig,
+  Lens,
   RecordingOptions,
   SavedVideo,
   UnsavedFile,
@@ -12,7 +14,6 @@ import type { AudioInput, AudioLevel } from '@/services/protocol/audioState';
 import {
   FRAME_RATES,
   RESOLUTIONS,
-  type CameraCapabilities,
   type CameraControls,
   type CaptureFormat,
   type FramePoint,
@@ -46,8 +47,20 @@ export class FakeGallery {
   }
 }
 
-export const FULL_CAPABILITIES: CameraCapabilities = {
-  formats: RESOLUTIONS.flatMap((resolution) => FRAME_RATES.map((fps) => ({ resolution, fps }))),
+export const FULL_CAPABILITIES: Lens = {
+  id: 'main',
+  formats: RESOLUTIONS.flatMap((resolution) =>
+    FRAME_RATES.map((fps) => ({
+      resolution,
+      fps,
+      isRateVariable: false,
+      isVideoOnly: false,
+      hasStabilization: resolution !== '4K',
+    })),
+  ),
+  baseZoom: 1,
+  innerLensZooms: [],
+  minZoom: 1,
   maxZoom: 8,
   evBiasRange: { min: -4, max: 4 },
   isoRange: { min: 50, max: 3200 },
@@ -61,7 +74,9 @@ export const FULL_CAPABILITIES: CameraCapabilities = {
 
 /** A camera that records a call made in the wrong state in `contractViolations` and rejects it. */
 export class FakeCamera extends FakeVideoSource implements CameraDevice {
+  /** The main lens. */
   capabilities = FULL_CAPABILITIES;
+  otherLenses: Lens[] = [];
   gallery = new FakeGallery();
   /** How long each call takes. */
   callDurationMs = 0;
@@ -74,10 +89,12 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
   audioLevelIntervalMs = 100;
   audioLevel: AudioLevel = { averageDb: -58, peakDb: -48 };
   sensorValues: SensorValues = { iso: 400, shutterNs: 10_000_000, focus: 0.6, wbKelvin: 5200 };
+  tiltDegrees: number | null = 0;
 
   isOpen = false;
   /** Null while the sensor is stopped. */
   captureFormat: CaptureFormat | null = null;
+  captureConfig: CaptureConfig | null = null;
   controls: CameraControls | null = null;
   focusPoint: FramePoint | null = null;
   readonly contractViolations: string[] = [];
@@ -114,7 +131,7 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
   async open() {
     await this.runCall('open', !this.isOpen);
     this.isOpen = true;
-    return this.capabilities;
+    return [this.capabilities, ...this.otherLenses];
   }
 
   async close() {
@@ -124,14 +141,18 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
     this.isOpen = false;
   }
 
-  async startCapture(format: CaptureFormat) {
+  async startCapture(config: CaptureConfig) {
     await this.runCall('startCapture', this.isOpen && !this.isRecording);
     this.releaseSensor();
-    this.captureFormat = format;
+    this.captureConfig = config;
+    this.captureFormat = { resolution: config.resolution, fps: config.fps };
     this.audioInputChanges.emit(this.audioInput);
     this.sensorReports.emit(this.sensorValues);
     this.captureTimers.add(
-      this.clock.startInterval(this.audioLevelIntervalMs, () => this.audioLevels.emit(this.audioLevel)),
+      this.clock.startInterval(this.audioLevelIntervalMs, () => {
+        this.audioLevels.emit(this.audioLevel);
+        this.tiltReports.emit(this.tiltDegrees);
+      }),
     );
   }
 
@@ -162,7 +183,8 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
   }
 
   async startRecording({ watermark }: RecordingOptions) {
-    await this.runCall('startRecording', this.captureFormat !== null && !this.isRecording);
+    const canDrawWatermark = watermark === null || this.captureConfig?.isWatermarked === true;
+    await this.runCall('startRecording', this.captureFormat !== null && !this.isRecording && canDrawWatermark);
     if (this.isInterrupted) throw new PlatformError('ERR_RECORDING_FAILED', 'the camera is interrupted');
     this.openFile = {
       ...this.captureFormat!,
@@ -239,6 +261,10 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
     this.audioInputChanges.emit(input);
   }
 
+  requireRestart() {
+    this.restartRequests.emit();
+  }
+
   /** Imitates a killed app, which leaves its recording unfinished. */
   kill() {
     const video = this.closeFile();
@@ -260,6 +286,7 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
   private releaseSensor() {
     this.captureTimers.runAll();
     this.captureFormat = null;
+    this.captureConfig = null;
     this.controls = null;
     this.focusPoint = null;
   }

@@ -19,6 +19,7 @@ export interface TestPhoneOptions<PhoneClock extends Clock = FakeClock> {
   name?: string;
   platform?: PhonePlatform;
   isPro?: boolean;
+  regionCode?: string;
   clock?: PhoneClock;
   network?: FakeNetwork;
   /** By default the stream is 2 fps with tiny packets, so that minutes of virtual time are cheap. */
@@ -70,6 +71,7 @@ export async function createTestPhone<PhoneClock extends Clock = FakeClock>(
       appVersion: '1.0.0',
       subscriptionManagementUrl: 'https://store.example/subscriptions',
       getPreferredLanguageTags: () => system.languageTags,
+      getRegionCode: () => options.regionCode ?? 'US',
     },
     ...options.overrides,
   });

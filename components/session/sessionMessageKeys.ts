@@ -40,6 +40,7 @@ export const REFUSAL_KEYS: Record<RefusalReason, MessageKeys> = {
   unsupported: { icon: 'block', messageKey: 'session.refused.unsupported' },
   unavailable: { icon: 'videocam-off', messageKey: 'session.capture.interrupted.message' },
   gallery: { icon: 'photo-library', messageKey: 'session.refused.gallery' },
+  photoUnavailable: { icon: 'no-photography', messageKey: 'session.refused.photoUnavailable' },
   updateRequired: { icon: 'system-update', messageKey: 'session.refused.updateRequired' },
   rateLimited: { icon: 'speed', messageKey: 'session.refused.rateLimited' },
   failed: { icon: 'error-outline', messageKey: 'session.refused.failed' },

@@ -54,6 +54,7 @@ export function createDeviceStandIns(environment: PhoneEnvironment): DeviceStand
       appVersion,
       subscriptionManagementUrl: 'about:blank',
       getPreferredLanguageTags: () => [...navigator.languages],
+      getRegionCode: () => environment.conditions.regionCode,
     },
     display: {
       setKeepAwake: async () => {},

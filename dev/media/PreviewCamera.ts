@@ -3,17 +3,19 @@ import { toBase64 } from '@exodus/bytes/base64.js';
 import { CameraSensor } from '@/dev/media/CameraSensor';
 import { createDrawingContext, drawCoverImage, getRotatedSize } from '@/dev/media/canvas';
 import { getAudioInput, getAudioLevel } from '@/dev/media/microphone';
+import { PREVIEW_LENSES } from '@/dev/media/previewLenses';
 import { Recorder } from '@/dev/media/Recorder';
 import type { Scene } from '@/dev/media/Scene';
 import { StreamEncoder, type CapturedFrame } from '@/dev/media/StreamEncoder';
 import { VideoFiles } from '@/dev/media/VideoFiles';
-import type { PhoneConditions } from '@/dev/simulation/conditions';
 import type { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
 import { CleanupList } from '@/services/events/CleanupList';
 import { EventChannel } from '@/services/events/EventChannel';
 import type {
   AbortedRecording,
   CameraDevice,
+  CaptureConfig,
+  Lens,
   RecordingOptions,
   SavedPhoto,
   SavedVideo,
@@ -25,43 +27,15 @@ import type { FrameSize } from '@/services/platform/VideoDecoder';
 import type { AudioInput, AudioLevel } from '@/services/protocol/audioState';
 import {
   DEFAULT_CAMERA_SETTINGS,
-  FRAME_RATES,
-  RESOLUTIONS,
-  type CameraCapabilities,
   type CameraControls,
-  type CaptureFormat,
   type FramePoint,
   type SensorValues,
 } from '@/services/protocol/cameraSettings';
 
-const ALL_FORMATS = RESOLUTIONS.flatMap((resolution) => FRAME_RATES.map((fps) => ({ resolution, fps })));
-const FULL_CAPABILITIES: CameraCapabilities = {
-  formats: ALL_FORMATS,
-  maxZoom: 8,
-  evBiasRange: { min: -2, max: 2 },
-  isoRange: { min: 50, max: 3200 },
-  shutterNsRange: { min: 125_000, max: 250_000_000 },
-  wbKelvinRange: { min: 2500, max: 8000 },
-  hasManualFocus: true,
-  hasPointFocus: true,
-  hasAeLock: true,
-  hasAwbLock: true,
-};
-const CAPABILITIES: Record<PhoneConditions['cameraHardware'], CameraCapabilities> = {
-  full: FULL_CAPABILITIES,
-  basic: {
-    ...FULL_CAPABILITIES,
-    formats: ALL_FORMATS.filter(({ resolution, fps }) => resolution !== '4K' && fps !== 60),
-    maxZoom: 4,
-    isoRange: null,
-    shutterNsRange: null,
-    wbKelvinRange: null,
-    hasManualFocus: false,
-  },
-};
 const PHOTO_SIZE = { width: 1920, height: 1080 };
 const THUMBNAIL_SIZE = { width: 160, height: 90 };
 const SENSOR_VALUES_INTERVAL_MS = 500;
+const TILT_INTERVAL_MS = 100;
 const AUDIO_LEVEL_INTERVAL_MS = 100;
 
 function encodeUprightJpeg({ canvas, rotationDegrees }: CapturedFrame, size: FrameSize): Promise<Blob> {
@@ -80,6 +54,7 @@ export class PreviewCamera extends StreamEncoder implements CameraDevice {
   private readonly captureCleanups = new CleanupList();
   private readonly sensor: CameraSensor;
   private readonly videoFiles: VideoFiles;
+  private lenses: Lens[] = [];
   private resolution = DEFAULT_CAMERA_SETTINGS.resolution;
   private recorder: Recorder | null = null;
 
@@ -110,11 +85,12 @@ export class PreviewCamera extends StreamEncoder implements CameraDevice {
     });
   }
 
-  async open(): Promise<CameraCapabilities> {
+  async open(): Promise<Lens[]> {
     await this.environment.waitWhileFault('cameraOpenHangs');
     this.environment.throwOnFault('cameraOpenFails', 'ERR_CAMERA_UNAVAILABLE');
     await this.scene.load();
-    return CAPABILITIES[this.environment.conditions.cameraHardware];
+    this.lenses = PREVIEW_LENSES[this.environment.conditions.cameraHardware];
+    return this.lenses;
   }
 
   async close(): Promise<void> {
@@ -123,12 +99,15 @@ export class PreviewCamera extends StreamEncoder implements CameraDevice {
     await this.stopStream();
   }
 
-  async startCapture({ resolution, fps }: CaptureFormat): Promise<void> {
+  async startCapture({ lensId, resolution, fps, isStabilized }: CaptureConfig): Promise<void> {
     const { environment } = this;
     environment.throwOnFault('cameraOpenFails', 'ERR_CAMERA_UNAVAILABLE');
+    const lens = this.lenses.find(({ id }) => id === lensId);
+    if (!lens) throw new PlatformError('ERR_CAMERA_UNAVAILABLE', `No open camera has lensId ${lensId}`);
     const onAudioInputChange = environment.watchValue(() => getAudioInput(environment.conditions));
     this.captureCleanups.runAll();
     this.resolution = resolution;
+    this.sensor.restart(lens.baseZoom, isStabilized, fps);
     this.frameLoop.start(fps);
     this.captureCleanups.add(
       () => this.frameLoop.stop(),
@@ -138,6 +117,7 @@ export class PreviewCamera extends StreamEncoder implements CameraDevice {
       environment.startSensorInterval(AUDIO_LEVEL_INTERVAL_MS, () =>
         this.audioLevels.emit(getAudioLevel(environment.conditions, environment.clock.getMonotonicMs())),
       ),
+      environment.startSensorInterval(TILT_INTERVAL_MS, () => this.tilts.emit(this.sensor.measureTiltDegrees())),
       onAudioInputChange((input) => this.audioInputs.emit(input)),
     );
     this.audioInputs.emit(getAudioInput(environment.conditions));

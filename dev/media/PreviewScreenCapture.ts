@@ -83,7 +83,7 @@ export class PreviewScreenCapture extends StreamEncoder implements ScreenCapture
     const size = getRotatedSize(landscapeSize, this.environment.conditions.orientation === 'portrait' ? 90 : 0);
     const pixelsPerDp = shortSidePx / SCREEN_SHORT_SIDE_DP;
     resizeCanvas(context.canvas, size);
-    this.scene.drawFrame(context, { focus: SUBJECT_FOCUS, rotationDegrees: 0 });
+    this.scene.drawFrame(context, { focus: SUBJECT_FOCUS, rotationDegrees: 0, tiltDegrees: 0, zoom: 1 });
     context.scale(pixelsPerDp, pixelsPerDp);
     drawOtherAppControls(context, size.width / pixelsPerDp, size.height / pixelsPerDp);
     context.resetTransform();

@@ -14,6 +14,7 @@ const STUDIO_LAYERS = [
   { groupId: 'foreground', focus: 0.2, swayPx: 0 },
 ];
 const LAYER_SIDE_PX = 1280;
+const SEAM_OVERLAP_PX = 24;
 const MAX_BLUR_PX = 6;
 const SWAY_PERIOD_MS = 3000;
 
@@ -28,6 +29,47 @@ interface Layer {
 interface Viewpoint {
   focus: number;
   rotationDegrees: RotationDegrees;
+  tiltDegrees: number;
+  /** At most 1. The sensor crops for more. */
+  zoom: number;
+}
+
+/** Draws a square `image`, and stretches its outermost pixels over what a wide or tilted lens sees beyond it. */
+function drawLayer(
+  context: DrawingContext,
+  image: OffscreenCanvas,
+  { rotationDegrees, tiltDegrees, zoom }: Viewpoint,
+): void {
+  const { width, height } = context.canvas;
+  const side = image.width;
+  context.setTransform(
+    new DOMMatrix()
+      .translate(width / 2, height / 2)
+      .rotate(-rotationDegrees - tiltDegrees)
+      .scale((Math.max(width, height) / side) * zoom)
+      .translate(-side / 2, -side / 2),
+  );
+  const middleSpan = { sourceStart: 0, sourceLength: side, start: 0 };
+  const edgeSpans = [
+    { sourceStart: 0, sourceLength: 1, start: SEAM_OVERLAP_PX - side },
+    { sourceStart: side - 1, sourceLength: 1, start: side - SEAM_OVERLAP_PX },
+  ];
+  const spans = zoom === 1 && tiltDegrees === 0 ? [middleSpan] : [...edgeSpans, middleSpan];
+  for (const x of spans) {
+    for (const y of spans) {
+      context.drawImage(
+        image,
+        x.sourceStart,
+        y.sourceStart,
+        x.sourceLength,
+        y.sourceLength,
+        x.start,
+        y.start,
+        side,
+        side,
+      );
+    }
+  }
 }
 
 async function loadStudioLayers(): Promise<Layer[]> {
@@ -76,15 +118,16 @@ export class Scene {
     return nearestLayer?.focus ?? SUBJECT_FOCUS;
   }
 
-  private drawStudio(context: DrawingContext, { focus, rotationDegrees }: Viewpoint): void {
+  private drawStudio(context: DrawingContext, viewpoint: Viewpoint): void {
+    const { focus, rotationDegrees, tiltDegrees, zoom } = viewpoint;
     const swayFraction = Math.sin((this.environment.clock.getMonotonicMs() / SWAY_PERIOD_MS) * 2 * Math.PI);
     for (const layer of this.layers) {
       const filter = getBlurFilter(focus, layer.focus);
-      const key = [context.canvas.width, context.canvas.height, rotationDegrees, filter].join();
+      const key = [context.canvas.width, context.canvas.height, rotationDegrees, tiltDegrees, zoom, filter].join();
       if (layer.cache?.key !== key) {
         layer.cache = { key, context: createDrawingContext(context.canvas) };
         layer.cache.context.filter = filter;
-        drawCoverImage(layer.cache.context, layer.image, -rotationDegrees);
+        drawLayer(layer.cache.context, layer.image, viewpoint);
       }
       const offsetPx = Math.round(layer.swayPx * swayFraction);
       const [x, y] = rotationDegrees % 180 === 0 ? [offsetPx, 0] : [0, offsetPx];
@@ -92,11 +135,11 @@ export class Scene {
     }
   }
 
-  private drawSourceVideo(context: DrawingContext, { focus, rotationDegrees }: Viewpoint): void {
+  private drawSourceVideo(context: DrawingContext, { focus, rotationDegrees, tiltDegrees }: Viewpoint): void {
     const { sourceVideo } = this.environment.phone;
     if (sourceVideo.videoWidth === 0) return;
     context.filter = getBlurFilter(focus, SUBJECT_FOCUS);
-    drawCoverImage(context, sourceVideo, -rotationDegrees);
+    drawCoverImage(context, sourceVideo, -rotationDegrees - tiltDegrees);
     context.filter = 'none';
   }
 }

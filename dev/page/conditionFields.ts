@@ -26,7 +26,9 @@ export const PHONE_FIELD_GROUPS: Record<string, ConditionField<PhoneConditions>[
   ],
   'Camera and sound': [
     { name: 'pictureSource', label: 'Picture', values: ['studio', 'webcam', 'videoFile'] },
-    { name: 'lighting', label: 'Lighting', values: ['daylight', 'lamp'] },
+    { name: 'lighting', label: 'Lighting', values: ['daylight', 'lamp', 'flickeringLamp'] },
+    { name: 'brightnessPercent', label: 'Brightness', values: [25, 50, 100, 200, 400], unit: '%' },
+    { name: 'tiltDegrees', label: 'Tilt', values: [-8, -3, 0, 3, 8], unit: '°' },
     { name: 'cameraHardware', label: 'Controls', values: ['full', 'basic'] },
     { name: 'microphone', label: 'Microphone', values: ['builtIn', 'usb', 'bluetooth', 'call'] },
     { name: 'sound', label: 'Sound', values: ['speech', 'quiet', 'silent', 'clipping'] },
@@ -39,6 +41,7 @@ export const PHONE_FIELD_GROUPS: Record<string, ConditionField<PhoneConditions>[
   ],
   System: [
     { name: 'platform', label: 'Platform', values: ['android', 'ios', 'ios26'] },
+    { name: 'regionCode', label: 'Region', values: ['US', 'DE', 'JP'] },
     { name: 'screenSize', label: 'Screen', values: ['small', 'phone', 'tablet'] },
     { name: 'appState', label: 'App state', values: ['foreground', 'background', 'locked'] },
     {
@@ -62,6 +65,10 @@ const VALUE_LABELS: Record<string, string> = {
   ios: 'iPhone',
   ios26: 'iPhone, iOS 26',
   usb: 'USB',
+  flickeringLamp: 'Lamp, 50 Hz',
+  US: 'United States',
+  DE: 'Germany',
+  JP: 'Japan',
   call: 'On a call',
 };
 

@@ -21,9 +21,15 @@ export interface PhoneConditions {
   deniedPermission: PermissionName | 'localNetwork' | null;
   fault: Fault | null;
   pictureSource: 'studio' | 'webcam' | 'videoFile';
-  /** The lamp is darker and warmer than daylight, which shows once exposure or white balance is not automatic. */
-  lighting: 'daylight' | 'lamp';
-  /** A `basic` camera has no 4K, 60 fps or manual controls. */
+  /** A lamp is darker and warmer than daylight, which shows under manual values. The flickering one runs on 50 Hz. */
+  lighting: 'daylight' | 'lamp' | 'flickeringLamp';
+  /** Changes the scene's light, as another time of day would. */
+  brightnessPercent: number;
+  /** Clockwise, as seen from behind the camera. */
+  tiltDegrees: number;
+  /** Decides anti-flicker, and the frame rate of a fresh install. */
+  regionCode: 'US' | 'DE' | 'JP';
+  /** A `basic` camera has one lens, 24 and 30 fps, and no 4K, stabilization or manual controls. */
   cameraHardware: 'full' | 'basic';
   microphone: 'builtIn' | 'usb' | 'bluetooth' | 'call';
   sound: 'speech' | 'quiet' | 'silent' | 'clipping';
@@ -83,6 +89,9 @@ export const DEFAULT_PHONE_CONDITIONS: PhoneConditions = {
   fault: null,
   pictureSource: 'studio',
   lighting: 'daylight',
+  brightnessPercent: 100,
+  tiltDegrees: 0,
+  regionCode: 'US',
   cameraHardware: 'full',
   microphone: 'builtIn',
   sound: 'speech',

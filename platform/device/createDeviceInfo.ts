@@ -21,5 +21,6 @@ export function createDeviceInfo(): DeviceInfo {
     appVersion: Constants.expoConfig?.version ?? '',
     subscriptionManagementUrl: SUBSCRIPTION_MANAGEMENT_URLS[platform],
     getPreferredLanguageTags: () => getLocales().map(({ languageTag }) => languageTag),
+    getRegionCode: () => getLocales()[0].regionCode,
   };
 }

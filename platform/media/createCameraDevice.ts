@@ -5,11 +5,9 @@ import type { CaptureModule } from '@/modules/media';
 import { createVideoSource } from '@/platform/media/createVideoSource';
 import { mapNativeError, toUnsubscribe } from '@/platform/native/nativeCalls';
 import type { CameraDevice, SavedPhoto } from '@/services/platform/CameraDevice';
-import { cameraCapabilitiesSchema, FRAME_RATES } from '@/services/protocol/cameraSettings';
-import { getVideoBitrateBps } from '@/services/session/recordingRules';
+import { FRAME_RATES } from '@/services/protocol/cameraSettings';
 
 const THUMBNAIL_SIZE_PX = 160;
-const MAX_ZOOM = 10;
 
 async function takePhoto(module: CaptureModule): Promise<SavedPhoto> {
   const { fileUri, thumbnailBase64 } = await mapNativeError(module.capturePhoto(THUMBNAIL_SIZE_PX), 'ERR_PHOTO_FAILED');
@@ -22,30 +20,14 @@ async function takePhoto(module: CaptureModule): Promise<SavedPhoto> {
 }
 
 export function createCameraDevice(module: CaptureModule): CameraDevice {
-  let lensId = '';
   return {
     ...createVideoSource(module),
-    async open(notification) {
-      const [mainLens] = await mapNativeError(module.openCamera(notification, FRAME_RATES), 'ERR_CAMERA_UNAVAILABLE');
-      lensId = mainLens.id;
-      return cameraCapabilitiesSchema.parse({ ...mainLens, maxZoom: Math.min(mainLens.maxZoom, MAX_ZOOM) });
-    },
+    open: (notification) => mapNativeError(module.openCamera(notification, FRAME_RATES), 'ERR_CAMERA_UNAVAILABLE'),
     close: () => mapNativeError(module.closeCamera(), 'ERR_CAMERA_UNAVAILABLE'),
-    startCapture: (format) =>
-      mapNativeError(
-        module.startCapture({
-          ...format,
-          lensId,
-          videoBitrateBps: getVideoBitrateBps(format),
-          isStabilized: false,
-          isWatermarked: true,
-        }),
-        'ERR_CAMERA_UNAVAILABLE',
-      ),
+    startCapture: (config) => mapNativeError(module.startCapture(config), 'ERR_CAMERA_UNAVAILABLE'),
     stopCapture: () => mapNativeError(module.stopCapture(), 'ERR_CAMERA_UNAVAILABLE'),
     limitFrameRate: (fps) => mapNativeError(module.limitFrameRate(fps), 'ERR_CONTROL_FAILED'),
-    applyControls: (controls) =>
-      mapNativeError(module.applyControls({ ...controls, mainsHz: null }), 'ERR_CONTROL_FAILED'),
+    applyControls: (controls) => mapNativeError(module.applyControls(controls), 'ERR_CONTROL_FAILED'),
     focusAtPoint: ({ x, y }) => mapNativeError(module.focusAtPoint(x, y), 'ERR_CONTROL_FAILED'),
     releaseFocusPoint: () => mapNativeError(module.releaseFocusPoint(), 'ERR_CONTROL_FAILED'),
     startRecording: (options) => mapNativeError(module.startRecording(options), 'ERR_RECORDING_FAILED'),

@@ -4,9 +4,11 @@ import type { Resolution } from '@/services/protocol/cameraSettings';
 /** The monitor reads this table for its badges and the camera enforces it. Recording and photos are never gated. */
 const FEATURE_TIERS = {
   frameRate: 'free',
+  antiFlicker: 'free',
   grid: 'free',
   videoFlip: 'free',
   zoom: 'pro',
+  stabilization: 'pro',
   exposure: 'pro',
   focus: 'pro',
   whiteBalance: 'pro',

@@ -4,6 +4,7 @@ import type { CommandExecutor } from '@/services/camera/CommandExecutor';
 import { CommandRateLimiter } from '@/services/camera/CommandRateLimiter';
 import { MonitorChannel } from '@/services/camera/MonitorChannel';
 import type { Recorder } from '@/services/camera/Recorder';
+import type { SettingsAuthority } from '@/services/camera/SettingsAuthority';
 import { TaskQueue } from '@/services/events/TaskQueue';
 import type { SessionEndReason } from '@/services/protocol/sessionTypes';
 import { isRecorderBusy } from '@/services/session/cameraStore';
@@ -26,6 +27,7 @@ interface CameraSessionDependencies {
   capture: CaptureCoordinator;
   recorder: Recorder;
   commands: CommandExecutor;
+  settings: SettingsAuthority;
 }
 
 /** Begins, resumes and ends sessions on the camera, which decides their tier and their free deadline. */
@@ -118,6 +120,7 @@ export class CameraSession {
     this.reconnectTimer.cancel();
     this.dependencies.connectionStore.dispatch({ type: 'sessionJoined', sessionId, peer, transport });
     this.updatePro();
+    if (sessionId !== lastSessionId) this.dependencies.settings.restoreSettings();
     channel.startSession();
     this.dependencies.capture.setConnection(channel.connection);
   }

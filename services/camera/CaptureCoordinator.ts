@@ -11,10 +11,13 @@ import type { RoleContext } from '@/services/session/RoleContext';
 import type { TierState } from '@/services/session/tierStore';
 import type { StoreWriter } from '@/services/state/storeAccess';
 import { watchSelection } from '@/services/state/watchSelection';
+import { RestartableTimer } from '@/services/time/RestartableTimer';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
 
 const CAMERA_PREVIEW_SHORT_SIDE_PX = 720;
 const MIRRORING_FPS = 30;
+/** Android's camera service takes a few seconds to return after it has died. */
+const RESTART_RETRY_DELAY_MS = 2000;
 
 /** The reasons why no picture flows, in the order in which they are reported. */
 const PAUSE_REASONS = ['resting', 'screenLocked', 'interrupted', 'failed'] as const satisfies CaptureState[];
@@ -31,6 +34,7 @@ export class CaptureCoordinator {
   private readonly pauseReasons = new Set<PauseReason>();
   private readonly sensor: SensorControl;
   private readonly previewStream: PreviewStream;
+  private readonly restartTimer: RestartableTimer;
   private connection: PeerConnection | null = null;
   private queuedSynchronization: Promise<boolean> | null = null;
 
@@ -41,11 +45,17 @@ export class CaptureCoordinator {
     const { platform, stores, cleanup } = context;
     this.sensor = new SensorControl(platform.camera);
     this.previewStream = new PreviewStream(context);
+    this.restartTimer = new RestartableTimer(platform.clock);
 
     const synchronizeHardware = (): void => void this.synchronizeHardware();
     cleanup.add(
       platform.camera.onSensorValues((sensorValues) => cameraWriter.setState({ sensorValues })),
       platform.camera.onInterruptionChange((isInterrupted) => this.setPaused('interrupted', isInterrupted)),
+      platform.camera.onRestartRequired(() => {
+        this.sensor.requireRestart();
+        synchronizeHardware();
+      }),
+      () => this.restartTimer.cancel(),
       platform.screenCapture.onLockChange((isLocked) => this.setPaused('screenLocked', isLocked)),
       watchSelection(stores.connection, isSessionInProgress, synchronizeHardware),
       watchSelection(stores.tier, (tier) => tier.proActive, synchronizeHardware),
@@ -100,15 +110,21 @@ export class CaptureCoordinator {
     // A sensor that rejects a change during a recording keeps running.
     const isSensorWorking = isSensorSynchronized || hasOpenFile(this.context.stores.camera.getState());
     this.setPaused('failed', !isSensorWorking || !isStreamSynchronized);
+    if (!isSensorWorking && this.sensor.isRestartRequired) {
+      this.restartTimer.restart(RESTART_RETRY_DELAY_MS, () => void this.synchronizeHardware());
+    }
     return this.sensor.isReady;
   }
 
   private async synchronizeSensor(): Promise<void> {
-    const { camera, connection } = this.context.stores;
-    const { mode, settings } = camera.getState();
+    const { camera, connection, tier } = this.context.stores;
+    const { settings, capabilities } = camera.getState();
     const isFileOpen = hasOpenFile(camera.getState());
     const needsPreview = isSessionInProgress(connection.getState()) && !this.pauseReasons.has('resting');
-    if (mode === 'camera' && (needsPreview || isFileOpen)) return this.sensor.applySettings(settings, isFileOpen);
+    if (capabilities !== null && (needsPreview || isFileOpen)) {
+      const { isWatermarked } = getTierLimits(tier.getState().proActive);
+      return this.sensor.applySettings({ settings, capabilities, isWatermarked, isFileOpen });
+    }
 
     // A stopped camera does not report the end of an interruption.
     this.setPaused('interrupted', false);

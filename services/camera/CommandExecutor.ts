@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import { isFeatureLocked } from '@/services/billing/proFeatures';
 import type { CaptureCoordinator } from '@/services/camera/CaptureCoordinator';
 import type { Countdown } from '@/services/camera/Countdown';
@@ -99,6 +101,7 @@ export class CommandExecutor {
   }
 
   private async takePhoto(): Promise<RefusalReason | null> {
+    if (this.context.stores.camera.getState().capabilities?.hasPhoto === false) return 'photoUnavailable';
     if (!(await this.waitForTimer('photo'))) return null;
     return this.callCamera('camera.takePhoto', async () => {
       this.savedPhotos.emit(await this.context.platform.camera.takePhoto());
@@ -109,8 +112,10 @@ export class CommandExecutor {
     const { camera, tier } = this.context.stores;
     if (isFeatureLocked('focus', tier.getState().proActive)) return 'proRequired';
     if (!camera.getState().capabilities?.hasPointFocus) return 'unsupported';
-    const refusalReason = await this.settings.changeSettings({ focus: null });
-    if (refusalReason !== null) return refusalReason;
+    const { captureState, settings } = camera.getState();
+    if (captureState === 'interrupted') return 'unavailable';
+    if (!shallow(settings.focusPoint, point)) return this.settings.changeSettings({ focus: null, focusPoint: point });
+    // A second tap on the held point changes no setting, but focuses again.
     return this.callCamera('camera.focusAtPoint', () => this.context.platform.camera.focusAtPoint(point));
   }
 

@@ -1,10 +1,11 @@
 import type { CameraRoleState, SourcePreparation } from '@/services/camera/cameraRoleStore';
+import { listUsableLenses } from '@/services/camera/lensRules';
+import { EventChannel } from '@/services/events/EventChannel';
 import type { TaskQueue } from '@/services/events/TaskQueue';
 import type { Localization } from '@/services/i18n/Localization';
-import type { NotificationText } from '@/services/platform/CameraDevice';
+import type { Lens, NotificationText } from '@/services/platform/CameraDevice';
 import type { PermissionName } from '@/services/platform/Permissions';
 import { getPlatformErrorCode } from '@/services/platform/PlatformError';
-import type { CameraCapabilities } from '@/services/protocol/cameraSettings';
 import type { CaptureMode } from '@/services/protocol/sessionTypes';
 import type { CameraState } from '@/services/session/cameraStore';
 import type { RoleContext } from '@/services/session/RoleContext';
@@ -14,20 +15,23 @@ import type { StoreWriter } from '@/services/state/storeAccess';
 const CAMERA_MODE_PERMISSIONS: PermissionName[] = ['camera', 'microphone', 'gallery'];
 
 interface OpenSource {
-  /** Null for the screen. */
-  capabilities: CameraCapabilities | null;
+  /** Empty for the screen. */
+  lenses: Lens[];
   close(): Promise<void>;
 }
 
 /** Obtains permissions and consent, and holds the camera or the screen open for the whole camera role. */
 export class SourcePreparer {
+  private readonly lensChanges = new EventChannel<Lens[]>();
   private openSource: OpenSource | null = null;
   /** Identifies the newest request. An older one that a system prompt delayed must not change the state. */
   private requestCount = 0;
 
+  readonly onLensesChange = this.lensChanges.subscribe;
+
   constructor(
     private readonly context: RoleContext<{ cameraRole: CameraRoleState }>,
-    private readonly cameraWriter: StoreWriter<CameraState, 'mode' | 'capabilities'>,
+    private readonly cameraWriter: StoreWriter<CameraState, 'mode'>,
     private readonly roleWriter: StoreWriter<CameraRoleState, 'preparation'>,
     private readonly localization: Localization,
     /** Outlasts the role, so that a source opens only after the previous role's has closed. */
@@ -43,7 +47,7 @@ export class SourcePreparer {
       if (requestNumber !== this.requestCount) return false;
       const preparation = await this.tryOpenSource(mode);
       if (requestNumber !== this.requestCount) return false;
-      this.cameraWriter.setState({ capabilities: this.openSource?.capabilities ?? null });
+      this.lensChanges.emit(this.openSource?.lenses ?? []);
       this.roleWriter.setState({ preparation });
       return preparation.status === 'ready';
     });
@@ -86,8 +90,9 @@ export class SourcePreparer {
     if (deviceInfo.platform === 'ios' && prefs.getState().app.sharesFreeStorage === null) {
       return { status: 'storageConsentRequired' };
     }
-    const capabilities = await camera.open(await this.prepareNotification('camera'));
-    this.openSource = { capabilities, close: () => camera.close() };
+    const lenses = listUsableLenses(await camera.open(await this.prepareNotification('camera')));
+    this.openSource = { lenses, close: () => camera.close() };
+    if (lenses.length === 0) throw new Error('The main lens has no usable format');
     return { status: 'ready' };
   }
 
@@ -95,7 +100,7 @@ export class SourcePreparer {
     const { screenCapture } = this.context.platform;
     if (!screenCapture.isSupported) return { status: 'mirroringUnsupported' };
     await screenCapture.open(await this.prepareNotification('mirror'));
-    this.openSource = { capabilities: null, close: () => screenCapture.close() };
+    this.openSource = { lenses: [], close: () => screenCapture.close() };
     return { status: 'ready' };
   }
 

@@ -29,8 +29,12 @@ export class StatePublisher {
       }),
     );
     this.publishSelection(
-      (camera) => [camera.settings, camera.capabilities],
+      (camera) => [camera.settings, camera.capabilities, camera.settingsStatus],
       () => this.sendSettingsState(),
+    );
+    this.publishSelection(
+      (camera) => camera.levelDegrees,
+      () => this.sendLevel(),
     );
     this.publishSelection(
       (camera) => [camera.recordingPhase, camera.countdown],
@@ -84,8 +88,13 @@ export class StatePublisher {
   }
 
   private sendSettingsState(): void {
-    const { settings, capabilities } = this.context.stores.camera.getState();
-    this.connection.sendMessage({ type: 'settings.state', payload: { settings, capabilities } });
+    const { settings, capabilities, settingsStatus: status } = this.context.stores.camera.getState();
+    this.connection.sendMessage({ type: 'settings.state', payload: { settings, capabilities, status } });
+  }
+
+  private sendLevel(): void {
+    const { levelDegrees } = this.context.stores.camera.getState();
+    this.connection.sendMessage({ type: 'camera.level', payload: { levelDegrees } });
   }
 
   private sendSessionState(): void {

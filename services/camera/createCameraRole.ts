@@ -4,9 +4,11 @@ import { CameraSetup } from '@/services/camera/CameraSetup';
 import { CaptureCoordinator } from '@/services/camera/CaptureCoordinator';
 import { CommandExecutor } from '@/services/camera/CommandExecutor';
 import { Countdown } from '@/services/camera/Countdown';
+import { LevelTracker } from '@/services/camera/LevelTracker';
 import { Recorder } from '@/services/camera/Recorder';
 import { ScreenOffControl } from '@/services/camera/ScreenOffControl';
 import { SettingsAuthority } from '@/services/camera/SettingsAuthority';
+import { SettingsMemory } from '@/services/camera/SettingsMemory';
 import { SourcePreparer } from '@/services/camera/SourcePreparer';
 import { StatusWatcher } from '@/services/camera/StatusWatcher';
 import type { AdvertisingState, AdvertisingStore } from '@/services/connection/advertisingStore';
@@ -79,10 +81,19 @@ export function createCameraRole(
 
   const audioMonitor = new AudioLevelMonitor(context, scope.createWriter(stores.audio), isSessionInProgress);
   const capture = new CaptureCoordinator(context, cameraWriter);
-  const settings = new SettingsAuthority(context, cameraWriter, capture);
+  const settings = new SettingsAuthority(context, cameraWriter, capture, new SettingsMemory(context, preferences));
+  const level = new LevelTracker(context, cameraWriter);
   const recorder = new Recorder(context, cameraWriter, notices, capture, new StatusWatcher(context, cameraWriter));
   const commands = new CommandExecutor(context, capture, settings, recorder, new Countdown(context, cameraWriter));
-  const session = new CameraSession(context, { connectionStore, tierWriter, notices, capture, recorder, commands });
+  const session = new CameraSession(context, {
+    connectionStore,
+    tierWriter,
+    notices,
+    capture,
+    recorder,
+    commands,
+    settings,
+  });
   const sourcePreparer = new SourcePreparer(context, cameraWriter, roleWriter, localization, sourceQueue);
   const advertiser = new CameraAdvertiser(context, scope.createWriter(stores.advertising), {
     pairedDevices,
@@ -100,6 +111,8 @@ export function createCameraRole(
   });
 
   context.cleanup.add(
+    sourcePreparer.onLensesChange((lenses) => settings.setLenses(lenses)),
+    context.platform.camera.onTilt((tiltDegrees) => level.reportTilt(tiltDegrees)),
     context.platform.camera.onAudioLevel((level) => audioMonitor.reportLevel(level)),
     context.platform.camera.onAudioInputChange((input) => audioMonitor.reportInput(input)),
     pairedDevices.onForget((deviceId) => {

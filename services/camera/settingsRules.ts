@@ -1,17 +1,32 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import { isFeatureLocked, isResolutionLocked, type Feature } from '@/services/billing/proFeatures';
+import { findLensFormat } from '@/services/camera/lensRules';
 import { clampToRange } from '@/services/math/clampToRange';
+import type { Lens } from '@/services/platform/CameraDevice';
+import { cameraPrefsSchema, DEFAULT_CAMERA_PREFS } from '@/services/preferences/preferenceSchemas';
 import {
   DEFAULT_CAMERA_SETTINGS,
   RESOLUTIONS,
-  type CameraCapabilities,
   type CameraSettings,
   type CaptureFormat,
+  type FrameRate,
   type SensorValues,
+  type SettingsStatus,
   type ValueRange,
 } from '@/services/protocol/cameraSettings';
 
 const NS_PER_SEC = 1e9;
-const THROTTLED_FPS = 30;
+/** Under heat. 50 fps goes to 25, which still matches the lamps. */
+const THROTTLED_FRAME_RATES: Record<FrameRate, FrameRate> = { 24: 24, 25: 25, 30: 30, 50: 25, 60: 30 };
+/** For each requested rate, the rates to take in order of preference. */
+const FRAME_RATE_PREFERENCES: Record<FrameRate, FrameRate[]> = {
+  24: [24, 25, 30, 50, 60],
+  25: [25, 30, 24, 50, 60],
+  30: [30, 25, 24, 60, 50],
+  50: [50, 60, 25, 30, 24],
+  60: [60, 50, 30, 25, 24],
+};
 const FALLBACK_ISO = 100;
 const FOCUS_RANGE: ValueRange = { min: 0, max: 1 };
 const EV_BIAS_RANGE: ValueRange = { min: -2, max: 2 };
@@ -26,6 +41,9 @@ const SETTING_FEATURES: Record<GatedSetting, Feature> = {
   shutterNs: 'exposure',
   aeLock: 'exposure',
   focus: 'focus',
+  focusPoint: 'focus',
+  isStabilized: 'stabilization',
+  mainsHz: 'antiFlicker',
   wbKelvin: 'whiteBalance',
   awbLock: 'whiteBalance',
   timerSec: 'timer',
@@ -42,13 +60,25 @@ export function hasLockedChange(changes: Partial<CameraSettings>, isPro: boolean
   return getLockedSettings(isPro).some((name) => name in changes);
 }
 
-/** Exposure is wholly manual or wholly automatic: a manual ISO or shutter freezes the other at the sensor's value. */
+/** Puts each setting that the tier lacks at its default. The resolution is left to `limitSettings`. */
+export function removeLockedValues(settings: CameraSettings, isPro: boolean): CameraSettings {
+  const lockedDefaults = getLockedSettings(isPro).map((name) => [name, DEFAULT_CAMERA_SETTINGS[name]]);
+  return { ...settings, ...Object.fromEntries(lockedDefaults) };
+}
+
+/**
+ * Exposure is wholly manual or wholly automatic: a manual ISO or shutter freezes the other at the sensor's value.
+ * A focus point replaces a manual focus, and any change of `focus`, to automatic too, releases the point.
+ */
 export function mergeSettings(
   settings: CameraSettings,
   changes: Partial<CameraSettings>,
   sensorValues: SensorValues,
 ): CameraSettings {
   const merged = { ...settings, ...changes };
+  if (changes.focusPoint) merged.focus = null;
+  else if ('focus' in changes) merged.focusPoint = null;
+
   if (typeof changes.iso === 'number' || typeof changes.shutterNs === 'number') {
     const halfFrameNs = NS_PER_SEC / merged.fps / 2;
     const iso = merged.iso ?? sensorValues.iso ?? FALLBACK_ISO;
@@ -65,7 +95,8 @@ function clampManualValue(value: number | null, cameraRange: ValueRange | null, 
 }
 
 interface SettingsLimits {
-  capabilities: CameraCapabilities;
+  /** Of the selected lens, from `listUsableLenses`. */
+  capabilities: Lens;
   isPro: boolean;
   isThrottled: boolean;
 }
@@ -74,19 +105,20 @@ interface SettingsLimits {
 function selectFormat(requested: CaptureFormat, { capabilities, isPro, isThrottled }: SettingsLimits): CaptureFormat {
   const getResolutionDistance = ({ resolution }: CaptureFormat): number =>
     Math.abs(RESOLUTIONS.indexOf(resolution) - RESOLUTIONS.indexOf(requested.resolution));
-  const getFpsDistance = ({ fps }: CaptureFormat): number => Math.abs(fps - requested.fps);
+  const limitFps = (fps: FrameRate): FrameRate => (isThrottled ? THROTTLED_FRAME_RATES[fps] : fps);
+  const getFpsDistance = ({ fps }: CaptureFormat): number =>
+    FRAME_RATE_PREFERENCES[limitFps(requested.fps)].indexOf(fps);
 
   const [{ resolution, fps }] = capabilities.formats
     .filter((format) => !isResolutionLocked(format.resolution, isPro))
     .sort((a, b) => getResolutionDistance(a) - getResolutionDistance(b) || getFpsDistance(a) - getFpsDistance(b));
-  return { resolution, fps: isThrottled && fps > THROTTLED_FPS ? THROTTLED_FPS : fps };
+  return { resolution, fps: limitFps(fps) };
 }
 
 /** The settings nearest to `requested` that the tier, the camera and its temperature allow. */
 export function limitSettings(requested: CameraSettings, limits: SettingsLimits): CameraSettings {
   const { capabilities, isPro } = limits;
-  const lockedDefaults = getLockedSettings(isPro).map((name) => [name, DEFAULT_CAMERA_SETTINGS[name]]);
-  const settings: CameraSettings = { ...requested, ...Object.fromEntries(lockedDefaults) };
+  const settings = removeLockedValues(requested, isPro);
   const format = selectFormat(settings, limits);
   const oneFrameRange = { min: 0, max: Math.floor(NS_PER_SEC / format.fps) };
   const iso = clampManualValue(settings.iso, capabilities.isoRange);
@@ -97,11 +129,39 @@ export function limitSettings(requested: CameraSettings, limits: SettingsLimits)
   return {
     ...format,
     ...(isExposureManual ? { iso, shutterNs, evBias: 0 } : { iso: null, shutterNs: null, evBias }),
-    zoom: clampToRange(settings.zoom, { min: 1, max: capabilities.maxZoom }),
+    zoom: clampToRange(settings.zoom, { min: capabilities.minZoom, max: capabilities.maxZoom }),
     focus: clampManualValue(settings.focus, capabilities.hasManualFocus ? FOCUS_RANGE : null),
     wbKelvin: clampManualValue(settings.wbKelvin, capabilities.wbKelvinRange, WB_KELVIN_RANGE),
     aeLock: settings.aeLock && capabilities.hasAeLock,
     awbLock: settings.awbLock && capabilities.hasAwbLock,
+    focusPoint: capabilities.hasPointFocus ? settings.focusPoint : null,
+    isStabilized: settings.isStabilized && findLensFormat(capabilities, format)?.hasStabilization === true,
+    mainsHz: settings.mainsHz,
     timerSec: settings.timerSec,
   };
+}
+
+/** A recording keeps its format and stabilization, whatever is requested. Only heat lowers its frame rate. */
+export function limitSettingsInRecording(
+  requested: CameraSettings,
+  { resolution, fps, isStabilized }: CameraSettings,
+  limits: SettingsLimits,
+): CameraSettings {
+  return { ...limitSettings({ ...requested, resolution, fps }, limits), isStabilized };
+}
+
+/** Why the format is not the one that `mainLens` would use on a cool phone. */
+export function getFormatLimit(
+  requested: CaptureFormat,
+  mainLens: Lens,
+  limits: SettingsLimits,
+): SettingsStatus['formatLimit'] {
+  const format = selectFormat(requested, limits);
+  if (!shallow(format, selectFormat(requested, { ...limits, isThrottled: false }))) return 'thermal';
+  return shallow(format, selectFormat(requested, { ...limits, capabilities: mainLens })) ? null : 'lens';
+}
+
+/** True when a value that returns in the next session, other than the format and anti-flicker, is not its default. */
+export function hasRememberedValue(settings: CameraSettings): boolean {
+  return !shallow(cameraPrefsSchema.parse(settings), DEFAULT_CAMERA_PREFS);
 }

@@ -1,7 +1,7 @@
 import { NS_PER_SECOND, type RulerControl } from '@/services/controls/rulerStops';
 import type { CameraSettings, SensorValues } from '@/services/protocol/cameraSettings';
 
-/** `locked` is an automatic value held by the AE or AWB lock. `disabled` is EV during manual exposure. */
+/** `locked` is an automatic value held by a lock or a tapped focus point. `disabled` is EV during manual exposure. */
 type ControlMode = 'auto' | 'locked' | 'manual' | 'disabled';
 
 export interface ControlReading {
@@ -26,7 +26,12 @@ export function getControlReading(
 
   // A manual ISO or shutter freezes the other.
   const isExposureLocked = settings.aeLock || isExposureManual;
-  const locks = { iso: isExposureLocked, shutterNs: isExposureLocked, wbKelvin: settings.awbLock, focus: false };
+  const locks = {
+    iso: isExposureLocked,
+    shutterNs: isExposureLocked,
+    wbKelvin: settings.awbLock,
+    focus: settings.focusPoint !== null,
+  };
   return { mode: locks[control] ? 'locked' : 'auto', value: sensorValues[control] };
 }
 
@@ -41,7 +46,7 @@ export function getAutomaticSettings(control: RulerControl): Partial<CameraSetti
     case 'wbKelvin':
       return { wbKelvin: null, awbLock: false };
     case 'focus':
-      return { focus: null };
+      return { focus: null, focusPoint: null };
   }
 }
 

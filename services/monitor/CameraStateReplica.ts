@@ -1,6 +1,3 @@
-import isEqual from 'fast-deep-equal';
-
-import type { CameraCapabilities } from '@/services/protocol/cameraSettings';
 import type { ControlMessage, Payload } from '@/services/protocol/controlMessages';
 import type { AudioLevelMonitor } from '@/services/session/AudioLevelMonitor';
 import { isRecordingRunning, type CameraState } from '@/services/session/cameraStore';
@@ -9,6 +6,7 @@ import type { RoleContext } from '@/services/session/RoleContext';
 import { getProSource } from '@/services/session/shareEntitlement';
 import { NO_SESSION_TIER, type TierState } from '@/services/session/tierStore';
 import type { StoreWriter } from '@/services/state/storeAccess';
+import { writeChangedFields } from '@/services/state/writeChangedFields';
 
 interface ReplicaTargets {
   /** `SettingsCoalescer` owns `settings`, which include unconfirmed changes. */
@@ -33,7 +31,9 @@ export class CameraStateReplica {
       case 'record.state':
         return this.applyRecordState(payload);
       case 'settings.state':
-        return this.applyCapabilities(payload.capabilities);
+        return this.applySettingsState(payload);
+      case 'camera.level':
+        return cameraWriter.setState(payload);
       case 'status':
         return cameraWriter.setState({ cameraStatus: payload });
       case 'sensor.values':
@@ -65,10 +65,9 @@ export class CameraStateReplica {
     this.targets.tierWriter.setState(NO_SESSION_TIER);
   }
 
-  /** Every `settings.state` repeats them, and a new object would render every control again. */
-  private applyCapabilities(capabilities: CameraCapabilities | null): void {
-    if (isEqual(capabilities, this.context.stores.camera.getState().capabilities)) return;
-    this.targets.cameraWriter.setState({ capabilities });
+  private applySettingsState({ capabilities, status }: Payload<'settings.state'>): void {
+    const camera = this.context.stores.camera.getState();
+    writeChangedFields(this.targets.cameraWriter, camera, { capabilities, settingsStatus: status });
   }
 
   private applySessionState({ mode, captureState, proActive, freeRemainingMs }: Payload<'session.state'>): void {

@@ -1,10 +1,9 @@
-import { shallow } from 'zustand/vanilla/shallow';
-
 import type { CameraSettings } from '@/services/protocol/cameraSettings';
 import type { CameraState } from '@/services/session/cameraStore';
 import type { NoticeQueue } from '@/services/session/NoticeQueue';
 import type { RoleContext } from '@/services/session/RoleContext';
 import type { StoreWriter } from '@/services/state/storeAccess';
+import { writeChangedFields } from '@/services/state/writeChangedFields';
 import { RestartableTimer } from '@/services/time/RestartableTimer';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
 
@@ -71,6 +70,6 @@ export class SettingsCoalescer {
 
   private showSettings(): void {
     const settings = { ...this.confirmedSettings, ...this.inFlight?.changes, ...this.queuedChanges };
-    if (!shallow(settings, this.context.stores.camera.getState().settings)) this.cameraWriter.setState({ settings });
+    writeChangedFields(this.cameraWriter, this.context.stores.camera.getState(), { settings });
   }
 }

@@ -2,9 +2,9 @@ import type { Subscribe } from '@/services/events/EventChannel';
 import type { RotationDegrees, VideoSource } from '@/services/platform/VideoSource';
 import type { AudioInput, AudioLevel } from '@/services/protocol/audioState';
 import type {
-  CameraCapabilities,
   CameraControls,
   CaptureFormat,
+  ControlLimits,
   FramePoint,
   SensorValues,
 } from '@/services/protocol/cameraSettings';
@@ -60,11 +60,12 @@ export interface LensFormat extends CaptureFormat {
 }
 
 /** One back camera as the phone reports it. Changing to another restarts capture. */
-export interface Lens extends Omit<CameraCapabilities, 'formats'> {
+export interface Lens extends ControlLimits {
   id: string;
   /** Its magnification relative to the main lens. Its other zoom values are multiples of this one. */
   baseZoom: number;
   minZoom: number;
+  maxZoom: number;
   /** The lenses among which this camera switches by itself as it zooms. */
   innerLensZooms: number[];
   formats: LensFormat[];
@@ -92,17 +93,20 @@ export interface AbortedRecording {
 
 /** The back camera and the microphone. */
 export interface CameraDevice extends VideoSource {
-  /** Call in the foreground: it starts Android's foreground service. Rejects with ERR_CAMERA_UNAVAILABLE. */
-  open(notification: NotificationText): Promise<CameraCapabilities>;
+  /**
+   * Resolves with the back cameras, the main one first. Rejects with ERR_CAMERA_UNAVAILABLE.
+   * Call in the foreground: it starts Android's foreground service.
+   */
+  open(notification: NotificationText): Promise<Lens[]>;
   /** Finalizes any recording and releases everything. */
   close(): Promise<void>;
-  /** Starts the sensor and microphone, or changes their format. A running stream continues. Not while recording. */
-  startCapture(format: CaptureFormat): Promise<void>;
+  /** Starts the sensor and microphone, or restarts them with `config`. A running stream continues. Not while recording. */
+  startCapture(config: CaptureConfig): Promise<void>;
   /** Stops the sensor and microphone. The foreground service stays. */
   stopCapture(): Promise<void>;
   /** Lowers the frame rate without restarting capture, also while recording, until the next `startCapture`. */
   limitFrameRate(fps: number): Promise<void>;
-  /** `iso` and `shutterNs` are both null or both set. Call again after each `startCapture`. */
+  /** `zoom` is relative to the lens. `iso` and `shutterNs` are both null or both set. Call after each `startCapture`. */
   applyControls(controls: CameraControls): Promise<void>;
   /** Focuses on `point`, until the next call, `releaseFocusPoint`, a manual `focus` or `startCapture`. */
   focusAtPoint(point: FramePoint): Promise<void>;

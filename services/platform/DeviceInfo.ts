@@ -9,4 +9,6 @@ export interface DeviceInfo {
   readonly subscriptionManagementUrl: string;
   /** BCP 47 tags in the user's order of preference. */
   getPreferredLanguageTags(): string[];
+  /** The ISO 3166 code of the region in the phone's settings, such as "DE". */
+  getRegionCode(): string | null;
 }

@@ -1,5 +1,11 @@
 import type { ServiceContext } from '@/services/platform/ServiceContext';
-import { appPrefsSchema, localDeviceSchema, overlayPrefsSchema } from '@/services/preferences/preferenceSchemas';
+import { getRegionMainsHz } from '@/services/preferences/mainsFrequency';
+import {
+  appPrefsSchema,
+  cameraPrefsSchema,
+  localDeviceSchema,
+  overlayPrefsSchema,
+} from '@/services/preferences/preferenceSchemas';
 import type { PrefsSections, PrefsStore } from '@/services/preferences/prefsStore';
 import { prompterPrefsSchema } from '@/services/preferences/prompterPrefs';
 import { remotePrefsSchema } from '@/services/preferences/remotePrefs';
@@ -11,6 +17,7 @@ type SectionName = keyof PrefsSections;
 const RECORD_FORMATS: { [Name in SectionName]: RecordFormat<PrefsSections[Name]> } = {
   device: { version: 1, schema: localDeviceSchema },
   app: { version: 1, schema: appPrefsSchema },
+  camera: { version: 1, schema: cameraPrefsSchema },
   overlays: { version: 1, schema: overlayPrefsSchema },
   prompter: { version: 1, schema: prompterPrefsSchema },
   remote: { version: 1, schema: remotePrefsSchema },
@@ -21,7 +28,7 @@ export class Preferences {
   private readonly records: RecordStorage;
 
   constructor(
-    context: ServiceContext,
+    private readonly context: ServiceContext,
     private readonly store: PrefsStore,
   ) {
     this.records = new RecordStorage(context.platform, (saveState) =>
@@ -30,23 +37,32 @@ export class Preferences {
   }
 
   async load(): Promise<void> {
-    const [hasStoredDevice] = await Promise.all([
+    const [hasStoredDevice, hasStoredApp] = await Promise.all([
       this.loadSection('device'),
       this.loadSection('app'),
+      this.loadSection('camera'),
       this.loadSection('overlays'),
       this.loadSection('prompter'),
       this.loadSection('remote'),
     ]);
+    if (hasStoredDevice) return;
+    const isRegion50Hz = getRegionMainsHz(this.context.platform.deviceInfo.getRegionCode()) === 50;
+    if (isRegion50Hz && !hasStoredApp) this.changeSection('app', { defaultFps: 25 });
     // The first launch stores the generated device id, which pairs depend on.
-    if (!hasStoredDevice) await this.updateSection('device', {});
+    await this.updateSection('device', {});
   }
 
   /** Throws when `changes` is invalid. A failed write sets `hasSaveFailed` instead of rejecting. */
   updateSection<Name extends SectionName>(name: Name, changes: Partial<PrefsSections[Name]>): Promise<void> {
+    this.changeSection(name, changes);
+    return this.saveChanges();
+  }
+
+  /** Like `updateSection`, but shares one write with the changes that follow within a moment. */
+  changeSection<Name extends SectionName>(name: Name, changes: Partial<PrefsSections[Name]>): void {
     const section = RECORD_FORMATS[name].schema.parse({ ...this.getSection(name), ...changes });
     this.store.setState({ [name]: section });
     this.records.setRecord(`prefs/${name}`, RECORD_FORMATS[name], section);
-    return this.saveChanges();
   }
 
   /** Writes every section that changed since its last successful write. */

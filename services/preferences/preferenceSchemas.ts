@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { FRAME_RATES, RESOLUTIONS } from '@/services/protocol/cameraSettings';
+import {
+  cameraSettingsSchema,
+  DEFAULT_CAMERA_SETTINGS,
+  FRAME_RATES,
+  RESOLUTIONS,
+} from '@/services/protocol/cameraSettings';
 import { deviceNameSchema } from '@/services/protocol/deviceIdentity';
 import { TRANSPORTS } from '@/services/protocol/transports';
 
@@ -14,14 +19,31 @@ export const IDLE_TIMEOUTS_MIN = [1, 2, 5, 10, 30] as const;
 export const appPrefsSchema = z.object({
   /** Null follows the phone's language. */
   language: z.string().nullable().default(null),
+  /** The format of this phone as a camera. Settings and the monitor both change it. */
   defaultResolution: z.enum(RESOLUTIONS).default('1080p'),
   defaultFps: z.literal(FRAME_RATES).default(30),
+  mainsHz: cameraSettingsSchema.shape.mainsHz.default(null),
   idleTimeoutMin: z.literal(IDLE_TIMEOUTS_MIN).default(2),
   cameraTransport: z.enum(TRANSPORTS).default('wifi'),
   /** Apple requires consent before free storage is shown on another device. Null until the user answers. */
   sharesFreeStorage: z.boolean().nullable().default(null),
 });
 export type AppPrefs = z.infer<typeof appPrefsSchema>;
+
+/** The Pro values that return in the next session. Locks and a focus point are measurements, and do not. */
+export const cameraPrefsSchema = cameraSettingsSchema.pick({
+  zoom: true,
+  evBias: true,
+  iso: true,
+  shutterNs: true,
+  focus: true,
+  wbKelvin: true,
+  isStabilized: true,
+  timerSec: true,
+});
+export type CameraPrefs = z.infer<typeof cameraPrefsSchema>;
+
+export const DEFAULT_CAMERA_PREFS: CameraPrefs = cameraPrefsSchema.parse(DEFAULT_CAMERA_SETTINGS);
 
 export const ZEBRA_THRESHOLD_RANGE = { min: 70, max: 100 } as const;
 export const PEAK_COLORS = ['green', 'red', 'blue', 'yellow'] as const;

@@ -2,8 +2,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import {
   appPrefsSchema,
+  DEFAULT_CAMERA_PREFS,
   overlayPrefsSchema,
   type AppPrefs,
+  type CameraPrefs,
   type LocalDevice,
   type OverlayPrefs,
 } from '@/services/preferences/preferenceSchemas';
@@ -14,6 +16,7 @@ import { remotePrefsSchema, type RemotePrefs } from '@/services/preferences/remo
 export interface PrefsSections {
   device: LocalDevice;
   app: AppPrefs;
+  camera: CameraPrefs;
   overlays: OverlayPrefs;
   prompter: PrompterPrefs;
   remote: RemotePrefs;
@@ -29,6 +32,7 @@ export function createPrefsStore(defaultDevice: LocalDevice): PrefsStore {
   return createStore<PrefsState>(() => ({
     device: defaultDevice,
     app: appPrefsSchema.parse({}),
+    camera: DEFAULT_CAMERA_PREFS,
     overlays: overlayPrefsSchema.parse({}),
     prompter: prompterPrefsSchema.parse({}),
     remote: remotePrefsSchema.parse({}),

@@ -7,6 +7,7 @@ import {
   framePointSchema,
   reportedSettingsSchema,
   sensorValuesSchema,
+  settingsStatusSchema,
 } from '@/services/protocol/cameraSettings';
 import { linkPayloadSchemas } from '@/services/protocol/linkMessages';
 import {
@@ -56,7 +57,9 @@ const cameraPayloadSchemas = {
   'settings.state': z.object({
     settings: reportedSettingsSchema,
     capabilities: cameraCapabilitiesSchema.nullable().catch(null),
+    status: settingsStatusSchema,
   }),
+  'camera.level': z.object({ levelDegrees: z.int().min(-45).max(45).nullable() }),
   'record.state': z.object({
     // The fallback keeps Stop available.
     phase: z.enum(RECORDING_PHASES).catch('recording'),

@@ -29,6 +29,7 @@ export const refusalReasonSchema = z
     'unsupported',
     'unavailable',
     'gallery',
+    'photoUnavailable',
     'updateRequired',
     'rateLimited',
     'failed',

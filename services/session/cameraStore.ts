@@ -2,10 +2,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import {
   DEFAULT_CAMERA_SETTINGS,
+  PLAIN_SETTINGS_STATUS,
   UNKNOWN_SENSOR_VALUES,
   type CameraCapabilities,
   type CameraSettings,
+  type MainsHz,
   type SensorValues,
+  type SettingsStatus,
 } from '@/services/protocol/cameraSettings';
 import type {
   CameraStatus,
@@ -33,7 +36,10 @@ export interface CameraState {
   settings: CameraSettings;
   /** Null while mirroring. */
   capabilities: CameraCapabilities | null;
+  settingsStatus: SettingsStatus;
   sensorValues: SensorValues;
+  /** The camera's clockwise tilt in whole degrees, as seen from behind it. Null while no level is shown. */
+  levelDegrees: number | null;
   cameraStatus: CameraStatus | null;
 }
 
@@ -50,7 +56,9 @@ export function createCameraStore(): CameraStore {
     countdown: null,
     settings: DEFAULT_CAMERA_SETTINGS,
     capabilities: null,
+    settingsStatus: PLAIN_SETTINGS_STATUS,
     sensorValues: UNKNOWN_SENSOR_VALUES,
+    levelDegrees: null,
     cameraStatus: null,
   }));
 }
@@ -73,4 +81,9 @@ export function isRecorderBusy({ recordingPhase }: CameraState): boolean {
 /** True also while the timer counts down to a recording. */
 export function isTakeUnderway(camera: CameraState): boolean {
   return isRecorderBusy(camera) || camera.countdown?.action === 'record';
+}
+
+/** The frequency of the lamps: the user's choice, or else that of the camera phone's region. */
+export function getMainsHz({ settings, capabilities }: Pick<CameraState, 'settings' | 'capabilities'>): MainsHz | null {
+  return settings.mainsHz ?? capabilities?.regionMainsHz ?? null;
 }

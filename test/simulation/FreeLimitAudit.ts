@@ -5,7 +5,8 @@ import { watchSelection } from '@/services/state/watchSelection';
 import type { TestPhone } from '@/test/createTestPhone';
 
 const FREE_SESSION_MS = 600_000;
-const AUTOMATIC_CONTROLS = cameraControlsSchema.parse(DEFAULT_CAMERA_SETTINGS);
+/** Anti-flicker is free, and follows the test phone's region. */
+const AUTOMATIC_CONTROLS = cameraControlsSchema.parse({ ...DEFAULT_CAMERA_SETTINGS, mainsHz: 60 });
 
 /** Checks that the camera grants no Pro feature before a purchase. */
 export class FreeLimitAudit {
