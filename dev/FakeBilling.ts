@@ -10,12 +10,12 @@ export type StoreBehavior = (typeof STORE_BEHAVIORS)[number];
 
 const SLOW_RESPONSE_MS = 5_000;
 
-/** An app store that holds its one purchase in memory. */
+/** An app store that holds its purchases in memory. */
 export class FakeBilling implements Billing {
   behavior: StoreBehavior = 'success';
   offersTrial = true;
-  private ownedProduct: ProductId | null = null;
-  private pendingProduct: ProductId | null = null;
+  private ownedProducts: ProductId[] = [];
+  private pendingProducts: ProductId[] = [];
   private readonly entitlementChanges = new EventChannel<Entitlement>();
 
   readonly onEntitlementChange = this.entitlementChanges.subscribe;
@@ -34,17 +34,15 @@ export class FakeBilling implements Billing {
     await this.waitForResponse();
     if (this.behavior === 'cancel') return { status: 'cancelled' };
     if (this.behavior === 'pending') {
-      this.pendingProduct = product;
+      this.pendingProducts.push(product);
       return { status: 'pending' };
     }
-    this.ownedProduct = product;
-    return { status: 'purchased', entitlement: this.createEntitlement() };
+    this.ownedProducts.push(product);
+    return { status: 'purchased', entitlement: this.createEntitlement([product]) };
   }
 
-  restore(): Promise<Entitlement> {
-    // Dismissing the store's sign-in prompt makes a restore fail.
-    if (this.behavior === 'cancel') return Promise.reject(new PlatformError('ERR_STORE_REFUSED', 'behavior is cancel'));
-    return this.getEntitlement();
+  async restore(): Promise<Entitlement | null> {
+    return this.behavior === 'cancel' ? null : this.getEntitlement();
   }
 
   async getEntitlement(): Promise<Entitlement> {
@@ -54,14 +52,14 @@ export class FakeBilling implements Billing {
 
   /** A purchase or refund outside the app. */
   setOwnedProduct(product: ProductId | null): void {
-    this.ownedProduct = product;
+    this.ownedProducts = product === null ? [] : [product];
     this.entitlementChanges.emit(this.createEntitlement());
   }
 
   approvePendingPurchase(): void {
-    if (this.pendingProduct === null) return;
-    this.setOwnedProduct(this.pendingProduct);
-    this.pendingProduct = null;
+    if (this.pendingProducts.length === 0) return;
+    this.ownedProducts.push(...this.pendingProducts.splice(0));
+    this.entitlementChanges.emit(this.createEntitlement());
   }
 
   private async waitForResponse(): Promise<void> {
@@ -71,12 +69,14 @@ export class FakeBilling implements Billing {
       await new Promise<void>((resolve) => this.clock.startTimeout(SLOW_RESPONSE_MS, resolve));
   }
 
-  private createEntitlement(): Entitlement {
+  createEntitlement(products = this.ownedProducts): Entitlement {
     const now = this.clock.getDate();
+    const product = products.includes('lifetime') ? 'lifetime' : (products.at(0) ?? null);
     return {
-      pro: this.ownedProduct !== null,
-      product: this.ownedProduct,
-      expiresAt: this.ownedProduct === 'yearly' ? addYears(now, 1).toISOString() : null,
+      pro: product !== null,
+      product,
+      ownsBothProducts: new Set(products).size > 1 || undefined,
+      expiresAt: product === 'yearly' ? addYears(now, 1).toISOString() : null,
       checkedAt: now.toISOString(),
     };
   }

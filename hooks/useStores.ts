@@ -23,6 +23,7 @@ export const useNoticesStore = createStoreHook((stores) => stores.notices);
 export const usePairedDevicesStore = createStoreHook((stores) => stores.pairedDevices);
 export const usePrefsStore = createStoreHook((stores) => stores.prefs);
 export const usePrompterStore = createStoreHook((stores) => stores.prompter);
+export const usePurchasesStore = createStoreHook((stores) => stores.purchases);
 export const useRecordingFlowStore = createStoreHook((stores) => stores.recordingFlow);
 export const useRecoveryStore = createStoreHook((stores) => stores.recovery);
 export const useScriptsStore = createStoreHook((stores) => stores.scripts);

@@ -74,6 +74,12 @@ describe('getEntitlement', () => {
     expect((await billing.getEntitlement()).product).toBe('lifetime');
   });
 
+  test('reports a plan that runs beside the lifetime purchase', async () => {
+    const { billing } = createBillingWithPurchases([YEARLY, LIFETIME]);
+
+    expect((await billing.getEntitlement()).ownsBothProducts).toBe(true);
+  });
+
   test.each(['pending', 'suspended'])('grants nothing for a %s purchase', async (state) => {
     const { billing } = createBillingWithPurchases([{ ...YEARLY, state }]);
 
@@ -110,4 +116,10 @@ test('emits the entitlement when the store reports a change', async () => {
   module.emit('onPurchasesChange');
 
   expect(await nextEntitlement).toMatchObject({ pro: true });
+});
+
+test('restore resolves with null when the user cancels the sign-in', async () => {
+  const { billing } = createBilling({ synchronizePurchases: async () => false });
+
+  expect(await billing.restore()).toBeNull();
 });

@@ -21,9 +21,6 @@ const STORE_PRODUCT_IDS: Record<ProductId, string> = {
 const SUBSCRIPTION_IDS = [STORE_PRODUCT_IDS.yearly];
 const ONE_TIME_IDS = [STORE_PRODUCT_IDS.lifetime];
 
-/** Someone who owns both has the one that never expires. */
-const PRODUCTS_BY_PRIORITY: ProductId[] = ['lifetime', 'yearly'];
-
 const DAYS_PER_PERIOD_UNIT: Record<string, number> = { D: 1, W: 7, M: 30, Y: 365 };
 
 /** Converts an ISO 8601 period, such as "P1W" or "P4W2D", to days. */
@@ -77,9 +74,9 @@ export class StoreBilling implements Billing {
     throw new PlatformError('ERR_STORE_REFUSED', `purchase of ${purchase.productId} has state ${purchase.state}`);
   }
 
-  async restore(): Promise<Entitlement> {
-    await mapNativeError(this.module.synchronizePurchases(), 'ERR_STORE_UNREACHABLE');
-    return this.getEntitlement();
+  async restore(): Promise<Entitlement | null> {
+    const isSynchronized = await mapNativeError(this.module.synchronizePurchases(), 'ERR_STORE_UNREACHABLE');
+    return isSynchronized ? this.getEntitlement() : null;
   }
 
   async getEntitlement(): Promise<Entitlement> {
@@ -93,14 +90,14 @@ export class StoreBilling implements Billing {
 
   private createEntitlement(purchases: StorePurchase[]): Entitlement {
     const checkedAt = this.clock.getDate().toISOString();
-    for (const product of PRODUCTS_BY_PRIORITY) {
-      const owned = purchases.find(
-        ({ productId, state }) => productId === STORE_PRODUCT_IDS[product] && state === 'purchased',
-      );
-      if (owned === undefined) continue;
-      const expiresAt = owned.expiresAtMs ? new Date(owned.expiresAtMs).toISOString() : null;
-      return { pro: true, product, expiresAt, checkedAt };
+    const findPurchase = (product: ProductId): StorePurchase | undefined =>
+      purchases.find(({ productId, state }) => productId === STORE_PRODUCT_IDS[product] && state === 'purchased');
+    const yearly = findPurchase('yearly');
+    if (findPurchase('lifetime')) {
+      return { pro: true, product: 'lifetime', ownsBothProducts: yearly && true, expiresAt: null, checkedAt };
     }
-    return { pro: false, product: null, expiresAt: null, checkedAt };
+    if (!yearly) return { pro: false, product: null, expiresAt: null, checkedAt };
+    const expiresAt = yearly.expiresAtMs ? new Date(yearly.expiresAtMs).toISOString() : null;
+    return { pro: true, product: 'yearly', expiresAt, checkedAt };
   }
 }

@@ -44,7 +44,7 @@ export function createAppRuntime<Platform extends ServicePlatform>(platform: Pla
   const preferences = new Preferences(context, stores.prefs);
   const localization = new Localization(context);
   const pairedDevices = new PairedDeviceRepository(context, stores.pairedDevices);
-  const entitlements = new EntitlementService(context, stores.entitlement);
+  const entitlements = new EntitlementService(context, stores.entitlement, stores.purchases);
   const scriptLibrary = new ScriptLibrary(context, stores.scripts);
   const takeLog = new TakeLog(context, stores.takes);
   const notices = new NoticeQueue(platform.clock, stores.notices);

@@ -1,4 +1,5 @@
 import { createEntitlementStore, type EntitlementStore } from '@/services/billing/entitlementStore';
+import { createPurchasesStore, type PurchasesStore } from '@/services/billing/purchasesStore';
 import { createCameraRoleStore, type CameraRoleStore } from '@/services/camera/cameraRoleStore';
 import { createRecoveryStore, type RecoveryStore } from '@/services/camera/recoveryStore';
 import { createAdvertisingStore, type AdvertisingStore } from '@/services/connection/advertisingStore';
@@ -29,6 +30,7 @@ export interface AppStores {
   pairedDevices: PairedDevicesStore;
   prefs: PrefsStore;
   prompter: PrompterStore;
+  purchases: PurchasesStore;
   recordingFlow: RecordingFlowStore;
   recovery: RecoveryStore;
   scripts: ScriptsStore;
@@ -50,6 +52,7 @@ export function createAppStores(defaultDevice: LocalDevice): AppStores {
     pairedDevices: createPairedDevicesStore(),
     prefs: createPrefsStore(defaultDevice),
     prompter: createPrompterStore(),
+    purchases: createPurchasesStore(),
     recordingFlow: createRecordingFlowStore(),
     recovery: createRecoveryStore(),
     scripts: createScriptsStore(),

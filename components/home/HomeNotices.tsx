@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CancelPlanReminder } from '@/components/paywall/CancelPlanReminder';
 import { useSessionMessages } from '@/components/session/useSessionMessages';
 import { Banner } from '@/components/ui/Banner';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -25,6 +26,7 @@ export function HomeNotices(): ReactElement {
         />
       )}
       {notice && <Banner {...describeNotice(notice)} onDismiss={() => cameraController.dismissNotice(notice.kind)} />}
+      <CancelPlanReminder />
     </>
   );
 }

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 
+import { LifetimeUpgrade } from '@/components/paywall/LifetimeUpgrade';
 import { PRODUCT_NAME_KEYS } from '@/components/paywall/storeLabels';
 import { StoreOutcomeBanner } from '@/components/paywall/StoreOutcomeBanner';
 import { StoreWaitingBanner } from '@/components/paywall/StoreWaitingBanner';
@@ -22,7 +23,7 @@ export function OwnedPlan({ request }: { request: PurchaseRequest }): ReactEleme
   const colors = useColors();
   const goBack = useGoBack();
   const { deviceInfo } = useRuntime().platform;
-  const productId = useEntitlementStore((entitlement) => entitlement.product);
+  const { product: productId, ownsBothProducts } = useEntitlementStore((entitlement) => entitlement);
   const [hasOpenFailed, setHasOpenFailed] = useState(false);
   useAnnouncement(t('paywall.owned'));
 
@@ -49,7 +50,9 @@ export function OwnedPlan({ request }: { request: PurchaseRequest }): ReactEleme
       </View>
       <StoreOutcomeBanner request={request} />
       {hasOpenFailed && <Banner icon="error" tone="error" message={t('paywall.manageFailed')} />}
-      {productId === 'yearly' && (
+      {productId === 'yearly' && <LifetimeUpgrade request={request} />}
+      {ownsBothProducts && <Banner tone="caution" icon="event-repeat" message={t('paywall.cancelPlan')} />}
+      {(productId === 'yearly' || ownsBothProducts) && (
         <Button
           variant="outlined"
           icon="open-in-new"

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Offer } from '@/components/paywall/Offer';
 import { OwnedPlan } from '@/components/paywall/OwnedPlan';
+import { UnfinishedPurchases } from '@/components/paywall/UnfinishedPurchases';
 import { Button, type Action } from '@/components/ui/Button';
 import { usePurchaseRequest } from '@/hooks/paywall/usePurchaseRequest';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
@@ -26,6 +27,7 @@ export function StorePanel(): ReactElement {
   return (
     <>
       <View style={{ gap: isCompact ? spacing.sm : spacing.md }}>
+        <UnfinishedPurchases shownProductId={request.productId} />
         {ownsPro ? <OwnedPlan request={request} /> : <Offer request={request} />}
       </View>
       <View style={styles.links}>

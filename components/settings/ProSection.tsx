@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { PRODUCT_NAME_KEYS } from '@/components/paywall/storeLabels';
 import { StoreOutcomeBanner } from '@/components/paywall/StoreOutcomeBanner';
 import { StoreWaitingBanner } from '@/components/paywall/StoreWaitingBanner';
+import { UnfinishedPurchases } from '@/components/paywall/UnfinishedPurchases';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { PressableSurface } from '@/components/ui/PressableSurface';
@@ -58,6 +59,7 @@ export function ProSection(): ReactElement {
       </View>
       {request.isWaiting && <StoreWaitingBanner onCancel={request.cancelWaiting} />}
       <StoreOutcomeBanner request={request} />
+      <UnfinishedPurchases shownProductId={null} />
     </View>
   );
 }

@@ -21,7 +21,10 @@ export function createPreviewBilling(environment: PhoneEnvironment): Billing {
   ]);
   const onOwnedProductChange = environment.watchValue(() => environment.conditions.ownedProduct);
   onBehaviorChange(applyBehavior);
-  onOwnedProductChange((product) => billing.setOwnedProduct(product));
+  onOwnedProductChange((product) => {
+    // The condition holds one product, and must not end the plan of a subscriber who has just bought Lifetime.
+    if (product !== billing.createEntitlement().product) billing.setOwnedProduct(product);
+  });
   billing.onEntitlementChange(({ product }) => conditions.setState({ ownedProduct: product }));
 
   return {
@@ -31,7 +34,7 @@ export function createPreviewBilling(environment: PhoneEnvironment): Billing {
     onEntitlementChange: billing.onEntitlementChange,
     async purchase(product) {
       const result = await billing.purchase(product);
-      if (result.status === 'purchased') conditions.setState({ ownedProduct: product });
+      if (result.status === 'purchased') conditions.setState({ ownedProduct: billing.createEntitlement().product });
       return result;
     },
   };

@@ -42,6 +42,23 @@ test('paywall', async ({ preview, monitor, captureState }) => {
   await captureState(monitor, 'paywall-already-pro');
 });
 
+test('paywall with a second purchase', async ({ monitor, captureState }) => {
+  await monitor.getButton('Get Pro').click();
+  await expect(monitor.getButton(TRIAL_BUTTON)).toBeVisible();
+  await monitor.evaluateRuntime(({ stores }) => stores.purchases.setState({ openProductIds: ['yearly'] }));
+  await captureState(monitor, 'paywall-open-purchase');
+
+  await monitor.getButton(TRIAL_BUTTON).click();
+  await monitor.getButton('Pro').click();
+  await captureState(monitor, 'paywall-subscriber');
+
+  await monitor.getButton('Get Lifetime for $49.99').click();
+  await captureState(monitor, 'paywall-cancel-plan');
+
+  await monitor.getButton('Done').click();
+  await captureState(monitor, 'home-cancel-plan');
+});
+
 test('paywall during a recording, then Settings with a pair', async ({ preview, monitor, captureState }) => {
   await preview.pairPhones();
   await preview.startRecording();

@@ -10,6 +10,8 @@ export interface PurchaseRequest {
   isWaiting: boolean;
   /** The result of the last request, or null when there is nothing to tell the user. */
   outcome: StoreOutcome | null;
+  /** The product that `isWaiting` or the outcome `pending` refers to. */
+  productId: ProductId | null;
   purchaseProduct(productId: ProductId): void;
   restorePurchase(): void;
   /** A store call cannot be aborted, so a purchase that completes afterwards still grants Pro. */
@@ -22,12 +24,13 @@ export function usePurchaseRequest(): PurchaseRequest {
   const { entitlements, stores } = useRuntime();
   const [isWaiting, setIsWaiting] = useState(false);
   const [outcome, setOutcome] = useState<StoreOutcome | null>(null);
+  const [requestedProductId, setRequestedProductId] = useState<ProductId | null>(null);
   const awaitedResponse = useRef<Promise<StoreOutcome | null> | null>(null);
 
   // An outcome such as `nothingToRestore` is stale once Pro arrives by another route.
   useEffect(() => {
     return stores.entitlement.subscribe((entitlement, previousEntitlement) => {
-      if (entitlement.pro !== previousEntitlement.pro) setOutcome(null);
+      if (entitlement.product !== previousEntitlement.product) setOutcome(null);
     });
   }, [stores]);
 
@@ -37,10 +40,12 @@ export function usePurchaseRequest(): PurchaseRequest {
     setOutcome(nextOutcome);
   }
 
-  async function runRequest(sendRequest: () => Promise<StoreOutcome | null>): Promise<void> {
+  /** Restores when `productId` is null. */
+  async function runRequest(productId: ProductId | null): Promise<void> {
     if (awaitedResponse.current !== null) return;
-    const response = sendRequest().catch(getStoreFailure);
+    const response = (productId === null ? sendRestore() : sendPurchase(productId)).catch(getStoreFailure);
     awaitedResponse.current = response;
+    setRequestedProductId(productId);
     setIsWaiting(true);
     setOutcome(null);
 
@@ -53,16 +58,18 @@ export function usePurchaseRequest(): PurchaseRequest {
     return status === 'pending' ? 'pending' : null;
   }
 
-  async function sendRestore(): Promise<StoreOutcome> {
-    const { pro } = await entitlements.restore();
-    return pro ? 'restored' : 'nothingToRestore';
+  async function sendRestore(): Promise<StoreOutcome | null> {
+    const entitlement = await entitlements.restore();
+    if (entitlement === null) return null;
+    return entitlement.pro ? 'restored' : 'nothingToRestore';
   }
 
   return {
     isWaiting,
     outcome,
-    purchaseProduct: (productId) => void runRequest(() => sendPurchase(productId)),
-    restorePurchase: () => void runRequest(sendRestore),
+    productId: isWaiting || outcome === 'pending' ? requestedProductId : null,
+    purchaseProduct: (productId) => void runRequest(productId),
+    restorePurchase: () => void runRequest(null),
     cancelWaiting: () => finishWaiting(null),
     dismissOutcome: () => setOutcome(null),
   };

@@ -86,15 +86,18 @@ describe('restore', () => {
     expect((await entitlements.restore()).pro).toBe(false);
   });
 
-  test.each([...FAILURES, ['cancel', 'ERR_STORE_REFUSED'] as const])(
-    'store behavior %s rejects with %s and keeps the cache',
-    async (behavior, code) => {
-      const { entitlements, isPro } = await createPhoneWithStore(behavior, { isPro: true });
+  test('keeps the cache when the user cancels', async () => {
+    const { entitlements, isPro } = await createPhoneWithStore('cancel', { isPro: true });
 
-      await expect(entitlements.restore()).rejects.toMatchObject({ code });
-      expect(isPro()).toBe(true);
-    },
-  );
+    expect([await entitlements.restore(), isPro()]).toEqual([null, true]);
+  });
+
+  test.each(FAILURES)('store behavior %s rejects with %s and keeps the cache', async (behavior, code) => {
+    const { entitlements, isPro } = await createPhoneWithStore(behavior, { isPro: true });
+
+    await expect(entitlements.restore()).rejects.toMatchObject({ code });
+    expect(isPro()).toBe(true);
+  });
 });
 
 describe('the cache', () => {

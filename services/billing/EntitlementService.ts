@@ -1,4 +1,6 @@
 import type { EntitlementStore } from '@/services/billing/entitlementStore';
+import type { PurchasesStore } from '@/services/billing/purchasesStore';
+import { PurchaseTracker } from '@/services/billing/PurchaseTracker';
 import { entitlementSchema, type Entitlement, type ProductId, type PurchaseResult } from '@/services/platform/Billing';
 import { getPlatformErrorCode } from '@/services/platform/PlatformError';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
@@ -8,15 +10,23 @@ import type { RecordFormat } from '@/services/storage/storedRecord';
 const STORAGE_KEY = 'entitlement';
 const RECORD_FORMAT: RecordFormat<Entitlement> = { version: 1, schema: entitlementSchema };
 
+function addPurchase(owned: Entitlement, purchased: Entitlement): Entitlement {
+  if (!owned.ownsBothProducts && (owned.product === null || owned.product === purchased.product)) return purchased;
+  return { ...purchased, product: 'lifetime', ownsBothProducts: true, expiresAt: null };
+}
+
 /** Keeps the cached entitlement, which only a successful store answer changes. */
 export class EntitlementService {
+  readonly purchases: PurchaseTracker;
   private readonly records: RecordStorage;
 
   constructor(
     private readonly context: ServiceContext,
     private readonly store: EntitlementStore,
+    purchasesStore: PurchasesStore,
   ) {
     this.records = new RecordStorage(context.platform);
+    this.purchases = new PurchaseTracker(context.platform, purchasesStore, this.records);
     const { billing, appLifecycle } = context.platform;
     billing.onEntitlementChange((entitlement) => void this.updateCache(entitlement));
     appLifecycle.onForegroundChange((isForeground) => {
@@ -25,6 +35,7 @@ export class EntitlementService {
   }
 
   async load(): Promise<void> {
+    await this.purchases.load();
     const cachedEntitlement = await this.records.loadRecord(STORAGE_KEY, RECORD_FORMAT);
     const hasStoreAnswered = this.store.getState().checkedAt !== null;
     if (cachedEntitlement !== null && !hasStoreAnswered) this.store.setState(cachedEntitlement);
@@ -46,19 +57,22 @@ export class EntitlementService {
 
   /** Grants Pro when the store completes the purchase, even if the caller has stopped waiting. */
   async purchase(productId: ProductId): Promise<PurchaseResult> {
-    const result = await this.context.platform.billing.purchase(productId);
-    if (result.status === 'purchased') await this.updateCache(result.entitlement);
+    const result = await this.purchases.requestPurchase(productId);
+    if (result.status === 'purchased') await this.updateCache(addPurchase(this.store.getState(), result.entitlement));
     return result;
   }
 
-  async restore(): Promise<Entitlement> {
+  /** Resolves with null when the user cancels. */
+  async restore(): Promise<Entitlement | null> {
     const entitlement = await this.context.platform.billing.restore();
-    await this.updateCache(entitlement);
+    if (entitlement !== null) await this.updateCache(entitlement);
     return entitlement;
   }
 
   private updateCache(entitlement: Entitlement): Promise<void> {
-    this.store.setState(entitlement);
+    // Replaces the state, because an answer without `ownsBothProducts` must clear that field.
+    this.store.setState(entitlement, true);
+    this.purchases.applyEntitlement(entitlement);
     this.records.setRecord(STORAGE_KEY, RECORD_FORMAT, entitlement);
     return this.records.saveChanges();
   }

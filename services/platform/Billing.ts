@@ -16,12 +16,15 @@ export interface Product {
 export const entitlementSchema = z.object({
   pro: z.boolean(),
   product: z.enum(PRODUCT_IDS).nullable(),
+  /** The account has the yearly plan beside Lifetime, which is then its `product`. */
+  ownsBothProducts: z.literal(true).optional(),
   expiresAt: z.iso.datetime().nullable(),
   /** Null until the store has answered once. */
   checkedAt: z.iso.datetime().nullable(),
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
+/** `entitlement` describes this purchase alone. */
 export type PurchaseResult =
   { status: 'purchased'; entitlement: Entitlement } | { status: 'pending' } | { status: 'cancelled' };
 
@@ -29,7 +32,8 @@ export type PurchaseResult =
 export interface Billing {
   getProducts(): Promise<Product[]>;
   purchase(product: ProductId): Promise<PurchaseResult>;
-  restore(): Promise<Entitlement>;
+  /** Resolves with null when the user cancels the store's sign-in. */
+  restore(): Promise<Entitlement | null>;
   getEntitlement(): Promise<Entitlement>;
   onEntitlementChange: Subscribe<Entitlement>;
 }
