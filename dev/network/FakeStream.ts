@@ -1,3 +1,4 @@
+import { DatagramBatcher } from '@/dev/network/DatagramBatcher';
 import type { FakeMedium, WireWrite } from '@/dev/network/FakeMedium';
 import { FakeRadio } from '@/dev/network/FakeRadio';
 import type { FakeTransmitter } from '@/dev/network/FakeTransmitter';
@@ -14,6 +15,7 @@ export class FakeStream implements ByteStream {
   isReachable = true;
   private readonly radio: FakeRadio;
   private readonly incomingPackets: RetransmissionQueue;
+  private readonly batcher: DatagramBatcher;
   private datagrams: EventChannel<Uint8Array[]> | null = null;
   private readonly data = new EventChannel<Uint8Array>();
   private readonly closed = new EventChannel();
@@ -29,6 +31,7 @@ export class FakeStream implements ByteStream {
     // A new radio has no faults.
     this.radio = networkName === CABLE_NETWORK_NAME ? new FakeRadio(medium.clock) : medium.radio;
     this.incomingPackets = new RetransmissionQueue(medium.clock, this.radio, medium);
+    this.batcher = new DatagramBatcher(medium.clock, (datagrams) => this.datagrams?.emit(datagrams));
     medium.openStreams.add(this);
   }
 
@@ -104,7 +107,7 @@ export class FakeStream implements ByteStream {
   }
 
   private receiveDatagram(bytes: Uint8Array): void {
-    if (this.canReceive()) this.datagrams?.emit([new Uint8Array(bytes)]);
+    if (this.canReceive()) this.batcher.addDatagram(new Uint8Array(bytes));
   }
 
   private canReceive(): boolean {

@@ -6,11 +6,9 @@ import type { Route } from '@/services/transport/datagram/RouteSelector';
 
 /** A report in the middle of a slow frame tells the sender that the link is slow and not down. */
 const MAX_REPORT_DELAY_MS = 15;
+/** The probes that a slow link has queued arrive together, and need only one answer. */
+const MIN_PROBE_ANSWER_INTERVAL_MS = 10;
 const NO_ARRIVALS: ArrivalStatistics = { highestCounter: 0, lossFraction: 0, isReordering: false };
-
-function requestsReport(packet: Packet): boolean {
-  return packet.kind === 'shard' ? packet.requestsReport : packet.kind === 'probe';
-}
 
 /** Emits each video body once and in order, whichever route it took, and reports what has arrived. */
 export class BodyReceiver {
@@ -18,6 +16,7 @@ export class BodyReceiver {
   private readonly bodies = new EventChannel<Uint8Array>();
   private deliveredAtMs = 0;
   private reportDeadlineMs = Infinity;
+  private nextProbeAnswerMs = 0;
 
   readonly onBody = this.bodies.subscribe;
 
@@ -34,15 +33,17 @@ export class BodyReceiver {
         this.reassembler.addBody(packet);
       } else if (packet.kind === 'shard') {
         this.reassembler.addShard(packet);
-        this.reportDeadlineMs = Math.min(this.reportDeadlineMs, linkTimeMs + MAX_REPORT_DELAY_MS);
+        const delayMs = packet.requestsReport ? 0 : MAX_REPORT_DELAY_MS;
+        this.reportDeadlineMs = Math.min(this.reportDeadlineMs, linkTimeMs + delayMs);
+      } else if (packet.kind === 'probe' && (route === 'stream' || linkTimeMs >= this.nextProbeAnswerMs)) {
+        this.reportDeadlineMs = linkTimeMs;
+        this.nextProbeAnswerMs = linkTimeMs + MIN_PROBE_ANSWER_INTERVAL_MS;
       }
       completeBodies.push(...this.reassembler.takeCompleteBodies());
     }
 
     if (completeBodies.length > 0) this.deliveredAtMs = linkTimeMs;
-    if (completeBodies.length > 0 || packets.some(requestsReport) || linkTimeMs >= this.reportDeadlineMs) {
-      this.sendReport(route);
-    }
+    if (completeBodies.length > 0 || linkTimeMs >= this.reportDeadlineMs) this.sendReport(route);
     for (const body of completeBodies) this.bodies.emit(body);
   }
 

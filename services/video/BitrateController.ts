@@ -5,6 +5,7 @@ import { sumBytes, type Receipt } from '@/services/video/SendWindow';
 const MAX_BITRATE_BPS_AT_30_FPS = { 720: 4_000_000, 1080: 8_000_000 };
 const HIGH_FRAME_RATE_FACTOR = 1.5;
 const MIN_BITRATE_FRACTION = 0.1;
+const MIN_CHANGE_FRACTION = 0.05;
 
 // docs/performance.md explains these rules and lists the links on which they were tuned.
 const DECREASE_QUEUE_DELAY_MS = 50;
@@ -13,9 +14,9 @@ const DECREASE_QUEUE_GROWTH_MS = 25;
 const DECREASE_TO_CAPACITY_FRACTION = 0.8;
 const MIN_DECREASE_FACTOR = 0.2;
 
-const INCREASE_WINDOW_MS = 250;
-const INCREASE_TO_CAPACITY_FRACTION = 0.7;
-const MIN_INCREASE_FACTOR = 1.05;
+const CAPACITY_WINDOW_MS = 250;
+const MAX_BUSY_FRACTION = 0.85;
+const INCREASE_TO_CAPACITY_FRACTION = 0.6;
 const MAX_INCREASE_FACTOR = 1.6;
 /** Loss and jitter slow many packets of a fast link, and a busy monitor makes a few seem too fast. */
 const CAPACITY_QUANTILE = 0.7;
@@ -24,10 +25,13 @@ function getDurationMs(receipts: Receipt[]): number {
   return receipts[receipts.length - 1].deliveredAtMs - receipts[0].deliveredAtMs;
 }
 
+function getBusyMs(receipts: Receipt[]): number {
+  return receipts.reduce((total, { transmissionMs }) => total + transmissionMs, 0);
+}
+
 /** The rate while the link was busy. It does not depend on how much of its bitrate the encoder uses. */
 function getCapacityBps(receipts: Receipt[]): number {
-  const busyMs = receipts.reduce((total, { transmissionMs }) => total + transmissionMs, 0);
-  return (sumBytes(receipts) * 8 * 1000) / busyMs;
+  return (sumBytes(receipts) * 8 * 1000) / getBusyMs(receipts);
 }
 
 /** Keeps the encoder's bitrate just below what the link delivers. */
@@ -79,28 +83,35 @@ export class BitrateController {
     else this.delayedReceipts = [];
 
     if (this.isLinkOverloaded()) {
-      if (this.canBitrateReduceQueue()) this.decreaseBitrate();
+      // The link may have slowed in the middle of the first delayed packet.
+      const receipts = this.delayedReceipts.slice(1);
+      if (this.canBitrateReduceQueue(receipts)) this.decreaseBitrate(getCapacityBps(receipts));
       this.clearReceipts();
-    } else if (getDurationMs(this.recentReceipts) >= INCREASE_WINDOW_MS) {
-      if (this.delayedReceipts.length === 0) this.increaseBitrate();
+    } else if (getDurationMs(this.recentReceipts) >= CAPACITY_WINDOW_MS) {
+      this.followCapacity();
       this.recentReceipts = [receipt];
     }
   }
 
-  private decreaseBitrate(): void {
-    const { bitrateBps } = this;
-    // The link may have slowed in the middle of the first delayed packet.
-    const sustainableBps = getCapacityBps(this.delayedReceipts.slice(1)) * DECREASE_TO_CAPACITY_FRACTION;
-    this.linkLimitBps = clampToRange(sustainableBps, { min: bitrateBps * MIN_DECREASE_FACTOR, max: bitrateBps });
+  private followCapacity(): void {
+    const receipts = this.recentReceipts.slice(1);
+    const capacitiesBps = receipts.map((receipt) => getCapacityBps([receipt])).sort((first, second) => first - second);
+    const capacityBps = capacitiesBps[Math.floor(capacitiesBps.length * CAPACITY_QUANTILE)];
+    const isSaturated = getBusyMs(receipts) > getDurationMs(this.recentReceipts) * MAX_BUSY_FRACTION;
+    if (isSaturated && this.canBitrateReduceQueue(receipts)) this.decreaseBitrate(capacityBps);
+    if (this.delayedReceipts.length === 0) this.increaseBitrate(capacityBps);
   }
 
-  private increaseBitrate(): void {
+  private decreaseBitrate(capacityBps: number): void {
     const { bitrateBps } = this;
-    const capacitiesBps = this.recentReceipts.map((receipt) => getCapacityBps([receipt]));
-    capacitiesBps.sort((first, second) => first - second);
-    const capacityBps = capacitiesBps[Math.floor((capacitiesBps.length - 1) * CAPACITY_QUANTILE)];
+    const decreasedBps = Math.max(capacityBps * DECREASE_TO_CAPACITY_FRACTION, bitrateBps * MIN_DECREASE_FACTOR);
+    if (decreasedBps < bitrateBps * (1 - MIN_CHANGE_FRACTION)) this.linkLimitBps = decreasedBps;
+  }
+
+  private increaseBitrate(capacityBps: number): void {
+    const { bitrateBps } = this;
     const increasedBps = Math.min(capacityBps * INCREASE_TO_CAPACITY_FRACTION, bitrateBps * MAX_INCREASE_FACTOR);
-    if (increasedBps < bitrateBps * MIN_INCREASE_FACTOR) return;
+    if (increasedBps < bitrateBps * (1 + MIN_CHANGE_FRACTION)) return;
     this.linkLimitBps = increasedBps < this.ceilingBps ? increasedBps : Infinity;
   }
 
@@ -113,9 +124,9 @@ export class BitrateController {
   }
 
   /** False for a static scene, whose packets are below the floor's size and too small to raise the bitrate again. */
-  private canBitrateReduceQueue(): boolean {
+  private canBitrateReduceQueue(receipts: Receipt[]): boolean {
     const floorPacketBytes = this.floorBps / 8 / this.format.fps;
-    return this.delayedReceipts.slice(1).some(({ byteCount }) => byteCount > floorPacketBytes);
+    return receipts.some(({ byteCount }) => byteCount > floorPacketBytes);
   }
 
   private clearReceipts(): void {

@@ -5,6 +5,7 @@ import { EventChannel } from '@/services/events/EventChannel';
 import type { ByteStream, ConnectOptions, Endpoint, Link, LinkListener } from '@/services/platform/Link';
 import type { LocalNetwork } from '@/services/platform/LocalNetwork';
 import { PlatformError } from '@/services/platform/PlatformError';
+import { openNodeDatagramSocket } from '@/test/network/openNodeDatagramSocket';
 
 const LOOPBACK_HOST = '127.0.0.1';
 
@@ -15,7 +16,7 @@ export const loopbackNetwork: LocalNetwork = {
   onChange: () => () => {},
 };
 
-/** Real TCP on loopback only. It ignores `preferredPort`, so that parallel tests never share a port. */
+/** Real TCP and UDP on loopback only. It ignores `preferredPort`, so that parallel tests never share a port. */
 export class NodeTcpLink implements Link {
   private readonly sockets = new Set<Socket>();
 
@@ -76,6 +77,7 @@ export class NodeTcpLink implements Link {
         isClosedLocally = true;
         socket.destroySoon();
       },
+      openDatagramSocket: () => openNodeDatagramSocket(socket),
       onData: data.subscribe,
       onClose: closed.subscribe,
     };

@@ -9,8 +9,6 @@ const MAX_COPY_BYTES = MAX_DATAGRAM_PACKET_BYTES - HEADER_BYTES.control;
 const MAX_PENDING_COPIES = 32;
 const COPY_LIFETIME_MS = 1000;
 const MIN_REPEAT_INTERVAL_MS = 30;
-/** The interval grows with the age of the oldest copy, so that a slow link is not flooded. */
-const REPEAT_INTERVAL_AGE_FRACTION = 0.5;
 
 /**
  * Sends a copy of each control message as a datagram, and repeats it until it is acknowledged. TCP takes 200 ms or
@@ -49,7 +47,8 @@ export class ControlRepeater {
     this.copies = this.copies.filter(({ sentAtMs }) => nowMs - sentAtMs < COPY_LIFETIME_MS);
     if (this.copies.length === 0) return;
     this.path.sendPackets(this.copies);
-    const intervalMs = (nowMs - this.copies[0].sentAtMs) * REPEAT_INTERVAL_AGE_FRACTION;
+    // The interval doubles with each repeat, so that a slow link is not flooded.
+    const intervalMs = nowMs - this.copies[0].sentAtMs;
     this.timer.restart(Math.max(MIN_REPEAT_INTERVAL_MS, intervalMs), () => this.repeatCopies());
   }
 }

@@ -14,7 +14,7 @@ const SILENCE_FRACTION = 0.015;
 export class ProbeTimer {
   /** The smoothed time from sending a burst of datagrams to its report. */
   roundTripMs = INITIAL_ROUND_TRIP_MS;
-  private silentSinceMs = 0;
+  silentSinceMs = 0;
   private readonly timer: DeadlineTimer;
 
   constructor(
@@ -26,6 +26,10 @@ export class ProbeTimer {
 
   addRoundTrip(roundTripMs: number): void {
     this.roundTripMs += (roundTripMs - this.roundTripMs) * ROUND_TRIP_GAIN;
+  }
+
+  raiseRoundTrip(minRoundTripMs: number): void {
+    this.roundTripMs = Math.max(this.roundTripMs, minRoundTripMs);
   }
 
   expectReport(nowMs: number): void {

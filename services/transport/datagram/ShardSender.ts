@@ -14,6 +14,7 @@ const MIN_PROTECTED_LOSS_FRACTION = 0.003;
 /** At 5% loss, this leaves about one frame in ten to retransmission. */
 const PARITY_SHARDS_PER_LOSS = 5;
 const MAX_PARITY_FRACTION = 1 / 3;
+const MIN_OUTAGE_MS = 50;
 
 /** Datagrams sent together. The last one requests a report. */
 interface Burst {
@@ -70,6 +71,7 @@ export class ShardSender {
   constructor(
     private readonly clock: Clock,
     private readonly path: DatagramPath,
+    /** Called after an outage, once what it lost has been sent again. */
     private readonly onRetransmit: () => void,
   ) {
     this.probeTimer = new ProbeTimer(clock, () => this.sendProbe());
@@ -96,9 +98,12 @@ export class ShardSender {
     if (answeredBurst) {
       this.unansweredBursts = this.unansweredBursts.filter(({ lastCounter }) => lastCounter > report.highestCounter);
       this.probeTimer.addRoundTrip(nowMs - answeredBurst.sentAtMs);
-      this.retransmitLostShards(report, answeredBurst);
+      const wasAnyLost = this.retransmitLostShards(report, answeredBurst);
+      if (wasAnyLost && nowMs - this.probeTimer.silentSinceMs >= MIN_OUTAGE_MS) this.onRetransmit();
     }
 
+    // A report that overtakes a burst shows a slow link, on which more probes would only lengthen the queue.
+    this.probeTimer.raiseRoundTrip(nowMs - (this.unansweredBursts.at(0)?.sentAtMs ?? nowMs));
     if (this.bodies.length > 0) this.probeTimer.expectReport(nowMs);
     else this.probeTimer.suspend();
   }
@@ -115,7 +120,8 @@ export class ShardSender {
     this.bodies.push(body);
   }
 
-  private retransmitLostShards(report: ReportPacket, answeredBurst: Burst): void {
+  private retransmitLostShards(report: ReportPacket, answeredBurst: Burst): boolean {
+    let wasAnyLost = false;
     const reorderingMs = report.isReordering ? this.probeTimer.roundTripMs : 0;
     for (const body of this.bodies) {
       const { lastCounter, sentAtMs } = body.burst;
@@ -123,8 +129,9 @@ export class ShardSender {
       const missingIndexes = listMissingIndexes(body, report);
       if (missingIndexes.length === 0) continue;
       body.burst = this.sendBurst(createShardPackets(body.sequenceNumber, body.shards, missingIndexes));
-      this.onRetransmit();
+      wasAnyLost = true;
     }
+    return wasAnyLost;
   }
 
   private sendProbe(): Burst {
