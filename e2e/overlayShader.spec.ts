@@ -13,6 +13,7 @@ const BLUE = [0, 0, 255];
 const WHITE = [255, 255, 255];
 const NO_OVERLAYS: OverlayUniforms = {
   viewToFrame: [1, 0, 0, 1],
+  viewCenter: [0.5, 0.5],
   zebraOpacity: 0,
   peakingOpacity: 0,
   falseColorOpacity: 0,
@@ -78,6 +79,12 @@ test.describe('geometry', () => {
     const rows = await renderPattern(page, quadrants, { viewToFrame: [0, -1, 1, 0] });
 
     expect(getCorners(rows)).toEqual([BLUE, RED, WHITE, GREEN]);
+  });
+
+  test('viewCenter selects the magnified part', async ({ page }) => {
+    const rows = await renderPattern(page, quadrants, { viewToFrame: [0.4, 0, 0, 0.4], viewCenter: [0.8, 0.2] });
+
+    expect(getCorners(rows)).toEqual([GREEN, GREEN, GREEN, GREEN]);
   });
 
   test("textureMatrix crops the padding of a decoder's buffer", async ({ page }) => {

@@ -4,7 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { BeamSplitterLayer } from '@/components/monitor/BeamSplitterLayer';
 import { CapacityDialog } from '@/components/monitor/CapacityDialog';
+import { CleanStage } from '@/components/monitor/CleanStage';
 import { CaptureBar } from '@/components/monitor/controls/CaptureBar';
+import { CaptureButtons } from '@/components/monitor/controls/CaptureButtons';
+import { CleanViewButtons } from '@/components/monitor/controls/CleanViewButtons';
+import { GlassStage } from '@/components/monitor/GlassStage';
 import { MonitorStage } from '@/components/monitor/MonitorStage';
 import { Picture } from '@/components/monitor/picture/Picture';
 import { PictureGestures } from '@/components/monitor/picture/PictureGestures';
@@ -16,9 +20,12 @@ import { DisconnectDialog } from '@/components/session/DisconnectDialog';
 import { RecordingBorder } from '@/components/session/RecordingBorder';
 import { LiveTheme } from '@/components/ui/LiveTheme';
 import { SystemBars } from '@/components/ui/SystemBars';
+import { useCleanView } from '@/hooks/monitor/useCleanView';
 import { useLayoutSize } from '@/hooks/monitor/useLayoutSize';
+import { useMagnifier } from '@/hooks/monitor/useMagnifier';
 import { useMonitorSheets } from '@/hooks/monitor/useMonitorSheets';
 import { useStage } from '@/hooks/monitor/useStage';
+import { useFlipStyle } from '@/hooks/prompter/useFlipStyle';
 import { useIsBeamSplitterActive } from '@/hooks/prompter/useIsBeamSplitterActive';
 import { useRemoteKeys } from '@/hooks/prompter/useRemoteKeys';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -46,7 +53,10 @@ export function MonitorLiveScreen(): ReactElement {
   const hasEnded = useConnectionStore(hasSessionEnded);
   const isBeamSplitterActive = useIsBeamSplitterActive();
   const sheets = useMonitorSheets();
-  const stage = useStage(sheets);
+  const cleanView = useCleanView(sheets);
+  const magnifier = useMagnifier(sheets.rulerControl !== null);
+  const stage = useStage(sheets, cleanView);
+  const flipStyle = useFlipStyle();
   const messageStack = <MessageStack messages={useMonitorMessages()} />;
   const [viewportSize, handleViewportLayout] = useLayoutSize();
   const [isConfirmingDisconnect, setIsConfirmingDisconnect] = useState(false);
@@ -67,6 +77,26 @@ export function MonitorLiveScreen(): ReactElement {
     return false;
   }
 
+  function renderStage(): ReactElement {
+    if (cleanView.isInGlass) return <GlassStage stage={stage} messageStack={messageStack} />;
+    if (cleanView.isActive) return <CleanStage stage={stage} sheets={sheets} messageStack={messageStack} />;
+    return (
+      <MonitorStage
+        stage={stage}
+        sheets={sheets}
+        magnifier={magnifier}
+        messageStack={messageStack}
+        onCleanView={cleanView.toggleCleanView}
+        onDisconnect={requestDisconnect}
+      />
+    );
+  }
+
+  function renderButtons(): ReactElement {
+    if (cleanView.isActive) return <CleanViewButtons cleanView={cleanView} />;
+    return <CaptureButtons sheets={sheets} onCleanView={cleanView.toggleCleanView} />;
+  }
+
   useRotation();
   useRemoteKeys();
   useBackHandler(sheets.hasSheetOrRuler ? sheets.closeSheet : requestDisconnect);
@@ -79,25 +109,25 @@ export function MonitorLiveScreen(): ReactElement {
       <SystemBars isHidden={isLandscape || isBeamSplitterActive} />
       <View style={styles.screen} onStartShouldSetResponderCapture={reportTouch}>
         <View style={[styles.content, { flexDirection, paddingTop: insets.top, paddingStart: insets.start }]}>
-          <View style={[styles.viewport, { flexDirection }]} onLayout={handleViewportLayout}>
-            <Picture viewportSize={viewportSize} stage={stage} />
+          <View
+            style={[styles.viewport, { flexDirection }, cleanView.isInGlass && flipStyle]}
+            onLayout={handleViewportLayout}
+          >
+            <Picture viewportSize={viewportSize} stage={stage} magnifier={magnifier} isCleanView={cleanView.isActive} />
             <View testID="monitor-stage" style={styles.stage} onLayout={stage.handleLayout}>
               {!isBeamSplitterActive && (
                 <>
-                  <PictureGestures stage={stage} sheets={sheets} />
-                  <MonitorStage
-                    stage={stage}
-                    sheets={sheets}
-                    messageStack={messageStack}
-                    onDisconnect={requestDisconnect}
-                  />
+                  <PictureGestures stage={stage} sheets={sheets} magnifier={magnifier} cleanView={cleanView} />
+                  {renderStage()}
                   {isCountingDown && <Countdown />}
                 </>
               )}
             </View>
             {!isBeamSplitterActive && <MonitorSheet sheets={sheets} />}
           </View>
-          {!isBeamSplitterActive && <CaptureBar sheets={sheets} />}
+          {!isBeamSplitterActive && (
+            <CaptureBar isBesideSheet={sheets.activeSheet !== null}>{renderButtons()}</CaptureBar>
+          )}
         </View>
         {isBeamSplitterActive && <BeamSplitterLayer messageStack={messageStack} />}
         <RecordingBorder />

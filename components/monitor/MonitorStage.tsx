@@ -1,30 +1,40 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { CameraLine } from '@/components/monitor/lines/CameraLine';
 import { ScriptControlsLine } from '@/components/monitor/lines/ScriptControlsLine';
 import { TopLine } from '@/components/monitor/lines/TopLine';
 import { StageFrame } from '@/components/monitor/stage/StageFrame';
 import { HistogramPanel } from '@/components/monitor/status/HistogramPanel';
-import { PictureStatusCard } from '@/components/monitor/status/PictureStatusCard';
+import { MagnifierLabel } from '@/components/monitor/status/MagnifierLabel';
+import { NoPictureCard } from '@/components/monitor/status/NoPictureCard';
 import { ScriptPane } from '@/components/prompter/ScriptPane';
 import { useActiveOverlays } from '@/hooks/monitor/useActiveOverlays';
+import type { Magnifier } from '@/hooks/monitor/useMagnifier';
 import type { MonitorSheets } from '@/hooks/monitor/useMonitorSheets';
 import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
+import { usePrimaryStatus } from '@/hooks/monitor/usePrimaryStatus';
 import type { Stage } from '@/hooks/monitor/useStage';
 import { useCameraStore } from '@/hooks/useStores';
 import { hasPicture } from '@/services/overlays/pictureStatus';
-import { spacing } from '@/styles/designTokens';
 
 interface MonitorStageProps {
   stage: Stage;
   sheets: MonitorSheets;
+  magnifier: Magnifier;
   messageStack: ReactElement;
+  onCleanView(): void;
   onDisconnect(): void;
 }
 
 /** The live picture's status and controls. */
-export function MonitorStage({ stage, sheets, messageStack, onDisconnect }: MonitorStageProps): ReactElement {
+export function MonitorStage({
+  stage,
+  sheets,
+  magnifier,
+  messageStack,
+  onCleanView,
+  onDisconnect,
+}: MonitorStageProps): ReactElement {
   const status = usePictureStatus();
   const overlays = useActiveOverlays();
   const isMirroring = useCameraStore((camera) => camera.mode === 'mirror');
@@ -32,17 +42,30 @@ export function MonitorStage({ stage, sheets, messageStack, onDisconnect }: Moni
   const isSheetOpen = sheets.activeSheet !== null;
   const hasScript = stage.script !== null;
   const histogram = overlays.histogram && hasPicture(status) && <HistogramPanel />;
+  const magnifierLabel = magnifier.isActive && <MagnifierLabel magnifier={magnifier} aspectRatio={stage.aspectRatio} />;
+  // It never replaces the clock, and a narrow line has no room for it.
+  const isLabelOnTopLine = usePrimaryStatus() === 'format' && stage.hasSingleBottomRow;
 
   function renderBottomLine(): ReactElement | null {
     if (isSheetOpen || isCountingDown || status === 'ended' || status === 'restarting') return null;
     if (hasScript && sheets.rulerControl === null) return <ScriptControlsLine stage={stage} sheets={sheets} />;
-    return hasPicture(status) && !isMirroring ? <CameraLine stage={stage} sheets={sheets} /> : null;
+    return hasPicture(status) && !isMirroring ? (
+      <CameraLine stage={stage} sheets={sheets} magnifier={magnifier} />
+    ) : null;
   }
 
   return (
     <StageFrame
       stage={stage}
-      topLine={<TopLine stage={stage} sheets={sheets} onDisconnect={onDisconnect} />}
+      topLine={
+        <TopLine
+          stage={stage}
+          sheets={sheets}
+          centerLabel={isLabelOnTopLine && magnifierLabel}
+          onCleanView={onCleanView}
+          onDisconnect={onDisconnect}
+        />
+      }
       bottomLine={renderBottomLine()}
       script={<ScriptPane onChooseScript={() => sheets.openSheet('scriptPicker')} />}
       messages={
@@ -53,22 +76,9 @@ export function MonitorStage({ stage, sheets, messageStack, onDisconnect }: Moni
         </>
       }
     >
+      {!isLabelOnTopLine && magnifierLabel}
       {!isMirroring && histogram}
-      {!hasPicture(status) && (
-        <View style={styles.cardArea}>
-          <PictureStatusCard status={status} isCompact={isSheetOpen || hasScript} />
-        </View>
-      )}
+      <NoPictureCard isCompact={isSheetOpen || hasScript} />
     </StageFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  cardArea: {
-    flexGrow: 1,
-    flexShrink: 1,
-    justifyContent: 'center',
-    paddingVertical: spacing.xs,
-    pointerEvents: 'box-none',
-  },
-});

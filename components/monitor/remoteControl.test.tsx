@@ -107,6 +107,7 @@ describe('remote control', () => {
       'Grid',
       'Flip picture',
       'Monitoring tools',
+      'Clean view',
       'Teleprompter',
     ]);
   });

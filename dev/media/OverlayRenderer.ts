@@ -78,8 +78,9 @@ export class OverlayRenderer {
     gl.uniformMatrix4fv(this.getLocation('textureMatrix'), false, TEXTURE_MATRIX);
   }
 
-  setUniforms({ viewToFrame, peakingColor, ...scalars }: OverlayUniforms): void {
+  setUniforms({ viewToFrame, viewCenter, peakingColor, ...scalars }: OverlayUniforms): void {
     this.gl.uniformMatrix2fv(this.getLocation('viewToFrame'), false, viewToFrame);
+    this.gl.uniform2fv(this.getLocation('viewCenter'), viewCenter);
     this.gl.uniform3fv(this.getLocation('peakingColor'), peakingColor);
     for (const [name, value] of Object.entries(scalars)) this.gl.uniform1f(this.getLocation(name), value);
     this.redrawFrame();

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
+import type { CleanView } from '@/hooks/monitor/useCleanView';
 import { useLayoutSize } from '@/hooks/monitor/useLayoutSize';
 import type { MonitorSheets } from '@/hooks/monitor/useMonitorSheets';
 import { useScriptArea } from '@/hooks/monitor/useScriptArea';
@@ -26,7 +27,7 @@ export interface Stage extends StageLayout {
   setFooterHeight(height: number): void;
 }
 
-export function useStage(sheets: MonitorSheets): Stage {
+export function useStage(sheets: MonitorSheets, { isInGlass }: CleanView): Stage {
   const [size, handleLayout] = useLayoutSize();
   const [footerHeight, setFooterHeight] = useState(0);
   const insets = useLogicalInsets();
@@ -48,7 +49,7 @@ export function useStage(sheets: MonitorSheets): Stage {
     stage: size,
     aspectRatio,
     bottomInset: Math.max(spacing.xs, isLandscape ? insets.bottom : 0),
-    script: hasScript ? scriptArea : null,
+    script: hasScript && !isInGlass ? scriptArea : null,
     isSheetOpen: sheets.activeSheet !== null,
     mirroringFooterHeight: isMirroring ? footerHeight : null,
   });

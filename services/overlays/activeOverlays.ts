@@ -1,6 +1,5 @@
 import { isFeatureLocked, type Feature } from '@/services/billing/proFeatures';
-import { getViewToFrameMatrix } from '@/services/overlays/pictureGeometry';
-import type { RotationDegrees } from '@/services/platform/VideoSource';
+import type { ViewMapping } from '@/services/overlays/pictureGeometry';
 import type { OverlayPrefs } from '@/services/preferences/preferenceSchemas';
 import type { OverlayUniforms } from '@/services/video/OverlayUniforms';
 
@@ -13,13 +12,11 @@ export const PEAK_COLOR_CHANNELS: Record<OverlayPrefs['peakColor'], [number, num
 };
 
 interface PictureState {
-  rotationDegrees: RotationDegrees;
+  mapping: ViewMapping;
   isStale: boolean;
 }
 
-/** The overlays to draw: `prefs` with every locked one off. The stored preferences do not change. */
-export function getActiveOverlays(prefs: OverlayPrefs, isPro: boolean): OverlayPrefs {
-  const isAllowed = (feature: Feature): boolean => !isFeatureLocked(feature, isPro);
+function filterOverlays(prefs: OverlayPrefs, isAllowed: (feature: Feature) => boolean): OverlayPrefs {
   return {
     ...prefs,
     zebra: prefs.zebra && isAllowed('zebra'),
@@ -33,12 +30,22 @@ export function getActiveOverlays(prefs: OverlayPrefs, isPro: boolean): OverlayP
   };
 }
 
+/** The overlays to draw: `prefs` with every locked one off. The stored preferences do not change. */
+export function getActiveOverlays(prefs: OverlayPrefs, isPro: boolean): OverlayPrefs {
+  return filterOverlays(prefs, (feature) => !isFeatureLocked(feature, isPro));
+}
+
+/** Clean view keeps only the flip, which draws nothing over the picture. */
+export function getCleanViewOverlays(overlays: OverlayPrefs): OverlayPrefs {
+  return filterOverlays(overlays, (feature) => feature === 'videoFlip');
+}
+
 export function createOverlayUniforms(overlays: OverlayPrefs, picture: PictureState): OverlayUniforms {
   const [red, green, blue] = PEAK_COLOR_CHANNELS[overlays.peakColor];
   // An overlay on a stale frame would describe a scene that may have changed.
   const getOpacity = (isEnabled: boolean): number => (isEnabled && !picture.isStale ? 1 : 0);
   return {
-    viewToFrame: getViewToFrameMatrix(picture.rotationDegrees, overlays.isVideoFlipped),
+    ...picture.mapping,
     zebraOpacity: getOpacity(overlays.zebra),
     peakingOpacity: getOpacity(overlays.peaking),
     falseColorOpacity: getOpacity(overlays.falseColor),

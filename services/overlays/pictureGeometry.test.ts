@@ -2,8 +2,10 @@ import {
   fitRectangle,
   getFitTransform,
   getUprightAspectRatio,
-  getViewToFrameMatrix,
+  getViewMapping,
+  mapFramePointToOffset,
   mapPointToFrame,
+  panMagnifier,
 } from '@/services/overlays/pictureGeometry';
 
 describe('getUprightAspectRatio', () => {
@@ -70,7 +72,7 @@ describe('mapPointToFrame', () => {
     [180, { x: 0.75, y: 0.875 }],
     [270, { x: 0.875, y: 0.25 }],
   ])('inverts a rotation of %i degrees', (rotationDegrees, expectedPoint) => {
-    expect(mapPointToFrame(tapPoint, picture, getViewToFrameMatrix(rotationDegrees, false))).toEqual(expectedPoint);
+    expect(mapPointToFrame(tapPoint, picture, getViewMapping(rotationDegrees, false))).toEqual(expectedPoint);
   });
 
   test.each([
@@ -79,11 +81,11 @@ describe('mapPointToFrame', () => {
     [180, { x: 0.25, y: 0.875 }],
     [270, { x: 0.875, y: 0.75 }],
   ])('inverts a flip and a rotation of %i degrees', (rotationDegrees, expectedPoint) => {
-    expect(mapPointToFrame(tapPoint, picture, getViewToFrameMatrix(rotationDegrees, true))).toEqual(expectedPoint);
+    expect(mapPointToFrame(tapPoint, picture, getViewMapping(rotationDegrees, true))).toEqual(expectedPoint);
   });
 
   test('accepts a corner of the picture', () => {
-    expect(mapPointToFrame({ x: 500, y: 850 }, picture, getViewToFrameMatrix(0, false))).toEqual({ x: 1, y: 1 });
+    expect(mapPointToFrame({ x: 500, y: 850 }, picture, getViewMapping(0, false))).toEqual({ x: 1, y: 1 });
   });
 
   test.each([
@@ -92,12 +94,50 @@ describe('mapPointToFrame', () => {
     { x: 300, y: 49 },
     { x: 300, y: 851 },
   ])('returns null for %j in the letterbox', (point) => {
-    expect(mapPointToFrame(point, picture, getViewToFrameMatrix(0, false))).toBeNull();
+    expect(mapPointToFrame(point, picture, getViewMapping(0, false))).toBeNull();
   });
 
   test('returns null for an empty picture', () => {
     const emptyPicture = { x: 0, y: 0, width: 0, height: 0 };
 
-    expect(mapPointToFrame({ x: 0, y: 0 }, emptyPicture, getViewToFrameMatrix(0, false))).toBeNull();
+    expect(mapPointToFrame({ x: 0, y: 0 }, emptyPicture, getViewMapping(0, false))).toBeNull();
+  });
+});
+
+describe('the magnifier', () => {
+  const picture = { x: 0, y: 0, width: 400, height: 800 };
+  const expectPoint = (x, y) => ({ x: expect.closeTo(x), y: expect.closeTo(y) });
+
+  test('maps a tap to the enlarged part of the frame', () => {
+    const mapping = getViewMapping(0, false, { x: 0.3, y: 0.7 });
+
+    expect(mapPointToFrame({ x: 400, y: 0 }, picture, mapping)).toEqual(expectPoint(0.5, 0.5));
+  });
+
+  test.each(
+    [0, 90, 180, 270].flatMap((degrees) => [
+      [degrees, false],
+      [degrees, true],
+    ]),
+  )('keeps the frame under the finger at %i degrees with isFlipped %s', (rotationDegrees, isFlipped) => {
+    const mapping = getViewMapping(rotationDegrees, isFlipped, { x: 0.5, y: 0.5 });
+
+    const pannedMapping = getViewMapping(
+      rotationDegrees,
+      isFlipped,
+      panMagnifier({ x: 50, y: -120 }, picture, mapping),
+    );
+
+    expect(mapFramePointToOffset({ x: 0.5, y: 0.5 }, picture, pannedMapping)).toEqual(expectPoint(50, -120));
+  });
+
+  test('stops at the edge of the frame', () => {
+    const mapping = getViewMapping(0, false, { x: 0.5, y: 0.5 });
+
+    expect(panMagnifier({ x: 5000, y: -5000 }, picture, mapping)).toEqual(expectPoint(0.2, 0.8));
+  });
+
+  test('has no offset for a point that it does not show', () => {
+    expect(mapFramePointToOffset({ x: 0.1, y: 0.5 }, picture, getViewMapping(0, false, { x: 0.5, y: 0.5 }))).toBeNull();
   });
 });

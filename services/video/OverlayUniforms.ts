@@ -1,10 +1,12 @@
 /** The overlay shader's inputs, named as its uniforms are. GLSL and Metal receive the same values. */
 export interface OverlayUniforms {
   /**
-   * Column-major 2 × 2 matrix from a point of the view to a point of the unrotated frame.
-   * Both run from -0.5 to 0.5, with x to the right and y downwards.
+   * Column-major 2 × 2 matrix from a point of the view to an offset from `viewCenter`.
+   * The view runs from -0.5 to 0.5, with x to the right and y downwards.
    */
   viewToFrame: [number, number, number, number];
+  /** The point of the unrotated frame, from 0 to 1, that is at the center of the view. */
+  viewCenter: [number, number];
   /** 0 disables an overlay and 1 enables it. */
   zebraOpacity: number;
   peakingOpacity: number;

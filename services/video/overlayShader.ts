@@ -11,6 +11,7 @@ const VERTEX_SOURCE = `
 attribute vec2 position;
 
 uniform mat2 viewToFrame;
+uniform vec2 viewCenter;
 uniform mat4 textureMatrix;
 uniform vec2 frameSize;
 
@@ -23,7 +24,7 @@ const float STRIPES_PER_SHORT_SIDE = 40.0;
 
 void main() {
   vec2 viewPoint = vec2(position.x, -position.y) * 0.5;
-  vec2 framePoint = viewToFrame * viewPoint + 0.5;
+  vec2 framePoint = viewToFrame * viewPoint + viewCenter;
   texturePoint = (textureMatrix * vec4(framePoint.x, 1.0 - framePoint.y, 0.0, 1.0)).xy;
   pixelStepX = textureMatrix[0].xy / frameSize.x;
   pixelStepY = textureMatrix[1].xy / frameSize.y;

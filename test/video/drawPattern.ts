@@ -39,10 +39,11 @@ export function drawPattern({ sources, uniforms, textureRows, textureMatrix, fra
   gl.texParameteri(gl.TEXTURE_2D, gl.TEXTURE_WRAP_T, gl.CLAMP_TO_EDGE);
   gl.texImage2D(gl.TEXTURE_2D, 0, gl.RGB, textureRows.length, textureRows.length, 0, gl.RGB, gl.UNSIGNED_BYTE, texels);
 
-  const { viewToFrame, peakingColor, ...scalars } = uniforms;
+  const { viewToFrame, viewCenter, peakingColor, ...scalars } = uniforms;
   gl.uniformMatrix4fv(gl.getUniformLocation(program, 'textureMatrix'), false, textureMatrix);
   gl.uniform2f(gl.getUniformLocation(program, 'frameSize'), frameSizePx, frameSizePx);
   gl.uniformMatrix2fv(gl.getUniformLocation(program, 'viewToFrame'), false, viewToFrame);
+  gl.uniform2fv(gl.getUniformLocation(program, 'viewCenter'), viewCenter);
   gl.uniform3fv(gl.getUniformLocation(program, 'peakingColor'), peakingColor);
   for (const [name, value] of Object.entries(scalars)) gl.uniform1f(gl.getUniformLocation(program, name), value);
   gl.drawArrays(gl.TRIANGLE_STRIP, 0, 4);

@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     backgroundColor: darkColors.primary,
   },
-  badge: { position: 'absolute', top: 2, end: -spacing.sm },
+  badge: { position: 'absolute', top: 0, end: -spacing.xs },
 });

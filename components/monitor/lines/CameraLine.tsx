@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ControlEditor } from '@/components/monitor/controls/ControlEditor';
 import { RetakeButton } from '@/components/monitor/controls/RetakeButton';
+import { ToolButton } from '@/components/monitor/controls/ToolButton';
 import { ValueStrip } from '@/components/monitor/controls/ValueStrip';
 import { ZoomControl } from '@/components/monitor/controls/ZoomControl';
 import { BottomRow } from '@/components/monitor/stage/BottomRow';
+import type { Magnifier } from '@/hooks/monitor/useMagnifier';
 import type { MonitorSheets } from '@/hooks/monitor/useMonitorSheets';
 import type { Stage } from '@/hooks/monitor/useStage';
 import { useSupportedControls } from '@/hooks/monitor/useSupportedControls';
@@ -19,8 +22,15 @@ const MIN_WIDTH_FOR_RULER_AND_VALUES = 760;
 /** The widths from which Retake has room for its label. */
 const MIN_LABELED_WIDTHS = { singleRow: 640, twoRows: 360 };
 
+interface CameraLineProps {
+  stage: Stage;
+  sheets: MonitorSheets;
+  magnifier: Magnifier;
+}
+
 /** The bottom line: the camera's values, with its zoom or the ruler of one value. */
-export function CameraLine({ stage, sheets }: { stage: Stage; sheets: MonitorSheets }): ReactElement {
+export function CameraLine({ stage, sheets, magnifier }: CameraLineProps): ReactElement {
+  const { t } = useTranslation();
   const controls = useSupportedControls();
   const hasValues = !isFeatureLocked('exposure', useIsPro()) && controls.length > 0;
   const maxZoom = useCameraStore((camera) => camera.capabilities?.maxZoom ?? 1);
@@ -40,7 +50,15 @@ export function CameraLine({ stage, sheets }: { stage: Stage; sheets: MonitorShe
     </View>
   );
   const adjustment = rulerControl ? (
-    <ControlEditor key={rulerControl} control={rulerControl} />
+    <>
+      <ControlEditor key={rulerControl} control={rulerControl} />
+      <ToolButton
+        icon="loupe"
+        label={t('monitor.magnifier.title')}
+        isSelected={magnifier.isActive}
+        onPress={magnifier.toggleMagnifier}
+      />
+    </>
   ) : (
     <>
       <View style={styles.zoom}>{maxZoom > 1 && <ZoomControl maxZoom={maxZoom} />}</View>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -29,11 +29,14 @@ const MIN_WIDTH_FOR_HEALTH = 300;
 interface TopLineProps {
   stage: Stage;
   sheets: MonitorSheets;
+  /** Shown in place of the format. */
+  centerLabel: ReactNode;
+  onCleanView(): void;
   onDisconnect(): void;
 }
 
 /** The session's status and the view tools. A narrow panel puts the meter and the tools in a second row. */
-export function TopLine({ stage, sheets, onDisconnect }: TopLineProps): ReactElement {
+export function TopLine({ stage, sheets, centerLabel, onCleanView, onDisconnect }: TopLineProps): ReactElement {
   const { t } = useTranslation();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_LIVE_FONT_SCALE);
   const primaryStatus = usePrimaryStatus();
@@ -48,7 +51,7 @@ export function TopLine({ stage, sheets, onDisconnect }: TopLineProps): ReactEle
   const hasInlineTools = hasTools && stage.hasSingleTopRow;
   const hasSecondRow = hasTools && !stage.hasSingleTopRow && stage.script === null;
   const openFormat = (): void => sheets.openSheet('format');
-  const viewTools = <ViewTools onOpenTools={() => sheets.openSheet('tools')} />;
+  const viewTools = <ViewTools onOpenTools={() => sheets.openSheet('tools')} onCleanView={onCleanView} />;
 
   return (
     <>
@@ -65,7 +68,7 @@ export function TopLine({ stage, sheets, onDisconnect }: TopLineProps): ReactEle
           <View style={styles.center}>
             {primaryStatus === 'recordingTime' && <RecordingTimeChip size={isCompact ? 'narrow' : 'distant'} />}
             {primaryStatus === 'freeTime' && <FreeTime isPrimary isCompact={isCompact} />}
-            {primaryStatus === 'format' && <FormatButton isPrimary onPress={openFormat} />}
+            {primaryStatus === 'format' && (centerLabel || <FormatButton isPrimary onPress={openFormat} />)}
           </View>
         )}
         <View style={[styles.side, styles.endSide, !isCompact && styles.equalSide]}>

@@ -1,37 +1,31 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
 
-import { useRuntime } from '@/hooks/useRuntime';
 import type { Point } from '@/services/overlays/pictureGeometry';
 import { liveColors, motion, spacing } from '@/styles/designTokens';
 
 const SIZE = 72;
 const INITIAL_SCALE = 1.35;
-const TIMEOUT_MS = 2000;
+const FADE_DELAY_MS = 2000;
+const HELD_OPACITY = 0.5;
 
-interface FocusReticleProps {
-  /** From the center of the parent. A new object restarts the animation and the timeout. */
-  offset: Point;
-  onTimeout(): void;
-}
-
-export function FocusReticle({ offset, onTimeout }: FocusReticleProps): ReactElement {
-  const { clock } = useRuntime().platform;
+/** Marks the held focus point, `x` and `y` from the center of the parent. It appears brightly, and then fades by half. */
+export function FocusReticle({ x, y }: Point): ReactElement {
   const scale = useSharedValue(INITIAL_SCALE);
-  const handleTimeout = useEffectEvent(onTimeout);
+  const opacity = useSharedValue(1);
 
   useEffect(() => {
-    scale.set(INITIAL_SCALE);
     scale.set(withTiming(1, { duration: motion.sheetMs }));
-    return clock.startTimeout(TIMEOUT_MS, () => handleTimeout());
-  }, [clock, scale, offset]);
+    opacity.set(withDelay(FADE_DELAY_MS, withTiming(HELD_OPACITY, { duration: motion.sheetMs })));
+  }, [scale, opacity]);
 
-  const transformStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: offset.x }, { translateY: offset.y }, { scale: scale.get() }],
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: opacity.get(),
+    transform: [{ translateX: x }, { translateY: y }, { scale: scale.get() }],
   }));
 
-  return <Animated.View testID="focus-reticle" style={[styles.reticle, transformStyle]} />;
+  return <Animated.View testID="focus-reticle" style={[styles.reticle, animatedStyle]} />;
 }
 
 const styles = StyleSheet.create({

@@ -4,12 +4,12 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { Guides } from '@/components/monitor/picture/Guides';
 import { useActiveOverlays } from '@/hooks/monitor/useActiveOverlays';
+import { useViewMapping, type Magnifier } from '@/hooks/monitor/useMagnifier';
 import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
 import type { Stage } from '@/hooks/monitor/useStage';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useVideoStore } from '@/hooks/useStores';
-import { createOverlayUniforms } from '@/services/overlays/activeOverlays';
+import { createOverlayUniforms, getCleanViewOverlays } from '@/services/overlays/activeOverlays';
 import { fitRectangle, getFitTransform, type Size } from '@/services/overlays/pictureGeometry';
 import { BACKDROP_COLOR, motion } from '@/styles/designTokens';
 
@@ -19,21 +19,23 @@ interface PictureProps {
   viewportSize: Size;
   /** It is at the viewport's top and start edges. */
   stage: Stage;
+  magnifier: Magnifier;
+  isCleanView: boolean;
 }
 
 /** The video and its guides. A transform moves and scales it, so the decoder's surface keeps its size. */
-export function Picture({ viewportSize, stage }: PictureProps): ReactElement {
+export function Picture({ viewportSize, stage, magnifier, isCleanView }: PictureProps): ReactElement {
   const { VideoView } = useRuntime().platform;
   const isRightToLeft = useLayoutDirection() === 'rtl';
-  const overlays = useActiveOverlays();
-  const frameLayout = useVideoStore((video) => video.frameLayout);
+  const activeOverlays = useActiveOverlays();
+  const mapping = useViewMapping(magnifier);
   const isStale = usePictureStatus() !== 'live';
 
-  const rotationDegrees = frameLayout?.rotationDegrees ?? 0;
-  const uniforms = useMemo(
-    () => createOverlayUniforms(overlays, { rotationDegrees, isStale }),
-    [overlays, rotationDegrees, isStale],
+  const overlays = useMemo(
+    () => (isCleanView ? getCleanViewOverlays(activeOverlays) : activeOverlays),
+    [activeOverlays, isCleanView],
   );
+  const uniforms = useMemo(() => createOverlayUniforms(overlays, { mapping, isStale }), [overlays, mapping, isStale]);
 
   const { aspectRatio, physicalPicture } = stage;
   const { width, height } = fitRectangle(viewportSize, aspectRatio);
@@ -52,7 +54,8 @@ export function Picture({ viewportSize, stage }: PictureProps): ReactElement {
     <View style={styles.viewport}>
       <Animated.View testID="monitor-picture" style={[{ width, height }, transformStyle]}>
         <VideoView uniforms={uniforms} style={styles.video} />
-        {isStale ? <View style={styles.dimmer} /> : <Guides size={{ width, height }} prefs={overlays} />}
+        {isStale && <View style={styles.dimmer} />}
+        {!isStale && !magnifier.isActive && <Guides size={{ width, height }} prefs={overlays} />}
       </Animated.View>
     </View>
   );

@@ -5,12 +5,12 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import type { Size } from '@/services/overlays/pictureGeometry';
 import { AREA_SCRIM_OPACITY, liveColors } from '@/styles/designTokens';
 
-const EDGE_OPACITY = 0.8;
-const FADE_HEIGHT = 56;
+const EDGE_OPACITY = 0.76;
+const FADE_HEIGHT = 64;
 /** A row's text ends this far inside its touch targets, so the fade can begin there. */
 const TEXT_MARGIN = 8;
 /** An ease-in-out curve. A straight fade shows a line at each of its ends. */
-const FADE_CURVE = [1, 0.9, 0.66, 0.36, 0.12, 0];
+const FADE_CURVE = [1, 0.86, 0.6, 0.34, 0.15, 0.04, 0];
 
 /** Darkens the picture behind a line of `size`, and fades out beyond it. Render it first in the line's view. */
 export function EdgeGradient({ edge, size }: { edge: 'top' | 'bottom'; size: Size }): ReactElement {

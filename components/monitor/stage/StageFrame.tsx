@@ -3,9 +3,11 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { EdgeGradient } from '@/components/monitor/stage/EdgeGradient';
 import { ColumnScrim, StageScript } from '@/components/monitor/stage/StageScript';
+import { WatermarkPreview } from '@/components/monitor/stage/WatermarkPreview';
 import { useLayoutSize } from '@/hooks/monitor/useLayoutSize';
 import type { Stage } from '@/hooks/monitor/useStage';
-import { isSideEdge } from '@/services/overlays/stageLayout';
+import { useWatermarkLayout, type WatermarkLayout } from '@/hooks/monitor/useWatermarkLayout';
+import { BOTTOM_ROW_HEIGHT, isSideEdge, type StageEdge } from '@/services/overlays/stageLayout';
 import { liveColors, spacing } from '@/styles/designTokens';
 
 /** Layout rounds to whole pixels, so a line that only meets the picture can seem to overlap it by this much. */
@@ -15,8 +17,8 @@ interface StageFrameProps {
   stage: Stage;
   topLine?: ReactNode;
   bottomLine?: ReactNode;
-  /** False when everything in the lines has a surface of its own. */
-  hasGradients?: boolean;
+  /** Leaves out a line in which everything has a surface of its own. */
+  gradientEdges?: StageEdge[];
   /** Shown where `stage` has an area for the script. */
   script?: ReactNode;
   /** Above the bottom line and clear of the script, so that a warning never covers the reading line or a face. */
@@ -30,17 +32,26 @@ function getBodyDirection({ script, isPanelBesidePicture }: Stage): ViewStyle['f
   return script.edge === 'start' ? 'row' : 'row-reverse';
 }
 
+/** The bottom line moves up to clear a watermark that it would cover. A wide one leaves the corners empty anyway. */
+function getBottomPadding(stage: Stage, watermark: WatermarkLayout | null): number {
+  const { bottomInset, isPanelBesidePicture, hasSingleBottomRow, script } = stage;
+  const reachesCorners = !isPanelBesidePicture && (script === null ? !hasSingleBottomRow : script.edge !== 'bottom');
+  if (watermark === null || !reachesCorners || watermark.bottomOffset > BOTTOM_ROW_HEIGHT) return bottomInset;
+  return Math.max(bottomInset, watermark.bottomOffset + watermark.lineHeight);
+}
+
 /** One line above the picture and one below. A line gets a gradient where it is drawn over the picture. */
 export function StageFrame({
   stage,
   topLine,
   bottomLine,
-  hasGradients = true,
+  gradientEdges = ['top', 'bottom'],
   script,
   messages,
   children,
 }: StageFrameProps): ReactElement {
-  const { panel, picture, isPanelBesidePicture, bottomInset, setFooterHeight } = stage;
+  const { panel, picture, isPanelBesidePicture, setFooterHeight } = stage;
+  const watermark = useWatermarkLayout(stage);
   const [topSize, handleTopLayout] = useLayoutSize();
   const [bottomSize, handleBottomLayout] = useLayoutSize();
   const [messagesSize, handleMessagesLayout] = useLayoutSize();
@@ -52,8 +63,11 @@ export function StageFrame({
   const bottomBandHeight = stage.script?.edge === 'bottom' ? stage.script.length : 0;
   const topOverlap = topSize.height - picture.y;
   const bottomOverlap = picture.y + picture.height + bottomSize.height + bottomBandHeight - stage.size.height;
-  const needsGradient = (overlap: number): boolean =>
-    hasGradients && !isPanelBesidePicture && overlap > ROUNDING_TOLERANCE;
+  const needsGradient = (edge: StageEdge, overlap: number): boolean =>
+    gradientEdges.includes(edge) && !isPanelBesidePicture && overlap > ROUNDING_TOLERANCE;
+  // The watermark is drawn over a gradient, which would hide it, but never over the script's text.
+  const canScriptCoverWatermark = stage.script !== null && !hasTopBand;
+  const watermarkElement = watermark && <WatermarkPreview layout={watermark} />;
   const scriptElement = stage.script && (
     <StageScript area={stage.script} fillsPanel={isPanelBesidePicture}>
       {script}
@@ -61,27 +75,34 @@ export function StageFrame({
   );
 
   return (
-    <View style={[styles.panel, { start: panel.x, width: panel.width }]}>
-      {stage.script && flexDirection !== 'column' && <ColumnScrim area={stage.script} />}
-      <View style={[styles.passThrough, hasTopBand && styles.aboveBand]} onLayout={handleTopLayout}>
-        {topLine && !hasTopBand && needsGradient(topOverlap) && <EdgeGradient edge="top" size={topSize} />}
-        {topLine}
-      </View>
-      <View style={[styles.body, { flexDirection }]}>
-        {bottomBandHeight === 0 && scriptElement}
-        <View style={[styles.remainder, flexDirection !== 'column' && styles.besideColumn]}>
-          <View style={styles.content}>{children}</View>
-          <View style={styles.passThrough} onLayout={handleMessagesLayout}>
-            {messages}
+    <>
+      {canScriptCoverWatermark && watermarkElement}
+      <View style={[styles.panel, { start: panel.x, width: panel.width }]}>
+        {stage.script && flexDirection !== 'column' && <ColumnScrim area={stage.script} />}
+        <View style={[styles.passThrough, hasTopBand && styles.aboveBand]} onLayout={handleTopLayout}>
+          {topLine && !hasTopBand && needsGradient('top', topOverlap) && <EdgeGradient edge="top" size={topSize} />}
+          {topLine}
+        </View>
+        <View style={[styles.body, { flexDirection }]}>
+          {bottomBandHeight === 0 && scriptElement}
+          <View style={[styles.remainder, flexDirection !== 'column' && styles.besideColumn]}>
+            <View style={styles.content}>{children}</View>
+            <View style={styles.passThrough} onLayout={handleMessagesLayout}>
+              {messages}
+            </View>
           </View>
         </View>
+        <View
+          style={[styles.passThrough, { paddingBottom: getBottomPadding(stage, watermark) }]}
+          onLayout={handleBottomLayout}
+        >
+          {bottomLine && needsGradient('bottom', bottomOverlap) && <EdgeGradient edge="bottom" size={bottomSize} />}
+          {bottomLine}
+        </View>
+        {bottomBandHeight > 0 && scriptElement}
       </View>
-      <View style={[styles.passThrough, { paddingBottom: bottomInset }]} onLayout={handleBottomLayout}>
-        {bottomLine && needsGradient(bottomOverlap) && <EdgeGradient edge="bottom" size={bottomSize} />}
-        {bottomLine}
-      </View>
-      {bottomBandHeight > 0 && scriptElement}
-    </View>
+      {!canScriptCoverWatermark && watermarkElement}
+    </>
   );
 }
 

@@ -38,7 +38,7 @@ export function StatusItem({
             weight={isLarge ? 'bold' : 'semibold'}
             isTabular
             numberOfLines={1}
-            style={[styles.value, isLarge && styles.largeValue]}
+            style={[styles.value, hasAlert && styles.alertValue, isPrimary && styles.primaryValue]}
           >
             {value}
           </AppText>
@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
   item: { flexShrink: 1, alignItems: 'center', maxWidth: '100%' },
   row: { flexDirection: 'row', alignItems: 'center', gap: 3, maxWidth: '100%' },
   value: { flexShrink: 1, fontSize: 13, lineHeight: 20 },
-  largeValue: { fontSize: 16, lineHeight: 22 },
+  alertValue: { fontSize: 14, letterSpacing: -0.3 },
+  primaryValue: { fontSize: 16, lineHeight: 22 },
   alert: { maxWidth: '100%', marginTop: -2 },
 });

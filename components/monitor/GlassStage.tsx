@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { CornerRow } from '@/components/monitor/stage/CornerRow';
+import { StageFrame } from '@/components/monitor/stage/StageFrame';
+import { AudioMeter } from '@/components/monitor/status/AudioMeter';
+import { CameraHealth } from '@/components/monitor/status/CameraHealth';
+import { FreeTime } from '@/components/monitor/status/FreeTime';
+import { NoPictureCard } from '@/components/monitor/status/NoPictureCard';
+import { StatusPlate } from '@/components/monitor/status/StatusPlate';
+import type { Stage } from '@/hooks/monitor/useStage';
+
+/** Between takes under beam-splitter glass: the last take's result, a bright face and the next line. */
+export function GlassStage({ stage, messageStack }: { stage: Stage; messageStack: ReactElement }): ReactElement {
+  return (
+    <StageFrame
+      stage={stage}
+      gradientEdges={['bottom']}
+      topLine={
+        <CornerRow>
+          <StatusPlate>
+            <AudioMeter />
+            <FreeTime isCompact />
+            <CameraHealth />
+          </StatusPlate>
+        </CornerRow>
+      }
+      messages={messageStack}
+    >
+      <NoPictureCard isCompact />
+    </StageFrame>
+  );
+}

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+
+import type { MonitorSheets } from '@/hooks/monitor/useMonitorSheets';
+import { useIsBeamSplitterActive, useIsUnderGlass } from '@/hooks/prompter/useIsBeamSplitterActive';
+import { useConnectionStore } from '@/hooks/useStores';
+import { hasSessionEnded } from '@/services/session/connectionStore';
+
+export interface CleanView {
+  isActive: boolean;
+  /** True while the clean view is the one that is read in beam-splitter glass between takes. */
+  isInGlass: boolean;
+  toggleCleanView(): void;
+}
+
+/** Under beam-splitter glass, clean view is the default, and each take returns to it. */
+export function useCleanView(sheets: MonitorSheets): CleanView {
+  const isUnderGlass = useIsUnderGlass();
+  const isReading = useIsBeamSplitterActive();
+  const hasEnded = useConnectionStore(hasSessionEnded);
+  const [isRequested, setIsRequested] = useState(false);
+  const [hasControlsUnderGlass, setHasControlsUnderGlass] = useState(false);
+  if (hasControlsUnderGlass && (isReading || !isUnderGlass)) setHasControlsUnderGlass(false);
+
+  const isActive = (isUnderGlass ? !hasControlsUnderGlass : isRequested) && !hasEnded && !sheets.hasSheetOrRuler;
+
+  function toggleCleanView(): void {
+    sheets.closeSheet();
+    if (isUnderGlass) setHasControlsUnderGlass(isActive);
+    else setIsRequested(!isActive);
+  }
+
+  return { isActive, isInGlass: isActive && isUnderGlass, toggleCleanView };
+}
