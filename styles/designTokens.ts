@@ -18,6 +18,8 @@ export const lightColors = {
   onCautionSurface: '#3D2800',
   error: '#BA1A1A',
   onError: '#FFFFFF',
+  cue: '#00598A',
+  cueSurface: '#DDF0FF',
 };
 
 export type ColorRole = keyof typeof lightColors;
@@ -43,6 +45,8 @@ export const darkColors: Colors = {
   onCautionSurface: '#FFE2B8',
   error: '#FFB4AB',
   onError: '#690005',
+  cue: '#8FD3FF',
+  cueSurface: '#12303F',
 };
 
 /** Black at this opacity gives text a contrast of 4.5:1 over a white picture. */
@@ -65,6 +69,8 @@ export const liveColors = {
   recording: '#FF3B30',
   /** Darker than `recording`, so that white text on it has a contrast of 4.5:1. */
   recordingSurface: '#D92D24',
+  /** Emphasized words in the teleprompter. */
+  emphasis: '#FFF176',
   amber: darkColors.caution,
   onAmber: lightColors.onCautionSurface,
 } as const;
@@ -113,6 +119,7 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 export const MIN_TOUCH_SIZE = 48;
+export const SECTION_LABEL_HEIGHT = 24;
 export const MAX_CONTENT_WIDTH = 600;
 export const DISABLED_OPACITY = 0.38;
 export const MAX_FONT_SCALE = 2;

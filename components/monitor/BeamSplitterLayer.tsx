@@ -8,6 +8,7 @@ import { FreeTime } from '@/components/monitor/status/FreeTime';
 import { LinkStatus } from '@/components/monitor/status/LinkStatus';
 import { StatusItem } from '@/components/monitor/status/StatusItem';
 import { BeamSplitterView } from '@/components/prompter/BeamSplitterView';
+import { SayAgainButton } from '@/components/prompter/SayAgainButton';
 import { RecordingTimeChip } from '@/components/session/RecordingTimeChip';
 import { IconButton } from '@/components/ui/IconButton';
 import { useIsConnected } from '@/hooks/monitor/useIsConnected';
@@ -37,18 +38,21 @@ export function BeamSplitterLayer({ messageStack }: { messageStack: ReactElement
       warnings={messageStack}
       countdown={isCountingDown ? <Countdown /> : null}
       actions={
-        hasCamera && (
-          <>
-            <IconButton
-              icon="replay"
-              label={t('monitor.retake')}
-              variant="tonal"
-              isDisabled={!isConnected || !isRecording}
-              onPress={() => monitorController.retakeRecording()}
-            />
-            <RecordButton />
-          </>
-        )
+        <>
+          <SayAgainButton isCompact />
+          {hasCamera && (
+            <>
+              <IconButton
+                icon="replay"
+                label={t('monitor.retake')}
+                variant="tonal"
+                isDisabled={!isConnected || !isRecording}
+                onPress={() => monitorController.retakeRecording()}
+              />
+              <RecordButton />
+            </>
+          )}
+        </>
       }
     />
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useRuntime } from '@/hooks/useRuntime';
 import { usePrompterStore } from '@/hooks/useStores';
 import { spacing } from '@/styles/designTokens';
 
@@ -11,11 +12,16 @@ import { spacing } from '@/styles/designTokens';
 export function NoScriptState({ onChooseScript }: { onChooseScript(): void }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
+  const { scriptLibrary } = useRuntime();
   const scriptId = usePrompterStore((state) => state.script?.id);
   // Leaving Rehearse first keeps the editor from opening a second one above it.
   const openRoute = usePrompterStore((state) => state.isRehearsing) ? router.replace : router.navigate;
-  const openEditor = (): void => openRoute(`/script/${scriptId ?? 'new'}`);
+  const openEditor = (): void => openRoute(`/script/${scriptId ?? 'new'}?from=prompter`);
   const hasScript = scriptId !== undefined;
+
+  function addSample(): void {
+    scriptLibrary.addMissingScripts([{ title: t('prompter.sample.title'), body: t('prompter.sample.body') }]);
+  }
 
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
@@ -30,7 +36,11 @@ export function NoScriptState({ onChooseScript }: { onChooseScript(): void }): R
             ? { label: t('prompter.picker.edit'), onPress: openEditor }
             : { icon: 'add', label: t('prompter.picker.new'), onPress: openEditor }
         }
-        secondaryAction={hasScript ? { label: t('prompter.picker.title'), onPress: onChooseScript } : undefined}
+        secondaryAction={
+          hasScript
+            ? { label: t('prompter.picker.title'), onPress: onChooseScript }
+            : { label: t('prompter.sample.action'), onPress: addSample }
+        }
       />
     </ScrollView>
   );

@@ -8,18 +8,19 @@ import { Stepper } from '@/components/prompter/Stepper';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { useLayoutSize } from '@/hooks/monitor/useLayoutSize';
+import { useScriptSpeed } from '@/hooks/prompter/useScriptSpeed';
 import { useTimeLeftLabel } from '@/hooks/prompter/useTimeLeftLabel';
 import { useRuntime } from '@/hooks/useRuntime';
 import { usePrefsStore, usePrompterStore } from '@/hooks/useStores';
 import { FONT_PT_RANGE, SPEED_WPM_RANGE } from '@/services/preferences/prompterPrefs';
-import { areControlsCollapsed } from '@/services/prompter/prompterStore';
+import { areControlsCollapsed, hasHeadings } from '@/services/prompter/prompterStore';
 import { liveColors, spacing } from '@/styles/designTokens';
 
 const MAX_CONTROLS_WIDTH_DP = 720;
-/** Below this width, Restart moves to the first row. */
+/** Below this width, Restart moves to the first row, where Sections replaces it. */
 const MIN_REGULAR_WIDTH_DP = 340;
 
-export type PrompterSheet = 'scriptPicker' | 'prompterOptions';
+export type PrompterSheet = 'scriptPicker' | 'sections' | 'prompterOptions';
 
 interface PrompterControlsProps {
   onOpenSheet(sheet: PrompterSheet): void;
@@ -46,7 +47,9 @@ function CollapsedControls(): ReactElement {
 function ExpandedControls({ onOpenSheet }: PrompterControlsProps): ReactElement {
   const { t } = useTranslation();
   const { prompterController } = useRuntime();
-  const { speedWpm, fontPt, mirrored } = usePrefsStore((prefs) => prefs.prompter);
+  const speedWpm = useScriptSpeed(usePrompterStore((state) => state.script?.id));
+  const hasSections = usePrompterStore(hasHeadings);
+  const { fontPt, mirrored } = usePrefsStore((prefs) => prefs.prompter);
   const [{ width }, handleLayout] = useLayoutSize();
   const isNarrow = width < MIN_REGULAR_WIDTH_DP;
   const restartButton = (
@@ -61,7 +64,15 @@ function ExpandedControls({ onOpenSheet }: PrompterControlsProps): ReactElement 
     <View style={styles.panel} onLayout={handleLayout}>
       <View style={[styles.group, styles.scriptGroup]}>
         <ScriptTitleButton onPress={() => onOpenSheet('scriptPicker')} />
-        {isNarrow && restartButton}
+        {isNarrow && !hasSections && restartButton}
+        {hasSections && (
+          <IconButton
+            icon="format-list-numbered"
+            label={t('prompter.sections.title')}
+            diameter={40}
+            onPress={() => onOpenSheet('sections')}
+          />
+        )}
         <IconButton
           icon="flip"
           label={t('prompter.mirror')}

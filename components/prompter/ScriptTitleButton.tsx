@@ -9,7 +9,6 @@ import { PressableSurface } from '@/components/ui/PressableSurface';
 import { useTimeLeftLabel } from '@/hooks/prompter/useTimeLeftLabel';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePrompterStore } from '@/hooks/useStores';
-import { FREE_LIMITS } from '@/services/billing/proFeatures';
 import { radius, spacing } from '@/styles/designTokens';
 
 /** The script's title and time left. It names the free limit, so that the limit is known before a recording. */
@@ -19,7 +18,8 @@ export function ScriptTitleButton({ onPress }: { onPress(): void }): ReactElemen
   const title = usePrompterStore((state) => state.script?.title ?? '');
   const isTruncated = usePrompterStore((state) => state.script?.isTruncated);
   const timeLeft = useTimeLeftLabel();
-  const limitLabel = t('prompter.limit.label', { wordCount: FREE_LIMITS.prompterWordCount });
+  const wordCount = usePrompterStore((state) => state.script?.wordCount);
+  const limitLabel = t('prompter.limit.label', { wordCount });
 
   return (
     <PressableSurface

@@ -6,9 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePrompterStore } from '@/hooks/useStores';
 import { getSectionIndex, hasHeadings } from '@/services/prompter/prompterStore';
-import { spacing } from '@/styles/designTokens';
-
-export const SECTION_LABEL_HEIGHT_DP = 24;
+import { SECTION_LABEL_HEIGHT, spacing } from '@/styles/designTokens';
 
 /** "2 OF 5 · KEY LIGHT". It renders nothing for a script without headings. */
 export function SectionLabel(): ReactElement | null {
@@ -31,7 +29,7 @@ export function SectionLabel(): ReactElement | null {
 
 const styles = StyleSheet.create({
   row: {
-    height: SECTION_LABEL_HEIGHT_DP,
+    height: SECTION_LABEL_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,

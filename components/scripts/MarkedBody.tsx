@@ -13,7 +13,7 @@ const MARKED_LINE_PATTERN = /^(.*[#[*].*)/m;
 
 function getSpanStyle({ kind, isEmphasized, isDelimiter }: TextSpan, text: string, colors: Colors): TextStyle | null {
   if (kind === 'heading') return { ...getFontStyle(text, 'bold'), color: colors.primary };
-  if (kind === 'cue') return { color: colors.onSurfaceVariant, backgroundColor: colors.surfaceContainer };
+  if (kind === 'cue') return { color: colors.cue, backgroundColor: colors.cueSurface };
   if (isDelimiter) return { color: colors.onSurfaceMuted };
   return isEmphasized ? getFontStyle(text, 'bold') : null;
 }

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppModal } from '@/components/ui/AppModal';
+import { SheetScrollView } from '@/components/ui/SheetScrollView';
 import { SheetSurface } from '@/components/ui/SheetSurface';
 import { spacing } from '@/styles/designTokens';
 
@@ -21,9 +21,9 @@ export function BottomSheet({ isOpen, title, onClose, children }: BottomSheetPro
   return (
     <AppModal label={title} placement="bottom" onClose={onClose}>
       <SheetSurface title={title} onClose={onClose}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={{ paddingBottom: insets.bottom + spacing.sm }}>
+        <SheetScrollView contentContainerStyle={{ paddingBottom: insets.bottom + spacing.sm }}>
           {children}
-        </ScrollView>
+        </SheetScrollView>
       </SheetSurface>
     </AppModal>
   );

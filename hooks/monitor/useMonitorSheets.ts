@@ -6,7 +6,7 @@ import { useIsPro } from '@/hooks/useIsPro';
 import { isFeatureLocked } from '@/services/billing/proFeatures';
 import type { RulerControl } from '@/services/controls/rulerStops';
 
-export type SheetName = 'settings' | 'tools' | 'format' | 'scriptPicker' | 'prompterOptions';
+export type SheetName = 'settings' | 'tools' | 'format' | 'scriptPicker' | 'sections' | 'prompterOptions';
 
 const PICTURE_SHEETS: SheetName[] = ['settings', 'tools', 'format'];
 

@@ -6,7 +6,8 @@ import { useLayoutDirection } from '@/hooks/useLayoutDirection';
 import { usePrompterStore } from '@/hooks/useStores';
 import { clampToRange } from '@/services/math/clampToRange';
 import { isSideEdge, type ScriptArea, type StageEdge } from '@/services/overlays/stageLayout';
-import { hasScriptText } from '@/services/prompter/prompterStore';
+import { hasHeadings, hasScriptText } from '@/services/prompter/prompterStore';
+import { SECTION_LABEL_HEIGHT } from '@/styles/designTokens';
 
 const VISIBLE_LINE_COUNT = 4.2;
 const MIN_BAND_HEIGHT = 168;
@@ -29,7 +30,9 @@ export function useScriptArea(): ScriptArea {
   const edge = useStageLensEdge();
   const isLandscape = useIsLandscape();
   const contentHeight = usePrompterStore((state) =>
-    hasScriptText(state) ? state.layout.lineHeightDp * VISIBLE_LINE_COUNT : EMPTY_STATE_HEIGHT,
+    hasScriptText(state)
+      ? state.layout.lineHeightDp * VISIBLE_LINE_COUNT + (hasHeadings(state) ? SECTION_LABEL_HEIGHT : 0)
+      : EMPTY_STATE_HEIGHT,
   );
   if (isLandscape && isSideEdge(edge)) return { edge, length: Math.round(width * COLUMN_WIDTH_FRACTION) };
 

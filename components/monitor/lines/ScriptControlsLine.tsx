@@ -5,34 +5,33 @@ import { RetakeButton } from '@/components/monitor/controls/RetakeButton';
 import { AudioMeter } from '@/components/monitor/status/AudioMeter';
 import { FreeTime } from '@/components/monitor/status/FreeTime';
 import { PrompterControls } from '@/components/prompter/PrompterControls';
+import { SayAgainButton } from '@/components/prompter/SayAgainButton';
 import type { MonitorSheets } from '@/hooks/monitor/useMonitorSheets';
 import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
 import { usePrimaryStatus } from '@/hooks/monitor/usePrimaryStatus';
 import type { Stage } from '@/hooks/monitor/useStage';
+import { useIsPro } from '@/hooks/useIsPro';
 import { usePrompterStore } from '@/hooks/useStores';
 import { hasPicture } from '@/services/overlays/pictureStatus';
-import { areControlsCollapsed, hasScriptText } from '@/services/prompter/prompterStore';
+import { hasScriptText } from '@/services/prompter/prompterStore';
 import { spacing } from '@/styles/designTokens';
 
-/** Below this width, Retake shows its icon alone. */
-const MIN_LABELED_WIDTH = 370;
+/** The widths from which each action has room for its label. */
+const MIN_LABELED_WIDTHS = { sayAgain: 290, retake: 370 };
+const FREE_TIME_WIDTH = 90;
 
 /** The bottom line while the script is open: its controls, the actions of a take, and what the top line gave up. */
 export function ScriptControlsLine({ stage, sheets }: { stage: Stage; sheets: MonitorSheets }): ReactElement {
   const hasText = usePrompterStore(hasScriptText);
-  const isCollapsed = usePrompterStore(areControlsCollapsed);
-  const hasSecondaryFreeTime = usePrimaryStatus() === 'recordingTime';
+  const isPro = useIsPro();
+  const hasSecondaryFreeTime = usePrimaryStatus() === 'recordingTime' && !isPro;
   const hasMeter = hasPicture(usePictureStatus()) && !stage.hasSingleTopRow;
-
-  const controls = hasText && <PrompterControls onOpenSheet={sheets.openSheet} />;
-  const actions = (
-    <View style={styles.actions}>
-      <RetakeButton isCompact={stage.panel.width < MIN_LABELED_WIDTH} />
-    </View>
-  );
+  const width = stage.panel.width - (hasMeter && hasSecondaryFreeTime ? FREE_TIME_WIDTH : 0);
 
   return (
     <View style={styles.line}>
+      {hasText && <PrompterControls onOpenSheet={sheets.openSheet} />}
+      {/* The last row, so that Say again stays under the finger when the controls collapse. */}
       <View style={styles.row}>
         {hasMeter && (
           <View style={styles.status}>
@@ -40,11 +39,10 @@ export function ScriptControlsLine({ stage, sheets }: { stage: Stage; sheets: Mo
             {hasSecondaryFreeTime && <FreeTime isCompact />}
           </View>
         )}
-        {!isCollapsed && actions}
-      </View>
-      <View style={styles.row}>
-        {controls}
-        {isCollapsed && actions}
+        <View style={styles.actions}>
+          <SayAgainButton isCompact={width < MIN_LABELED_WIDTHS.sayAgain} />
+          <RetakeButton isCompact={width < MIN_LABELED_WIDTHS.retake} />
+        </View>
       </View>
     </View>
   );

@@ -1,14 +1,14 @@
 import type { ParseKeys } from 'i18next';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { FormatPicker } from '@/components/monitor/sheets/FormatPicker';
 import { MonitoringTools } from '@/components/monitor/sheets/MonitoringTools';
 import { SettingsDrawer } from '@/components/monitor/sheets/SettingsDrawer';
-import { PrompterOptions } from '@/components/prompter/PrompterOptions';
-import { ScriptPicker } from '@/components/prompter/ScriptPicker';
+import { PROMPTER_SHEET_TITLE_KEYS, PrompterSheetContent } from '@/components/prompter/PrompterSheetContent';
+import { SheetScrollView } from '@/components/ui/SheetScrollView';
 import { SheetSurface } from '@/components/ui/SheetSurface';
 import type { MonitorSheets, SheetName } from '@/hooks/monitor/useMonitorSheets';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
@@ -18,8 +18,7 @@ import { MAX_CONTENT_WIDTH, motion, radius, spacing } from '@/styles/designToken
 /** The settings and tools sheets have no title, which leaves more room for the picture that they adjust. */
 const TITLE_KEYS: Partial<Record<SheetName, ParseKeys>> = {
   format: 'monitor.format.title',
-  scriptPicker: 'prompter.picker.title',
-  prompterOptions: 'prompter.options.title',
+  ...PROMPTER_SHEET_TITLE_KEYS,
 };
 
 function renderContent(name: SheetName, sheets: MonitorSheets): ReactElement {
@@ -31,9 +30,9 @@ function renderContent(name: SheetName, sheets: MonitorSheets): ReactElement {
     case 'format':
       return <FormatPicker />;
     case 'scriptPicker':
-      return <ScriptPicker onDone={sheets.closeSheet} />;
+    case 'sections':
     case 'prompterOptions':
-      return <PrompterOptions />;
+      return <PrompterSheetContent name={name} onDone={sheets.closeSheet} />;
   }
 }
 
@@ -43,7 +42,6 @@ export function MonitorSheet({ sheets }: { sheets: MonitorSheets }): ReactElemen
   const isLandscape = useIsLandscape();
   const bottomInset = useLogicalInsets().bottom;
   const tabletMargin = Math.max(0, useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2;
-  const scrollViewRef = useRef<ScrollView>(null);
   const { activeSheet } = sheets;
   if (activeSheet === null) return null;
 
@@ -60,16 +58,9 @@ export function MonitorSheet({ sheets }: { sheets: MonitorSheets }): ReactElemen
         onClose={sheets.closeSheet}
         style={isLandscape ? [styles.sideSurface, { paddingBottom: bottomInset }] : { paddingHorizontal: tabletMargin }}
       >
-        {/* A small sheet can end exactly at a row. Then only the scroll indicator shows that there is more. */}
-        <ScrollView
-          ref={scrollViewRef}
-          persistentScrollbar
-          onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
-          contentContainerStyle={[styles.content, isLandscape && styles.sideContent]}
-          alwaysBounceVertical={false}
-        >
+        <SheetScrollView contentContainerStyle={[styles.content, isLandscape && styles.sideContent]}>
           {renderContent(activeSheet, sheets)}
-        </ScrollView>
+        </SheetScrollView>
       </SheetSurface>
     </Animated.View>
   );
