@@ -83,3 +83,13 @@ test('a backup of one phone restores on the other', async ({ camera, monitor, pa
 
   await expect(getTitles(camera)).toHaveText(['Intro']);
 });
+
+test('text that another app shares opens in the editor', async ({ monitor }) => {
+  await monitor.getText('No scripts yet').evaluate((element) => {
+    const dataTransfer = new DataTransfer();
+    dataTransfer.setData('text/plain', 'Hello from Notes');
+    element.dispatchEvent(new DragEvent('drop', { dataTransfer, bubbles: true }));
+  });
+
+  await expect(monitor.screen.getByLabel('Script text')).toHaveValue('Hello from Notes');
+});

@@ -6,7 +6,9 @@ import { formatKeyName } from '@/components/remote/formatKeyName';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { useColors } from '@/hooks/useColors';
+import { useRuntime } from '@/hooks/useRuntime';
 import { usePrefsStore } from '@/hooks/useStores';
+import { isKeyDelivered } from '@/services/platform/HardwareKeys';
 import { listActionKeys } from '@/services/remote/keyBindings';
 import type { RemoteAction } from '@/services/remote/remoteActions';
 import { radius, spacing } from '@/styles/designTokens';
@@ -22,7 +24,8 @@ export function KeyCaps({ action, maxCount = Infinity }: KeyCapsProps): ReactEle
   const { t } = useTranslation();
   const colors = useColors();
   const learnedKeys = usePrefsStore((prefs) => prefs.remote.learnedKeys);
-  const keyCodes = listActionKeys(action, learnedKeys);
+  const { platform } = useRuntime().platform.deviceInfo;
+  const keyCodes = listActionKeys(action, learnedKeys).filter((keyCode) => isKeyDelivered(keyCode, platform));
 
   return (
     <View style={styles.row}>

@@ -62,6 +62,12 @@ test('says which remotes an iPhone can use', async () => {
   expect(screen.getByText(/^An iPhone works with/)).toBeOnTheScreen();
 });
 
+test('lists no volume key on an iPhone', async () => {
+  await renderSetup({ platform: 'ios' });
+
+  expect(screen.queryByText('Volume +')).toBeNull();
+});
+
 test('Enter does not record behind the Disconnect dialog', async () => {
   const { camera, monitor } = await connectPhones();
   const app = await renderApp(monitor);

@@ -1,5 +1,5 @@
 import { browserDocuments } from '@/dev/device/browserDocuments';
-import { browserKeys } from '@/dev/device/browserKeys';
+import { createBrowserKeys } from '@/dev/device/browserKeys';
 import { createBrowserStorage } from '@/dev/device/createBrowserStorage';
 import type { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
 import type { PermissionName, Permissions, PermissionStatus } from '@/services/platform/Permissions';
@@ -63,7 +63,7 @@ export function createDeviceStandIns(environment: PhoneEnvironment): DeviceStand
     },
     documents: browserDocuments,
     haptics: { playEffect: () => {} },
-    hardwareKeys: browserKeys,
+    hardwareKeys: createBrowserKeys(platform),
     permissions: createPermissions(environment),
     random: {
       createBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),

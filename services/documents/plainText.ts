@@ -36,6 +36,8 @@ export function prepareSource(source: string, maxLength: number): string {
     throw new ScriptFileError('undecodable', `text starts with ${controlCount} control characters in ${sample.length}`);
   }
   assertTextLength(source.length, maxLength * MAX_SOURCE_RATIO);
+  // Each word takes at least one character of the script.
+  assertTextLength(source.split(/\s+/, maxLength + 1).length, maxLength);
   return normalizeText(source);
 }
 

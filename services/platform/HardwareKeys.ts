@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '@/services/events/EventChannel';
+import type { PhonePlatform } from '@/services/protocol/deviceIdentity';
 
-/** Only Android delivers these, and gamepad buttons, to an app. */
 export const MEDIA_KEY_CODES = [
   'AudioVolumeUp',
   'AudioVolumeDown',
@@ -12,6 +12,11 @@ export const MEDIA_KEY_CODES = [
   'MediaRewind',
   'MediaFastForward',
 ];
+
+/** iOS passes only keyboard keys to an app. */
+export function isKeyDelivered(keyCode: string, platform: PhonePlatform): boolean {
+  return platform === 'android' || !(MEDIA_KEY_CODES.includes(keyCode) || keyCode.startsWith('Button'));
+}
 
 /** Bluetooth remotes and keyboards. Keys are captured only while there is a listener. */
 export interface HardwareKeys {
