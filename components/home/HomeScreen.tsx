@@ -25,11 +25,14 @@ export function HomeScreen(): ReactElement {
   const lastUsedDevice = usePairedDevicesStore(({ devices }) => devices.at(0));
   const isShortScreen = useIsShortScreen();
   const isLargeText = useIsLargeText();
+  // Below the two cards, a short screen would hide it.
+  const isReconnectFirst = lastUsedDevice !== undefined && isShortScreen;
 
   return (
     <Screen isScrollable edges={['top']} header={<HomeHeader />} contentStyle={styles.content}>
       <HomeNotices />
-      {!isLargeText && (
+      {isReconnectFirst && <LastUsedPair device={lastUsedDevice} />}
+      {!isLargeText && !isReconnectFirst && (
         <AppText variant={isShortScreen ? 'title' : 'headline'} weight="bold" style={styles.headline}>
           {t('home.headline')}
         </AppText>
@@ -49,7 +52,7 @@ export function HomeScreen(): ReactElement {
         illustration={<MonitorIllustration />}
         onPress={() => router.navigate('/monitor/scan')}
       />
-      {lastUsedDevice ? <LastUsedPair device={lastUsedDevice} /> : <HowItWorks />}
+      {lastUsedDevice ? !isReconnectFirst && <LastUsedPair device={lastUsedDevice} /> : <HowItWorks />}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { NextLine } from '@/components/monitor/lines/NextLine';
 import { CornerRow } from '@/components/monitor/stage/CornerRow';
 import { StageFrame } from '@/components/monitor/stage/StageFrame';
 import { AudioMeter } from '@/components/monitor/status/AudioMeter';
@@ -24,6 +25,7 @@ export function GlassStage({ stage, messageStack }: { stage: Stage; messageStack
           </StatusPlate>
         </CornerRow>
       }
+      bottomLine={<NextLine />}
       messages={messageStack}
     >
       <NoPictureCard isCompact />

@@ -32,7 +32,7 @@ describe('recording', () => {
   });
 
   test('Retake starts the next take', async () => {
-    const { pressLabel } = await renderRecordingMonitor();
+    const { pressLabel } = await renderRecordingMonitor({ isPro: true });
 
     await pressLabel('Retake');
 

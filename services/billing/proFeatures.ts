@@ -16,6 +16,7 @@ const FEATURE_TIERS = {
   resolution4K: 'pro',
   zebra: 'pro',
   peaking: 'pro',
+  magnifier: 'pro',
   histogram: 'pro',
   falseColor: 'pro',
   safeArea: 'pro',

@@ -40,6 +40,11 @@ export class VideoSender {
     this.receiptTimer = new DeadlineTimer(this.clock, () => connection.close());
   }
 
+  /** The bitrate that the link and the temperature allow in the current format. */
+  get bitrateBps(): number {
+    return this.bitrateController.bitrateBps;
+  }
+
   /** Replaces any running stream. Await it before calling `start` or `stop` again. Rejects as the source does. */
   async start(format: StreamFormat): Promise<void> {
     await this.stop();

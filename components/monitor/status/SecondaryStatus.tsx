@@ -8,6 +8,7 @@ import { StatusItem } from '@/components/monitor/status/StatusItem';
 import { useCameraWarnings } from '@/hooks/monitor/useCameraWarnings';
 import { usePrimaryStatus } from '@/hooks/monitor/usePrimaryStatus';
 import { useSpaceLeft } from '@/hooks/monitor/useSpaceLeft';
+import { useIsPro } from '@/hooks/useIsPro';
 import { useCameraStore } from '@/hooks/useStores';
 
 interface SecondaryStatusProps {
@@ -20,6 +21,7 @@ export function SecondaryStatus({ isCompact, onOpenFormat }: SecondaryStatusProp
   const { t } = useTranslation();
   const primaryStatus = usePrimaryStatus();
   const takeNumber = useCameraStore((camera) => camera.takeNumber);
+  const isPro = useIsPro();
   const duration = useSpaceLeft();
   const isStorageLow = useCameraWarnings().includes('storageLow');
 
@@ -38,7 +40,7 @@ export function SecondaryStatus({ isCompact, onOpenFormat }: SecondaryStatusProp
   return (
     <View style={styles.column}>
       <FreeTime isCompact={isCompact} />
-      {spaceLeft ?? <StatusItem value={t('session.take', { takeNumber })} />}
+      {spaceLeft ?? (isPro && <StatusItem value={t('session.take', { takeNumber })} />)}
     </View>
   );
 }

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { DirectionView } from '@/components/ui/DirectionView';
+import { useScriptSpeed } from '@/hooks/prompter/useScriptSpeed';
+import { useSectionLabel } from '@/hooks/prompter/useSectionLabel';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
+import { usePrompterStore } from '@/hooks/useStores';
+import { getVisibleText } from '@/services/prompter/prompterScript';
+import { getSentenceIndex, isAtScriptEnd, type PrompterState } from '@/services/prompter/prompterStore';
+import { getTextDirection } from '@/services/scripts/textDirection';
+import { spacing } from '@/styles/designTokens';
+
+/** The sentence at which Record starts the script. Null at its end. */
+function getNextSentence(state: PrompterState): string | null {
+  const { script } = state;
+  if (script === null || isAtScriptEnd(state)) return null;
+  const { start, end } = script.parsed.sentences[getSentenceIndex(state)] ?? state.layout.lines[state.lineIndex];
+  return getVisibleText(script, { start, end });
+}
+
+/** The bottom line between takes in the glass: where the script stands, its speed, and what to say next. */
+export function NextLine(): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber, joinDetails } = useFormatters();
+  const sentence = usePrompterStore(getNextSentence);
+  const sectionLabel = useSectionLabel();
+  const speedWpm = useScriptSpeed(usePrompterStore((state) => state.script?.id));
+  const isLandscape = useIsLandscape();
+  const text = sentence ?? t('prompter.end');
+  const details = [t('monitor.glass.next'), sectionLabel, `${formatNumber(speedWpm)} ${t('prompter.speedUnit')}`];
+
+  return (
+    <View style={styles.line}>
+      {sentence !== null && (
+        <AppText variant="labelLarge" color="primary" isCentered numberOfLines={2} style={styles.heading}>
+          {joinDetails(details.filter((detail) => detail !== null))}
+        </AppText>
+      )}
+      <DirectionView direction={getTextDirection(text)}>
+        <AppText variant="headline" weight="semibold" isCentered numberOfLines={isLandscape ? 1 : 3}>
+          {text}
+        </AppText>
+      </DirectionView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, pointerEvents: 'none' },
+  heading: { textTransform: 'uppercase' },
+});
