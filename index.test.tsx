@@ -12,6 +12,7 @@ jest.mock('expo', () => {
     ViewpairDecoder: {},
     ViewpairDevice: { getMonotonicMs: () => 0, startTimer: () => {}, cancelTimer: () => {} },
     ViewpairLink: { getFeatures: () => ({ canHostGroup: false, hasPeerToPeer: true, hasUsbAccessory: false }) },
+    ExpoSpeechRecognition: {},
     ExpoKeyEvent: {},
   };
   return {

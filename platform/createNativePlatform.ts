@@ -26,6 +26,7 @@ import { createVideoDecoder } from '@/platform/media/createVideoDecoder';
 import { NativeVideoView } from '@/platform/media/NativeVideoView';
 import { NativeClock } from '@/platform/NativeClock';
 import { phoneDocuments } from '@/platform/phoneDocuments';
+import { PhoneSpeechRecognizer } from '@/platform/PhoneSpeechRecognizer';
 import { phoneSecretStorage, phoneStorage } from '@/platform/phoneStorage';
 import { StoreBilling } from '@/platform/StoreBilling';
 
@@ -65,6 +66,7 @@ export function createNativePlatform(): NativePlatform {
     screenCapture: createScreenCapture(captureModule),
     screenReader: AccessibilityInfo,
     secretStorage: phoneSecretStorage,
+    speechRecognizer: new PhoneSpeechRecognizer(logError),
     storage: phoneStorage,
     systemStatus: createSystemStatus(deviceModule, captureModule),
     usbPort: createUsbPort(linkModule),

@@ -13,6 +13,7 @@ import { FakeNetwork } from '@/test/network/FakeNetwork';
 import { nodeCipher } from '@/test/network/nodeCipher';
 import { nodeRandom } from '@/test/nodeRandom';
 import { ProcessClock } from '@/test/ProcessClock';
+import { FakeSpeechRecognizer } from '@/test/speech/FakeSpeechRecognizer';
 import { FakeVideoDecoder } from '@/test/video/FakeVideoDecoder';
 
 export interface TestPhoneOptions<PhoneClock extends Clock = FakeClock> {
@@ -47,6 +48,7 @@ export async function createTestPhone<PhoneClock extends Clock = FakeClock>(
     billing: new FakeBilling(processClock),
     camera: new FakeCamera(processClock),
     screenCapture: new FakeScreenCapture(processClock),
+    speechRecognizer: new FakeSpeechRecognizer(),
     videoDecoder: new FakeVideoDecoder(processClock),
     storage: disk.storage,
     secretStorage: disk.secretStorage,

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { ProBadge } from '@/components/ui/ProBadge';
 import { Switch } from '@/components/ui/Switch';
 import { spacing } from '@/styles/designTokens';
 
@@ -12,12 +10,9 @@ interface OptionSwitchProps {
   hint?: string;
   value: boolean;
   onChange(value: boolean): void;
-  hasProBadge?: boolean;
 }
 
-export function OptionSwitch({ label, hint, value, onChange, hasProBadge }: OptionSwitchProps): ReactElement {
-  const { t } = useTranslation();
-
+export function OptionSwitch({ label, hint, value, onChange }: OptionSwitchProps): ReactElement {
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
@@ -28,8 +23,7 @@ export function OptionSwitch({ label, hint, value, onChange, hasProBadge }: Opti
           </AppText>
         )}
       </View>
-      {hasProBadge && <ProBadge />}
-      <Switch label={hasProBadge ? t('common.proFeature', { label }) : label} value={value} onChange={onChange} />
+      <Switch label={label} value={value} onChange={onChange} />
     </View>
   );
 }

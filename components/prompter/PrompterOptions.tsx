@@ -1,19 +1,19 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { OptionSwitch } from '@/components/prompter/OptionSwitch';
+import { PacingOptions } from '@/components/prompter/PacingOptions';
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { DirectionView } from '@/components/ui/DirectionView';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Slider } from '@/components/ui/Slider';
-import { useOpenPaywall } from '@/hooks/monitor/useOpenPaywall';
 import { useLensEdge } from '@/hooks/prompter/useLensEdge';
 import { useTimeLeftLabel } from '@/hooks/prompter/useTimeLeftLabel';
-import { useIsPro } from '@/hooks/useIsPro';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useCameraStore, usePrefsStore, usePrompterStore } from '@/hooks/useStores';
-import { isFeatureLocked } from '@/services/billing/proFeatures';
 import { LENS_EDGES } from '@/services/preferences/prompterPrefs';
 import { spacing } from '@/styles/designTokens';
 
@@ -24,17 +24,25 @@ const LENS_EDGE_LABEL_KEYS = {
   right: 'prompter.options.right',
 } as const;
 
-/** Shows only what applies: Rehearse has no picture, and a mirrored screen has no recording or microphone. */
+/** Shows only what applies: Rehearse has no picture, and a mirrored screen has no recording. */
 export function PrompterOptions(): ReactElement {
+  const { t } = useTranslation();
   const isRehearsing = usePrompterStore((state) => state.isRehearsing);
   const isCameraMode = useCameraStore((camera) => camera.mode === 'camera');
 
   return (
     <View style={styles.options}>
+      <PacingOptions />
       {!isRehearsing && <LensEdgeOption />}
-      {!isRehearsing && isCameraMode && <RecordingOptions />}
+      {!isRehearsing && isCameraMode && <RecordingOption />}
       <BeamSplitterOptions />
       <PositionSlider />
+      <Button
+        variant="text"
+        icon="settings-remote"
+        label={t('remote.title')}
+        onPress={() => router.navigate('/remote')}
+      />
     </View>
   );
 }
@@ -61,34 +69,18 @@ function LensEdgeOption(): ReactElement {
   );
 }
 
-function RecordingOptions(): ReactElement {
+function RecordingOption(): ReactElement {
   const { t } = useTranslation();
-  const openPaywall = useOpenPaywall();
   const { prompterController } = useRuntime();
-  const { followsRecording, followsVoice } = usePrefsStore((prefs) => prefs.prompter);
-  const isVoiceLocked = isFeatureLocked('voicePacing', useIsPro());
-
-  function setFollowsVoice(value: boolean): void {
-    if (isVoiceLocked) openPaywall();
-    else prompterController.changePrefs({ followsVoice: value });
-  }
+  const followsRecording = usePrefsStore((prefs) => prefs.prompter.followsRecording);
 
   return (
-    <>
-      <OptionSwitch
-        label={t('prompter.options.followRecording')}
-        hint={t('prompter.options.followRecordingHint')}
-        value={followsRecording}
-        onChange={(value) => prompterController.changePrefs({ followsRecording: value })}
-      />
-      <OptionSwitch
-        label={t('prompter.options.followVoice')}
-        hint={t('prompter.options.followVoiceHint')}
-        hasProBadge={isVoiceLocked}
-        value={followsVoice && !isVoiceLocked}
-        onChange={setFollowsVoice}
-      />
-    </>
+    <OptionSwitch
+      label={t('prompter.options.followRecording')}
+      hint={t('prompter.options.followRecordingHint')}
+      value={followsRecording}
+      onChange={(value) => prompterController.changePrefs({ followsRecording: value })}
+    />
   );
 }
 

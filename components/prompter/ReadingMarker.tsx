@@ -1,27 +1,49 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DirectionView } from '@/components/ui/DirectionView';
 import { Icon } from '@/components/ui/Icon';
 import { usePrompterStore } from '@/hooks/useStores';
 import { MAX_LINE_WIDTH_EM } from '@/services/prompter/lineLayout';
-import { darkColors, spacing } from '@/styles/designTokens';
+import { darkColors, liveColors, spacing } from '@/styles/designTokens';
 
 export const MARKER_WIDTH_DP = 28;
 
-/** Points at the reading line from the side where its text begins. It shows a microphone while it waits for speech. */
+const VOICE_MARKERS = {
+  listening: { icon: 'graphic-eq', color: darkColors.success, labelKey: 'prompter.voice.status.listening' },
+  offScript: { icon: 'sms', color: darkColors.primary, labelKey: 'prompter.voice.status.offScript' },
+  notHearing: { icon: 'hearing-disabled', color: liveColors.amber, labelKey: 'prompter.voice.status.notHearing' },
+} as const;
+
+function MarkerIcon(): ReactElement {
+  const { t } = useTranslation();
+  const voiceStatus = usePrompterStore((state) => state.voiceStatus);
+  const isWaiting = usePrompterStore((state) => state.isPlaying && state.isWaitingForSpeech);
+  if (voiceStatus === null) {
+    return <Icon name={isWaiting ? 'mic' : 'play-arrow'} size={isWaiting ? 20 : 26} color={darkColors.primary} />;
+  }
+
+  const { icon, color, labelKey } = VOICE_MARKERS[voiceStatus];
+  return (
+    <View accessible role="img" aria-label={t(labelKey)}>
+      <Icon name={icon} size={22} color={color} />
+    </View>
+  );
+}
+
+/** Points at the reading line from the side where its text begins, and shows what the pacing hears. */
 export function ReadingMarker({ topDp }: { topDp: number }): ReactElement {
   const { lineHeightDp, fontPt } = usePrompterStore((state) => state.layout);
   const direction = usePrompterStore(
     ({ layout: { lines }, lineIndex }) => (lines[lineIndex] ?? lines.at(-1))?.direction ?? 'ltr',
   );
-  const isListening = usePrompterStore((state) => state.isPlaying && state.isWaitingForSpeech);
   const maxWidth = MAX_LINE_WIDTH_EM * fontPt + 2 * (MARKER_WIDTH_DP + spacing.sm);
 
   return (
     <DirectionView direction={direction} style={[styles.row, { top: topDp, height: lineHeightDp, maxWidth }]}>
       <View testID="reading-marker" style={[styles.marker, direction === 'rtl' && styles.mirrored]}>
-        <Icon name={isListening ? 'mic' : 'play-arrow'} size={isListening ? 20 : 26} color={darkColors.primary} />
+        <MarkerIcon />
       </View>
     </DirectionView>
   );

@@ -9,6 +9,8 @@ import { PrompterControls, type PrompterSheet } from '@/components/prompter/Prom
 import { PrompterOptions } from '@/components/prompter/PrompterOptions';
 import { ScriptPicker } from '@/components/prompter/ScriptPicker';
 import { ScriptProgress } from '@/components/prompter/ScriptProgress';
+import { useVoiceFallbackMessage } from '@/components/prompter/useVoiceFallbackMessage';
+import { Banner } from '@/components/ui/Banner';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { LiveTheme } from '@/components/ui/LiveTheme';
@@ -20,7 +22,7 @@ import { useRotation } from '@/hooks/useRotation';
 import { useRuntime } from '@/hooks/useRuntime';
 import { usePrompterStore, useScriptsStore } from '@/hooks/useStores';
 import { hasScriptText } from '@/services/prompter/prompterStore';
-import { liveColors, MAX_LIVE_FONT_SCALE, spacing } from '@/styles/designTokens';
+import { liveColors, MAX_CONTENT_WIDTH, MAX_LIVE_FONT_SCALE, spacing } from '@/styles/designTokens';
 
 /** The teleprompter on one phone, without a camera. */
 export function RehearseScreen({ scriptId }: { scriptId: string }): ReactElement {
@@ -40,6 +42,7 @@ function Rehearsal({ scriptId }: { scriptId: string }): ReactElement {
   const goBack = useGoBack();
   const { top, bottom, start, end } = useLogicalInsets();
   const hasText = usePrompterStore(hasScriptText);
+  const fallbackMessage = useVoiceFallbackMessage();
   const flipStyle = useFlipStyle();
   const [activeSheet, setActiveSheet] = useState<PrompterSheet | null>(null);
   const closeSheet = (): void => setActiveSheet(null);
@@ -61,6 +64,7 @@ function Rehearsal({ scriptId }: { scriptId: string }): ReactElement {
         <>
           <FullScreenScript style={flipStyle} />
           <View style={styles.controls}>
+            {fallbackMessage && <Banner {...fallbackMessage} style={styles.banner} />}
             <PrompterControls onOpenSheet={setActiveSheet} />
           </View>
         </>
@@ -85,5 +89,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.xs, paddingEnd: spacing.lg },
   progress: { flex: 1 },
   controls: { padding: spacing.sm },
+  banner: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH, marginBottom: spacing.xs },
   sheetContent: { paddingHorizontal: spacing.lg },
 });

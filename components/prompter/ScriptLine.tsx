@@ -1,9 +1,13 @@
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, type TextStyle } from 'react-native';
 import Animated, { Extrapolation, interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
+import { usePrompterStore } from '@/hooks/useStores';
+import { clampToRange } from '@/services/math/clampToRange';
 import type { LineLayout, PrompterLine } from '@/services/prompter/lineLayout';
 import { findVisibleSpans, getVisibleText, type PrompterScript } from '@/services/prompter/prompterScript';
+import type { PrompterState } from '@/services/prompter/prompterStore';
+import type { TextRange } from '@/services/scriptText/TextRange';
 import { darkColors, liveColors } from '@/styles/designTokens';
 import { getFontStyle } from '@/styles/getFontStyle';
 
@@ -27,21 +31,34 @@ interface ScriptLineProps {
   viewportHeightDp: number;
 }
 
-function renderText(script: PrompterScript, line: PrompterLine): ReactNode {
-  const spans = findVisibleSpans(script, line);
+function renderText(script: PrompterScript, line: PrompterLine, spokenEnd: number): ReactNode {
+  const text = getVisibleText(script, line);
   const directionMark = DIRECTION_MARKS[line.direction];
-  const hasEmphasis = line.kind === 'speech' && spans.some(({ isEmphasized }) => isEmphasized);
-  if (!hasEmphasis) return directionMark + getVisibleText(script, line);
+  const hasEmphasis = line.kind === 'speech' && findVisibleSpans(script, line).some(({ isEmphasized }) => isEmphasized);
+  if (!hasEmphasis && spokenEnd === line.start) return directionMark + text;
 
-  const emphasisStyle = [styles.emphasis, getFontStyle(getVisibleText(script, line), 'bold')];
-  return [
-    directionMark,
-    ...spans.map((span) => (
-      <Text key={span.start} style={span.isEmphasized && emphasisStyle}>
+  const renderSpans = (range: TextRange, emphasisStyle?: TextStyle): ReactNode =>
+    findVisibleSpans(script, range).map((span) => (
+      <Text key={span.start} style={span.isEmphasized && [emphasisStyle, getFontStyle(text, 'bold')]}>
         {getVisibleText(script, span)}
       </Text>
-    )),
-  ];
+    ));
+  return (
+    <>
+      {directionMark}
+      {spokenEnd > line.start && (
+        <Text testID="spoken-words" style={styles.spoken}>
+          {renderSpans({ start: line.start, end: spokenEnd })}
+        </Text>
+      )}
+      {renderSpans({ start: spokenEnd, end: line.end }, styles.emphasis)}
+    </>
+  );
+}
+
+/** The end of the part of `line` that speech recognition has heard. */
+function getSpokenEnd({ isOffsetSpoken, characterOffset }: PrompterState, { kind, start, end }: PrompterLine): number {
+  return isOffsetSpoken && kind === 'speech' ? clampToRange(characterOffset, { min: start, max: end }) : start;
 }
 
 export const ScriptLine = memo(function ScriptLine({
@@ -57,7 +74,9 @@ export const ScriptLine = memo(function ScriptLine({
   const { columnWidthDp } = layout;
   const fontPt = kind === 'speech' ? layout.fontPt : layout.noteFontPt;
   const lineHeightDp = kind === 'speech' ? layout.lineHeightDp : layout.noteLineHeightDp;
-  const passedOpacity = PASSED_OPACITIES[kind];
+  const spokenEnd = usePrompterStore((state) => getSpokenEnd(state, line));
+  // Spoken words are already dimmed by their color.
+  const passedOpacity = spokenEnd > line.start ? 1 : PASSED_OPACITIES[kind];
   const text = getVisibleText(script, line);
   const textHeightDp = Math.round(fontPt * TEXT_HEIGHT_EM);
 
@@ -89,7 +108,7 @@ export const ScriptLine = memo(function ScriptLine({
           { fontSize: fontPt, lineHeight: textHeightDp, writingDirection: direction, transform: [{ scale }] },
         ]}
       >
-        {renderText(script, line)}
+        {renderText(script, line, spokenEnd)}
       </Text>
     </Animated.View>
   );
@@ -102,5 +121,6 @@ const styles = StyleSheet.create({
   heading: { color: darkColors.primary },
   // In the system font, since the app ships no italic Inter.
   cue: { color: darkColors.onSurfaceVariant, fontStyle: 'italic', fontWeight: '500' },
+  spoken: { color: `rgba(255, 255, 255, ${PASSED_OPACITIES.speech})` },
   emphasis: { color: liveColors.amber },
 });

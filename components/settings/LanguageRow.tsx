@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PickerRow } from '@/components/settings/PickerRow';
 import { useRuntime } from '@/hooks/useRuntime';
 import { usePrefsStore } from '@/hooks/useStores';
-import { LANGUAGES, matchLanguageCode } from '@/services/i18n/languages';
+import { getLanguageName, LANGUAGES, matchLanguageCode } from '@/services/i18n/languages';
 
 const LANGUAGE_OPTIONS = LANGUAGES.map(({ code, nativeName }) => ({ value: code, label: nativeName }));
 
@@ -16,7 +16,7 @@ export function LanguageRow(): ReactElement {
   const systemOption = {
     value: null,
     label: t('settings.systemLanguage'),
-    description: LANGUAGES.find(({ code }) => code === systemLanguageCode)?.nativeName,
+    description: getLanguageName(systemLanguageCode),
   };
 
   return (

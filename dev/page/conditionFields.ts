@@ -1,5 +1,6 @@
 import { STORE_BEHAVIORS } from '@/dev/FakeBilling';
 import { FAULTS, type LinkConditions, type PhoneConditions } from '@/dev/simulation/conditions';
+import { READER_BEHAVIORS } from '@/dev/speech/SimulatedReader';
 
 /** One row of the panel. A field without `values` is a checkbox. */
 export type ConditionField<Conditions> = {
@@ -39,6 +40,14 @@ export const PHONE_FIELD_GROUPS: Record<string, ConditionField<PhoneConditions>[
     },
     { name: 'isCameraInterrupted', label: 'Interrupted' },
   ],
+  Voice: [
+    { name: 'reader', label: 'Reader', values: [...READER_BEHAVIORS] },
+    {
+      name: 'recognizer',
+      label: 'Recognizer',
+      values: ['working', 'crashing', 'languageMissing', 'languageUnsupported', 'phoneTooOld'],
+    },
+  ],
   System: [
     { name: 'platform', label: 'Platform', values: ['android', 'ios', 'ios26'] },
     { name: 'regionCode', label: 'Region', values: ['US', 'DE', 'JP'] },
@@ -65,6 +74,7 @@ const VALUE_LABELS: Record<string, string> = {
   ios: 'iPhone',
   ios26: 'iPhone, iOS 26',
   usb: 'USB',
+  adLib: 'Ad-lib',
   flickeringLamp: 'Lamp, 50 Hz',
   US: 'United States',
   DE: 'Germany',

@@ -14,6 +14,7 @@ import { Scene } from '@/dev/media/Scene';
 import { nobleCipher } from '@/dev/network/nobleCipher';
 import { BrowserStyledTextInput } from '@/dev/preview/BrowserStyledTextInput';
 import type { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
+import { PreviewSpeechRecognizer } from '@/dev/speech/PreviewSpeechRecognizer';
 import type { AppPlatform } from '@/platform/AppPlatform';
 
 export function createPreviewPlatform(environment: PhoneEnvironment): AppPlatform {
@@ -31,6 +32,7 @@ export function createPreviewPlatform(environment: PhoneEnvironment): AppPlatfor
     logError: (operation, error) => console.warn(`${environment.phone.id} phone: ${operation} failed`, error),
     screenCapture: new PreviewScreenCapture(environment, scene),
     screenReader: { sendAccessibilityEvent: () => {} },
+    speechRecognizer: new PreviewSpeechRecognizer(environment),
     videoDecoder,
     wordBreaker: intlWordBreaker,
     QrScanner: createQrScanner(environment),

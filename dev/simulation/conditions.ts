@@ -1,4 +1,5 @@
 import type { StoreBehavior } from '@/dev/FakeBilling';
+import type { ReaderBehavior } from '@/dev/speech/SimulatedReader';
 import type { ProductId } from '@/services/platform/Billing';
 import type { PermissionName } from '@/services/platform/Permissions';
 import type { ThermalLevel } from '@/services/protocol/sessionTypes';
@@ -33,6 +34,9 @@ export interface PhoneConditions {
   cameraHardware: 'full' | 'basic';
   microphone: 'builtIn' | 'usb' | 'bluetooth' | 'call';
   sound: 'speech' | 'quiet' | 'silent' | 'clipping';
+  /** Whom Follow my voice hears. `repeat` and `skip` happen once, and then change to `read`. */
+  reader: ReaderBehavior;
+  recognizer: 'working' | 'crashing' | 'languageMissing' | 'languageUnsupported' | 'phoneTooOld';
   isCameraInterrupted: boolean;
   /** False refuses the consent prompt and ends a running capture. */
   allowsScreenCapture: boolean;
@@ -58,6 +62,9 @@ export const FAULTS = [
   'soundIsLost',
   'unsavedFileIsDamaged',
   'scannerCrashes',
+  'languageListFails',
+  'languageListHangs',
+  'languageDownloadFails',
 ] as const;
 export type Fault = (typeof FAULTS)[number];
 
@@ -95,6 +102,8 @@ export const DEFAULT_PHONE_CONDITIONS: PhoneConditions = {
   cameraHardware: 'full',
   microphone: 'builtIn',
   sound: 'speech',
+  reader: 'read',
+  recognizer: 'working',
   isCameraInterrupted: false,
   allowsScreenCapture: true,
   scannerTarget: 'otherPhone',

@@ -20,7 +20,7 @@ import { getLinePosition, getRemainingMs, type Timeline } from '@/services/promp
 const MAX_EASING_MS = 420;
 /** Part of each line's duration is left for the line to rest on the reading line. */
 const MAX_EASING_FRACTION = 0.7;
-/** A longer move, such as a restart, would pass lines that are not rendered. */
+/** A longer move, such as a restart, would pass lines that are not rendered, so only its end is eased. */
 const MAX_EASED_LINE_COUNT = 3;
 const DRAG_THRESHOLD_DP = 8;
 
@@ -86,8 +86,9 @@ export function useScriptScroll(renderedLineIndices: number[]): ScriptScroll {
     () => (dragAnchorDp.get() !== null ? undefined : lineTopsDp[Math.floor(linePosition.get()) - firstLineIndex]),
     (targetDp, previousTargetDp) => {
       if (targetDp === undefined || targetDp === previousTargetDp) return;
-      const isNear = Math.abs(targetDp - scrollTopDp.get()) <= lineHeightDp * MAX_EASED_LINE_COUNT;
-      scrollTopDp.set(isNear ? withTiming(targetDp, { duration: easingMs }) : targetDp);
+      const maxDistanceDp = lineHeightDp * MAX_EASED_LINE_COUNT;
+      scrollTopDp.set(clamp(scrollTopDp.get(), targetDp - maxDistanceDp, targetDp + maxDistanceDp));
+      scrollTopDp.set(withTiming(targetDp, { duration: easingMs }));
     },
   );
 

@@ -1,6 +1,6 @@
 import { createInstance, type i18n as I18n } from 'i18next';
 
-import { DEFAULT_LANGUAGE_CODE, matchLanguageCode, type LanguageCode } from '@/services/i18n/languages';
+import { DEFAULT_LANGUAGE_CODE, getAppLanguageCode, type LanguageCode } from '@/services/i18n/languages';
 import { installPluralRules } from '@/services/i18n/pluralRules';
 import { TRANSLATION_LOADERS } from '@/services/i18n/translationLoaders';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
@@ -38,9 +38,7 @@ export class Localization {
 
   private applyLanguage(): void {
     const { platform, stores } = this.context;
-    const { language } = stores.prefs.getState().app;
-    const languageTags = language === null ? platform.deviceInfo.getPreferredLanguageTags() : [language];
-    const languageCode = matchLanguageCode(languageTags);
+    const languageCode = getAppLanguageCode(stores.prefs.getState().app.language, platform.deviceInfo);
     if (languageCode === this.i18n.language) return;
     this.loadTranslation(languageCode);
     void this.i18n.changeLanguage(languageCode);

@@ -1,3 +1,5 @@
+import type { DeviceInfo } from '@/services/platform/DeviceInfo';
+
 export type LayoutDirection = 'ltr' | 'rtl';
 
 interface LanguageDefinition {
@@ -37,7 +39,7 @@ export const DEFAULT_LANGUAGE_CODE = 'en';
 const RIGHT_TO_LEFT_MARK = '\u200F';
 const TRADITIONAL_CHINESE_SUBTAGS = ['hant', 'tw', 'hk', 'mo'];
 
-function findLanguageCode(languageTag: string): LanguageCode | undefined {
+export function findLanguageCode(languageTag: string): LanguageCode | undefined {
   const [primarySubtag, ...otherSubtags] = languageTag.toLowerCase().split('-');
   if (primarySubtag === 'zh') {
     // A script subtag precedes the region, so it decides when both are present.
@@ -49,6 +51,15 @@ function findLanguageCode(languageTag: string): LanguageCode | undefined {
 /** The first of the BCP 47 `languageTags` that the app offers in any regional variant, or English. */
 export function matchLanguageCode(languageTags: string[]): LanguageCode {
   return languageTags.map(findLanguageCode).find((code) => code !== undefined) ?? DEFAULT_LANGUAGE_CODE;
+}
+
+/** The language that the user chose, or else the phone's. */
+export function getAppLanguageCode(chosenLanguage: string | null, deviceInfo: DeviceInfo): LanguageCode {
+  return matchLanguageCode(chosenLanguage === null ? deviceInfo.getPreferredLanguageTags() : [chosenLanguage]);
+}
+
+export function getLanguageName(languageCode: LanguageCode): string {
+  return LANGUAGES.find(({ code }) => code === languageCode)?.nativeName ?? languageCode;
 }
 
 export function getLayoutDirection(languageCode: string): LayoutDirection {

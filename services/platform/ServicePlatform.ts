@@ -15,6 +15,7 @@ import type { PeerDiscovery } from '@/services/platform/PeerDiscovery';
 import type { Permissions } from '@/services/platform/Permissions';
 import type { RandomSource } from '@/services/platform/RandomSource';
 import type { ScreenCapture } from '@/services/platform/ScreenCapture';
+import type { SpeechRecognizer } from '@/services/platform/SpeechRecognizer';
 import type { SystemStatusProvider } from '@/services/platform/SystemStatusProvider';
 import type { UsbPort } from '@/services/platform/UsbPort';
 import type { VideoDecoder } from '@/services/platform/VideoDecoder';
@@ -45,6 +46,7 @@ export interface ServicePlatform {
   random: RandomSource;
   screenCapture: ScreenCapture;
   secretStorage: SecretStorage;
+  speechRecognizer: SpeechRecognizer;
   storage: KeyValueStorage;
   systemStatus: SystemStatusProvider;
   usbPort: UsbPort;

@@ -7,7 +7,7 @@ import {
   overlayPrefsSchema,
 } from '@/services/preferences/preferenceSchemas';
 import type { PrefsSections, PrefsStore } from '@/services/preferences/prefsStore';
-import { prompterPrefsSchema } from '@/services/preferences/prompterPrefs';
+import { prompterPrefsSchema, prompterPrefsVersion1Schema } from '@/services/preferences/prompterPrefs';
 import { remotePrefsSchema } from '@/services/preferences/remotePrefs';
 import { RecordStorage } from '@/services/storage/RecordStorage';
 import type { RecordFormat } from '@/services/storage/storedRecord';
@@ -19,7 +19,7 @@ const RECORD_FORMATS: { [Name in SectionName]: RecordFormat<PrefsSections[Name]>
   app: { version: 1, schema: appPrefsSchema },
   camera: { version: 1, schema: cameraPrefsSchema },
   overlays: { version: 1, schema: overlayPrefsSchema },
-  prompter: { version: 1, schema: prompterPrefsSchema },
+  prompter: { version: 2, schema: prompterPrefsSchema, migrations: { 1: prompterPrefsVersion1Schema } },
   remote: { version: 1, schema: remotePrefsSchema },
 };
 

@@ -16,11 +16,20 @@ export const prompterPrefsSchema = z.object({
   portraitLensEdge: z.enum(LENS_EDGES).default('top'),
   landscapeLensEdge: z.enum(LENS_EDGES).default('left'),
   followsRecording: z.boolean().default(true),
-  followsVoice: z.boolean().default(false),
+  pacing: z.enum(['steady', 'pauseWithVoice', 'followVoice']).default('steady'),
   usesBeamSplitter: z.boolean().default(false),
   isFlippedVertically: z.boolean().default(false),
 });
 export type PrompterPrefs = z.infer<typeof prompterPrefsSchema>;
+export type Pacing = PrompterPrefs['pacing'];
+
+/** Version 1 had the switch `followsVoice`, for Pause when I pause. */
+export const prompterPrefsVersion1Schema = prompterPrefsSchema
+  .extend({ followsVoice: z.boolean().default(false) })
+  .transform(({ followsVoice, ...prefs }): PrompterPrefs => ({
+    ...prefs,
+    pacing: followsVoice ? 'pauseWithVoice' : 'steady',
+  }));
 
 /** The vertical flip applies only in beam-splitter mode. */
 export function getVerticalScale({ usesBeamSplitter, isFlippedVertically }: PrompterPrefs): 1 | -1 {

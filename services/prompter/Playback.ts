@@ -1,7 +1,13 @@
+import { EventChannel } from '@/services/events/EventChannel';
 import { findLineIndexAtOffset, getLineOffset, type LineLayout } from '@/services/prompter/lineLayout';
 import type { PrompterContext } from '@/services/prompter/PrompterContext';
 import type { PrompterScript } from '@/services/prompter/prompterScript';
-import { getScriptSpeedWpm, isAtScriptEnd, type PrompterState } from '@/services/prompter/prompterStore';
+import {
+  getScriptSpeedWpm,
+  isAtScriptEnd,
+  type PrompterState,
+  type VoiceStatus,
+} from '@/services/prompter/prompterStore';
 import { getLinePosition, type Timeline } from '@/services/prompter/timeline';
 import { getReadingTimeMs } from '@/services/scriptText/wordCount';
 import type { StoreWriter } from '@/services/state/storeAccess';
@@ -9,10 +15,22 @@ import { RestartableTimer } from '@/services/time/RestartableTimer';
 
 export const LEAD_IN_SEC = 2;
 
-type PlaybackState = Omit<PrompterState, 'isOpen' | 'isRehearsing' | 'isTakeInProgress' | 'speedsByScriptId'>;
+type PlaybackState = Omit<
+  PrompterState,
+  | 'isOpen'
+  | 'isRehearsing'
+  | 'isTakeInProgress'
+  | 'speedsByScriptId'
+  | 'spokenLanguagesByScriptId'
+  | 'voiceAvailability'
+  | 'voiceFallbackReason'
+>;
 
 /** Moves the reading position through the lines. It alone writes the position and the timeline. */
 export class Playback {
+  private readonly seeks = new EventChannel();
+  readonly onSeek = this.seeks.subscribe;
+
   private readonly lineTimer: RestartableTimer;
   private readonly leadInTimer: RestartableTimer;
 
@@ -28,7 +46,8 @@ export class Playback {
   setContent(script: PrompterScript | null, layout: LineLayout, characterOffset: number): void {
     const isSameScript = script?.id === this.getState().script?.id;
     if (!isSameScript) this.pause();
-    this.publishState({ script, layout, characterOffset }, isSameScript ? this.getLineFraction() : 0);
+    const isOffsetSpoken = isSameScript && this.getState().isOffsetSpoken;
+    this.publishState({ script, layout, characterOffset, isOffsetSpoken }, isSameScript ? this.getLineFraction() : 0);
   }
 
   play(): void {
@@ -45,7 +64,13 @@ export class Playback {
   }
 
   seekToOffset(characterOffset: number): void {
-    this.publishState({ characterOffset }, 0);
+    this.publishState({ characterOffset, isOffsetSpoken: false }, 0);
+    this.seeks.emit();
+  }
+
+  moveToSpokenOffset(characterOffset: number): void {
+    if (characterOffset !== this.getState().characterOffset)
+      this.publishState({ characterOffset, isOffsetSpoken: true }, 0);
   }
 
   seekToLine(lineIndex: number): void {
@@ -62,6 +87,10 @@ export class Playback {
 
   setWaitingForSpeech(isWaitingForSpeech: boolean): void {
     if (isWaitingForSpeech !== this.getState().isWaitingForSpeech) this.updateState({ isWaitingForSpeech });
+  }
+
+  setVoiceStatus(voiceStatus: VoiceStatus | null): void {
+    if (voiceStatus !== this.getState().voiceStatus) this.updateState({ voiceStatus });
   }
 
   applySpeedChange(): void {
@@ -101,12 +130,13 @@ export class Playback {
     // A script of only emoji or punctuation has no words; each of its lines counts as one.
     const wordsPerLine = state.script?.wordCount ? state.script.wordCount / lineCount : 1;
     const speedWpm = getScriptSpeedWpm(state, state.script?.id, stores.prefs.getState().prompter.speedWpm);
+    const isHeld = state.leadInRemainingSec > 0 || state.isDragging || state.isWaitingForSpeech;
     const timeline: Timeline = {
       linePosition: Math.min(lineCount, lineIndex + lineFraction),
       originMs: platform.clock.getMonotonicMs(),
       lineCount,
       lineDurationMs: getReadingTimeMs(wordsPerLine, speedWpm),
-      isAdvancing: isPlaying && state.leadInRemainingSec === 0 && !state.isDragging && !state.isWaitingForSpeech,
+      isAdvancing: isPlaying && !isHeld && state.voiceStatus === null,
     };
     this.prompterWriter.setState({ ...changes, isPlaying, lineIndex, timeline });
     this.scheduleNextLine();

@@ -1,5 +1,12 @@
+import type { LanguageCode } from '@/services/i18n/languages';
 import type { Preferences } from '@/services/preferences/Preferences';
-import { FONT_PT_RANGE, SPEED_WPM_RANGE, stepValue, type PrompterPrefs } from '@/services/preferences/prompterPrefs';
+import {
+  FONT_PT_RANGE,
+  SPEED_WPM_RANGE,
+  stepValue,
+  type Pacing,
+  type PrompterPrefs,
+} from '@/services/preferences/prompterPrefs';
 import { findNearestLineIndex } from '@/services/prompter/lineLayout';
 import { Playback } from '@/services/prompter/Playback';
 import type { PrompterContext } from '@/services/prompter/PrompterContext';
@@ -13,13 +20,17 @@ import { ScriptBookmarks } from '@/services/prompter/ScriptBookmarks';
 import { ScriptedTake } from '@/services/prompter/ScriptedTake';
 import { ScriptLoader } from '@/services/prompter/ScriptLoader';
 import { ScriptNavigator } from '@/services/prompter/ScriptNavigator';
+import { VoiceFollower } from '@/services/prompter/VoiceFollower';
 import { VoicePacer } from '@/services/prompter/VoicePacer';
+import { VoiceSetup } from '@/services/prompter/VoiceSetup';
 
 const KEEP_AWAKE_TAG = 'prompter';
 
 /** The teleprompter, on the monitor and in Rehearse. */
 export class PrompterController {
   readonly scriptedTake: ScriptedTake;
+  readonly voiceSetup: VoiceSetup;
+  readonly voiceFollower: VoiceFollower;
   private readonly playback: Playback;
   private readonly bookmarks: ScriptBookmarks;
   private readonly navigator: ScriptNavigator;
@@ -37,6 +48,8 @@ export class PrompterController {
     this.navigator = new ScriptNavigator(context, this.playback);
     this.scriptLoader = new ScriptLoader(context, this.playback, this.bookmarks);
     this.voicePacer = new VoicePacer(context, this.playback);
+    this.voiceSetup = new VoiceSetup(context, store);
+    this.voiceFollower = new VoiceFollower(context, store, this.playback, this.voiceSetup);
     this.scriptedTake = new ScriptedTake(context, store, this.playback, this.bookmarks);
 
     context.stores.connection.subscribe(({ sessionId, endReason }, previous) => {
@@ -147,6 +160,16 @@ export class PrompterController {
     this.changePrefs({ fontPt: stepValue(this.getPrefs().fontPt, stepCount, FONT_PT_RANGE) });
   }
 
+  choosePacing(pacing: Pacing): void {
+    if (pacing === 'followVoice') this.voiceSetup.requestPermission();
+    this.changePrefs({ pacing });
+  }
+
+  setSpokenLanguage(languageCode: LanguageCode): void {
+    const { script } = this.getState();
+    if (script !== null) this.bookmarks.setSpokenLanguage(script.id, languageCode);
+  }
+
   /** Most glass needs the horizontal flip, so the mode turns `mirrored` on unless the vertical flip was chosen. */
   setBeamSplitter(usesBeamSplitter: boolean): void {
     const { mirrored, isFlippedVertically } = this.getPrefs();
@@ -181,9 +204,13 @@ export class PrompterController {
     if (isActive) {
       this.scriptLoader.start();
       this.voicePacer.start();
+      this.voiceSetup.start();
+      this.voiceFollower.start();
     } else {
       this.scriptLoader.stop();
       this.voicePacer.stop();
+      this.voiceSetup.stop();
+      this.voiceFollower.stop();
       void this.bookmarks.saveChanges();
     }
     platform.display

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { LANGUAGES, type LanguageCode } from '@/services/i18n/languages';
 import { SPEED_WPM_RANGE } from '@/services/preferences/prompterPrefs';
 import type { PrompterContext } from '@/services/prompter/PrompterContext';
 import type { PrompterScript } from '@/services/prompter/prompterScript';
@@ -13,6 +14,10 @@ const KEY_PREFIX = 'bookmarks/';
 
 const bookmarkSchema = z.object({
   speedWpm: z.int().min(SPEED_WPM_RANGE.min).max(SPEED_WPM_RANGE.max),
+  spokenLanguage: z
+    .enum(LANGUAGES.map(({ code }) => code))
+    .nullable()
+    .default(null),
   readingPosition: textPositionSchema,
   /** Where the latest take of the script began. */
   takeStart: textPositionSchema,
@@ -22,14 +27,14 @@ type PositionName = 'readingPosition' | 'takeStart';
 
 const RECORD_FORMAT: RecordFormat<Bookmark> = { version: 1, schema: bookmarkSchema };
 
-/** Stores the speed and the positions of each script that the teleprompter has shown. A rehearsal moves no position. */
+/** Stores the speed, spoken language and positions of each script that was shown. A rehearsal moves no position. */
 export class ScriptBookmarks {
   private readonly bookmarks = new Map<string, Bookmark>();
   private readonly records: RecordStorage;
 
   constructor(
     private readonly context: PrompterContext,
-    private readonly prompterWriter: StoreWriter<PrompterState, 'speedsByScriptId'>,
+    private readonly prompterWriter: StoreWriter<PrompterState, 'speedsByScriptId' | 'spokenLanguagesByScriptId'>,
   ) {
     this.records = new RecordStorage(context.platform);
     context.stores.prompter.subscribe(({ script, characterOffset, isRehearsing }, previous) => {
@@ -53,7 +58,7 @@ export class ScriptBookmarks {
         platform.logError(`parseRecord ${key}`, error);
       }
     }
-    this.publishSpeeds();
+    this.publishSettings();
   }
 
   saveChanges(): Promise<void> {
@@ -64,13 +69,23 @@ export class ScriptBookmarks {
   addScript(scriptId: string): void {
     if (this.bookmarks.has(scriptId)) return;
     const { speedWpm } = this.context.stores.prefs.getState().prompter;
-    this.bookmarks.set(scriptId, { speedWpm, readingPosition: SCRIPT_START, takeStart: SCRIPT_START });
+    this.bookmarks.set(scriptId, {
+      speedWpm,
+      spokenLanguage: null,
+      readingPosition: SCRIPT_START,
+      takeStart: SCRIPT_START,
+    });
     this.setSpeed(scriptId, speedWpm);
   }
 
   setSpeed(scriptId: string, speedWpm: number): void {
     this.updateBookmark(scriptId, { speedWpm });
-    this.publishSpeeds();
+    this.publishSettings();
+  }
+
+  setSpokenLanguage(scriptId: string, spokenLanguage: LanguageCode): void {
+    this.updateBookmark(scriptId, { spokenLanguage });
+    this.publishSettings();
   }
 
   storeCurrentPosition(name: PositionName): void {
@@ -92,8 +107,11 @@ export class ScriptBookmarks {
     this.records.setRecord(KEY_PREFIX + scriptId, RECORD_FORMAT, bookmark);
   }
 
-  private publishSpeeds(): void {
-    const speeds = Array.from(this.bookmarks, ([scriptId, { speedWpm }]) => [scriptId, speedWpm] as const);
-    this.prompterWriter.setState({ speedsByScriptId: new Map(speeds) });
+  private publishSettings(): void {
+    const bookmarks = [...this.bookmarks];
+    this.prompterWriter.setState({
+      speedsByScriptId: new Map(bookmarks.map(([scriptId, { speedWpm }]) => [scriptId, speedWpm])),
+      spokenLanguagesByScriptId: new Map(bookmarks.map(([scriptId, { spokenLanguage }]) => [scriptId, spokenLanguage])),
+    });
   }
 }

@@ -19,7 +19,9 @@ export class ScriptNavigator {
     const isRepeated =
       this.lastSayAgain?.characterOffset === state.characterOffset &&
       nowMs - this.lastSayAgain.atMs < LEAD_IN_SEC * 1000;
-    const characterOffset = getSentenceStart(state, isRepeated ? 1 : 0);
+    // The next sentence comes to the reading line as soon as the last word of this one is heard.
+    const isBetweenSentences = state.isOffsetSpoken && state.characterOffset <= getSentenceStart(state, 0);
+    const characterOffset = getSentenceStart(state, isRepeated || isBetweenSentences ? 1 : 0);
     this.lastSayAgain = { atMs: nowMs, characterOffset };
     this.playback.seekToOffset(characterOffset);
     this.playback.playAfterLeadIn();

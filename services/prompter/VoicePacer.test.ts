@@ -1,8 +1,8 @@
 import { connectWithScript } from '@/test/prompter/connectWithScript';
 import speechTraces from '@/test/prompter/speechTraces.json';
 
-async function playInQuietRoom({ isPro = true, followsVoice = true } = {}) {
-  const phones = await connectWithScript({ isPro, prefs: { followsVoice } });
+async function playInQuietRoom({ isPro = true, pacing = 'pauseWithVoice' } = {}) {
+  const phones = await connectWithScript({ isPro, prefs: { pacing } });
   phones.prompter.togglePlayback();
   await phones.clock.advanceTime(5500);
   return phones;
@@ -15,7 +15,10 @@ test('holds the script while nobody speaks', async () => {
 });
 
 test('advances 20 s of script during a 37 s trace that holds 19 s of speech over a fan', async () => {
-  const { camera, prompter, clock, getState } = await connectWithScript({ isPro: true, prefs: { followsVoice: true } });
+  const { camera, prompter, clock, getState } = await connectWithScript({
+    isPro: true,
+    prefs: { pacing: 'pauseWithVoice' },
+  });
   const { levelsDb } = speechTraces.fanNoise;
   camera.fakes.camera.audioLevel = { averageDb: levelsDb[0], peakDb: -20 };
   await clock.advanceTime(4000);
@@ -30,7 +33,7 @@ test('advances 20 s of script during a 37 s trace that holds 19 s of speech over
 });
 
 test.each([
-  ['switched off', { followsVoice: false }],
+  ['switched off', { pacing: 'steady' }],
   ['the session is free', { isPro: false }],
 ])('keeps a constant speed when %s', async (_name, options) => {
   const { getState } = await playInQuietRoom(options);

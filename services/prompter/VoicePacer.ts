@@ -1,10 +1,9 @@
-import { isFeatureLocked } from '@/services/billing/proFeatures';
 import type { Unsubscribe } from '@/services/events/EventChannel';
+import { canPauseWithVoice, getPacingConditions } from '@/services/prompter/pacingRules';
 import type { Playback } from '@/services/prompter/Playback';
 import type { PrompterContext } from '@/services/prompter/PrompterContext';
 import { SpeechDetector } from '@/services/prompter/SpeechDetector';
 import type { AudioState } from '@/services/session/audioStore';
-import { hasProAccess } from '@/services/session/tierStore';
 import { RestartableTimer } from '@/services/time/RestartableTimer';
 
 /** Levels arrive every 100 ms. They stop seconds before a lost link is detected. */
@@ -45,9 +44,9 @@ export class VoicePacer {
 
   private isEnabled(): boolean {
     const { stores } = this.context;
-    if (stores.prompter.getState().isRehearsing) return false;
-    const isPro = hasProAccess(stores.entitlement.getState(), stores.tier.getState());
-    return stores.prefs.getState().prompter.followsVoice && !isFeatureLocked('voicePacing', isPro);
+    const isFallback = stores.prompter.getState().voiceFallbackReason !== null;
+    const isChosen = stores.prefs.getState().prompter.pacing === 'pauseWithVoice';
+    return (isChosen || isFallback) && canPauseWithVoice(getPacingConditions(stores));
   }
 
   private stopWaitingForSpeech(): void {

@@ -1,9 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { LanguageCode } from '@/services/i18n/languages';
 import { EMPTY_LAYOUT, type LineLayout } from '@/services/prompter/lineLayout';
 import { getVisibleText, type PrompterScript } from '@/services/prompter/prompterScript';
 import { EMPTY_TIMELINE, getRemainingMs, type Timeline } from '@/services/prompter/timeline';
 import { findLastIndexAtMost, findRangeIndex } from '@/services/scriptText/TextRange';
+import type { VoiceAvailability } from '@/services/speech/voiceAvailability';
+
+export type VoiceStatus = 'listening' | 'offScript' | 'notHearing';
+export type VoiceFallbackReason = 'locked' | 'unavailable' | 'failed';
 
 export interface PrompterState {
   /** Open on the monitor's live screen. */
@@ -14,6 +19,8 @@ export interface PrompterState {
   layout: LineLayout;
   /** The reading position. It survives a new text size or column width. */
   characterOffset: number;
+  /** True when speech recognition put `characterOffset` where it is. */
+  isOffsetSpoken: boolean;
   /** The line that holds `characterOffset`, or the line count at the end of the script. */
   lineIndex: number;
   timeline: Timeline;
@@ -26,6 +33,13 @@ export interface PrompterState {
   isTakeInProgress: boolean;
   /** Of every script that the teleprompter has shown. */
   speedsByScriptId: ReadonlyMap<string, number>;
+  /** Null follows the app's language. */
+  spokenLanguagesByScriptId: ReadonlyMap<string, LanguageCode | null>;
+  voiceAvailability: VoiceAvailability;
+  /** Null unless the playing script follows the voice. */
+  voiceStatus: VoiceStatus | null;
+  /** Set while the script plays with another pacing although Follow my voice is chosen. */
+  voiceFallbackReason: VoiceFallbackReason | null;
 }
 
 export type PrompterStore = StoreApi<PrompterState>;
@@ -37,6 +51,7 @@ export function createPrompterStore(): PrompterStore {
     script: null,
     layout: EMPTY_LAYOUT,
     characterOffset: 0,
+    isOffsetSpoken: false,
     lineIndex: 0,
     timeline: EMPTY_TIMELINE,
     isPlaying: false,
@@ -45,6 +60,10 @@ export function createPrompterStore(): PrompterStore {
     isWaitingForSpeech: false,
     isTakeInProgress: false,
     speedsByScriptId: new Map(),
+    spokenLanguagesByScriptId: new Map(),
+    voiceAvailability: { status: 'checking' },
+    voiceStatus: null,
+    voiceFallbackReason: null,
   }));
 }
 
@@ -79,6 +98,11 @@ export function getReadingLineText({ script, layout, lineIndex }: PrompterState)
 /** A script that the teleprompter has yet to show has `latestSpeedWpm`. */
 export function getScriptSpeedWpm(state: PrompterState, scriptId: string | undefined, latestSpeedWpm: number): number {
   return state.speedsByScriptId.get(scriptId ?? '') ?? latestSpeedWpm;
+}
+
+/** Null when the script is spoken in the app's language. */
+export function getScriptLanguageCode({ script, spokenLanguagesByScriptId }: PrompterState): LanguageCode | null {
+  return spokenLanguagesByScriptId.get(script?.id ?? '') ?? null;
 }
 
 export function hasHeadings({ script }: PrompterState): boolean {

@@ -33,6 +33,10 @@ export class SpeechAligner {
     return step === 'adLib' && previous?.step === 'adLib';
   }
 
+  get isFinished(): boolean {
+    return this.position === this.script.tokens.length;
+  }
+
   /** Returns the character offset that the reader has reached. */
   alignTranscript(transcript: Transcript): number {
     if (this.script.tokens.length === 0) return this.characterOffset;

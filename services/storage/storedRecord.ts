@@ -4,6 +4,8 @@ import { z } from 'zod';
 export interface RecordFormat<Data> {
   version: number;
   schema: z.ZodType<Data>;
+  /** For each earlier version, a schema that converts its data to the current one. */
+  migrations?: Record<number, z.ZodType<Data>>;
 }
 
 export class StoredRecordError extends Error {
@@ -16,12 +18,13 @@ export function serializeRecord<Data>(format: RecordFormat<Data>, data: Data): s
 
 const envelopeSchema = z.object({ version: z.int(), data: z.unknown() });
 
-/** Throws `StoredRecordError` when `text` is damaged or has another version. */
+/** Throws `StoredRecordError` when `text` is damaged or has an unknown version. */
 export function parseRecord<Data>(format: RecordFormat<Data>, text: string): Data {
   try {
     const { version, data } = envelopeSchema.parse(JSON.parse(text));
-    if (version !== format.version) throw new RangeError(`stored version is ${version}`);
-    return format.schema.parse(data);
+    const schema = version === format.version ? format.schema : format.migrations?.[version];
+    if (schema === undefined) throw new RangeError(`stored version is ${version}`);
+    return schema.parse(data);
   } catch (error) {
     throw new StoredRecordError(`text is not a valid record of version ${format.version}`, { cause: error });
   }

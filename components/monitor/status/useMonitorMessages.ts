@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useVoiceFallbackMessage } from '@/components/prompter/useVoiceFallbackMessage';
 import { useSessionMessages, type SessionMessage } from '@/components/session/useSessionMessages';
 import type { Action } from '@/components/ui/Button';
 import { useCameraWarnings } from '@/hooks/monitor/useCameraWarnings';
@@ -64,7 +65,8 @@ export function useMonitorMessages(): MonitorMessage[] {
   const isConnected = useIsConnected();
   const isStale = usePictureStatus() === 'stale';
   const audioWarning = useAudioStore((audio) => audio.warning);
-  const noticeMessages = useNoticeMessages();
+  const voiceMessage = useVoiceFallbackMessage();
+  const noticeMessages = [...(voiceMessage ? [{ ...voiceMessage, id: 'voiceFallback' }] : []), ...useNoticeMessages()];
   const cameraWarningMessages = useCameraWarningMessages();
   if (!isConnected) return noticeMessages;
 

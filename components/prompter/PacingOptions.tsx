@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { VoiceSetupPanel } from '@/components/prompter/VoiceSetupPanel';
+import { AppText } from '@/components/ui/AppText';
+import { OptionCard } from '@/components/ui/OptionCard';
+import { ProBadge } from '@/components/ui/ProBadge';
+import { useOpenPaywall } from '@/hooks/monitor/useOpenPaywall';
+import { usePacingConditions } from '@/hooks/prompter/usePacingConditions';
+import { useRuntime } from '@/hooks/useRuntime';
+import { usePrefsStore } from '@/hooks/useStores';
+import type { Pacing } from '@/services/preferences/prompterPrefs';
+import { hasCameraMicrophone, isPacingLocked } from '@/services/prompter/pacingRules';
+import { spacing } from '@/styles/designTokens';
+
+const TEXT_KEYS = {
+  steady: { title: 'prompter.pacing.steady.title', hint: 'prompter.pacing.steady.hint' },
+  pauseWithVoice: { title: 'prompter.pacing.pauseWithVoice.title', hint: 'prompter.pacing.pauseWithVoice.hint' },
+  followVoice: { title: 'prompter.pacing.followVoice.title', hint: 'prompter.pacing.followVoice.hint' },
+} as const;
+
+/** The one choice of how the script moves. A stored choice that does not apply here shows as Steady, and is kept. */
+export function PacingOptions(): ReactElement {
+  const { t } = useTranslation();
+  const { prompterController, platform } = useRuntime();
+  const openPaywall = useOpenPaywall();
+  const conditions = usePacingConditions();
+  const storedPacing = usePrefsStore((prefs) => prefs.prompter.pacing);
+  const unavailableHints: Record<Pacing, string | null> = {
+    steady: null,
+    pauseWithVoice: hasCameraMicrophone(conditions) ? null : t('prompter.pacing.needsCamera'),
+    followVoice: platform.speechRecognizer.isSupported() ? null : t('prompter.pacing.needsNewerPhone'),
+  };
+  const isUsable = (pacing: Pacing): boolean =>
+    unavailableHints[pacing] === null && !isPacingLocked(pacing, conditions);
+  const selectedPacing = isUsable(storedPacing) ? storedPacing : 'steady';
+
+  function renderCard(pacing: Pacing): ReactElement {
+    const unavailableHint = unavailableHints[pacing];
+    const isLocked = unavailableHint === null && isPacingLocked(pacing, conditions);
+    return (
+      <OptionCard
+        key={pacing}
+        title={t(TEXT_KEYS[pacing].title)}
+        description={unavailableHint ?? t(TEXT_KEYS[pacing].hint)}
+        trailing={isLocked && <ProBadge />}
+        isSelected={pacing === selectedPacing}
+        isDisabled={unavailableHint !== null}
+        onPress={isLocked ? openPaywall : () => prompterController.choosePacing(pacing)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <AppText variant="label" color="onSurfaceVariant">
+        {t('prompter.pacing.title')}
+      </AppText>
+      <View role="radiogroup" aria-label={t('prompter.pacing.title')} style={styles.cards}>
+        {renderCard('followVoice')}
+        {selectedPacing === 'followVoice' && <VoiceSetupPanel />}
+        {renderCard('pauseWithVoice')}
+        {renderCard('steady')}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: spacing.sm, marginBottom: spacing.sm },
+});
