@@ -1,6 +1,7 @@
 import type { PhoneConditions } from '@/dev/simulation/conditions';
 import type { Phone } from '@/e2e/support/Phone';
 import { test as previewTest } from '@/e2e/support/test';
+import { waitForStableLayout } from '@/e2e/support/waitForStableLayout';
 
 export { expect } from '@playwright/test';
 
@@ -20,8 +21,6 @@ const VARIANTS: Record<string, Partial<Appearance>> = {
   smallLandscape: { screenSize: 'small', orientation: 'landscape' },
   tablet: { screenSize: 'tablet' },
 };
-const STABLE_LAYOUT_MS = 250;
-const MAX_LAYOUT_WAIT_MS = 2000;
 
 function getSelectedVariantNames() {
   const allNames = Object.keys(VARIANTS);
@@ -35,30 +34,6 @@ async function getAppearance(phone: Phone): Promise<Appearance> {
   const { screenSize, orientation } = await phone.getConditions();
   const language = await phone.evaluateRuntime(({ stores }) => stores.prefs.getState().app.language);
   return { screenSize, orientation, language, colorScheme: 'light' };
-}
-
-/** A resize takes several layout passes. A spinner never stops, hence the upper limit. */
-async function waitForStableLayout(phone: Phone) {
-  await phone.screen.locator('body').evaluate(
-    async (body, [stableMs, maxWaitMs]) => {
-      const startMs = performance.now();
-      let lastChangeMs = startMs;
-      let stableFrameCount = 0;
-      const observer = new MutationObserver(() => {
-        lastChangeMs = performance.now();
-        stableFrameCount = 0;
-      });
-      observer.observe(body, { subtree: true, childList: true, attributes: true, characterData: true });
-      await document.fonts.ready;
-      while (stableFrameCount < 5 || performance.now() - lastChangeMs < stableMs) {
-        await new Promise(requestAnimationFrame);
-        stableFrameCount += 1;
-        if (performance.now() - startMs > maxWaitMs) break;
-      }
-      observer.disconnect();
-    },
-    [STABLE_LAYOUT_MS, MAX_LAYOUT_WAIT_MS],
-  );
 }
 
 async function applyAppearance(phone: Phone, { colorScheme, language, ...conditions }: Appearance) {
