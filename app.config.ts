@@ -37,6 +37,7 @@ const config: ExpoConfig = {
     'expo-camera',
     ['expo-media-library', { granularPermissions: [] }],
     ['expo-secure-store', { faceIDPermission: false }],
+    'expo-speech-recognition',
     [
       'expo-splash-screen',
       {

@@ -1,42 +1,14 @@
 import { decodeVideo } from '@/e2e/support/pictures';
+import { getDrawnReadingLine, rehearseScript, selectNewScript } from '@/e2e/support/prompter';
 import { expect, test } from '@/e2e/support/test';
 import { createNumberedWords, SCRIPT_SAMPLES } from '@/test/prompter/scriptSamples';
 
 const ONE_WORD_PER_LINE = createNumberedWords(140).replaceAll(' ', '\n');
 
-function selectNewScript(phone, body, prefs = {}) {
-  return phone.evaluateRuntime(
-    ({ scriptLibrary, prompterController }, { body, prefs }) => {
-      const lastScriptId = scriptLibrary.createScript({ title: 'Draft', body });
-      prompterController.changePrefs({ lastScriptId, ...prefs });
-    },
-    { body, prefs },
-  );
-}
-
 async function openTeleprompter(preview, body, prefs) {
   await selectNewScript(preview.monitor, body, prefs);
   await preview.pairPhones();
   await preview.monitor.getButton('Teleprompter').click();
-}
-
-async function rehearseScript(phone, body, prefs) {
-  await phone.setConditions({ ownedProduct: 'lifetime' });
-  await selectNewScript(phone, body, prefs);
-  await phone.openTab('Scripts');
-  await phone.getText('Draft').click();
-  await phone.getButton('Rehearse').click();
-  await expect(phone.getButton('Play script')).toBeVisible();
-}
-
-/** The text that is drawn level with the marker, or null while a line is moving there. */
-function getDrawnReadingLine(phone) {
-  return phone.screen.getByTestId('script-viewport').evaluate((viewport) => {
-    const getCenterY = (element) => element.getBoundingClientRect().top + element.getBoundingClientRect().height / 2;
-    const markerY = getCenterY(viewport.querySelector('[data-testid="reading-marker"]'));
-    const lines = [...viewport.querySelectorAll('[data-testid="script-line"]')];
-    return lines.find((line) => Math.abs(getCenterY(line) - markerY) < 2)?.textContent.slice(1) ?? null;
-  });
 }
 
 /** True when the first character of the first line is drawn to the left of its last character. */

@@ -18,6 +18,8 @@ function readUsageDescriptions(languageCode: string): UsageDescriptions {
     // Never shown. App Store Connect rejects a binary that links read access to Photos without it.
     NSPhotoLibraryUsageDescription: permissionPrompts.photos,
     NSScreenCaptureUsageDescription: permissionPrompts.screenCapture,
+    // On-device recognition shows no prompt, but the App Store requires this of an app that links the API.
+    NSSpeechRecognitionUsageDescription: permissionPrompts.speechRecognition,
   };
   for (const [plistKey, text] of Object.entries(descriptions)) {
     if (!text) throw new Error(`permissionPrompts in ${localePath} has no text for ${plistKey}`);

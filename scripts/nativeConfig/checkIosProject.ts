@@ -14,6 +14,7 @@ const EXPECTED_PROMPT_KEYS = {
   NSPhotoLibraryAddUsageDescription: 'photos',
   NSPhotoLibraryUsageDescription: 'photos',
   NSScreenCaptureUsageDescription: 'screenCapture',
+  NSSpeechRecognitionUsageDescription: 'speechRecognition',
 };
 
 const EXPECTED_API_REASONS = [
