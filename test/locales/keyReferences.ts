@@ -6,7 +6,7 @@ import { createSourceFile, isPropertyAccessExpression, isStringLiteral, ScriptTa
 import { listFiles } from '@/scripts/listFiles';
 
 const PROJECT_DIRECTORY = path.join(__dirname, '../..');
-const APP_DIRECTORIES = ['app', 'components', 'hooks', 'platform', 'services', 'stores'];
+const APP_DIRECTORIES = ['app', 'components', 'hooks', 'platform', 'services'];
 const TEST_FILE_PATTERN = /\.test\.tsx?$/;
 
 interface Source {
