@@ -27,13 +27,14 @@ export function useControlDisplay(control: RulerControl): ControlDisplay {
     useShallow(({ settings, sensorValues }) => getControlReading(control, settings, sensorValues)),
   );
   // The lens position changes constantly under autofocus, and tells the user nothing.
-  const isValueHidden = value === null || (control === 'focus' && mode === 'auto');
+  const isValueHidden = value === null || (control === 'focus' && mode !== 'manual');
+  const modeText = t(control === 'focus' && mode === 'locked' ? 'monitor.controls.held' : 'monitor.controls.auto');
 
   return {
     mode,
     value,
     shortName: t(NAME_KEYS[control].short),
     fullName: t(NAME_KEYS[control].full),
-    valueText: isValueHidden ? t('monitor.controls.auto') : formatControlValue(control, value, formatDecimal),
+    valueText: isValueHidden ? modeText : formatControlValue(control, value, formatDecimal),
   };
 }

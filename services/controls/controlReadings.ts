@@ -1,4 +1,5 @@
 import { NS_PER_SECOND, type RulerControl } from '@/services/controls/rulerStops';
+import { DEFAULT_CAMERA_PREFS } from '@/services/preferences/preferenceSchemas';
 import type { CameraSettings, SensorValues } from '@/services/protocol/cameraSettings';
 
 /** `locked` is an automatic value held by a lock or a tapped focus point. `disabled` is EV during manual exposure. */
@@ -34,6 +35,14 @@ export function getControlReading(
   };
   return { mode: locks[control] ? 'locked' : 'auto', value: sensorValues[control] };
 }
+
+/** The changes that return every Pro value to its default. The format and anti-flicker stay. */
+export const RESET_CHANGES: Partial<CameraSettings> = {
+  ...DEFAULT_CAMERA_PREFS,
+  aeLock: false,
+  awbLock: false,
+  focusPoint: null,
+};
 
 /** The changes that return `control` to automatic. ISO and shutter are automatic only together. */
 export function getAutomaticSettings(control: RulerControl): Partial<CameraSettings> {

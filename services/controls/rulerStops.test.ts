@@ -1,4 +1,9 @@
-import { findNearestStopIndex, getRulerStops, getSupportedControls } from '@/services/controls/rulerStops';
+import {
+  findNearestStopIndex,
+  getRulerStops,
+  getSupportedControls,
+  isFlickerFree,
+} from '@/services/controls/rulerStops';
 
 const CAPABILITIES = {
   evBiasRange: { min: -2, max: 2 },
@@ -77,4 +82,19 @@ describe('findNearestStopIndex', () => {
   test('returns the middle index for an unknown value', () => {
     expect(findNearestStopIndex(stops, null)).toBe(1);
   });
+});
+
+test.each([
+  [50, [25, 50, 100]],
+  [60, [24, 30, 40, 60, 120]],
+])('the flicker-free shutter speeds at %i Hz are 1/%j', (mainsHz, expectedDenominators) => {
+  const flickerFreeValues = getStopValues('shutterNs', {}, 24).filter((value) => isFlickerFree(value, mainsHz));
+
+  expect(flickerFreeValues.map((value) => Math.round(1e9 / value))).toEqual(expectedDenominators);
+});
+
+test('labels the flicker-free shutter speeds at 50 Hz', () => {
+  const majorStops = getRulerStops('shutterNs', CAPABILITIES, 25, 50).filter(({ isMajor }) => isMajor);
+
+  expect(majorStops.map(({ value }) => Math.round(1e9 / value))).toEqual([25, 50, 100, 250, 500, 1000]);
 });

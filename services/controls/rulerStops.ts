@@ -1,4 +1,4 @@
-import type { CameraCapabilities, FrameRate, ValueRange } from '@/services/protocol/cameraSettings';
+import type { CameraCapabilities, FrameRate, MainsHz, ValueRange } from '@/services/protocol/cameraSettings';
 
 /** The camera settings that a ruler adjusts, in display order. */
 const RULER_CONTROLS = ['evBias', 'iso', 'shutterNs', 'wbKelvin', 'focus'] as const;
@@ -21,19 +21,26 @@ const SHUTTER_DENOMINATORS = [
   24, 25, 30, 40, 48, 50, 60, 80, 100, 120, 160, 200, 250, 320, 400, 500, 640, 800, 1000, 1250, 1600, 2000, 2500, 3200,
   4000, 5000, 6400, 8000,
 ];
-const MAJOR_SHUTTER_DENOMINATORS = [30, 60, 120, 250, 500, 1000, 2000, 4000, 8000];
+const FAST_MAJOR_SHUTTER_DENOMINATORS = [250, 500, 1000, 2000, 4000, 8000];
+const FLICKER_TOLERANCE_PERIODS = 0.01;
 
 function createIntegerRange(first: number, last: number): number[] {
   return Array.from({ length: last - first + 1 }, (_, index) => first + index);
 }
 
+function createShutterStops(mainsHz: MainsHz): RulerStop[] {
+  const majorDenominators = [mainsHz / 2, mainsHz, mainsHz * 2, ...FAST_MAJOR_SHUTTER_DENOMINATORS];
+  return SHUTTER_DENOMINATORS.map((denominator) => ({
+    value: Math.floor(NS_PER_SECOND / denominator),
+    isMajor: majorDenominators.includes(denominator),
+  }));
+}
+
+const SHUTTER_STOPS_FOR_50_HZ = createShutterStops(50);
 const ALL_STOPS: Record<RulerControl, RulerStop[]> = {
   evBias: createIntegerRange(-6, 6).map((thirds) => ({ value: thirds / 3, isMajor: thirds % 3 === 0 })),
   iso: ISO_THIRD_STOPS.map((value, index) => ({ value, isMajor: index % 3 === 0 })),
-  shutterNs: SHUTTER_DENOMINATORS.map((denominator) => ({
-    value: Math.floor(NS_PER_SECOND / denominator),
-    isMajor: MAJOR_SHUTTER_DENOMINATORS.includes(denominator),
-  })),
+  shutterNs: createShutterStops(60),
   wbKelvin: createIntegerRange(25, 80).map((hundreds) => ({ value: hundreds * 100, isMajor: hundreds % 5 === 0 })),
   focus: createIntegerRange(0, 50).map((step) => ({ value: step / 50, isMajor: step % 5 === 0 })),
 };
@@ -56,10 +63,22 @@ function getSupportedRange(control: RulerControl, capabilities: CameraCapabiliti
 }
 
 /** Empty for a control that the camera lacks. The shutter is at most one frame at `fps`. */
-export function getRulerStops(control: RulerControl, capabilities: CameraCapabilities, fps: FrameRate): RulerStop[] {
+export function getRulerStops(
+  control: RulerControl,
+  capabilities: CameraCapabilities,
+  fps: FrameRate,
+  mainsHz: MainsHz | null = null,
+): RulerStop[] {
   const range = getSupportedRange(control, capabilities, fps);
   if (range === null) return [];
-  return ALL_STOPS[control].filter(({ value }) => value >= range.min && value <= range.max);
+  const stops = control === 'shutterNs' && mainsHz === 50 ? SHUTTER_STOPS_FOR_50_HZ : ALL_STOPS[control];
+  return stops.filter(({ value }) => value >= range.min && value <= range.max);
+}
+
+/** A lamp peaks twice per cycle, so an exposure of whole half cycles gets the same light in every row and frame. */
+export function isFlickerFree(shutterNs: number, mainsHz: MainsHz): boolean {
+  const periodCount = (shutterNs / NS_PER_SECOND) * mainsHz * 2;
+  return periodCount > 0.5 && Math.abs(periodCount - Math.round(periodCount)) < FLICKER_TOLERANCE_PERIODS;
 }
 
 export function getSupportedControls(capabilities: CameraCapabilities, fps: FrameRate): RulerControl[] {

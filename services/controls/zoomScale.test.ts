@@ -1,4 +1,4 @@
-import { clampZoom, convertPositionToZoom, convertZoomToPosition } from '@/services/controls/zoomScale';
+import { clampZoom, convertPositionToZoom, convertZoomToPosition, listZoomStops } from '@/services/controls/zoomScale';
 
 const POSITIONS_AND_ZOOMS = [
   [0, 1],
@@ -21,4 +21,18 @@ test.each([
   [12, 8],
 ])('clamps zoom %d to %d', (zoom, expectedZoom) => {
   expect(clampZoom(zoom, 8)).toBe(expectedZoom);
+});
+
+test('starts the scale at an ultra-wide lens', () => {
+  expect([0, 0.25, 1].map((position) => convertPositionToZoom(position, 8, 0.5))).toEqual([0.5, 1, 8]);
+});
+
+test.each([
+  [[1], 8, [1, 2, 8]],
+  [[1], 1.5, [1]],
+  [[0.5, 1, 5], 10, [0.5, 1, 2, 5]],
+  [[0.6, 1, 3], 10, [0.6, 1, 3, 10]],
+  [[0.6, 1, 3, 5], 10, [0.6, 1, 3, 5]],
+])('gives lenses %j up to %d× the stops %j', (lensZooms, maxZoom, expectedStops) => {
+  expect(listZoomStops(lensZooms, maxZoom)).toEqual(expectedStops);
 });

@@ -3,27 +3,32 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
+import { FlickerLegend } from '@/components/monitor/controls/FlickerLegend';
 import { Ruler } from '@/components/monitor/controls/Ruler';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useControlDisplay } from '@/hooks/monitor/useControlDisplay';
 import { useFormatDecimal } from '@/hooks/monitor/useFormatDecimal';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useCameraStore } from '@/hooks/useStores';
 import { formatControlValue, getAutomaticSettings } from '@/services/controls/controlReadings';
-import { findNearestStopIndex, getRulerStops, type RulerControl } from '@/services/controls/rulerStops';
+import { findNearestStopIndex, getRulerStops, isFlickerFree, type RulerControl } from '@/services/controls/rulerStops';
+import { getMainsHz } from '@/services/session/cameraStore';
 import { spacing } from '@/styles/designTokens';
 
 /** The ruler of one control, and the button that returns it to automatic. */
 export function ControlEditor({ control }: { control: RulerControl }): ReactElement {
   const { t } = useTranslation();
   const formatDecimal = useFormatDecimal();
+  const { joinDetails } = useFormatters();
   const { monitorController } = useRuntime();
   const { mode, value, fullName, valueText } = useControlDisplay(control);
+  const mainsHz = useCameraStore((camera) => (control === 'shutterNs' ? getMainsHz(camera) : null));
   const stops = useCameraStore(
     useShallow(({ capabilities, settings }) =>
-      capabilities === null ? [] : getRulerStops(control, capabilities, settings.fps),
+      capabilities === null ? [] : getRulerStops(control, capabilities, settings.fps, mainsHz),
     ),
   );
 
@@ -43,6 +48,10 @@ export function ControlEditor({ control }: { control: RulerControl }): ReactElem
     );
   }
 
+  const selectedIndex = findNearestStopIndex(stops, value);
+  const isWithoutFlicker = (shutterNs: number | null): boolean =>
+    shutterNs !== null && mainsHz !== null && isFlickerFree(shutterNs, mainsHz);
+  const flickerFreeText = t('monitor.controls.flickerFree', { mainsHz });
   const resetControl = (): void => monitorController.changeSettings(getAutomaticSettings(control));
   return (
     <View style={styles.row}>
@@ -59,11 +68,13 @@ export function ControlEditor({ control }: { control: RulerControl }): ReactElem
       <Ruler
         label={fullName}
         stopLabels={stops.map((stop) => (stop.isMajor ? formatControlValue(control, stop.value, formatDecimal) : null))}
-        selectedIndex={findNearestStopIndex(stops, value)}
-        valueText={valueText}
+        markedIndexes={stops.flatMap((stop, index) => (isWithoutFlicker(stop.value) ? index : []))}
+        selectedIndex={selectedIndex}
+        valueText={isWithoutFlicker(value) ? joinDetails([valueText, flickerFreeText]) : valueText}
         isManual={mode === 'manual'}
         onSelect={(index) => monitorController.changeSettings({ [control]: stops[index].value })}
       />
+      {mainsHz !== null && <FlickerLegend text={flickerFreeText} />}
     </View>
   );
 }

@@ -14,6 +14,8 @@ interface RulerProps {
   label: string;
   /** One entry per stop: its text, or null for a minor stop. */
   stopLabels: (string | null)[];
+  /** The stops that get a green dot. */
+  markedIndexes: number[];
   selectedIndex: number;
   valueText: string;
   isManual: boolean;
@@ -21,7 +23,15 @@ interface RulerProps {
 }
 
 /** A scale that slides under a fixed needle. A drag, a tap on a stop and a screen reader's swipe all adjust it. */
-export function Ruler({ label, stopLabels, selectedIndex, valueText, isManual, onSelect }: RulerProps): ReactElement {
+export function Ruler({
+  label,
+  stopLabels,
+  markedIndexes,
+  selectedIndex,
+  valueText,
+  isManual,
+  onSelect,
+}: RulerProps): ReactElement {
   const { haptics } = useRuntime().platform;
   const [{ width }, handleLayout] = useLayoutSize();
   const [isDragging, setIsDragging] = useState(false);
@@ -67,6 +77,7 @@ export function Ruler({ label, stopLabels, selectedIndex, valueText, isManual, o
         <Animated.View style={[styles.scale, { width: getScaleWidth(stopLabels.length) }, scaleStyle]}>
           <RulerScale
             stopLabels={stopLabels}
+            markedIndexes={markedIndexes}
             highlightedIndex={isManual ? selectedIndex : null}
             position={position}
             visibleWidth={width}

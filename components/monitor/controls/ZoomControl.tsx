@@ -1,54 +1,73 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { ZoomSlider } from '@/components/monitor/controls/ZoomSlider';
 import { DirectionView } from '@/components/ui/DirectionView';
-import { Icon } from '@/components/ui/Icon';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { ProBadge } from '@/components/ui/ProBadge';
-import { Slider } from '@/components/ui/Slider';
-import { useFormatDecimal } from '@/hooks/monitor/useFormatDecimal';
 import { useOpenPaywall } from '@/hooks/monitor/useOpenPaywall';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useIsPro } from '@/hooks/useIsPro';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useCameraStore } from '@/hooks/useStores';
 import { isFeatureLocked } from '@/services/billing/proFeatures';
-import { convertPositionToZoom, convertZoomToPosition } from '@/services/controls/zoomScale';
-import { radius, spacing } from '@/styles/designTokens';
+import { convertPositionToZoom, convertZoomToPosition, listZoomStops } from '@/services/controls/zoomScale';
+import { radius } from '@/styles/designTokens';
+
+const ZOOM_FORMAT = { maximumFractionDigits: 1 };
+
+/** The slider at the camera's zoom. It is apart from `ZoomControl`, so that a zoom step renders little. */
+function CameraZoomSlider({ maxZoom }: { maxZoom: number }): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber, joinDetails } = useFormatters();
+  const { monitorController } = useRuntime();
+  const minZoom = useCameraStore((camera) => camera.capabilities?.minZoom ?? 1);
+  const lensZooms = useCameraStore((camera) => camera.capabilities?.lensZooms);
+  const isPending = useCameraStore((camera) => camera.settingsStatus.pendingZoom !== null);
+  const zoom = useCameraStore((camera) => camera.settingsStatus.pendingZoom ?? camera.settings.zoom);
+  const stops = useMemo(
+    () =>
+      listZoomStops(lensZooms ?? [], maxZoom).map((stopZoom) => ({
+        position: convertZoomToPosition(stopZoom, maxZoom, minZoom),
+        label: formatNumber(stopZoom, ZOOM_FORMAT),
+      })),
+    [formatNumber, lensZooms, maxZoom, minZoom],
+  );
+  const zoomText = `${formatNumber(zoom, ZOOM_FORMAT)}×`;
+
+  return (
+    <ZoomSlider
+      label={t('monitor.controls.zoom')}
+      stops={stops}
+      position={convertZoomToPosition(zoom, maxZoom, minZoom)}
+      thumbText={zoomText}
+      valueText={isPending ? joinDetails([zoomText, t('monitor.controls.afterTake')]) : zoomText}
+      isPending={isPending}
+      onChange={(position) =>
+        monitorController.changeSettings({ zoom: convertPositionToZoom(position, maxZoom, minZoom) })
+      }
+    />
+  );
+}
 
 export function ZoomControl({ maxZoom }: { maxZoom: number }): ReactElement {
   const { t } = useTranslation();
-  const formatDecimal = useFormatDecimal();
-  const { monitorController } = useRuntime();
   const openPaywall = useOpenPaywall();
   const isLocked = isFeatureLocked('zoom', useIsPro());
-  const zoom = useCameraStore((camera) => camera.settings.zoom);
   const label = t('monitor.controls.zoom');
-  const zoomText = `${formatDecimal(zoom, 1)}×`;
 
-  const sliderRow = (
-    <DirectionView direction="ltr" style={styles.row}>
-      <Icon name="zoom-in" />
-      <Slider
-        label={label}
-        min={0}
-        max={1}
-        value={convertZoomToPosition(zoom, maxZoom)}
-        valueText={zoomText}
-        onChange={(position) => monitorController.changeSettings({ zoom: convertPositionToZoom(position, maxZoom) })}
-      />
-      <AppText aria-hidden variant="labelLarge" isTabular isCentered style={styles.value}>
-        {zoomText}
-      </AppText>
+  const slider = (
+    <DirectionView direction="ltr">
+      <CameraZoomSlider maxZoom={maxZoom} />
     </DirectionView>
   );
-  if (!isLocked) return sliderRow;
+  if (!isLocked) return slider;
 
   return (
     <PressableSurface aria-label={t('common.proFeature', { label })} onPress={openPaywall} style={styles.lockedButton}>
       <View aria-hidden style={styles.lockedSlider}>
-        {sliderRow}
+        {slider}
       </View>
       <ProBadge />
     </PressableSurface>
@@ -56,8 +75,6 @@ export function ZoomControl({ maxZoom }: { maxZoom: number }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.sm },
-  value: { flexShrink: 0, minWidth: 40 },
-  lockedButton: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.md, borderRadius: radius.control },
+  lockedButton: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.control },
   lockedSlider: { flex: 1, pointerEvents: 'none' },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { Guides } from '@/components/monitor/picture/Guides';
+import { Level } from '@/components/session/Level';
 import { useActiveOverlays } from '@/hooks/monitor/useActiveOverlays';
 import { useViewMapping, type Magnifier } from '@/hooks/monitor/useMagnifier';
 import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
@@ -56,6 +57,7 @@ export function Picture({ viewportSize, stage, magnifier, isCleanView }: Picture
         <VideoView uniforms={uniforms} style={styles.video} />
         {isStale && <View style={styles.dimmer} />}
         {!isStale && !magnifier.isActive && <Guides size={{ width, height }} prefs={overlays} />}
+        {!isStale && !magnifier.isActive && !isCleanView && <Level isFlipped={overlays.isVideoFlipped} />}
       </Animated.View>
     </View>
   );

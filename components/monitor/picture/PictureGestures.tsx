@@ -39,6 +39,7 @@ export function PictureGestures({ stage, sheets, magnifier, cleanView }: Picture
   const isLive = usePictureStatus() === 'live';
   const mapping = useViewMapping(magnifier);
   const hasPointFocus = useCameraStore((camera) => camera.capabilities?.hasPointFocus ?? false);
+  const minZoom = useCameraStore((camera) => camera.capabilities?.minZoom ?? 1);
   const maxZoom = useCameraStore((camera) => camera.capabilities?.maxZoom ?? 1);
   const zoom = useCameraStore((camera) => camera.settings.zoom);
   const heldPoint = useCameraStore((camera) => camera.settings.focusPoint);
@@ -64,7 +65,7 @@ export function PictureGestures({ stage, sheets, magnifier, cleanView }: Picture
   }
 
   function changeZoom(requestedZoom: number): void {
-    monitorController.changeSettings({ zoom: clampZoom(requestedZoom, maxZoom) });
+    monitorController.changeSettings({ zoom: clampZoom(requestedZoom, maxZoom, minZoom) });
   }
 
   function movePicture(distance: Point): void {

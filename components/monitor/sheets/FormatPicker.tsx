@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AntiFlickerPicker } from '@/components/monitor/sheets/AntiFlickerPicker';
 import { SpaceLeftNote } from '@/components/monitor/sheets/SpaceLeftNote';
 import { AppText } from '@/components/ui/AppText';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -15,8 +16,10 @@ import { FRAME_RATES, RESOLUTIONS, type Resolution } from '@/services/protocol/c
 import { isRecorderBusy } from '@/services/session/cameraStore';
 import { spacing } from '@/styles/designTokens';
 
-/** The camera's resolutions, and its frame rates at the selected one. */
-export function FormatPicker(): ReactElement {
+const FORMAT_LIMIT_KEYS = { thermal: 'monitor.format.limitedByHeat', lens: 'monitor.format.limitedByLens' } as const;
+
+/** The camera's resolutions, its frame rates at the selected one, and anti-flicker. `children` go before that. */
+export function FormatPicker({ children }: { children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { monitorController } = useRuntime();
@@ -25,6 +28,7 @@ export function FormatPicker(): ReactElement {
   const formats = useCameraStore((camera) => camera.capabilities?.formats) ?? [];
   const selectedResolution = useCameraStore((camera) => camera.settings.resolution);
   const selectedFps = useCameraStore((camera) => camera.settings.fps);
+  const formatLimit = useCameraStore((camera) => camera.settingsStatus.formatLimit);
   const isBusyRecording = useCameraStore(isRecorderBusy);
 
   const resolutions = RESOLUTIONS.filter((resolution) => formats.some((format) => format.resolution === resolution));
@@ -39,41 +43,41 @@ export function FormatPicker(): ReactElement {
 
   return (
     <View style={styles.picker}>
-      <View style={styles.row}>
-        <SegmentedControl
-          label={t('monitor.format.resolution')}
-          options={resolutions.map((value) => ({ value, label: value, hasProBadge: isResolutionLocked(value, isPro) }))}
-          value={selectedResolution}
-          onChange={selectResolution}
-          isDisabled={isBusyRecording}
-          style={[styles.group, !isPro && styles.badgedGroup]}
-        />
-        <SegmentedControl
-          label={t('monitor.format.frameRate')}
-          options={frameRates.map((fps) => ({
-            value: fps,
-            label: fps === selectedFps ? t('format.fps', { fps }) : formatNumber(fps),
-            accessibilityLabel: t('format.fps', { fps }),
-          }))}
-          value={selectedFps}
-          onChange={(fps) => monitorController.changeSettings({ fps })}
-          isDisabled={isBusyRecording}
-          style={styles.group}
-        />
-      </View>
+      <SegmentedControl
+        label={t('monitor.format.resolution')}
+        options={resolutions.map((value) => ({ value, label: value, hasProBadge: isResolutionLocked(value, isPro) }))}
+        value={selectedResolution}
+        onChange={selectResolution}
+        isDisabled={isBusyRecording}
+      />
+      <SegmentedControl
+        label={t('monitor.format.frameRate')}
+        options={frameRates.map((fps) => ({
+          value: fps,
+          label: fps === selectedFps ? t('format.fps', { fps }) : formatNumber(fps),
+          accessibilityLabel: t('format.fps', { fps }),
+        }))}
+        value={selectedFps}
+        onChange={(fps) => monitorController.changeSettings({ fps })}
+        isDisabled={isBusyRecording}
+      />
+      {formatLimit !== null && (
+        <AppText role="alert" variant="caption" color="caution" isCentered>
+          {t(FORMAT_LIMIT_KEYS[formatLimit])}
+        </AppText>
+      )}
       <SpaceLeftNote />
       {isBusyRecording && (
         <AppText variant="caption" color="onSurfaceVariant" isCentered>
           {t('session.refused.recording')}
         </AppText>
       )}
+      {children}
+      <AntiFlickerPicker />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   picker: { gap: spacing.sm },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  group: { flexGrow: 1, minWidth: '46%' },
-  badgedGroup: { minWidth: '100%' },
 });

@@ -1,14 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FalseColorLegend } from '@/components/monitor/sheets/FalseColorLegend';
 import { PeakColorPicker } from '@/components/monitor/sheets/PeakColorPicker';
+import { ToolRow } from '@/components/monitor/sheets/ToolRow';
 import { AppText } from '@/components/ui/AppText';
-import { Icon, type IconName } from '@/components/ui/Icon';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Slider } from '@/components/ui/Slider';
-import { Switch } from '@/components/ui/Switch';
 import { useActiveOverlays } from '@/hooks/monitor/useActiveOverlays';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -19,30 +18,6 @@ import {
   type OverlayPrefs,
 } from '@/services/preferences/preferenceSchemas';
 import { MIN_TOUCH_SIZE, spacing } from '@/styles/designTokens';
-
-interface ToolRowProps {
-  icon: IconName;
-  label: string;
-  isEnabled: boolean;
-  onChange(isEnabled: boolean): void;
-  /** The tool's options, shown while it is enabled. They wrap below the label in a narrow sheet. */
-  children?: ReactNode;
-}
-
-function ToolRow({ icon, label, isEnabled, onChange, children }: ToolRowProps): ReactElement {
-  return (
-    <View style={styles.row}>
-      <View style={styles.rowContent}>
-        <View aria-hidden style={styles.heading}>
-          <Icon name={icon} />
-          <AppText style={styles.label}>{label}</AppText>
-        </View>
-        {isEnabled && children}
-      </View>
-      <Switch label={label} value={isEnabled} onChange={onChange} />
-    </View>
-  );
-}
 
 export function MonitoringTools(): ReactElement {
   const { t } = useTranslation();
@@ -125,16 +100,6 @@ export function MonitoringTools(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.xs },
-  rowContent: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
-  heading: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: MIN_TOUCH_SIZE },
-  label: { flexShrink: 1 },
   threshold: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, width: 4 * MIN_TOUCH_SIZE },
   thresholdValue: { minWidth: 40 },
   caption: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
