@@ -47,7 +47,7 @@ export function createAppRuntime<Platform extends ServicePlatform>(platform: Pla
   const entitlements = new EntitlementService(context, stores.entitlement, stores.purchases);
   const scriptLibrary = new ScriptLibrary(context, stores.scripts);
   const takeLog = new TakeLog(context, stores.takes);
-  const notices = new NoticeQueue(platform.clock, stores.notices);
+  const notices = new NoticeQueue(platform, stores.notices);
   const prompterController = new PrompterController(context, stores.prompter, preferences);
   const { scriptedTake } = prompterController;
   const cameraController = new CameraController(context, stores, { preferences, localization, pairedDevices, notices });
@@ -60,7 +60,13 @@ export function createAppRuntime<Platform extends ServicePlatform>(platform: Pla
 
   async function loadStoredData(): Promise<void> {
     try {
-      await Promise.all([preferences.load(), pairedDevices.load(), entitlements.load(), scriptLibrary.load()]);
+      await Promise.all([
+        preferences.load(),
+        notices.load(),
+        pairedDevices.load(),
+        entitlements.load(),
+        scriptLibrary.load(),
+      ]);
       await prompterController.load();
       await takeLog.load();
     } catch (error) {

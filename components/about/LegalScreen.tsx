@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LEGAL_DOCUMENTS } from '@/components/about/legalDocuments';
-import { RecordingBorder } from '@/components/session/RecordingBorder';
-import { RecordingControls } from '@/components/session/RecordingControls';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
@@ -13,7 +11,6 @@ import { useColors } from '@/hooks/useColors';
 import { useGoBack } from '@/hooks/useGoBack';
 import { radius, spacing } from '@/styles/designTokens';
 
-/** The Paywall links here, so this screen can open during a recording. */
 export function LegalScreen({ documentName }: { documentName: keyof typeof LEGAL_DOCUMENTS }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
@@ -21,34 +18,25 @@ export function LegalScreen({ documentName }: { documentName: keyof typeof LEGAL
   const { titleKey, sections } = LEGAL_DOCUMENTS[documentName];
 
   return (
-    <>
-      <Screen
-        isScrollable
-        header={<ScreenHeader title={t(titleKey)} onBack={goBack} />}
-        footer={<RecordingControls style={styles.recordingControls} />}
-        contentStyle={styles.content}
-      >
-        {sections.map((section) => (
-          <View key={section.titleKey} style={[styles.card, { backgroundColor: colors.surfaceContainer }]}>
-            <View style={styles.heading}>
-              <Icon name={section.icon} size={22} color={colors.primary} />
-              <AppText role="heading" variant="subtitle" style={styles.title}>
-                {t(section.titleKey)}
-              </AppText>
-            </View>
-            <AppText variant="bodySmall" color="onSurfaceVariant" selectable>
-              {t(section.bodyKey)}
+    <Screen isScrollable header={<ScreenHeader title={t(titleKey)} onBack={goBack} />} contentStyle={styles.content}>
+      {sections.map((section) => (
+        <View key={section.titleKey} style={[styles.card, { backgroundColor: colors.surfaceContainer }]}>
+          <View style={styles.heading}>
+            <Icon name={section.icon} size={22} color={colors.primary} />
+            <AppText role="heading" variant="subtitle" style={styles.title}>
+              {t(section.titleKey)}
             </AppText>
           </View>
-        ))}
-      </Screen>
-      <RecordingBorder />
-    </>
+          <AppText variant="bodySmall" color="onSurfaceVariant" selectable>
+            {t(section.bodyKey)}
+          </AppText>
+        </View>
+      ))}
+    </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  recordingControls: { alignSelf: 'center', paddingVertical: spacing.sm },
   content: { gap: spacing.md },
   card: { gap: spacing.sm, padding: spacing.lg, borderRadius: radius.card },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

@@ -24,6 +24,7 @@ export function CameraActions({ isLocked, onUnlock }: CameraActionsProps): React
   const isBusyRecording = useCameraStore(isRecorderBusy);
   const hasEnded = useConnectionStore(hasSessionEnded);
   const isMirroring = useCameraStore((camera) => camera.mode === 'mirror');
+  const isCaptureUnused = isMirroring && hasEnded;
   const mainAction = useMainAction(isLocked);
   const [isConfirmingDisconnect, setIsConfirmingDisconnect] = useState(false);
   // An open confirmation would leave Disconnect one stray touch away after the lock returns.
@@ -56,8 +57,8 @@ export function CameraActions({ isLocked, onUnlock }: CameraActionsProps): React
         ) : (
           <Button
             variant="outlined"
-            icon="link-off"
-            label={t('session.disconnect')}
+            icon={isCaptureUnused ? 'stop-screen-share' : 'link-off'}
+            label={isCaptureUnused ? t('cameraLive.mirroring.stop') : t('session.disconnect')}
             onPress={isBusyRecording ? () => setIsConfirmingDisconnect(true) : disconnectMonitor}
           />
         )}

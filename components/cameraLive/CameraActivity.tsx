@@ -8,10 +8,12 @@ import { WaitingPill } from '@/components/session/WaitingPill';
 import { AppText } from '@/components/ui/AppText';
 import { IconTile } from '@/components/ui/IconTile';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useCameraStore, useConnectionStore } from '@/hooks/useStores';
 import { isRecorderBusy } from '@/services/session/cameraStore';
 import { hasSessionEnded } from '@/services/session/connectionStore';
+import { SLEEP_DELAY_SEC } from '@/services/session/startRoleEffects';
 import { spacing } from '@/styles/designTokens';
 
 /** What the camera is doing now: its recording clock, or the reason why it shows none. */
@@ -19,6 +21,8 @@ export function CameraActivity(): ReactElement {
   const { t } = useTranslation();
   const isShortScreen = useIsShortScreen();
   const hasEnded = useConnectionStore(hasSessionEnded);
+  const isMirroring = useCameraStore((camera) => camera.mode === 'mirror');
+  const { formatDuration } = useFormatters();
   const explanation = useActivityExplanation();
   useAnnouncement(explanation?.title ?? null);
 
@@ -33,6 +37,13 @@ export function CameraActivity(): ReactElement {
         <AppText variant={isShortScreen ? 'bodySmall' : 'body'} color="onSurfaceVariant" isCentered>
           {explanation.message}
         </AppText>
+        {hasEnded && (
+          <AppText variant="bodySmall" color={isMirroring ? 'caution' : 'onSurfaceVariant'} isCentered>
+            {isMirroring
+              ? t('cameraLive.mirroring.staysOpen')
+              : t('cameraLive.sleepsAfter', { duration: formatDuration(SLEEP_DELAY_SEC) })}
+          </AppText>
+        )}
       </View>
       {hasEnded && <WaitingPill label={t('session.waitingForMonitor')} />}
     </View>

@@ -1,31 +1,28 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { RecoveryNotices } from '@/components/home/RecoveryNotices';
 import { CancelPlanReminder } from '@/components/paywall/CancelPlanReminder';
 import { useSessionMessages } from '@/components/session/useSessionMessages';
 import { Banner } from '@/components/ui/Banner';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useNoticesStore, useRecoveryStore } from '@/hooks/useStores';
+import { useNoticesStore } from '@/hooks/useStores';
 
 /** Confirms the videos that were saved outside a session: by Disconnect, or by recovery at launch. */
 export function HomeNotices(): ReactElement {
-  const { t } = useTranslation();
   const { cameraController } = useRuntime();
   const { describeNotice } = useSessionMessages();
-  const recoveredCount = useRecoveryStore(({ recoveredVideos }) => recoveredVideos.length);
-  const notice = useNoticesStore(({ notices }) => notices.find(({ kind }) => kind === 'recordingEnded'));
+  const notices = useNoticesStore((state) => state.notices);
 
   return (
     <>
-      {recoveredCount > 0 && (
+      <RecoveryNotices />
+      {notices.map((notice) => (
         <Banner
-          tone="success"
-          icon="check-circle"
-          message={t('home.recoveredVideos', { count: recoveredCount })}
-          onDismiss={() => cameraController.dismissRecoveredVideos()}
+          key={notice.kind}
+          {...describeNotice(notice)}
+          onDismiss={() => cameraController.dismissNotice(notice.kind)}
         />
-      )}
-      {notice && <Banner {...describeNotice(notice)} onDismiss={() => cameraController.dismissNotice(notice.kind)} />}
+      ))}
       <CancelPlanReminder />
     </>
   );

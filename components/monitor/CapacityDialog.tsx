@@ -15,18 +15,16 @@ const MESSAGE_KEYS = {
 export function CapacityDialog(): ReactElement | null {
   const { t } = useTranslation();
   const { monitorController } = useRuntime();
-  const { formatDuration, formatClock } = useFormatters();
+  const { formatClock } = useFormatters();
   const shortfall = useRecordingFlowStore((state) => state.capacityShortfall);
   if (shortfall === null) return null;
 
   const { resource, requiredSec, availableSec } = shortfall;
-  // Two durations within the same minute need their seconds to differ.
-  const formatTime = formatDuration(requiredSec) === formatDuration(availableSec) ? formatClock : formatDuration;
   return (
     <Dialog
       isOpen
       title={t('prompter.capacity.title')}
-      message={t(MESSAGE_KEYS[resource], { required: formatTime(requiredSec), available: formatTime(availableSec) })}
+      message={t(MESSAGE_KEYS[resource], { required: formatClock(requiredSec), available: formatClock(availableSec) })}
       confirmAction={{
         label: t('prompter.capacity.recordAnyway'),
         onPress: () => monitorController.startRecording(),

@@ -2,10 +2,18 @@ import { DarkTheme, DefaultTheme, LocaleProvider, Stack, ThemeProvider } from 'e
 import { useContext, useMemo, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { SessionFrame } from '@/components/navigation/SessionFrame';
 import { ThemeContext } from '@/hooks/useColors';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
 import { useConnectionStore } from '@/hooks/useStores';
 import { getSessionScreen } from '@/services/session/connectionStore';
+
+const GUARDED_ROUTE_PATTERN = /^(\(tabs\)|camera\/|monitor\/)/;
+
+/** Every route without a guard can open during a take. */
+function renderScreenLayout({ route, children }: { route: { name: string }; children: ReactElement }): ReactElement {
+  return GUARDED_ROUTE_PATTERN.test(route.name) ? children : <SessionFrame>{children}</SessionFrame>;
+}
 
 /**
  * The session decides which screen is at the bottom of the stack: when a guard turns false, its screens are removed
@@ -25,7 +33,10 @@ export function RootNavigator(): ReactElement {
   return (
     <LocaleProvider direction={direction}>
       <ThemeProvider value={navigationTheme}>
-        <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}>
+        <Stack
+          screenLayout={renderScreenLayout}
+          screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+        >
           <Stack.Protected guard={sessionScreen === null}>
             <Stack.Screen name="(tabs)" options={{ animationTypeForReplace: 'pop' }} />
             <Stack.Screen name="monitor/scan" />

@@ -5,8 +5,6 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { BenefitList } from '@/components/paywall/BenefitList';
 import { PaywallHero } from '@/components/paywall/PaywallHero';
 import { StorePanel } from '@/components/paywall/StorePanel';
-import { RecordingBorder } from '@/components/session/RecordingBorder';
-import { RecordingControls } from '@/components/session/RecordingControls';
 import { IconButton } from '@/components/ui/IconButton';
 import { SystemBars } from '@/components/ui/SystemBars';
 import { useCloseOnUpgrade } from '@/hooks/paywall/useCloseOnUpgrade';
@@ -41,7 +39,6 @@ export function PaywallScreen(): ReactElement {
       <View style={styles.screen}>
         <View style={[styles.topBar, benefitPadding, { top: insets.top, width: paneWidth }]}>
           <IconButton icon="close" variant="scrim" label={t('common.close')} onPress={goBack} />
-          <RecordingControls />
         </View>
         <ScrollView bounces={false} contentContainerStyle={[styles.panes, isLandscape && styles.sideBySidePanes]}>
           <View style={[styles.benefitPane, isLandscape && sidePaneStyle]}>
@@ -54,7 +51,6 @@ export function PaywallScreen(): ReactElement {
             <StorePanel />
           </View>
         </ScrollView>
-        <RecordingBorder />
       </View>
     </ThemeContext>
   );

@@ -5,8 +5,6 @@ import { StyleSheet } from 'react-native';
 import { formatKeyName } from '@/components/remote/formatKeyName';
 import { LearnKeyDialog } from '@/components/remote/LearnKeyDialog';
 import { RemoteActionRow } from '@/components/remote/RemoteActionRow';
-import { RecordingBorder } from '@/components/session/RecordingBorder';
-import { RecordingControls } from '@/components/session/RecordingControls';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -56,7 +54,6 @@ export function RemoteSetupScreen(): ReactElement {
           style={styles.snackbar}
         />
       )}
-      <RecordingControls style={styles.recordingControls} />
     </>
   );
 
@@ -104,7 +101,6 @@ export function RemoteSetupScreen(): ReactElement {
         confirmAction={{ label: t('remote.reset'), isDestructive: true, onPress: confirmReset }}
         onClose={() => setIsConfirmingReset(false)}
       />
-      <RecordingBorder />
     </>
   );
 }
@@ -112,5 +108,4 @@ export function RemoteSetupScreen(): ReactElement {
 const styles = StyleSheet.create({
   content: { gap: spacing.lg },
   snackbar: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
-  recordingControls: { alignSelf: 'center', paddingVertical: spacing.sm },
 });

@@ -2,15 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SaveStatus } from '@/components/scripts/SaveStatus';
-import { RecordingControls } from '@/components/session/RecordingControls';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { PinnedBarTheme } from '@/components/ui/PinnedBarTheme';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useCameraStore } from '@/hooks/useStores';
 import type { Script } from '@/services/scripts/Script';
-import { isRecordingRunning } from '@/services/session/cameraStore';
 
 interface EditorHeaderProps {
   /** Undefined until the first edit of a new script. */
@@ -20,16 +17,14 @@ interface EditorHeaderProps {
   onShare(script: Script): void;
 }
 
-/** The teleprompter links to the editor, so this header can show during a recording. */
 export function EditorHeader({ script, isTyping, onStopTyping, onShare }: EditorHeaderProps): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const isRecording = useCameraStore(isRecordingRunning);
 
   return (
     <PinnedBarTheme>
       <ScreenHeader onBack={goBack}>
-        {isRecording ? <RecordingControls /> : script && <SaveStatus />}
+        {script && <SaveStatus />}
         {isTyping ? (
           <Button variant="text" label={t('common.done')} onPress={onStopTyping} />
         ) : (

@@ -16,7 +16,6 @@ import { EditorInput } from '@/components/scripts/EditorInput';
 import { EditorToolbar } from '@/components/scripts/EditorToolbar';
 import { ScriptNotFoundScreen } from '@/components/scripts/ScriptNotFoundScreen';
 import { TransferSnackbar, type TransferNotice } from '@/components/scripts/TransferSnackbar';
-import { RecordingBorder } from '@/components/session/RecordingBorder';
 import { DirectionView } from '@/components/ui/DirectionView';
 import { PinnedBarTheme } from '@/components/ui/PinnedBarTheme';
 import { Screen } from '@/components/ui/Screen';
@@ -153,7 +152,6 @@ export function ScriptEditorScreen({ initialScriptId, isFromPrompter = false }: 
           </DirectionView>
         </KeyboardAwareScrollView>
       </Screen>
-      <RecordingBorder />
     </>
   );
 }

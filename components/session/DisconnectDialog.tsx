@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/ui/Dialog';
 import { useCameraStore, useConnectionStore } from '@/hooks/useStores';
 import { isRecorderBusy } from '@/services/session/cameraStore';
+import { isLinkLive } from '@/services/session/connectionStore';
 import type { ConnectionState } from '@/services/session/reduceConnection';
 
 const MESSAGE_KEYS = {
   endsSession: 'session.disconnectDialog.endsSession',
   stopsRecording: 'session.disconnectDialog.stopsRecording',
   leavesRecording: 'session.disconnectDialog.leavesRecording',
+  stopsRetrying: 'session.disconnectDialog.stopsRetrying',
 } as const;
 
 interface DisconnectDialogProps {
@@ -18,15 +20,16 @@ interface DisconnectDialogProps {
   onClose(): void;
 }
 
-function getDisconnectEffect({ role, phase }: ConnectionState, hasRecording: boolean): keyof typeof MESSAGE_KEYS {
-  if (!hasRecording) return 'endsSession';
-  return role === 'monitor' && phase !== 'live' ? 'leavesRecording' : 'stopsRecording';
+function getDisconnectEffect(connection: ConnectionState, mayBeRecording: boolean): keyof typeof MESSAGE_KEYS {
+  const reachesCamera = connection.role === 'camera' || isLinkLive(connection);
+  if (reachesCamera) return mayBeRecording ? 'stopsRecording' : 'endsSession';
+  return mayBeRecording ? 'leavesRecording' : 'stopsRetrying';
 }
 
 export function DisconnectDialog({ isOpen, onConfirm, onClose }: DisconnectDialogProps): ReactElement {
   const { t } = useTranslation();
-  const hasRecording = useCameraStore(isRecorderBusy);
-  const effect = useConnectionStore((connection) => getDisconnectEffect(connection, hasRecording));
+  const mayBeRecording = useCameraStore((camera) => isRecorderBusy(camera) || camera.recordingDoubt !== null);
+  const effect = useConnectionStore((connection) => getDisconnectEffect(connection, mayBeRecording));
   return (
     <Dialog
       isOpen={isOpen}

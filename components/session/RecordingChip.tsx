@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { liveColors, radius, spacing } from '@/styles/designTokens';
+import { darkColors, liveColors, radius, spacing } from '@/styles/designTokens';
 
 /** `distant` reads from three metres, and `narrow` is the same text for a 320 dp line. */
 const SIZES = {
@@ -17,13 +17,22 @@ export type RecordingChipSize = keyof typeof SIZES;
 interface RecordingChipProps extends Pick<AccessibilityProps, 'role' | 'aria-label'> {
   label: string;
   size?: RecordingChipSize;
+  /** Red would claim that the camera is recording. */
+  isInDoubt?: boolean;
 }
 
-export function RecordingChip({ label, size = 'regular', ...accessibilityProps }: RecordingChipProps): ReactElement {
+export function RecordingChip({
+  label,
+  size = 'regular',
+  isInDoubt,
+  ...accessibilityProps
+}: RecordingChipProps): ReactElement {
   const { variant, dotSize, ...shapeStyle } = SIZES[size];
   return (
-    <View accessible {...accessibilityProps} style={[styles.chip, shapeStyle]}>
-      {dotSize > 0 && <View style={[styles.dot, { width: dotSize, height: dotSize, marginEnd: dotSize * 0.6 }]} />}
+    <View accessible {...accessibilityProps} style={[styles.chip, shapeStyle, isInDoubt && styles.doubtfulChip]}>
+      {dotSize > 0 && !isInDoubt && (
+        <View style={[styles.dot, { width: dotSize, height: dotSize, marginEnd: dotSize * 0.6 }]} />
+      )}
       <AppText
         variant={variant}
         isTabular
@@ -38,6 +47,7 @@ export function RecordingChip({ label, size = 'regular', ...accessibilityProps }
 
 const styles = StyleSheet.create({
   chip: { flexDirection: 'row', alignItems: 'center', minHeight: 32, backgroundColor: liveColors.recordingSurface },
+  doubtfulChip: { backgroundColor: darkColors.cautionSurface },
   dot: { borderRadius: radius.full, backgroundColor: liveColors.onBackground },
   label: { color: liveColors.onBackground },
   largeLabel: { letterSpacing: -1 },

@@ -2,9 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RecordingChip, type RecordingChipSize } from '@/components/session/RecordingChip';
+import { useDoubtMessage } from '@/components/session/useDoubtMessage';
 import { useElapsedSec } from '@/hooks/useElapsedSec';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useCameraStore } from '@/hooks/useStores';
+
+const UNKNOWN_TIME = '?:??';
 
 /** The running time of the current recording. It renders nothing when there is none. */
 export function RecordingTimeChip({ size }: { size?: RecordingChipSize }): ReactElement | null {
@@ -12,6 +15,9 @@ export function RecordingTimeChip({ size }: { size?: RecordingChipSize }): React
   const { formatTimecode } = useFormatters();
   const startedAtMs = useCameraStore((camera) => camera.recordingStartedAtMs);
   const time = formatTimecode(useElapsedSec(startedAtMs));
+  const doubtMessage = useDoubtMessage();
+  if (doubtMessage !== null)
+    return <RecordingChip aria-label={doubtMessage} label={UNKNOWN_TIME} size={size} isInDoubt />;
   if (startedAtMs === null) return null;
 
   return <RecordingChip role="timer" aria-label={t('session.recordingTime', { time })} label={time} size={size} />;

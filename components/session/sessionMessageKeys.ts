@@ -9,8 +9,8 @@ import type {
   SessionEndReason,
   ThermalLevel,
 } from '@/services/protocol/sessionTypes';
-import type { AudioWarning } from '@/services/session/audioStore';
-import type { CameraWarning } from '@/services/session/cameraWarnings';
+import type { RecordingDoubt } from '@/services/session/cameraStore';
+import type { SessionWarning } from '@/services/session/noticesStore';
 
 export interface MessageKeys {
   icon: IconName;
@@ -39,6 +39,7 @@ export const REFUSAL_KEYS: Record<RefusalReason, MessageKeys> = {
   recording: { icon: 'videocam', messageKey: 'session.refused.recording' },
   unsupported: { icon: 'block', messageKey: 'session.refused.unsupported' },
   unavailable: { icon: 'videocam-off', messageKey: 'session.capture.interrupted.message' },
+  countdown: { icon: 'timer', messageKey: 'session.refused.countdown' },
   gallery: { icon: 'photo-library', messageKey: 'session.refused.gallery' },
   photoUnavailable: { icon: 'no-photography', messageKey: 'session.refused.photoUnavailable' },
   updateRequired: { icon: 'system-update', messageKey: 'session.refused.updateRequired' },
@@ -46,18 +47,25 @@ export const REFUSAL_KEYS: Record<RefusalReason, MessageKeys> = {
   failed: { icon: 'error-outline', messageKey: 'session.refused.failed' },
 };
 
-export const CAMERA_WARNING_KEYS: Record<CameraWarning, MessageKeys> = {
+export const WARNING_KEYS: Record<SessionWarning, MessageKeys> = {
   tooHot: { icon: 'thermostat', messageKey: 'session.warning.tooHot' },
   hot: { icon: 'thermostat', messageKey: 'session.warning.hot' },
   storageLow: { icon: 'sd-card-alert', messageKey: 'session.warning.storageLow' },
   batteryLow: { icon: 'battery-alert', messageKey: 'session.warning.batteryLow' },
-};
-
-export const AUDIO_WARNING_KEYS: Record<AudioWarning, MessageKeys> = {
+  unsavedVideo: { icon: 'error-outline', messageKey: 'session.warning.unsavedVideo' },
+  damagedVideo: { icon: 'broken-image', messageKey: 'session.warning.damagedVideo' },
+  cameraTurned: { icon: 'screen-rotation', messageKey: 'session.warning.cameraTurned' },
+  watermarkedTake: { icon: 'branding-watermark', messageKey: 'session.warning.watermarkedTake' },
+  clipping: { icon: 'volume-up', messageKey: 'session.audioWarning.clipping' },
   inputChanged: { icon: 'mic', messageKey: 'session.audioWarning.inputChanged' },
   noSignal: { icon: 'mic-off', messageKey: 'session.audioWarning.noSignal' },
   interrupted: { icon: 'mic-off', messageKey: 'session.audioWarning.interrupted' },
 };
+
+export const RECORDING_DOUBT_KEYS = {
+  linkLost: 'monitor.status.mayBeRecording',
+  cameraClosed: 'monitor.status.cameraClosed',
+} as const satisfies Record<RecordingDoubt, ParseKeys>;
 
 export const SESSION_END_KEYS: Record<SessionEndReason, ExplanationKeys> = {
   limit: { icon: 'hourglass-bottom', titleKey: 'session.ended.limitTitle', messageKey: 'session.ended.limit' },

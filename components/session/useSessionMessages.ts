@@ -2,14 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { CONNECT_FAILURE_KEYS } from '@/components/session/connectFailures';
 import {
-  AUDIO_WARNING_KEYS,
-  CAMERA_WARNING_KEYS,
   CAPTURE_STATE_KEYS,
   MICROPHONE_KEYS,
   RECORDING_END_KEYS,
   REFUSAL_KEYS,
   SESSION_END_KEYS,
   THERMAL_LEVEL_KEYS,
+  WARNING_KEYS,
   type ExplanationKeys,
   type MessageKeys,
 } from '@/components/session/sessionMessageKeys';
@@ -21,9 +20,7 @@ import type { ConnectFailureReason } from '@/services/pairing/ConnectError';
 import type { AudioInput } from '@/services/protocol/audioState';
 import { removeUnsafeCharacters } from '@/services/protocol/deviceIdentity';
 import type { CaptureState, Recording, SessionEndReason, ThermalLevel } from '@/services/protocol/sessionTypes';
-import type { AudioWarning } from '@/services/session/audioStore';
-import type { CameraWarning } from '@/services/session/cameraWarnings';
-import type { SessionNotice } from '@/services/session/noticesStore';
+import type { SessionNotice, SessionWarning } from '@/services/session/noticesStore';
 
 /** The props of a `Banner`. */
 export interface SessionMessage {
@@ -41,8 +38,7 @@ export interface SessionExplanation {
 
 interface SessionMessages {
   describeNotice(notice: SessionNotice): SessionMessage;
-  describeWarning(warning: CameraWarning): SessionMessage;
-  describeAudioWarning(warning: AudioWarning): SessionMessage;
+  describeWarning(warning: SessionWarning): SessionMessage;
   describeEndReason(reason: SessionEndReason): SessionExplanation;
   describeCaptureState(captureState: Exclude<CaptureState, 'active'>): SessionExplanation;
   describeConnectFailure(reason: ConnectFailureReason): SessionExplanation;
@@ -65,8 +61,9 @@ export function useSessionMessages(): SessionMessages {
   }
 
   function describeRecording({ galleryUri, endReason, takeNumber, durationSec }: Recording): SessionMessage {
-    if (galleryUri === null)
+    if (galleryUri === null) {
       return createCaution({ icon: 'error-outline', messageKey: 'session.recordingEnded.notInGallery' });
+    }
     if (endReason !== 'user') return createCaution(RECORDING_END_KEYS[endReason]);
     const duration = formatClock(durationSec);
     const message =
@@ -76,10 +73,30 @@ export function useSessionMessages(): SessionMessages {
     return { icon: 'check-circle', tone: 'success', message };
   }
 
+  function describeMissingSound({ durationSec, missingSoundSec }: Recording): SessionMessage {
+    const message =
+      missingSoundSec >= durationSec
+        ? t('session.soundMissing.all')
+        : t('session.soundMissing.part', { duration: formatClock(missingSoundSec) });
+    return { icon: 'mic-off', tone: 'caution', message };
+  }
+
   function describeNotice(notice: SessionNotice): SessionMessage {
     switch (notice.kind) {
       case 'recordingEnded':
         return describeRecording(notice.recording);
+      case 'soundMissing':
+        return describeMissingSound(notice.recording);
+      case 'videoRecovered': {
+        const message = t('session.videoRecovered', { duration: formatClock(notice.durationSec) });
+        return { icon: 'restore', tone: 'caution', message };
+      }
+      case 'stopFailed': {
+        const messageKey = notice.isCertain ? 'session.stopFailed.certain' : 'session.stopFailed.possible';
+        return createCaution({ icon: 'link-off', messageKey });
+      }
+      case 'scriptTooLong':
+        return createCaution({ icon: 'hourglass-bottom', messageKey: 'session.scriptTooLong' });
       case 'photoSaved':
         return { icon: 'check-circle', tone: 'success', message: t('session.photoSaved') };
       case 'commandRefused':
@@ -106,8 +123,7 @@ export function useSessionMessages(): SessionMessages {
 
   return {
     describeNotice,
-    describeWarning: (warning) => createCaution(CAMERA_WARNING_KEYS[warning]),
-    describeAudioWarning: (warning) => createCaution(AUDIO_WARNING_KEYS[warning]),
+    describeWarning: (warning) => createCaution(WARNING_KEYS[warning]),
     describeEndReason: (reason) => createExplanation(SESSION_END_KEYS[reason]),
     describeCaptureState: (captureState) => createExplanation(CAPTURE_STATE_KEYS[captureState]),
     describeConnectFailure: (reason) => createExplanation(CONNECT_FAILURE_KEYS[reason]),

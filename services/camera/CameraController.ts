@@ -5,12 +5,13 @@ import {
   type CameraRoleDependencies,
   type CameraRoleStores,
 } from '@/services/camera/createCameraRole';
+import { RecordingRecovery } from '@/services/camera/RecordingRecovery';
 import type { RecoveryStore } from '@/services/camera/recoveryStore';
 import { WifiGroupHost } from '@/services/connection/WifiGroupHost';
 import { TaskQueue } from '@/services/events/TaskQueue';
 import type { CaptureMode } from '@/services/protocol/sessionTypes';
 import type { Transport } from '@/services/protocol/transports';
-import type { SessionNotice } from '@/services/session/noticesStore';
+import type { SessionNotice, SessionWarning } from '@/services/session/noticesStore';
 
 /** Everything that the camera phone's screens can do. No method rejects: outcomes are in the stores. */
 export class CameraController {
@@ -20,10 +21,11 @@ export class CameraController {
   constructor(
     private readonly context: CameraContext,
     private readonly stores: CameraRoleStores & { recovery: RecoveryStore },
-    dependencies: Omit<CameraRoleDependencies, 'groupHost' | 'sourceQueue'>,
+    dependencies: Omit<CameraRoleDependencies, 'groupHost' | 'recovery' | 'sourceQueue'>,
   ) {
     const groupHost = new WifiGroupHost(context.platform, dependencies.pairedDevices.keychain);
-    this.dependencies = { ...dependencies, groupHost, sourceQueue: new TaskQueue() };
+    const recovery = new RecordingRecovery(context, stores.recovery);
+    this.dependencies = { ...dependencies, recovery, groupHost, sourceQueue: new TaskQueue() };
   }
 
   /** Enters the camera role. After an ended session, it returns to the QR code. */
@@ -74,17 +76,20 @@ export class CameraController {
     await role.dispose();
   }
 
-  async recoverRecordings(): Promise<void> {
-    const { camera, logError } = this.context.platform;
-    try {
-      this.stores.recovery.setState({ recoveredVideos: await camera.recoverRecordings() });
-    } catch (error) {
-      logError('camera.recoverRecordings', error);
-    }
+  recoverRecordings(): Promise<void> {
+    return this.dependencies.recovery.recoverRecordings();
+  }
+
+  deleteDamagedFiles(): Promise<void> {
+    return this.dependencies.recovery.deleteDamagedFiles();
   }
 
   dismissRecoveredVideos(): void {
-    this.stores.recovery.setState({ recoveredVideos: [] });
+    this.dependencies.recovery.dismissRecoveredVideos();
+  }
+
+  dismissWarning(warning: SessionWarning): void {
+    this.role?.warnings.dismissWarning(warning);
   }
 
   dismissNotice(kind: SessionNotice['kind']): void {

@@ -41,6 +41,13 @@ export class CameraSetup {
       appLifecycle.onForegroundChange(() => void this.continueAfterPermissionGrant()),
       advertiser.onConnection((peerConnection) => session.acceptConnection(peerConnection)),
       watchSelection(connection, getSessionScreen, (screen) => advertiser.setPairingOpen(screen === 'cameraSetup')),
+      watchSelection(
+        connection,
+        (state) => state.endReason,
+        (endReason) => {
+          if (endReason === 'monitorLeft' && camera.getState().mode === 'mirror') void this.stopMirroring();
+        },
+      ),
     );
     new IdleTimer(
       context,

@@ -1,5 +1,6 @@
 import { getTierLimits } from '@/services/billing/proFeatures';
 import { PreviewStream } from '@/services/camera/PreviewStream';
+import { RotationLock } from '@/services/camera/RotationLock';
 import { SensorControl } from '@/services/camera/SensorControl';
 import { TaskQueue } from '@/services/events/TaskQueue';
 import type { StreamFormat } from '@/services/platform/VideoSource';
@@ -30,6 +31,7 @@ function getStreamFormat({ mode, settings }: CameraState, { proActive }: TierSta
 
 /** Makes the sensor and the preview stream follow the session, one hardware call at a time. */
 export class CaptureCoordinator {
+  readonly rotationLock: RotationLock;
   private readonly hardwareQueue = new TaskQueue();
   private readonly pauseReasons = new Set<PauseReason>();
   private readonly sensor: SensorControl;
@@ -40,9 +42,10 @@ export class CaptureCoordinator {
 
   constructor(
     private readonly context: RoleContext,
-    private readonly cameraWriter: StoreWriter<CameraState, 'captureState' | 'sensorValues'>,
+    private readonly cameraWriter: StoreWriter<CameraState, 'captureState' | 'sensorValues' | 'isCameraTurned'>,
   ) {
     const { platform, stores, cleanup } = context;
+    this.rotationLock = new RotationLock(platform.camera, cameraWriter);
     this.sensor = new SensorControl(platform.camera);
     this.previewStream = new PreviewStream(context);
     this.restartTimer = new RestartableTimer(platform.clock);
@@ -136,7 +139,7 @@ export class CaptureCoordinator {
 
     const { platform, stores } = this.context;
     const camera = stores.camera.getState();
-    const source = camera.mode === 'camera' ? platform.camera : platform.screenCapture;
+    const source = camera.mode === 'camera' ? this.rotationLock.source : platform.screenCapture;
     const format = getStreamFormat(camera, stores.tier.getState());
     const sender = await this.previewStream.ensureRunning(source, this.connection, format);
     sender.setThermalThrottled(isThermalThrottled(camera.cameraStatus));

@@ -76,8 +76,9 @@ export class CommandExecutor {
   }
 
   private async startRecording(): Promise<RefusalReason | null> {
-    const { settings, recordingPhase } = this.context.stores.camera.getState();
+    const { settings, recordingPhase, countdown } = this.context.stores.camera.getState();
     if (recordingPhase === 'starting' || recordingPhase === 'recording') return null;
+    if (countdown?.action === 'photo') return 'countdown';
     if (settings.timerSec === 0) return this.recorder.startRecording();
 
     const stopCount = this.stopCount;
@@ -102,6 +103,7 @@ export class CommandExecutor {
 
   private async takePhoto(): Promise<RefusalReason | null> {
     if (this.context.stores.camera.getState().capabilities?.hasPhoto === false) return 'photoUnavailable';
+    if (this.context.stores.camera.getState().countdown?.action === 'record') return 'countdown';
     if (!(await this.waitForTimer('photo'))) return null;
     return this.callCamera('camera.takePhoto', async () => {
       this.savedPhotos.emit(await this.context.platform.camera.takePhoto());

@@ -1,5 +1,6 @@
 import { getTierLimits } from '@/services/billing/proFeatures';
 import type { CaptureCoordinator } from '@/services/camera/CaptureCoordinator';
+import type { RecordingRecovery } from '@/services/camera/RecordingRecovery';
 import type { StatusWatcher } from '@/services/camera/StatusWatcher';
 import { TaskQueue } from '@/services/events/TaskQueue';
 import type { SavedVideo, Watermark } from '@/services/platform/CameraDevice';
@@ -9,6 +10,7 @@ import type { CameraState } from '@/services/session/cameraStore';
 import { isSessionInProgress } from '@/services/session/connectionStore';
 import type { NoticeQueue } from '@/services/session/NoticeQueue';
 import {
+  getMissingSoundSec,
   getVideoBitrateBps,
   MIN_STORAGE_TO_CONTINUE_MB,
   MIN_STORAGE_TO_START_MB,
@@ -19,8 +21,8 @@ import { watchSelection } from '@/services/state/watchSelection';
 
 const WATERMARK: Watermark = { text: 'Viewpair', fontSizeFraction: 0.04, marginFraction: 0.035, opacity: 0.8 };
 
-type RecordingField = 'recordingPhase' | 'recordingStartedAtMs' | 'takeNumber' | 'lastRecording';
-type ActiveRecording = Omit<Recording, 'durationSec' | 'galleryUri' | 'endReason'>;
+type RecordingField = 'recordingPhase' | 'recordingStartedAtMs' | 'takeNumber' | 'lastRecording' | 'isWatermarked';
+type ActiveRecording = Omit<Recording, 'durationSec' | 'galleryUri' | 'endReason' | 'missingSoundSec'>;
 
 /** Starts, protects and saves recordings. It never looks at the link, so a lost link cannot stop one. */
 export class Recorder {
@@ -33,6 +35,7 @@ export class Recorder {
     private readonly notices: NoticeQueue,
     private readonly capture: CaptureCoordinator,
     private readonly statusWatcher: StatusWatcher,
+    private readonly recovery: RecordingRecovery,
   ) {
     context.cleanup.add(
       context.platform.camera.onRecordingAborted(({ cause, video }) => this.finishRecording(cause, video)),
@@ -52,6 +55,7 @@ export class Recorder {
       if (refusalReason !== null) return refusalReason;
 
       this.cameraWriter.setState({ recordingPhase: 'starting' });
+      await this.recovery.waitUntilIdle();
       const hasStarted = await this.capture.runExclusively(async (isReady) => isReady && this.openFile());
       if (hasStarted) return null;
       this.cameraWriter.setState({ recordingPhase: 'idle' });
@@ -93,7 +97,11 @@ export class Recorder {
     const { isWatermarked } = getTierLimits(this.context.stores.tier.getState().proActive);
     try {
       const watermark = isWatermarked ? WATERMARK : null;
-      await camera.startRecording({ videoBitrateBps: getVideoBitrateBps(settings), watermark });
+      const { rotationDegrees } = await camera.startRecording({
+        videoBitrateBps: getVideoBitrateBps(settings),
+        watermark,
+      });
+      this.capture.rotationLock.setFileRotation(rotationDegrees);
     } catch (error) {
       logError('camera.startRecording', error);
       return false;
@@ -110,6 +118,7 @@ export class Recorder {
       recordingPhase: 'recording',
       recordingStartedAtMs: clock.getMonotonicMs(),
       takeNumber: this.activeRecording.takeNumber,
+      isWatermarked,
     });
     return true;
   }
@@ -136,9 +145,12 @@ export class Recorder {
       durationSec: Math.round(durationMs / 1000),
       galleryUri: video?.galleryUri ?? null,
       endReason,
+      missingSoundSec: video === null ? 0 : getMissingSoundSec(video),
     };
     this.activeRecording = null;
     this.cameraWriter.setState({ recordingPhase: 'idle', recordingStartedAtMs: null, lastRecording: recording });
+    this.capture.rotationLock.setFileRotation(null);
     this.notices.reportRecording(recording);
+    if (video === null) this.recovery.countUnsavedRecording();
   }
 }

@@ -37,7 +37,7 @@ export class StatePublisher {
       () => this.sendLevel(),
     );
     this.publishSelection(
-      (camera) => [camera.recordingPhase, camera.countdown],
+      (camera) => [camera.recordingPhase, camera.countdown, camera.isCameraTurned, camera.recovery],
       () => this.sendRecordState(),
     );
     this.publishSelection(
@@ -68,8 +68,16 @@ export class StatePublisher {
 
   sendRecordState(): void {
     const nowMs = this.context.platform.clock.getMonotonicMs();
-    const { recordingPhase, recordingStartedAtMs, takeNumber, countdown, lastRecording } =
-      this.context.stores.camera.getState();
+    const {
+      recordingPhase,
+      recordingStartedAtMs,
+      takeNumber,
+      countdown,
+      lastRecording,
+      isWatermarked,
+      isCameraTurned,
+      recovery,
+    } = this.context.stores.camera.getState();
     this.connection.sendMessage({
       type: 'record.state',
       payload: {
@@ -78,6 +86,9 @@ export class StatePublisher {
         takeNumber,
         countdown: countdown && { action: countdown.action, remainingMs: countdown.endsAtMs - nowMs },
         lastRecording,
+        isWatermarked,
+        isCameraTurned,
+        recovery,
       },
     });
   }

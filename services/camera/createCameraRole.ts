@@ -6,10 +6,13 @@ import { CommandExecutor } from '@/services/camera/CommandExecutor';
 import { Countdown } from '@/services/camera/Countdown';
 import { LevelTracker } from '@/services/camera/LevelTracker';
 import { Recorder } from '@/services/camera/Recorder';
+import type { RecordingRecovery } from '@/services/camera/RecordingRecovery';
+import type { RecoveryState } from '@/services/camera/recoveryStore';
 import { ScreenOffControl } from '@/services/camera/ScreenOffControl';
 import { SettingsAuthority } from '@/services/camera/SettingsAuthority';
 import { SettingsMemory } from '@/services/camera/SettingsMemory';
 import { SourcePreparer } from '@/services/camera/SourcePreparer';
+import { startRecoveryReports } from '@/services/camera/startRecoveryReports';
 import { StatusWatcher } from '@/services/camera/StatusWatcher';
 import type { AdvertisingState, AdvertisingStore } from '@/services/connection/advertisingStore';
 import { CameraAdvertiser } from '@/services/connection/CameraAdvertiser';
@@ -27,11 +30,13 @@ import type { NoticeQueue } from '@/services/session/NoticeQueue';
 import type { SessionStates } from '@/services/session/RoleContext';
 import { RoleScope } from '@/services/session/RoleScope';
 import type { TierStore } from '@/services/session/tierStore';
+import { WarningWatcher } from '@/services/session/WarningWatcher';
 
 /** The stores that the camera role reads, besides those of every session. */
 interface CameraRoleStates {
   advertising: AdvertisingState;
   cameraRole: CameraRoleState;
+  recovery: RecoveryState;
 }
 
 export type CameraContext = ServiceContext<SessionStates & CameraRoleStates>;
@@ -52,6 +57,7 @@ export interface CameraRoleDependencies {
   localization: Localization;
   pairedDevices: PairedDeviceRepository;
   notices: NoticeQueue;
+  recovery: RecordingRecovery;
   /** Its group stays up for a moment after the role, and the next role can take it over. */
   groupHost: WifiGroupHost;
   sourceQueue: TaskQueue;
@@ -62,6 +68,7 @@ export interface CameraRole {
   session: CameraSession;
   commands: CommandExecutor;
   screenOff: ScreenOffControl;
+  warnings: WarningWatcher;
   /** Call it after the session has ended. Resolves when the camera or the screen is closed. */
   dispose(): Promise<void>;
 }
@@ -70,7 +77,7 @@ export interface CameraRole {
 export function createCameraRole(
   appContext: CameraContext,
   stores: CameraRoleStores,
-  { preferences, localization, pairedDevices, notices, groupHost, sourceQueue }: CameraRoleDependencies,
+  { preferences, localization, pairedDevices, notices, recovery, groupHost, sourceQueue }: CameraRoleDependencies,
 ): CameraRole {
   const scope = new RoleScope<CameraRoleStates>(appContext, notices);
   const { context } = scope;
@@ -83,7 +90,8 @@ export function createCameraRole(
   const capture = new CaptureCoordinator(context, cameraWriter);
   const settings = new SettingsAuthority(context, cameraWriter, capture, new SettingsMemory(context, preferences));
   const level = new LevelTracker(context, cameraWriter);
-  const recorder = new Recorder(context, cameraWriter, notices, capture, new StatusWatcher(context, cameraWriter));
+  const statusWatcher = new StatusWatcher(context, cameraWriter);
+  const recorder = new Recorder(context, cameraWriter, notices, capture, statusWatcher, recovery);
   const commands = new CommandExecutor(context, capture, settings, recorder, new Countdown(context, cameraWriter));
   const session = new CameraSession(context, {
     connectionStore,
@@ -110,6 +118,7 @@ export function createCameraRole(
     capture,
   });
 
+  startRecoveryReports(context, cameraWriter, notices);
   context.cleanup.add(
     sourcePreparer.onLensesChange((lenses) => settings.setLenses(lenses)),
     context.platform.camera.onTilt((tiltDegrees) => level.reportTilt(tiltDegrees)),
@@ -125,6 +134,7 @@ export function createCameraRole(
     session,
     commands,
     screenOff: new ScreenOffControl(context, roleWriter),
+    warnings: new WarningWatcher(context, notices, () => true),
     dispose() {
       const release = setup.releaseHardware();
       connectionStore.dispatch({ type: 'roleLeft' });

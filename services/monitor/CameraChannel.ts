@@ -1,7 +1,7 @@
 import { CleanupList } from '@/services/events/CleanupList';
 import type { CameraStateReplica } from '@/services/monitor/CameraStateReplica';
 import { SettingsCoalescer } from '@/services/monitor/SettingsCoalescer';
-import type { ControlMessage } from '@/services/protocol/controlMessages';
+import type { Command, ControlMessage } from '@/services/protocol/controlMessages';
 import type { MessageMismatch } from '@/services/protocol/decodeControlMessage';
 import type { SessionEndReason } from '@/services/protocol/sessionTypes';
 import type { CameraState } from '@/services/session/cameraStore';
@@ -41,6 +41,7 @@ export class CameraChannel {
   private readonly cleanup = new CleanupList();
   /** Pending until the camera has reported its session. */
   private readonly requestTimer: RestartableTimer;
+  private readonly unansweredStartSeqs = new Set<number>();
   private hasShownUpdateNotice = false;
 
   constructor(
@@ -66,6 +67,7 @@ export class CameraChannel {
       connection.onMismatch((mismatch) => this.handleMismatch(mismatch)),
       connection.onClose(() => {
         this.cleanup.runAll();
+        this.dependencies.replica.handleLinkLost(this.unansweredStartSeqs.size > 0);
         this.listener.onLinkLost();
       }),
       shareEntitlement(this.context.stores.entitlement, connection),
@@ -75,6 +77,11 @@ export class CameraChannel {
     connection.startReceiving();
   }
 
+  sendCommand(command: Command): void {
+    const seq = this.connection.sendMessage(command);
+    if (command.type === 'record.start' || command.type === 'record.retake') this.unansweredStartSeqs.add(seq);
+  }
+
   close(): void {
     this.cleanup.runAll();
     this.connection.close();
@@ -82,6 +89,7 @@ export class CameraChannel {
 
   private closeForUpdate(): void {
     this.close();
+    this.dependencies.replica.handleLinkLost(this.unansweredStartSeqs.size > 0);
     this.listener.onUpdateRequired();
   }
 
@@ -97,6 +105,7 @@ export class CameraChannel {
       case 'settings.state':
         return this.settings.confirmSettings(message.payload.settings);
       case 'command.result':
+        this.unansweredStartSeqs.delete(message.payload.commandSeq);
         if (this.requestTimer.isPending && message.payload.refusalReason === 'updateRequired')
           return this.closeForUpdate();
         return this.settings.completeCommand(message.payload.commandSeq);

@@ -1,6 +1,7 @@
+import type { ConnectFailureReason } from '@/services/pairing/ConnectError';
 import type { ControlMessage, Payload } from '@/services/protocol/controlMessages';
 import type { AudioLevelMonitor } from '@/services/session/AudioLevelMonitor';
-import { isRecordingRunning, type CameraState } from '@/services/session/cameraStore';
+import { isRecordingRunning, isTakeUnderway, type CameraState } from '@/services/session/cameraStore';
 import type { NoticeQueue } from '@/services/session/NoticeQueue';
 import type { RoleContext } from '@/services/session/RoleContext';
 import { getProSource } from '@/services/session/shareEntitlement';
@@ -51,9 +52,17 @@ export class CameraStateReplica {
     }
   }
 
-  /** Without a link, the monitor would not learn that the countdown was cancelled. */
-  forgetCountdown(): void {
+  /** A countdown may elapse or be cancelled, and a recording may stop, without the monitor learning of it. */
+  handleLinkLost(isStartUnanswered: boolean): void {
+    const mayBeRecording = isStartUnanswered || isTakeUnderway(this.context.stores.camera.getState());
     this.targets.cameraWriter.setState({ countdown: null });
+    if (mayBeRecording) this.targets.cameraWriter.setState({ recordingDoubt: 'linkLost' });
+  }
+
+  /** A phone that refuses a connection is reachable, so it is the app that has gone. */
+  handleRetryFailure(reason: ConnectFailureReason): void {
+    if (this.context.stores.camera.getState().recordingDoubt === null) return;
+    this.targets.cameraWriter.setState({ recordingDoubt: reason === 'refused' ? 'cameraClosed' : 'linkLost' });
   }
 
   /** Keeps Pro, so that an open teleprompter plays its whole script while the camera may still be recording. */
@@ -80,19 +89,20 @@ export class CameraStateReplica {
     });
   }
 
-  private applyRecordState({ phase, elapsedMs, takeNumber, countdown, lastRecording }: Payload<'record.state'>): void {
+  private applyRecordState({ phase, elapsedMs, countdown, ...state }: Payload<'record.state'>): void {
     const { clock, haptics } = this.context.platform;
     const { camera } = this.context.stores;
     const nowMs = clock.getMonotonicMs();
     const wasRunning = isRecordingRunning(camera.getState());
     // Before the phase changes, so that a running recording clears the alert about its predecessor.
-    if (lastRecording !== null) this.targets.notices.reportRecording(lastRecording);
+    if (state.lastRecording !== null) this.targets.notices.reportRecording(state.lastRecording);
+    this.targets.notices.reportRecovery(state.recovery);
     this.targets.cameraWriter.setState({
+      ...state,
       recordingPhase: phase,
       recordingStartedAtMs: elapsedMs === null ? null : nowMs - elapsedMs,
-      takeNumber,
       countdown: countdown && { action: countdown.action, endsAtMs: nowMs + countdown.remainingMs },
-      lastRecording,
+      recordingDoubt: null,
     });
     if (wasRunning !== isRecordingRunning(camera.getState())) haptics.playEffect('record');
   }

@@ -12,7 +12,7 @@ import {
 import type { PairedDeviceRepository } from '@/services/pairing/PairedDeviceRepository';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
 import type { CameraSettings, FramePoint } from '@/services/protocol/cameraSettings';
-import type { SessionNotice } from '@/services/session/noticesStore';
+import type { SessionNotice, SessionWarning } from '@/services/session/noticesStore';
 import type { SessionStates } from '@/services/session/RoleContext';
 
 interface MonitorDependencies extends Omit<MonitorRoleDependencies, 'connector' | 'connectFlow'> {
@@ -121,8 +121,8 @@ export class MonitorController {
     this.dependencies.notices.dismissNotice(kind);
   }
 
-  dismissAudioWarning(): void {
-    this.role?.audioMonitor.dismissWarning();
+  dismissWarning(warning: SessionWarning): void {
+    this.role?.warnings.dismissWarning(warning);
   }
 
   private ensureRole(): MonitorRole {

@@ -36,6 +36,7 @@ export class MonitorSession {
     this.reconnectLoop = new ReconnectLoop(
       context.platform.clock,
       (signal) => this.resumeSession(signal),
+      (reason) => dependencies.replica.handleRetryFailure(reason),
       (refusalReason) => this.handleRetriesFailed(refusalReason),
     );
     context.cleanup.add(
@@ -51,7 +52,7 @@ export class MonitorSession {
   }
 
   sendCommand(command: Command): void {
-    this.liveChannel?.connection.sendMessage(command);
+    this.liveChannel?.sendCommand(command);
   }
 
   startAttempt(): void {
@@ -144,7 +145,6 @@ export class MonitorSession {
     this.closeChannel();
     this.dependencies.onRetryOutcome(null);
     this.store.dispatch({ type: eventType, atMs: this.context.platform.clock.getMonotonicMs() });
-    this.dependencies.replica.forgetCountdown();
     this.reconnectLoop.restart();
   }
 

@@ -13,6 +13,7 @@ export class ReconnectLoop {
   constructor(
     private readonly clock: Clock,
     private readonly attempt: (signal: AbortSignal) => Promise<void>,
+    private readonly onAttemptFailure: (reason: ConnectFailureReason) => void,
     private readonly onFailure: (refusalReason: ConnectFailureReason | null) => void,
   ) {}
 
@@ -27,8 +28,7 @@ export class ReconnectLoop {
       try {
         await this.attempt(controller.signal);
       } catch (error) {
-        const isRefused = error instanceof ConnectError && REFUSAL_REASONS.includes(error.reason);
-        if (isRefused && !controller.signal.aborted) this.reportFailure(error.reason);
+        if (error instanceof ConnectError && !controller.signal.aborted) this.handleAttemptFailure(error.reason);
       }
       isAttemptPending = false;
     };
@@ -43,6 +43,11 @@ export class ReconnectLoop {
 
   stop(): void {
     this.cleanup.runAll();
+  }
+
+  private handleAttemptFailure(reason: ConnectFailureReason): void {
+    this.onAttemptFailure(reason);
+    if (REFUSAL_REASONS.includes(reason)) this.reportFailure(reason);
   }
 
   private reportFailure(refusalReason: ConnectFailureReason | null): void {

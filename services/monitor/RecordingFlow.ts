@@ -1,12 +1,17 @@
 import { findCapacityShortfall, type CapacityShortfall } from '@/services/monitor/capacityCheck';
+import { EndRequestTracker } from '@/services/monitor/EndRequestTracker';
 import type { MonitorSession } from '@/services/monitor/MonitorSession';
 import type { RecordingFlowState } from '@/services/monitor/recordingFlowStore';
 import type { ScriptedTake } from '@/services/prompter/ScriptedTake';
 import { isRecorderBusy, isRecordingRunning, type CameraState } from '@/services/session/cameraStore';
 import { isLinkLive } from '@/services/session/connectionStore';
+import type { NoticeQueue } from '@/services/session/NoticeQueue';
 import type { RoleContext } from '@/services/session/RoleContext';
 import type { StoreWriter } from '@/services/state/storeAccess';
 import { watchSelection } from '@/services/state/watchSelection';
+
+/** A press this soon after the previous one is the second half of a double tap. */
+const DOUBLE_PRESS_MS = 800;
 
 export type RecordControlState = 'ready' | 'countingDown' | 'recording' | 'saving';
 
@@ -19,18 +24,23 @@ export function getRecordControlState(camera: CameraState): RecordControlState {
 
 /** Record, Stop and Retake on the monitor, whether a button, a remote key or the teleprompter asks for them. */
 export class RecordingFlow {
+  private readonly endRequests: EndRequestTracker;
+  private lastPressAtMs = -Infinity;
+
   constructor(
     private readonly context: RoleContext<{ recordingFlow: RecordingFlowState }>,
     private readonly flowWriter: StoreWriter<RecordingFlowState>,
     private readonly session: MonitorSession,
     private readonly scriptedTake: ScriptedTake,
+    private readonly notices: NoticeQueue,
   ) {
+    this.endRequests = new EndRequestTracker(context, notices);
     context.cleanup.add(watchSelection(context.stores.connection, isLinkLive, () => this.dismissShortfall()));
   }
 
   /** Stands for Record, Record anyway, Cancel during the timer, and Stop. */
   toggleRecording(): void {
-    if (!this.canCommandCamera()) return;
+    if (!this.acceptPress()) return;
     const { camera, recordingFlow } = this.context.stores;
     switch (getRecordControlState(camera.getState())) {
       case 'ready':
@@ -50,6 +60,7 @@ export class RecordingFlow {
   }
 
   stopRecording(): void {
+    this.endRequests.trackRequest();
     this.session.sendCommand({ type: 'record.stop', payload: {} });
   }
 
@@ -57,15 +68,20 @@ export class RecordingFlow {
   retakeRecording(): void {
     const camera = this.context.stores.camera.getState();
     const isAfterTake = getRecordControlState(camera) === 'ready' && camera.takeNumber > 0;
-    if (!this.canCommandCamera() || !(isRecordingRunning(camera) || isAfterTake)) return;
+    if (!(isRecordingRunning(camera) || isAfterTake) || !this.acceptPress()) return;
 
-    this.scriptedTake.rewindToTakeStart();
-    if (isAfterTake) return this.startRecording();
+    if (isAfterTake) {
+      this.scriptedTake.rewindToTakeStart();
+      return this.requestRecording();
+    }
+    // The script goes on until the camera confirms, because the take does too if the command is lost.
+    this.endRequests.trackRequest(() => this.rewindForRetake());
     // One command, so that a lost link cannot split it.
     this.session.sendCommand({ type: 'record.retake', payload: {} });
   }
 
   cancelCountdown(): void {
+    if (this.context.stores.camera.getState().countdown?.action === 'record') this.endRequests.trackRequest();
     this.session.sendCommand({ type: 'countdown.cancel', payload: {} });
   }
 
@@ -81,9 +97,23 @@ export class RecordingFlow {
     else this.flowWriter.setState({ capacityShortfall });
   }
 
-  private canCommandCamera(): boolean {
-    const { camera, connection } = this.context.stores;
-    return isLinkLive(connection.getState()) && camera.getState().mode === 'camera';
+  /** The next take starts regardless, so a shortfall is a warning instead of a question. */
+  private rewindForRetake(): void {
+    this.scriptedTake.rewindToTakeStart();
+    if (this.checkCapacity() !== null) this.notices.addNotice({ kind: 'scriptTooLong' });
+  }
+
+  /** False for a press that cannot reach the camera, or that repeats the previous one. */
+  private acceptPress(): boolean {
+    const { platform, stores } = this.context;
+    const { mode, recordingDoubt } = stores.camera.getState();
+    if (recordingDoubt !== null) this.endRequests.trackRequest();
+    if (!isLinkLive(stores.connection.getState()) || mode !== 'camera') return false;
+
+    const nowMs = platform.clock.getMonotonicMs();
+    if (nowMs - this.lastPressAtMs < DOUBLE_PRESS_MS) return false;
+    this.lastPressAtMs = nowMs;
+    return true;
   }
 
   private checkCapacity(): CapacityShortfall | null {

@@ -16,6 +16,7 @@ import type { NoticeQueue } from '@/services/session/NoticeQueue';
 import type { SessionStates } from '@/services/session/RoleContext';
 import { RoleScope } from '@/services/session/RoleScope';
 import type { TierStore } from '@/services/session/tierStore';
+import { WarningWatcher } from '@/services/session/WarningWatcher';
 import type { VideoState, VideoStore } from '@/services/video/videoStore';
 
 /** The stores that the monitor role reads, besides those of every session. */
@@ -46,7 +47,7 @@ export interface MonitorRoleDependencies {
 export interface MonitorRole {
   session: MonitorSession;
   recordingFlow: RecordingFlow;
-  audioMonitor: AudioLevelMonitor;
+  warnings: WarningWatcher;
   activityReporter: ActivityReporter;
   dispose(): void;
 }
@@ -75,8 +76,8 @@ export function createMonitorRole(
 
   return {
     session,
-    audioMonitor,
-    recordingFlow: new RecordingFlow(context, scope.createWriter(stores.recordingFlow), session, scriptedTake),
+    warnings: new WarningWatcher(context, notices, isLinkLive),
+    recordingFlow: new RecordingFlow(context, scope.createWriter(stores.recordingFlow), session, scriptedTake, notices),
     activityReporter: new ActivityReporter(context, () => session.sendCommand({ type: 'camera.wake', payload: {} })),
     dispose: () => scope.dispose(),
   };

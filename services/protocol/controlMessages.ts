@@ -17,6 +17,7 @@ import {
   COUNTDOWN_ACTIONS,
   RECORDING_PHASES,
   recordingSchema,
+  recoveryReportSchema,
   refusalReasonSchema,
   sessionEndReasonSchema,
 } from '@/services/protocol/sessionTypes';
@@ -69,6 +70,9 @@ const cameraPayloadSchemas = {
       .object({ action: z.enum(COUNTDOWN_ACTIONS).catch('record'), remainingMs: durationMsSchema })
       .nullable(),
     lastRecording: recordingSchema.nullable(),
+    isWatermarked: z.boolean(),
+    isCameraTurned: z.boolean(),
+    recovery: recoveryReportSchema,
   }),
   status: cameraStatusSchema,
   'sensor.values': sensorValuesSchema,

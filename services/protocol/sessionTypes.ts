@@ -29,6 +29,7 @@ export const refusalReasonSchema = z
     'unsupported',
     'unavailable',
     'gallery',
+    'countdown',
     'photoUnavailable',
     'updateRequired',
     'rateLimited',
@@ -50,11 +51,22 @@ export const recordingSchema = z.object({
   /** Null on the monitor for a resolution that this version does not know. */
   resolution: z.enum(RESOLUTIONS).nullable().catch(null),
   watermarked: z.boolean(),
-  /** Null when the file did not reach the gallery. The camera tries to recover it at the next launch. */
+  /** Null when the file did not reach the gallery. The camera keeps trying to recover it. */
   galleryUri: z.string().nullable(),
   endReason: recordingEndReasonSchema,
+  /** By how much the file's sound is shorter than its picture. */
+  missingSoundSec: z.int(),
 });
 export type Recording = z.infer<typeof recordingSchema>;
+
+/** The recordings that a crash or a failed save left outside the gallery. */
+export const recoveryReportSchema = z.object({
+  unsavedCount: z.int(),
+  /** Files that no recovery can play. */
+  damagedCount: z.int(),
+  lastRecovered: z.object({ galleryUri: z.string(), durationSec: z.int() }).nullable(),
+});
+export type RecoveryReport = z.infer<typeof recoveryReportSchema>;
 
 export const RECORDING_PHASES = ['idle', 'starting', 'recording', 'saving'] as const;
 export type RecordingPhase = (typeof RECORDING_PHASES)[number];

@@ -2,7 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { AudioInput, AudioLevel } from '@/services/protocol/audioState';
 import type { AudioState, AudioWarning } from '@/services/session/audioStore';
-import { isRecordingRunning } from '@/services/session/cameraStore';
+import { isRecordingRunning, isTakeUnderway } from '@/services/session/cameraStore';
 import type { ConnectionState } from '@/services/session/reduceConnection';
 import type { RoleContext } from '@/services/session/RoleContext';
 import type { StoreWriter } from '@/services/state/storeAccess';
@@ -14,8 +14,9 @@ const MIN_SIGNAL_PEAK_DB = -85;
 const NO_SIGNAL_TIMEOUT_MS = 5_000;
 const MIN_CLIPPING_PEAK_DB = -0.5;
 const CLIPPING_HOLD_MS = 1_500;
+const CLIPPING_WARNING_MS = 6_000;
 
-const WARNINGS_BY_PRIORITY: AudioWarning[] = ['interrupted', 'noSignal', 'inputChanged'];
+const WARNINGS_BY_PRIORITY: AudioWarning[] = ['interrupted', 'noSignal', 'clipping', 'inputChanged'];
 
 /** Turns the camera microphone's reports into the audio store's level, clipping and warnings, in either role. */
 export class AudioLevelMonitor {
@@ -23,7 +24,7 @@ export class AudioLevelMonitor {
   private readonly warnings = new Set<AudioWarning>();
   /** Outlasts an interruption, since a microphone that is pulled out can leave a moment with no input. */
   private lastInput: AudioInput | null = null;
-  private clippingEndsAtMs = -Infinity;
+  private lastClippedAtMs = -Infinity;
   private isLevelExpected = false;
 
   constructor(
@@ -38,11 +39,9 @@ export class AudioLevelMonitor {
       () => this.noSignalTimer.cancel(),
       connection.subscribe(() => this.updateExpectation()),
       camera.subscribe(() => this.updateExpectation()),
-      watchSelection(
-        camera,
-        (state) => state.recordingPhase,
-        () => this.setWarning('inputChanged', false),
-      ),
+      watchSelection(camera, isRecordingRunning, (isRunning) => {
+        if (!isRunning) this.setWarning('inputChanged', false);
+      }),
       watchSelection(
         camera,
         (state) => state.mode,
@@ -54,23 +53,31 @@ export class AudioLevelMonitor {
   reportLevel(level: AudioLevel): void {
     if (!this.isLevelExpected) return;
     const nowMs = this.context.platform.clock.getMonotonicMs();
-    if (level.peakDb >= MIN_CLIPPING_PEAK_DB) this.clippingEndsAtMs = nowMs + CLIPPING_HOLD_MS;
+    if (level.peakDb >= MIN_CLIPPING_PEAK_DB) this.lastClippedAtMs = nowMs;
+    const sinceClippingMs = nowMs - this.lastClippedAtMs;
+    this.setWarning('clipping', sinceClippingMs < CLIPPING_WARNING_MS);
     if (level.peakDb >= MIN_SIGNAL_PEAK_DB) this.restartNoSignalTimer();
     // A copy, so that subscribers see each report even when the level is unchanged.
-    this.audioWriter.setState({ level: { ...level }, isClipping: nowMs < this.clippingEndsAtMs });
+    this.audioWriter.setState({ level: { ...level }, isClipping: sinceClippingMs < CLIPPING_HOLD_MS });
   }
 
   reportInput(input: AudioInput | null): void {
-    const hasSwitched = input !== null && this.lastInput !== null && !shallow(input, this.lastInput);
+    if (input !== null && this.isUnexpectedSwitch(input)) {
+      // Ending the previous warning lets this one show although that was dismissed.
+      this.setWarning('inputChanged', false);
+      this.setWarning('inputChanged', true);
+    } else if (input !== null && !shallow(input, this.lastInput)) {
+      this.setWarning('inputChanged', false);
+    }
     this.lastInput = input ?? this.lastInput;
-    if (hasSwitched && isRecordingRunning(this.context.stores.camera.getState())) this.setWarning('inputChanged', true);
     this.audioWriter.setState({ input });
     this.setWarning('interrupted', input === null);
   }
 
-  dismissWarning(): void {
-    const { warning } = this.context.stores.audio.getState();
-    if (warning !== null) this.setWarning(warning, false);
+  /** Any switch during a take or its timer, and the loss of an external microphone at any time. */
+  private isUnexpectedSwitch(input: AudioInput): boolean {
+    if (this.lastInput === null || shallow(input, this.lastInput)) return false;
+    return input.kind === 'builtIn' || isTakeUnderway(this.context.stores.camera.getState());
   }
 
   private updateExpectation(): void {
@@ -81,6 +88,7 @@ export class AudioLevelMonitor {
     if (isLevelExpected === this.isLevelExpected) return;
     this.isLevelExpected = isLevelExpected;
     this.audioWriter.setState({ level: null, isClipping: false });
+    this.setWarning('clipping', false);
     this.restartNoSignalTimer();
   }
 

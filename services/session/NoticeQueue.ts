@@ -1,49 +1,63 @@
-import type { Recording } from '@/services/protocol/sessionTypes';
-import type { NoticesStore, SessionNotice } from '@/services/session/noticesStore';
-import type { Clock } from '@/services/time/Clock';
+import { shallow } from 'zustand/vanilla/shallow';
 
-const NOTICE_DURATIONS_MS: Record<SessionNotice['kind'], number> = {
-  recordingEnded: 5_000,
-  photoSaved: 4_000,
-  commandRefused: 7_000,
-  newerPeer: 30_000,
-  transportFallback: 15_000,
-  freeTimeWarning: 10_000,
-};
+import type { ServicePlatform } from '@/services/platform/ServicePlatform';
+import type { Recording, RecoveryReport } from '@/services/protocol/sessionTypes';
+import { MessageRotation } from '@/services/session/MessageRotation';
+import { getMessageRules, isAlert } from '@/services/session/messageRules';
+import type { NoticesStore, QueuedMessage, SessionNotice, SessionWarning } from '@/services/session/noticesStore';
+import { ReportHistory } from '@/services/session/ReportHistory';
 
-/** A recording that the user did not stop is reported until they dismiss it or record again. */
-function isAlert(notice: SessionNotice): boolean {
-  return notice.kind === 'recordingEnded' && !['user', 'link'].includes(notice.recording.endReason);
+function isUnsavedReport(notice: SessionNotice): boolean {
+  return notice.kind === 'recordingEnded' && notice.recording.galleryUri === null;
 }
 
-/** Home confirms a recording that Disconnect stopped, and reports one that did not reach the gallery. */
+/** Home confirms a recording that Disconnect stopped, and reports one that lacks sound or did not reach the gallery. */
 function isShownOnHome(notice: SessionNotice): boolean {
-  if (notice.kind !== 'recordingEnded') return false;
-  return notice.recording.endReason === 'link' || notice.recording.galleryUri === null;
+  if (notice.kind === 'soundMissing' || isUnsavedReport(notice)) return true;
+  return notice.kind === 'recordingEnded' && notice.recording.endReason === 'link';
 }
 
-/** Adds, expires and dismisses notices. It outlasts a role, because Home shows some of them. */
+/** Adds, orders, expires and dismisses notices. It outlasts a role, because Home shows some of them. */
 export class NoticeQueue {
-  private reportedRecordingId: string | null = null;
+  private readonly history: ReportHistory;
+  private readonly rotation: MessageRotation<QueuedMessage>;
+  private notices: SessionNotice[] = [];
+  private warnings: SessionWarning[] = [];
 
-  constructor(
-    private readonly clock: Clock,
-    private readonly store: NoticesStore,
-  ) {}
+  constructor(platform: ServicePlatform, store: NoticesStore) {
+    this.history = new ReportHistory(platform);
+    this.rotation = new MessageRotation(platform.clock, getMessageRules, (messages) => {
+      this.notices = this.notices.filter((notice) => messages.includes(notice));
+      store.setState({ notices: this.notices, messages });
+    });
+  }
+
+  load(): Promise<void> {
+    return this.history.load();
+  }
 
   addNotice(notice: SessionNotice): void {
-    this.store.setState(({ notices }) => ({
-      notices: [...notices.filter(({ kind }) => kind !== notice.kind), notice],
-    }));
-    if (isAlert(notice)) return;
-    this.clock.startTimeout(NOTICE_DURATIONS_MS[notice.kind], () => this.removeNotices((other) => other === notice));
+    this.notices = [...this.notices.filter(({ kind }) => kind !== notice.kind), notice];
+    this.updateRotation();
+  }
+
+  setWarnings(warnings: SessionWarning[]): void {
+    if (shallow(warnings, this.warnings)) return;
+    this.warnings = warnings;
+    this.updateRotation();
   }
 
   /** The camera repeats its last recording in each `record.state`; the user is told once. */
   reportRecording(recording: Recording): void {
-    if (recording.id === this.reportedRecordingId) return;
-    this.reportedRecordingId = recording.id;
+    if (!this.history.addId(recording.id)) return;
     this.addNotice({ kind: 'recordingEnded', recording });
+    if (recording.missingSoundSec > 0) this.addNotice({ kind: 'soundMissing', recording });
+  }
+
+  reportRecovery({ lastRecovered }: RecoveryReport): void {
+    if (lastRecovered === null || !this.history.addId(lastRecovered.galleryUri)) return;
+    this.removeNotices(isUnsavedReport);
+    this.addNotice({ kind: 'videoRecovered', durationSec: lastRecovered.durationSec });
   }
 
   dismissNotice(kind: SessionNotice['kind']): void {
@@ -51,7 +65,7 @@ export class NoticeQueue {
   }
 
   dismissAlerts(): void {
-    this.removeNotices(isAlert);
+    this.removeNotices((notice) => isAlert(notice) || notice.kind === 'videoRecovered');
   }
 
   dismissAllNotices(): void {
@@ -59,11 +73,18 @@ export class NoticeQueue {
   }
 
   keepOnlyHomeNotices(): void {
+    this.setWarnings([]);
     this.removeNotices((notice) => !isShownOnHome(notice));
   }
 
   private removeNotices(shouldRemove: (notice: SessionNotice) => boolean): void {
-    const { notices } = this.store.getState();
-    if (notices.some(shouldRemove)) this.store.setState({ notices: notices.filter((notice) => !shouldRemove(notice)) });
+    if (!this.notices.some(shouldRemove)) return;
+    this.notices = this.notices.filter((notice) => !shouldRemove(notice));
+    this.updateRotation();
+  }
+
+  private updateRotation(): void {
+    const newestFirst = [...this.notices].reverse();
+    this.rotation.setMessages([...newestFirst, ...this.warnings]);
   }
 }

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AudioInput, AudioLevel } from '@/services/protocol/audioState';
 
 /** `interrupted`: a call or another app has the microphone. */
-export type AudioWarning = 'inputChanged' | 'noSignal' | 'interrupted';
+export type AudioWarning = 'inputChanged' | 'clipping' | 'noSignal' | 'interrupted';
 
 /** The camera's microphone. It is apart from the session because `level` changes ten times per second. */
 export interface AudioState {

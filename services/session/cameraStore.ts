@@ -17,7 +17,11 @@ import type {
   CountdownAction,
   Recording,
   RecordingPhase,
+  RecoveryReport,
 } from '@/services/protocol/sessionTypes';
+
+/** `cameraClosed`: the camera phone is reachable and refuses connections, as after a crash. */
+export type RecordingDoubt = 'linkLost' | 'cameraClosed';
 
 /**
  * What the camera reports: the truth on the camera phone, and the last known copy on the monitor. Every `…AtMs` value
@@ -31,6 +35,13 @@ export interface CameraState {
   /** The number of the current or latest recording; 0 before the first. */
   takeNumber: number;
   lastRecording: Recording | null;
+  /** Of the running recording. */
+  isWatermarked: boolean;
+  /** True while the phone's orientation differs from the one that the running recording keeps. */
+  isCameraTurned: boolean;
+  /** Only on the monitor: why it cannot know whether the camera is recording. */
+  recordingDoubt: RecordingDoubt | null;
+  recovery: RecoveryReport;
   countdown: { action: CountdownAction; endsAtMs: number } | null;
   /** On the monitor, this includes changes that the camera has not confirmed yet. */
   settings: CameraSettings;
@@ -53,6 +64,10 @@ export function createCameraStore(): CameraStore {
     recordingStartedAtMs: null,
     takeNumber: 0,
     lastRecording: null,
+    isWatermarked: false,
+    isCameraTurned: false,
+    recordingDoubt: null,
+    recovery: { unsavedCount: 0, damagedCount: 0, lastRecovered: null },
     countdown: null,
     settings: DEFAULT_CAMERA_SETTINGS,
     capabilities: null,

@@ -1,3 +1,4 @@
+import type { SavedVideo } from '@/services/platform/CameraDevice';
 import type { CaptureFormat, Resolution } from '@/services/protocol/cameraSettings';
 import type { CameraStatus } from '@/services/protocol/sessionTypes';
 
@@ -17,6 +18,14 @@ export function getVideoBitrateBps({ resolution, fps }: CaptureFormat): number {
 export function getStorageRemainingSec(storageFreeMb: number, format: CaptureFormat): number {
   const usableBits = Math.max(0, storageFreeMb - MIN_STORAGE_TO_CONTINUE_MB) * 8_000_000;
   return Math.floor(usableBits / (getVideoBitrateBps(format) + AUDIO_BITRATE_BPS));
+}
+
+/** Both tracks of a healthy file end within a few frames of each other. */
+const MAX_TRACK_DIFFERENCE_MS = 1_000;
+
+export function getMissingSoundSec({ durationMs, audioDurationMs }: SavedVideo): number {
+  const missingMs = durationMs - audioDurationMs;
+  return missingMs > MAX_TRACK_DIFFERENCE_MS ? Math.round(missingMs / 1000) : 0;
 }
 
 export type ProtectionReason = 'thermal' | 'storage' | 'battery';

@@ -1,9 +1,13 @@
 import { CleanupList } from '@/services/events/CleanupList';
 import { isRecordingRunning } from '@/services/session/cameraStore';
 import type { NoticeQueue } from '@/services/session/NoticeQueue';
+import type { ConnectionState } from '@/services/session/reduceConnection';
 import type { RoleContext } from '@/services/session/RoleContext';
 import { watchSelection } from '@/services/state/watchSelection';
+import { RestartableTimer } from '@/services/time/RestartableTimer';
 
+/** How long a phone stays awake for "Start again" after its session has ended. */
+export const SLEEP_DELAY_SEC = 5 * 60;
 const FREE_TIME_WARNINGS_SEC = [60, 10];
 
 function dismissAlertsOnRecording({ stores: { camera }, cleanup }: RoleContext, notices: NoticeQueue): void {
@@ -35,13 +39,20 @@ function warnBeforeFreeLimit({ platform: { clock }, stores, cleanup }: RoleConte
   );
 }
 
-function keepScreenAwake({ platform: { display, logError }, cleanup }: RoleContext): void {
+function keepScreenAwake({ platform: { clock, display, logError }, stores, cleanup }: RoleContext): void {
+  const sleepTimer = new RestartableTimer(clock);
+
   function setKeepAwake(isEnabled: boolean): void {
+    sleepTimer.cancel();
     display.setKeepAwake('session', isEnabled).catch((error: unknown) => logError('display.setKeepAwake', error));
   }
 
-  setKeepAwake(true);
-  cleanup.add(() => setKeepAwake(false));
+  function followConnection({ phase }: ConnectionState): void {
+    setKeepAwake(true);
+    if (phase === 'ended') sleepTimer.restart(SLEEP_DELAY_SEC * 1000, () => setKeepAwake(false));
+  }
+
+  cleanup.add(stores.connection.subscribe(followConnection), () => setKeepAwake(false));
 }
 
 /** Starts what both roles do alike, until the phone leaves its role. */

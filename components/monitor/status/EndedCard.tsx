@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StateCard } from '@/components/monitor/status/StateCard';
+import { useDoubtMessage } from '@/components/session/useDoubtMessage';
 import { useSessionMessages } from '@/components/session/useSessionMessages';
 import type { Action } from '@/components/ui/Button';
 import { useOpenPaywall } from '@/hooks/monitor/useOpenPaywall';
 import { useIsPro } from '@/hooks/useIsPro';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useCameraStore, useConnectionStore, useConnectStore } from '@/hooks/useStores';
-import { isRecorderBusy } from '@/services/session/cameraStore';
+import { useConnectionStore, useConnectStore } from '@/hooks/useStores';
 
 interface EndedCardProps {
   isRestarting: boolean;
@@ -23,8 +23,7 @@ export function EndedCard({ isRestarting, isCompact }: EndedCardProps): ReactEle
   const openPaywall = useOpenPaywall();
   const isPro = useIsPro();
   const endReason = useConnectionStore((connection) => connection.endReason ?? 'linkLost');
-  const name = useConnectionStore((connection) => connection.peer?.name ?? '');
-  const mayBeRecording = useCameraStore(isRecorderBusy) && endReason === 'linkLost';
+  const doubtMessage = useDoubtMessage();
   const failureReason = useConnectStore((connect) => connect.failureReason);
 
   const { icon, title, message } =
@@ -45,7 +44,7 @@ export function EndedCard({ isRestarting, isCompact }: EndedCardProps): ReactEle
     <StateCard
       icon={icon}
       title={title}
-      messages={mayBeRecording ? [t('monitor.status.mayBeRecording', { name }), message] : [message]}
+      messages={doubtMessage === null ? [message] : [doubtMessage, message]}
       actions={[mainAction, getSecondaryAction()]}
       isCompact={isCompact}
     />

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { EndedCard } from '@/components/monitor/status/EndedCard';
 import { StateCard } from '@/components/monitor/status/StateCard';
+import { useDoubtMessage } from '@/components/session/useDoubtMessage';
 import { useSessionMessages } from '@/components/session/useSessionMessages';
 import { useRemainingSec } from '@/hooks/useRemainingSec';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useCameraStore, useConnectionStore } from '@/hooks/useStores';
+import { useConnectionStore } from '@/hooks/useStores';
 import type { NoPictureStatus } from '@/services/overlays/pictureStatus';
-import { isRecordingRunning } from '@/services/session/cameraStore';
 
 interface PictureStatusCardProps {
   status: NoPictureStatus;
@@ -20,7 +20,7 @@ export function PictureStatusCard({ status, isCompact }: PictureStatusCardProps)
   const { monitorController } = useRuntime();
   const { describeCaptureState } = useSessionMessages();
   const name = useConnectionStore((connection) => connection.peer?.name ?? '');
-  const isRecording = useCameraStore(isRecordingRunning);
+  const doubtMessage = useDoubtMessage();
   const retryRemainingSec = useRemainingSec(useConnectionStore((connection) => connection.reconnectEndsAtMs));
 
   if (status === 'ended' || status === 'restarting') {
@@ -32,7 +32,7 @@ export function PictureStatusCard({ status, isCompact }: PictureStatusCardProps)
   }
   if (status === 'reconnecting') {
     const retryMessage = t('monitor.status.retrying', { count: retryRemainingSec });
-    const messages = isRecording ? [t('monitor.status.keepsRecording', { name }), retryMessage] : [retryMessage];
+    const messages = doubtMessage === null ? [retryMessage] : [doubtMessage, retryMessage];
     return <StateCard title={t('session.reconnecting')} messages={messages} isCompact={isCompact} />;
   }
 

@@ -4,14 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useVoiceFallbackMessage } from '@/components/prompter/useVoiceFallbackMessage';
 import { useSessionMessages, type SessionMessage } from '@/components/session/useSessionMessages';
 import type { Action } from '@/components/ui/Button';
-import { useCameraWarnings } from '@/hooks/monitor/useCameraWarnings';
-import { useIsConnected } from '@/hooks/monitor/useIsConnected';
 import { useOpenPaywall } from '@/hooks/monitor/useOpenPaywall';
 import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useAudioStore, useNoticesStore } from '@/hooks/useStores';
-import type { CameraWarning } from '@/services/session/cameraWarnings';
-import type { SessionNotice } from '@/services/session/noticesStore';
+import { useNoticesStore } from '@/hooks/useStores';
+import type { SessionNotice, SessionWarning } from '@/services/session/noticesStore';
 
 export interface MonitorMessage extends SessionMessage {
   id: string;
@@ -20,32 +17,14 @@ export interface MonitorMessage extends SessionMessage {
   onDismiss?(): void;
 }
 
-/** A dismissed warning stays hidden until its condition ends. Its chip in the top bar stays amber. */
-function useCameraWarningMessages(): MonitorMessage[] {
-  const { describeWarning } = useSessionMessages();
-  const warnings = useCameraWarnings();
-  const [dismissedWarnings, setDismissedWarnings] = useState<CameraWarning[]>([]);
-
-  const activeDismissals = dismissedWarnings.filter((warning) => warnings.includes(warning));
-  if (activeDismissals.length < dismissedWarnings.length) setDismissedWarnings(activeDismissals);
-
-  return warnings
-    .filter((warning) => !dismissedWarnings.includes(warning))
-    .map((warning) => ({
-      ...describeWarning(warning),
-      id: warning,
-      onDismiss: () => setDismissedWarnings([...dismissedWarnings, warning]),
-    }));
-}
-
-function useNoticeMessages(): MonitorMessage[] {
+function useQueuedMessages(): MonitorMessage[] {
   const { t } = useTranslation();
   const { monitorController } = useRuntime();
-  const { describeNotice } = useSessionMessages();
+  const { describeNotice, describeWarning } = useSessionMessages();
   const openPaywall = useOpenPaywall();
-  const notices = useNoticesStore(({ notices }) => notices);
+  const messages = useNoticesStore((state) => state.messages);
 
-  function createMessage(notice: SessionNotice): MonitorMessage {
+  function createNoticeMessage(notice: SessionNotice): MonitorMessage {
     const message = { ...describeNotice(notice), id: notice.kind };
     if (notice.kind === 'photoSaved') return { ...message, thumbnailBase64: notice.thumbnailBase64 };
     if (notice.kind === 'freeTimeWarning')
@@ -54,29 +33,33 @@ function useNoticeMessages(): MonitorMessage[] {
     return { ...message, onDismiss: () => monitorController.dismissNotice(notice.kind) };
   }
 
-  return notices.map(createMessage).reverse();
+  function createWarningMessage(warning: SessionWarning): MonitorMessage {
+    const message = {
+      ...describeWarning(warning),
+      id: warning,
+      onDismiss: () => monitorController.dismissWarning(warning),
+    };
+    if (warning !== 'watermarkedTake') return message;
+    return {
+      ...message,
+      action: { label: t('monitor.cleanRetake'), onPress: () => monitorController.retakeRecording() },
+    };
+  }
+
+  return messages.map((message) =>
+    typeof message === 'string' ? createWarningMessage(message) : createNoticeMessage(message),
+  );
 }
 
-/** Most urgent first: the audio warning, notices from the newest, a stale picture, then the camera's warnings. */
+/** In the order in which to show as many as fit. The first must always be shown: only its time runs out. */
 export function useMonitorMessages(): MonitorMessage[] {
   const { t } = useTranslation();
-  const { monitorController } = useRuntime();
-  const { describeAudioWarning } = useSessionMessages();
-  const isConnected = useIsConnected();
   const isStale = usePictureStatus() === 'stale';
-  const audioWarning = useAudioStore((audio) => audio.warning);
+  const messages = useQueuedMessages();
   const voiceMessage = useVoiceFallbackMessage();
-  const noticeMessages = [...(voiceMessage ? [{ ...voiceMessage, id: 'voiceFallback' }] : []), ...useNoticeMessages()];
-  const cameraWarningMessages = useCameraWarningMessages();
-  if (!isConnected) return noticeMessages;
-
-  const messages: MonitorMessage[] = [];
-  if (audioWarning !== null) {
-    const onDismiss = (): void => monitorController.dismissAudioWarning();
-    messages.push({ ...describeAudioWarning(audioWarning), id: 'audioWarning', onDismiss });
-  }
-  messages.push(...noticeMessages);
-  if (isStale)
+  if (voiceMessage) messages.push({ ...voiceMessage, id: 'voiceFallback' });
+  if (isStale) {
     messages.push({ id: 'stale', icon: 'pause-circle', tone: 'caution', message: t('monitor.status.stale') });
-  return [...messages, ...cameraWarningMessages];
+  }
+  return messages;
 }

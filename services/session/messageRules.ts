@@ -1,0 +1,53 @@
+import type { RotatingMessage } from '@/services/session/MessageRotation';
+import type { QueuedMessage, SessionNotice, SessionWarning } from '@/services/session/noticesStore';
+
+/** Null for a notice that stays until it is dismissed or resolved. */
+const NOTICE_DURATIONS_MS: Record<SessionNotice['kind'], number | null> = {
+  recordingEnded: 5_000,
+  photoSaved: 4_000,
+  commandRefused: 7_000,
+  newerPeer: 30_000,
+  transportFallback: 15_000,
+  freeTimeWarning: 10_000,
+  scriptTooLong: 7_000,
+  soundMissing: null,
+  stopFailed: null,
+  videoRecovered: null,
+};
+
+/** 0: the take is being lost. 1: it is about to be, or the user waits for an answer. 2: act soon. 3: information. */
+const URGENCY_RANKS: Record<SessionNotice['kind'] | SessionWarning, number> = {
+  interrupted: 0,
+  noSignal: 0,
+  stopFailed: 0,
+  soundMissing: 0,
+  unsavedVideo: 0,
+  cameraTurned: 1,
+  clipping: 1,
+  commandRefused: 1,
+  freeTimeWarning: 1,
+  inputChanged: 1,
+  scriptTooLong: 1,
+  tooHot: 1,
+  batteryLow: 2,
+  damagedVideo: 2,
+  hot: 2,
+  storageLow: 2,
+  watermarkedTake: 2,
+  photoSaved: 3,
+  recordingEnded: 3,
+  videoRecovered: 3,
+  newerPeer: 3,
+  transportFallback: 3,
+};
+
+/** A recording that the user did not stop is reported until they dismiss it or record again. */
+export function isAlert(notice: SessionNotice): boolean {
+  return notice.kind === 'recordingEnded' && !['user', 'link'].includes(notice.recording.endReason);
+}
+
+export function getMessageRules(message: QueuedMessage): RotatingMessage {
+  if (typeof message === 'string') return { rank: URGENCY_RANKS[message], durationMs: null };
+  if (isAlert(message)) return { rank: 0, durationMs: null };
+  return { rank: URGENCY_RANKS[message.kind], durationMs: NOTICE_DURATIONS_MS[message.kind] };
+}
