@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { FullScreenScript } from '@/components/prompter/FullScreenScript';
 import { NoScriptState } from '@/components/prompter/NoScriptState';
 import { PrompterControls, type PrompterSheet } from '@/components/prompter/PrompterControls';
-import { PrompterOptions } from '@/components/prompter/PrompterOptions';
-import { ScriptPicker } from '@/components/prompter/ScriptPicker';
+import { PROMPTER_SHEET_TITLE_KEYS, PrompterSheetContent } from '@/components/prompter/PrompterSheetContent';
+import { SayAgainButton } from '@/components/prompter/SayAgainButton';
 import { ScriptProgress } from '@/components/prompter/ScriptProgress';
 import { useVoiceFallbackMessage } from '@/components/prompter/useVoiceFallbackMessage';
 import { Banner } from '@/components/ui/Banner';
@@ -58,14 +58,19 @@ function Rehearsal({ scriptId }: { scriptId: string }): ReactElement {
     <View style={[styles.screen, { paddingTop: top, paddingBottom: bottom, paddingStart: start, paddingEnd: end }]}>
       <View style={styles.header}>
         <IconButton variant="tonal" icon="close" label={t('common.close')} diameter={36} onPress={goBack} />
-        {hasText && <ScriptProgress style={styles.progress} />}
+        {hasText && <ScriptProgress style={styles.fill} />}
       </View>
       {hasText ? (
         <>
           <FullScreenScript style={flipStyle} />
           <View style={styles.controls}>
             {fallbackMessage && <Banner {...fallbackMessage} style={styles.banner} />}
-            <PrompterControls onOpenSheet={setActiveSheet} />
+            <View style={styles.row}>
+              <View style={styles.fill}>
+                <PrompterControls onOpenSheet={setActiveSheet} />
+              </View>
+              <SayAgainButton isCompact={false} />
+            </View>
           </View>
         </>
       ) : (
@@ -73,11 +78,11 @@ function Rehearsal({ scriptId }: { scriptId: string }): ReactElement {
       )}
       <BottomSheet
         isOpen={activeSheet !== null}
-        title={activeSheet === 'scriptPicker' ? t('prompter.picker.title') : t('prompter.options.title')}
+        title={activeSheet === null ? undefined : t(PROMPTER_SHEET_TITLE_KEYS[activeSheet])}
         onClose={closeSheet}
       >
         <View style={styles.sheetContent}>
-          {activeSheet === 'scriptPicker' ? <ScriptPicker onDone={closeSheet} /> : <PrompterOptions />}
+          {activeSheet !== null && <PrompterSheetContent name={activeSheet} onDone={closeSheet} />}
         </View>
       </BottomSheet>
     </View>
@@ -87,7 +92,8 @@ function Rehearsal({ scriptId }: { scriptId: string }): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: liveColors.background },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.xs, paddingEnd: spacing.lg },
-  progress: { flex: 1 },
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
   controls: { padding: spacing.sm },
   banner: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH, marginBottom: spacing.xs },
   sheetContent: { paddingHorizontal: spacing.lg },

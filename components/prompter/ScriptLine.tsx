@@ -120,7 +120,7 @@ const styles = StyleSheet.create({
   speech: { color: liveColors.onBackground },
   heading: { color: darkColors.primary },
   // In the system font, since the app ships no italic Inter.
-  cue: { color: darkColors.onSurfaceVariant, fontStyle: 'italic', fontWeight: '500' },
+  cue: { color: darkColors.cue, fontStyle: 'italic', fontWeight: '500' },
   spoken: { color: `rgba(255, 255, 255, ${PASSED_OPACITIES.speech})` },
-  emphasis: { color: liveColors.amber },
+  emphasis: { color: liveColors.emphasis },
 });
