@@ -25,7 +25,7 @@ import type { SessionNotice, SessionWarning } from '@/services/session/noticesSt
 /** The props of a `Banner`. */
 export interface SessionMessage {
   icon: IconName;
-  tone: 'success' | 'caution';
+  tone: 'success' | 'caution' | 'neutral';
   message: string;
 }
 
@@ -101,6 +101,14 @@ export function useSessionMessages(): SessionMessages {
         return { icon: 'check-circle', tone: 'success', message: t('session.photoSaved') };
       case 'commandRefused':
         return createCaution(REFUSAL_KEYS[notice.reason]);
+      case 'settingsRestored':
+        return { icon: 'history', tone: 'neutral', message: t('session.settings.restored') };
+      case 'lensPending':
+        return { icon: 'camera', tone: 'neutral', message: t('session.settings.lensPending') };
+      case 'stabilizationPending':
+        return { icon: 'vibration', tone: 'neutral', message: t('session.settings.stabilizationPending') };
+      case 'formatLimitedByLens':
+        return createCaution({ icon: 'camera', messageKey: 'monitor.format.limitedByLens' });
       case 'newerPeer':
         return createCaution({ icon: 'system-update', messageKey: 'session.newerPeer' });
       case 'transportFallback': {

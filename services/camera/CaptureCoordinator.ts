@@ -1,4 +1,5 @@
 import { getTierLimits } from '@/services/billing/proFeatures';
+import { LocalStream } from '@/services/camera/LocalStream';
 import { PreviewStream } from '@/services/camera/PreviewStream';
 import { RotationLock } from '@/services/camera/RotationLock';
 import { SensorControl } from '@/services/camera/SensorControl';
@@ -36,8 +37,10 @@ export class CaptureCoordinator {
   private readonly pauseReasons = new Set<PauseReason>();
   private readonly sensor: SensorControl;
   private readonly previewStream: PreviewStream;
+  private readonly localStream: LocalStream;
   private readonly restartTimer: RestartableTimer;
   private connection: PeerConnection | null = null;
+  private isViewfinderOpen = false;
   private queuedSynchronization: Promise<boolean> | null = null;
 
   constructor(
@@ -48,6 +51,7 @@ export class CaptureCoordinator {
     this.rotationLock = new RotationLock(platform.camera, cameraWriter);
     this.sensor = new SensorControl(platform.camera);
     this.previewStream = new PreviewStream(context);
+    this.localStream = new LocalStream(platform.camera);
     this.restartTimer = new RestartableTimer(platform.clock);
 
     const synchronizeHardware = (): void => void this.synchronizeHardware();
@@ -73,6 +77,12 @@ export class CaptureCoordinator {
   /** Frames go only to the connection of a live session. */
   setConnection(connection: PeerConnection | null): void {
     this.connection = connection;
+    void this.synchronizeHardware();
+  }
+
+  /** While it is open, the encoder also runs without a connection. */
+  setViewfinderOpen(isOpen: boolean): void {
+    this.isViewfinderOpen = isOpen;
     void this.synchronizeHardware();
   }
 
@@ -135,13 +145,20 @@ export class CaptureCoordinator {
   }
 
   private async synchronizeStream(): Promise<void> {
-    if (this.connection === null || this.pauseReasons.has('resting')) return this.previewStream.stop();
-
     const { platform, stores } = this.context;
     const camera = stores.camera.getState();
-    const source = camera.mode === 'camera' ? this.rotationLock.source : platform.screenCapture;
     const format = getStreamFormat(camera, stores.tier.getState());
-    const sender = await this.previewStream.ensureRunning(source, this.connection, format);
+    const { connection } = this;
+    if (connection === null || this.pauseReasons.has('resting')) {
+      await this.previewStream.stop();
+      return this.isViewfinderOpen && this.sensor.isReady
+        ? this.localStream.ensureRunning(format)
+        : this.localStream.stop();
+    }
+
+    await this.localStream.stop();
+    const source = camera.mode === 'camera' ? this.rotationLock.source : platform.screenCapture;
+    const sender = await this.previewStream.ensureRunning(source, connection, format);
     sender.setThermalThrottled(isThermalThrottled(camera.cameraStatus));
   }
 

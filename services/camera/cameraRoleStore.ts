@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { PermissionName } from '@/services/platform/Permissions';
+import type { FrameLayout } from '@/services/video/videoStore';
 
 /** Whether the camera or the screen is ready. Advertising starts only at `ready`. */
 export type SourcePreparation =
@@ -17,6 +18,9 @@ export type SourcePreparation =
 export interface CameraRoleState {
   preparation: SourcePreparation;
   isScreenOff: boolean;
+  isViewfinderOpen: boolean;
+  /** Null while the viewfinder has no current frame. */
+  viewfinderLayout: FrameLayout | null;
 }
 
 export type CameraRoleStore = StoreApi<CameraRoleState>;
@@ -25,5 +29,7 @@ export function createCameraRoleStore(): CameraRoleStore {
   return createStore<CameraRoleState>(() => ({
     preparation: { status: 'preparing' },
     isScreenOff: false,
+    isViewfinderOpen: false,
+    viewfinderLayout: null,
   }));
 }

@@ -5,6 +5,8 @@ import type { Transport } from '@/services/protocol/transports';
 import type { AudioWarning } from '@/services/session/audioStore';
 import type { CameraWarning } from '@/services/session/cameraWarnings';
 
+export type SettingsNoticeKind = 'settingsRestored' | 'lensPending' | 'stabilizationPending' | 'formatLimitedByLens';
+
 /** An event that the user has not dismissed yet. */
 export type SessionNotice =
   | { kind: 'recordingEnded'; recording: Recording }
@@ -15,6 +17,7 @@ export type SessionNotice =
   | { kind: 'scriptTooLong' }
   | { kind: 'photoSaved'; thumbnailBase64: string }
   | { kind: 'commandRefused'; reason: RefusalReason }
+  | { kind: SettingsNoticeKind }
   | { kind: 'newerPeer' }
   | { kind: 'transportFallback'; transport: Transport; selectedTransport: Transport }
   | { kind: 'freeTimeWarning'; remainingSec: number };

@@ -8,6 +8,7 @@ import { useOpenPaywall } from '@/hooks/monitor/useOpenPaywall';
 import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useNoticesStore } from '@/hooks/useStores';
+import { RESET_CHANGES } from '@/services/controls/controlReadings';
 import type { SessionNotice, SessionWarning } from '@/services/session/noticesStore';
 
 export interface MonitorMessage extends SessionMessage {
@@ -29,6 +30,10 @@ function useQueuedMessages(): MonitorMessage[] {
     if (notice.kind === 'photoSaved') return { ...message, thumbnailBase64: notice.thumbnailBase64 };
     if (notice.kind === 'freeTimeWarning')
       return { ...message, action: { label: t('common.getPro'), onPress: openPaywall } };
+    if (notice.kind === 'settingsRestored') {
+      const resetSettings = (): void => monitorController.changeSettings(RESET_CHANGES);
+      return { ...message, action: { label: t('monitor.controls.reset'), onPress: resetSettings } };
+    }
     if (message.tone === 'success') return message;
     return { ...message, onDismiss: () => monitorController.dismissNotice(notice.kind) };
   }
