@@ -41,6 +41,9 @@ export function NoScriptState({ onChooseScript }: { onChooseScript(): void }): R
             ? { label: t('prompter.picker.title'), onPress: onChooseScript }
             : { label: t('prompter.sample.action'), onPress: addSample }
         }
+        tertiaryAction={
+          hasScript ? undefined : { icon: 'file-open', label: t('scripts.import'), onPress: onChooseScript }
+        }
       />
     </ScrollView>
   );

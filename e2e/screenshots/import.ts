@@ -21,3 +21,17 @@ test('import: several files, and Paste', async ({ monitor, page, context, captur
   await expect(monitor.getButton('Choose another')).toBeVisible();
   await captureState(monitor, 'import-partly-refused');
 });
+
+test('import: from the teleprompter', async ({ preview, monitor, page, captureState }) => {
+  await preview.pairPhones();
+  await monitor.getButton('Teleprompter').click();
+  await captureState(monitor, 'import-empty-teleprompter');
+  await monitor.getButton('Import').click();
+  await expect(monitor.getButton('Paste')).toBeVisible();
+
+  const fileChooser = page.waitForEvent('filechooser');
+  await monitor.getButton('Import').last().click();
+  await (await fileChooser).setFiles(FILES.slice(1, 3));
+  await monitor.getText('Part 3.pdf').scrollIntoViewIfNeeded();
+  await captureState(monitor, 'import-picker-refused');
+});

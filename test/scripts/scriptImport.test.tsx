@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { ScriptPicker } from '@/components/prompter/ScriptPicker';
 import { createTestPhone } from '@/test/createTestPhone';
-import { renderApp } from '@/test/renderScreen';
+import { renderApp, renderScreen } from '@/test/renderScreen';
 import { createDocx, createParagraphXml } from '@/test/scripts/createDocx';
 import { createPickedDocument } from '@/test/scripts/createPickedDocument';
-import { renderList, setUpScriptList } from '@/test/scripts/renderScriptList';
+import { createPhoneWithScripts, renderList, setUpScriptList } from '@/test/scripts/renderScriptList';
 
 setUpScriptList();
 
@@ -72,4 +73,15 @@ test('opens a file that another app shares', async () => {
   await app.runAction(() => phone.system.receiveSource([createPickedDocument('Intro.txt', 'Hello')]));
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Intro');
+});
+
+test("loads a script that is imported in the teleprompter's picker", async () => {
+  const phone = await createPhoneWithScripts('Old');
+  phone.runtime.prompterController.openPrompter();
+  phone.system.documentToPick = createPickedDocument('Intro.txt', 'Hello');
+  const picker = await renderScreen(<ScriptPicker onDone={() => {}} />, phone);
+
+  await picker.pressControl('Import');
+
+  expect(phone.stores.prompter.getState().script.title).toBe('Intro');
 });
