@@ -13,6 +13,7 @@ jest.mock('expo', () => {
     ViewpairDevice: { getMonotonicMs: () => 0, startTimer: () => {}, cancelTimer: () => {} },
     ViewpairLink: { getFeatures: () => ({ canHostGroup: false, hasPeerToPeer: true, hasUsbAccessory: false }) },
     ExpoSpeechRecognition: {},
+    ViewpairVideoFile: {},
     ExpoKeyEvent: {},
   };
   return {
@@ -22,6 +23,7 @@ jest.mock('expo', () => {
       name in nativeFunctions ? createFakeNativeModule(nativeFunctions[name]) : expo.requireNativeModule(name),
   };
 });
+jest.mock('expo-audio', () => ({}));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-media-library', () => ({}));
 jest.mock('@react-native-async-storage/async-storage', () =>

@@ -26,6 +26,7 @@ export const usePrompterStore = createStoreHook((stores) => stores.prompter);
 export const usePurchasesStore = createStoreHook((stores) => stores.purchases);
 export const useRecordingFlowStore = createStoreHook((stores) => stores.recordingFlow);
 export const useRecoveryStore = createStoreHook((stores) => stores.recovery);
+export const useReplayStore = createStoreHook((stores) => stores.replay);
 export const useScriptsStore = createStoreHook((stores) => stores.scripts);
 export const useTakesStore = createStoreHook((stores) => stores.takes);
 export const useTierStore = createStoreHook((stores) => stores.tier);

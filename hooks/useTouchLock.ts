@@ -10,16 +10,17 @@ const RELOCK_TIMEOUT_MS = 15_000;
 export function useTouchLock(): { isLocked: boolean; unlockTouches(): void } {
   const { clock } = useRuntime().platform;
   const isBusyRecording = useCameraStore(isRecorderBusy);
-  const takeNumber = useCameraStore((camera) => camera.takeNumber);
-  const [unlockedTakeNumber, setUnlockedTakeNumber] = useState<number | null>(null);
+  // It changes when a take ends. `takeNumber` may not, because takes count per section.
+  const takeKey = useCameraStore((camera) => camera.lastRecording?.id ?? '');
+  const [unlockedTakeKey, setUnlockedTakeKey] = useState<string | null>(null);
 
   useEffect(() => {
-    if (unlockedTakeNumber === null) return;
-    return clock.startTimeout(RELOCK_TIMEOUT_MS, () => setUnlockedTakeNumber(null));
-  }, [clock, unlockedTakeNumber]);
+    if (unlockedTakeKey === null) return;
+    return clock.startTimeout(RELOCK_TIMEOUT_MS, () => setUnlockedTakeKey(null));
+  }, [clock, unlockedTakeKey]);
 
   return {
-    isLocked: isBusyRecording && unlockedTakeNumber !== takeNumber,
-    unlockTouches: () => setUnlockedTakeNumber(takeNumber),
+    isLocked: isBusyRecording && unlockedTakeKey !== takeKey,
+    unlockTouches: () => setUnlockedTakeKey(takeKey),
   };
 }

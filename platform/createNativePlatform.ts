@@ -3,7 +3,7 @@ import { AccessibilityInfo, BackHandler } from 'react-native';
 import { requireBillingModule } from '@/modules/billing';
 import { requireDeviceModule } from '@/modules/device';
 import { requireLinkModule } from '@/modules/link';
-import { requireCaptureModule, requireDecoderModule } from '@/modules/media';
+import { requireCaptureModule, requireDecoderModule, requireVideoFileModule } from '@/modules/media';
 import type { AppPlatform } from '@/platform/AppPlatform';
 import { createDeviceInfo } from '@/platform/device/createDeviceInfo';
 import { createHaptics } from '@/platform/device/createHaptics';
@@ -23,9 +23,12 @@ import { CameraQrScanner } from '@/platform/media/CameraQrScanner';
 import { createCameraDevice } from '@/platform/media/createCameraDevice';
 import { createScreenCapture } from '@/platform/media/createScreenCapture';
 import { createVideoDecoder } from '@/platform/media/createVideoDecoder';
+import { createVideoFileReader } from '@/platform/media/createVideoFileReader';
 import { NativeVideoView } from '@/platform/media/NativeVideoView';
+import { phoneAudioPlayer } from '@/platform/media/phoneAudioPlayer';
 import { NativeClock } from '@/platform/NativeClock';
 import { phoneDocuments } from '@/platform/phoneDocuments';
+import { phoneFileCache } from '@/platform/phoneFileCache';
 import { PhoneSpeechRecognizer } from '@/platform/PhoneSpeechRecognizer';
 import { phoneSecretStorage, phoneStorage } from '@/platform/phoneStorage';
 import { StoreBilling } from '@/platform/StoreBilling';
@@ -46,6 +49,7 @@ export function createNativePlatform(): NativePlatform {
 
   return {
     appLifecycle: phoneLifecycle,
+    audioPlayer: phoneAudioPlayer,
     backHandler: BackHandler,
     billing: new StoreBilling(requireBillingModule(), clock, logError),
     camera: createCameraDevice(captureModule),
@@ -56,6 +60,7 @@ export function createNativePlatform(): NativePlatform {
     discovery: new NativeDiscovery(linkModule, logError),
     display: new PhoneDisplay(phoneLifecycle, logError),
     documents: phoneDocuments,
+    fileCache: phoneFileCache,
     haptics: createHaptics(logError),
     hardwareKeys: createHardwareKeys(),
     link: new NativeLink(linkModule),
@@ -72,6 +77,7 @@ export function createNativePlatform(): NativePlatform {
     usbPort: createUsbPort(linkModule),
     videoDecoder: createVideoDecoder(requireDecoderModule()),
     wordBreaker: deviceModule,
+    videoFileReader: createVideoFileReader(requireVideoFileModule()),
     VideoView: NativeVideoView,
     QrScanner: CameraQrScanner,
   };

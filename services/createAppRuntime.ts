@@ -9,6 +9,7 @@ import { Preferences } from '@/services/preferences/Preferences';
 import { PrompterController } from '@/services/prompter/PrompterController';
 import { MAX_DEVICE_NAME_LENGTH } from '@/services/protocol/deviceIdentity';
 import { RemoteControl } from '@/services/remote/RemoteControl';
+import { clearFileCache } from '@/services/replay/clearFileCache';
 import { ScriptImporter } from '@/services/scripts/ScriptImporter';
 import { ScriptLibrary } from '@/services/scripts/ScriptLibrary';
 import { NoticeQueue } from '@/services/session/NoticeQueue';
@@ -49,9 +50,13 @@ export function createAppRuntime<Platform extends ServicePlatform>(platform: Pla
   const takeLog = new TakeLog(context, stores.takes);
   const notices = new NoticeQueue(platform, stores.notices);
   const prompterController = new PrompterController(context, stores.prompter, preferences);
-  const { scriptedTake } = prompterController;
   const cameraController = new CameraController(context, stores, { preferences, localization, pairedDevices, notices });
-  const monitorController = new MonitorController(context, stores, { pairedDevices, notices, scriptedTake });
+  const monitorController = new MonitorController(context, stores, {
+    pairedDevices,
+    notices,
+    prompter: prompterController,
+    takeLog,
+  });
   const remoteControl = new RemoteControl(context, { prompter: prompterController, monitor: monitorController });
   const backupSections: BackupSection[] = [takeLog.backupSection];
   const scriptImporter = new ScriptImporter(scriptLibrary, backupSections, platform.logError);
@@ -68,11 +73,12 @@ export function createAppRuntime<Platform extends ServicePlatform>(platform: Pla
         scriptLibrary.load(),
       ]);
       await prompterController.load();
-      await takeLog.load();
+      await Promise.all([takeLog.load(), cameraController.load()]);
     } catch (error) {
       loading = null;
       throw error;
     }
+    clearFileCache(platform);
     // Neither delays the first screen, and neither rejects.
     void entitlements.refresh();
     void cameraController.recoverRecordings();

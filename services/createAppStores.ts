@@ -9,6 +9,7 @@ import { createPairedDevicesStore, type PairedDevicesStore } from '@/services/pa
 import type { LocalDevice } from '@/services/preferences/preferenceSchemas';
 import { createPrefsStore, type PrefsStore } from '@/services/preferences/prefsStore';
 import { createPrompterStore, type PrompterStore } from '@/services/prompter/prompterStore';
+import { createReplayStore, type ReplayStore } from '@/services/replay/replayStore';
 import { createScriptsStore, type ScriptsStore } from '@/services/scripts/scriptsStore';
 import { createAudioStore, type AudioStore } from '@/services/session/audioStore';
 import { createCameraStore, type CameraStore } from '@/services/session/cameraStore';
@@ -33,6 +34,7 @@ export interface AppStores {
   purchases: PurchasesStore;
   recordingFlow: RecordingFlowStore;
   recovery: RecoveryStore;
+  replay: ReplayStore;
   scripts: ScriptsStore;
   takes: TakesStore;
   tier: TierStore;
@@ -55,6 +57,7 @@ export function createAppStores(defaultDevice: LocalDevice): AppStores {
     purchases: createPurchasesStore(),
     recordingFlow: createRecordingFlowStore(),
     recovery: createRecoveryStore(),
+    replay: createReplayStore(),
     scripts: createScriptsStore(),
     takes: createTakesStore(),
     tier: createTierStore(),

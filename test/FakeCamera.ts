@@ -23,8 +23,11 @@ import { FakeVideoSource } from '@/test/video/FakeVideoSource';
 
 export interface GalleryVideo extends SavedVideo, CaptureFormat {
   isWatermarked: boolean;
+  /** The `Clock` time of the first frame. */
+  startedAtMs: number;
 }
 
+const FRAME_HEIGHTS = { '720p': 720, '1080p': 1080, '4K': 2160 };
 const FILE_BYTES_PER_MS = 2000;
 
 function describeUnsavedFile({ galleryUri, durationMs }: SavedVideo, isPlayable: boolean): UnsavedFile {
@@ -39,8 +42,23 @@ export class FakeGallery {
   unplayableFiles: UnsavedFile[] = [];
   /** While true, every video stays unfinished, in `stopRecording`, an abort and `recoverRecordings` alike. */
   refusesVideos = false;
+  /** While true, each new file finds its name taken. */
+  renamesVideos = false;
   photoCount = 0;
   startedRecordingCount = 0;
+
+  createFile(requestedName: string, format: CaptureFormat, rotationDegrees: number, hasAudio: boolean) {
+    const galleryUri = `gallery://videos/${++this.startedRecordingCount}`;
+    const height = FRAME_HEIGHTS[format.resolution];
+    const audioFormat = { audioChannelCount: hasAudio ? 2 : 0, audioSampleRateHz: hasAudio ? 48_000 : 0 };
+    return {
+      ...format,
+      galleryUri,
+      readableUri: galleryUri,
+      fileName: this.renamesVideos ? requestedName.replace('.', ' (1).') : requestedName,
+      trackFormat: { width: (height * 16) / 9, height, rotationDegrees, ...audioFormat },
+    };
+  }
 
   finishVideo(video: GalleryVideo) {
     this.videos.push(...this.unfinishedVideos.splice(this.unfinishedVideos.indexOf(video), 1));
@@ -86,6 +104,10 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
   lostAudioMs = 0;
   /** False imitates 4K on a Tensor phone, where `kill` leaves a file that does not play. */
   isFileCrashSafe = true;
+  /** How long after the file's first frame `startRecording` resolves. */
+  startReportDelayMs = 0;
+  /** True imitates iOS. */
+  reportsFirstFrameTime = false;
   audioLevelIntervalMs = 100;
   audioLevel: AudioLevel = { averageDb: -58, peakDb: -48 };
   sensorValues: SensorValues = { iso: 400, shutterNs: 10_000_000, focus: 0.6, wbKelvin: 5200 };
@@ -101,7 +123,7 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
 
   private isInterrupted = false;
   private audioInput: AudioInput | null = { kind: 'builtIn', name: 'Microphone' };
-  private openFile: (Omit<GalleryVideo, 'durationMs' | 'audioDurationMs'> & { startedAtMs: number }) | null = null;
+  private openFile: Omit<GalleryVideo, 'durationMs' | 'audioDurationMs'> | null = null;
   /** An aborted recording that is still being saved. */
   private abortedVideo: GalleryVideo | null = null;
   private readonly captureTimers = new CleanupList();
@@ -182,17 +204,16 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
     this.focusPoint = null;
   }
 
-  async startRecording({ watermark }: RecordingOptions) {
+  async startRecording({ fileName, watermark }: RecordingOptions) {
     const canDrawWatermark = watermark === null || this.captureConfig?.isWatermarked === true;
     await this.runCall('startRecording', this.captureFormat !== null && !this.isRecording && canDrawWatermark);
     if (this.isInterrupted) throw new PlatformError('ERR_RECORDING_FAILED', 'the camera is interrupted');
-    this.openFile = {
-      ...this.captureFormat!,
-      galleryUri: `gallery://videos/${++this.gallery.startedRecordingCount}`,
-      isWatermarked: watermark !== null,
-      startedAtMs: this.clock.getMonotonicMs(),
-    };
-    return { rotationDegrees: this.rotationDegrees };
+    const { rotationDegrees } = this;
+    const startedAtMs = this.clock.getMonotonicMs();
+    const file = this.gallery.createFile(fileName, this.captureFormat!, rotationDegrees, this.lostAudioMs < Infinity);
+    this.openFile = { ...file, isWatermarked: watermark !== null, startedAtMs };
+    if (this.startReportDelayMs > 0) await this.waitFor(this.startReportDelayMs);
+    return { rotationDegrees, firstFrameTimeMs: this.reportsFirstFrameTime ? startedAtMs : null };
   }
 
   /** As on a phone, it takes over an aborted recording that is still being saved, which then has no event. */
@@ -275,9 +296,8 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
 
   private closeFile(): GalleryVideo | null {
     if (this.openFile === null) return null;
-    const { startedAtMs, ...file } = this.openFile;
-    const durationMs = this.clock.getMonotonicMs() - startedAtMs;
-    const video = { ...file, durationMs, audioDurationMs: Math.max(0, durationMs - this.lostAudioMs) };
+    const durationMs = this.clock.getMonotonicMs() - this.openFile.startedAtMs;
+    const video = { ...this.openFile, durationMs, audioDurationMs: Math.max(0, durationMs - this.lostAudioMs) };
     this.openFile = null;
     this.gallery.unfinishedVideos.push(video);
     return video;
@@ -291,14 +311,16 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
     this.focusPoint = null;
   }
 
+  private waitFor(durationMs: number) {
+    return new Promise<void>((resolve) => this.clock.startTimeout(durationMs, resolve));
+  }
+
   private async runCall(method: keyof CameraDevice, isAllowed: boolean) {
     if (!isAllowed) {
       this.contractViolations.push(method);
       throw new PlatformError('ERR_UNEXPECTED', `${method} was called in the wrong state`);
     }
-    if (this.callDurationMs > 0) {
-      await new Promise<void>((resolve) => this.clock.startTimeout(this.callDurationMs, resolve));
-    }
+    if (this.callDurationMs > 0) await this.waitFor(this.callDurationMs);
     const code = this.failures[method];
     if (code) throw new PlatformError(code, `${method} failed`);
   }

@@ -1,5 +1,7 @@
+import { MemoryFileCache } from '@/dev/device/MemoryFileCache';
 import { FakeBilling } from '@/dev/FakeBilling';
 import { createAppRuntime } from '@/services/createAppRuntime';
+import type { FileCache } from '@/services/platform/FileCache';
 import type { ServicePlatform } from '@/services/platform/ServicePlatform';
 import type { PhonePlatform } from '@/services/protocol/deviceIdentity';
 import type { Clock } from '@/services/time/Clock';
@@ -14,6 +16,8 @@ import { nodeCipher } from '@/test/network/nodeCipher';
 import { nodeRandom } from '@/test/nodeRandom';
 import { ProcessClock } from '@/test/ProcessClock';
 import { FakeSpeechRecognizer } from '@/test/speech/FakeSpeechRecognizer';
+import { FakeAudioPlayer } from '@/test/takes/FakeAudioPlayer';
+import { FakeVideoFileReader } from '@/test/takes/FakeVideoFileReader';
 import { FakeVideoDecoder } from '@/test/video/FakeVideoDecoder';
 
 export interface TestPhoneOptions<PhoneClock extends Clock = FakeClock> {
@@ -25,18 +29,19 @@ export interface TestPhoneOptions<PhoneClock extends Clock = FakeClock> {
   network?: FakeNetwork;
   /** By default the stream is 2 fps with tiny packets, so that minutes of virtual time are cheap. */
   streamsAtFullRate?: boolean;
+  fileCache?: FileCache;
   overrides?: Partial<ServicePlatform>;
 }
 
 /** What survives a restart of the app. */
-function createPhoneDisk() {
-  return { storage: new MemoryStorage(), secretStorage: new MemoryStorage(), gallery: new FakeGallery() };
+function createPhoneDisk(fileCache: FileCache = new MemoryFileCache()) {
+  return { storage: new MemoryStorage(), secretStorage: new MemoryStorage(), gallery: new FakeGallery(), fileCache };
 }
 
 /** Launches the real runtime on fakes, and resolves when its stored data has loaded. */
 export async function createTestPhone<PhoneClock extends Clock = FakeClock>(
   options: TestPhoneOptions<PhoneClock> = {},
-  disk = createPhoneDisk(),
+  disk = createPhoneDisk(options.fileCache),
 ) {
   const { name = 'Pixel 9', platform: phonePlatform = 'android' } = options;
   const clock = (options.clock ?? new FakeClock()) as PhoneClock;
@@ -50,6 +55,9 @@ export async function createTestPhone<PhoneClock extends Clock = FakeClock>(
     screenCapture: new FakeScreenCapture(processClock),
     speechRecognizer: new FakeSpeechRecognizer(),
     videoDecoder: new FakeVideoDecoder(processClock),
+    videoFileReader: new FakeVideoFileReader(processClock, disk.gallery, disk.fileCache),
+    audioPlayer: new FakeAudioPlayer(processClock, disk.fileCache),
+    fileCache: disk.fileCache,
     storage: disk.storage,
     secretStorage: disk.secretStorage,
   };

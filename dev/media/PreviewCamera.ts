@@ -150,7 +150,7 @@ export class PreviewCamera extends StreamEncoder implements CameraDevice {
     const recorder = new Recorder(this.environment, { ...options, resolution: this.resolution, rotationDegrees });
     await recorder.start(firstFrame);
     this.recorder = recorder;
-    return { rotationDegrees };
+    return { rotationDegrees, firstFrameTimeMs: recorder.startedAtMs };
   }
 
   async stopRecording(): Promise<SavedVideo> {
@@ -168,7 +168,7 @@ export class PreviewCamera extends StreamEncoder implements CameraDevice {
     const [photo, thumbnail] = await Promise.all(
       [PHOTO_SIZE, THUMBNAIL_SIZE].map((size) => encodeUprightJpeg(frame, size)),
     );
-    const fileIndex = gallery.createFile('photo');
+    const fileIndex = gallery.createFile('photo', `Viewpair-${gallery.store.getState().files.length + 1}.jpg`);
     gallery.appendToFile(fileIndex, photo);
     gallery.publishFile(fileIndex);
     return { thumbnailBase64: toBase64(new Uint8Array(await thumbnail.arrayBuffer())) };

@@ -1,6 +1,7 @@
 import { AppendOnlyStreamTarget, CanvasSource, Mp4OutputFormat, Output, Quality } from 'mediabunny';
 
 import { createDrawingContext, drawCoverImage, getRotatedSize, type DrawingContext } from '@/dev/media/canvas';
+import { SAMPLE_RATE_HZ, SoundTrack } from '@/dev/media/SoundTrack';
 import type { CapturedFrame } from '@/dev/media/StreamEncoder';
 import type { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
 import type { RecordingOptions, Watermark } from '@/services/platform/CameraDevice';
@@ -30,24 +31,28 @@ function drawWatermark(context: DrawingContext, { text, fontSizeFraction, margin
   context.fillText(text, width - shortSidePx * marginFraction, height - shortSidePx * marginFraction);
 }
 
-/** Writes one upright, silent, fragmented MP4 to an unpublished gallery file. */
+/** Writes one upright, fragmented MP4 with sound to an unpublished gallery file. */
 export class Recorder {
   readonly fileIndex: number;
+  startedAtMs = 0;
   private readonly context: DrawingContext;
   private readonly source: CanvasSource;
+  private readonly soundTrack: SoundTrack;
   private readonly output: Output;
   private sourceFrameCount = 0;
-  private startedAtMs = 0;
   private lastFrameTimeMs = 0;
-  private pendingWrite: Promise<void> | null = null;
+  private pendingWrite: Promise<unknown> | null = null;
 
   constructor(
     private readonly environment: PhoneEnvironment,
     private readonly options: RecorderOptions,
   ) {
     const { gallery } = environment.phone;
-    this.fileIndex = gallery.createFile('video');
-    this.context = createDrawingContext(getRotatedSize(RECORDING_FORMATS[options.resolution], options.rotationDegrees));
+    const { width, height } = getRotatedSize(RECORDING_FORMATS[options.resolution], options.rotationDegrees);
+    const trackFormat = { width, height, rotationDegrees: 0, audioChannelCount: 1, audioSampleRateHz: SAMPLE_RATE_HZ };
+    this.fileIndex = gallery.createFile('video', options.fileName, trackFormat);
+    this.context = createDrawingContext({ width, height });
+    this.soundTrack = new SoundTrack(environment);
     this.source = new CanvasSource(this.context.canvas, {
       codec: 'avc',
       quality: new Quality({ bitrate: options.videoBitrateBps }),
@@ -61,6 +66,7 @@ export class Recorder {
       target: new AppendOnlyStreamTarget(file),
     });
     this.output.addVideoTrack(this.source);
+    this.output.addAudioTrack(this.soundTrack.source);
   }
 
   async start(firstFrame: CapturedFrame): Promise<void> {
@@ -97,7 +103,10 @@ export class Recorder {
 
   private async writeFrame(): Promise<void> {
     this.lastFrameTimeMs = this.getElapsedMs();
-    this.pendingWrite = this.source.add(this.lastFrameTimeMs / 1000);
+    this.pendingWrite = Promise.all([
+      this.source.add(this.lastFrameTimeMs / 1000),
+      this.soundTrack.writeUntil(this.lastFrameTimeMs, this.startedAtMs),
+    ]);
     await this.pendingWrite;
     this.pendingWrite = null;
   }

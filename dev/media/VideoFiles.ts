@@ -10,9 +10,17 @@ export class VideoFiles {
 
   publishFile(fileIndex: number): SavedVideo {
     this.environment.throwOnFault('galleryFails', 'ERR_GALLERY_FAILED');
-    const video = this.environment.phone.gallery.publishFile(fileIndex);
+    const { url, name, durationMs, trackFormat } = this.environment.phone.gallery.publishFile(fileIndex);
+    if (trackFormat === null) throw new RangeError(`fileIndex ${fileIndex} is not a video`);
     const soundFraction = this.environment.conditions.fault === 'soundIsLost' ? REMAINING_SOUND_FRACTION : 1;
-    return { ...video, audioDurationMs: video.durationMs * soundFraction };
+    return {
+      galleryUri: url,
+      readableUri: url,
+      fileName: name,
+      trackFormat,
+      durationMs,
+      audioDurationMs: durationMs * soundFraction,
+    };
   }
 
   recoverFiles(): SavedVideo[] {

@@ -6,6 +6,7 @@ import { createNetworkStandIns } from '@/dev/device/createNetworkStandIns';
 import { createPreviewBilling } from '@/dev/device/createPreviewBilling';
 import { intlWordBreaker } from '@/dev/device/intlWordBreaker';
 import { createQrScanner } from '@/dev/media/createQrScanner';
+import { createReplayStandIns } from '@/dev/media/createReplayStandIns';
 import { createVideoView } from '@/dev/media/createVideoView';
 import { PreviewCamera } from '@/dev/media/PreviewCamera';
 import { PreviewScreenCapture } from '@/dev/media/PreviewScreenCapture';
@@ -23,6 +24,7 @@ export function createPreviewPlatform(environment: PhoneEnvironment): AppPlatfor
   return {
     ...createDeviceStandIns(environment),
     ...createNetworkStandIns(environment),
+    ...createReplayStandIns(environment),
     backHandler: createBackHandler(environment),
     billing: createPreviewBilling(environment),
     camera: new PreviewCamera(environment, scene),

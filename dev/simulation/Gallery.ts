@@ -1,29 +1,28 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { TrackFormat } from '@/services/protocol/takeMessages';
+
 export interface GalleryFile {
   name: string;
   kind: 'video' | 'photo';
   blob: Blob;
   durationMs: number;
+  /** Null for a photo. */
+  trackFormat: TrackFormat | null;
   /** Null while the file is being written or waits for recovery. */
   url: string | null;
 }
 
-const FILE_TYPES = {
-  video: { extension: 'mp4', mimeType: 'video/mp4' },
-  photo: { extension: 'jpg', mimeType: 'image/jpeg' },
-};
+const MIME_TYPES = { video: 'video/mp4', photo: 'image/jpeg' };
 
 /** One phone's gallery. It lives in the page's memory, so it outlasts a restart of the app but not of the page. */
 export class Gallery {
   readonly store = createStore<{ files: GalleryFile[] }>(() => ({ files: [] }));
 
   /** Returns the index of the new, unpublished file. */
-  createFile(kind: GalleryFile['kind']): number {
+  createFile(kind: GalleryFile['kind'], name: string, trackFormat: TrackFormat | null = null): number {
     const { files } = this.store.getState();
-    const { extension, mimeType } = FILE_TYPES[kind];
-    const name = `Viewpair-${files.length + 1}.${extension}`;
-    const file = { name, kind, blob: new Blob([], { type: mimeType }), durationMs: 0, url: null };
+    const file = { name, kind, blob: new Blob([], { type: MIME_TYPES[kind] }), durationMs: 0, trackFormat, url: null };
     this.store.setState({ files: [...files, file] });
     return files.length;
   }
@@ -33,11 +32,11 @@ export class Gallery {
     this.updateFile(fileIndex, { blob: new Blob([blob, data], { type: blob.type }), durationMs });
   }
 
-  publishFile(fileIndex: number): { galleryUri: string; durationMs: number } {
-    const { blob, durationMs } = this.store.getState().files[fileIndex];
-    const url = URL.createObjectURL(blob);
+  publishFile(fileIndex: number): GalleryFile & { url: string } {
+    const file = this.store.getState().files[fileIndex];
+    const url = URL.createObjectURL(file.blob);
     this.updateFile(fileIndex, { url });
-    return { galleryUri: url, durationMs };
+    return { ...file, url };
   }
 
   truncateFile(fileIndex: number): void {

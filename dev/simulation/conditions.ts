@@ -60,6 +60,8 @@ export const FAULTS = [
   'recordingFails',
   'galleryFails',
   'soundIsLost',
+  'soundExtractionFails',
+  'soundExtractionHangs',
   'unsavedFileIsDamaged',
   'scannerCrashes',
   'languageListFails',

@@ -7,6 +7,7 @@ import {
 } from '@/services/camera/createCameraRole';
 import { RecordingRecovery } from '@/services/camera/RecordingRecovery';
 import type { RecoveryStore } from '@/services/camera/recoveryStore';
+import { TakeJournal } from '@/services/camera/TakeJournal';
 import { WifiGroupHost } from '@/services/connection/WifiGroupHost';
 import { TaskQueue } from '@/services/events/TaskQueue';
 import type { CaptureMode } from '@/services/protocol/sessionTypes';
@@ -21,11 +22,18 @@ export class CameraController {
   constructor(
     private readonly context: CameraContext,
     private readonly stores: CameraRoleStores & { recovery: RecoveryStore },
-    dependencies: Omit<CameraRoleDependencies, 'groupHost' | 'recovery' | 'sourceQueue'>,
+    dependencies: Omit<CameraRoleDependencies, 'groupHost' | 'journal' | 'recovery' | 'sourceQueue'>,
   ) {
     const groupHost = new WifiGroupHost(context.platform, dependencies.pairedDevices.keychain);
     const recovery = new RecordingRecovery(context, stores.recovery);
-    this.dependencies = { ...dependencies, recovery, groupHost, sourceQueue: new TaskQueue() };
+    const journal = new TakeJournal(context.platform);
+    recovery.onRecovered((videos) => videos.forEach((video) => journal.markRecovered(video)));
+    this.dependencies = { ...dependencies, recovery, journal, groupHost, sourceQueue: new TaskQueue() };
+  }
+
+  /** Call it before `recoverRecordings`. Unlike the other methods, it rejects when storage cannot be read. */
+  load(): Promise<void> {
+    return this.dependencies.journal.load();
   }
 
   /** Enters the camera role. After an ended session, it returns to the QR code. */

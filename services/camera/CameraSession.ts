@@ -5,6 +5,7 @@ import { CommandRateLimiter } from '@/services/camera/CommandRateLimiter';
 import { MonitorChannel } from '@/services/camera/MonitorChannel';
 import type { Recorder } from '@/services/camera/Recorder';
 import type { SettingsAuthority } from '@/services/camera/SettingsAuthority';
+import type { TakeReporter } from '@/services/camera/TakeReporter';
 import { TaskQueue } from '@/services/events/TaskQueue';
 import type { SessionEndReason } from '@/services/protocol/sessionTypes';
 import { isRecorderBusy } from '@/services/session/cameraStore';
@@ -26,6 +27,7 @@ interface CameraSessionDependencies {
   notices: NoticeQueue;
   capture: CaptureCoordinator;
   recorder: Recorder;
+  takeReporter: TakeReporter;
   commands: CommandExecutor;
   settings: SettingsAuthority;
 }
@@ -74,6 +76,7 @@ export class CameraSession {
     });
     this.channel = channel;
     this.dependencies.connectionStore.dispatch({ type: 'peerAuthenticated' });
+    this.dependencies.takeReporter.serveConnection(connection);
     channel.open();
   }
 

@@ -12,6 +12,7 @@ import { getPlatformErrorCode } from '@/services/platform/PlatformError';
 import type { FramePoint } from '@/services/protocol/cameraSettings';
 import type { Command } from '@/services/protocol/controlMessages';
 import type { CountdownAction, RefusalReason } from '@/services/protocol/sessionTypes';
+import type { TakeLabel } from '@/services/protocol/takeMessages';
 import { isRecorderBusy } from '@/services/session/cameraStore';
 import { isSessionInProgress } from '@/services/session/connectionStore';
 import type { RoleContext } from '@/services/session/RoleContext';
@@ -56,11 +57,11 @@ export class CommandExecutor {
       case 'focus.set':
         return this.focusAtPoint(command.payload);
       case 'record.start':
-        return this.startRecording();
+        return this.startRecording(command.payload.label);
       case 'record.stop':
         return this.stopRecording();
       case 'record.retake':
-        return this.retakeRecording();
+        return this.retakeRecording(command.payload.label);
       case 'photo.take':
         return this.takePhoto();
       case 'countdown.cancel':
@@ -75,16 +76,16 @@ export class CommandExecutor {
     return isSessionInProgress(connection) && camera.mode === 'camera' && !isRecorderBusy(camera);
   }
 
-  private async startRecording(): Promise<RefusalReason | null> {
+  private async startRecording(label?: TakeLabel): Promise<RefusalReason | null> {
     const { settings, recordingPhase, countdown } = this.context.stores.camera.getState();
     if (recordingPhase === 'starting' || recordingPhase === 'recording') return null;
     if (countdown?.action === 'photo') return 'countdown';
-    if (settings.timerSec === 0) return this.recorder.startRecording();
+    if (settings.timerSec === 0) return this.recorder.startRecording(label);
 
     const stopCount = this.stopCount;
     const refusalReason = await this.recorder.findRefusalReason();
     if (refusalReason !== null || stopCount !== this.stopCount) return refusalReason;
-    return (await this.waitForTimer('record')) ? this.recorder.startRecording() : null;
+    return (await this.waitForTimer('record')) ? this.recorder.startRecording(label) : null;
   }
 
   private async stopRecording(): Promise<null> {
@@ -94,11 +95,11 @@ export class CommandExecutor {
     return null;
   }
 
-  private async retakeRecording(): Promise<RefusalReason | null> {
+  private async retakeRecording(label?: TakeLabel): Promise<RefusalReason | null> {
     const saving = this.stopRecording();
     const stopCount = this.stopCount;
     await saving;
-    return stopCount === this.stopCount ? this.startRecording() : null;
+    return stopCount === this.stopCount ? this.startRecording(label) : null;
   }
 
   private async takePhoto(): Promise<RefusalReason | null> {

@@ -1,11 +1,14 @@
 import { getTierLimits } from '@/services/billing/proFeatures';
+import { ActiveTake } from '@/services/camera/ActiveTake';
 import type { CaptureCoordinator } from '@/services/camera/CaptureCoordinator';
 import type { RecordingRecovery } from '@/services/camera/RecordingRecovery';
 import type { StatusWatcher } from '@/services/camera/StatusWatcher';
+import type { TakeJournal } from '@/services/camera/TakeJournal';
 import { TaskQueue } from '@/services/events/TaskQueue';
 import type { SavedVideo, Watermark } from '@/services/platform/CameraDevice';
 import { getPlatformErrorCode } from '@/services/platform/PlatformError';
 import type { Recording, RecordingEndReason, RefusalReason } from '@/services/protocol/sessionTypes';
+import type { TakeLabel } from '@/services/protocol/takeMessages';
 import type { CameraState } from '@/services/session/cameraStore';
 import { isSessionInProgress } from '@/services/session/connectionStore';
 import type { NoticeQueue } from '@/services/session/NoticeQueue';
@@ -22,7 +25,10 @@ import { watchSelection } from '@/services/state/watchSelection';
 const WATERMARK: Watermark = { text: 'Viewpair', fontSizeFraction: 0.04, marginFraction: 0.035, opacity: 0.8 };
 
 type RecordingField = 'recordingPhase' | 'recordingStartedAtMs' | 'takeNumber' | 'lastRecording' | 'isWatermarked';
-type ActiveRecording = Omit<Recording, 'durationSec' | 'galleryUri' | 'endReason' | 'missingSoundSec'>;
+
+interface ActiveRecording extends Pick<Recording, 'resolution' | 'watermarked'> {
+  take: ActiveTake;
+}
 
 /** Starts, protects and saves recordings. It never looks at the link, so a lost link cannot stop one. */
 export class Recorder {
@@ -36,6 +42,7 @@ export class Recorder {
     private readonly capture: CaptureCoordinator,
     private readonly statusWatcher: StatusWatcher,
     private readonly recovery: RecordingRecovery,
+    private readonly journal: TakeJournal,
   ) {
     context.cleanup.add(
       context.platform.camera.onRecordingAborted(({ cause, video }) => this.finishRecording(cause, video)),
@@ -48,7 +55,7 @@ export class Recorder {
   }
 
   /** Changes nothing while a recording is running. */
-  startRecording(): Promise<RefusalReason | null> {
+  startRecording(label?: TakeLabel): Promise<RefusalReason | null> {
     return this.queue.enqueue(async () => {
       if (this.activeRecording !== null) return null;
       const refusalReason = await this.findRefusalReason();
@@ -56,7 +63,7 @@ export class Recorder {
 
       this.cameraWriter.setState({ recordingPhase: 'starting' });
       await this.recovery.waitUntilIdle();
-      const hasStarted = await this.capture.runExclusively(async (isReady) => isReady && this.openFile());
+      const hasStarted = await this.capture.runExclusively(async (isReady) => isReady && this.openFile(label));
       if (hasStarted) return null;
       this.cameraWriter.setState({ recordingPhase: 'idle' });
       return 'failed';
@@ -69,6 +76,7 @@ export class Recorder {
       if (this.activeRecording === null) return;
       const { camera, logError } = this.context.platform;
       this.cameraWriter.setState({ recordingPhase: 'saving' });
+      this.activeRecording.take.markStopped();
       try {
         this.finishRecording(endReason, await camera.stopRecording());
       } catch (error) {
@@ -91,33 +99,31 @@ export class Recorder {
     this.cameraWriter.setState({ lastRecording: null });
   }
 
-  private async openFile(): Promise<boolean> {
-    const { camera, clock, random, logError } = this.context.platform;
-    const { settings, takeNumber } = this.context.stores.camera.getState();
+  private async openFile(label?: TakeLabel): Promise<boolean> {
+    const { camera, clock, logError } = this.context.platform;
+    const { settings } = this.context.stores.camera.getState();
     const { isWatermarked } = getTierLimits(this.context.stores.tier.getState().proActive);
+    const take = new ActiveTake(this.context, this.journal, label);
     try {
       const watermark = isWatermarked ? WATERMARK : null;
-      const { rotationDegrees } = await camera.startRecording({
+      const { rotationDegrees, firstFrameTimeMs } = await camera.startRecording({
+        fileName: take.report.fileName,
         videoBitrateBps: getVideoBitrateBps(settings),
         watermark,
       });
       this.capture.rotationLock.setFileRotation(rotationDegrees);
+      take.markStarted(firstFrameTimeMs);
     } catch (error) {
       logError('camera.startRecording', error);
+      take.cancelTake();
       return false;
     }
 
-    this.activeRecording = {
-      id: random.createUuid(),
-      takeNumber: takeNumber + 1,
-      startedAt: clock.getDate().toISOString(),
-      resolution: settings.resolution,
-      watermarked: isWatermarked,
-    };
+    this.activeRecording = { take, resolution: settings.resolution, watermarked: isWatermarked };
     this.cameraWriter.setState({
       recordingPhase: 'recording',
       recordingStartedAtMs: clock.getMonotonicMs(),
-      takeNumber: this.activeRecording.takeNumber,
+      takeNumber: take.report.label.takeNumber,
       isWatermarked,
     });
     return true;
@@ -140,14 +146,19 @@ export class Recorder {
     const nowMs = this.context.platform.clock.getMonotonicMs();
     const { recordingStartedAtMs } = this.context.stores.camera.getState();
     const durationMs = video?.durationMs ?? nowMs - (recordingStartedAtMs ?? nowMs);
+    const { take, ...format } = this.activeRecording;
     const recording: Recording = {
-      ...this.activeRecording,
+      ...format,
+      id: take.report.id,
+      takeNumber: take.report.label.takeNumber,
+      startedAt: take.report.startedAt,
       durationSec: Math.round(durationMs / 1000),
       galleryUri: video?.galleryUri ?? null,
       endReason,
       missingSoundSec: video === null ? 0 : getMissingSoundSec(video),
     };
     this.activeRecording = null;
+    take.finishTake(endReason, video);
     this.cameraWriter.setState({ recordingPhase: 'idle', recordingStartedAtMs: null, lastRecording: recording });
     this.capture.rotationLock.setFileRotation(null);
     this.notices.reportRecording(recording);

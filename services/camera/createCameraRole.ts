@@ -14,6 +14,9 @@ import { SettingsMemory } from '@/services/camera/SettingsMemory';
 import { SourcePreparer } from '@/services/camera/SourcePreparer';
 import { startRecoveryReports } from '@/services/camera/startRecoveryReports';
 import { StatusWatcher } from '@/services/camera/StatusWatcher';
+import type { TakeJournal } from '@/services/camera/TakeJournal';
+import { TakeMediaSender } from '@/services/camera/TakeMediaSender';
+import { TakeReporter } from '@/services/camera/TakeReporter';
 import type { AdvertisingState, AdvertisingStore } from '@/services/connection/advertisingStore';
 import { CameraAdvertiser } from '@/services/connection/CameraAdvertiser';
 import type { WifiGroupHost } from '@/services/connection/WifiGroupHost';
@@ -58,6 +61,7 @@ export interface CameraRoleDependencies {
   pairedDevices: PairedDeviceRepository;
   notices: NoticeQueue;
   recovery: RecordingRecovery;
+  journal: TakeJournal;
   /** Its group stays up for a moment after the role, and the next role can take it over. */
   groupHost: WifiGroupHost;
   sourceQueue: TaskQueue;
@@ -77,7 +81,16 @@ export interface CameraRole {
 export function createCameraRole(
   appContext: CameraContext,
   stores: CameraRoleStores,
-  { preferences, localization, pairedDevices, notices, recovery, groupHost, sourceQueue }: CameraRoleDependencies,
+  {
+    preferences,
+    localization,
+    pairedDevices,
+    notices,
+    recovery,
+    journal,
+    groupHost,
+    sourceQueue,
+  }: CameraRoleDependencies,
 ): CameraRole {
   const scope = new RoleScope<CameraRoleStates>(appContext, notices);
   const { context } = scope;
@@ -91,7 +104,7 @@ export function createCameraRole(
   const settings = new SettingsAuthority(context, cameraWriter, capture, new SettingsMemory(context, preferences));
   const level = new LevelTracker(context, cameraWriter);
   const statusWatcher = new StatusWatcher(context, cameraWriter);
-  const recorder = new Recorder(context, cameraWriter, notices, capture, statusWatcher, recovery);
+  const recorder = new Recorder(context, cameraWriter, notices, capture, statusWatcher, recovery, journal);
   const commands = new CommandExecutor(context, capture, settings, recorder, new Countdown(context, cameraWriter));
   const session = new CameraSession(context, {
     connectionStore,
@@ -99,6 +112,7 @@ export function createCameraRole(
     notices,
     capture,
     recorder,
+    takeReporter: new TakeReporter(journal, new TakeMediaSender(context, journal)),
     commands,
     settings,
   });

@@ -1,9 +1,11 @@
 import { CleanupList } from '@/services/events/CleanupList';
 import type { CameraStateReplica } from '@/services/monitor/CameraStateReplica';
 import { SettingsCoalescer } from '@/services/monitor/SettingsCoalescer';
+import { TakeChannel, type TakeChannelDependencies } from '@/services/monitor/TakeChannel';
 import type { Command, ControlMessage } from '@/services/protocol/controlMessages';
 import type { MessageMismatch } from '@/services/protocol/decodeControlMessage';
 import type { SessionEndReason } from '@/services/protocol/sessionTypes';
+import type { ReplayState } from '@/services/replay/replayStore';
 import type { CameraState } from '@/services/session/cameraStore';
 import type { NoticeQueue } from '@/services/session/NoticeQueue';
 import type { RoleContext } from '@/services/session/RoleContext';
@@ -19,7 +21,7 @@ const SESSION_REQUEST_TIMEOUT_MS = 8000;
 /** Without one of these, the monitor would say something false about the session or the recording. */
 const ESSENTIAL_MESSAGE_TYPES = ['session.state', 'record.state'];
 
-export interface CameraChannelDependencies {
+export interface CameraChannelDependencies extends TakeChannelDependencies {
   replica: CameraStateReplica;
   notices: NoticeQueue;
   settingsWriter: StoreWriter<CameraState, 'settings'>;
@@ -45,7 +47,7 @@ export class CameraChannel {
   private hasShownUpdateNotice = false;
 
   constructor(
-    private readonly context: RoleContext<{ video: VideoState }>,
+    private readonly context: RoleContext<{ replay: ReplayState; video: VideoState }>,
     readonly connection: PeerConnection,
     private readonly dependencies: CameraChannelDependencies,
     private readonly listener: CameraChannelListener,
@@ -59,7 +61,9 @@ export class CameraChannel {
     const { connection } = this;
     const videoReceiver = new VideoReceiver(this.context, this.dependencies.videoWriter, connection);
     videoReceiver.start();
+    const takeChannel = new TakeChannel(this.context, connection, videoReceiver, this.dependencies);
     this.cleanup.add(
+      () => takeChannel.stop(),
       () => videoReceiver.stop(),
       () => this.requestTimer.cancel(),
       () => this.settings.discardChanges(),

@@ -93,6 +93,36 @@ export class MonitorController {
     this.role?.recordingFlow.retakeRecording();
   }
 
+  /** Stars or unstars the take in replay, or else the running or latest one. */
+  keepTake(): void {
+    this.role?.takeReview.keepTake();
+  }
+
+  openReplay(takeId: string): void {
+    this.role?.takeReview.openReplay(takeId);
+  }
+
+  closeReplay(): void {
+    this.role?.takeReview.player.closeReplay();
+  }
+
+  /** Replays the latest take, or returns to the live picture. */
+  toggleReplay(): void {
+    this.role?.takeReview.toggleReplay();
+  }
+
+  toggleReplayPlayback(): void {
+    this.role?.takeReview.player.togglePlayback();
+  }
+
+  seekReplay(positionMs: number): void {
+    this.role?.takeReview.player.seekTo(positionMs);
+  }
+
+  stepReplay(stepCount: number): void {
+    this.role?.takeReview.player.stepPosition(stepCount);
+  }
+
   cancelCountdown(): void {
     this.role?.recordingFlow.cancelCountdown();
   }

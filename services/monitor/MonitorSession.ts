@@ -4,6 +4,7 @@ import { ReconnectLoop } from '@/services/monitor/ReconnectLoop';
 import { ConnectError, type ConnectFailureReason } from '@/services/pairing/ConnectError';
 import type { Command } from '@/services/protocol/controlMessages';
 import type { SessionEndReason } from '@/services/protocol/sessionTypes';
+import type { ReplayState } from '@/services/replay/replayStore';
 import { isRecorderBusy } from '@/services/session/cameraStore';
 import { isLinkLive, isSessionInProgress, type ConnectionStore } from '@/services/session/connectionStore';
 import type { RoleContext } from '@/services/session/RoleContext';
@@ -29,7 +30,7 @@ export class MonitorSession {
   private isCoveredByJoinDialog = false;
 
   constructor(
-    private readonly context: RoleContext<{ video: VideoState }>,
+    private readonly context: RoleContext<{ replay: ReplayState; video: VideoState }>,
     private readonly dependencies: MonitorSessionDependencies,
   ) {
     this.store = dependencies.connectionStore;

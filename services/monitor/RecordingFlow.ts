@@ -2,6 +2,7 @@ import { findCapacityShortfall, type CapacityShortfall } from '@/services/monito
 import { EndRequestTracker } from '@/services/monitor/EndRequestTracker';
 import type { MonitorSession } from '@/services/monitor/MonitorSession';
 import type { RecordingFlowState } from '@/services/monitor/recordingFlowStore';
+import type { TakeReview } from '@/services/monitor/TakeReview';
 import type { ScriptedTake } from '@/services/prompter/ScriptedTake';
 import { isRecorderBusy, isRecordingRunning, type CameraState } from '@/services/session/cameraStore';
 import { isLinkLive } from '@/services/session/connectionStore';
@@ -9,6 +10,7 @@ import type { NoticeQueue } from '@/services/session/NoticeQueue';
 import type { RoleContext } from '@/services/session/RoleContext';
 import type { StoreWriter } from '@/services/state/storeAccess';
 import { watchSelection } from '@/services/state/watchSelection';
+import type { Take } from '@/services/takes/Take';
 
 /** A press this soon after the previous one is the second half of a double tap. */
 const DOUBLE_PRESS_MS = 800;
@@ -26,12 +28,15 @@ export function getRecordControlState(camera: CameraState): RecordControlState {
 export class RecordingFlow {
   private readonly endRequests: EndRequestTracker;
   private lastPressAtMs = -Infinity;
+  /** Set by a retake after Stop, which may have to wait for the capacity dialog. */
+  private takeToReplace: Take | null = null;
 
   constructor(
     private readonly context: RoleContext<{ recordingFlow: RecordingFlowState }>,
     private readonly flowWriter: StoreWriter<RecordingFlowState>,
     private readonly session: MonitorSession,
     private readonly scriptedTake: ScriptedTake,
+    private readonly takeReview: TakeReview,
     private readonly notices: NoticeQueue,
   ) {
     this.endRequests = new EndRequestTracker(context, notices);
@@ -55,8 +60,9 @@ export class RecordingFlow {
   }
 
   startRecording(): void {
+    const label = this.takeReview.createLabel(this.takeToReplace);
     this.dismissShortfall();
-    this.session.sendCommand({ type: 'record.start', payload: {} });
+    this.session.sendCommand({ type: 'record.start', payload: { label } });
   }
 
   stopRecording(): void {
@@ -67,17 +73,19 @@ export class RecordingFlow {
   /** Saves the current recording and starts the next. After Stop, it repeats the latest take. */
   retakeRecording(): void {
     const camera = this.context.stores.camera.getState();
-    const isAfterTake = getRecordControlState(camera) === 'ready' && camera.takeNumber > 0;
+    const take = this.takeReview.findCurrentTake();
+    const isAfterTake = getRecordControlState(camera) === 'ready' && take !== null;
     if (!(isRecordingRunning(camera) || isAfterTake) || !this.acceptPress()) return;
 
     if (isAfterTake) {
-      this.scriptedTake.rewindToTakeStart();
+      this.takeReview.rewindScript();
+      this.takeToReplace = take;
       return this.requestRecording();
     }
     // The script goes on until the camera confirms, because the take does too if the command is lost.
     this.endRequests.trackRequest(() => this.rewindForRetake());
     // One command, so that a lost link cannot split it.
-    this.session.sendCommand({ type: 'record.retake', payload: {} });
+    this.session.sendCommand({ type: 'record.retake', payload: { label: this.takeReview.createLabel(take) } });
   }
 
   cancelCountdown(): void {
@@ -86,11 +94,13 @@ export class RecordingFlow {
   }
 
   dismissShortfall(): void {
+    this.takeToReplace = null;
     this.flowWriter.setState({ capacityShortfall: null });
   }
 
   /** Records, unless the script outlasts the camera: then it sets `capacityShortfall` for the user to decide. */
   private requestRecording(): void {
+    this.takeReview.player.closeReplay();
     this.scriptedTake.prepareTake();
     const capacityShortfall = this.checkCapacity();
     if (capacityShortfall === null) this.startRecording();

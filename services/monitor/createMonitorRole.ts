@@ -2,12 +2,17 @@ import type { CameraConnector } from '@/services/connection/CameraConnector';
 import { ActivityReporter } from '@/services/monitor/ActivityReporter';
 import { CameraStateReplica } from '@/services/monitor/CameraStateReplica';
 import type { ConnectFlow } from '@/services/monitor/ConnectFlow';
+import { CoverageTracker } from '@/services/monitor/CoverageTracker';
 import { MonitorSession } from '@/services/monitor/MonitorSession';
 import { RecordingFlow } from '@/services/monitor/RecordingFlow';
 import type { RecordingFlowState, RecordingFlowStore } from '@/services/monitor/recordingFlowStore';
+import { TakeReview } from '@/services/monitor/TakeReview';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
+import type { PrompterController } from '@/services/prompter/PrompterController';
 import type { PrompterState } from '@/services/prompter/prompterStore';
-import type { ScriptedTake } from '@/services/prompter/ScriptedTake';
+import { ReplayCache } from '@/services/replay/ReplayCache';
+import { ReplayPlayer } from '@/services/replay/ReplayPlayer';
+import type { ReplayState, ReplayStore } from '@/services/replay/replayStore';
 import { AudioLevelMonitor } from '@/services/session/AudioLevelMonitor';
 import type { AudioStore } from '@/services/session/audioStore';
 import type { CameraStore } from '@/services/session/cameraStore';
@@ -17,12 +22,16 @@ import type { SessionStates } from '@/services/session/RoleContext';
 import { RoleScope } from '@/services/session/RoleScope';
 import type { TierStore } from '@/services/session/tierStore';
 import { WarningWatcher } from '@/services/session/WarningWatcher';
+import type { TakeLog } from '@/services/takes/TakeLog';
+import type { TakesState } from '@/services/takes/takesStore';
 import type { VideoState, VideoStore } from '@/services/video/videoStore';
 
 /** The stores that the monitor role reads, besides those of every session. */
 export interface MonitorStates {
   prompter: PrompterState;
   recordingFlow: RecordingFlowState;
+  replay: ReplayState;
+  takes: TakesState;
   video: VideoState;
 }
 
@@ -32,6 +41,7 @@ export interface MonitorRoleStores {
   camera: CameraStore;
   connection: ConnectionStore;
   recordingFlow: RecordingFlowStore;
+  replay: ReplayStore;
   tier: TierStore;
   video: VideoStore;
 }
@@ -41,12 +51,14 @@ export interface MonitorRoleDependencies {
   connector: CameraConnector;
   connectFlow: ConnectFlow;
   notices: NoticeQueue;
-  scriptedTake: ScriptedTake;
+  prompter: PrompterController;
+  takeLog: TakeLog;
 }
 
 export interface MonitorRole {
   session: MonitorSession;
   recordingFlow: RecordingFlow;
+  takeReview: TakeReview;
   warnings: WarningWatcher;
   activityReporter: ActivityReporter;
   dispose(): void;
@@ -56,28 +68,45 @@ export interface MonitorRole {
 export function createMonitorRole(
   appContext: ServiceContext<SessionStates & MonitorStates>,
   stores: MonitorRoleStores,
-  { connector, connectFlow, notices, scriptedTake }: MonitorRoleDependencies,
+  { connector, connectFlow, notices, prompter, takeLog }: MonitorRoleDependencies,
 ): MonitorRole {
   const scope = new RoleScope<MonitorStates>(appContext, notices);
   const { context } = scope;
   const cameraWriter = scope.createWriter(stores.camera);
   const tierWriter = scope.createWriter(stores.tier);
+  const replayWriter = scope.createWriter(stores.replay);
+  const videoWriter = scope.createWriter(stores.video);
 
+  const replayCache = new ReplayCache(context, replayWriter);
+  const replayPlayer = new ReplayPlayer(context, replayWriter, videoWriter, replayCache);
+  const takeReview = new TakeReview(context, takeLog, prompter, replayPlayer);
   const audioMonitor = new AudioLevelMonitor(context, scope.createWriter(stores.audio), isLinkLive);
   const session = new MonitorSession(context, {
     connectionStore: stores.connection,
     settingsWriter: cameraWriter,
-    videoWriter: scope.createWriter(stores.video),
+    videoWriter,
+    replayCache,
+    takeLog,
     replica: new CameraStateReplica(context, { cameraWriter, tierWriter, audioMonitor, notices }),
     connector,
     notices,
     onRetryOutcome: (refusalReason) => connectFlow.setFailureReason(refusalReason),
   });
 
+  new CoverageTracker(context, takeLog).start();
+
   return {
     session,
+    takeReview,
     warnings: new WarningWatcher(context, notices, isLinkLive),
-    recordingFlow: new RecordingFlow(context, scope.createWriter(stores.recordingFlow), session, scriptedTake, notices),
+    recordingFlow: new RecordingFlow(
+      context,
+      scope.createWriter(stores.recordingFlow),
+      session,
+      prompter.scriptedTake,
+      takeReview,
+      notices,
+    ),
     activityReporter: new ActivityReporter(context, () => session.sendCommand({ type: 'camera.wake', payload: {} })),
     dispose: () => scope.dispose(),
   };

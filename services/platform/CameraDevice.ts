@@ -8,6 +8,7 @@ import type {
   FramePoint,
   SensorValues,
 } from '@/services/protocol/cameraSettings';
+import type { TrackFormat } from '@/services/protocol/takeMessages';
 
 /** The localized text of Android's foreground service notification. */
 export interface NotificationText {
@@ -25,6 +26,8 @@ export interface Watermark {
 }
 
 export interface RecordingOptions {
+  /** The file keeps it through recovery. */
+  fileName: string;
   videoBitrateBps: number;
   watermark: Watermark | null;
 }
@@ -32,6 +35,11 @@ export interface RecordingOptions {
 /** A file that the gallery has confirmed. */
 export interface SavedVideo {
   galleryUri: string;
+  /** For `VideoFileReader`. On iOS it is a clone, which lasts until the `FileCache` is emptied. */
+  readableUri: string;
+  /** The gallery changes a requested name that is taken. */
+  fileName: string;
+  trackFormat: TrackFormat;
   /** Of the video track, as read from the file. */
   durationMs: number;
   /** Of the audio track, without silence that replaced a lost microphone. 0 when the file has no such track. */
@@ -47,6 +55,8 @@ export interface UnsavedFile {
 }
 
 export interface StartedRecording {
+  /** On the time base of `EncodedPacket.captureTimeMs`. Null on Android, where CameraX does not tell it. */
+  firstFrameTimeMs: number | null;
   /** The rotation that the file keeps, however the phone is turned later. */
   rotationDegrees: RotationDegrees;
 }

@@ -1,4 +1,5 @@
 import type { AppLifecycle } from '@/services/platform/AppLifecycle';
+import type { AudioPlayer } from '@/services/platform/AudioPlayer';
 import type { Billing } from '@/services/platform/Billing';
 import type { CameraDevice } from '@/services/platform/CameraDevice';
 import type { Cipher } from '@/services/platform/Cipher';
@@ -6,6 +7,7 @@ import type { DeviceInfo } from '@/services/platform/DeviceInfo';
 import type { DirectWifi } from '@/services/platform/DirectWifi';
 import type { Display } from '@/services/platform/Display';
 import type { DocumentExchange } from '@/services/platform/DocumentExchange';
+import type { FileCache } from '@/services/platform/FileCache';
 import type { Haptics } from '@/services/platform/Haptics';
 import type { HardwareKeys } from '@/services/platform/HardwareKeys';
 import type { KeyValueStorage, SecretStorage } from '@/services/platform/KeyValueStorage';
@@ -19,6 +21,7 @@ import type { SpeechRecognizer } from '@/services/platform/SpeechRecognizer';
 import type { SystemStatusProvider } from '@/services/platform/SystemStatusProvider';
 import type { UsbPort } from '@/services/platform/UsbPort';
 import type { VideoDecoder } from '@/services/platform/VideoDecoder';
+import type { VideoFileReader } from '@/services/platform/VideoFileReader';
 import type { WordBreaker } from '@/services/platform/WordBreaker';
 import type { Clock } from '@/services/time/Clock';
 
@@ -28,6 +31,7 @@ export type LogError = (operation: string, error: unknown) => void;
 /** Everything that services need from the phone. An entry point builds it. */
 export interface ServicePlatform {
   appLifecycle: AppLifecycle;
+  audioPlayer: AudioPlayer;
   billing: Billing;
   camera: CameraDevice;
   cipher: Cipher;
@@ -37,6 +41,7 @@ export interface ServicePlatform {
   discovery: PeerDiscovery;
   display: Display;
   documents: DocumentExchange;
+  fileCache: FileCache;
   haptics: Haptics;
   hardwareKeys: HardwareKeys;
   link: Link;
@@ -51,5 +56,6 @@ export interface ServicePlatform {
   systemStatus: SystemStatusProvider;
   usbPort: UsbPort;
   videoDecoder: VideoDecoder;
+  videoFileReader: VideoFileReader;
   wordBreaker: WordBreaker;
 }

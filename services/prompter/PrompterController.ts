@@ -132,6 +132,10 @@ export class PrompterController {
     this.navigator.seekToSection(sectionIndex);
   }
 
+  seekToSentence(sentenceIndex: number): void {
+    this.playback.seekToOffset(this.getState().script?.parsed.sentences[sentenceIndex].start ?? 0);
+  }
+
   stepLine(stepCount: number): void {
     this.playback.seekToLine(this.getState().lineIndex + stepCount);
   }

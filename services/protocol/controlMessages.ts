@@ -21,19 +21,21 @@ import {
   refusalReasonSchema,
   sessionEndReasonSchema,
 } from '@/services/protocol/sessionTypes';
+import { takeLabelSchema, takePayloadSchemas } from '@/services/protocol/takeMessages';
 import { durationMsSchema } from '@/services/protocol/tolerantSchemas';
 import { videoPayloadSchemas } from '@/services/protocol/videoMessages';
 
 const emptyPayloadSchema = z.object({});
+const recordPayloadSchema = z.object({ label: takeLabelSchema.optional() });
 
 /** From the monitor. The camera reports what each one changed, then answers with `command.result`. */
 const commandPayloadSchemas = {
   // Strict, because ignoring an unknown setting would report it as applied.
   'settings.set': cameraSettingsSchema.partial().strict(),
   'focus.set': framePointSchema,
-  'record.start': emptyPayloadSchema,
+  'record.start': recordPayloadSchema,
   'record.stop': emptyPayloadSchema,
-  'record.retake': emptyPayloadSchema,
+  'record.retake': recordPayloadSchema,
   'photo.take': emptyPayloadSchema,
   'countdown.cancel': emptyPayloadSchema,
   'camera.wake': emptyPayloadSchema,
@@ -88,6 +90,7 @@ export const payloadSchemas = {
   ...sessionPayloadSchemas,
   ...commandPayloadSchemas,
   ...cameraPayloadSchemas,
+  ...takePayloadSchemas,
 };
 
 /** What this version announces in `device.info`: each message type and each setting that it understands. */

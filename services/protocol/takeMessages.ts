@@ -1,12 +1,14 @@
 import { z } from 'zod';
 
 import { recordingSchema } from '@/services/protocol/sessionTypes';
+import { createTolerantListSchema, durationMsSchema } from '@/services/protocol/tolerantSchemas';
 
 export const MAX_SECTION_TITLE_LENGTH = 80;
 export const MAX_TAKE_NUMBER = 9999;
+export const AUDIO_CHUNK_BYTES = 16 * 1024;
 
 const shortTextSchema = z.string().max(255);
-const timeMsSchema = z.number().nonnegative();
+const timeMsSchema = z.int().nonnegative();
 
 const scriptPositionSchema = z.object({
   scriptId: shortTextSchema,
@@ -60,11 +62,31 @@ export const takeReportSchema = z.object({
   startedAt: z.iso.datetime(),
   durationMs: timeMsSchema,
   resolution: shortTextSchema,
-  fps: z.number().positive(),
+  fps: z.int().positive(),
   /** Null until it is saved. */
   trackFormat: trackFormatSchema.nullable(),
   /** Null until it has ended. */
   endReason: recordingSchema.shape.endReason.nullable(),
-  faults: z.array(takeFaultSchema),
+  faults: createTolerantListSchema(takeFaultSchema),
 });
 export type TakeReport = z.infer<typeof takeReportSchema>;
+
+/** It is a UUID because it names files. */
+const takeIdSchema = takeReportSchema.shape.id;
+const transferIdSchema = z.uint32();
+
+export const takePayloadSchemas = {
+  /** From the camera, as it opens a file and on each connection while that is open. */
+  'take.timing': z.object({ takeId: takeIdSchema, originLinkTimeMs: durationMsSchema }),
+  /** From the camera. `firstFrameOffsetMs` counts from the origin in `take.timing`. */
+  'take.report': z.object({ report: takeReportSchema, firstFrameOffsetMs: durationMsSchema }),
+  /** From the monitor, once it has stored the report with this status. */
+  'take.ack': z.object({ takeId: takeIdSchema, status: takeReportSchema.shape.status }),
+  /** From the monitor. It replaces any earlier request, and gets no answer during a take. */
+  'take.media.request': z.object({ takeId: takeIdSchema, transferId: transferIdSchema }),
+  'take.thumbnail': z.object({ takeId: takeIdSchema, thumbnailBase64: z.base64() }),
+  /** `byteCount` is null when the camera cannot send the sound. */
+  'take.audio.size': z.object({ transferId: transferIdSchema, byteCount: z.int().positive().nullable() }),
+  /** From the monitor. The camera answers each with the next audio chunk. */
+  'take.audio.pull': z.object({ transferId: transferIdSchema }),
+};

@@ -10,9 +10,9 @@ import { watchSelection } from '@/services/state/watchSelection';
 import { RestartableTimer } from '@/services/time/RestartableTimer';
 
 /** Below the self-noise of a working microphone, whose peaks in a quiet room are near -60 dBFS. */
-const MIN_SIGNAL_PEAK_DB = -85;
+export const MIN_SIGNAL_PEAK_DB = -85;
 const NO_SIGNAL_TIMEOUT_MS = 5_000;
-const MIN_CLIPPING_PEAK_DB = -0.5;
+export const MIN_CLIPPING_PEAK_DB = -0.5;
 const CLIPPING_HOLD_MS = 1_500;
 const CLIPPING_WARNING_MS = 6_000;
 

@@ -8,7 +8,7 @@ export const EMPTY_BATTERY_PERCENT = 5;
 
 const VIDEO_BITRATES_BPS: Record<Resolution, number> = { '720p': 8_000_000, '1080p': 16_000_000, '4K': 48_000_000 };
 const HIGH_FRAME_RATE_BITRATE_FACTOR = 1.5;
-const AUDIO_BITRATE_BPS = 256_000;
+export const AUDIO_BITRATE_BPS = 256_000;
 
 export function getVideoBitrateBps({ resolution, fps }: CaptureFormat): number {
   return VIDEO_BITRATES_BPS[resolution] * (fps > 30 ? HIGH_FRAME_RATE_BITRATE_FACTOR : 1);

@@ -7,13 +7,11 @@ import type { Take } from '@/services/takes/Take';
 
 /** Finds the sentences and sections that takes refer to in the present text of their script. */
 export class ScriptIndex {
-  readonly parsed: ParsedScript;
-  readonly anchors: SentenceAnchors;
-
-  constructor(readonly script: Script) {
-    this.parsed = parseScript(script.body);
-    this.anchors = new SentenceAnchors(this.parsed);
-  }
+  constructor(
+    readonly script: Pick<Script, 'id' | 'title' | 'body'>,
+    readonly parsed: ParsedScript = parseScript(script.body),
+    readonly anchors: SentenceAnchors = new SentenceAnchors(parsed),
+  ) {}
 
   createPosition(sentenceIndex: number): ScriptPosition {
     const { sectionIndex } = this.parsed.sentences[sentenceIndex];
@@ -31,6 +29,15 @@ export class ScriptIndex {
     if (sentenceIndex !== null) return this.parsed.sentences[sentenceIndex].sectionIndex;
     const indices = [...this.parsed.sections.keys()].filter((index) => this.getSectionTitle(index) === sectionTitle);
     return indices.includes(sectionNumber - 1) ? sectionNumber - 1 : (indices.at(0) ?? null);
+  }
+
+  /** The sentence of `position`, or the first of its section if it was reworded. */
+  findStartIndex(position: ScriptPosition): number | null {
+    const sectionIndex = this.findSectionIndex(position);
+    const sectionStartIndex = this.parsed.sentences.findIndex((sentence) => sentence.sectionIndex === sectionIndex);
+    return (
+      this.anchors.findSentenceIndex(position.sentenceAnchor) ?? (sectionStartIndex === -1 ? null : sectionStartIndex)
+    );
   }
 
   /** The indices of the sentences that any of `takes` covers. A reworded sentence is not among them. */

@@ -20,3 +20,8 @@ export function findTake({ takes }: TakesState, takeId: string | null): Take | n
 export function getScriptTakes({ takes }: TakesState, scriptId: string): Take[] {
   return takes.filter(({ position }) => position?.scriptId === scriptId);
 }
+
+/** Meaningful only while the camera has an open file: a take whose end was never reported keeps its status. */
+export function findRunningTake({ takes }: TakesState): Take | null {
+  return takes.findLast(({ status }) => status === 'recording') ?? null;
+}

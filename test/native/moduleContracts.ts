@@ -35,11 +35,11 @@ export function readDeclaredContracts(source: string): ModuleContracts {
 
   for (const { typeName, moduleName } of findRequireCalls(source, 'requireNativeModule')) {
     const moduleClass = findDeclaration(root, 'class_declaration', typeName);
-    const [eventsType] = findChildren(moduleClass, 'class_heritage/extends_clause/type_arguments/type_identifier');
-    const events = findDeclaration(root, 'type_alias_declaration', eventsType.text());
+    const eventsTypes = findChildren(moduleClass, 'class_heritage/extends_clause/type_arguments/type_identifier');
+    const events = eventsTypes.map((type) => findDeclaration(root, 'type_alias_declaration', type.text()));
     contracts[moduleName] = [
       ...findChildren(moduleClass, 'class_body/method_signature').map(describeMethod),
-      ...listPropertyNames(events, 'object_type').map((name) => `Event ${name}`),
+      ...events.flatMap((type) => listPropertyNames(type, 'object_type')).map((name) => `Event ${name}`),
     ].sort();
   }
 
