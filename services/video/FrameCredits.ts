@@ -9,6 +9,13 @@ const ENCODE_DELAY_DECAY_PER_FRAME = 0.95;
 /** An overloaded encoder turns every credit into delay, so it gets more only if even its fastest frame needed them. */
 const CREDIT_LIMIT_RANGE = { min: 3, max: 6 };
 
+export interface EncoderPipeline {
+  /** The duration of the frames that are already inside the encoder when it emits a packet. */
+  committedMs: number;
+  /** How long the link has to drain before a credit granted now adds to its queue. */
+  leadMs: number;
+}
+
 /**
  * Keeps one stream's encoder supplied with as few credits as its frame rate needs.
  * A credit cannot be revoked, so each spare one puts another frame in the queue of a link that has just slowed.
@@ -28,9 +35,12 @@ export class FrameCredits {
     private readonly fps: number,
   ) {}
 
-  /** The duration of the frames that are inside the encoder when it emits a packet. */
-  get committedMs(): number {
-    return ((this.neededCount - 1) * 1000) / this.fps;
+  get pipeline(): EncoderPipeline {
+    const frameIntervalMs = 1000 / this.fps;
+    return {
+      committedMs: (this.neededCount - 1) * frameIntervalMs,
+      leadMs: Math.max(0, (this.minEncodeDelayMs ?? 0) - this.outstandingCount * frameIntervalMs),
+    };
   }
 
   private get neededCount(): number {

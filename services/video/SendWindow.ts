@@ -1,13 +1,18 @@
 import { WindowedMinimum } from '@/services/math/WindowedMinimum';
 import type { PeerConnection, VideoDelivery } from '@/services/transport/PeerConnection';
+import type { EncoderPipeline } from '@/services/video/FrameCredits';
 
 // docs/performance.md explains these rules and lists the links on which they were tuned.
 const BASE_DELAY_WINDOW_MS = 5000;
-const MAX_QUEUE_DELAY_MS = 50;
-const MIN_QUEUE_DELAY_LIMIT_MS = 20;
-const MAX_DRAIN_DURATION_MS = 70;
+const MAX_OVERDUE_MS = 40;
+const MIN_OVERDUE_LIMIT_MS = 12;
+const MAX_QUEUE_MS = 60;
+/** A queue that never empties would become part of the base delay, and then grow without limit. */
+const MAX_STANDING_QUEUE_DURATION_MS = 1000;
 const TIMING_RESOLUTION_MS = 1;
 
+/** Half the frame interval at 30 fps. */
+const MAX_CATCH_UP_GAP_MS = 17;
 const JITTER_GAIN = 1 / 32;
 const JITTER_ALLOWANCE_FACTOR = 5;
 const MAX_JITTER_ALLOWANCE_MS = 120;
@@ -43,7 +48,8 @@ export class SendWindow {
   private jitterMs = 0;
   private lastReceipt: Receipt | null = null;
   private lastDeliveredSentAtMs = -Infinity;
-  private retransmittedAtMs = -Infinity;
+  private lastProgressAtMs = -Infinity;
+  private lastEmptyAtMs = 0;
 
   constructor(private readonly pings: Pick<PeerConnection, 'getMinRoundTripMs' | 'fromPeerLinkTimeMs'>) {}
 
@@ -56,12 +62,13 @@ export class SendWindow {
   }
 
   addPacket(packet: InFlightPacket): void {
+    if (this.inFlightPackets.length === 0) this.lastEmptyAtMs = packet.sentAtMs;
     this.inFlightPackets.push(packet);
   }
 
   /** The packets in flight were lost, not queued, so their age no longer shows a full link. */
   recordRetransmission(nowMs: number): void {
-    this.retransmittedAtMs = nowMs;
+    this.lastProgressAtMs = nowMs;
   }
 
   /** Returns null when `delivery` names no packet in flight. */
@@ -75,12 +82,8 @@ export class SendWindow {
     const previousDeliveredAtMs = this.lastReceipt?.deliveredAtMs ?? -Infinity;
     const transmissionStartMs = Math.max(previousDeliveredAtMs, packets[0].sentAtMs + baseTransitMs);
 
-    // A packet that has caught up with the one before it was not held by a slow link, so its delay was jitter.
-    const hasCaughtUp = deliveredAtMs - previousDeliveredAtMs < (sentAtMs - this.lastDeliveredSentAtMs) / 2;
-    const jitterSampleMs = hasCaughtUp ? nowMs - sentAtMs - this.baseRoundTripMs : 0;
-    this.jitterMs += (Math.min(jitterSampleMs, MAX_JITTER_SAMPLE_MS) - this.jitterMs) * JITTER_GAIN;
-
-    this.lastDeliveredSentAtMs = sentAtMs;
+    this.updateJitter(sentAtMs, deliveredAtMs - previousDeliveredAtMs, nowMs);
+    this.lastProgressAtMs = nowMs;
     this.lastReceipt = {
       deliveredAtMs,
       byteCount: sumBytes(packets),
@@ -96,24 +99,39 @@ export class SendWindow {
     this.inFlightPackets = [];
   }
 
-  /** `committedMs` is the video that the encoder will emit even if it gets no more credits. */
-  isLinkFull(committedMs: number, nowMs: number): boolean {
-    const { oldestSentAtMs } = this;
-    if (oldestSentAtMs === null) return false;
-    const expectedMs = this.baseRoundTripMs + this.jitterAllowanceMs;
-    const queueDelayMs = nowMs - Math.max(oldestSentAtMs, this.retransmittedAtMs) - expectedMs;
-    if (queueDelayMs > Math.max(MIN_QUEUE_DELAY_LIMIT_MS, MAX_QUEUE_DELAY_MS - committedMs)) return true;
-    return this.getDrainDurationMs() - expectedMs > MAX_DRAIN_DURATION_MS;
+  isLinkFull({ committedMs, leadMs }: EncoderPipeline, nowMs: number): boolean {
+    const oldestPacket = this.inFlightPackets.at(0);
+    if (!oldestPacket) return false;
+    const { baseRoundTripMs, jitterAllowanceMs } = this;
+
+    const startedAtMs = Math.max(oldestPacket.sentAtMs + baseRoundTripMs, this.lastProgressAtMs);
+    const overdueMs = nowMs - startedAtMs - this.estimateTransmissionMs([oldestPacket]) - jitterAllowanceMs;
+    if (overdueMs > Math.max(MIN_OVERDUE_LIMIT_MS, MAX_OVERDUE_MS - committedMs)) return true;
+
+    const hasQueue = (this.lastReceipt?.queueDelayMs ?? 0) - jitterAllowanceMs > MAX_OVERDUE_MS;
+    if (hasQueue && nowMs - this.lastEmptyAtMs > MAX_STANDING_QUEUE_DURATION_MS) return true;
+
+    const queueMs = this.estimateTransmissionMs(this.inFlightPackets) - baseRoundTripMs - jitterAllowanceMs;
+    return queueMs - leadMs > MAX_QUEUE_MS;
   }
 
-  /** How long the bytes in flight will take at the rate of the last receipt. */
-  private getDrainDurationMs(): number {
+  /** At the rate of the last receipt. */
+  private estimateTransmissionMs(packets: InFlightPacket[]): number {
     if (!this.lastReceipt) return 0;
-    return (sumBytes(this.inFlightPackets) * this.lastReceipt.transmissionMs) / this.lastReceipt.byteCount;
+    return (sumBytes(packets) * this.lastReceipt.transmissionMs) / this.lastReceipt.byteCount;
   }
 
-  /** Returns the base transit. On a link that stays slow, every packet's delay includes its transmission. A ping's does not. */
+  /** A packet that has caught up with the one before it was not held by a slow link, so its delay was jitter. */
+  private updateJitter(sentAtMs: number, deliveryGapMs: number, nowMs: number): void {
+    const hasCaughtUp = deliveryGapMs < Math.min((sentAtMs - this.lastDeliveredSentAtMs) / 2, MAX_CATCH_UP_GAP_MS);
+    const sampleMs = hasCaughtUp ? Math.min(nowMs - sentAtMs - this.baseRoundTripMs, MAX_JITTER_SAMPLE_MS) : 0;
+    this.jitterMs += (sampleMs - this.jitterMs) * JITTER_GAIN;
+    this.lastDeliveredSentAtMs = sentAtMs;
+  }
+
+  /** Returns the base transit. */
   private updateBaseDelays(transitMs: number, roundTripMs: number, nowMs: number): number {
+    // On a link that stays slow, every packet's delay includes its transmission time. A ping's does not.
     const pingRoundTripMs = this.pings.getMinRoundTripMs() ?? Infinity;
     const pingTransitMs = pingRoundTripMs / 2 - (this.pings.fromPeerLinkTimeMs(0) ?? 0);
     this.baseRoundTripMs = Math.min(this.roundTrips.addValue(roundTripMs, nowMs), pingRoundTripMs);

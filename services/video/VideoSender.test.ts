@@ -94,7 +94,7 @@ describe('flow control', () => {
   });
 
   test('delay and the decoder queue stay flat for 10 min of 30 fps into a decoder that manages 20', async () => {
-    const { clock, source, decoder, measurePicture } = await startSteadyStream();
+    const { clock, source, decoder, measurePicture } = await startSteadyStream({ transport: 'usb' });
     source.maxPacketBytes = 100;
     decoder.decodeDurationMs = 50;
     let maxQueuedPacketCount = 0;

@@ -138,7 +138,7 @@ export class VideoSender {
       this.source.setBitrate(bitrateBps);
     }
 
-    if (stream.isDecoderFull || window.isLinkFull(stream.credits.committedMs, this.clock.getMonotonicMs())) {
+    if (stream.isDecoderFull || window.isLinkFull(stream.credits.pipeline, this.clock.getMonotonicMs())) {
       stream.credits.withholdCredits();
     } else {
       stream.credits.grantCredits();

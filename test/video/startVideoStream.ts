@@ -2,6 +2,7 @@ import { FakeMedium } from '@/dev/network/FakeMedium';
 import { createAppStores } from '@/services/createAppStores';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
 import type { StreamFormat } from '@/services/platform/VideoSource';
+import type { Transport } from '@/services/protocol/transports';
 import { VideoReceiver } from '@/services/video/VideoReceiver';
 import { VideoSender } from '@/services/video/VideoSender';
 import { FakeClock } from '@/test/FakeClock';
@@ -15,7 +16,7 @@ const WARM_UP_MS = 1010;
 export interface VideoStreamOptions {
   format?: StreamFormat;
   /** Over `usb` the connection has no datagrams. */
-  transport?: 'wifi' | 'usb';
+  transport?: Transport;
   /** These three set the fakes' controls before the stream starts. */
   link?: Partial<FakeMedium>;
   source?: Partial<FakeVideoSource>;

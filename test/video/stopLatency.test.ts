@@ -16,3 +16,22 @@ test.each(['wifi', 'usb'] as const)(
     expect(monitor.getSession()).toMatchObject({ recordingPhase: 'idle', lastRecording: { endReason: 'user' } });
   },
 );
+
+test('each of 30 Stops is acknowledged within 150 ms at 5% loss', async () => {
+  const { monitor, clock, network } = await connectPhones();
+  network.delayMs = 3;
+  network.radio.lossRate = 0.05;
+  const phaseChanges = new Set<string>();
+
+  for (let stopIndex = 0; stopIndex < 30; stopIndex++) {
+    monitor.controller.startRecording();
+    await clock.advanceTime(1500);
+    const { recordingPhase } = monitor.getSession();
+    monitor.controller.stopRecording();
+    await clock.advanceTime(150);
+    phaseChanges.add(`${recordingPhase} to ${monitor.getSession().recordingPhase}`);
+    await clock.advanceTime(1000);
+  }
+
+  expect([...phaseChanges]).toEqual(['recording to idle']);
+});
