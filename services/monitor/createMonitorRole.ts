@@ -6,6 +6,7 @@ import { CoverageTracker } from '@/services/monitor/CoverageTracker';
 import { MonitorSession } from '@/services/monitor/MonitorSession';
 import { RecordingFlow } from '@/services/monitor/RecordingFlow';
 import type { RecordingFlowState, RecordingFlowStore } from '@/services/monitor/recordingFlowStore';
+import { startSettingsNotices } from '@/services/monitor/startSettingsNotices';
 import { TakeReview } from '@/services/monitor/TakeReview';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
 import type { PrompterController } from '@/services/prompter/PrompterController';
@@ -94,6 +95,8 @@ export function createMonitorRole(
   });
 
   new CoverageTracker(context, takeLog).start();
+
+  startSettingsNotices(context, notices);
 
   return {
     session,
