@@ -15,6 +15,7 @@ import { ScriptLibrary } from '@/services/scripts/ScriptLibrary';
 import { NoticeQueue } from '@/services/session/NoticeQueue';
 import type { BackupSection } from '@/services/storage/BackupSection';
 import { TakeLog } from '@/services/takes/TakeLog';
+import { UsbLink } from '@/services/transport/usb/UsbLink';
 
 /** One app instance. It lives outside React, because Android can unmount React during a recording. */
 export interface AppRuntime<Platform extends ServicePlatform = ServicePlatform> {
@@ -50,8 +51,16 @@ export function createAppRuntime<Platform extends ServicePlatform>(platform: Pla
   const takeLog = new TakeLog(context, stores.takes);
   const notices = new NoticeQueue(platform, stores.notices);
   const prompterController = new PrompterController(context, stores.prompter, preferences);
-  const cameraController = new CameraController(context, stores, { preferences, localization, pairedDevices, notices });
+  const usbLink = new UsbLink(platform);
+  const cameraController = new CameraController(context, stores, {
+    usbLink,
+    preferences,
+    localization,
+    pairedDevices,
+    notices,
+  });
   const monitorController = new MonitorController(context, stores, {
+    usbLink,
     pairedDevices,
     notices,
     prompter: prompterController,

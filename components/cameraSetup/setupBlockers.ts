@@ -80,6 +80,7 @@ const ADVERTISING_BLOCKERS: Record<AdvertisingStatus, SetupBlocker | null> = {
   starting: null,
   waiting: null,
   wifiOff: { ...CONNECT_FAILURE_KEYS.wifiOff, actionNames: ['useDirectWifi', 'useUsb'] },
+  noNetwork: { ...CONNECT_FAILURE_KEYS.noNetwork, actionNames: ['useDirectWifi', 'useUsb'] },
   cableRequired: { ...CONNECT_FAILURE_KEYS.cableRequired, messageKey: 'cameraSetup.cableRequired', actionNames: [] },
   unsupported: {
     icon: 'block',

@@ -17,6 +17,11 @@ export const CONNECT_FAILURE_KEYS: Record<ConnectFailureReason, ExplanationKeys>
   timeout: { icon: 'wifi-find', titleKey: 'scan.failure.timeout.title', messageKey: 'scan.failure.timeout.message' },
   refused: { icon: 'videocam-off', titleKey: 'scan.failure.refused.title', messageKey: 'scan.failure.refused.message' },
   wifiOff: { icon: 'wifi-off', titleKey: 'session.wifiOff.title', messageKey: 'session.wifiOff.message' },
+  noNetwork: {
+    icon: 'signal-wifi-statusbar-null',
+    titleKey: 'session.noNetwork.title',
+    messageKey: 'session.noNetwork.message',
+  },
   cableRequired: {
     icon: 'cable',
     titleKey: 'session.cableRequired.title',

@@ -34,6 +34,7 @@ import type { SessionStates } from '@/services/session/RoleContext';
 import { RoleScope } from '@/services/session/RoleScope';
 import type { TierStore } from '@/services/session/tierStore';
 import { WarningWatcher } from '@/services/session/WarningWatcher';
+import type { UsbLink } from '@/services/transport/usb/UsbLink';
 
 /** The stores that the camera role reads, besides those of every session. */
 interface CameraRoleStates {
@@ -64,6 +65,7 @@ export interface CameraRoleDependencies {
   journal: TakeJournal;
   /** Its group stays up for a moment after the role, and the next role can take it over. */
   groupHost: WifiGroupHost;
+  usbLink: UsbLink;
   sourceQueue: TaskQueue;
 }
 
@@ -89,6 +91,7 @@ export function createCameraRole(
     recovery,
     journal,
     groupHost,
+    usbLink,
     sourceQueue,
   }: CameraRoleDependencies,
 ): CameraRole {
@@ -120,6 +123,7 @@ export function createCameraRole(
   const advertiser = new CameraAdvertiser(context, scope.createWriter(stores.advertising), {
     pairedDevices,
     groupHost,
+    usbLink,
     isBusyFor: (deviceId) => session.isBusyFor(deviceId),
   });
   const setup = new CameraSetup(context, {

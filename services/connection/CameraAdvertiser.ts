@@ -1,25 +1,27 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 
+import { AbortError } from '@/services/connection/abortSignals';
 import type { AdvertisingState } from '@/services/connection/advertisingStore';
 import { CameraListeners } from '@/services/connection/CameraListeners';
 import { ConnectionAcceptor } from '@/services/connection/ConnectionAcceptor';
 import { prepareCameraRoute, type CameraRoute } from '@/services/connection/prepareCameraRoute';
 import type { WifiGroupHost } from '@/services/connection/WifiGroupHost';
 import { CleanupList } from '@/services/events/CleanupList';
-import type { Subscribe } from '@/services/events/EventChannel';
+import { EventChannel, type Subscribe } from '@/services/events/EventChannel';
 import { TaskQueue } from '@/services/events/TaskQueue';
-import { CameraHandshake } from '@/services/pairing/CameraHandshake';
+import { CameraHandshake, type PairingEvent } from '@/services/pairing/CameraHandshake';
 import type { PairedDeviceRepository } from '@/services/pairing/PairedDeviceRepository';
 import { serializePairingPayload } from '@/services/pairing/pairingPayload';
 import { QrSecret } from '@/services/pairing/QrSecret';
 import { getPlatformErrorCode, type PlatformErrorCode } from '@/services/platform/PlatformError';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
 import type { PrefsState } from '@/services/preferences/prefsStore';
-import { DEFAULT_PORT, PROTOCOL_VERSION } from '@/services/protocol/pairingSchemas';
+import { DEFAULT_PORT, PAIRING_PAYLOAD_VERSION } from '@/services/protocol/pairingSchemas';
 import type { CaptureMode } from '@/services/protocol/sessionTypes';
 import type { Transport } from '@/services/protocol/transports';
 import type { StoreWriter } from '@/services/state/storeAccess';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
+import type { UsbLink } from '@/services/transport/usb/UsbLink';
 
 /** A hotspot starts and stops without an event. Polling also retries whatever failed. */
 const POLL_INTERVAL_MS = 2000;
@@ -33,6 +35,7 @@ const ROUTES_BY_ERROR_CODE: Partial<Record<PlatformErrorCode, CameraRoute>> = {
 interface AdvertiserDependencies {
   pairedDevices: PairedDeviceRepository;
   groupHost: WifiGroupHost;
+  usbLink: UsbLink;
   isBusyFor(monitorDeviceId: string): boolean;
 }
 
@@ -42,28 +45,41 @@ export class CameraAdvertiser {
   private readonly acceptor: ConnectionAcceptor;
   private readonly listeners: CameraListeners;
   private readonly groupHost: WifiGroupHost;
+  private readonly pairedDevices: PairedDeviceRepository;
+  private readonly pairingEvents = new EventChannel<PairingEvent>();
   private readonly tasks = new TaskQueue();
   private readonly watchers = new CleanupList();
   private selection: { mode: CaptureMode; transport: Transport } | null = null;
+  /** Aborted when the selection changes, so that a hung start does not block the next one. */
+  private selectionController = new AbortController();
   private route: CameraRoute = { status: 'stopped' };
   private port = DEFAULT_PORT;
   private isUpdateQueued = false;
+  private hasOutdatedGroup = false;
 
   /** Both streams are authenticated and the pair is stored. */
   readonly onConnection: Subscribe<PeerConnection>;
+  readonly onPairingEvent = this.pairingEvents.subscribe;
 
   constructor(
     private readonly context: ServiceContext<{ advertising: AdvertisingState; prefs: PrefsState }>,
     private readonly advertisingWriter: StoreWriter<AdvertisingState>,
-    { pairedDevices, groupHost, isBusyFor }: AdvertiserDependencies,
+    { pairedDevices, groupHost, usbLink, isBusyFor }: AdvertiserDependencies,
   ) {
     const { platform } = context;
     this.qrSecret = new QrSecret(platform.random, () => this.publishState());
-    const handshake = new CameraHandshake(context, pairedDevices, this.qrSecret, isBusyFor);
+    this.pairedDevices = pairedDevices;
+    const handshake = new CameraHandshake(context, {
+      pairedDevices,
+      qrSecret: this.qrSecret,
+      isBusyFor,
+      getSelectedTransport: () => this.selection?.transport ?? null,
+      onPairingEvent: (event) => this.pairingEvents.emit(event),
+    });
     this.acceptor = new ConnectionAcceptor(platform, handshake);
     this.onConnection = this.acceptor.onConnection;
     this.groupHost = groupHost;
-    this.listeners = new CameraListeners(context, {
+    this.listeners = new CameraListeners(context, usbLink, {
       onStream: (stream) => (this.selection ? void this.acceptor.acceptStream(stream) : stream.close()),
       onFailure: () => this.reopenTcpListener(),
     });
@@ -75,6 +91,8 @@ export class CameraAdvertiser {
     const isReady = this.route.status === 'waiting' && this.selection?.transport === transport;
     const selection = { mode, transport };
     this.selection = selection;
+    this.selectionController.abort();
+    this.selectionController = new AbortController();
     this.setRoute(isReady ? this.route : { status: 'starting' });
 
     return this.tasks.enqueue(async () => {
@@ -92,6 +110,7 @@ export class CameraAdvertiser {
   /** Also closes pairing. Connections that were already emitted stay open. */
   stop(): Promise<void> {
     this.selection = null;
+    this.selectionController.abort();
     this.watchers.runAll();
     this.acceptor.closePendingStreams();
     this.setRoute({ status: 'stopped' });
@@ -108,6 +127,10 @@ export class CameraAdvertiser {
       clock.startInterval(POLL_INTERVAL_MS, () => this.requestUpdate()),
       localNetwork.onChange(() => this.requestUpdate()),
       usbPort.onAttachChange(() => this.requestUpdate()),
+      this.pairedDevices.onForget(() => {
+        this.hasOutdatedGroup = true;
+        this.requestUpdate();
+      }),
       // iOS can invalidate a suspended app's listener without reporting a failure.
       appLifecycle.onForegroundChange((isForeground) => {
         if (isForeground) this.reopenTcpListener();
@@ -141,18 +164,24 @@ export class CameraAdvertiser {
   private async updateRoute(): Promise<void> {
     const { selection } = this;
     if (!selection) return;
-    const route = await this.openRoute(selection.transport);
+    // Forget has replaced the passphrase. A group that carries a session keeps the old one until that is over.
+    if (this.hasOutdatedGroup && this.qrSecret.getSecret()) {
+      this.hasOutdatedGroup = false;
+      this.groupHost.stopGroup();
+    }
+    const route = await this.openRoute(selection.transport, this.selectionController.signal);
     if (this.selection === selection) this.setRoute(route);
   }
 
-  private async openRoute(transport: Transport): Promise<CameraRoute> {
+  private async openRoute(transport: Transport, signal: AbortSignal): Promise<CameraRoute> {
     const { platform } = this.context;
     try {
       this.port = await this.listeners.open(transport);
-      const route = await prepareCameraRoute(platform, transport, this.groupHost);
+      const route = await prepareCameraRoute(platform, transport, this.groupHost, signal);
       await this.listeners.setDiscoverable(route.status === 'waiting' && route.isDiscoverable);
       return route;
     } catch (error) {
+      if (error instanceof AbortError) return this.route;
       const route = ROUTES_BY_ERROR_CODE[getPlatformErrorCode(error)];
       // Each poll repeats a lasting failure, which is logged only the first time.
       if (!route && this.route.status !== 'failed') platform.logError(`advertiser.openRoute ${transport}`, error);
@@ -177,7 +206,7 @@ export class CameraAdvertiser {
     if (!secret || !this.selection || this.route.status !== 'waiting') return null;
     const { id, name } = this.context.stores.prefs.getState().device;
     return serializePairingPayload({
-      v: PROTOCOL_VERSION,
+      v: PAIRING_PAYLOAD_VERSION,
       deviceId: id,
       name,
       secret: toBase64(secret),

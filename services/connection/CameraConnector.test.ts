@@ -129,6 +129,7 @@ describe('advice within 10 s', () => {
     ],
     ['refused', 'the camera is not listening', ({ camera }) => camera.advertiser.stop()],
     ['localNetworkDenied', 'access is denied', ({ monitor }) => (monitor.network.link.isLocalNetworkDenied = true)],
+    ['noNetwork', "the monitor's Wi-Fi has no network", ({ monitor }) => monitor.network.setWifiAddress(null)],
     ['wifiOff', "the monitor's Wi-Fi is off", ({ monitor }) => monitor.network.setWifiEnabled(false)],
   ];
 
@@ -166,11 +167,11 @@ describe('advice within 10 s', () => {
     await expect(waitFor(monitor.connectToCamera(camera))).rejects.toMatchObject({ reason: 'invalid' });
   });
 
-  test('reports version when the camera speaks another protocol version', async () => {
+  test('reports version when the camera speaks protocol version 1', async () => {
     const { camera, monitor, network, waitFor } = await createDisconnectedFixture();
     network.transformWrite = ({ sender, bytes }) =>
       sender === 'camera'
-        ? Buffer.from(Buffer.from(bytes).toString('latin1').replace('"v":1', '"v":2'), 'latin1')
+        ? Buffer.from(Buffer.from(bytes).toString('latin1').replace('"v":2', '"v":1'), 'latin1')
         : bytes;
 
     await expect(waitFor(monitor.connectToCamera(camera))).rejects.toMatchObject({ reason: 'version' });

@@ -1,10 +1,13 @@
-import { AbortError, rejectOnAbort } from '@/services/connection/abortSignals';
+import { AbortError } from '@/services/connection/abortSignals';
 import { CameraDialer } from '@/services/connection/CameraDialer';
-import { CameraSearch } from '@/services/connection/CameraSearch';
+import { ConnectionAttempt } from '@/services/connection/ConnectionAttempt';
 import type { ConnectState } from '@/services/connection/connectStore';
 import type { NetworkSnapshot } from '@/services/connection/listCandidates';
+import { pollUntil } from '@/services/connection/pollUntil';
 import { ReadyCameraWatcher } from '@/services/connection/ReadyCameraWatcher';
+import { hasCable, watchCableReturn } from '@/services/connection/watchCableReturn';
 import { WifiGroupClient } from '@/services/connection/WifiGroupClient';
+import { CleanupList } from '@/services/events/CleanupList';
 import type { Unsubscribe } from '@/services/events/EventChannel';
 import {
   createPairedTarget,
@@ -12,7 +15,7 @@ import {
   type CameraTarget,
   type WifiGroup,
 } from '@/services/pairing/cameraTarget';
-import { ConnectError } from '@/services/pairing/ConnectError';
+import { ConnectError, type ConnectFailureReason } from '@/services/pairing/ConnectError';
 import { MonitorHandshake } from '@/services/pairing/MonitorHandshake';
 import type { PairedDeviceRepository } from '@/services/pairing/PairedDeviceRepository';
 import type { PairedDevicesState } from '@/services/pairing/pairedDevicesStore';
@@ -21,8 +24,9 @@ import type { ServiceContext } from '@/services/platform/ServiceContext';
 import type { PrefsState } from '@/services/preferences/prefsStore';
 import type { PairingPayload } from '@/services/protocol/pairingSchemas';
 import type { StoreWriter } from '@/services/state/storeAccess';
+import { hasSharedNetwork } from '@/services/transport/localAddresses';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
-import { getUsbLink } from '@/services/transport/usb/UsbLink';
+import type { UsbLink } from '@/services/transport/usb/UsbLink';
 
 interface PairConnectOptions {
   signal: AbortSignal;
@@ -42,13 +46,18 @@ export class CameraConnector {
   private releaseUsbPort: Unsubscribe | null = null;
 
   constructor(
-    private readonly context: ServiceContext<{ pairedDevices: PairedDevicesState; prefs: PrefsState }>,
+    private readonly context: ServiceContext<{
+      connect: ConnectState;
+      pairedDevices: PairedDevicesState;
+      prefs: PrefsState;
+    }>,
     private readonly connectWriter: StoreWriter<ConnectState, 'isJoiningDirectWifi' | 'readyTransports'>,
     private readonly pairedDevices: PairedDeviceRepository,
+    private readonly usbLink: UsbLink,
   ) {
-    this.dialer = new CameraDialer(context.platform, new MonitorHandshake(context, pairedDevices));
+    this.dialer = new CameraDialer(context.platform, usbLink, new MonitorHandshake(context, pairedDevices));
     this.groupClient = new WifiGroupClient(context.platform);
-    this.readyCameras = new ReadyCameraWatcher(context, connectWriter);
+    this.readyCameras = new ReadyCameraWatcher(context, connectWriter, usbLink);
   }
 
   /** True while the system may be showing its dialog for joining direct Wi-Fi. */
@@ -60,10 +69,8 @@ export class CameraConnector {
     return this.connectToTarget(Promise.resolve(createScannedTarget(payload)), { signal });
   }
 
-  async connectToPair(deviceId: string, options: PairConnectOptions): Promise<PeerConnection> {
-    const pair = this.pairedDevices.getPair(deviceId);
-    if (!pair) throw new ConnectError('invalid', `deviceId ${deviceId} is not paired`);
-    const target = createPairedTarget(pair, this.pairedDevices.keychain, options.joinsDirectWifi ?? false);
+  connectToPair(deviceId: string, options: PairConnectOptions): Promise<PeerConnection> {
+    const target = createPairedTarget(this.pairedDevices, deviceId, options.joinsDirectWifi ? 'direct' : undefined);
     return this.connectToTarget(target, options);
   }
 
@@ -75,6 +82,30 @@ export class CameraConnector {
     this.releaseUsbPort = null;
   }
 
+  /** Calls `listener` once the user has removed the cause of `reason` outside the app, if this phone can tell. */
+  watchFailureCause(reason: ConnectFailureReason, listener: () => void): Unsubscribe {
+    const { platform } = this.context;
+    const { localNetwork, permissions } = platform;
+    const predicates: Partial<Record<ConnectFailureReason, () => Promise<boolean>>> = {
+      localNetworkDenied: async () => !(await this.dialer.isLocalNetworkDenied()),
+      nearbyWifiDenied: async () => (await permissions.getStatus('nearbyWifi')) === 'granted',
+      wifiOff: async () => (await localNetwork.isWifiEnabled()) === true,
+      noNetwork: async () => hasSharedNetwork(await localNetwork.getAddresses()),
+      cableRequired: () => hasCable(platform),
+    };
+    const isResolved = predicates[reason];
+    const cleanups = new CleanupList();
+    // Android refuses a join request while the user is still in system settings.
+    let isForeground = true;
+    if (isResolved) {
+      cleanups.add(
+        platform.appLifecycle.onForegroundChange((value) => (isForeground = value)),
+        pollUntil(platform, async () => isForeground && isResolved(), listener),
+      );
+    }
+    return () => cleanups.runAll();
+  }
+
   watchReadyCameras(): Unsubscribe {
     return this.readyCameras.watchCameras();
   }
@@ -84,13 +115,18 @@ export class CameraConnector {
     const { platform } = this.context;
     try {
       this.groupClient.retainGroup();
-      this.releaseUsbPort ??= getUsbLink(platform).retainPort();
+      this.releaseUsbPort ??= this.usbLink.retainPort();
       this.unsubscribeFromPeers ??= platform.discovery.watchPeers((peers) => (this.discoveredPeers = peers));
 
-      const connection = await this.searchForCamera(await target, options);
+      const attempt = this.createAttempt(options.signal);
+      const connection = await (options.isRetry
+        ? attempt.retryTarget(await target)
+        : attempt.connectToTarget(await target));
       // Browsing takes radio time from the video, most of all with peer-to-peer Wi-Fi.
       this.stopBrowsing();
       if (connection.transport !== 'direct') this.groupClient.releaseGroup();
+      if (connection.transport !== 'usb' && connection.peer.selectedTransport === 'usb')
+        this.closeOnCableReturn(connection);
       return connection;
     } catch (error) {
       if (options.signal.aborted) throw new AbortError();
@@ -100,40 +136,18 @@ export class CameraConnector {
     }
   }
 
-  private async searchForCamera(
-    target: CameraTarget,
-    { signal, isRetry }: PairConnectOptions,
-  ): Promise<PeerConnection> {
-    const { group } = target;
-    const search = new CameraSearch(this.context.platform.clock, this.dialer, target, () => this.getNetwork(group));
-    // Membership of another camera's group would keep this phone off the shared network.
-    if (!group) this.groupClient.releaseGroup();
-
-    // A pass before the join spares the user a system dialog when the camera has moved to another transport.
-    if (isRetry || group) {
-      const connection = await search.runPass(signal);
-      if (connection) return connection;
-      if (group && !search.hasFinalFailure) await this.joinGroup(group, { signal, isRetry });
-      if (isRetry || search.hasFinalFailure) throw search.getFailure();
-    }
-    const connection = await search.repeatPasses(signal);
-    if (!connection) throw search.getFailure();
-    return connection;
+  private createAttempt(signal: AbortSignal): ConnectionAttempt {
+    const { connectWriter, dialer, groupClient, pairedDevices } = this;
+    const { clock } = this.context.platform;
+    const getNetwork = this.getNetwork.bind(this);
+    return new ConnectionAttempt({ clock, connectWriter, dialer, getNetwork, groupClient, pairedDevices }, signal);
   }
 
-  private async joinGroup(group: WifiGroup, { signal, isRetry }: PairConnectOptions): Promise<void> {
-    const { platform } = this.context;
-    const addresses = await platform.localNetwork.getAddresses();
-    if (signal.aborted) return;
-    if (isRetry) return this.groupClient.rejoinGroup(group, addresses);
-
-    this.connectWriter.setState({ isJoiningDirectWifi: true });
-    try {
-      const failure = await rejectOnAbort(this.groupClient.joinGroup(group, addresses), signal);
-      if (failure) throw failure;
-    } finally {
-      this.connectWriter.setState({ isJoiningDirectWifi: false });
-    }
+  /** The session's automatic retry then resumes it, and dials the cable first. */
+  private closeOnCableReturn(connection: PeerConnection): void {
+    const { deviceId } = connection.peer;
+    const stopWatching = watchCableReturn(this.context, this.readyCameras, deviceId, () => connection.close());
+    connection.onClose(stopWatching);
   }
 
   private async getNetwork(group: WifiGroup | null): Promise<NetworkSnapshot> {
@@ -141,6 +155,7 @@ export class CameraConnector {
     return {
       addresses: await localNetwork.getAddresses(),
       discoveredPeers: this.discoveredPeers,
+      isWifiEnabled: await localNetwork.isWifiEnabled(),
       isUsbAttached: usbPort.isAttached(),
       hasJoinedGroup: group !== null && this.groupClient.hasJoined(group),
       connectsByName: directWifi.hostingMethod === 'peerToPeer',

@@ -4,7 +4,7 @@ import type { ServiceContext } from '@/services/platform/ServiceContext';
 import type { PrefsState } from '@/services/preferences/prefsStore';
 import { DEFAULT_PORT } from '@/services/protocol/pairingSchemas';
 import type { Transport } from '@/services/protocol/transports';
-import { getUsbLink } from '@/services/transport/usb/UsbLink';
+import type { UsbLink } from '@/services/transport/usb/UsbLink';
 
 interface ListenerCallbacks {
   onStream(stream: ByteStream): void;
@@ -21,6 +21,7 @@ export class CameraListeners {
 
   constructor(
     private readonly context: ServiceContext<{ prefs: PrefsState }>,
+    private readonly usbLink: UsbLink,
     private readonly callbacks: ListenerCallbacks,
   ) {}
 
@@ -34,7 +35,7 @@ export class CameraListeners {
     const options = { preferredPort: DEFAULT_PORT, includesPeerToPeer };
     // USB needs the TCP listener too, because a cable to an iPhone is a wired network interface.
     this.tcpListener ??= { ...(await this.openListener(platform.link, options)), transport };
-    if (transport === 'usb') this.usbListener ??= await this.openListener(getUsbLink(platform), options);
+    if (transport === 'usb') this.usbListener ??= await this.openListener(this.usbLink, options);
     return this.tcpListener.port;
   }
 

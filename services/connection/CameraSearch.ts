@@ -4,7 +4,7 @@ import { diagnoseFailure, FINAL_REASONS } from '@/services/connection/diagnoseFa
 import { listCandidates, type NetworkSnapshot } from '@/services/connection/listCandidates';
 import { CleanupList } from '@/services/events/CleanupList';
 import type { CameraTarget } from '@/services/pairing/cameraTarget';
-import { ConnectError, type ConnectFailureReason } from '@/services/pairing/ConnectError';
+import { ConnectError, WrongTransportError, type ConnectFailureReason } from '@/services/pairing/ConnectError';
 import type { Clock } from '@/services/time/Clock';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
 
@@ -16,6 +16,11 @@ const PASS_INTERVAL_MS = 500;
 /** iOS reports a denial for as long as its local network prompt is unanswered. */
 const TRANSIENT_REASONS: readonly ConnectFailureReason[] = ['timeout', 'localNetworkDenied'];
 
+/** True when the camera has answered, so that dialing the same routes again cannot help. */
+export function isFinalFailure(error: ConnectError): boolean {
+  return error instanceof WrongTransportError || FINAL_REASONS.includes(error.reason);
+}
+
 /** One search for one camera: it dials the candidates one at a time, and keeps the best explanation of a failure. */
 export class CameraSearch {
   private failure: ConnectError | null = null;
@@ -26,10 +31,6 @@ export class CameraSearch {
     private readonly target: CameraTarget,
     private readonly getNetwork: () => Promise<NetworkSnapshot>,
   ) {}
-
-  get hasFinalFailure(): boolean {
-    return FINAL_REASONS.includes(this.getFailure().reason);
-  }
 
   /** Why the last pass found no connection. */
   getFailure(): ConnectError {
@@ -61,14 +62,15 @@ export class CameraSearch {
     // An interrupted pass knows less than the complete one before it.
     if (!signal.aborted || !this.failure) {
       this.failure =
+        errors.find((error) => error instanceof WrongTransportError) ??
         errors.find((error) => error.reason === reason) ??
         new ConnectError(reason, `deviceId ${this.target.deviceId} is unreachable with reason "${reason}"`);
     }
     return null;
   }
 
-  /** Repeats the pass until it connects, its failure is conclusive, or the search times out. */
-  async repeatPasses(signal: AbortSignal): Promise<PeerConnection | null> {
+  /** Repeats the pass until it connects. Rejects when its failure is conclusive, or the search times out. */
+  async repeatPasses(signal: AbortSignal): Promise<PeerConnection> {
     const startedAtMs = this.clock.getMonotonicMs();
     const search = new AbortController();
     const cancelTimeout = this.clock.startTimeout(SEARCH_TIMEOUT_MS, () => search.abort());
@@ -76,10 +78,11 @@ export class CameraSearch {
     try {
       while (!search.signal.aborted) {
         const connection = await this.runPass(search.signal);
-        if (connection || this.isFailureConclusive(this.clock.getMonotonicMs() - startedAtMs)) return connection;
+        if (connection) return connection;
+        if (this.isFailureConclusive(this.clock.getMonotonicMs() - startedAtMs)) break;
         await this.waitForNextPass(search.signal);
       }
-      return null;
+      throw this.getFailure();
     } finally {
       cancelTimeout();
       unsubscribe();
@@ -88,11 +91,12 @@ export class CameraSearch {
 
   private isFailureConclusive(elapsedMs: number): boolean {
     return (
-      this.hasFinalFailure || (elapsedMs >= MIN_SEARCH_MS && !TRANSIENT_REASONS.includes(this.getFailure().reason))
+      isFinalFailure(this.getFailure()) ||
+      (elapsedMs >= MIN_SEARCH_MS && !TRANSIENT_REASONS.includes(this.getFailure().reason))
     );
   }
 
-  private async waitForNextPass(signal: AbortSignal): Promise<void> {
+  async waitForNextPass(signal: AbortSignal): Promise<void> {
     const cleanups = new CleanupList();
     await new Promise<void>((resolve) => {
       cleanups.add(

@@ -1,6 +1,7 @@
 import { EventChannel } from '@/services/events/EventChannel';
 import type { CameraHandshake } from '@/services/pairing/CameraHandshake';
 import { HANDSHAKE_TIMEOUT_MS } from '@/services/pairing/handshakeMessages';
+import { createPeer } from '@/services/pairing/PeerInfoExchange';
 import type { ByteStream } from '@/services/platform/Link';
 import type { ServicePlatform } from '@/services/platform/ServicePlatform';
 import type { PeerInfo } from '@/services/protocol/handshakeSchemas';
@@ -10,19 +11,23 @@ import { FrameStream } from '@/services/transport/FrameStream';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
 import { StreamClosedError } from '@/services/transport/StreamClosedError';
 
-const MAX_PENDING_HANDSHAKES = 8;
+const MAX_STREAMS_PER_STAGE = 8;
+
+/** How far an unfinished handshake has come. A stream can evict only one that has come equally far. */
+type HandshakeStage = 'silent' | 'greeted' | 'authenticated';
 
 /** An authenticated control stream that waits for its video stream. */
 interface PendingControl {
   control: FrameStream;
   info: PeerInfo;
+  videoSecret: Uint8Array;
   cancelTimeout: CancelTimer;
 }
 
 /** Turns the camera's accepted streams into connections, and bounds what an unauthenticated peer can hold. */
 export class ConnectionAcceptor {
   /** Oldest first. */
-  private readonly pendingHandshakes = new Set<FrameStream>();
+  private readonly stagesByStream = new Map<FrameStream, HandshakeStage>();
   private readonly pendingControls = new Map<string, PendingControl>();
   private readonly connections = new EventChannel<PeerConnection>();
 
@@ -35,52 +40,64 @@ export class ConnectionAcceptor {
 
   /** Never rejects. */
   async acceptStream(stream: ByteStream): Promise<void> {
-    // Evicting the oldest, instead of refusing the newest, keeps silent connections from locking a monitor out.
-    if (this.pendingHandshakes.size >= MAX_PENDING_HANDSHAKES) {
-      const [oldestHandshake] = this.pendingHandshakes;
-      this.pendingHandshakes.delete(oldestHandshake);
-      oldestHandshake.close();
-    }
-
     const frames = new FrameStream(stream);
-    this.pendingHandshakes.add(frames);
     const cancelTimeout = this.platform.clock.startTimeout(HANDSHAKE_TIMEOUT_MS, () => frames.close());
     try {
-      const { deviceId, stream: streamName } = await this.handshake.authenticateStream(frames);
-      if (streamName === 'control') await this.acceptControl(frames, deviceId);
-      else this.acceptVideo(frames, deviceId);
+      await this.runHandshake(frames);
     } catch (error) {
       if (!(error instanceof StreamClosedError)) this.platform.logError('acceptor.acceptStream', error);
       frames.close();
     } finally {
       cancelTimeout();
-      this.pendingHandshakes.delete(frames);
+      this.stagesByStream.delete(frames);
     }
   }
 
   /** Closes every stream that is not yet part of a connection. */
   closePendingStreams(): void {
-    for (const frames of this.pendingHandshakes) frames.close();
+    for (const frames of this.stagesByStream.keys()) frames.close();
     for (const deviceId of this.pendingControls.keys()) this.takePendingControl(deviceId)?.control.close();
   }
 
-  private async acceptControl(control: FrameStream, deviceId: string): Promise<void> {
-    const info = await this.handshake.exchangePeerInfo(control, deviceId);
-    if (!control.isOpen) return;
+  private async runHandshake(frames: FrameStream): Promise<void> {
+    this.enterStage(frames, 'silent');
+    const greetedStream = await this.handshake.exchangeHellos(frames);
+    const { deviceId, streamName } = greetedStream;
 
+    this.enterStage(frames, 'greeted');
+    const videoSecret = this.pendingControls.get(deviceId)?.videoSecret ?? null;
+    const stream = await this.handshake.authenticateStream(greetedStream, videoSecret);
+    if (streamName === 'video') return this.acceptVideo(frames, deviceId, videoSecret);
+
+    this.enterStage(frames, 'authenticated');
+    const info = await this.handshake.exchangePeerInfo(stream);
+    if (frames.isOpen) this.awaitVideo(deviceId, { control: frames, info, videoSecret: stream.videoSecret });
+  }
+
+  // Evicting the oldest, instead of refusing the newest, keeps stalled connections from locking a monitor out.
+  private enterStage(frames: FrameStream, stage: HandshakeStage): void {
+    const rivals = [...this.stagesByStream.keys()].filter((other) => this.stagesByStream.get(other) === stage);
+    this.stagesByStream.set(frames, stage);
+    if (rivals.length < MAX_STREAMS_PER_STAGE) return;
+    this.stagesByStream.delete(rivals[0]);
+    rivals[0].close();
+  }
+
+  private awaitVideo(deviceId: string, pendingControl: Omit<PendingControl, 'cancelTimeout'>): void {
     const closePendingControl = (): void => this.takePendingControl(deviceId)?.control.close();
     closePendingControl();
     const cancelTimeout = this.platform.clock.startTimeout(HANDSHAKE_TIMEOUT_MS, closePendingControl);
-    this.pendingControls.set(deviceId, { control, info, cancelTimeout });
+    this.pendingControls.set(deviceId, { ...pendingControl, cancelTimeout });
   }
 
-  private acceptVideo(video: FrameStream, deviceId: string): void {
-    if (!video.isOpen) return;
-    const pendingControl = this.takePendingControl(deviceId);
-    if (!pendingControl?.control.isOpen) throw new StreamClosedError(`deviceId ${deviceId} has no control stream`);
-
+  private acceptVideo(video: FrameStream, deviceId: string, videoSecret: Uint8Array | null): void {
+    const pendingControl = this.pendingControls.get(deviceId);
+    if (pendingControl?.videoSecret !== videoSecret || !pendingControl.control.isOpen || !video.isOpen) {
+      throw new StreamClosedError(`a stream of deviceId ${deviceId} closed during the video handshake`);
+    }
+    this.takePendingControl(deviceId);
     const { control, info } = pendingControl;
-    const peer = { deviceId, name: info.name, features: info.features };
+    const peer = createPeer(deviceId, info);
     this.connections.emit(new EncryptedConnection(this.platform, { control, video }, peer, info.transport));
   }
 

@@ -13,7 +13,7 @@ import { helloIdentitySchema } from '@/services/protocol/handshakeSchemas';
 import type { StoreWriter } from '@/services/state/storeAccess';
 import { FrameStream } from '@/services/transport/FrameStream';
 import { StreamClosedError } from '@/services/transport/StreamClosedError';
-import { getUsbLink } from '@/services/transport/usb/UsbLink';
+import type { UsbLink } from '@/services/transport/usb/UsbLink';
 
 const USB_PROBE_INTERVAL_MS = 2000;
 const USB_PROBE_TIMEOUT_MS = 900;
@@ -29,6 +29,7 @@ export class ReadyCameraWatcher {
   constructor(
     private readonly context: ServiceContext<{ pairedDevices: PairedDevicesState; prefs: PrefsState }>,
     private readonly connectWriter: StoreWriter<ConnectState, 'readyTransports'>,
+    private readonly usbLink: UsbLink,
   ) {}
 
   /** Keeps `readyTransports` current until every caller has unsubscribed. */
@@ -45,7 +46,7 @@ export class ReadyCameraWatcher {
     const { platform, stores } = this.context;
     this.cleanups.add(
       // If this phone is the USB host, the camera sees no cable, and shows no QR code, until this port is open.
-      getUsbLink(platform).retainPort(),
+      this.usbLink.retainPort(),
       platform.usbPort.onAttachChange(() => void this.updateUsbCamera()),
       platform.clock.startInterval(USB_PROBE_INTERVAL_MS, () => void this.updateUsbCamera()),
       platform.discovery.watchPeers((peers) => void this.updateDiscoveredPeers(peers)),
@@ -56,6 +57,7 @@ export class ReadyCameraWatcher {
 
   private stop(): void {
     this.cleanups.runAll();
+    this.usbCameraId = null;
     this.connectWriter.setState({ readyTransports: {} });
   }
 
@@ -83,7 +85,7 @@ export class ReadyCameraWatcher {
     const cleanups = new CleanupList();
     try {
       const options = { streamName: 'control', timeoutMs: USB_PROBE_TIMEOUT_MS } as const;
-      const frames = new FrameStream(await getUsbLink(platform).connect({ kind: 'usb' }, options));
+      const frames = new FrameStream(await this.usbLink.connect({ kind: 'usb' }, options));
       const closeStream = (): void => frames.close();
       cleanups.add(platform.clock.startTimeout(USB_PROBE_TIMEOUT_MS, closeStream), closeStream);
       frames.writeFrame(createHelloBody(this.context, { stream: 'control', isPairing: false }));

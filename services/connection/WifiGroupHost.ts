@@ -4,7 +4,10 @@ import type { WifiCredentials } from '@/services/platform/DirectWifi';
 import { CLOSE_LINGER_MS } from '@/services/platform/Link';
 import type { LocalAddress } from '@/services/platform/LocalNetwork';
 import type { ServicePlatform } from '@/services/platform/ServicePlatform';
+import { rejectAfterTimeout } from '@/services/time/rejectAfterTimeout';
 import { RestartableTimer } from '@/services/time/RestartableTimer';
+
+const START_TIMEOUT_MS = 20_000;
 
 interface HostedGroup {
   host: string;
@@ -15,7 +18,9 @@ interface HostedGroup {
 export class WifiGroupHost {
   private readonly nativeCalls = new TaskQueue();
   private readonly stopTimer: RestartableTimer;
-  private group: HostedGroup | null = null;
+  /** Set from the start request until the group stops or fails to start. */
+  private group: Promise<HostedGroup> | null = null;
+  private groupHost: string | null = null;
   private hadGroupAddress = false;
 
   constructor(
@@ -25,20 +30,22 @@ export class WifiGroupHost {
     this.stopTimer = new RestartableTimer(platform.clock);
   }
 
-  /** Starts the group unless it is running. Rejects as `DirectWifi.startGroup` does. */
-  async ensureGroup(addresses: LocalAddress[]): Promise<HostedGroup> {
+  /** Starts the group unless it is running. Rejects as `DirectWifi.startGroup` does, and while that hangs. */
+  ensureGroup(addresses: LocalAddress[]): Promise<HostedGroup> {
     this.stopTimer.cancel();
 
     // The system removes a group without an event, which shows only as the loss of its address.
-    const hasGroupAddress = addresses.some(({ address }) => address === this.group?.host);
+    const hasGroupAddress = addresses.some(({ address }) => address === this.groupHost);
     if (this.hadGroupAddress && !hasGroupAddress) this.stopGroup();
     this.hadGroupAddress = hasGroupAddress;
-    if (this.group) return this.group;
-
-    const credentials = await this.keychain.getOwnWifiCredentials();
-    const host = await this.nativeCalls.enqueue(() => this.platform.directWifi.startGroup(credentials));
-    this.group = { host, credentials };
-    return this.group;
+    if (!this.group) {
+      const group = this.nativeCalls.enqueue(() => this.startGroup());
+      this.group = group;
+      group.catch(() => {
+        if (this.group === group) this.group = null;
+      });
+    }
+    return rejectAfterTimeout(this.platform.clock, this.group, START_TIMEOUT_MS);
   }
 
   /** Stops the group once a connection that has just closed has had time to deliver its last messages. */
@@ -53,5 +60,12 @@ export class WifiGroupHost {
     this.nativeCalls
       .enqueue(() => directWifi.stopGroup())
       .catch((error: unknown) => logError('directWifi.stopGroup', error));
+  }
+
+  private async startGroup(): Promise<HostedGroup> {
+    const credentials = await this.keychain.getOwnWifiCredentials();
+    const host = await this.platform.directWifi.startGroup(credentials);
+    this.groupHost = host;
+    return { host, credentials };
   }
 }

@@ -1,7 +1,15 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export type AdvertisingStatus =
-  'stopped' | 'starting' | 'waiting' | 'wifiOff' | 'cableRequired' | 'unsupported' | 'nearbyWifiDenied' | 'failed';
+  | 'stopped'
+  | 'starting'
+  | 'waiting'
+  | 'wifiOff'
+  | 'noNetwork'
+  | 'cableRequired'
+  | 'unsupported'
+  | 'nearbyWifiDenied'
+  | 'failed';
 
 /** The camera phone's listener on the selected transport. */
 export interface AdvertisingState {

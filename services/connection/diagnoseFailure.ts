@@ -9,7 +9,7 @@ export const FINAL_REASONS: readonly ConnectFailureReason[] = ['saveFailed', 've
 /** Returns the reason whose advice is most likely to help, given why each candidate of one pass failed. */
 export function diagnoseFailure(
   { address, group, qrSecret, transport }: CameraTarget,
-  { addresses, connectsByName, isUsbAttached }: NetworkSnapshot,
+  { addresses, connectsByName, isUsbAttached, isWifiEnabled }: NetworkSnapshot,
   candidateReasons: ConnectFailureReason[],
 ): ConnectFailureReason {
   const finalReason = FINAL_REASONS.find((reason) => candidateReasons.includes(reason));
@@ -19,7 +19,7 @@ export function diagnoseFailure(
   // Nothing on a cable drops packets, so silence there means that the other app is not listening.
   if (transport === 'usb') return isUsbAttached || hasWiredInterface(addresses) ? 'refused' : 'cableRequired';
   if (transport === 'direct' && !group && !connectsByName) return 'hotspotRequired';
-  if (transport === 'wifi' && !hasSharedNetwork(addresses)) return 'wifiOff';
+  if (transport === 'wifi' && !hasSharedNetwork(addresses)) return isWifiEnabled === false ? 'wifiOff' : 'noNetwork';
 
   const scannedHost = qrSecret === null ? undefined : (group?.address ?? address)?.host;
   if (scannedHost && !isLocalHost(scannedHost, addresses)) return 'invalid';

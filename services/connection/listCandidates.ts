@@ -14,6 +14,8 @@ import {
 export interface NetworkSnapshot {
   addresses: LocalAddress[];
   discoveredPeers: DiscoveredPeer[];
+  /** Null on an iPhone. */
+  isWifiEnabled: boolean | null;
   isUsbAttached: boolean;
   hasJoinedGroup: boolean;
   /** True on an iPhone, which reaches peer-to-peer and wired peers by service name. */
@@ -30,9 +32,12 @@ export function listCandidates(target: CameraTarget, network: NetworkSnapshot): 
     target.qrSecret === null
       ? [...usbCandidates, ...discoveredCandidates, ...expectedCandidates]
       : [...usbCandidates, ...expectedCandidates, ...discoveredCandidates];
-  return candidates.filter(
-    ({ endpoint }) => endpoint.kind !== 'address' || isLocalHost(endpoint.host, network.addresses),
-  );
+  if (target.sharedAddress && hasSharedNetwork(network.addresses)) {
+    candidates.push(createCandidate({ kind: 'address', ...target.sharedAddress }, network.addresses));
+  }
+  return candidates
+    .filter(({ transport }) => target.routes !== 'expected' || transport === target.transport)
+    .filter(({ endpoint }) => endpoint.kind !== 'address' || isLocalHost(endpoint.host, network.addresses));
 }
 
 /** Returns the routes on which mDNS sees the camera: a cable first, then its expected transport. */

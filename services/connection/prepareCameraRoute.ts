@@ -1,3 +1,4 @@
+import { rejectOnAbort } from '@/services/connection/abortSignals';
 import type { AdvertisingStatus } from '@/services/connection/advertisingStore';
 import type { WifiGroupHost } from '@/services/connection/WifiGroupHost';
 import type { WifiCredentials } from '@/services/platform/DirectWifi';
@@ -11,19 +12,21 @@ export type CameraRoute =
   | { status: 'waiting'; host: string | null; isDiscoverable: boolean; credentials?: WifiCredentials }
   | { status: Exclude<AdvertisingStatus, 'waiting'> };
 
-/** Starts or releases the Wi-Fi Direct group as `transport` requires. */
+/** Starts or releases the Wi-Fi Direct group as `transport` requires. `signal` ends the wait for the group. */
 export async function prepareCameraRoute(
   platform: ServicePlatform,
   transport: Transport,
   groupHost: WifiGroupHost,
+  signal: AbortSignal,
 ): Promise<CameraRoute> {
   const addresses = await platform.localNetwork.getAddresses();
-  if (transport === 'direct') return prepareDirectRoute(platform, addresses, groupHost);
+  if (transport === 'direct') return prepareDirectRoute(platform, addresses, groupHost, signal);
 
   groupHost.releaseGroup();
   if (transport === 'wifi') {
     const host = selectHost(addresses, SHARED_NETWORK_KINDS);
-    return host === null ? { status: 'wifiOff' } : { status: 'waiting', host, isDiscoverable: true };
+    if (host !== null) return { status: 'waiting', host, isDiscoverable: true };
+    return { status: (await platform.localNetwork.isWifiEnabled()) === false ? 'wifiOff' : 'noNetwork' };
   }
   if (platform.usbPort.isAttached()) return { status: 'waiting', host: null, isDiscoverable: false };
   if (!hasWiredInterface(addresses)) return { status: 'cableRequired' };
@@ -34,6 +37,7 @@ async function prepareDirectRoute(
   { directWifi, localNetwork, permissions }: ServicePlatform,
   addresses: LocalAddress[],
   groupHost: WifiGroupHost,
+  signal: AbortSignal,
 ): Promise<CameraRoute> {
   if (directWifi.hostingMethod === 'unsupported') return { status: 'unsupported' };
   if (directWifi.hostingMethod === 'peerToPeer') {
@@ -47,5 +51,9 @@ async function prepareDirectRoute(
     return { status: 'wifiOff' };
   }
   // mDNS would also answer on the shared network, and lead the monitor to the route that the user is avoiding.
-  return { status: 'waiting', isDiscoverable: false, ...(await groupHost.ensureGroup(addresses)) };
+  return {
+    status: 'waiting',
+    isDiscoverable: false,
+    ...(await rejectOnAbort(groupHost.ensureGroup(addresses), signal)),
+  };
 }

@@ -1,5 +1,6 @@
 import type { CameraConnector } from '@/services/connection/CameraConnector';
 import type { CameraIdentity, ConnectState } from '@/services/connection/connectStore';
+import { CleanupList } from '@/services/events/CleanupList';
 import type { MonitorSession } from '@/services/monitor/MonitorSession';
 import { ConnectError, type ConnectFailureReason } from '@/services/pairing/ConnectError';
 import type { PairedDevicesState } from '@/services/pairing/pairedDevicesStore';
@@ -26,6 +27,7 @@ interface ConnectTarget {
 /** A connection attempt that the user started: its progress, its failure, and trying again. */
 export class ConnectFlow {
   private readonly unrelatedCodeTimer: RestartableTimer;
+  private readonly failureWatchers = new CleanupList();
   private attempt: { abortController: AbortController; session: MonitorSession } | null = null;
   private failedTarget: ConnectTarget | null = null;
 
@@ -73,9 +75,7 @@ export class ConnectFlow {
   cancelConnecting(): void {
     this.attempt?.abortController.abort();
     this.abandonAttempt();
-    this.failedTarget = null;
-    this.unrelatedCodeTimer.cancel();
-    this.connectWriter.setState({ camera: null, failureReason: null });
+    this.clearFailure(null);
     if (this.context.stores.connection.getState().role === null) this.connector.release();
   }
 
@@ -89,9 +89,7 @@ export class ConnectFlow {
     const { signal } = abortController;
     const session = this.enterRole();
     this.attempt = { abortController, session };
-    this.failedTarget = null;
-    this.unrelatedCodeTimer.cancel();
-    this.connectWriter.setState({ camera: target.camera, failureReason: null });
+    this.clearFailure(target.camera);
     session.startAttempt();
     try {
       const connection = await target.openConnection(signal);
@@ -112,10 +110,19 @@ export class ConnectFlow {
     session?.abandonAttempt();
   }
 
+  private clearFailure(camera: CameraIdentity | null): void {
+    this.failedTarget = null;
+    this.failureWatchers.runAll();
+    this.unrelatedCodeTimer.cancel();
+    this.connectWriter.setState({ camera, failureReason: null });
+  }
+
   private showFailure(camera: CameraIdentity | null, error: unknown): void {
     if (!(error instanceof ConnectError)) this.context.platform.logError('connect to camera', error);
     const failureReason: ConnectFailureReason = error instanceof ConnectError ? error.reason : 'timeout';
     this.connectWriter.setState({ camera, failureReason });
+    this.failureWatchers.runAll();
+    this.failureWatchers.add(this.connector.watchFailureCause(failureReason, () => void this.retryConnecting()));
     if (failureReason !== 'unrelatedCode') return this.unrelatedCodeTimer.cancel();
     this.unrelatedCodeTimer.restart(UNRELATED_CODE_MESSAGE_MS, () => this.setFailureReason(null));
   }

@@ -14,9 +14,11 @@ import type { ServiceContext } from '@/services/platform/ServiceContext';
 import type { CameraSettings, FramePoint } from '@/services/protocol/cameraSettings';
 import type { SessionNotice, SessionWarning } from '@/services/session/noticesStore';
 import type { SessionStates } from '@/services/session/RoleContext';
+import type { UsbLink } from '@/services/transport/usb/UsbLink';
 
 interface MonitorDependencies extends Omit<MonitorRoleDependencies, 'connector' | 'connectFlow'> {
   pairedDevices: PairedDeviceRepository;
+  usbLink: UsbLink;
 }
 
 /** Everything that the monitor's screens can do. No method rejects: outcomes are in the stores. */
@@ -32,7 +34,7 @@ export class MonitorController {
     private readonly dependencies: MonitorDependencies,
   ) {
     const { pairedDevices } = dependencies;
-    this.connector = new CameraConnector(context, stores.connect, pairedDevices);
+    this.connector = new CameraConnector(context, stores.connect, pairedDevices, dependencies.usbLink);
     this.connectFlow = new ConnectFlow(context, stores.connect, this.connector, () => this.ensureRole().session);
     stores.connection.subscribe(({ role }) => {
       if (role === null) this.disposeRole();

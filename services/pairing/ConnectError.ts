@@ -1,3 +1,5 @@
+import type { Transport } from '@/services/protocol/transports';
+
 export type ConnectFailureReason =
   | 'unrelatedCode'
   | 'invalid'
@@ -6,6 +8,7 @@ export type ConnectFailureReason =
   | 'timeout'
   | 'refused'
   | 'wifiOff'
+  | 'noNetwork'
   | 'cableRequired'
   | 'localNetworkDenied'
   | 'nearbyWifiDenied'
@@ -23,5 +26,12 @@ export class ConnectError extends Error {
     options?: ErrorOptions,
   ) {
     super(message, options);
+  }
+}
+
+/** The camera answered, but on another transport than the one that its user chose. */
+export class WrongTransportError extends ConnectError {
+  constructor(readonly selectedTransport: Transport) {
+    super('refused', `the camera has selectedTransport ${selectedTransport}`);
   }
 }

@@ -1,13 +1,14 @@
-import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { fromBase64 } from '@exodus/bytes/base64.js';
 
 import type { CameraTarget, Candidate } from '@/services/pairing/cameraTarget';
-import { ConnectError } from '@/services/pairing/ConnectError';
+import { ConnectError, WrongTransportError } from '@/services/pairing/ConnectError';
 import {
-  computeProof,
   computeTranscriptHash,
-  deriveFrameKeys,
-  deriveSharedSecret,
-  isProofValid,
+  createAuth,
+  createPrivateKey,
+  deriveStreamKeys,
+  isAuthValid,
+  type StreamKeys,
 } from '@/services/pairing/handshakeCrypto';
 import {
   assertNotRefusal,
@@ -30,10 +31,21 @@ import { PROTOCOL_VERSION } from '@/services/protocol/pairingSchemas';
 import { FrameCipher } from '@/services/transport/FrameCipher';
 import type { FrameStream } from '@/services/transport/FrameStream';
 
+export interface PairCredential {
+  /** True for the QR secret. */
+  isPairing: boolean;
+  secret: Uint8Array;
+}
+
+interface ControlResult {
+  info: PeerInfo;
+  videoSecret: Uint8Array;
+}
+
 /** The monitor's side of the handshake. */
 export class MonitorHandshake {
   private readonly peerInfoExchange: PeerInfoExchange;
-  /** The QR secret that the last stored shared secret came from. The camera may have invalidated it since. */
+  /** The QR secret that the last stored secret came from. The camera may have invalidated it since. */
   private redeemedQrSecret: string | null = null;
 
   constructor(
@@ -43,57 +55,68 @@ export class MonitorHandshake {
     this.peerInfoExchange = new PeerInfoExchange(context, pairedDevices);
   }
 
-  /** Authenticates the control stream, exchanges `device.info` and stores the pair. */
-  async openControl(control: FrameStream, target: CameraTarget, { endpoint, transport }: Candidate): Promise<PeerInfo> {
-    const qrSecret = target.qrSecret === this.redeemedQrSecret ? null : target.qrSecret;
-    try {
-      await this.authenticateStream(control, target, 'control', qrSecret);
-    } catch (error) {
-      // Another monitor may have taken over an unfinished pairing, so the next scan uses the QR secret again.
-      if (error instanceof ConnectError && error.reason === 'invalid') this.redeemedQrSecret = null;
-      throw error;
-    }
+  /** The secrets that the camera may accept, likeliest first. */
+  async listCredentials({ deviceId, qrSecret }: CameraTarget): Promise<PairCredential[]> {
+    const credentials: PairCredential[] = qrSecret === null ? [] : [{ isPairing: true, secret: fromBase64(qrSecret) }];
+    if (qrSecret !== null && qrSecret !== this.redeemedQrSecret) return credentials;
 
-    await this.peerInfoExchange.sendOwnInfo(control, transport);
-    const info = await this.peerInfoExchange.readPeerInfo(control);
-    const address = endpoint.kind === 'address' ? { host: endpoint.host, port: endpoint.port } : null;
-    await this.peerInfoExchange
-      .savePeer({ deviceId: target.deviceId, role: 'camera', info, address })
-      .catch(throwSaveFailure);
-    return info;
+    const storedSecrets = await this.pairedDevices.keychain.listSecrets(deviceId).catch(throwSaveFailure);
+    return [...credentials, ...storedSecrets.map((secret) => ({ isPairing: false, secret }))];
   }
 
-  openVideo(video: FrameStream, target: CameraTarget): Promise<void> {
-    return this.authenticateStream(video, target, 'video', null);
+  /** Authenticates the control stream, exchanges `device.info` and stores the pair. */
+  async openControl(
+    control: FrameStream,
+    target: CameraTarget,
+    { endpoint, transport }: Candidate,
+    { isPairing, secret }: PairCredential,
+  ): Promise<ControlResult> {
+    const { keychain } = this.pairedDevices;
+    const { deviceId } = target;
+    const keys = await this.authenticateStream(control, target, secret, {
+      stream: 'control',
+      isPairing,
+    });
+    // The camera switches secrets on receiving `device.info`. Its answer can be lost, so this phone holds both.
+    if (isPairing) {
+      await keychain.addUnconfirmedSecret(deviceId, keys.sharedSecret).catch(throwSaveFailure);
+      this.redeemedQrSecret = target.qrSecret;
+    }
+    await this.peerInfoExchange.sendOwnInfo(control, transport, null);
+    const info = await this.peerInfoExchange.readPeerInfo(control);
+    await keychain.confirmSecret(deviceId, isPairing ? keys.sharedSecret : secret).catch(throwSaveFailure);
+
+    const sessionTransport = target.routes === 'any' ? transport : (info.selectedTransport ?? transport);
+    const address = endpoint.kind === 'address' ? { host: endpoint.host, port: endpoint.port } : null;
+    await this.peerInfoExchange
+      .savePeer({ deviceId, role: 'camera', info, address, transport: sessionTransport })
+      .catch(throwSaveFailure);
+    if (sessionTransport !== transport) throw new WrongTransportError(sessionTransport);
+    return { info, videoSecret: keys.videoSecret };
+  }
+
+  async openVideo(video: FrameStream, target: CameraTarget, videoSecret: Uint8Array): Promise<void> {
+    await this.authenticateStream(video, target, videoSecret, { stream: 'video', isPairing: false });
   }
 
   private async authenticateStream(
     frames: FrameStream,
     target: CameraTarget,
-    stream: StreamRequest['stream'],
-    qrSecret: string | null,
-  ): Promise<void> {
-    const { keychain } = this.pairedDevices;
-    const { deviceId } = target;
-    const isPairing = qrSecret !== null;
-    const secret = isPairing ? fromBase64(qrSecret) : await keychain.getSharedSecret(deviceId).catch(throwSaveFailure);
-    if (secret === null) throw new ConnectError('invalid', `deviceId ${deviceId} has no shared secret`);
-
-    const keyMaterial = { secret, transcriptHash: await this.exchangeHellos(frames, target, { stream, isPairing }) };
-    frames.writeFrame(encodeHandshakeMessage('auth', { proof: toBase64(computeProof(keyMaterial, 'monitor')) }));
-    const { proof } = decodePayload(await readAnswer(frames), 'auth', authSchema);
-    if (!isProofValid(keyMaterial, 'camera', fromBase64(proof))) {
-      throw new ConnectError('invalid', `deviceId ${deviceId} sent a wrong proof`);
+    secret: Uint8Array,
+    request: StreamRequest,
+  ): Promise<StreamKeys> {
+    const { cipher, random } = this.context.platform;
+    const transcriptHash = await this.exchangeHellos(frames, target, request);
+    const keyMaterial = { secret, transcriptHash, privateKey: createPrivateKey(random, request.stream) };
+    frames.writeFrame(encodeHandshakeMessage('auth', createAuth(keyMaterial, 'monitor')));
+    const auth = decodePayload(await readAnswer(frames), 'auth', authSchema);
+    if (!isAuthValid(keyMaterial, 'camera', auth)) {
+      throw new ConnectError('invalid', `deviceId ${target.deviceId} sent a wrong proof`);
     }
 
-    if (isPairing) {
-      await keychain.setSharedSecret(deviceId, deriveSharedSecret(keyMaterial)).catch(throwSaveFailure);
-      this.redeemedQrSecret = qrSecret;
-    }
-    frames.startEncryption(
-      new FrameCipher(this.context.platform.cipher, deriveFrameKeys(keyMaterial, 'monitor')),
-      stream,
-    );
+    const keys = deriveStreamKeys(keyMaterial, 'monitor', auth);
+    frames.startEncryption(new FrameCipher(cipher, keys.frameKeys), request.stream);
+    return keys;
   }
 
   /** Resolves with the transcript hash. */

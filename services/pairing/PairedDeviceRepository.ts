@@ -15,6 +15,9 @@ import { serializeRecord } from '@/services/storage/storedRecord';
 
 const KEY_PREFIX = 'pairs/';
 
+// mDNS can resolve to an address with a zone, which is not worth keeping across launches.
+const addressSchema = z.object({ host: hostSchema, port: portSchema }).nullable().catch(null);
+
 const storedPairSchema = z.object({
   id: z.uuid(),
   name: peerNameSchema,
@@ -22,8 +25,10 @@ const storedPairSchema = z.object({
   lastRole: z.enum(['camera', 'monitor']),
   lastTransport: z.enum(TRANSPORTS),
   lastSeen: z.iso.datetime(),
-  // mDNS can resolve to an address with a zone, which is not worth keeping across launches.
-  lastAddress: z.object({ host: hostSchema, port: portSchema }).nullable().catch(null),
+  /** The phone's address on `lastTransport`. */
+  lastAddress: addressSchema,
+  /** Its last known address on the shared network, where a camera answers whichever transport is selected. */
+  sharedAddress: addressSchema,
   supportsDirectWifi: z.boolean(),
 });
 const PAIR_FORMAT = { version: 1, schema: storedPairSchema };
@@ -88,6 +93,7 @@ export class PairedDeviceRepository {
   /** Rejects on a storage failure, and then leaves the phone listed so that the user can try again. */
   forgetDevice(deviceId: string): Promise<void> {
     return this.writeQueue.enqueue(async () => {
+      await this.keychain.discardOwnWifiCredentials();
       await this.keychain.removeSecrets(deviceId);
       this.forgotten.emit(deviceId);
       await this.context.platform.storage.removeItem(KEY_PREFIX + deviceId);
@@ -99,7 +105,7 @@ export class PairedDeviceRepository {
   private publishPairs(): void {
     const devices = [...this.pairsById.values()]
       .sort((first, second) => Date.parse(second.lastSeen) - Date.parse(first.lastSeen))
-      .map(({ platform, lastAddress, ...device }) => device);
+      .map(({ platform, lastAddress, sharedAddress, ...device }) => device);
     this.store.setState({ devices });
   }
 }

@@ -1,5 +1,6 @@
 import { fromBase64, toBase64, toBase64url } from '@exodus/bytes/base64.js';
 import { toHex } from '@exodus/bytes/hex.js';
+import { z } from 'zod';
 
 import { TaskQueue } from '@/services/events/TaskQueue';
 import type { WifiCredentials } from '@/services/platform/DirectWifi';
@@ -9,12 +10,18 @@ import { base64Of32BytesSchema, wifiCredentialsSchema } from '@/services/protoco
 import { parseRecord, serializeRecord, StoredRecordError, type RecordFormat } from '@/services/storage/storedRecord';
 
 const PASSPHRASE_BYTES = 12;
+const MAX_UNCONFIRMED_SECRETS = 8;
 
 interface SecretFormat<Data> extends RecordFormat<Data> {
   keyPrefix: string;
 }
 
 const SHARED_SECRET_FORMAT = { keyPrefix: 'sharedSecret', version: 1, schema: base64Of32BytesSchema };
+const UNCONFIRMED_SECRETS_FORMAT = {
+  keyPrefix: 'unconfirmedSecrets',
+  version: 1,
+  schema: z.array(base64Of32BytesSchema),
+};
 const WIFI_CREDENTIALS_FORMAT = { keyPrefix: 'wifiCredentials', version: 1, schema: wifiCredentialsSchema };
 
 /** The shared secrets and direct Wi-Fi credentials in `SecretStorage`. */
@@ -28,8 +35,31 @@ export class PairingKeychain {
     return sharedSecret === null ? null : fromBase64(sharedSecret);
   }
 
-  setSharedSecret(deviceId: string, sharedSecret: Uint8Array): Promise<void> {
-    return this.writeSecret(SHARED_SECRET_FORMAT, deviceId, toBase64(sharedSecret));
+  /** Also discards the unconfirmed secrets. */
+  async setSharedSecret(deviceId: string, sharedSecret: Uint8Array): Promise<void> {
+    await this.writeSecret(SHARED_SECRET_FORMAT, deviceId, toBase64(sharedSecret));
+    await this.removeSecret(UNCONFIRMED_SECRETS_FORMAT, deviceId);
+  }
+
+  /** The secrets of which the other phone holds one: the shared secret, then the unconfirmed ones from the newest. */
+  async listSecrets(deviceId: string): Promise<Uint8Array[]> {
+    const secrets = await Promise.all([this.getSharedSecret(deviceId), this.getUnconfirmedSecrets(deviceId)]);
+    return secrets.flat().filter((secret) => secret !== null);
+  }
+
+  /** Keeps only `secret`, once the other phone has shown that it holds it. */
+  async confirmSecret(deviceId: string, secret: Uint8Array): Promise<void> {
+    if ((await this.getUnconfirmedSecrets(deviceId)).length > 0) await this.setSharedSecret(deviceId, secret);
+  }
+
+  /** For a scan by this phone whose secret the camera may or may not go on to store. */
+  async addUnconfirmedSecret(deviceId: string, secret: Uint8Array): Promise<void> {
+    const secrets = [secret, ...(await this.getUnconfirmedSecrets(deviceId))].slice(0, MAX_UNCONFIRMED_SECRETS);
+    await this.writeSecret(
+      UNCONFIRMED_SECRETS_FORMAT,
+      deviceId,
+      secrets.map((bytes) => toBase64(bytes)),
+    );
   }
 
   getWifiCredentials(deviceId: string): Promise<WifiCredentials | null> {
@@ -40,7 +70,7 @@ export class PairingKeychain {
     return this.writeSecret(WIFI_CREDENTIALS_FORMAT, deviceId, credentials);
   }
 
-  /** Generates them on first use. They never change, so that a paired phone can join without a scan. */
+  /** Generates them on first use. They last until the next Forget, so that a paired phone can join without a scan. */
   getOwnWifiCredentials(): Promise<WifiCredentials> {
     return this.ownCredentialsQueue.enqueue(async () => {
       const storedCredentials = await this.getWifiCredentials(this.getOwnDeviceId());
@@ -56,10 +86,24 @@ export class PairingKeychain {
     });
   }
 
+  /** A forgotten phone knows them. The next use generates others. */
+  discardOwnWifiCredentials(): Promise<void> {
+    return this.ownCredentialsQueue.enqueue(() => this.removeSecret(WIFI_CREDENTIALS_FORMAT, this.getOwnDeviceId()));
+  }
+
   async removeSecrets(deviceId: string): Promise<void> {
-    const { secretStorage } = this.context.platform;
-    await secretStorage.removeItem(this.getKey(WIFI_CREDENTIALS_FORMAT, deviceId));
-    await secretStorage.removeItem(this.getKey(SHARED_SECRET_FORMAT, deviceId));
+    await this.removeSecret(WIFI_CREDENTIALS_FORMAT, deviceId);
+    await this.removeSecret(UNCONFIRMED_SECRETS_FORMAT, deviceId);
+    await this.removeSecret(SHARED_SECRET_FORMAT, deviceId);
+  }
+
+  private async getUnconfirmedSecrets(deviceId: string): Promise<Uint8Array[]> {
+    const secrets = (await this.readSecret(UNCONFIRMED_SECRETS_FORMAT, deviceId)) ?? [];
+    return secrets.map((secret) => fromBase64(secret));
+  }
+
+  private removeSecret(format: SecretFormat<unknown>, deviceId: string): Promise<void> {
+    return this.context.platform.secretStorage.removeItem(this.getKey(format, deviceId));
   }
 
   private async readSecret<Data>(format: SecretFormat<Data>, deviceId: string): Promise<Data | null> {

@@ -10,6 +10,7 @@ import { DEFAULT_PORT } from '@/services/protocol/pairingSchemas';
 import type { Transport } from '@/services/protocol/transports';
 import type { FrameStream } from '@/services/transport/FrameStream';
 import { selectHost, SHARED_NETWORK_KINDS } from '@/services/transport/localAddresses';
+import type { Peer } from '@/services/transport/PeerConnection';
 
 type ReconnectHints = Pick<PeerInfo, 'host' | 'wifiCredentials'>;
 
@@ -19,6 +20,8 @@ interface AuthenticatedPeer {
   info: PeerInfo;
   /** The address that this phone connected to, if it did. */
   address: SocketAddress | null;
+  /** The transport of the session. It differs from `info.transport` when the monitor is about to change to it. */
+  transport: Transport;
 }
 
 /** Sends, reads and stores `device.info`, the first encrypted message in each direction of the control stream. */
@@ -28,16 +31,18 @@ export class PeerInfoExchange {
     private readonly pairedDevices: PairedDeviceRepository,
   ) {}
 
-  async sendOwnInfo(control: FrameStream, transport: Transport): Promise<void> {
+  async sendOwnInfo(control: FrameStream, transport: Transport, selectedTransport: Transport | null): Promise<void> {
     const { platform, appVersion } = this.context.platform.deviceInfo;
     const { name } = this.context.stores.prefs.getState().device;
+    const isGroupClient = transport === 'direct' && selectedTransport === null;
     const info: PeerInfo = {
       name,
       platform,
       appVersion,
       features: PROTOCOL_FEATURES,
       transport,
-      ...(await this.getReconnectHints(transport)),
+      selectedTransport,
+      ...(await this.getReconnectHints(isGroupClient)),
     };
     control.writeFrame(encodeHandshakeMessage('device.info', info));
   }
@@ -46,29 +51,33 @@ export class PeerInfoExchange {
     return decodePayload(await control.readFrame(), 'device.info', peerInfoSchema);
   }
 
-  savePeer({ deviceId, role, info, address }: AuthenticatedPeer): Promise<void> {
+  savePeer({ deviceId, role, info, address, transport }: AuthenticatedPeer): Promise<void> {
     const { clock, directWifi } = this.context.platform;
-    const reportedAddress = info.host === null ? null : { host: info.host, port: DEFAULT_PORT };
+    const previousPair = this.pairedDevices.getPair(deviceId);
+    const reportedAddress = info.host === null ? null : { host: info.host, port: address?.port ?? DEFAULT_PORT };
+    const sessionAddress = transport === info.transport ? (address ?? reportedAddress) : null;
     const supportsPeerToPeer = info.platform === 'ios' && directWifi.hostingMethod === 'peerToPeer';
     const pair = {
       id: deviceId,
       name: info.name,
       platform: info.platform,
       lastRole: role,
-      lastTransport: info.transport,
+      lastTransport: transport,
       lastSeen: clock.getDate().toISOString(),
-      lastAddress: address ?? reportedAddress ?? this.pairedDevices.getPair(deviceId)?.lastAddress ?? null,
+      lastAddress: sessionAddress,
+      sharedAddress: reportedAddress ?? previousPair?.sharedAddress ?? null,
       supportsDirectWifi: info.wifiCredentials !== null || supportsPeerToPeer,
     };
     return this.pairedDevices.savePair(pair, info.wifiCredentials);
   }
 
-  private async getReconnectHints(transport: Transport): Promise<ReconnectHints> {
+  /** The Wi-Fi address of a group's client belongs to the group, not to the shared network. */
+  private async getReconnectHints(isGroupClient: boolean): Promise<ReconnectHints> {
     const { directWifi, localNetwork, logError } = this.context.platform;
     const { keychain } = this.pairedDevices;
     try {
       return {
-        host: transport === 'wifi' ? selectHost(await localNetwork.getAddresses(), SHARED_NETWORK_KINDS) : null,
+        host: isGroupClient ? null : selectHost(await localNetwork.getAddresses(), SHARED_NETWORK_KINDS),
         wifiCredentials: directWifi.hostingMethod === 'group' ? await keychain.getOwnWifiCredentials() : null,
       };
     } catch (error) {
@@ -77,4 +86,8 @@ export class PeerInfoExchange {
       return { host: null, wifiCredentials: null };
     }
   }
+}
+
+export function createPeer(deviceId: string, { name, features, selectedTransport }: PeerInfo): Peer {
+  return { deviceId, name, features, selectedTransport };
 }

@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 
 import { ConnectError } from '@/services/pairing/ConnectError';
 import { parsePairingPayload, serializePairingPayload } from '@/services/pairing/pairingPayload';
+import { removeUnsafeCharacters } from '@/services/protocol/deviceIdentity';
 
 const PAYLOAD = {
   v: 1,
@@ -28,7 +29,7 @@ function getFailureReason(text) {
 
 test('parses what it serializes, for any name, secret and address', () => {
   const changesArbitrary = fc.record({
-    name: fc.string({ unit: 'binary', maxLength: 19 }).map((text) => `<${text}>`),
+    name: fc.string({ unit: 'binary', maxLength: 19 }).map((text) => `<${removeUnsafeCharacters(text)}>`),
     secret: fc.uint8Array({ minLength: 32, maxLength: 32 }).map((bytes) => toBase64(bytes)),
     host: fc.oneof(fc.ipV4(), fc.constantFrom(null, 'fd00::5')),
   });
@@ -67,7 +68,7 @@ test.each([
   { host: '167772161' },
   { port: 0 },
   { port: 65_536 },
-  { transport: 'bluetooth' },
+  { transport: 7 },
   { v: '1' },
   { ssid: 'DIRECT-vp-Viewpair' },
   { ssid: 'Cafe', passphrase: 'password' },
@@ -81,6 +82,17 @@ test('reports a truncated code as invalid', () => {
 
 test('reports another version before validating the other fields', () => {
   expect(getFailureReason(JSON.stringify({ ...PAYLOAD, v: 2, port: 'auto' }))).toBe('version');
+});
+
+test.each([{ mode: 'timelapse' }, { transport: 'bluetooth' }])(
+  'reports a code with %o as another version',
+  (changes) => {
+    expect(getFailureReason(JSON.stringify({ ...PAYLOAD, ...changes }))).toBe('version');
+  },
+);
+
+test('strips control and direction characters from the name', () => {
+  expect(parsePairingPayload(JSON.stringify({ ...PAYLOAD, name: '\u202ePixel\n 9' })).name).toBe('Pixel 9');
 });
 
 test('reports arbitrary text as an unrelated code', () => {

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
-import { deviceNameSchema } from '@/services/protocol/deviceIdentity';
+import { deviceNameSchema, peerNameSchema } from '@/services/protocol/deviceIdentity';
 import { CAPTURE_MODES } from '@/services/protocol/sessionTypes';
 import { TRANSPORTS } from '@/services/protocol/transports';
 
-export const PROTOCOL_VERSION = 1;
+export const PROTOCOL_VERSION = 2;
+/** The QR payload has not changed since protocol 1. */
+export const PAIRING_PAYLOAD_VERSION = 1;
 export const SECRET_BYTES = 32;
 /** Below the ephemeral ranges of Android and iOS, so that a camera usually has the same port after a restart. */
 export const DEFAULT_PORT = 28_473;
@@ -25,9 +27,9 @@ export const wifiCredentialsSchema = z.object({
 /** The JSON in the QR code. */
 export const pairingPayloadSchema = z
   .object({
-    v: z.literal(PROTOCOL_VERSION),
+    v: z.literal(PAIRING_PAYLOAD_VERSION),
     deviceId: z.uuid(),
-    name: deviceNameSchema,
+    name: deviceNameSchema.pipe(peerNameSchema),
     secret: base64Of32BytesSchema,
     host: hostSchema.nullable(),
     port: portSchema,

@@ -9,6 +9,8 @@ export interface Peer {
   name: string;
   /** The peer's `PROTOCOL_FEATURES`. */
   features: readonly string[];
+  /** What the user chose on a camera. Null for a monitor. */
+  selectedTransport: Transport | null;
 }
 
 /** A validated message with the `seq` that its sender gave it. */

@@ -1,13 +1,37 @@
 import { Buffer } from 'node:buffer';
-import { createHash, createHmac, hkdfSync, randomBytes, randomUUID } from 'node:crypto';
+import {
+  createHash,
+  createHmac,
+  createPublicKey,
+  diffieHellman,
+  generateKeyPairSync,
+  hkdfSync,
+  randomBytes,
+  randomUUID,
+} from 'node:crypto';
 
 import type { ByteStream } from '@/services/platform/Link';
 import { nodeCipher } from '@/test/network/nodeCipher';
+
+/** Empty on the video stream, which exchanges no keys. */
+function createKeyExchange(streamName: string) {
+  if (streamName === 'video') return { publicKey: null, computeSecret: () => Buffer.alloc(0) };
+  const { privateKey, publicKey } = generateKeyPairSync('x25519');
+  const encodedKey = publicKey.export({ type: 'spki', format: 'der' });
+  return {
+    publicKey: encodedKey.subarray(-32).toString('base64'),
+    computeSecret(peerPublicKey: string) {
+      const key = Buffer.concat([encodedKey.subarray(0, -32), Buffer.from(peerPublicKey, 'base64')]);
+      return diffieHellman({ privateKey, publicKey: createPublicKey({ key, type: 'spki', format: 'der' }) });
+    },
+  };
+}
 
 /** One stream of a monitor as docs/protocol.md specifies it. It shares no code with services/. */
 export class ReferenceClient {
   isClosed = false;
   sharedSecret: Buffer | null = null;
+  videoSecret: Buffer | null = null;
   private buffer = Buffer.alloc(0);
   private readonly frames: Buffer[] = [];
   private directions: Record<'send' | 'receive', { key: Buffer; counter: bigint }> | null = null;
@@ -51,7 +75,19 @@ export class ReferenceClient {
 
   sendHello(fields = {}) {
     const nonce = randomBytes(32).toString('base64');
-    this.sendMessage('hello', { v: 1, deviceId: randomUUID(), nonce, stream: 'control', isPairing: false, ...fields });
+    this.sendMessage('hello', { v: 2, deviceId: randomUUID(), nonce, stream: 'control', isPairing: false, ...fields });
+  }
+
+  sendDeviceInfo(fields = {}) {
+    const hints = { transport: 'wifi', selectedTransport: null, host: null, wifiCredentials: null };
+    this.sendMessage('device.info', {
+      name: 'Client',
+      platform: 'ios',
+      appVersion: '0',
+      features: [],
+      ...hints,
+      ...fields,
+    });
   }
 
   /** Throws unless the camera answers with its proof. Encrypts from then on. */
@@ -59,14 +95,23 @@ export class ReferenceClient {
     this.sendHello(helloFields);
     await this.readMessage();
     const transcriptHash = createHash('sha256').update(Buffer.concat(this.frames)).digest();
-    const computeProof = (role) => createHmac('sha256', secret).update(role).update(transcriptHash).digest('base64');
-    const deriveKey = (info) => Buffer.from(hkdfSync('sha256', secret, transcriptHash, info, 32));
+    const computeProof = (role, publicKey) =>
+      createHmac('sha256', secret)
+        .update(role)
+        .update(transcriptHash)
+        .update(publicKey ?? '', 'base64')
+        .digest('base64');
+    const { publicKey, computeSecret } = createKeyExchange(helloFields.stream);
 
-    this.sendMessage('auth', { proof: computeProof('monitor') });
-    const answer = await this.readMessage();
-    if (answer?.payload.proof !== computeProof('camera')) throw new Error(`the answer is ${JSON.stringify(answer)}`);
+    this.sendMessage('auth', { proof: computeProof('monitor', publicKey), publicKey });
+    const answer = (await this.readMessage())?.payload;
+    if (answer?.proof !== computeProof('camera', answer?.publicKey))
+      throw new Error(`the answer is ${JSON.stringify(answer)}`);
 
+    const inputKey = Buffer.concat([secret, computeSecret(answer.publicKey)]);
+    const deriveKey = (info) => Buffer.from(hkdfSync('sha256', inputKey, transcriptHash, info, 32));
     this.sharedSecret = deriveKey('pairing');
+    this.videoSecret = deriveKey('video');
     this.directions = {
       send: { key: deriveKey('monitor-to-camera'), counter: 0n },
       receive: { key: deriveKey('camera-to-monitor'), counter: 0n },

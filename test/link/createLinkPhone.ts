@@ -5,6 +5,7 @@ import { createAppStores } from '@/services/createAppStores';
 import { EventChannel } from '@/services/events/EventChannel';
 import { PairedDeviceRepository } from '@/services/pairing/PairedDeviceRepository';
 import { parsePairingPayload } from '@/services/pairing/pairingPayload';
+import { UsbLink } from '@/services/transport/usb/UsbLink';
 import { MemoryStorage } from '@/test/MemoryStorage';
 import { nodeCipher } from '@/test/network/nodeCipher';
 import { nodeRandom } from '@/test/nodeRandom';
@@ -51,9 +52,17 @@ export function createLinkPhone({ clock, network, name, platform = 'android', de
     acceptedEnds.some(({ connection, closeCount }) => closeCount === 0 && connection.peer.deviceId !== monitorId);
   const pairedDevices = new PairedDeviceRepository(context, context.stores.pairedDevices);
   const groupHost = new WifiGroupHost(context.platform, pairedDevices.keychain);
-  const advertiser = new CameraAdvertiser(context, context.stores.advertising, { pairedDevices, groupHost, isBusyFor });
-  const connector = new CameraConnector(context, context.stores.connect, pairedDevices);
+  const usbLink = new UsbLink(context.platform);
+  const advertiser = new CameraAdvertiser(context, context.stores.advertising, {
+    pairedDevices,
+    groupHost,
+    usbLink,
+    isBusyFor,
+  });
+  const connector = new CameraConnector(context, context.stores.connect, pairedDevices, usbLink);
   advertiser.onConnection((connection) => acceptedEnds.push(observeConnection(connection)));
+  const pairingEvents = [];
+  advertiser.onPairingEvent((event) => pairingEvents.push(event));
 
   return {
     ...context,
@@ -63,6 +72,7 @@ export function createLinkPhone({ clock, network, name, platform = 'android', de
     advertiser,
     connector,
     acceptedEnds,
+    pairingEvents,
     foregroundChange,
     permissionStatuses,
     loggedErrors,

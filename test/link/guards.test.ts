@@ -180,12 +180,12 @@ describe.each(['FakeLink', 'loopback TCP'])('on %s', (linkName) => {
     await expectSessionUndisturbed();
   });
 
-  test('refuses another protocol version', async () => {
+  test.each([1, 3])('refuses protocol version %i', async (version) => {
     const [client] = await connectClients(1);
 
-    client.sendHello({ v: 2, nonce: undefined });
+    client.sendHello({ v: version, nonce: undefined });
 
-    expect(await client.readUntilClosed()).toMatchObject([{ payload: { v: 1 } }, { payload: { reason: 'version' } }]);
+    expect(await client.readUntilClosed()).toMatchObject([{ payload: { v: 2 } }, { payload: { reason: 'version' } }]);
     await expectSessionUndisturbed();
   });
 
@@ -205,13 +205,13 @@ describe.each(['FakeLink', 'loopback TCP'])('on %s', (linkName) => {
     await expectSessionUndisturbed();
   });
 
-  test('closes an authenticated video stream that has no control stream', async () => {
+  test('closes a paired monitor’s video stream that has no control stream', async () => {
     const [client] = await connectClients(1);
     const sharedSecret = await monitor.pairedDevices.keychain.getSharedSecret(camera.deviceId);
 
-    await client.authenticateStream(sharedSecret, { deviceId: monitor.deviceId, stream: 'video' });
+    const authenticating = client.authenticateStream(sharedSecret, { deviceId: monitor.deviceId, stream: 'video' });
 
-    expect(await client.readUntilClosed()).toEqual([]);
+    await expect(authenticating).rejects.toThrow('the answer is undefined');
     await expectSessionUndisturbed();
   });
 

@@ -1,7 +1,7 @@
 import { Buffer } from 'node:buffer';
 import { randomBytes } from 'node:crypto';
 
-import { getUsbLink } from '@/services/transport/usb/UsbLink';
+import { UsbLink } from '@/services/transport/usb/UsbLink';
 import { FakeClock } from '@/test/FakeClock';
 import { FakeNetwork } from '@/test/network/FakeNetwork';
 import { nodeRandom } from '@/test/nodeRandom';
@@ -17,8 +17,8 @@ async function createCabledLinks() {
   const clock = new FakeClock();
   const network = new FakeNetwork(clock);
   const [cameraPort, monitorPort] = [network.addPhone().usbPort, network.addPhone().usbPort];
-  const [cameraLink, monitorLink] = [cameraPort, monitorPort].map((usbPort) =>
-    getUsbLink({ clock, usbPort, random: nodeRandom, logError: jest.fn() }),
+  const [cameraLink, monitorLink] = [cameraPort, monitorPort].map(
+    (usbPort) => new UsbLink({ clock, usbPort, random: nodeRandom, logError: jest.fn() }),
   );
   network.connectCable();
   monitorLink.retainPort();

@@ -12,9 +12,8 @@ import {
 } from '@/services/platform/Link';
 import { getPlatformErrorCode, PlatformError } from '@/services/platform/PlatformError';
 import type { ServicePlatform } from '@/services/platform/ServicePlatform';
-import type { UsbPort } from '@/services/platform/UsbPort';
 import type { StreamName } from '@/services/protocol/transports';
-import type { CancelTimer } from '@/services/time/Clock';
+import { RestartableTimer } from '@/services/time/RestartableTimer';
 import type { UsbChunk } from '@/services/transport/usb/usbChunk';
 import { UsbChunkReader } from '@/services/transport/usb/UsbChunkReader';
 import { UsbChunkWriter } from '@/services/transport/usb/UsbChunkWriter';
@@ -29,27 +28,22 @@ interface StreamEvents {
   closed: EventChannel;
 }
 
-const linksByPort = new WeakMap<UsbPort, UsbLink>();
-
-/** A pipe has one reader and one writer, so the camera role and the monitor role share the link of their port. */
-export function getUsbLink(platform: UsbPlatform): UsbLink {
-  const link = linksByPort.get(platform.usbPort) ?? new UsbLink(platform);
-  linksByPort.set(platform.usbPort, link);
-  return link;
-}
-
-/** Multiplexes streams over the single USB pipe. The port is open while a listener, stream or caller retains it. */
-class UsbLink implements Link {
+/**
+ * Multiplexes streams over the single USB pipe. The port is open while a listener, stream or caller retains it.
+ * A pipe has one reader and one writer, so both roles share one instance.
+ */
+export class UsbLink implements Link {
   private readonly reader = new UsbChunkReader();
   private readonly writer: UsbChunkWriter;
   private readonly eventsByConnectionId = new Map<number, StreamEvents>();
   private readonly portCleanups = new CleanupList();
   private readonly portRetainers = new Set<object>();
-  private cancelPortClose: CancelTimer | null = null;
+  private readonly closeTimer: RestartableTimer;
   private isPortOpen = false;
   private acceptedStreams: EventChannel<ByteStream> | null = null;
 
   constructor(private readonly platform: UsbPlatform) {
+    this.closeTimer = new RestartableTimer(platform.clock);
     this.writer = new UsbChunkWriter(platform.usbPort, (error) => {
       if (getPlatformErrorCode(error) !== 'ERR_USB_DETACHED') platform.logError('usbPort.write', error);
       this.failStreams();
@@ -60,12 +54,12 @@ class UsbLink implements Link {
   retainPort(): Unsubscribe {
     const retainer = {};
     this.portRetainers.add(retainer);
-    this.cancelPortClose?.();
+    this.closeTimer.cancel();
     if (!this.isPortOpen && this.platform.usbPort.isSupported) this.openPort();
     return () => {
       if (!this.portRetainers.delete(retainer) || this.portRetainers.size > 0 || !this.isPortOpen) return;
       if (!this.platform.usbPort.isAttached()) this.closePort();
-      else this.cancelPortClose = this.platform.clock.startTimeout(CLOSE_LINGER_MS, () => this.closePort());
+      else this.closeTimer.restart(CLOSE_LINGER_MS, () => this.closePort());
     };
   }
 
