@@ -6,6 +6,7 @@ import { StageFrame } from '@/components/monitor/stage/StageFrame';
 import { AudioMeter } from '@/components/monitor/status/AudioMeter';
 import { CameraHealth } from '@/components/monitor/status/CameraHealth';
 import { FreeTime } from '@/components/monitor/status/FreeTime';
+import { LastTakeResult } from '@/components/monitor/status/LastTakeResult';
 import { NoPictureCard } from '@/components/monitor/status/NoPictureCard';
 import { StatusPlate } from '@/components/monitor/status/StatusPlate';
 import type { Stage } from '@/hooks/monitor/useStage';
@@ -18,6 +19,7 @@ export function GlassStage({ stage, messageStack }: { stage: Stage; messageStack
       gradientEdges={['bottom']}
       topLine={
         <CornerRow>
+          <LastTakeResult />
           <StatusPlate>
             <AudioMeter />
             <FreeTime isCompact />

@@ -8,10 +8,12 @@ import { CleanStage } from '@/components/monitor/CleanStage';
 import { CaptureBar } from '@/components/monitor/controls/CaptureBar';
 import { CaptureButtons } from '@/components/monitor/controls/CaptureButtons';
 import { CleanViewButtons } from '@/components/monitor/controls/CleanViewButtons';
+import { RecordButton } from '@/components/monitor/controls/RecordButton';
 import { GlassStage } from '@/components/monitor/GlassStage';
 import { MonitorStage } from '@/components/monitor/MonitorStage';
 import { Picture } from '@/components/monitor/picture/Picture';
 import { PictureGestures } from '@/components/monitor/picture/PictureGestures';
+import { ReplayStage } from '@/components/monitor/replay/ReplayStage';
 import { MonitorSheet } from '@/components/monitor/sheets/MonitorSheet';
 import { Countdown } from '@/components/monitor/status/Countdown';
 import { MessageStack } from '@/components/monitor/status/MessageStack';
@@ -28,6 +30,7 @@ import { useStage } from '@/hooks/monitor/useStage';
 import { useFlipStyle } from '@/hooks/prompter/useFlipStyle';
 import { useIsBeamSplitterActive } from '@/hooks/prompter/useIsBeamSplitterActive';
 import { useRemoteKeys } from '@/hooks/prompter/useRemoteKeys';
+import { useReplayedTake } from '@/hooks/takes/useReplayedTake';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
@@ -52,6 +55,7 @@ export function MonitorLiveScreen(): ReactElement {
   const isCountingDown = useCameraStore((camera) => camera.countdown !== null);
   const hasEnded = useConnectionStore(hasSessionEnded);
   const isBeamSplitterActive = useIsBeamSplitterActive();
+  const replayedTake = useReplayedTake();
   const sheets = useMonitorSheets();
   const cleanView = useCleanView(sheets);
   const magnifier = useMagnifier(sheets.rulerControl !== null);
@@ -71,6 +75,12 @@ export function MonitorLiveScreen(): ReactElement {
     else setIsConfirmingDisconnect(true);
   }
 
+  function goBack(): void {
+    if (sheets.hasSheetOrRuler) sheets.closeSheet();
+    else if (replayedTake) monitorController.closeReplay();
+    else requestDisconnect();
+  }
+
   /** Returns false, so that the touch continues to the control under it. */
   function reportTouch(): boolean {
     monitorController.reportActivity();
@@ -78,6 +88,8 @@ export function MonitorLiveScreen(): ReactElement {
   }
 
   function renderStage(): ReactElement {
+    if (replayedTake)
+      return <ReplayStage take={replayedTake} stage={stage} sheets={sheets} messageStack={messageStack} />;
     if (cleanView.isInGlass) return <GlassStage stage={stage} messageStack={messageStack} />;
     if (cleanView.isActive) return <CleanStage stage={stage} sheets={sheets} messageStack={messageStack} />;
     return (
@@ -93,13 +105,14 @@ export function MonitorLiveScreen(): ReactElement {
   }
 
   function renderButtons(): ReactElement {
+    if (replayedTake) return <RecordButton onRecord={sheets.closeSheet} />;
     if (cleanView.isActive) return <CleanViewButtons cleanView={cleanView} />;
     return <CaptureButtons sheets={sheets} onCleanView={cleanView.toggleCleanView} />;
   }
 
   useRotation();
   useRemoteKeys();
-  useBackHandler(sheets.hasSheetOrRuler ? sheets.closeSheet : requestDisconnect);
+  useBackHandler(goBack);
   useAnnouncement(isRecording ? t('session.recording') : null);
 
   const flexDirection = isLandscape ? 'row' : 'column';
@@ -113,11 +126,18 @@ export function MonitorLiveScreen(): ReactElement {
             style={[styles.viewport, { flexDirection }, cleanView.isInGlass && flipStyle]}
             onLayout={handleViewportLayout}
           >
-            <Picture viewportSize={viewportSize} stage={stage} magnifier={magnifier} isCleanView={cleanView.isActive} />
+            <Picture
+              viewportSize={viewportSize}
+              stage={stage}
+              magnifier={magnifier}
+              isCleanView={cleanView.isActive && !replayedTake}
+            />
             <View testID="monitor-stage" style={styles.stage} onLayout={stage.handleLayout}>
               {!isBeamSplitterActive && (
                 <>
-                  <PictureGestures stage={stage} sheets={sheets} magnifier={magnifier} cleanView={cleanView} />
+                  {!replayedTake && (
+                    <PictureGestures stage={stage} sheets={sheets} magnifier={magnifier} cleanView={cleanView} />
+                  )}
                   {renderStage()}
                   {isCountingDown && <Countdown />}
                 </>

@@ -3,19 +3,22 @@ import type { ReactElement } from 'react';
 import { CameraLine } from '@/components/monitor/lines/CameraLine';
 import { ScriptControlsLine } from '@/components/monitor/lines/ScriptControlsLine';
 import { TopLine } from '@/components/monitor/lines/TopLine';
+import { CornerRow } from '@/components/monitor/stage/CornerRow';
 import { StageFrame } from '@/components/monitor/stage/StageFrame';
 import { HistogramPanel } from '@/components/monitor/status/HistogramPanel';
 import { MagnifierLabel } from '@/components/monitor/status/MagnifierLabel';
 import { NoPictureCard } from '@/components/monitor/status/NoPictureCard';
 import { ScriptPane } from '@/components/prompter/ScriptPane';
+import { LatestTakeButton } from '@/components/takes/LatestTakeButton';
 import { useActiveOverlays } from '@/hooks/monitor/useActiveOverlays';
 import type { Magnifier } from '@/hooks/monitor/useMagnifier';
 import type { MonitorSheets } from '@/hooks/monitor/useMonitorSheets';
 import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
 import { usePrimaryStatus } from '@/hooks/monitor/usePrimaryStatus';
 import type { Stage } from '@/hooks/monitor/useStage';
-import { useCameraStore } from '@/hooks/useStores';
+import { useCameraStore, useReplayStore } from '@/hooks/useStores';
 import { hasPicture } from '@/services/overlays/pictureStatus';
+import { findLatestTakeId } from '@/services/replay/replayStore';
 
 interface MonitorStageProps {
   stage: Stage;
@@ -39,6 +42,7 @@ export function MonitorStage({
   const overlays = useActiveOverlays();
   const isMirroring = useCameraStore((camera) => camera.mode === 'mirror');
   const isCountingDown = useCameraStore((camera) => camera.countdown !== null);
+  const hasReplay = useReplayStore(findLatestTakeId) !== null;
   const isSheetOpen = sheets.activeSheet !== null;
   const hasScript = stage.script !== null;
   const histogram = overlays.histogram && hasPicture(status) && <HistogramPanel />;
@@ -47,7 +51,14 @@ export function MonitorStage({
   const isLabelOnTopLine = usePrimaryStatus() === 'format' && stage.hasSingleBottomRow;
 
   function renderBottomLine(): ReactElement | null {
-    if (isSheetOpen || isCountingDown || status === 'ended' || status === 'restarting') return null;
+    if (isSheetOpen || isCountingDown || status === 'restarting') return null;
+    // A free session often ends a take, which the user then wants to see.
+    if (status === 'ended')
+      return hasReplay ? (
+        <CornerRow>
+          <LatestTakeButton onOpenTakes={() => sheets.openSheet('takes')} />
+        </CornerRow>
+      ) : null;
     if (hasScript && sheets.rulerControl === null) return <ScriptControlsLine stage={stage} sheets={sheets} />;
     return hasPicture(status) && !isMirroring ? (
       <CameraLine stage={stage} sheets={sheets} magnifier={magnifier} />

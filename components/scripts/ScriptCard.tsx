@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { ScriptStats } from '@/components/scripts/ScriptStats';
+import { FilmedProgress } from '@/components/takes/FilmedProgress';
 import { AppText } from '@/components/ui/AppText';
 import { DirectionView } from '@/components/ui/DirectionView';
 import { Icon } from '@/components/ui/Icon';
@@ -71,6 +72,7 @@ export function ScriptCard({
           )}
         </DirectionView>
         <ScriptStats script={script} />
+        <FilmedProgress script={script} />
       </PressableSurface>
       {isReorderable && (
         <Pressable

@@ -3,12 +3,15 @@ import { useState } from 'react';
 import { useIsConnected } from '@/hooks/monitor/useIsConnected';
 import { useSupportedControls } from '@/hooks/monitor/useSupportedControls';
 import { useIsPro } from '@/hooks/useIsPro';
+import { useReplayStore } from '@/hooks/useStores';
 import { isFeatureLocked } from '@/services/billing/proFeatures';
 import type { RulerControl } from '@/services/controls/rulerStops';
+import { isReplaying } from '@/services/replay/replayStore';
 
-export type SheetName = 'settings' | 'tools' | 'format' | 'scriptPicker' | 'sections' | 'prompterOptions';
+export type SheetName = 'settings' | 'tools' | 'format' | 'takes' | 'scriptPicker' | 'sections' | 'prompterOptions';
 
 const PICTURE_SHEETS: SheetName[] = ['settings', 'tools', 'format'];
+const REPLAY_SHEETS: SheetName[] = ['tools', 'takes'];
 
 /** At most one sheet or one ruler is open. */
 export interface MonitorSheets {
@@ -30,12 +33,14 @@ export function useMonitorSheets(): MonitorSheets {
     rulerControl?: RulerControl;
   }>({});
   const isConnected = useIsConnected();
+  const isReplay = useReplayStore(isReplaying);
   const areControlsLocked = isFeatureLocked('exposure', useIsPro());
   const controls = useSupportedControls();
   const closeSheet = (): void => setSelection({});
 
   const isAdjustingPicture = activeSheet !== null && PICTURE_SHEETS.includes(activeSheet);
-  if (isAdjustingPicture && !isConnected) closeSheet();
+  if (isAdjustingPicture && !isConnected && !isReplay) closeSheet();
+  if (isReplay && (activeSheet === null ? rulerControl !== null : !REPLAY_SHEETS.includes(activeSheet))) closeSheet();
   if (rulerControl !== null && (!isConnected || areControlsLocked || !controls.includes(rulerControl))) closeSheet();
 
   return {

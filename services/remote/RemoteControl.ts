@@ -6,6 +6,7 @@ import type { PrefsState } from '@/services/preferences/prefsStore';
 import { isPrompterActive, type PrompterState } from '@/services/prompter/prompterStore';
 import { findKeyAction } from '@/services/remote/keyBindings';
 import type { RemoteAction, RemoteTargets } from '@/services/remote/remoteActions';
+import { isReplaying, type ReplayState } from '@/services/replay/replayStore';
 
 /** One button of a shutter remote can send both Enter and AudioVolumeUp. */
 const SAME_PRESS_MS = 100;
@@ -19,6 +20,7 @@ export class RemoteControl {
       prefs: PrefsState;
       prompter: PrompterState;
       recordingFlow: RecordingFlowState;
+      replay: ReplayState;
     }>,
     private readonly targets: RemoteTargets,
   ) {}
@@ -50,7 +52,8 @@ export class RemoteControl {
     )
       return;
     this.lastPress = { action, keyCode, atMs };
-    action.run(this.targets);
+    if (action.group === 'monitor' || !isReplaying(this.context.stores.replay.getState())) action.run(this.targets);
+    else if ('runInReplay' in action) action.runInReplay(this.targets);
   }
 
   private findAction(keyCode: string): RemoteAction | undefined {
@@ -62,9 +65,10 @@ export class RemoteControl {
   }
 
   private isAvailable(action: RemoteAction, isDialogOpen: boolean): boolean {
-    const { prompter, recordingFlow } = this.context.stores;
+    const { prompter, recordingFlow, replay } = this.context.stores;
     // The record key opens the capacity dialog, so it must be able to answer it from across the room.
     if (isDialogOpen) return action.id === 'toggleRecording' && recordingFlow.getState().capacityShortfall !== null;
+    if (isReplaying(replay.getState())) return true;
     return action.group === 'script' ? isPrompterActive(prompter.getState()) : this.isOnCurrentScreen(action);
   }
 }

@@ -16,6 +16,8 @@ interface RemoteActionRow {
   /** W3C key codes, each in one row only. */
   defaultKeys: readonly string[];
   run(targets: RemoteTargets): void;
+  /** What the key does during a replay. Without it, a `script` key does nothing there. */
+  runInReplay?(targets: RemoteTargets): void;
 }
 
 /**
@@ -41,12 +43,29 @@ export const REMOTE_ACTIONS = [
     run: ({ monitor }) => monitor.retakeRecording(),
   },
   {
+    id: 'keepTake',
+    group: 'monitor',
+    labelKey: 'remote.actions.keepTake',
+    icon: 'star',
+    defaultKeys: ['KeyK', 'ButtonY'],
+    run: ({ monitor }) => monitor.keepTake(),
+  },
+  {
+    id: 'toggleReplay',
+    group: 'monitor',
+    labelKey: 'remote.actions.toggleReplay',
+    icon: 'slideshow',
+    defaultKeys: ['KeyP'],
+    run: ({ monitor }) => monitor.toggleReplay(),
+  },
+  {
     id: 'togglePlayback',
     group: 'script',
     labelKey: 'remote.actions.togglePlayback',
     icon: 'play-arrow',
     defaultKeys: ['Space', 'F5', 'Escape', 'Numpad5', 'Numpad0', 'MediaPlayPause', 'ButtonA'],
     run: ({ prompter }) => prompter.togglePlayback(),
+    runInReplay: ({ monitor }) => monitor.toggleReplayPlayback(),
   },
   {
     id: 'sayAgain',
@@ -63,6 +82,7 @@ export const REMOTE_ACTIONS = [
     icon: 'keyboard-arrow-up',
     defaultKeys: ['ArrowUp', 'PageUp', 'Numpad8', 'Numpad9', 'MediaTrackPrevious'],
     run: ({ prompter }) => prompter.stepLine(-1),
+    runInReplay: ({ monitor }) => monitor.stepReplay(-1),
   },
   {
     id: 'nextLine',
@@ -71,6 +91,7 @@ export const REMOTE_ACTIONS = [
     icon: 'keyboard-arrow-down',
     defaultKeys: ['ArrowDown', 'PageDown', 'Numpad2', 'Numpad3', 'MediaTrackNext'],
     run: ({ prompter }) => prompter.stepLine(1),
+    runInReplay: ({ monitor }) => monitor.stepReplay(1),
   },
   {
     id: 'previousSection',

@@ -7,7 +7,7 @@ import { useFeatureGate } from '@/hooks/monitor/useFeatureGate';
 import { useRuntime } from '@/hooks/useRuntime';
 
 /** The buttons that change only what the monitor shows. */
-export function ViewTools({ onOpenTools, onCleanView }: { onOpenTools(): void; onCleanView(): void }): ReactElement {
+export function ViewTools({ onOpenTools, onCleanView }: { onOpenTools(): void; onCleanView?(): void }): ReactElement {
   const { t } = useTranslation();
   const { preferences } = useRuntime();
   const { grid, isVideoFlipped, zebra, peaking, histogram, falseColor, safeArea, cropGuide } = useActiveOverlays();
@@ -25,7 +25,7 @@ export function ViewTools({ onOpenTools, onCleanView }: { onOpenTools(): void; o
       <ToolButton {...gridGate} icon="grid-3x3" label={t('monitor.tools.grid')} isSelected={grid} />
       <ToolButton {...flipGate} icon="swap-horiz" label={t('monitor.tools.flip')} isSelected={isVideoFlipped} />
       <ToolButton {...toolsGate} icon="layers" label={t('monitor.tools.title')} isSelected={hasActiveTool} />
-      <ToolButton icon="fullscreen" label={t('monitor.cleanView.enter')} onPress={onCleanView} />
+      {onCleanView && <ToolButton icon="fullscreen" label={t('monitor.cleanView.enter')} onPress={onCleanView} />}
     </>
   );
 }

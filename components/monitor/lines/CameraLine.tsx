@@ -8,6 +8,7 @@ import { ToolButton } from '@/components/monitor/controls/ToolButton';
 import { ValueStrip } from '@/components/monitor/controls/ValueStrip';
 import { ZoomControl } from '@/components/monitor/controls/ZoomControl';
 import { BottomRow } from '@/components/monitor/stage/BottomRow';
+import { LatestTakeButton } from '@/components/takes/LatestTakeButton';
 import type { Magnifier } from '@/hooks/monitor/useMagnifier';
 import type { MonitorSheets } from '@/hooks/monitor/useMonitorSheets';
 import type { Stage } from '@/hooks/monitor/useStage';
@@ -49,6 +50,7 @@ export function CameraLine({ stage, sheets, magnifier }: CameraLineProps): React
       />
     </View>
   );
+  const latestTake = rulerControl === null && <LatestTakeButton onOpenTakes={() => sheets.openSheet('takes')} />;
   const adjustment = rulerControl ? (
     <>
       <ControlEditor key={rulerControl} control={rulerControl} />
@@ -69,6 +71,7 @@ export function CameraLine({ stage, sheets, magnifier }: CameraLineProps): React
   if (hasSingleBottomRow) {
     return (
       <BottomRow>
+        {latestTake}
         {values}
         {adjustment}
       </BottomRow>
@@ -76,7 +79,10 @@ export function CameraLine({ stage, sheets, magnifier }: CameraLineProps): React
   }
   return (
     <>
-      <BottomRow>{adjustment}</BottomRow>
+      <BottomRow>
+        {latestTake}
+        {adjustment}
+      </BottomRow>
       {values && <BottomRow>{values}</BottomRow>}
     </>
   );

@@ -6,6 +6,7 @@ import { AudioMeter } from '@/components/monitor/status/AudioMeter';
 import { FreeTime } from '@/components/monitor/status/FreeTime';
 import { PrompterControls } from '@/components/prompter/PrompterControls';
 import { SayAgainButton } from '@/components/prompter/SayAgainButton';
+import { LatestTakeButton } from '@/components/takes/LatestTakeButton';
 import type { MonitorSheets } from '@/hooks/monitor/useMonitorSheets';
 import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
 import { usePrimaryStatus } from '@/hooks/monitor/usePrimaryStatus';
@@ -33,6 +34,7 @@ export function ScriptControlsLine({ stage, sheets }: { stage: Stage; sheets: Mo
       {hasText && <PrompterControls onOpenSheet={sheets.openSheet} />}
       {/* The last row, so that Say again stays under the finger when the controls collapse. */}
       <View style={styles.row}>
+        <LatestTakeButton onOpenTakes={() => sheets.openSheet('takes')} />
         {hasMeter && (
           <View style={styles.status}>
             <AudioMeter />

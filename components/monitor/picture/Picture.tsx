@@ -10,8 +10,10 @@ import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
 import type { Stage } from '@/hooks/monitor/useStage';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
 import { useRuntime } from '@/hooks/useRuntime';
+import { useReplayStore } from '@/hooks/useStores';
 import { createOverlayUniforms, getCleanViewOverlays } from '@/services/overlays/activeOverlays';
 import { fitRectangle, getFitTransform, type Size } from '@/services/overlays/pictureGeometry';
+import { isReplaying } from '@/services/replay/replayStore';
 import { BACKDROP_COLOR, motion } from '@/styles/designTokens';
 
 const TIMING = { duration: motion.sheetMs };
@@ -30,7 +32,8 @@ export function Picture({ viewportSize, stage, magnifier, isCleanView }: Picture
   const isRightToLeft = useLayoutDirection() === 'rtl';
   const activeOverlays = useActiveOverlays();
   const mapping = useViewMapping(magnifier);
-  const isStale = usePictureStatus() !== 'live';
+  const isReplay = useReplayStore(isReplaying);
+  const isStale = usePictureStatus() !== 'live' && !isReplay;
 
   const overlays = useMemo(
     () => (isCleanView ? getCleanViewOverlays(activeOverlays) : activeOverlays),
@@ -57,7 +60,7 @@ export function Picture({ viewportSize, stage, magnifier, isCleanView }: Picture
         <VideoView uniforms={uniforms} style={styles.video} />
         {isStale && <View style={styles.dimmer} />}
         {!isStale && !magnifier.isActive && <Guides size={{ width, height }} prefs={overlays} />}
-        {!isStale && !magnifier.isActive && !isCleanView && <Level isFlipped={overlays.isVideoFlipped} />}
+        {!isStale && !magnifier.isActive && !isCleanView && !isReplay && <Level isFlipped={overlays.isVideoFlipped} />}
       </Animated.View>
     </View>
   );

@@ -8,6 +8,7 @@ import { FormatPicker } from '@/components/monitor/sheets/FormatPicker';
 import { MonitoringTools } from '@/components/monitor/sheets/MonitoringTools';
 import { SettingsDrawer } from '@/components/monitor/sheets/SettingsDrawer';
 import { PROMPTER_SHEET_TITLE_KEYS, PrompterSheetContent } from '@/components/prompter/PrompterSheetContent';
+import { TakeList } from '@/components/takes/TakeList';
 import { SheetScrollView } from '@/components/ui/SheetScrollView';
 import { SheetSurface } from '@/components/ui/SheetSurface';
 import type { MonitorSheets, SheetName } from '@/hooks/monitor/useMonitorSheets';
@@ -27,6 +28,8 @@ function renderContent(name: SheetName, sheets: MonitorSheets): ReactElement {
       return <SettingsDrawer onSelectControl={sheets.openRuler} />;
     case 'tools':
       return <MonitoringTools />;
+    case 'takes':
+      return <TakeList onDone={sheets.closeSheet} />;
     case 'format':
       return <FormatPicker />;
     case 'scriptPicker':

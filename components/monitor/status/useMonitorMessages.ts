@@ -1,14 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useTakeDetails } from '@/components/monitor/status/useTakeDetails';
 import { useVoiceFallbackMessage } from '@/components/prompter/useVoiceFallbackMessage';
 import { useSessionMessages, type SessionMessage } from '@/components/session/useSessionMessages';
 import type { Action } from '@/components/ui/Button';
 import { useOpenPaywall } from '@/hooks/monitor/useOpenPaywall';
 import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useNoticesStore } from '@/hooks/useStores';
+import { useNoticesStore, useReplayStore } from '@/hooks/useStores';
 import { RESET_CHANGES } from '@/services/controls/controlReadings';
+import { isReplaying } from '@/services/replay/replayStore';
 import type { SessionNotice, SessionWarning } from '@/services/session/noticesStore';
 
 export interface MonitorMessage extends SessionMessage {
@@ -22,11 +24,16 @@ function useQueuedMessages(): MonitorMessage[] {
   const { t } = useTranslation();
   const { monitorController } = useRuntime();
   const { describeNotice, describeWarning } = useSessionMessages();
+  const addTakeDetails = useTakeDetails();
   const openPaywall = useOpenPaywall();
   const messages = useNoticesStore((state) => state.messages);
 
   function createNoticeMessage(notice: SessionNotice): MonitorMessage {
-    const message = { ...describeNotice(notice), id: notice.kind };
+    const description = describeNotice(notice);
+    const message = {
+      ...(notice.kind === 'recordingEnded' ? addTakeDetails(description) : description),
+      id: notice.kind,
+    };
     if (notice.kind === 'photoSaved') return { ...message, thumbnailBase64: notice.thumbnailBase64 };
     if (notice.kind === 'freeTimeWarning')
       return { ...message, action: { label: t('common.getPro'), onPress: openPaywall } };
@@ -59,12 +66,14 @@ function useQueuedMessages(): MonitorMessage[] {
 /** In the order in which to show as many as fit. The first must always be shown: only its time runs out. */
 export function useMonitorMessages(): MonitorMessage[] {
   const { t } = useTranslation();
-  const isStale = usePictureStatus() === 'stale';
+  const isReplay = useReplayStore(isReplaying);
+  const isStale = usePictureStatus() === 'stale' && !isReplay;
   const messages = useQueuedMessages();
   const voiceMessage = useVoiceFallbackMessage();
   if (voiceMessage) messages.push({ ...voiceMessage, id: 'voiceFallback' });
   if (isStale) {
     messages.push({ id: 'stale', icon: 'pause-circle', tone: 'caution', message: t('monitor.status.stale') });
   }
-  return messages;
+  // A replay shows the take itself, and the message would cover it.
+  return isReplay ? messages.filter(({ id }) => id !== 'recordingEnded') : messages;
 }

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { TakeThumbnail } from '@/components/takes/TakeThumbnail';
+import { Icon } from '@/components/ui/Icon';
+import { PressableSurface } from '@/components/ui/PressableSurface';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useCameraStore, useReplayStore, useTakesStore } from '@/hooks/useStores';
+import { canReplay } from '@/services/replay/ReplayPlayer';
+import { findLatestTakeId } from '@/services/replay/replayStore';
+import { findTake } from '@/services/takes/takesStore';
+import { darkColors, liveColors, radius } from '@/styles/designTokens';
+
+/** Replays the latest take. A long press, or a tap when there is no replay, lists the takes. */
+export function LatestTakeButton({ onOpenTakes }: { onOpenTakes(): void }): ReactElement | null {
+  const { t } = useTranslation();
+  const { monitorController } = useRuntime();
+  const isBetweenTakes = useCameraStore(canReplay);
+  const cachedTakeId = useReplayStore(findLatestTakeId);
+  const take = useTakesStore((log) => findTake(log, cachedTakeId) ?? log.takes.at(-1));
+  if (!isBetweenTakes || take === undefined) return null;
+
+  const isCached = take.id === cachedTakeId;
+  return (
+    <PressableSurface
+      aria-label={t(isCached ? 'takes.replayLatest' : 'takes.title')}
+      onPress={() => (isCached ? monitorController.openReplay(take.id) : onOpenTakes())}
+      onLongPress={() => onOpenTakes()}
+      style={styles.button}
+    >
+      <TakeThumbnail takeId={take.id} style={styles.thumbnail} />
+      {take.isStarred && (
+        <View style={styles.badge}>
+          <Icon name="star" size={14} color={darkColors.onPrimary} />
+        </View>
+      )}
+    </PressableSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { padding: 2, borderRadius: radius.control },
+  thumbnail: { width: 44, height: 44, borderWidth: 2, borderColor: liveColors.onBackground },
+  badge: {
+    position: 'absolute',
+    top: -2,
+    end: -2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 20,
+    height: 20,
+    borderRadius: radius.full,
+    backgroundColor: darkColors.primary,
+  },
+});
