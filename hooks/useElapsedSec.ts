@@ -9,11 +9,23 @@ const POLL_INTERVAL_MS = 100;
  * The caller renders once per second.
  */
 export function useElapsedSec(startedAtMs: number | null): number {
-  const { clock } = useRuntime().platform;
+  const { appLifecycle, clock } = useRuntime().platform;
   const isRunning = startedAtMs !== null;
   const subscribe = useCallback(
-    (onChange: () => void) => (isRunning ? clock.startInterval(POLL_INTERVAL_MS, onChange) : () => {}),
-    [clock, isRunning],
+    (onChange: () => void) => {
+      if (!isRunning) return () => {};
+      // In the background, Android queues every render and replays them all on return.
+      let isForeground = true;
+      const unsubscribe = appLifecycle.onForegroundChange((isNowForeground) => (isForeground = isNowForeground));
+      const cancelInterval = clock.startInterval(POLL_INTERVAL_MS, () => {
+        if (isForeground) onChange();
+      });
+      return () => {
+        unsubscribe();
+        cancelInterval();
+      };
+    },
+    [appLifecycle, clock, isRunning],
   );
   return useSyncExternalStore(subscribe, () =>
     isRunning ? Math.floor((clock.getMonotonicMs() - startedAtMs) / 1000) : 0,
