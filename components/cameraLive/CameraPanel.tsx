@@ -5,11 +5,14 @@ import { CameraActions } from '@/components/cameraLive/CameraActions';
 import { CameraActivity } from '@/components/cameraLive/CameraActivity';
 import { CameraAlerts } from '@/components/cameraLive/CameraAlerts';
 import { CameraStatusCards } from '@/components/cameraLive/CameraStatusCards';
+import { CameraViewfinder } from '@/components/cameraLive/CameraViewfinder';
 import { MonitorCard } from '@/components/cameraLive/MonitorCard';
 import { RecordingBorder } from '@/components/session/RecordingBorder';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
+import { useIsViewfinderShown } from '@/hooks/useIsViewfinderShown';
 import { useLogicalInsets } from '@/hooks/useLogicalInsets';
+import { useRuntime } from '@/hooks/useRuntime';
 import { useTouchLock } from '@/hooks/useTouchLock';
 import { liveColors, MAX_CONTENT_WIDTH, spacing } from '@/styles/designTokens';
 
@@ -19,6 +22,8 @@ export function CameraPanel(): ReactElement {
   const isLandscape = useIsLandscape();
   const isSmallPhone = useIsSmallPhone();
   const { isLocked, unlockTouches } = useTouchLock();
+  const { cameraController } = useRuntime();
+  const hasViewfinder = useIsViewfinderShown();
   const safeAreaStyle = {
     paddingTop: Math.max(insets.top + spacing.sm, spacing.lg),
     paddingBottom: Math.max(insets.bottom, spacing.lg),
@@ -26,14 +31,20 @@ export function CameraPanel(): ReactElement {
     paddingEnd: Math.max(insets.end, spacing.lg),
   };
 
+  /** Sees every touch and takes none, so it also works while touches are locked. */
+  function reportTouch(): boolean {
+    cameraController.reportTouch();
+    return false;
+  }
+
   return (
-    <View style={styles.screen}>
+    <View testID="camera-panel" style={styles.screen} onStartShouldSetResponderCapture={reportTouch}>
       <View style={[isLandscape ? styles.landscapeLayout : styles.portraitLayout, safeAreaStyle]}>
         <ScrollView alwaysBounceVertical={false} style={styles.scrollView} contentContainerStyle={styles.summary}>
           <MonitorCard />
           <CameraAlerts isLocked={isLocked} />
-          <CameraActivity />
-          {!isLandscape && <CameraStatusCards />}
+          {hasViewfinder ? <CameraViewfinder /> : <CameraActivity />}
+          {!isLandscape && !hasViewfinder && <CameraStatusCards />}
         </ScrollView>
         <View style={isLandscape ? styles.secondColumn : !isSmallPhone && styles.spacedActions}>
           {isLandscape && (

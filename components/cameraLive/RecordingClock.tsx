@@ -19,8 +19,8 @@ const PHASE_KEYS = {
   saving: 'cameraLive.saving',
 } as const;
 
-/** The recording phase, its running time or countdown, and the take and format. */
-export function RecordingClock(): ReactElement {
+/** The recording phase, its running time or countdown, and the take and format. `isCompact` leaves the first two. */
+export function RecordingClock({ isCompact = false }: { isCompact?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber, formatTimecode, joinDetails } = useFormatters();
   const colors = useColors();
@@ -39,7 +39,7 @@ export function RecordingClock(): ReactElement {
   const details = phase === 'recording' ? [t('session.take', { takeNumber }), ...formatDetails] : formatDetails;
 
   return (
-    <View style={[styles.container, !isSmallPhone && styles.spaced]}>
+    <View style={isCompact ? styles.compactRow : [styles.container, !isSmallPhone && styles.spaced]}>
       {phase === 'recording' && countdown === null ? (
         <RecordingChip label={phaseLabel} />
       ) : (
@@ -49,17 +49,24 @@ export function RecordingClock(): ReactElement {
       )}
       <AppText
         role="timer"
-        variant="display"
+        variant={isCompact ? 'title' : 'display'}
         color={isStandingBy ? 'outline' : 'onSurface'}
         isTabular
         allowFontScaling={false}
-        style={isSmallPhone && styles.smallTime}
+        style={isSmallPhone && !isCompact && styles.smallTime}
       >
         {countdown ? formatNumber(countdownSec) : formatTimecode(elapsedSec)}
       </AppText>
-      <AppText variant="bodySmall" color="onSurfaceVariant" isCentered>
-        {joinDetails(details)}
-      </AppText>
+      {!isCompact && (
+        <>
+          <AppText variant="bodySmall" color="onSurfaceVariant" isCentered>
+            {joinDetails(details)}
+          </AppText>
+          <AppText variant="caption" color="primary" isCentered>
+            {t('cameraLive.viewfinder.hint')}
+          </AppText>
+        </>
+      )}
     </View>
   );
 }
@@ -70,6 +77,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  compactRow: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   spaced: { gap: spacing.xs, paddingVertical: spacing.xs },
   phaseChip: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs, borderRadius: spacing.sm },
   smallTime: { fontSize: 48, lineHeight: 56 },

@@ -69,6 +69,16 @@ export class CameraController {
     await this.role?.commands.executeCommand({ type: 'camera.wake', payload: {} });
   }
 
+  /** A touch on Camera live opens the viewfinder, and postpones the rest of a camera that is awake. */
+  reportTouch(): void {
+    this.role?.viewfinder.open();
+    if (this.stores.camera.getState().captureState === 'active') void this.wakeCamera();
+  }
+
+  closeViewfinder(): void {
+    this.role?.viewfinder.close();
+  }
+
   setScreenOff(isScreenOff: boolean): void {
     this.role?.screenOff.setScreenOff(isScreenOff);
   }

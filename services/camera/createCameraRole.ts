@@ -17,6 +17,7 @@ import { StatusWatcher } from '@/services/camera/StatusWatcher';
 import type { TakeJournal } from '@/services/camera/TakeJournal';
 import { TakeMediaSender } from '@/services/camera/TakeMediaSender';
 import { TakeReporter } from '@/services/camera/TakeReporter';
+import { Viewfinder } from '@/services/camera/Viewfinder';
 import type { AdvertisingState, AdvertisingStore } from '@/services/connection/advertisingStore';
 import { CameraAdvertiser } from '@/services/connection/CameraAdvertiser';
 import type { WifiGroupHost } from '@/services/connection/WifiGroupHost';
@@ -74,6 +75,7 @@ export interface CameraRole {
   session: CameraSession;
   commands: CommandExecutor;
   screenOff: ScreenOffControl;
+  viewfinder: Viewfinder;
   warnings: WarningWatcher;
   /** Call it after the session has ended. Resolves when the camera or the screen is closed. */
   dispose(): Promise<void>;
@@ -153,6 +155,7 @@ export function createCameraRole(
     commands,
     screenOff: new ScreenOffControl(context, roleWriter),
     warnings: new WarningWatcher(context, notices, () => true),
+    viewfinder: new Viewfinder(context, roleWriter, capture),
     dispose() {
       const release = setup.releaseHardware();
       connectionStore.dispatch({ type: 'roleLeft' });
