@@ -100,11 +100,6 @@ function BeamSplitterOptions(): ReactElement {
       {usesBeamSplitter && (
         <View style={styles.flips}>
           <OptionSwitch
-            label={t('prompter.options.flipHorizontally')}
-            value={mirrored}
-            onChange={(value) => prompterController.changePrefs({ mirrored: value })}
-          />
-          <OptionSwitch
             label={t('prompter.options.flipVertically')}
             value={isFlippedVertically}
             onChange={(value) => prompterController.changePrefs({ isFlippedVertically: value })}

@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { MonitorSheets } from '@/hooks/monitor/useMonitorSheets';
 import { useIsBeamSplitterActive, useIsUnderGlass } from '@/hooks/prompter/useIsBeamSplitterActive';
+import { useRuntime } from '@/hooks/useRuntime';
 import { useConnectionStore } from '@/hooks/useStores';
 import { hasSessionEnded } from '@/services/session/connectionStore';
 
@@ -14,6 +15,7 @@ export interface CleanView {
 
 /** Under beam-splitter glass, clean view is the default, and each take returns to it. */
 export function useCleanView(sheets: MonitorSheets): CleanView {
+  const { monitorController } = useRuntime();
   const isUnderGlass = useIsUnderGlass();
   const isReading = useIsBeamSplitterActive();
   const hasEnded = useConnectionStore(hasSessionEnded);
@@ -28,6 +30,9 @@ export function useCleanView(sheets: MonitorSheets): CleanView {
     if (isUnderGlass) setHasControlsUnderGlass(isActive);
     else setIsRequested(!isActive);
   }
+
+  const handleKey = useEffectEvent(toggleCleanView);
+  useEffect(() => monitorController.onCleanViewToggle(() => handleKey()), [monitorController]);
 
   return { isActive, isInGlass: isActive && isUnderGlass, toggleCleanView };
 }

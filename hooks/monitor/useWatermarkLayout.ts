@@ -7,6 +7,7 @@ import { useCameraStore } from '@/hooks/useStores';
 import { getTierLimits } from '@/services/billing/proFeatures';
 import { WATERMARK } from '@/services/billing/watermark';
 import { hasPicture } from '@/services/overlays/pictureStatus';
+import { hasOpenFile } from '@/services/session/cameraStore';
 
 const LINE_HEIGHT_RATIO = 1.2;
 
@@ -24,7 +25,11 @@ export interface WatermarkLayout {
 export function useWatermarkLayout({ picture, size }: Stage): WatermarkLayout | null {
   const { isVideoFlipped } = useActiveOverlays();
   const isRightToLeft = useLayoutDirection() === 'rtl';
-  const { isWatermarked } = getTierLimits(useIsPro());
+  const tierLimits = getTierLimits(useIsPro());
+  // A take that began before Pro was bought keeps its watermark.
+  const isWatermarked = useCameraStore((camera) =>
+    hasOpenFile(camera) ? camera.isWatermarked : tierLimits.isWatermarked,
+  );
   const hasCamera = useCameraStore((camera) => camera.mode === 'camera');
   const isVisible = hasPicture(usePictureStatus());
   if (!isWatermarked || !hasCamera || !isVisible) return null;

@@ -1,4 +1,5 @@
-import { getTierLimits } from '@/services/billing/proFeatures';
+import { getTierLimits, isFeatureLocked } from '@/services/billing/proFeatures';
+import { DetailRequest } from '@/services/camera/DetailRequest';
 import { LocalStream } from '@/services/camera/LocalStream';
 import { PreviewStream } from '@/services/camera/PreviewStream';
 import { RotationLock } from '@/services/camera/RotationLock';
@@ -17,6 +18,7 @@ import { RestartableTimer } from '@/services/time/RestartableTimer';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
 
 const CAMERA_PREVIEW_SHORT_SIDE_PX = 720;
+const DETAILED_PREVIEW_SHORT_SIDE_PX = 1080;
 const MIRRORING_FPS = 30;
 /** Android's camera service takes a few seconds to return after it has died. */
 const RESTART_RETRY_DELAY_MS = 2000;
@@ -25,9 +27,18 @@ const RESTART_RETRY_DELAY_MS = 2000;
 const PAUSE_REASONS = ['resting', 'screenLocked', 'interrupted', 'failed'] as const satisfies CaptureState[];
 type PauseReason = (typeof PAUSE_REASONS)[number];
 
-function getStreamFormat({ mode, settings }: CameraState, { proActive }: TierState): StreamFormat {
+function getStreamFormat(
+  { mode, settings, cameraStatus }: CameraState,
+  { proActive }: TierState,
+  isDetailRequested: boolean,
+): StreamFormat {
   if (mode === 'mirror') return { shortSidePx: getTierLimits(proActive).mirrorShortSidePx, fps: MIRRORING_FPS };
-  return { shortSidePx: CAMERA_PREVIEW_SHORT_SIDE_PX, fps: settings.fps };
+  const isDetailed =
+    isDetailRequested &&
+    !isFeatureLocked('magnifier', proActive) &&
+    !isThermalThrottled(cameraStatus) &&
+    settings.resolution !== '720p';
+  return { shortSidePx: isDetailed ? DETAILED_PREVIEW_SHORT_SIDE_PX : CAMERA_PREVIEW_SHORT_SIDE_PX, fps: settings.fps };
 }
 
 /** Makes the sensor and the preview stream follow the session, one hardware call at a time. */
@@ -38,6 +49,7 @@ export class CaptureCoordinator {
   private readonly sensor: SensorControl;
   private readonly previewStream: PreviewStream;
   private readonly localStream: LocalStream;
+  private readonly detailRequest: DetailRequest;
   private readonly restartTimer: RestartableTimer;
   private connection: PeerConnection | null = null;
   private isViewfinderOpen = false;
@@ -55,7 +67,9 @@ export class CaptureCoordinator {
     this.restartTimer = new RestartableTimer(platform.clock);
 
     const synchronizeHardware = (): void => void this.synchronizeHardware();
+    this.detailRequest = new DetailRequest(platform.clock, this.previewStream, synchronizeHardware);
     cleanup.add(
+      () => this.detailRequest.setRequested(false),
       platform.camera.onSensorValues((sensorValues) => cameraWriter.setState({ sensorValues })),
       platform.camera.onInterruptionChange((isInterrupted) => this.setPaused('interrupted', isInterrupted)),
       platform.camera.onRestartRequired(() => {
@@ -77,6 +91,11 @@ export class CaptureCoordinator {
   /** Frames go only to the connection of a live session. */
   setConnection(connection: PeerConnection | null): void {
     this.connection = connection;
+    this.setDetailRequested(false);
+  }
+
+  setDetailRequested(isRequested: boolean): void {
+    this.detailRequest.setRequested(isRequested);
     void this.synchronizeHardware();
   }
 
@@ -147,7 +166,7 @@ export class CaptureCoordinator {
   private async synchronizeStream(): Promise<void> {
     const { platform, stores } = this.context;
     const camera = stores.camera.getState();
-    const format = getStreamFormat(camera, stores.tier.getState());
+    const format = getStreamFormat(camera, stores.tier.getState(), this.detailRequest.isActive);
     const { connection } = this;
     if (connection === null || this.pauseReasons.has('resting')) {
       await this.previewStream.stop();

@@ -56,6 +56,9 @@ export class CommandExecutor {
         return this.settings.changeSettings(command.payload);
       case 'focus.set':
         return this.focusAtPoint(command.payload);
+      case 'stream.set':
+        this.capture.setDetailRequested(command.payload.isDetailed);
+        return null;
       case 'record.start':
         return this.startRecording(command.payload.label);
       case 'record.stop':

@@ -13,6 +13,10 @@ export class PreviewStream {
 
   constructor(private readonly context: ServiceContext) {}
 
+  get bitrateBps(): number {
+    return this.sender?.bitrateBps ?? 0;
+  }
+
   async ensureRunning(source: VideoSource, connection: PeerConnection, format: StreamFormat): Promise<VideoSender> {
     if (this.sender === null || this.connection !== connection) {
       await this.stop();

@@ -1,11 +1,12 @@
 import { getTierLimits } from '@/services/billing/proFeatures';
+import { WATERMARK } from '@/services/billing/watermark';
 import { ActiveTake } from '@/services/camera/ActiveTake';
 import type { CaptureCoordinator } from '@/services/camera/CaptureCoordinator';
 import type { RecordingRecovery } from '@/services/camera/RecordingRecovery';
 import type { StatusWatcher } from '@/services/camera/StatusWatcher';
 import type { TakeJournal } from '@/services/camera/TakeJournal';
 import { TaskQueue } from '@/services/events/TaskQueue';
-import type { SavedVideo, Watermark } from '@/services/platform/CameraDevice';
+import type { SavedVideo } from '@/services/platform/CameraDevice';
 import { getPlatformErrorCode } from '@/services/platform/PlatformError';
 import type { Recording, RecordingEndReason, RefusalReason } from '@/services/protocol/sessionTypes';
 import type { TakeLabel } from '@/services/protocol/takeMessages';
@@ -21,8 +22,6 @@ import {
 import type { RoleContext } from '@/services/session/RoleContext';
 import type { StoreWriter } from '@/services/state/storeAccess';
 import { watchSelection } from '@/services/state/watchSelection';
-
-const WATERMARK: Watermark = { text: 'Viewpair', fontSizeFraction: 0.04, marginFraction: 0.035, opacity: 0.8 };
 
 type RecordingField = 'recordingPhase' | 'recordingStartedAtMs' | 'takeNumber' | 'lastRecording' | 'isWatermarked';
 

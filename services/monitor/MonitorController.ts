@@ -1,6 +1,6 @@
 import { CameraConnector } from '@/services/connection/CameraConnector';
 import type { ConnectStore } from '@/services/connection/connectStore';
-import type { Unsubscribe } from '@/services/events/EventChannel';
+import { EventChannel, type Unsubscribe } from '@/services/events/EventChannel';
 import { ConnectFlow, type ConnectFlowStates } from '@/services/monitor/ConnectFlow';
 import {
   createMonitorRole,
@@ -26,7 +26,10 @@ export class MonitorController {
   // These two serve Monitor scan, which shows ready cameras and failed attempts without a role.
   private readonly connector: CameraConnector;
   private readonly connectFlow: ConnectFlow;
+  private readonly cleanViewToggles = new EventChannel();
   private role: MonitorRole | null = null;
+
+  readonly onCleanViewToggle = this.cleanViewToggles.subscribe;
 
   constructor(
     private readonly context: ServiceContext<SessionStates & MonitorStates & ConnectFlowStates>,
@@ -139,6 +142,16 @@ export class MonitorController {
 
   focusAtPoint(point: FramePoint): void {
     this.role?.session.sendCommand({ type: 'focus.set', payload: point });
+  }
+
+  /** Asks for a 1080p stream, which the camera sends where its link and its temperature allow. */
+  requestStreamDetail(isDetailed: boolean): void {
+    this.role?.session.sendCommand({ type: 'stream.set', payload: { isDetailed } });
+  }
+
+  /** For a remote key. The live screen holds the view's state. */
+  toggleCleanView(): void {
+    this.cleanViewToggles.emit();
   }
 
   changeSettings(changes: Partial<CameraSettings>): void {

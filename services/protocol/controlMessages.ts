@@ -33,6 +33,7 @@ const commandPayloadSchemas = {
   // Strict, because ignoring an unknown setting would report it as applied.
   'settings.set': cameraSettingsSchema.partial().strict(),
   'focus.set': framePointSchema,
+  'stream.set': z.object({ isDetailed: z.boolean() }),
   'record.start': recordPayloadSchema,
   'record.stop': emptyPayloadSchema,
   'record.retake': recordPayloadSchema,

@@ -59,6 +59,14 @@ export const REMOTE_ACTIONS = [
     run: ({ monitor }) => monitor.toggleReplay(),
   },
   {
+    id: 'cleanView',
+    group: 'monitor',
+    labelKey: 'monitor.cleanView.enter',
+    icon: 'fullscreen',
+    defaultKeys: ['KeyC'],
+    run: ({ monitor }) => monitor.toggleCleanView(),
+  },
+  {
     id: 'togglePlayback',
     group: 'script',
     labelKey: 'remote.actions.togglePlayback',
