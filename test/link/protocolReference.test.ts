@@ -1,12 +1,11 @@
 import { Buffer } from 'node:buffer';
 import { readFileSync } from 'node:fs';
 
-import { computeTranscriptHash, deriveFrameKeys } from '@/services/pairing/handshakeCrypto';
+import { computeTranscriptHash, deriveStreamKeys } from '@/services/pairing/handshakeCrypto';
 import { payloadSchemas } from '@/services/protocol/controlMessages';
 import { encodeChunk } from '@/services/transport/usb/usbChunk';
 import { encodeVideoBody } from '@/services/video/videoBody';
 import { createLinkFixture } from '@/test/link/createLinkFixture';
-import { ReferenceClient } from '@/test/link/ReferenceClient';
 
 const referenceText = readFileSync(require.resolve('@/docs/protocol.md'), 'utf8');
 const vectorLines = referenceText.match(/```vectors\n([^`]+)\n```/)[1].split('\n');
@@ -26,6 +25,8 @@ describe('test vectors', () => {
     );
     randomSpies[0].mockReturnValueOnce(Buffer.from(cameraHello.nonce, 'base64'));
     randomSpies[1].mockReturnValueOnce(Buffer.from(monitorHello.nonce, 'base64'));
+    randomSpies[0].mockReturnValueOnce(fromHex(vectors.cameraPrivateKey));
+    randomSpies[1].mockReturnValueOnce(fromHex(vectors.monitorPrivateKey));
     camera.stores.prefs.setState({ device: { id: cameraHello.deviceId, name: 'Camera' } });
     monitor.stores.prefs.setState({ device: { id: monitorHello.deviceId, name: 'Monitor' } });
     const writes = network.captureWrites();
@@ -67,12 +68,21 @@ describe('test vectors', () => {
     expect(toHex(transcriptHash)).toBe(vectors.transcriptHash);
   });
 
-  test('match the frame keys', () => {
-    const keyMaterial = { secret: fromHex(vectors.qrSecret), transcriptHash: fromHex(vectors.transcriptHash) };
+  test('match the derived keys', () => {
+    const [secret, transcriptHash, privateKey] = [
+      vectors.qrSecret,
+      vectors.transcriptHash,
+      vectors.monitorPrivateKey,
+    ].map(fromHex);
+    const cameraAuth = JSON.parse(vectors.cameraAuth).payload;
 
-    const { sendKey, receiveKey } = deriveFrameKeys(keyMaterial, 'monitor');
+    const { frameKeys, videoSecret } = deriveStreamKeys({ secret, transcriptHash, privateKey }, 'monitor', cameraAuth);
 
-    expect([toHex(sendKey), toHex(receiveKey)]).toEqual([vectors.monitorKey, vectors.cameraKey]);
+    expect([frameKeys.sendKey, frameKeys.receiveKey, videoSecret].map(toHex)).toEqual([
+      vectors.monitorKey,
+      vectors.cameraKey,
+      vectors.videoSecret,
+    ]);
   });
 
   test('match the video body', () => {
@@ -102,28 +112,17 @@ test('the reference names every message type and payload field', () => {
 });
 
 test('a client that shares no code with the app pairs and delivers a command', async () => {
-  const { camera, monitor, clock, waitFor } = createLinkFixture();
+  const { camera, monitor, clock, connectClient } = createLinkFixture();
   await camera.showCode();
-  const { host, port, secret } = camera.getPayload();
+  const { secret } = camera.getPayload();
   const { deviceId } = monitor;
-  async function connectClient(streamName) {
-    const connecting = monitor.network.link.connect({ kind: 'address', host, port }, { streamName, timeoutMs: 1000 });
-    return new ReferenceClient(await waitFor(connecting), () => clock.advanceTime(0));
-  }
 
-  const control = await connectClient('control');
+  const control = await connectClient();
   await control.authenticateStream(Buffer.from(secret, 'base64'), { deviceId, isPairing: true });
-  control.sendMessage('device.info', {
-    name: 'Client',
-    platform: 'ios',
-    appVersion: '0',
-    transport: 'wifi',
-    host: null,
-    wifiCredentials: null,
-  });
+  control.sendDeviceInfo();
   expect(await control.readMessage()).toMatchObject({ type: 'device.info', payload: { name: 'Tripod phone' } });
-  const video = await connectClient('video');
-  await video.authenticateStream(control.sharedSecret, { deviceId, stream: 'video' });
+  const video = await connectClient();
+  await video.authenticateStream(control.videoSecret, { deviceId, stream: 'video' });
   control.sendMessage('record.start', {}, 1);
   await clock.advanceTime(0);
 
