@@ -12,7 +12,8 @@ async function pressKey({ monitor, clock }, keyCode) {
   const releaseKeys = monitor.runtime.remoteControl.captureKeys();
   monitor.system.pressKey(keyCode);
   releaseKeys();
-  await clock.advanceTime(ROUND_TRIP_MS);
+  // Longer than a double press.
+  await clock.advanceTime(1000);
 }
 
 describe('record and read together', () => {

@@ -3,6 +3,7 @@ import { restartPhone, type TestPhone } from '@/test/createTestPhone';
 import type { FaultAction, Scenario } from '@/test/simulation/faultSteps';
 import { findDisagreements } from '@/test/simulation/findDisagreements';
 import { FreeLimitAudit } from '@/test/simulation/FreeLimitAudit';
+import { CLAIM_SAMPLE_INTERVAL_MS, MonitorClaimAudit } from '@/test/simulation/MonitorClaimAudit';
 import { RecordingAudit } from '@/test/simulation/RecordingAudit';
 
 type Role = 'camera' | 'monitor';
@@ -14,6 +15,7 @@ const MAX_RECOVERY_ROUND_COUNT = 4;
 class FaultSimulation {
   readonly recordingAudit: RecordingAudit;
   readonly freeLimitAudit = new FreeLimitAudit();
+  readonly claimAudit = new MonitorClaimAudit();
   private isAppSuspended = false;
 
   constructor(
@@ -22,6 +24,9 @@ class FaultSimulation {
   ) {
     this.recordingAudit = new RecordingAudit(phones.camera.clock);
     this.prepareCamera();
+    phones.camera.clock.startInterval(CLAIM_SAMPLE_INTERVAL_MS, () => {
+      if (!this.isAppSuspended) this.claimAudit.sampleClaims(phones.camera, phones.monitor);
+    });
   }
 
   async runAction(action: FaultAction) {
@@ -183,5 +188,10 @@ export async function runScenario(scenario: Scenario): Promise<string[]> {
   await simulation.restartApp('camera');
   await clock.advanceTime(0);
   recordingAudit.checkGallery(phones.camera);
-  return [...recordingAudit.violations, ...freeLimitAudit.violations, ...disagreements];
+  return [
+    ...recordingAudit.violations,
+    ...freeLimitAudit.violations,
+    ...simulation.claimAudit.violations,
+    ...disagreements,
+  ];
 }
