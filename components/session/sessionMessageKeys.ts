@@ -52,6 +52,8 @@ export const WARNING_KEYS: Record<SessionWarning, MessageKeys> = {
   hot: { icon: 'thermostat', messageKey: 'session.warning.hot' },
   storageLow: { icon: 'sd-card-alert', messageKey: 'session.warning.storageLow' },
   batteryLow: { icon: 'battery-alert', messageKey: 'session.warning.batteryLow' },
+  stalePicture: { icon: 'pause-circle', messageKey: 'monitor.status.stale' },
+  voiceFallback: { icon: 'mic-off', messageKey: 'prompter.voice.fallbackReason.failed' },
   unsavedVideo: { icon: 'error-outline', messageKey: 'session.warning.unsavedVideo' },
   damagedVideo: { icon: 'broken-image', messageKey: 'session.warning.damagedVideo' },
   cameraTurned: { icon: 'screen-rotation', messageKey: 'session.warning.cameraTurned' },

@@ -3,6 +3,7 @@ import { ActivityReporter } from '@/services/monitor/ActivityReporter';
 import { CameraStateReplica } from '@/services/monitor/CameraStateReplica';
 import type { ConnectFlow } from '@/services/monitor/ConnectFlow';
 import { CoverageTracker } from '@/services/monitor/CoverageTracker';
+import { createMonitorWarnings } from '@/services/monitor/createMonitorWarnings';
 import { MonitorSession } from '@/services/monitor/MonitorSession';
 import { RecordingFlow } from '@/services/monitor/RecordingFlow';
 import type { RecordingFlowState, RecordingFlowStore } from '@/services/monitor/recordingFlowStore';
@@ -22,7 +23,7 @@ import type { NoticeQueue } from '@/services/session/NoticeQueue';
 import type { SessionStates } from '@/services/session/RoleContext';
 import { RoleScope } from '@/services/session/RoleScope';
 import type { TierStore } from '@/services/session/tierStore';
-import { WarningWatcher } from '@/services/session/WarningWatcher';
+import type { WarningWatcher } from '@/services/session/WarningWatcher';
 import type { TakeLog } from '@/services/takes/TakeLog';
 import type { TakesState } from '@/services/takes/takesStore';
 import type { VideoState, VideoStore } from '@/services/video/videoStore';
@@ -101,7 +102,7 @@ export function createMonitorRole(
   return {
     session,
     takeReview,
-    warnings: new WarningWatcher(context, notices, isLinkLive),
+    warnings: createMonitorWarnings(context, notices),
     recordingFlow: new RecordingFlow(
       context,
       scope.createWriter(stores.recordingFlow),

@@ -21,6 +21,7 @@ function listLiveWarnings({ audio, camera, tier }: RoleContext['stores']): Sessi
 
 /** Keeps the queue's warnings equal to the conditions that hold. A dismissed one returns with the next take. */
 export class WarningWatcher {
+  private roleWarnings: SessionWarning[] = [];
   private dismissedWarnings: SessionWarning[] = [];
 
   constructor(
@@ -37,6 +38,12 @@ export class WarningWatcher {
     );
   }
 
+  /** The conditions that only one role knows. */
+  setRoleWarnings(warnings: SessionWarning[]): void {
+    this.roleWarnings = warnings;
+    this.updateWarnings();
+  }
+
   dismissWarning(warning: SessionWarning): void {
     this.dismissedWarnings.push(warning);
     this.updateWarnings();
@@ -46,6 +53,7 @@ export class WarningWatcher {
     const { stores } = this.context;
     const { unsavedCount, damagedCount } = stores.camera.getState().recovery;
     const warnings = this.hasCurrentReports(stores.connection.getState()) ? listLiveWarnings(stores) : [];
+    warnings.push(...this.roleWarnings);
     if (unsavedCount > 0) warnings.push('unsavedVideo');
     if (damagedCount > 0) warnings.push('damagedVideo');
     this.dismissedWarnings = this.dismissedWarnings.filter((warning) => warnings.includes(warning));

@@ -24,7 +24,14 @@ export type SessionNotice =
 
 /** A condition, shown for as long as it holds. */
 export type SessionWarning =
-  AudioWarning | CameraWarning | 'unsavedVideo' | 'damagedVideo' | 'cameraTurned' | 'watermarkedTake';
+  | AudioWarning
+  | CameraWarning
+  | 'unsavedVideo'
+  | 'damagedVideo'
+  | 'cameraTurned'
+  | 'watermarkedTake'
+  | 'stalePicture'
+  | 'voiceFallback';
 
 export type QueuedMessage = SessionNotice | SessionWarning;
 

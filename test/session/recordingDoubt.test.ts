@@ -1,4 +1,5 @@
 import { connectAndRecord, connectPhones, ROUND_TRIP_MS } from '@/test/connectPhones';
+import { restartPhone } from '@/test/createTestPhone';
 import { connectWithScript } from '@/test/prompter/connectWithScript';
 
 const LINK_TIMEOUT_MS = 4_000;
@@ -118,9 +119,9 @@ test('the script goes on after a lost Retake', async () => {
 test('a refused connection reports a closed camera app within one retry', async () => {
   const { camera, monitor, clock } = await connectAndRecord();
 
-  camera.launch.processClock.kill();
-  camera.networkPhone.killProcess();
-  await clock.advanceTime(2_000);
+  const restartedCamera = await restartPhone(camera);
+  restartedCamera.networkPhone.setWifiAddress(camera.networkPhone.wifiAddress);
+  await clock.advanceTime(2_000 + ROUND_TRIP_MS);
 
   expect(monitor.getSession().recordingDoubt).toBe('cameraClosed');
 });

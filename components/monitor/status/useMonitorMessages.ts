@@ -6,11 +6,9 @@ import { useVoiceFallbackMessage } from '@/components/prompter/useVoiceFallbackM
 import { useSessionMessages, type SessionMessage } from '@/components/session/useSessionMessages';
 import type { Action } from '@/components/ui/Button';
 import { useOpenPaywall } from '@/hooks/monitor/useOpenPaywall';
-import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useNoticesStore, useReplayStore } from '@/hooks/useStores';
+import { useNoticesStore } from '@/hooks/useStores';
 import { RESET_CHANGES } from '@/services/controls/controlReadings';
-import { isReplaying } from '@/services/replay/replayStore';
 import type { SessionNotice, SessionWarning } from '@/services/session/noticesStore';
 
 export interface MonitorMessage extends SessionMessage {
@@ -20,12 +18,14 @@ export interface MonitorMessage extends SessionMessage {
   onDismiss?(): void;
 }
 
-function useQueuedMessages(): MonitorMessage[] {
+/** In the order in which to show as many as fit. The first must always be shown: only its time runs out. */
+export function useMonitorMessages(): MonitorMessage[] {
   const { t } = useTranslation();
   const { monitorController } = useRuntime();
   const { describeNotice, describeWarning } = useSessionMessages();
   const addTakeDetails = useTakeDetails();
   const openPaywall = useOpenPaywall();
+  const voiceMessage = useVoiceFallbackMessage();
   const messages = useNoticesStore((state) => state.messages);
 
   function createNoticeMessage(notice: SessionNotice): MonitorMessage {
@@ -51,6 +51,7 @@ function useQueuedMessages(): MonitorMessage[] {
       id: warning,
       onDismiss: () => monitorController.dismissWarning(warning),
     };
+    if (warning === 'voiceFallback' && voiceMessage) return { ...message, message: voiceMessage.message };
     if (warning !== 'watermarkedTake') return message;
     return {
       ...message,
@@ -61,19 +62,4 @@ function useQueuedMessages(): MonitorMessage[] {
   return messages.map((message) =>
     typeof message === 'string' ? createWarningMessage(message) : createNoticeMessage(message),
   );
-}
-
-/** In the order in which to show as many as fit. The first must always be shown: only its time runs out. */
-export function useMonitorMessages(): MonitorMessage[] {
-  const { t } = useTranslation();
-  const isReplay = useReplayStore(isReplaying);
-  const isStale = usePictureStatus() === 'stale' && !isReplay;
-  const messages = useQueuedMessages();
-  const voiceMessage = useVoiceFallbackMessage();
-  if (voiceMessage) messages.push({ ...voiceMessage, id: 'voiceFallback' });
-  if (isStale) {
-    messages.push({ id: 'stale', icon: 'pause-circle', tone: 'caution', message: t('monitor.status.stale') });
-  }
-  // A replay shows the take itself, and the message would cover it.
-  return isReplay ? messages.filter(({ id }) => id !== 'recordingEnded') : messages;
 }
