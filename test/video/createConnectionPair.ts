@@ -1,9 +1,8 @@
 import type { FakeMedium } from '@/dev/network/FakeMedium';
 import { FakeStream } from '@/dev/network/FakeStream';
 import { FakeTransmitter } from '@/dev/network/FakeTransmitter';
-import type { LogError } from '@/services/platform/ServicePlatform';
+import type { ServicePlatform } from '@/services/platform/ServicePlatform';
 import { STREAM_NAMES, type Transport } from '@/services/protocol/transports';
-import { nodeCipher } from '@/test/network/nodeCipher';
 import { createKeyedConnection } from '@/test/video/createKeyedConnection';
 
 function createStreams(medium: FakeMedium, sender: 'camera' | 'monitor') {
@@ -15,13 +14,12 @@ function createStreams(medium: FakeMedium, sender: 'camera' | 'monitor') {
 }
 
 /** Both ends of an encrypted connection on `medium`, without a handshake. */
-export function createConnectionPair(medium: FakeMedium, transport: Transport, logError: LogError) {
+export function createConnectionPair(platform: ServicePlatform, medium: FakeMedium, transport: Transport) {
   const [cameraStreams, monitorStreams] = [createStreams(medium, 'camera'), createStreams(medium, 'monitor')];
   for (const streamName of STREAM_NAMES) {
     cameraStreams[streamName].peer = monitorStreams[streamName];
     monitorStreams[streamName].peer = cameraStreams[streamName];
   }
-  const platform = { clock: medium.clock, cipher: nodeCipher, logError };
   return {
     cameraEnd: createKeyedConnection(platform, 'camera', cameraStreams, transport),
     monitorEnd: createKeyedConnection(platform, 'monitor', monitorStreams, transport),

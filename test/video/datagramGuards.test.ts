@@ -8,7 +8,7 @@ import { startSteadyStream } from '@/test/video/startVideoStream';
 
 const RANDOM_BYTE_ARRAYS = fc.sample(fc.uint8Array({ maxLength: 80, size: 'max' }), { seed: 1, numRuns: 200 });
 
-const startSmallStream = () => startSteadyStream({ source: { maxPacketBytes: 3000 } });
+const startSmallStream = () => startSteadyStream({ cipher: nodeCipher, source: { maxPacketBytes: 3000 } });
 
 /** Sends `plaintexts` before the next datagram of `sender`, under its key and with counters that it has not used. */
 function injectPackets({ link }, sender: keyof typeof FIXED_KEYS, plaintexts: Uint8Array[]) {

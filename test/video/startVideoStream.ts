@@ -1,11 +1,13 @@
 import { FakeMedium } from '@/dev/network/FakeMedium';
 import { createAppStores } from '@/services/createAppStores';
+import type { Cipher } from '@/services/platform/Cipher';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
 import type { StreamFormat } from '@/services/platform/VideoSource';
 import type { Transport } from '@/services/protocol/transports';
 import { VideoReceiver } from '@/services/video/VideoReceiver';
 import { VideoSender } from '@/services/video/VideoSender';
 import { FakeClock } from '@/test/FakeClock';
+import { identityCipher } from '@/test/network/identityCipher';
 import { createConnectionPair } from '@/test/video/createConnectionPair';
 import { recordDraws, summarizeDraws } from '@/test/video/drawStatistics';
 import { FakeVideoDecoder } from '@/test/video/FakeVideoDecoder';
@@ -17,6 +19,7 @@ export interface VideoStreamOptions {
   format?: StreamFormat;
   /** Over `usb` the connection has no datagrams. */
   transport?: Transport;
+  cipher?: Cipher;
   /** These three set the fakes' controls before the stream starts. */
   link?: Partial<FakeMedium>;
   source?: Partial<FakeVideoSource>;
@@ -35,13 +38,13 @@ export function createVideoContext() {
 
 /** Streams from a real sender to a real receiver in virtual time. Assign to `link` to change its conditions. */
 export async function startVideoStream(options: VideoStreamOptions = {}) {
-  const { format = { shortSidePx: 720, fps: 30 }, transport = 'wifi' } = options;
+  const { format = { shortSidePx: 720, fps: 30 }, transport = 'wifi', cipher = identityCipher } = options;
   const { context, ...parts } = createVideoContext();
   const link = Object.assign(new FakeMedium(parts.clock), { delayMs: 2 }, options.link);
   const source = Object.assign(new FakeVideoSource(parts.clock), options.source);
   Object.assign(parts.decoder, options.decoder);
 
-  const { cameraEnd, monitorEnd } = createConnectionPair(link, transport, context.platform.logError);
+  const { cameraEnd, monitorEnd } = createConnectionPair({ ...context.platform, cipher }, link, transport);
   const sender = new VideoSender(context, source, cameraEnd);
   const receiver = new VideoReceiver(context, parts.stores.video, monitorEnd);
   receiver.start();

@@ -1,6 +1,7 @@
 import { countDataShards, getShardLength, SHARD_BYTES } from '@/services/protocol/packets';
 
 const SHARD_WORDS = SHARD_BYTES / Int32Array.BYTES_PER_ELEMENT;
+const ZERO_WORDS = new Int32Array(SHARD_WORDS);
 
 /**
  * The shards of one body. Parity shard p is the XOR of the data shards whose index is p modulo `parityCount`, so it
@@ -79,10 +80,13 @@ export class ShardSet {
   /** Sets the shard at `targetIndex`, which is still zero, to the XOR of the rest of its `group`. */
   private computeShard(targetIndex: number, group: number[]): void {
     const target = this.getWords(targetIndex);
-    for (const sourceIndex of group) {
-      if (sourceIndex === targetIndex) continue;
-      const source = this.getWords(sourceIndex);
-      for (let index = SHARD_WORDS - 1; index >= 0; index--) target[index] ^= source[index];
+    const sources = group.filter((index) => index !== targetIndex).map((index) => this.getWords(index));
+    // Without a JIT, four sources in one pass take half the time of four passes.
+    while (sources.length > 0) {
+      const [first, second = ZERO_WORDS, third = ZERO_WORDS, fourth = ZERO_WORDS] = sources.splice(0, 4);
+      for (let index = SHARD_WORDS - 1; index >= 0; index--) {
+        target[index] ^= first[index] ^ second[index] ^ third[index] ^ fourth[index];
+      }
     }
   }
 
