@@ -7,6 +7,7 @@ import { CameraAlerts } from '@/components/cameraLive/CameraAlerts';
 import { CameraStatusCards } from '@/components/cameraLive/CameraStatusCards';
 import { CameraViewfinder } from '@/components/cameraLive/CameraViewfinder';
 import { MonitorCard } from '@/components/cameraLive/MonitorCard';
+import { PairingBanners } from '@/components/session/PairingBanners';
 import { RecordingBorder } from '@/components/session/RecordingBorder';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
@@ -43,6 +44,7 @@ export function CameraPanel(): ReactElement {
         <ScrollView alwaysBounceVertical={false} style={styles.scrollView} contentContainerStyle={styles.summary}>
           <MonitorCard />
           <CameraAlerts isLocked={isLocked} />
+          {!isLocked && <PairingBanners />}
           {hasViewfinder ? <CameraViewfinder /> : <CameraActivity />}
           {!isLandscape && !hasViewfinder && <CameraStatusCards />}
         </ScrollView>

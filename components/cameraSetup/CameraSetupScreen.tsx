@@ -8,6 +8,7 @@ import { PrivacyNote } from '@/components/cameraSetup/PrivacyNote';
 import { PERMISSION_BLOCKERS } from '@/components/cameraSetup/setupBlockers';
 import { StorageConsent } from '@/components/cameraSetup/StorageConsent';
 import { TransportPicker } from '@/components/cameraSetup/TransportPicker';
+import { PairingBanners } from '@/components/session/PairingBanners';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -56,6 +57,7 @@ function SetupContent(): ReactElement {
   }
   return (
     <>
+      <PairingBanners />
       <ModePicker />
       <TransportPicker />
       <PairingCard />

@@ -7,34 +7,32 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useOpenSettingsAction } from '@/hooks/useOpenSettingsAction';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useConnectionStore } from '@/hooks/useStores';
+import { useTurnOnWifiAction } from '@/hooks/useTurnOnWifiAction';
 import type { Transport } from '@/services/protocol/transports';
 
 export function SetupBlockerState({ blocker }: { blocker: SetupBlocker }): ReactElement {
   const { t } = useTranslation();
   const { cameraController } = useRuntime();
-  const selectedTransport = useConnectionStore((connection) => connection.transport);
   const openSettingsAction = useOpenSettingsAction();
+  const turnOnWifiAction = useTurnOnWifiAction();
   const title = t(blocker.titleKey);
   useAnnouncement(title);
 
-  function createTransportAction(transport: Transport, label: string): Action | null {
-    if (transport === selectedTransport) return null;
+  function createTransportAction(transport: Transport, label: string): Action {
     return { label, onPress: () => void cameraController.selectTransport(transport) };
   }
 
-  const actions: Record<SetupActionName, Action | null> = {
+  const actions: Record<SetupActionName, Action> = {
     openSettings: openSettingsAction,
     retry: { label: t('common.retry'), onPress: () => void cameraController.retrySetup() },
     startMirroring: { label: t('cameraSetup.startMirroring'), onPress: () => void cameraController.retrySetup() },
+    turnOnWifi: turnOnWifiAction,
     useCamera: { label: t('cameraSetup.useCamera'), onPress: () => void cameraController.selectMode('camera') },
     useWifi: createTransportAction('wifi', t('cameraSetup.useWifi')),
     useDirectWifi: createTransportAction('direct', t('session.useDirectWifi')),
     useUsb: createTransportAction('usb', t('cameraSetup.useUsb')),
   };
-  const [primaryAction, secondaryAction] = blocker.actionNames
-    .map((name) => actions[name])
-    .filter((action) => action !== null);
+  const [primaryAction, secondaryAction] = blocker.actionNames.map((name) => actions[name]);
 
   return (
     <EmptyState

@@ -5,7 +5,7 @@ import type { AdvertisingStatus } from '@/services/connection/advertisingStore';
 import type { PermissionName } from '@/services/platform/Permissions';
 
 export type SetupActionName =
-  'openSettings' | 'retry' | 'startMirroring' | 'useCamera' | 'useWifi' | 'useDirectWifi' | 'useUsb';
+  'openSettings' | 'retry' | 'startMirroring' | 'turnOnWifi' | 'useCamera' | 'useWifi' | 'useDirectWifi' | 'useUsb';
 
 /** Why there is no QR code, and up to two ways forward. */
 export interface SetupBlocker extends ExplanationKeys {
@@ -79,7 +79,7 @@ const ADVERTISING_BLOCKERS: Record<AdvertisingStatus, SetupBlocker | null> = {
   stopped: null,
   starting: null,
   waiting: null,
-  wifiOff: { ...CONNECT_FAILURE_KEYS.wifiOff, actionNames: ['useDirectWifi', 'useUsb'] },
+  wifiOff: { ...CONNECT_FAILURE_KEYS.wifiOff, actionNames: ['turnOnWifi', 'useUsb'] },
   noNetwork: { ...CONNECT_FAILURE_KEYS.noNetwork, actionNames: ['useDirectWifi', 'useUsb'] },
   cableRequired: { ...CONNECT_FAILURE_KEYS.cableRequired, messageKey: 'cameraSetup.cableRequired', actionNames: [] },
   unsupported: {

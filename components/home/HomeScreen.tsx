@@ -43,7 +43,7 @@ export function HomeScreen(): ReactElement {
         title={t('home.camera.title')}
         description={t('home.camera.description')}
         illustration={<CameraIllustration />}
-        onPress={() => void cameraController.openSetup()}
+        onPress={() => void cameraController.openSetup('camera')}
       />
       <RoleCard
         icon="qr-code-scanner"

@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import { PhoneCard } from '@/components/session/PhoneCard';
 import { TRANSPORT_LABEL_KEYS } from '@/components/session/transports';
+import { usePairDetails } from '@/components/session/usePairDetails';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { PressableSurface } from '@/components/ui/PressableSurface';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useConnectStore } from '@/hooks/useStores';
 import type { PairedDevice } from '@/services/pairing/pairedDevicesStore';
@@ -16,7 +16,7 @@ import { radius } from '@/styles/designTokens';
 /** A phone that discovery has not found can still be tried, since some networks block discovery. */
 export function PairedCameraRow({ device }: { device: PairedDevice }): ReactElement {
   const { t } = useTranslation();
-  const { formatRelativeDay, joinDetails } = useFormatters();
+  const describePair = usePairDetails();
   const { monitorController } = useRuntime();
   const readyTransport = useConnectStore((connect) => connect.readyTransports[device.id]);
   const connectLabel = t('scan.connectTo', { name: device.name });
@@ -30,7 +30,7 @@ export function PairedCameraRow({ device }: { device: PairedDevice }): ReactElem
       </PhoneCard>
     );
   }
-  const details = joinDetails([t(TRANSPORT_LABEL_KEYS[device.lastTransport]), formatRelativeDay(device.lastSeen)]);
+  const details = describePair(device);
   return (
     <PressableSurface
       aria-label={connectLabel}

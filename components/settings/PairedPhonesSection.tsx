@@ -2,13 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { TRANSPORT_LABEL_KEYS } from '@/components/session/transports';
+import { usePairDetails } from '@/components/session/usePairDetails';
 import { ForgetPhoneDialog } from '@/components/settings/ForgetPhoneDialog';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { usePairedDevicesStore } from '@/hooks/useStores';
 import type { PairedDevice } from '@/services/pairing/pairedDevicesStore';
@@ -16,7 +15,7 @@ import { spacing } from '@/styles/designTokens';
 
 export function PairedPhonesSection(): ReactElement {
   const { t } = useTranslation();
-  const { formatRelativeDay, joinDetails } = useFormatters();
+  const describePair = usePairDetails();
   const devices = usePairedDevicesStore((pairedDevices) => pairedDevices.devices);
   const [deviceToForget, setDeviceToForget] = useState<PairedDevice | null>(null);
 
@@ -31,7 +30,7 @@ export function PairedPhonesSection(): ReactElement {
             key={device.id}
             icon="smartphone"
             title={device.name}
-            subtitle={joinDetails([t(TRANSPORT_LABEL_KEYS[device.lastTransport]), formatRelativeDay(device.lastSeen)])}
+            subtitle={describePair(device)}
             trailing={<ForgetButton deviceName={device.name} onPress={() => setDeviceToForget(device)} />}
           />
         ))}

@@ -76,5 +76,6 @@ export function createNetworkStandIns(
   );
 
   const { link, localNetwork, discovery, directWifi, usbPort } = phone;
-  return { link, localNetwork, discovery, directWifi, usbPort };
+  const openWifiSettings = async (): Promise<void> => environment.phone.conditions.setState({ wifi: 'connected' });
+  return { link, localNetwork: { ...localNetwork, openWifiSettings }, discovery, directWifi, usbPort };
 }

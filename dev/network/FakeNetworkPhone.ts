@@ -56,6 +56,8 @@ export class FakeNetworkPhone {
         ...this.getInterfaces().flatMap(({ address, kind }) => (address ? [{ address, prefixLength: 24, kind }] : [])),
       ],
       isWifiEnabled: async () => (isAndroid ? this.isWifiEnabled : null),
+      // The user turns the switch on.
+      openWifiSettings: async () => this.setWifiEnabled(true),
       onChange: this.change.subscribe,
     };
   }

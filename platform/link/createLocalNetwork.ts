@@ -1,4 +1,5 @@
 import * as NetInfo from '@react-native-community/netinfo';
+import { Linking } from 'react-native';
 
 import type { InterfaceAddress, LinkModule } from '@/modules/link';
 import { mapNativeError } from '@/platform/native/nativeCalls';
@@ -32,6 +33,7 @@ export function createLocalNetwork(module: LinkModule): LocalNetwork {
     },
     // Naming the interface bypasses NetInfo's cache. `refresh` would too, but it also emits a change event.
     isWifiEnabled: async () => (await NetInfo.fetch('wifi')).isWifiEnabled ?? null,
+    openWifiSettings: () => Linking.sendIntent('android.settings.WIFI_SETTINGS'),
     onChange: (listener) => NetInfo.addEventListener(() => listener()),
   };
 }

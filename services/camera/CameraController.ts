@@ -10,6 +10,7 @@ import type { RecoveryStore } from '@/services/camera/recoveryStore';
 import { TakeJournal } from '@/services/camera/TakeJournal';
 import { WifiGroupHost } from '@/services/connection/WifiGroupHost';
 import { TaskQueue } from '@/services/events/TaskQueue';
+import type { PairingEvent } from '@/services/pairing/CameraHandshake';
 import type { CaptureMode } from '@/services/protocol/sessionTypes';
 import type { Transport } from '@/services/protocol/transports';
 import type { SessionNotice, SessionWarning } from '@/services/session/noticesStore';
@@ -22,13 +23,19 @@ export class CameraController {
   constructor(
     private readonly context: CameraContext,
     private readonly stores: CameraRoleStores & { recovery: RecoveryStore },
-    dependencies: Omit<CameraRoleDependencies, 'groupHost' | 'journal' | 'recovery' | 'sourceQueue'>,
+    dependencies: Omit<CameraRoleDependencies, 'groupHost' | 'journal' | 'recovery' | 'sourceQueues'>,
   ) {
     const groupHost = new WifiGroupHost(context.platform, dependencies.pairedDevices.keychain);
     const recovery = new RecordingRecovery(context, stores.recovery);
     const journal = new TakeJournal(context.platform);
     recovery.onRecovered((videos) => videos.forEach((video) => journal.markRecovered(video)));
-    this.dependencies = { ...dependencies, recovery, journal, groupHost, sourceQueue: new TaskQueue() };
+    this.dependencies = {
+      ...dependencies,
+      recovery,
+      journal,
+      groupHost,
+      sourceQueues: { camera: new TaskQueue(), mirror: new TaskQueue() },
+    };
   }
 
   /** Call it before `recoverRecordings`. Unlike the other methods, it rejects when storage cannot be read. */
@@ -36,13 +43,13 @@ export class CameraController {
     return this.dependencies.journal.load();
   }
 
-  /** Enters the camera role. After an ended session, it returns to the QR code. */
-  async openSetup(): Promise<void> {
+  /** Enters the camera role, by default in the last mode. After an ended session, it returns to the QR code. */
+  async openSetup(mode = this.context.stores.prefs.getState().app.cameraMode): Promise<void> {
     if (this.stores.connection.getState().role !== null) return this.role?.setup.showSetup();
 
     this.role = createCameraRole(this.context, this.stores, this.dependencies);
     this.role.setup.showSetup();
-    await this.selectMode('camera');
+    await this.selectMode(mode);
   }
 
   async selectMode(mode: CaptureMode): Promise<void> {
@@ -108,6 +115,10 @@ export class CameraController {
 
   dismissWarning(warning: SessionWarning): void {
     this.role?.warnings.dismissWarning(warning);
+  }
+
+  dismissPairingEvent(event: PairingEvent): void {
+    this.role?.pairingLog.dismissEvent(event);
   }
 
   dismissNotice(kind: SessionNotice['kind']): void {

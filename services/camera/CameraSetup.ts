@@ -73,6 +73,7 @@ export class CameraSetup {
     if (!this.isInSetup()) return;
     this.stopListening();
     if (!(await this.dependencies.sourcePreparer.prepareSource(mode))) return;
+    void this.dependencies.preferences.updateSection('app', { cameraMode: mode });
     this.dependencies.advertiser.setPairingOpen(true);
     await this.startAdvertising();
   }

@@ -10,9 +10,12 @@ import type { CaptureMode } from '@/services/protocol/sessionTypes';
 import type { CameraState } from '@/services/session/cameraStore';
 import type { RoleContext } from '@/services/session/RoleContext';
 import type { StoreWriter } from '@/services/state/storeAccess';
+import { RestartableTimer } from '@/services/time/RestartableTimer';
 
 /** Gallery access is settled here, so that no recording ends with nowhere to go. */
 const CAMERA_MODE_PERMISSIONS: PermissionName[] = ['camera', 'microphone', 'gallery'];
+
+const OPEN_TIMEOUT_MS = 15_000;
 
 interface OpenSource {
   /** Empty for the screen. */
@@ -23,7 +26,8 @@ interface OpenSource {
 /** Obtains permissions and consent, and holds the camera or the screen open for the whole camera role. */
 export class SourcePreparer {
   private readonly lensChanges = new EventChannel<Lens[]>();
-  private openSource: OpenSource | null = null;
+  private readonly openSources = new Map<CaptureMode, OpenSource>();
+  private readonly openTimer: RestartableTimer;
   /** Identifies the newest request. An older one that a system prompt delayed must not change the state. */
   private requestCount = 0;
 
@@ -34,20 +38,29 @@ export class SourcePreparer {
     private readonly cameraWriter: StoreWriter<CameraState, 'mode'>,
     private readonly roleWriter: StoreWriter<CameraRoleState, 'preparation'>,
     private readonly localization: Localization,
-    /** Outlasts the role, so that a source opens only after the previous role's has closed. */
-    private readonly queue: TaskQueue,
-  ) {}
+    /**
+     * They outlast the role, so that a source opens only after the previous role's has closed. Each mode has its own,
+     * so that a hung source does not block the other.
+     */
+    private readonly queues: Record<CaptureMode, TaskQueue>,
+  ) {
+    this.openTimer = new RestartableTimer(context.platform.clock);
+  }
 
   /** Resolves with true when the source is open and this is still the newest request. Never rejects. */
   prepareSource(mode: CaptureMode): Promise<boolean> {
-    this.cameraWriter.setState({ mode });
     void this.closeSource();
+    this.cameraWriter.setState({ mode });
     const requestNumber = this.requestCount;
-    return this.queue.enqueue(async () => {
-      if (requestNumber !== this.requestCount) return false;
-      const preparation = await this.tryOpenSource(mode);
-      if (requestNumber !== this.requestCount) return false;
-      this.lensChanges.emit(this.openSource?.lenses ?? []);
+    const isCurrent = (): boolean => requestNumber === this.requestCount;
+    this.startOpenTimer();
+    return this.queues[mode].enqueue(async () => {
+      if (!isCurrent()) return false;
+      this.openTimer.cancel();
+      const preparation = await this.tryOpenSource(mode, isCurrent);
+      if (!isCurrent()) return false;
+      this.openTimer.cancel();
+      this.lensChanges.emit(this.openSources.get(mode)?.lenses ?? []);
       this.roleWriter.setState({ preparation });
       return preparation.status === 'ready';
     });
@@ -55,12 +68,13 @@ export class SourcePreparer {
 
   closeSource(status: 'preparing' | 'mirroringStopped' = 'preparing'): Promise<void> {
     this.requestCount += 1;
+    this.openTimer.cancel();
     this.roleWriter.setState({ preparation: { status } });
-    return this.queue.enqueue(async () => {
-      const source = this.openSource;
-      if (source === null) return;
-      this.openSource = null;
-      await source.close().catch((error: unknown) => this.context.platform.logError('source.close', error));
+    const { mode } = this.context.stores.camera.getState();
+    return this.queues[mode].enqueue(async () => {
+      const source = this.openSources.get(mode);
+      this.openSources.delete(mode);
+      await source?.close().catch((error: unknown) => this.context.platform.logError('source.close', error));
     });
   }
 
@@ -71,9 +85,14 @@ export class SourcePreparer {
     return (await this.context.platform.permissions.getStatus(preparation.permission)) === 'granted';
   }
 
-  private async tryOpenSource(mode: CaptureMode): Promise<SourcePreparation> {
+  /** Runs while the request waits for hardware, never for the user. A source that opens late still becomes ready. */
+  private startOpenTimer(): void {
+    this.openTimer.restart(OPEN_TIMEOUT_MS, () => this.roleWriter.setState({ preparation: { status: 'failed' } }));
+  }
+
+  private async tryOpenSource(mode: CaptureMode, isCurrent: () => boolean): Promise<SourcePreparation> {
     try {
-      return await (mode === 'camera' ? this.openCamera() : this.openScreenCapture());
+      return await (mode === 'camera' ? this.openCamera(isCurrent) : this.openScreenCapture());
     } catch (error) {
       if (getPlatformErrorCode(error) === 'ERR_CAPTURE_REFUSED') return { status: 'captureRefused' };
       this.context.platform.logError(`open ${mode} source`, error);
@@ -81,7 +100,7 @@ export class SourcePreparer {
     }
   }
 
-  private async openCamera(): Promise<SourcePreparation> {
+  private async openCamera(isCurrent: () => boolean): Promise<SourcePreparation> {
     const { camera, permissions, deviceInfo } = this.context.platform;
     const { prefs } = this.context.stores;
     for (const permission of CAMERA_MODE_PERMISSIONS) {
@@ -90,8 +109,10 @@ export class SourcePreparer {
     if (deviceInfo.platform === 'ios' && prefs.getState().app.sharesFreeStorage === null) {
       return { status: 'storageConsentRequired' };
     }
-    const lenses = listUsableLenses(await camera.open(await this.prepareNotification('camera')));
-    this.openSource = { lenses, close: () => camera.close() };
+    const notification = await this.prepareNotification('camera');
+    if (isCurrent()) this.startOpenTimer();
+    const lenses = listUsableLenses(await camera.open(notification));
+    this.openSources.set('camera', { lenses, close: () => camera.close() });
     if (lenses.length === 0) throw new Error('The main lens has no usable format');
     return { status: 'ready' };
   }
@@ -100,7 +121,7 @@ export class SourcePreparer {
     const { screenCapture } = this.context.platform;
     if (!screenCapture.isSupported) return { status: 'mirroringUnsupported' };
     await screenCapture.open(await this.prepareNotification('mirror'));
-    this.openSource = { lenses: [], close: () => screenCapture.close() };
+    this.openSources.set('mirror', { lenses: [], close: () => screenCapture.close() });
     return { status: 'ready' };
   }
 

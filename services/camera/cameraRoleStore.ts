@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { PairingEvent } from '@/services/pairing/CameraHandshake';
 import type { PermissionName } from '@/services/platform/Permissions';
 import type { FrameLayout } from '@/services/video/videoStore';
 
@@ -18,6 +19,8 @@ export type SourcePreparation =
 export interface CameraRoleState {
   preparation: SourcePreparation;
   isScreenOff: boolean;
+  /** Those that the user has not dismissed, oldest first. They outlast sessions, so that none goes unseen. */
+  pairingEvents: PairingEvent[];
   isViewfinderOpen: boolean;
   /** Null while the viewfinder has no current frame. */
   viewfinderLayout: FrameLayout | null;
@@ -29,6 +32,7 @@ export function createCameraRoleStore(): CameraRoleStore {
   return createStore<CameraRoleState>(() => ({
     preparation: { status: 'preparing' },
     isScreenOff: false,
+    pairingEvents: [],
     isViewfinderOpen: false,
     viewfinderLayout: null,
   }));

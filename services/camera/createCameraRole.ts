@@ -5,6 +5,7 @@ import { CaptureCoordinator } from '@/services/camera/CaptureCoordinator';
 import { CommandExecutor } from '@/services/camera/CommandExecutor';
 import { Countdown } from '@/services/camera/Countdown';
 import { LevelTracker } from '@/services/camera/LevelTracker';
+import { PairingLog } from '@/services/camera/PairingLog';
 import { Recorder } from '@/services/camera/Recorder';
 import type { RecordingRecovery } from '@/services/camera/RecordingRecovery';
 import type { RecoveryState } from '@/services/camera/recoveryStore';
@@ -26,6 +27,7 @@ import type { Localization } from '@/services/i18n/Localization';
 import type { PairedDeviceRepository } from '@/services/pairing/PairedDeviceRepository';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
 import type { Preferences } from '@/services/preferences/Preferences';
+import type { CaptureMode } from '@/services/protocol/sessionTypes';
 import { AudioLevelMonitor } from '@/services/session/AudioLevelMonitor';
 import type { AudioStore } from '@/services/session/audioStore';
 import type { CameraStore } from '@/services/session/cameraStore';
@@ -67,7 +69,7 @@ export interface CameraRoleDependencies {
   /** Its group stays up for a moment after the role, and the next role can take it over. */
   groupHost: WifiGroupHost;
   usbLink: UsbLink;
-  sourceQueue: TaskQueue;
+  sourceQueues: Record<CaptureMode, TaskQueue>;
 }
 
 export interface CameraRole {
@@ -75,6 +77,7 @@ export interface CameraRole {
   session: CameraSession;
   commands: CommandExecutor;
   screenOff: ScreenOffControl;
+  pairingLog: PairingLog;
   viewfinder: Viewfinder;
   warnings: WarningWatcher;
   /** Call it after the session has ended. Resolves when the camera or the screen is closed. */
@@ -94,7 +97,7 @@ export function createCameraRole(
     journal,
     groupHost,
     usbLink,
-    sourceQueue,
+    sourceQueues,
   }: CameraRoleDependencies,
 ): CameraRole {
   const scope = new RoleScope<CameraRoleStates>(appContext, notices);
@@ -121,13 +124,14 @@ export function createCameraRole(
     commands,
     settings,
   });
-  const sourcePreparer = new SourcePreparer(context, cameraWriter, roleWriter, localization, sourceQueue);
+  const sourcePreparer = new SourcePreparer(context, cameraWriter, roleWriter, localization, sourceQueues);
   const advertiser = new CameraAdvertiser(context, scope.createWriter(stores.advertising), {
     pairedDevices,
     groupHost,
     usbLink,
     isBusyFor: (deviceId) => session.isBusyFor(deviceId),
   });
+  const pairingLog = new PairingLog(context, roleWriter);
   const setup = new CameraSetup(context, {
     connectionStore,
     preferences,
@@ -144,6 +148,7 @@ export function createCameraRole(
     context.platform.camera.onTilt((tiltDegrees) => level.reportTilt(tiltDegrees)),
     context.platform.camera.onAudioLevel((level) => audioMonitor.reportLevel(level)),
     context.platform.camera.onAudioInputChange((input) => audioMonitor.reportInput(input)),
+    advertiser.onPairingEvent((event) => pairingLog.addEvent(event)),
     pairedDevices.onForget((deviceId) => {
       if (!session.isBusyFor(deviceId)) session.closeConnection();
     }),
@@ -156,6 +161,7 @@ export function createCameraRole(
     screenOff: new ScreenOffControl(context, roleWriter),
     warnings: new WarningWatcher(context, notices, () => true),
     viewfinder: new Viewfinder(context, roleWriter, capture),
+    pairingLog,
     dispose() {
       const release = setup.releaseHardware();
       connectionStore.dispatch({ type: 'roleLeft' });

@@ -91,6 +91,14 @@ export class CameraChannel {
     this.connection.close();
   }
 
+  private reportTransport(): void {
+    const { notices } = this.dependencies;
+    const { transport, peer } = this.connection;
+    const selectedTransport = peer.selectedTransport ?? transport;
+    if (selectedTransport === transport) notices.dismissNotice('transportFallback');
+    else notices.addNotice({ kind: 'transportFallback', transport, selectedTransport });
+  }
+
   private closeForUpdate(): void {
     this.close();
     this.dependencies.replica.handleLinkLost(this.unansweredStartSeqs.size > 0);
@@ -114,6 +122,7 @@ export class CameraChannel {
           return this.closeForUpdate();
         return this.settings.completeCommand(message.payload.commandSeq);
       case 'session.state':
+        if (this.requestTimer.isPending) this.reportTransport();
         this.requestTimer.cancel();
         return this.listener.onSessionState(message.payload.sessionId);
       case 'session.end':

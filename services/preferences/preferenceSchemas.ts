@@ -7,6 +7,7 @@ import {
   RESOLUTIONS,
 } from '@/services/protocol/cameraSettings';
 import { deviceNameSchema } from '@/services/protocol/deviceIdentity';
+import { CAPTURE_MODES } from '@/services/protocol/sessionTypes';
 import { TRANSPORTS } from '@/services/protocol/transports';
 
 // Each field has a default, so a record that an earlier release stored stays valid when a field is added.
@@ -24,6 +25,7 @@ export const appPrefsSchema = z.object({
   defaultFps: z.literal(FRAME_RATES).default(30),
   mainsHz: cameraSettingsSchema.shape.mainsHz.default(null),
   idleTimeoutMin: z.literal(IDLE_TIMEOUTS_MIN).default(2),
+  cameraMode: z.enum(CAPTURE_MODES).default('camera'),
   cameraTransport: z.enum(TRANSPORTS).default('wifi'),
   /** Apple requires consent before free storage is shown on another device. Null until the user answers. */
   sharesFreeStorage: z.boolean().nullable().default(null),

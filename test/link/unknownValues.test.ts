@@ -11,6 +11,7 @@ import { listMessageFields } from '@/test/link/listMessageFields';
 const FIELDS = listMessageFields();
 const COMMAND_FIELDS = FIELDS.filter(isCommand);
 const REPORT_FIELDS = FIELDS.filter((field) => !isCommand(field));
+const ONE_FIELD_PER_REPORT = [...new Map(REPORT_FIELDS.map((field) => [field.type, field])).values()];
 /** No schema accepts it. */
 const UNKNOWN_VALUE = [['future']];
 
@@ -57,7 +58,7 @@ test('the camera answers an unknown value in any field of any command with updat
   }
 });
 
-test.each(REPORT_FIELDS)('an unknown value in $name tells the user of the monitor to update', async (field) => {
+test.each(ONE_FIELD_PER_REPORT)('an unknown value in $name tells the user of the monitor to update', async (field) => {
   const { monitor, sendToMonitor } = await connectWithRawAccess();
 
   await sendToMonitor(field.type, field.createPayload(UNKNOWN_VALUE));

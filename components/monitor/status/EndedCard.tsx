@@ -1,7 +1,9 @@
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StateCard } from '@/components/monitor/status/StateCard';
+import { useConnectFailureActions } from '@/components/session/useConnectFailureActions';
 import { useDoubtMessage } from '@/components/session/useDoubtMessage';
 import { useSessionMessages } from '@/components/session/useSessionMessages';
 import type { Action } from '@/components/ui/Button';
@@ -20,6 +22,7 @@ export function EndedCard({ isRestarting, isCompact }: EndedCardProps): ReactEle
   const { t } = useTranslation();
   const { monitorController } = useRuntime();
   const { describeEndReason, describeConnectFailure } = useSessionMessages();
+  const router = useRouter();
   const openPaywall = useOpenPaywall();
   const isPro = useIsPro();
   const endReason = useConnectionStore((connection) => connection.endReason ?? 'linkLost');
@@ -28,13 +31,17 @@ export function EndedCard({ isRestarting, isCompact }: EndedCardProps): ReactEle
 
   const { icon, title, message } =
     failureReason === null ? describeEndReason(endReason) : describeConnectFailure(failureReason);
-  const mainAction: Action = {
+  const restartAction: Action = {
     label: endReason === 'linkLost' ? t('monitor.status.reconnect') : t('monitor.status.startAgain'),
     isBusy: isRestarting,
     onPress: () => void monitorController.restartSession(),
   };
+  const actions = useConnectFailureActions(failureReason, restartAction, () => {
+    monitorController.disconnect();
+    router.navigate('/monitor/scan');
+  });
 
-  function getSecondaryAction(): Action {
+  function getLastAction(): Action {
     if (isRestarting) return { label: t('common.cancel'), onPress: () => monitorController.cancelConnecting() };
     if (endReason === 'limit' && !isPro) return { label: t('common.getPro'), onPress: openPaywall };
     return { label: t('common.close'), onPress: () => monitorController.disconnect() };
@@ -45,7 +52,7 @@ export function EndedCard({ isRestarting, isCompact }: EndedCardProps): ReactEle
       icon={icon}
       title={title}
       messages={doubtMessage === null ? [message] : [doubtMessage, message]}
-      actions={[mainAction, getSecondaryAction()]}
+      actions={[...actions, getLastAction()]}
       isCompact={isCompact}
     />
   );
