@@ -104,6 +104,7 @@ export type FontWeight = keyof typeof fontFamilies;
 
 export const typography = {
   display: { weight: 'semibold', fontSize: 76, lineHeight: 88 },
+  clock: { weight: 'bold', fontSize: 56, lineHeight: 68 },
   /** Its capitals are 4.4 mm tall, which normal sight (5 minutes of arc) reads from three metres. */
   distant: { weight: 'bold', fontSize: 36, lineHeight: 42 },
   headline: { weight: 'bold', fontSize: 28, lineHeight: 34 },

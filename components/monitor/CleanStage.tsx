@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CornerRow } from '@/components/monitor/stage/CornerRow';
@@ -7,15 +6,16 @@ import { StageFrame } from '@/components/monitor/stage/StageFrame';
 import { AudioMeter } from '@/components/monitor/status/AudioMeter';
 import { NoPictureCard } from '@/components/monitor/status/NoPictureCard';
 import { StatusPlate } from '@/components/monitor/status/StatusPlate';
-import { ScriptPane } from '@/components/prompter/ScriptPane';
 import { RecordingTimeChip } from '@/components/session/RecordingTimeChip';
 import { AppText } from '@/components/ui/AppText';
 import { useIsConnected } from '@/hooks/monitor/useIsConnected';
 import type { MonitorSheets } from '@/hooks/monitor/useMonitorSheets';
 import { usePrimaryStatus } from '@/hooks/monitor/usePrimaryStatus';
 import type { Stage } from '@/hooks/monitor/useStage';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useCameraStore } from '@/hooks/useStores';
 import { TOP_ROW_HEIGHT } from '@/services/overlays/stageLayout';
+import { spacing } from '@/styles/designTokens';
 
 interface CleanStageProps {
   stage: Stage;
@@ -25,18 +25,24 @@ interface CleanStageProps {
 
 /** Only the clock, the meter and warnings. An open script stays, since it is what the user is reading. */
 export function CleanStage({ stage, sheets, messageStack }: CleanStageProps): ReactElement {
-  const { t } = useTranslation();
+  const { formatTimecode } = useFormatters();
   const hasCamera = useCameraStore((camera) => camera.mode === 'camera');
   const isConnected = useIsConnected();
   const hasScript = stage.script !== null;
 
   const clock =
     usePrimaryStatus() === 'recordingTime' ? (
-      <RecordingTimeChip size={hasScript ? 'distant' : 'display'} />
+      <RecordingTimeChip size={hasScript ? 'distant' : 'large'} />
     ) : (
       <StatusPlate>
-        <AppText variant="distant" color="onSurfaceVariant" allowFontScaling={false} numberOfLines={1}>
-          {t('monitor.cleanView.standby')}
+        <AppText
+          variant={hasScript ? 'distant' : 'clock'}
+          isTabular
+          color="onSurfaceVariant"
+          allowFontScaling={false}
+          numberOfLines={1}
+        >
+          {formatTimecode(0)}
         </AppText>
       </StatusPlate>
     );
@@ -62,7 +68,7 @@ export function CleanStage({ stage, sheets, messageStack }: CleanStageProps): Re
           </CornerRow>
         )
       }
-      script={<ScriptPane onChooseScript={() => sheets.openSheet('scriptPicker')} />}
+      onChooseScript={() => sheets.openSheet('scriptPicker')}
       messages={messageStack}
     >
       <NoPictureCard isCompact={hasScript} />
@@ -71,5 +77,11 @@ export function CleanStage({ stage, sheets, messageStack }: CleanStageProps): Re
 }
 
 const styles = StyleSheet.create({
-  scriptTopLine: { alignItems: 'center', justifyContent: 'center', height: TOP_ROW_HEIGHT, pointerEvents: 'none' },
+  scriptTopLine: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    height: TOP_ROW_HEIGHT,
+    paddingTop: spacing.xs,
+    pointerEvents: 'none',
+  },
 });

@@ -21,13 +21,13 @@ export function GlassStage({ stage, messageStack }: { stage: Stage; messageStack
         <CornerRow>
           <LastTakeResult />
           <StatusPlate>
-            <AudioMeter />
+            {(stage.hasSingleBottomRow || stage.isPanelBesidePicture) && <AudioMeter />}
             <FreeTime isCompact />
             <CameraHealth />
           </StatusPlate>
         </CornerRow>
       }
-      bottomLine={<NextLine />}
+      bottomLine={<NextLine maxLineCount={stage.hasSingleBottomRow ? 1 : 2} />}
       messages={messageStack}
     >
       <NoPictureCard isCompact />

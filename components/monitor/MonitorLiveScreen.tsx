@@ -42,6 +42,9 @@ import { isRecordingRunning } from '@/services/session/cameraStore';
 import { hasSessionEnded } from '@/services/session/connectionStore';
 import { liveColors, MAX_LIVE_FONT_SCALE } from '@/styles/designTokens';
 
+/** On a phone, a second message would cover the face or the script. */
+const MIN_HEIGHT_FOR_TWO_MESSAGES = 790;
+
 /**
  * The viewport holds the picture, the stage above it, and any open sheet; the capture bar is beside the viewport.
  * Both orientations use one element tree, because remounting the picture would restart the decoder.
@@ -61,7 +64,13 @@ export function MonitorLiveScreen(): ReactElement {
   const magnifier = useMagnifier(sheets.rulerControl !== null);
   const stage = useStage(sheets, cleanView);
   const flipStyle = useFlipStyle();
-  const messageStack = <MessageStack messages={useMonitorMessages()} />;
+  // In the glass, the last take's result already says that it was saved.
+  const messages = useMonitorMessages().filter(
+    ({ id, tone }) => !(cleanView.isInGlass && id === 'recordingEnded' && tone === 'success'),
+  );
+  const messageStack = (
+    <MessageStack messages={messages} maxVisibleCount={stage.size.height >= MIN_HEIGHT_FOR_TWO_MESSAGES ? 2 : 1} />
+  );
   const [viewportSize, handleViewportLayout] = useLayoutSize();
   const [isConfirmingDisconnect, setIsConfirmingDisconnect] = useState(false);
 
@@ -119,10 +128,11 @@ export function MonitorLiveScreen(): ReactElement {
 
   return (
     <LiveTheme maxFontScale={MAX_LIVE_FONT_SCALE}>
-      <SystemBars isHidden={isLandscape || isBeamSplitterActive} />
+      <SystemBars isHidden={isLandscape || isBeamSplitterActive || cleanView.isInGlass} />
       <View style={styles.screen} onStartShouldSetResponderCapture={reportTouch}>
         <View style={[styles.content, { flexDirection, paddingTop: insets.top, paddingStart: insets.start }]}>
           <View
+            testID="monitor-viewport"
             style={[styles.viewport, { flexDirection }, cleanView.isInGlass && flipStyle]}
             onLayout={handleViewportLayout}
           >

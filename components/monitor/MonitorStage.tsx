@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { CameraLine } from '@/components/monitor/lines/CameraLine';
 import { ScriptControlsLine } from '@/components/monitor/lines/ScriptControlsLine';
@@ -8,7 +9,6 @@ import { StageFrame } from '@/components/monitor/stage/StageFrame';
 import { HistogramPanel } from '@/components/monitor/status/HistogramPanel';
 import { MagnifierLabel } from '@/components/monitor/status/MagnifierLabel';
 import { NoPictureCard } from '@/components/monitor/status/NoPictureCard';
-import { ScriptPane } from '@/components/prompter/ScriptPane';
 import { LatestTakeButton } from '@/components/takes/LatestTakeButton';
 import { useActiveOverlays } from '@/hooks/monitor/useActiveOverlays';
 import type { Magnifier } from '@/hooks/monitor/useMagnifier';
@@ -19,6 +19,8 @@ import type { Stage } from '@/hooks/monitor/useStage';
 import { useCameraStore, useReplayStore } from '@/hooks/useStores';
 import { hasPicture } from '@/services/overlays/pictureStatus';
 import { findLatestTakeId } from '@/services/replay/replayStore';
+
+const MIN_WIDTH_FOR_LABEL_ON_TOP_LINE = 380;
 
 interface MonitorStageProps {
   stage: Stage;
@@ -48,7 +50,7 @@ export function MonitorStage({
   const histogram = overlays.histogram && hasPicture(status) && <HistogramPanel />;
   const magnifierLabel = magnifier.isActive && <MagnifierLabel magnifier={magnifier} aspectRatio={stage.aspectRatio} />;
   // It never replaces the clock, and a narrow line has no room for it.
-  const isLabelOnTopLine = usePrimaryStatus() === 'format' && stage.hasSingleBottomRow;
+  const isLabelOnTopLine = usePrimaryStatus() === 'format' && stage.panel.width >= MIN_WIDTH_FOR_LABEL_ON_TOP_LINE;
 
   function renderBottomLine(): ReactElement | null {
     if (isSheetOpen || isCountingDown || status === 'restarting') return null;
@@ -78,7 +80,7 @@ export function MonitorStage({
         />
       }
       bottomLine={renderBottomLine()}
-      script={<ScriptPane onChooseScript={() => sheets.openSheet('scriptPicker')} />}
+      onChooseScript={() => sheets.openSheet('scriptPicker')}
       messages={
         <>
           {/* A mirrored screen makes room for whatever is here. */}
@@ -87,9 +89,15 @@ export function MonitorStage({
         </>
       }
     >
-      {!isLabelOnTopLine && magnifierLabel}
-      {!isMirroring && histogram}
+      <View style={styles.tools}>
+        <View>{!isMirroring && histogram}</View>
+        {!isLabelOnTopLine && magnifierLabel}
+      </View>
       <NoPictureCard isCompact={isSheetOpen || hasScript} />
     </StageFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  tools: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between', pointerEvents: 'none' },
+});

@@ -9,7 +9,7 @@ const SIZES = {
   regular: { variant: 'subtitle', dotSize: 8, paddingHorizontal: 10, borderRadius: spacing.sm },
   narrow: { variant: 'distant', dotSize: 0, paddingHorizontal: spacing.xs, borderRadius: spacing.sm },
   distant: { variant: 'distant', dotSize: 10, paddingHorizontal: spacing.sm, borderRadius: radius.control },
-  display: { variant: 'display', dotSize: 20, paddingHorizontal: spacing.lg, borderRadius: radius.card },
+  large: { variant: 'clock', dotSize: 16, paddingHorizontal: spacing.lg, borderRadius: radius.card },
 } as const;
 
 export type RecordingChipSize = keyof typeof SIZES;

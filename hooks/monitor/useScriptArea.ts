@@ -9,12 +9,13 @@ import { isSideEdge, type ScriptArea, type StageEdge } from '@/services/overlays
 import { hasHeadings, hasScriptText } from '@/services/prompter/prompterStore';
 import { SECTION_LABEL_HEIGHT } from '@/styles/designTokens';
 
-const VISIBLE_LINE_COUNT = 4.2;
-const MIN_BAND_HEIGHT = 168;
+const VISIBLE_LINE_COUNT = 3.7;
+const MIN_BAND_HEIGHT = 150;
 const EMPTY_STATE_HEIGHT = 260;
 /** Of the window, so that a sheet beside the script does not change its line breaks. */
 const COLUMN_WIDTH_FRACTION = 0.44;
-const MAX_BAND_HEIGHT_FRACTION = 0.38;
+/** Of the window, so that the face, the controls and the capture bar stay visible under a tall band. */
+const MIN_UNCOVERED_HEIGHT = 500;
 
 /** The edge of the stage that is nearest the lens, in the current layout direction. */
 export function useStageLensEdge(): StageEdge {
@@ -29,13 +30,15 @@ export function useScriptArea(): ScriptArea {
   const { width, height } = useWindowDimensions();
   const edge = useStageLensEdge();
   const isLandscape = useIsLandscape();
-  const contentHeight = usePrompterStore((state) =>
-    hasScriptText(state)
-      ? state.layout.lineHeightDp * VISIBLE_LINE_COUNT + (hasHeadings(state) ? SECTION_LABEL_HEIGHT : 0)
-      : EMPTY_STATE_HEIGHT,
+  const hasText = usePrompterStore(hasScriptText);
+  const contentHeight = usePrompterStore(
+    (state) => state.layout.lineHeightDp * VISIBLE_LINE_COUNT + (hasHeadings(state) ? SECTION_LABEL_HEIGHT : 0),
   );
   if (isLandscape && isSideEdge(edge)) return { edge, length: Math.round(width * COLUMN_WIDTH_FRACTION) };
 
-  const bandHeight = clampToRange(contentHeight, { min: MIN_BAND_HEIGHT, max: height * MAX_BAND_HEIGHT_FRACTION });
-  return { edge: edge === 'bottom' ? 'bottom' : 'top', length: Math.round(bandHeight) };
+  const bandHeight = clampToRange(contentHeight, {
+    min: MIN_BAND_HEIGHT,
+    max: Math.max(MIN_BAND_HEIGHT, height - MIN_UNCOVERED_HEIGHT),
+  });
+  return { edge: edge === 'bottom' ? 'bottom' : 'top', length: hasText ? Math.floor(bandHeight) : EMPTY_STATE_HEIGHT };
 }

@@ -24,7 +24,7 @@ describe('without a script', () => {
   });
 
   test('a sideways picture leaves the bar below it to messages', () => {
-    expect(getLayout({ width: 320, height: 464 }, 16 / 9).picture).toEqual({ x: 0, y: 96, width: 320, height: 180 });
+    expect(getLayout({ width: 320, height: 464 }, 16 / 9).picture).toEqual({ x: 0, y: 100, width: 320, height: 180 });
   });
 });
 
@@ -42,7 +42,7 @@ describe('with a script', () => {
   test('a sideways picture on an upright monitor moves below the band at full size', () => {
     const { picture } = getLayout(UPRIGHT_STAGE, 2, { script: { edge: 'top', length: 200 } });
 
-    expect(picture).toEqual({ x: 0, y: 248, width: 360, height: 180 });
+    expect(picture).toEqual({ x: 0, y: 252, width: 360, height: 180 });
   });
 
   test('a column covers a third of a sideways picture', () => {
@@ -58,7 +58,7 @@ describe('with a script', () => {
   });
 
   test('a mirrored screen fits between the band and the footer', () => {
-    const inputs = { script: { edge: 'top', length: 192 }, mirroringFooterHeight: 100 };
+    const inputs = { script: { edge: 'top', length: 188 }, mirroringFooterHeight: 100 };
 
     expect(getLayout(UPRIGHT_STAGE, 1 / 2, inputs).picture).toEqual({ x: 105, y: 240, width: 150, height: 300 });
   });

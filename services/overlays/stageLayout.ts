@@ -1,7 +1,8 @@
 import { clampToRange } from '@/services/math/clampToRange';
 import { fitRectangle, type Rectangle, type Size } from '@/services/overlays/pictureGeometry';
 
-export const TOP_ROW_HEIGHT = 48;
+export const TOP_ROW_HEIGHT = 52;
+export const SECOND_ROW_HEIGHT = 48;
 export const BOTTOM_ROW_HEIGHT = 52;
 
 /** A black bar of this width holds both lines, so that nothing is drawn over the picture. */
@@ -71,7 +72,7 @@ function getClearArea({ stage, bottomInset, script, isSheetOpen, mirroringFooter
   const hasSecondTopRow = !hasSingleTopRow && !isSheetOpen && script === null && mirroringFooterHeight === null;
   const controlsHeight = isSheetOpen ? 0 : BOTTOM_ROW_HEIGHT * (hasSingleBottomRow ? 1 : 2) + bottomInset;
   const insets = {
-    top: TOP_ROW_HEIGHT * (hasSecondTopRow ? 2 : 1),
+    top: TOP_ROW_HEIGHT + (hasSecondTopRow ? SECOND_ROW_HEIGHT : 0),
     bottom: mirroringFooterHeight ?? controlsHeight,
     start: 0,
     end: 0,

@@ -7,11 +7,10 @@ import { DirectionView } from '@/components/ui/DirectionView';
 import { useScriptSpeed } from '@/hooks/prompter/useScriptSpeed';
 import { useSectionLabel } from '@/hooks/prompter/useSectionLabel';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { usePrompterStore } from '@/hooks/useStores';
-import { getVisibleText } from '@/services/prompter/prompterScript';
 import { getSentenceIndex, isAtScriptEnd, type PrompterState } from '@/services/prompter/prompterStore';
 import { getTextDirection } from '@/services/scripts/textDirection';
+import { getSpokenText } from '@/services/scriptText/parseScript';
 import { spacing } from '@/styles/designTokens';
 
 /** The sentence at which Record starts the script. Null at its end. */
@@ -19,17 +18,17 @@ function getNextSentence(state: PrompterState): string | null {
   const { script } = state;
   if (script === null || isAtScriptEnd(state)) return null;
   const { start, end } = script.parsed.sentences[getSentenceIndex(state)] ?? state.layout.lines[state.lineIndex];
-  return getVisibleText(script, { start, end });
+  // A free session's text can end inside the sentence.
+  return getSpokenText(script.parsed, { start, end: Math.min(end, script.text.length) });
 }
 
 /** The bottom line between takes in the glass: where the script stands, its speed, and what to say next. */
-export function NextLine(): ReactElement {
+export function NextLine({ maxLineCount }: { maxLineCount: number }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber, joinDetails } = useFormatters();
   const sentence = usePrompterStore(getNextSentence);
   const sectionLabel = useSectionLabel();
   const speedWpm = useScriptSpeed(usePrompterStore((state) => state.script?.id));
-  const isLandscape = useIsLandscape();
   const text = sentence ?? t('prompter.end');
   const details = [t('monitor.glass.next'), sectionLabel, `${formatNumber(speedWpm)} ${t('prompter.speedUnit')}`];
 
@@ -41,7 +40,7 @@ export function NextLine(): ReactElement {
         </AppText>
       )}
       <DirectionView direction={getTextDirection(text)}>
-        <AppText variant="headline" weight="semibold" isCentered numberOfLines={isLandscape ? 1 : 3}>
+        <AppText variant="headline" weight="semibold" isCentered numberOfLines={maxLineCount}>
           {text}
         </AppText>
       </DirectionView>

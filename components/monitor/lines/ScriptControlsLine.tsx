@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RetakeButton } from '@/components/monitor/controls/RetakeButton';
 import { AudioMeter } from '@/components/monitor/status/AudioMeter';
 import { FreeTime } from '@/components/monitor/status/FreeTime';
+import { StatusItem } from '@/components/monitor/status/StatusItem';
+import { PlayPauseButton } from '@/components/prompter/PlayPauseButton';
 import { PrompterControls } from '@/components/prompter/PrompterControls';
 import { SayAgainButton } from '@/components/prompter/SayAgainButton';
 import { LatestTakeButton } from '@/components/takes/LatestTakeButton';
@@ -11,56 +14,73 @@ import type { MonitorSheets } from '@/hooks/monitor/useMonitorSheets';
 import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
 import { usePrimaryStatus } from '@/hooks/monitor/usePrimaryStatus';
 import type { Stage } from '@/hooks/monitor/useStage';
-import { useIsPro } from '@/hooks/useIsPro';
+import { useTimeLeftLabel } from '@/hooks/prompter/useTimeLeftLabel';
 import { usePrompterStore } from '@/hooks/useStores';
 import { hasPicture } from '@/services/overlays/pictureStatus';
-import { hasScriptText } from '@/services/prompter/prompterStore';
+import { areControlsCollapsed, hasScriptText } from '@/services/prompter/prompterStore';
 import { spacing } from '@/styles/designTokens';
 
-/** The widths from which each action has room for its label. */
-const MIN_LABELED_WIDTHS = { sayAgain: 290, retake: 370 };
-const FREE_TIME_WIDTH = 90;
+/** Of the last row without the labels of its two actions. */
+const UNLABELED_ROW_WIDTH = 262;
+const LABEL_CHARACTER_WIDTH = 8;
 
-/** The bottom line while the script is open: its controls, the actions of a take, and what the top line gave up. */
+/** The bottom line while the script is open. While it plays, one row holds everything. */
 export function ScriptControlsLine({ stage, sheets }: { stage: Stage; sheets: MonitorSheets }): ReactElement {
+  const { t } = useTranslation();
   const hasText = usePrompterStore(hasScriptText);
-  const isPro = useIsPro();
-  const hasSecondaryFreeTime = usePrimaryStatus() === 'recordingTime' && !isPro;
+  const isCollapsed = usePrompterStore(areControlsCollapsed);
+  const isRecording = usePrimaryStatus() === 'recordingTime';
+  // A top line of two rows gives its second row to the script.
   const hasMeter = hasPicture(usePictureStatus()) && !stage.hasSingleTopRow;
-  const width = stage.panel.width - (hasMeter && hasSecondaryFreeTime ? FREE_TIME_WIDTH : 0);
+  const fitsInRow = (labels: string): boolean =>
+    UNLABELED_ROW_WIDTH + labels.length * LABEL_CHARACTER_WIDTH <= stage.panel.width;
 
   return (
     <View style={styles.line}>
-      {hasText && <PrompterControls onOpenSheet={sheets.openSheet} />}
+      {hasText && !isCollapsed && <PrompterControls onOpenSheet={sheets.openSheet} />}
       {/* The last row, so that Say again stays under the finger when the controls collapse. */}
       <View style={styles.row}>
-        <LatestTakeButton onOpenTakes={() => sheets.openSheet('takes')} />
-        {hasMeter && (
-          <View style={styles.status}>
-            <AudioMeter />
-            {hasSecondaryFreeTime && <FreeTime isCompact />}
-          </View>
+        {isCollapsed ? (
+          <PlayPauseButton variant="plain" />
+        ) : (
+          <LatestTakeButton onOpenTakes={() => sheets.openSheet('takes')} />
         )}
+        <View style={isCollapsed ? styles.statusColumn : styles.statusRow}>
+          {hasMeter && <AudioMeter />}
+          {isCollapsed && <ScriptTimeLeft />}
+          {hasMeter && isRecording && <FreeTime isCompact />}
+        </View>
         <View style={styles.actions}>
-          <SayAgainButton isCompact={width < MIN_LABELED_WIDTHS.sayAgain} />
-          <RetakeButton isCompact={width < MIN_LABELED_WIDTHS.retake} />
+          <SayAgainButton isCompact={!fitsInRow(t('prompter.sayAgain'))} />
+          <RetakeButton isCompact={!fitsInRow(t('prompter.sayAgain') + t('monitor.retake'))} />
         </View>
       </View>
     </View>
   );
 }
 
+function ScriptTimeLeft(): ReactElement {
+  return <StatusItem value={useTimeLeftLabel()} />;
+}
+
 const styles = StyleSheet.create({
-  line: { paddingHorizontal: spacing.sm, pointerEvents: 'box-none' },
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
-  status: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.sm },
-  actions: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: 'row',
-    justifyContent: 'flex-end',
-    gap: spacing.sm,
-    paddingEnd: spacing.xs,
+  line: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 736,
+    paddingHorizontal: spacing.sm,
+    paddingBottom: 2,
     pointerEvents: 'box-none',
   },
+  row: { flexDirection: 'row', alignItems: 'center', pointerEvents: 'box-none' },
+  statusRow: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.xs,
+    pointerEvents: 'none',
+  },
+  statusColumn: { flex: 1, alignItems: 'flex-start', pointerEvents: 'none' },
+  actions: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.xs, pointerEvents: 'box-none' },
 });

@@ -17,7 +17,7 @@ import { usePrimaryStatus } from '@/hooks/monitor/usePrimaryStatus';
 import type { Stage } from '@/hooks/monitor/useStage';
 import { useCameraStore, useConnectionStore } from '@/hooks/useStores';
 import { hasPicture } from '@/services/overlays/pictureStatus';
-import { TOP_ROW_HEIGHT } from '@/services/overlays/stageLayout';
+import { SECOND_ROW_HEIGHT, TOP_ROW_HEIGHT } from '@/services/overlays/stageLayout';
 import { hasSessionEnded } from '@/services/session/connectionStore';
 import { MAX_LIVE_FONT_SCALE, spacing } from '@/styles/designTokens';
 
@@ -45,22 +45,23 @@ export function TopLine({ stage, sheets, centerLabel, onCleanView, onDisconnect 
   const hasTools = hasPicture(usePictureStatus()) && hasCamera && sheets.activeSheet === null;
 
   const { width } = stage.panel;
-  const isCompact = width / fontScale < MIN_REGULAR_WIDTH;
+  const isCompact = width > 0 && width / fontScale < MIN_REGULAR_WIDTH;
   const isTooNarrow = width > 0 && width < MIN_WIDTH_FOR_HEALTH;
   const hasHealth = !hasEnded && !isTooNarrow;
   const hasInlineTools = hasTools && stage.hasSingleTopRow;
   const hasSecondRow = hasTools && !stage.hasSingleTopRow && stage.script === null;
   const openFormat = (): void => sheets.openSheet('format');
+  const audioMeter = <AudioMeter isCompact={isCompact || primaryStatus !== 'format'} />;
   const viewTools = <ViewTools onOpenTools={() => sheets.openSheet('tools')} onCleanView={onCleanView} />;
 
   return (
     <>
-      <View style={[styles.row, !isCompact && styles.spacedRow]}>
+      <View style={[styles.row, styles.firstRow, !isCompact && styles.spacedRow]}>
         <View style={[styles.side, !isCompact && styles.equalSide]}>
           <IconButton icon="close" label={t('session.disconnect')} onPress={onDisconnect} />
           <View style={styles.items}>
             {hasHealth && <LinkStatus />}
-            {hasInlineTools && <AudioMeter />}
+            {hasInlineTools && audioMeter}
             {hasInlineTools && <SecondaryStatus isCompact onOpenFormat={openFormat} />}
           </View>
         </View>
@@ -79,7 +80,7 @@ export function TopLine({ stage, sheets, centerLabel, onCleanView, onDisconnect 
       {hasSecondRow && (
         <View style={[styles.row, !isCompact && styles.spacedRow]}>
           <View style={[styles.details, isCompact && styles.compactDetails]}>
-            <AudioMeter />
+            {audioMeter}
             <SecondaryStatus isCompact={isCompact} onOpenFormat={openFormat} />
           </View>
           {viewTools}
@@ -90,7 +91,9 @@ export function TopLine({ stage, sheets, centerLabel, onCleanView, onDisconnect 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', height: TOP_ROW_HEIGHT, pointerEvents: 'box-none' },
+  row: { flexDirection: 'row', alignItems: 'center', height: SECOND_ROW_HEIGHT, pointerEvents: 'box-none' },
+  // The padding clears the recording border.
+  firstRow: { height: TOP_ROW_HEIGHT, paddingTop: spacing.xs },
   spacedRow: { paddingHorizontal: spacing.xs },
   center: { marginHorizontal: spacing.xs },
   side: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', pointerEvents: 'box-none' },

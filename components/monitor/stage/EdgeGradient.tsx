@@ -2,11 +2,12 @@ import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import type { Size } from '@/services/overlays/pictureGeometry';
 import { AREA_SCRIM_OPACITY, liveColors } from '@/styles/designTokens';
 
 const EDGE_OPACITY = 0.76;
-const FADE_HEIGHT = 64;
+const FADE_HEIGHTS = { shortScreen: 40, regularScreen: 72 };
 /** A row's text ends this far inside its touch targets, so the fade can begin there. */
 const TEXT_MARGIN = 8;
 /** An ease-in-out curve. A straight fade shows a line at each of its ends. */
@@ -15,12 +16,13 @@ const FADE_CURVE = [1, 0.86, 0.6, 0.34, 0.15, 0.04, 0];
 /** Darkens the picture behind a line of `size`, and fades out beyond it. Render it first in the line's view. */
 export function EdgeGradient({ edge, size }: { edge: 'top' | 'bottom'; size: Size }): ReactElement {
   const gradientId = useId();
+  const fadeHeight = FADE_HEIGHTS[useIsShortScreen() ? 'shortScreen' : 'regularScreen'];
   const textHeight = Math.max(0, size.height - TEXT_MARGIN);
-  const height = textHeight + FADE_HEIGHT;
+  const height = textHeight + fadeHeight;
   const stops = [
     { distance: 0, opacity: EDGE_OPACITY },
     ...FADE_CURVE.map((fraction, index) => ({
-      distance: textHeight + (FADE_HEIGHT * index) / (FADE_CURVE.length - 1),
+      distance: textHeight + (fadeHeight * index) / (FADE_CURVE.length - 1),
       opacity: AREA_SCRIM_OPACITY * fraction,
     })),
   ];

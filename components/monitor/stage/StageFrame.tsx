@@ -4,6 +4,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { EdgeGradient } from '@/components/monitor/stage/EdgeGradient';
 import { ColumnScrim, StageScript } from '@/components/monitor/stage/StageScript';
 import { WatermarkPreview } from '@/components/monitor/stage/WatermarkPreview';
+import { ScriptPane } from '@/components/prompter/ScriptPane';
 import { useLayoutSize } from '@/hooks/monitor/useLayoutSize';
 import type { Stage } from '@/hooks/monitor/useStage';
 import { useWatermarkLayout, type WatermarkLayout } from '@/hooks/monitor/useWatermarkLayout';
@@ -19,12 +20,12 @@ interface StageFrameProps {
   bottomLine?: ReactNode;
   /** Leaves out a line in which everything has a surface of its own. */
   gradientEdges?: StageEdge[];
-  /** Shown where `stage` has an area for the script. */
-  script?: ReactNode;
   /** Above the bottom line and clear of the script, so that a warning never covers the reading line or a face. */
   messages?: ReactNode;
   /** Fills the space that is left. */
   children?: ReactNode;
+  /** Only a view that passes this shows the script. */
+  onChooseScript?(): void;
 }
 
 function getBodyDirection({ script, isPanelBesidePicture }: Stage): ViewStyle['flexDirection'] {
@@ -46,9 +47,9 @@ export function StageFrame({
   topLine,
   bottomLine,
   gradientEdges = ['top', 'bottom'],
-  script,
   messages,
   children,
+  onChooseScript,
 }: StageFrameProps): ReactElement {
   const { panel, picture, isPanelBesidePicture, setFooterHeight } = stage;
   const watermark = useWatermarkLayout(stage);
@@ -68,9 +69,9 @@ export function StageFrame({
   // The watermark is drawn over a gradient, which would hide it, but never over the script's text.
   const canScriptCoverWatermark = stage.script !== null && !hasTopBand;
   const watermarkElement = watermark && <WatermarkPreview layout={watermark} />;
-  const scriptElement = stage.script && (
+  const scriptElement = stage.script && onChooseScript && (
     <StageScript area={stage.script} fillsPanel={isPanelBesidePicture}>
-      {script}
+      <ScriptPane hasPreviousLine={isSideEdge(stage.script.edge)} onChooseScript={onChooseScript} />
     </StageScript>
   );
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { StatusItem } from '@/components/monitor/status/StatusItem';
+import { MICROPHONE_KEYS } from '@/components/session/sessionMessageKeys';
 import { useSessionMessages } from '@/components/session/useSessionMessages';
 import { AppText } from '@/components/ui/AppText';
 import { DirectionView } from '@/components/ui/DirectionView';
@@ -31,8 +32,14 @@ function LevelSegments({ isClipping, isLarge }: { isClipping: boolean; isLarge: 
   );
 }
 
+interface AudioMeterProps {
+  /** Names an external microphone by its kind, such as USB. */
+  isCompact?: boolean;
+  isLarge?: boolean;
+}
+
 /** The level of the camera's microphone, and its name unless it is the built-in one. */
-export function AudioMeter({ isLarge = false }: { isLarge?: boolean }): ReactElement | null {
+export function AudioMeter({ isCompact = true, isLarge = false }: AudioMeterProps): ReactElement | null {
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();
   const { getMicrophoneName } = useSessionMessages();
@@ -43,12 +50,13 @@ export function AudioMeter({ isLarge = false }: { isLarge?: boolean }): ReactEle
   if (input === null) return <StatusItem icon="mic-off" alert={t('monitor.audio.unavailable')} />;
 
   const name = getMicrophoneName(input);
+  const visibleName = isCompact ? t(MICROPHONE_KEYS[input.kind]) : name;
   const description = t('monitor.audio.meter', { name });
   return (
     <View
       accessible
       aria-label={isClipping ? joinDetails([description, t('monitor.audio.clipping')]) : description}
-      style={styles.meter}
+      style={[styles.meter, isLarge && styles.largeMeter]}
     >
       <Icon
         name={isClipping ? 'error' : 'mic'}
@@ -63,7 +71,7 @@ export function AudioMeter({ isLarge = false }: { isLarge?: boolean }): ReactEle
           numberOfLines={1}
           style={!isClipping && styles.name}
         >
-          {isClipping ? t('monitor.audio.clipping') : name}
+          {isClipping ? t('monitor.audio.clipping') : visibleName}
         </AppText>
       )}
     </View>
@@ -72,7 +80,15 @@ export function AudioMeter({ isLarge = false }: { isLarge?: boolean }): ReactEle
 
 const styles = StyleSheet.create({
   // In a crowded line the meter narrows before any text beside it is cut.
-  meter: { flexShrink: 1000, flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minWidth: 44 },
+  meter: {
+    flexShrink: 1000,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minWidth: 44,
+    maxWidth: '100%',
+  },
+  largeMeter: { gap: spacing.sm },
   segments: {
     flexShrink: 1,
     flexDirection: 'row',

@@ -47,10 +47,10 @@ export function MagnifierLabel({
 
 const styles = StyleSheet.create({
   label: {
-    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    marginVertical: spacing.xs,
     paddingHorizontal: 10,
     paddingVertical: 2,
     borderRadius: radius.control,

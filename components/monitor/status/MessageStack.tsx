@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import type { MonitorMessage } from '@/components/monitor/status/useMonitorMessages';
+import { WarningCard } from '@/components/monitor/status/WarningCard';
 import { Banner } from '@/components/ui/Banner';
 import { useLayoutSize } from '@/hooks/monitor/useLayoutSize';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { spacing } from '@/styles/designTokens';
 
 /** Below this width, which occurs beside the teleprompter, the text needs the room of the icon and the action. */
@@ -16,29 +16,46 @@ function PhotoThumbnail({ base64 }: { base64: string }): ReactElement {
   );
 }
 
-export function MessageStack({ messages }: { messages: MonitorMessage[] }): ReactElement | null {
-  // More would cover the face. The next message appears when a visible one ends.
-  const maxVisibleCount = useIsShortScreen() ? 1 : 2;
-  const [{ width }, handleLayout] = useLayoutSize();
-  if (messages.length === 0) return null;
-
+function Message({ message, width }: { message: MonitorMessage; width: number }): ReactElement {
+  const { icon, headline, thumbnailBase64 } = message;
   const isNarrow = width > 0 && width < MIN_WIDTH_FOR_ICON_AND_ACTION;
+  const bannerProps = {
+    message: message.message,
+    action: isNarrow ? undefined : message.action,
+    onDismiss: message.onDismiss,
+  };
+
+  if (headline !== undefined) return <WarningCard {...bannerProps} icon={icon} headline={headline} width={width} />;
   return (
-    <View style={styles.stack} onLayout={handleLayout}>
-      {messages.slice(0, maxVisibleCount).map(({ id, icon, action, thumbnailBase64, ...bannerProps }) => (
-        <Banner
-          key={id}
-          {...bannerProps}
-          icon={isNarrow ? undefined : icon}
-          action={isNarrow ? undefined : action}
-          leading={thumbnailBase64 ? <PhotoThumbnail base64={thumbnailBase64} /> : undefined}
-        />
+    <Banner
+      {...bannerProps}
+      tone={message.tone}
+      icon={isNarrow ? undefined : icon}
+      leading={thumbnailBase64 ? <PhotoThumbnail base64={thumbnailBase64} /> : undefined}
+    />
+  );
+}
+
+interface MessageStackProps {
+  messages: MonitorMessage[];
+  /** The next message appears when a visible one ends. */
+  maxVisibleCount: number;
+}
+
+export function MessageStack({ messages, maxVisibleCount }: MessageStackProps): ReactElement {
+  const [{ width }, handleLayout] = useLayoutSize();
+
+  return (
+    <View style={[styles.stack, messages.length > 0 && styles.padded]} onLayout={handleLayout}>
+      {messages.slice(0, maxVisibleCount).map((message) => (
+        <Message key={message.id} message={message} width={width} />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stack: { alignSelf: 'center', width: '100%', maxWidth: 480, gap: spacing.sm, paddingVertical: spacing.xs },
+  stack: { alignSelf: 'center', width: '100%', maxWidth: 660, gap: spacing.sm },
+  padded: { paddingVertical: spacing.xs },
   thumbnail: { width: 48, height: 48, marginStart: -spacing.sm, borderRadius: spacing.sm },
 });

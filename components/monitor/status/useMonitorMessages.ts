@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useHeadline } from '@/components/monitor/status/useHeadline';
 import { useTakeDetails } from '@/components/monitor/status/useTakeDetails';
 import { useVoiceFallbackMessage } from '@/components/prompter/useVoiceFallbackMessage';
 import { useSessionMessages, type SessionMessage } from '@/components/session/useSessionMessages';
@@ -13,6 +14,7 @@ import type { SessionNotice, SessionWarning } from '@/services/session/noticesSt
 
 export interface MonitorMessage extends SessionMessage {
   id: string;
+  headline?: string;
   thumbnailBase64?: string;
   action?: Action;
   onDismiss?(): void;
@@ -24,6 +26,7 @@ export function useMonitorMessages(): MonitorMessage[] {
   const { monitorController } = useRuntime();
   const { describeNotice, describeWarning } = useSessionMessages();
   const addTakeDetails = useTakeDetails();
+  const getHeadline = useHeadline();
   const openPaywall = useOpenPaywall();
   const voiceMessage = useVoiceFallbackMessage();
   const messages = useNoticesStore((state) => state.messages);
@@ -59,7 +62,8 @@ export function useMonitorMessages(): MonitorMessage[] {
     };
   }
 
-  return messages.map((message) =>
-    typeof message === 'string' ? createWarningMessage(message) : createNoticeMessage(message),
-  );
+  return messages.map((message) => ({
+    ...(typeof message === 'string' ? createWarningMessage(message) : createNoticeMessage(message)),
+    headline: getHeadline(message),
+  }));
 }

@@ -1,0 +1,137 @@
+import { screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+
+import { getUniforms, layOutView, renderMonitor, renderRecordingMonitor } from '@/test/renderMonitor';
+
+const getButtonLabels = () => screen.getAllByRole('button').map((button) => button.props.accessibilityLabel);
+const layOutStage = () => layOutView(screen.getByTestId('monitor-stage'), 640, 360);
+
+describe('the magnifier', () => {
+  async function renderMagnifiedMonitor() {
+    const rendered = await renderMonitor({ isPro: true });
+    layOutStage();
+    await rendered.pressLabel(/^Focus/);
+    await rendered.pressLabel('Magnifier');
+    return rendered;
+  }
+
+  test('enlarges the picture without zooming the camera', async () => {
+    const { camera } = await renderMagnifiedMonitor();
+
+    expect(getUniforms().viewToFrame).toEqual([0.4, 0, 0, 0.4]);
+    expect(screen.getByText('Magnified 2.5×')).toBeOnTheScreen();
+    expect(camera.fakes.camera).toMatchObject({ controls: { zoom: 1 }, streamFormat: { shortSidePx: 1080 } });
+  });
+
+  test('a tap after a drag focuses on what is under the finger', async () => {
+    const { camera, fireGesture } = await renderMagnifiedMonitor();
+    await fireGesture('picture-drag', [{ translationX: 0 }, { translationX: 0 }, { translationX: 160 }]);
+
+    await fireGesture('focus-tap', [{ state: State.ACTIVE, x: 160, y: 180 }]);
+
+    expect(camera.fakes.camera.focusPoint).toEqual({ x: expect.closeTo(0.3), y: expect.closeTo(0.38) });
+  });
+
+  test('ends when a recording starts', async () => {
+    const { camera, pressLabel } = await renderMagnifiedMonitor();
+
+    await pressLabel('Record');
+
+    expect(getUniforms().viewToFrame).toEqual([1, 0, 0, 1]);
+    expect(camera.fakes.camera.streamFormat.shortSidePx).toBe(720);
+  });
+});
+
+test.each([/^ISO/, 'Camera settings'])('a tap that closes %s does not refocus', async (label) => {
+  const { camera, pressLabel, fireGesture } = await renderMonitor({ isPro: true });
+  layOutStage();
+  await pressLabel(label);
+
+  await fireGesture('focus-tap', [{ state: State.ACTIVE, x: 320, y: 180 }]);
+
+  expect(screen.getByLabelText('Zoom')).toBeOnTheScreen();
+  expect(camera.fakes.camera.focusPoint).toBeNull();
+});
+
+describe('clean view', () => {
+  test.each([
+    ['its button', ({ pressLabel }) => pressLabel('Clean view')],
+    ['a swipe', ({ fireGesture }) => fireGesture('picture-drag', [{ translationY: 0 }, { translationY: 90 }])],
+    ['the C key', ({ monitor, runAction }) => runAction(() => monitor.system.pressKey('KeyC'))],
+  ])('%s leaves only Stop and the way back', async (_input, enterCleanView) => {
+    await enterCleanView(await renderRecordingMonitor());
+
+    expect(getButtonLabels()).toEqual(['Stop recording', 'Show controls']);
+  });
+
+  test('keeps the clock, the meter and a warning with its headline', async () => {
+    const { camera, pressLabel, runAction } = await renderRecordingMonitor();
+    await pressLabel('Clean view');
+
+    await runAction(() => camera.system.setStatus({ thermalLevel: 2 }));
+
+    expect(screen.getByLabelText(/^Recording, /)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Microphone: Built-in')).toBeOnTheScreen();
+    expect(screen.getByText('Camera hot', { includeHiddenElements: true })).toHaveStyle({ fontSize: 36 });
+  });
+});
+
+describe('the watermark', () => {
+  const findWatermark = () => screen.queryByLabelText('Free recordings have this watermark');
+
+  test.each([
+    [false, 'end'],
+    [true, 'start'],
+  ])('with isVideoFlipped %s, it is in the bottom %s corner', async (isVideoFlipped, side) => {
+    await renderMonitor({ overlays: { isVideoFlipped } });
+
+    layOutStage();
+
+    expect(findWatermark().props.style).toContainEqual({ [side]: expect.closeTo(12.6), bottom: expect.closeTo(12.6) });
+  });
+
+  test('stays after a purchase until the watermarked take ends', async () => {
+    const { monitor, runAction, pressLabel } = await renderRecordingMonitor();
+    await runAction(() => monitor.runtime.entitlements.purchase('lifetime'), 1000);
+    expect(findWatermark()).toBeOnTheScreen();
+
+    await pressLabel('Stop recording');
+
+    expect(findWatermark()).toBeNull();
+  });
+
+  test('is not drawn on a mirrored screen', async () => {
+    await renderMonitor({ mode: 'mirror' });
+
+    expect(findWatermark()).toBeNull();
+  });
+});
+
+describe('between takes in the glass', () => {
+  async function renderMonitorUnderGlass() {
+    const rendered = await renderMonitor();
+    const { scriptLibrary, prompterController } = rendered.monitor.runtime;
+    await rendered.runAction(() => {
+      scriptLibrary.createScript({ title: 'Light', body: 'Find a window [point] and turn. Then wait.' });
+      prompterController.openPrompter();
+      prompterController.setBeamSplitter(true);
+    });
+    return rendered;
+  }
+
+  test('mirrors the next sentence and the battery together', async () => {
+    await renderMonitorUnderGlass();
+
+    const viewport = screen.getByTestId('monitor-viewport');
+    expect(viewport).toHaveStyle({ transform: [{ scaleX: -1 }, { scaleY: 1 }] });
+    expect(viewport).toHaveTextContent(/82%.*Next · 140 wpmFind a window and turn\./);
+  });
+
+  test('Show controls reaches the script settings', async () => {
+    const { pressLabel } = await renderMonitorUnderGlass();
+
+    await pressLabel('Show controls');
+
+    expect(screen.getByLabelText('Teleprompter options')).toBeOnTheScreen();
+  });
+});
