@@ -9,6 +9,7 @@ import { PERMISSION_BLOCKERS } from '@/components/cameraSetup/setupBlockers';
 import { StorageConsent } from '@/components/cameraSetup/StorageConsent';
 import { TransportPicker } from '@/components/cameraSetup/TransportPicker';
 import { PairingBanners } from '@/components/session/PairingBanners';
+import { WifiBandSwitch } from '@/components/cameraSetup/WifiBandSwitch';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -61,6 +62,7 @@ function SetupContent(): ReactElement {
       <ModePicker />
       <TransportPicker />
       <PairingCard />
+      <WifiBandSwitch />
       <PrivacyNote />
     </>
   );

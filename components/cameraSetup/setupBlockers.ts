@@ -89,6 +89,12 @@ const ADVERTISING_BLOCKERS: Record<AdvertisingStatus, SetupBlocker | null> = {
     actionNames: ['useWifi'],
   },
   nearbyWifiDenied: NEARBY_WIFI_BLOCKER,
+  groupFailed: {
+    icon: 'link-off',
+    titleKey: 'cameraSetup.listenerFailed.title',
+    messageKey: 'cameraSetup.groupFailed',
+    actionNames: ['retry', 'useWifi'],
+  },
   failed: {
     icon: 'link-off',
     titleKey: 'cameraSetup.listenerFailed.title',

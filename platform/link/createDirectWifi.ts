@@ -10,7 +10,8 @@ function getHostingMethod({ canHostGroup, hasPeerToPeer }: LinkFeatures): Direct
 export function createDirectWifi(module: LinkModule): DirectWifi {
   return {
     hostingMethod: getHostingMethod(module.getFeatures()),
-    startGroup: ({ ssid, passphrase }) => mapNativeError(module.startWifiGroup(ssid, passphrase), 'ERR_GROUP_FAILED'),
+    startGroup: ({ ssid, passphrase }, band) =>
+      mapNativeError(module.startWifiGroup(ssid, passphrase, band), 'ERR_GROUP_FAILED'),
     stopGroup: () => mapNativeError(module.stopWifiGroup(), 'ERR_GROUP_FAILED'),
     joinGroup: ({ ssid, passphrase }) => mapNativeError(module.joinWifiGroup(ssid, passphrase), 'ERR_JOIN_FAILED'),
     leaveGroup: () => mapNativeError(module.leaveWifiGroup(), 'ERR_JOIN_FAILED'),

@@ -127,9 +127,9 @@ export class CameraAdvertiser {
       clock.startInterval(POLL_INTERVAL_MS, () => this.requestUpdate()),
       localNetwork.onChange(() => this.requestUpdate()),
       usbPort.onAttachChange(() => this.requestUpdate()),
-      this.pairedDevices.onForget(() => {
-        this.hasOutdatedGroup = true;
-        this.requestUpdate();
+      this.pairedDevices.onForget(() => this.replaceGroup()),
+      this.context.stores.prefs.subscribe((prefs, previousPrefs) => {
+        if (prefs.app.directWifiBand !== previousPrefs.app.directWifiBand) this.replaceGroup();
       }),
       // iOS can invalidate a suspended app's listener without reporting a failure.
       appLifecycle.onForegroundChange((isForeground) => {
@@ -152,6 +152,11 @@ export class CameraAdvertiser {
     });
   }
 
+  private replaceGroup(): void {
+    this.hasOutdatedGroup = true;
+    this.requestUpdate();
+  }
+
   private requestUpdate(): void {
     if (this.isUpdateQueued) return;
     this.isUpdateQueued = true;
@@ -164,7 +169,7 @@ export class CameraAdvertiser {
   private async updateRoute(): Promise<void> {
     const { selection } = this;
     if (!selection) return;
-    // Forget has replaced the passphrase. A group that carries a session keeps the old one until that is over.
+    // The passphrase or the band has changed. A group that carries a session keeps the old one until that is over.
     if (this.hasOutdatedGroup && this.qrSecret.getSecret()) {
       this.hasOutdatedGroup = false;
       this.groupHost.stopGroup();
@@ -174,18 +179,22 @@ export class CameraAdvertiser {
   }
 
   private async openRoute(transport: Transport, signal: AbortSignal): Promise<CameraRoute> {
-    const { platform } = this.context;
+    const { platform, stores } = this.context;
+    const { directWifiBand } = stores.prefs.getState().app;
     try {
       this.port = await this.listeners.open(transport);
-      const route = await prepareCameraRoute(platform, transport, this.groupHost, signal);
+      const route = await prepareCameraRoute(platform, transport, this.groupHost, directWifiBand, signal);
       await this.listeners.setDiscoverable(route.status === 'waiting' && route.isDiscoverable);
       return route;
     } catch (error) {
       if (error instanceof AbortError) return this.route;
-      const route = ROUTES_BY_ERROR_CODE[getPlatformErrorCode(error)];
+      const errorCode = getPlatformErrorCode(error);
+      const route = ROUTES_BY_ERROR_CODE[errorCode];
+      if (route) return route;
+      const status = errorCode === 'ERR_GROUP_FAILED' ? 'groupFailed' : 'failed';
       // Each poll repeats a lasting failure, which is logged only the first time.
-      if (!route && this.route.status !== 'failed') platform.logError(`advertiser.openRoute ${transport}`, error);
-      return route ?? { status: 'failed' };
+      if (this.route.status !== status) platform.logError(`advertiser.openRoute ${transport}`, error);
+      return { status };
     }
   }
 

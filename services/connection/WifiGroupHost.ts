@@ -1,8 +1,9 @@
 import { TaskQueue } from '@/services/events/TaskQueue';
 import type { PairingKeychain } from '@/services/pairing/PairingKeychain';
-import type { WifiCredentials } from '@/services/platform/DirectWifi';
+import type { WifiBand, WifiCredentials } from '@/services/platform/DirectWifi';
 import { CLOSE_LINGER_MS } from '@/services/platform/Link';
 import type { LocalAddress } from '@/services/platform/LocalNetwork';
+import { getPlatformErrorCode } from '@/services/platform/PlatformError';
 import type { ServicePlatform } from '@/services/platform/ServicePlatform';
 import { rejectAfterTimeout } from '@/services/time/rejectAfterTimeout';
 import { RestartableTimer } from '@/services/time/RestartableTimer';
@@ -31,7 +32,7 @@ export class WifiGroupHost {
   }
 
   /** Starts the group unless it is running. Rejects as `DirectWifi.startGroup` does, and while that hangs. */
-  ensureGroup(addresses: LocalAddress[]): Promise<HostedGroup> {
+  ensureGroup(addresses: LocalAddress[], band: WifiBand): Promise<HostedGroup> {
     this.stopTimer.cancel();
 
     // The system removes a group without an event, which shows only as the loss of its address.
@@ -39,7 +40,7 @@ export class WifiGroupHost {
     if (this.hadGroupAddress && !hasGroupAddress) this.stopGroup();
     this.hadGroupAddress = hasGroupAddress;
     if (!this.group) {
-      const group = this.nativeCalls.enqueue(() => this.startGroup());
+      const group = this.nativeCalls.enqueue(() => this.startGroup(band));
       this.group = group;
       group.catch(() => {
         if (this.group === group) this.group = null;
@@ -62,9 +63,14 @@ export class WifiGroupHost {
       .catch((error: unknown) => logError('directWifi.stopGroup', error));
   }
 
-  private async startGroup(): Promise<HostedGroup> {
+  private async startGroup(band: WifiBand): Promise<HostedGroup> {
     const credentials = await this.keychain.getOwnWifiCredentials();
-    const host = await this.platform.directWifi.startGroup(credentials);
+    const { directWifi } = this.platform;
+    const host = await directWifi.startGroup(credentials, band).catch((error: unknown) => {
+      // Some phones and some countries allow no group on 5 GHz.
+      if (band !== '5GHz' || getPlatformErrorCode(error) !== 'ERR_GROUP_FAILED') throw error;
+      return directWifi.startGroup(credentials, 'auto');
+    });
     this.groupHost = host;
     return { host, credentials };
   }

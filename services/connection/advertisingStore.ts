@@ -9,6 +9,7 @@ export type AdvertisingStatus =
   | 'cableRequired'
   | 'unsupported'
   | 'nearbyWifiDenied'
+  | 'groupFailed'
   | 'failed';
 
 /** The camera phone's listener on the selected transport. */

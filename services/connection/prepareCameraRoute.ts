@@ -1,7 +1,7 @@
 import { rejectOnAbort } from '@/services/connection/abortSignals';
 import type { AdvertisingStatus } from '@/services/connection/advertisingStore';
 import type { WifiGroupHost } from '@/services/connection/WifiGroupHost';
-import type { WifiCredentials } from '@/services/platform/DirectWifi';
+import type { WifiBand, WifiCredentials } from '@/services/platform/DirectWifi';
 import type { LocalAddress } from '@/services/platform/LocalNetwork';
 import type { ServicePlatform } from '@/services/platform/ServicePlatform';
 import type { Transport } from '@/services/protocol/transports';
@@ -17,10 +17,11 @@ export async function prepareCameraRoute(
   platform: ServicePlatform,
   transport: Transport,
   groupHost: WifiGroupHost,
+  band: WifiBand,
   signal: AbortSignal,
 ): Promise<CameraRoute> {
   const addresses = await platform.localNetwork.getAddresses();
-  if (transport === 'direct') return prepareDirectRoute(platform, addresses, groupHost, signal);
+  if (transport === 'direct') return prepareDirectRoute(platform, addresses, groupHost, band, signal);
 
   groupHost.releaseGroup();
   if (transport === 'wifi') {
@@ -37,6 +38,7 @@ async function prepareDirectRoute(
   { directWifi, localNetwork, permissions }: ServicePlatform,
   addresses: LocalAddress[],
   groupHost: WifiGroupHost,
+  band: WifiBand,
   signal: AbortSignal,
 ): Promise<CameraRoute> {
   if (directWifi.hostingMethod === 'unsupported') return { status: 'unsupported' };
@@ -54,6 +56,6 @@ async function prepareDirectRoute(
   return {
     status: 'waiting',
     isDiscoverable: false,
-    ...(await rejectOnAbort(groupHost.ensureGroup(addresses), signal)),
+    ...(await rejectOnAbort(groupHost.ensureGroup(addresses, band), signal)),
   };
 }

@@ -27,6 +27,7 @@ export const appPrefsSchema = z.object({
   idleTimeoutMin: z.literal(IDLE_TIMEOUTS_MIN).default(2),
   cameraMode: z.enum(CAPTURE_MODES).default('camera'),
   cameraTransport: z.enum(TRANSPORTS).default('wifi'),
+  directWifiBand: z.enum(['5GHz', '2.4GHz']).default('5GHz'),
   /** Apple requires consent before free storage is shown on another device. Null until the user answers. */
   sharesFreeStorage: z.boolean().nullable().default(null),
 });

@@ -53,7 +53,7 @@ describe('hosting a group', () => {
   test.each([
     ['unsupported', (camera) => (camera.network.directWifi.hostingMethod = 'unsupported')],
     ['nearbyWifiDenied', (camera) => (camera.permissionStatuses.nearbyWifi = 'denied')],
-    ['failed', (camera) => (camera.network.directWifi.failsGroup = true)],
+    ['groupFailed', (camera) => (camera.network.directWifi.failsGroup = true)],
   ])('reports the status %s', async (status, injectFault) => {
     const { camera } = createLinkFixture();
     injectFault(camera);
