@@ -76,6 +76,12 @@ test('shares a file that holds the text', async () => {
   expect(Buffer.from(mockFiles.get(shareAsync.mock.lastCall[0])).toString()).toBe('Hello');
 });
 
+test('shares a title with square brackets under a name without them', async () => {
+  await phoneDocuments.shareDocument({ fileName: 'Intro [v2].txt', mimeType: 'text/plain', text: 'Hello' });
+
+  expect(shareAsync.mock.lastCall[0]).toBe('file:///cache/Intro _v2_.txt');
+});
+
 test('receives the file that launched the app on an iPhone', async () => {
   expect(await getLaunchSources('ios')).toMatchObject([[{ fileName: 'Intro.md' }]]);
 });

@@ -7,6 +7,9 @@ import { openCopiedFile } from '@/platform/documents/documentFiles';
 import { subscribeToSources } from '@/platform/documents/receivedSources';
 import type { DocumentExchange } from '@/services/platform/DocumentExchange';
 
+/** expo-file-system leaves them unencoded in a URI, which Android rejects. */
+const BRACKET_PATTERN = /[[\]]/g;
+
 export const phoneDocuments: DocumentExchange = {
   async pickDocuments() {
     // Any type, because Android's providers label .md and .json files as application/octet-stream.
@@ -19,7 +22,7 @@ export const phoneDocuments: DocumentExchange = {
 
   async shareDocument({ fileName, mimeType, text }) {
     // The file stays in the cache, because the receiving app may read it after the share sheet closes.
-    const file = new File(Paths.cache, fileName);
+    const file = new File(Paths.cache, fileName.replace(BRACKET_PATTERN, '_'));
     file.create({ overwrite: true });
     // Android writes bytes directly, but copies a string through the Java heap.
     file.write(new TextEncoder().encode(text));

@@ -21,6 +21,7 @@ interface FakeListener {
 export class FakeLink implements Link {
   failsListen = false;
   isPreferredPortInUse = false;
+  portsInUse: number[] = [];
   isLocalNetworkDenied = false;
   listener: FakeListener | null = null;
   private readonly transmitter: FakeTransmitter;
@@ -35,7 +36,7 @@ export class FakeLink implements Link {
   async listen({ preferredPort, includesPeerToPeer }: ListenOptions): Promise<LinkListener> {
     if (this.failsListen) throw new PlatformError('ERR_LISTEN_FAILED', 'failsListen is true');
     const listener = {
-      port: this.isPreferredPortInUse ? EPHEMERAL_PORT : preferredPort,
+      port: this.isPreferredPortInUse || this.portsInUse.includes(preferredPort) ? EPHEMERAL_PORT : preferredPort,
       includesPeerToPeer,
       streams: new EventChannel<ByteStream>(),
       failure: new EventChannel(),

@@ -115,7 +115,7 @@ describe('reconnecting', () => {
       reason: 'refused',
     });
 
-    expect(connect).toHaveBeenCalledTimes(1);
+    expect(connect.mock.calls.map(([{ port }]) => port)).toEqual([28473, 28474, 28475, 28476]);
   });
 });
 

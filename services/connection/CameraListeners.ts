@@ -2,7 +2,7 @@ import { CleanupList } from '@/services/events/CleanupList';
 import type { ByteStream, Link, LinkListener, ListenOptions } from '@/services/platform/Link';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
 import type { PrefsState } from '@/services/preferences/prefsStore';
-import { DEFAULT_PORT } from '@/services/protocol/pairingSchemas';
+import { DEFAULT_PORT, FIXED_PORTS } from '@/services/protocol/pairingSchemas';
 import type { Transport } from '@/services/protocol/transports';
 import type { UsbLink } from '@/services/transport/usb/UsbLink';
 
@@ -34,7 +34,7 @@ export class CameraListeners {
     const includesPeerToPeer = transport === 'direct' && platform.directWifi.hostingMethod === 'peerToPeer';
     const options = { preferredPort: DEFAULT_PORT, includesPeerToPeer };
     // USB needs the TCP listener too, because a cable to an iPhone is a wired network interface.
-    this.tcpListener ??= { ...(await this.openListener(platform.link, options)), transport };
+    this.tcpListener ??= { ...(await this.openTcpListener(options)), transport };
     if (transport === 'usb') this.usbListener ??= await this.openListener(this.usbLink, options);
     return this.tcpListener.port;
   }
@@ -69,6 +69,14 @@ export class CameraListeners {
   private closeUsbListener(): void {
     this.usbListener?.close();
     this.usbListener = null;
+  }
+
+  /** Keeps an ephemeral port, which only mDNS can tell the monitor, when every fixed one is in use. */
+  private async openTcpListener(options: ListenOptions, [port, ...laterPorts] = FIXED_PORTS): Promise<OpenListener> {
+    const listener = await this.openListener(this.context.platform.link, { ...options, preferredPort: port });
+    if (listener.port === port || laterPorts.length === 0) return listener;
+    listener.close();
+    return this.openTcpListener(options, laterPorts);
   }
 
   private async openListener(link: Link, options: ListenOptions): Promise<OpenListener> {

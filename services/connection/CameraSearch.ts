@@ -1,10 +1,11 @@
 import { AbortError, subscribeToAbort } from '@/services/connection/abortSignals';
 import type { CameraDialer } from '@/services/connection/CameraDialer';
 import { diagnoseFailure, FINAL_REASONS } from '@/services/connection/diagnoseFailure';
-import { listCandidates, type NetworkSnapshot } from '@/services/connection/listCandidates';
+import { listCandidates, listFixedPortCandidates, type NetworkSnapshot } from '@/services/connection/listCandidates';
 import { CleanupList } from '@/services/events/CleanupList';
-import type { CameraTarget } from '@/services/pairing/cameraTarget';
+import type { CameraTarget, Candidate } from '@/services/pairing/cameraTarget';
 import { ConnectError, WrongTransportError, type ConnectFailureReason } from '@/services/pairing/ConnectError';
+import { getPlatformErrorCode } from '@/services/platform/PlatformError';
 import type { Clock } from '@/services/time/Clock';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
 
@@ -40,9 +41,10 @@ export class CameraSearch {
   /** Tries each candidate once, including those that appear meanwhile. Resolves with null when none connects. */
   async runPass(signal: AbortSignal): Promise<PeerConnection | null> {
     const errorsByEndpoint = new Map<string, ConnectError>();
+    const otherPortCandidates: Candidate[] = [];
     let network = await this.getNetwork();
     while (!signal.aborted) {
-      const candidates = listCandidates(this.target, network);
+      const candidates = [...listCandidates(this.target, network), ...otherPortCandidates];
       const candidate = candidates.find(({ endpoint }) => !errorsByEndpoint.has(JSON.stringify(endpoint)));
       if (!candidate) break;
       try {
@@ -52,6 +54,8 @@ export class CameraSearch {
         if (!(error instanceof ConnectError)) throw error;
         // A refusal is unauthenticated, so even a final one does not rule out the remaining candidates.
         errorsByEndpoint.set(JSON.stringify(candidate.endpoint), error);
+        const isPortClosed = getPlatformErrorCode(error.cause) === 'ERR_CONNECTION_REFUSED';
+        if (isPortClosed) otherPortCandidates.push(...listFixedPortCandidates(candidate));
       }
       network = await this.getNetwork();
     }

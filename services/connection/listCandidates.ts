@@ -2,6 +2,7 @@ import type { CameraTarget, Candidate } from '@/services/pairing/cameraTarget';
 import type { Endpoint } from '@/services/platform/Link';
 import type { LocalAddress } from '@/services/platform/LocalNetwork';
 import type { DiscoveredPeer } from '@/services/platform/PeerDiscovery';
+import { FIXED_PORTS } from '@/services/protocol/pairingSchemas';
 import type { Transport } from '@/services/protocol/transports';
 import {
   findSubnetInterface,
@@ -38,6 +39,11 @@ export function listCandidates(target: CameraTarget, network: NetworkSnapshot): 
   return candidates
     .filter(({ transport }) => target.routes !== 'expected' || transport === target.transport)
     .filter(({ endpoint }) => endpoint.kind !== 'address' || isLocalHost(endpoint.host, network.addresses));
+}
+
+/** Returns the fixed ports of the host that refused `candidate`. */
+export function listFixedPortCandidates({ endpoint, transport }: Candidate): Candidate[] {
+  return endpoint.kind === 'address' ? FIXED_PORTS.map((port) => ({ endpoint: { ...endpoint, port }, transport })) : [];
 }
 
 /** Returns the routes on which mDNS sees the camera: a cable first, then its expected transport. */

@@ -10,6 +10,8 @@ export const PAIRING_PAYLOAD_VERSION = 1;
 export const SECRET_BYTES = 32;
 /** Below the ephemeral ranges of Android and iOS, so that a camera usually has the same port after a restart. */
 export const DEFAULT_PORT = 28_473;
+/** An iPhone keeps a port taken for about a minute after its listener closes, so it may need the next one. */
+export const FIXED_PORTS = [DEFAULT_PORT, 28_474, 28_475, 28_476];
 
 /** Exactly 32 bytes in canonical base64, which leaves the last two bits of the final character zero. */
 export const base64Of32BytesSchema = z.string().regex(/^[A-Za-z0-9+/]{42}[AEIMQUYcgkosw048]=$/);
