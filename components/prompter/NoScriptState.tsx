@@ -1,9 +1,10 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { EmptyState } from '@/components/ui/EmptyState';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { useRuntime } from '@/hooks/useRuntime';
 import { usePrompterStore } from '@/hooks/useStores';
 import { spacing } from '@/styles/designTokens';
@@ -25,30 +26,35 @@ export function NoScriptState({ onChooseScript }: { onChooseScript(): void }): R
 
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      <EmptyState
-        isCompact
-        icon="description"
-        title={hasScript ? t('prompter.emptyScript') : t('prompter.noScripts.title')}
-        message={t('prompter.noScripts.message')}
-        actionLayout="row"
-        primaryAction={
-          hasScript
-            ? { label: t('prompter.picker.edit'), onPress: openEditor }
-            : { icon: 'add', label: t('prompter.picker.new'), onPress: openEditor }
-        }
-        secondaryAction={
-          hasScript
-            ? { label: t('prompter.picker.title'), onPress: onChooseScript }
-            : { label: t('prompter.sample.action'), onPress: addSample }
-        }
-        tertiaryAction={
-          hasScript ? undefined : { icon: 'file-open', label: t('scripts.import'), onPress: onChooseScript }
-        }
-      />
+      <AppText role="heading" variant="title" isCentered>
+        {hasScript ? t('prompter.emptyScript') : t('prompter.noScripts.title')}
+      </AppText>
+      <AppText variant="bodySmall" color="onSurfaceVariant" isCentered>
+        {t('prompter.noScripts.message')}
+      </AppText>
+      {hasScript ? (
+        <View style={styles.actions}>
+          <Button isCompact label={t('prompter.picker.edit')} onPress={openEditor} />
+          <Button isCompact variant="outlined" label={t('prompter.picker.title')} onPress={onChooseScript} />
+        </View>
+      ) : (
+        <View style={styles.actions}>
+          <Button isCompact icon="add" label={t('prompter.picker.new')} onPress={openEditor} />
+          <Button isCompact variant="outlined" label={t('prompter.sample.action')} onPress={addSample} />
+          <Button isCompact variant="text" icon="file-open" label={t('scripts.import')} onPress={onChooseScript} />
+        </View>
+      )}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, padding: spacing.sm, paddingBottom: spacing.lg },
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs, padding: spacing.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+    marginTop: spacing.sm,
+  },
 });

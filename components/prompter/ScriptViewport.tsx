@@ -8,7 +8,8 @@ import { SectionLabel } from '@/components/prompter/SectionLabel';
 import { AppText } from '@/components/ui/AppText';
 import { useRuntime } from '@/hooks/useRuntime';
 import { usePrompterStore } from '@/hooks/useStores';
-import type { LineLayout } from '@/services/prompter/lineLayout';
+import { findRenderedNoteLines, type LineLayout } from '@/services/prompter/lineLayout';
+import type { PrompterState } from '@/services/prompter/prompterStore';
 import { darkColors, radius, spacing } from '@/styles/designTokens';
 
 const LEAD_IN_HEIGHT_DP = 30;
@@ -33,6 +34,10 @@ function getReadingLineTopDp(maxTopDp: number, layout: LineLayout, viewportHeigh
   return hasRoomForCue && noteLines.some(({ kind }) => kind === 'cue') ? noteLineHeightDp : 0;
 }
 
+function isCueAboveReadingLine({ layout, lineIndex }: PrompterState): boolean {
+  return findRenderedNoteLines(layout, lineIndex, [lineIndex]).at(-1)?.kind === 'cue';
+}
+
 /** The script with its reading line. Only one may be mounted, because its width decides the line breaks. */
 export function ScriptViewport({ maxReadingLineTopDp, style }: ScriptViewportProps): ReactElement {
   const { t } = useTranslation();
@@ -43,6 +48,7 @@ export function ScriptViewport({ maxReadingLineTopDp, style }: ScriptViewportPro
   const leadInRemainingSec = usePrompterStore((state) => (state.isPlaying ? state.leadInRemainingSec : 0));
   const [heightDp, setHeightDp] = useState(0);
   const readingLineTopDp = getReadingLineTopDp(maxReadingLineTopDp, lineLayout, heightDp);
+  const hasCueAbove = usePrompterStore(isCueAboveReadingLine);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen that another one covers can report an empty layout.
@@ -69,7 +75,9 @@ export function ScriptViewport({ maxReadingLineTopDp, style }: ScriptViewportPro
           <View
             style={[
               styles.leadIn,
-              readingLineTopDp > 0 ? { top: readingLineTopDp - LEAD_IN_HEIGHT_DP - spacing.xs } : styles.leadInBelow,
+              readingLineTopDp > 0 && !hasCueAbove
+                ? { top: readingLineTopDp - LEAD_IN_HEIGHT_DP - spacing.xs }
+                : styles.leadInBelow,
             ]}
           >
             <AppText variant="subtitle" color="onPrimary" isTabular>

@@ -35,8 +35,6 @@ import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, radius, spacing, typography } from '
 import { getFontStyle } from '@/styles/getFontStyle';
 
 const MAX_TITLE_FONT_SCALE = 1.4;
-/** The text that stays visible above the reading line when the editor opens there. */
-const READING_LINE_MARGIN_DP = 56;
 
 interface ScriptEditorScreenProps {
   /** Null for a new script, which is stored from its first character. */
@@ -143,9 +141,8 @@ export function ScriptEditorScreen({ initialScriptId, isFromPrompter = false }: 
               wordLimit={wordLimit}
               initialOffset={initialOffset}
               selection={editing.requestedSelection}
-              onMeasureInitialOffset={(topDp) =>
-                scrollView.current?.scrollTo({ y: Math.max(0, topDp - READING_LINE_MARGIN_DP), animated: false })
-              }
+              // `topDp` leaves out the title, whose height keeps a line of context above the caret.
+              onMeasureInitialOffset={(topDp) => scrollView.current?.scrollTo({ y: topDp, animated: false })}
               onSelectionChange={editing.handleSelectionChange}
               onChangeBody={editing.handleTextChange}
             />

@@ -33,7 +33,6 @@ test('sections in a free session', async ({ preview, monitor, captureLiveState }
 test('the sample script', async ({ preview, monitor, captureLiveState }) => {
   await preview.pairPhones();
   await monitor.getButton('Teleprompter').click();
-  await captureLiveState('marks-tmp');
   await monitor.getButton('Try a sample').click();
   await expect(monitor.getButton('Sections')).toBeVisible();
   await captureLiveState('marks-sample');

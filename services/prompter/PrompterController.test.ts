@@ -289,6 +289,15 @@ describe('preferences', () => {
     expect(stores.prefs.getState().prompter.mirrored).toBe(true);
   });
 
+  test('stops mirroring when beam-splitter mode with a vertical flip is switched off', () => {
+    const prefs = { usesBeamSplitter: true, mirrored: true, isFlippedVertically: true };
+    const { controller, stores } = openPrompter({ prefs });
+
+    controller.setBeamSplitter(false);
+
+    expect(stores.prefs.getState().prompter.mirrored).toBe(false);
+  });
+
   test('keeps a vertical-only flip when beam-splitter mode is switched on again', () => {
     const { controller, stores } = openPrompter({ prefs: { isFlippedVertically: true } });
 

@@ -12,3 +12,7 @@ test.each([
 test('deriveTitle takes the first line that has text', () => {
   expect(deriveTitle('\n\nHello there\nSecond line')).toBe('Hello there');
 });
+
+test('deriveTitle leaves out the delimiters of a heading and of emphasis', () => {
+  expect(deriveTitle('## The **back** lens\nHello')).toBe('The back lens');
+});

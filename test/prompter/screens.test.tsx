@@ -91,6 +91,27 @@ describe('on the monitor', () => {
     expect(screen.getByText('This script is empty')).toBeOnTheScreen();
   });
 
+  test('the end card loads the next script', async () => {
+    const { pressControl, runAction, prompterController, monitor } = await openTeleprompter({ bodies: ['First text'] });
+    await runAction(() => monitor.runtime.scriptLibrary.addMissingScripts([{ title: 'Outro', body: 'Second text' }]));
+    await runAction(() => prompterController.stepLine(1));
+
+    await pressControl('Next: Outro');
+
+    expect(getRenderedLines()).toEqual(['Second text']);
+  });
+
+  test('a double tap on the sample adds it once and shows it', async () => {
+    const { pressControl, advanceTime, monitor } = await openTeleprompter({ bodies: [] });
+
+    await pressControl('Try a sample');
+    await pressControl('Try a sample');
+    await advanceTime(300);
+
+    expect(screen.getByText('1 of 3 · Welcome')).toBeOnTheScreen();
+    expect(monitor.runtime.scriptLibrary.scripts).toHaveLength(1);
+  });
+
   test('the picker changes the script', async () => {
     const { pressControl } = await openTeleprompter({ bodies: ['First text', 'Second text'] });
 

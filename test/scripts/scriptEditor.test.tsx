@@ -24,6 +24,21 @@ test('stores nothing for a new script that stays empty', async () => {
   expect(await loadStoredScripts(editor.phone.fakes.storage)).toEqual([]);
 });
 
+test.each([
+  ['removes a new script', null, []],
+  ['keeps an existing script', 'Hello', [{ body: '' }]],
+])('%s that was emptied', async (_description, body, expectedScripts) => {
+  const editor = await renderEditor(body);
+  await typeText(editor, 'Script text', 'H');
+  await typeText(editor, 'Script text', '');
+  await typeText(editor, 'Title', '');
+
+  await editor.runAction(() => screen.unmount());
+  await editor.advanceTime(AUTOSAVE_DELAY_MS);
+
+  expect(await loadStoredScripts(editor.phone.fakes.storage)).toMatchObject(expectedScripts);
+});
+
 test('stores text without a title under its opening words', async () => {
   const editor = await renderEditor(null);
 
@@ -88,6 +103,12 @@ test('marks word 150 for a free user', async () => {
   await renderEditor(createNumberedWords(151));
 
   expect(screen.getByText('word150')).toHaveStyle({ backgroundColor: '#FFC860' });
+});
+
+test('explains the mark on word 50 of the cues', async () => {
+  await renderEditor(`[${createNumberedWords(51)}]`);
+
+  expect(screen.getByText('The free teleprompter stops after 50 words of headings and cues.')).toBeOnTheScreen();
 });
 
 test('explains the mark on word 150', async () => {
