@@ -159,3 +159,11 @@ describe('Screen off', () => {
     expect(screen.getByText('The camera phone is too hot. Your video was saved.')).toBeOnTheScreen();
   });
 });
+
+test('a touch shows the picture while touches are locked, and leaves them locked', async () => {
+  const { runAction } = await renderCameraLive(await connectAndRecord());
+
+  await runAction(() => screen.getByTestId('camera-panel').props.onStartShouldSetResponderCapture());
+
+  expect(getButtonLabels()).toEqual(['Hide picture', 'Screen off', 'Hold to unlock']);
+});

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 
+import { TELEPHOTO_LENS, ULTRA_WIDE_LENS } from '@/test/connectWithLenses';
 import { FULL_CAPABILITIES } from '@/test/FakeCamera';
-import { fireAccessibilityAction, layOutView, renderMonitor } from '@/test/renderMonitor';
+import { fireAccessibilityAction, layOutView, renderMonitor, renderRecordingMonitor } from '@/test/renderMonitor';
 
 describe('remote control', () => {
   test('the zoom slider reaches the maximum zoom', async () => {
@@ -110,5 +111,44 @@ describe('remote control', () => {
       'Clean view',
       'Teleprompter',
     ]);
+  });
+});
+
+describe('lenses and stabilization', () => {
+  const cameraFake = { otherLenses: [ULTRA_WIDE_LENS, TELEPHOTO_LENS] };
+
+  test('a tap near a stop of the zoom slider selects that lens exactly', async () => {
+    const { monitor, fireGesture } = await renderMonitor({ isPro: true, cameraFake });
+    layOutView(screen.getByLabelText('Zoom'), 236, 48);
+
+    await fireGesture('zoom-tap', [{ x: 160 }]);
+
+    expect(monitor.getSession().settings.zoom).toBe(3);
+  });
+
+  test('the stabilization switch says that it waits for the end of the take', async () => {
+    const { pressLabel } = await renderRecordingMonitor({ isPro: true });
+    await pressLabel('Camera settings');
+
+    await pressLabel('Stabilization');
+
+    expect(screen.getByText('Changes after this take')).toBeOnTheScreen();
+  });
+
+  test('the stabilization switch is hidden in a format that lacks it', async () => {
+    const { pressLabel } = await renderMonitor({ isPro: true });
+    await pressLabel('Camera settings');
+
+    await pressLabel('4K');
+
+    expect(screen.queryByLabelText('Stabilization')).toBeNull();
+  });
+
+  test('a tapped focus point reads as held', async () => {
+    const { monitor, runAction } = await renderMonitor({ isPro: true });
+
+    await runAction(() => monitor.controller.focusAtPoint({ x: 0.1, y: 0.1 }));
+
+    expect(screen.getByLabelText(/^Focus · Held/)).toBeOnTheScreen();
   });
 });
