@@ -8,14 +8,13 @@ import { isTakeUnderway, type CameraState } from '@/services/session/cameraStore
 import type { RoleContext } from '@/services/session/RoleContext';
 import type { StoreWriter } from '@/services/state/storeAccess';
 import { watchSelection } from '@/services/state/watchSelection';
-import { RestartableTimer } from '@/services/time/RestartableTimer';
 import type { VideoState } from '@/services/video/videoStore';
 
 const TICK_INTERVAL_MS = 16;
 const POSITION_STEP_MS = 100;
 const SEEK_STEP_MS = 5000;
-/** A replay holds its first frame this long for sound that is on its way, so that the first words are heard. */
-const SOUND_TIMEOUT_MS = 1500;
+/** Playback waits this long for the picture to reach its position, and for sound that is on its way. */
+const START_TIMEOUT_MS = 1500;
 
 /** The camera's microphone would record the replay's sound. While mirroring, another app may be recording. */
 export function canReplay(camera: CameraState): boolean {
@@ -25,9 +24,10 @@ export function canReplay(camera: CameraState): boolean {
 /** Plays one cached take at a time in place of the live picture. */
 export class ReplayPlayer {
   private readonly replayClock: ReplayClock;
-  private readonly soundTimer: RestartableTimer;
   private readonly takeCleanup = new CleanupList();
   private pacer: FramePacer | null = null;
+  /** Set while playback waits to start. */
+  private startDeadlineMs: number | null = null;
 
   constructor(
     private readonly context: RoleContext<{ replay: ReplayState; video: VideoState }>,
@@ -36,7 +36,6 @@ export class ReplayPlayer {
     private readonly cache: ReplayCache,
   ) {
     this.replayClock = new ReplayClock(context.platform.clock, (error) => this.handleSoundFailure(error));
-    this.soundTimer = new RestartableTimer(context.platform.clock);
     context.cleanup.add(() => this.closeReplay());
   }
 
@@ -46,9 +45,9 @@ export class ReplayPlayer {
     const { mediaByTakeId, takeId: openTakeId } = this.getState();
     if (takeId === openTakeId || mediaByTakeId[takeId] === undefined || !canReplay(stores.camera.getState())) return;
     this.releaseTake();
-    this.replayWriter.setState({ takeId, isPlaying: true, positionMs: 0 });
+    this.replayWriter.setState({ takeId, positionMs: 0 });
     this.pacer = new FramePacer(this.context, this.videoWriter, this.cache.getClip(takeId));
-    this.soundTimer.restart(SOUND_TIMEOUT_MS, () => this.replayClock.playFrom(0));
+    this.setPlayback(true, 0);
     this.takeCleanup.add(
       platform.clock.startInterval(TICK_INTERVAL_MS, () => this.showPosition(takeId)),
       platform.appLifecycle.onForegroundChange((isForeground) => this.pauseUnlessVisible(isForeground)),
@@ -97,9 +96,8 @@ export class ReplayPlayer {
     if (this.pacer === null) return;
     const positionMs = clampToRange(requestedMs, { min: 0, max: this.getDurationMs() });
     if (positionMs < this.getState().positionMs) this.pacer.restart();
-    this.soundTimer.cancel();
-    if (isPlaying) this.replayClock.playFrom(positionMs);
-    else this.replayClock.pauseAt(positionMs);
+    this.replayClock.pauseAt(positionMs);
+    this.startDeadlineMs = isPlaying ? this.context.platform.clock.getMonotonicMs() + START_TIMEOUT_MS : null;
     this.replayWriter.setState({ isPlaying, positionMs });
   }
 
@@ -116,12 +114,21 @@ export class ReplayPlayer {
       this.replayWriter.setState({ positionMs });
     }
     try {
-      this.pacer?.showTime(positionMs);
+      this.pacer?.showPosition(positionMs);
     } catch (error) {
       // The operating system empties the cache directory when storage is short.
       this.context.platform.logError('replay.readPicture', error);
       this.cache.dropTake(takeId);
     }
+    this.startWhenReady(positionMs);
+  }
+
+  private startWhenReady(positionMs: number): void {
+    if (this.startDeadlineMs === null) return;
+    const isWaiting = this.pacer?.isBehind || getReplayedMedia(this.getState())?.soundStatus === 'loading';
+    if (isWaiting && this.context.platform.clock.getMonotonicMs() < this.startDeadlineMs) return;
+    this.startDeadlineMs = null;
+    this.replayClock.playFrom(positionMs);
   }
 
   private updateSound(takeId: string): void {
@@ -130,7 +137,6 @@ export class ReplayPlayer {
     if (soundStatus === undefined) return this.closeReplay();
     const isReady = soundStatus === 'ready';
     this.replayClock.setSound(isReady ? audioPlayer.openFile(fileCache.getUri(getSoundFileName(takeId))) : null);
-    if (soundStatus !== 'loading' && this.soundTimer.isPending) this.setPlayback(true, 0);
   }
 
   private handleSoundFailure(error: unknown): void {
@@ -141,7 +147,7 @@ export class ReplayPlayer {
 
   private releaseTake(): void {
     this.takeCleanup.runAll();
-    this.soundTimer.cancel();
+    this.startDeadlineMs = null;
     this.replayClock.pauseAt(0);
     this.replayClock.setSound(null);
     this.pacer?.stop();
