@@ -58,3 +58,16 @@ for (const { label, transport } of [
     expect(await monitor.getSession()).toMatchObject({ connectionState: 'live', transport });
   });
 }
+
+test('Reconnect uses the connection chosen on the camera', async ({ preview, camera, monitor }) => {
+  await preview.pairPhones();
+  await Promise.all([camera.restartApp(), monitor.restartApp()]);
+  await monitor.setConditions({ scannerTarget: 'nothing' });
+
+  await camera.getButton('Reconnect').click();
+  await camera.screen.getByRole('radio', { name: 'Direct Wi-Fi' }).click();
+  await monitor.getButton('Reconnect').click();
+
+  await monitor.waitForDrawnFrames(1);
+  expect(await monitor.getSession()).toMatchObject({ connectionState: 'live', transport: 'direct' });
+});

@@ -1,5 +1,6 @@
 import { FakeBilling } from '@/dev/FakeBilling';
-import { createTestPhone, restartPhone } from '@/test/createTestPhone';
+import { createTestPhone } from '@/test/createTestPhone';
+import { relaunchWithRecords } from '@/test/relaunchWithRecords';
 import sample from '@/test/storedDataVersion1.json';
 import pacingSample from '@/test/storedPacingVersion2.json';
 
@@ -10,14 +11,9 @@ const SCRIPT_ID = '5b0c7f0e-3d55-4a8e-9a41-2f6d1c9e7b10';
 async function launchWithSample(laterRecords = {}) {
   const phone = await createTestPhone();
   const records = { ...sample, storage: { ...sample.storage, ...laterRecords } };
-  for (const storageName of ['storage', 'secretStorage'] as const) {
-    for (const [key, record] of Object.entries(records[storageName])) {
-      phone.fakes[storageName].items.set(key, JSON.stringify(record));
-    }
-  }
   const billing = new FakeBilling(phone.clock);
   billing.behavior = 'unreachable';
-  return restartPhone(phone, { overrides: { billing } });
+  return relaunchWithRecords(phone, records, { overrides: { billing } });
 }
 
 describe('data stored in version 1', () => {

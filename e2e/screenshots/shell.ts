@@ -61,8 +61,8 @@ test('Camera setup: modes and transports', async ({ preview, camera, captureStat
   await captureState(camera, 'camera-setup-wifi');
 
   await camera.setConditions({ wifi: 'noNetwork' });
-  await waitForText(camera, 'Wi-Fi is off');
-  await captureState(camera, 'camera-setup-wifi-off');
+  await waitForText(camera, 'Not on a Wi-Fi network');
+  await captureState(camera, 'camera-setup-no-network');
 
   await camera.getButton('Use USB').click();
   await waitForText(camera, 'Connect cable');
