@@ -121,7 +121,7 @@ describe('lenses and stabilization', () => {
     const { monitor, fireGesture } = await renderMonitor({ isPro: true, cameraFake });
     layOutView(screen.getByLabelText('Zoom'), 236, 48);
 
-    await fireGesture('zoom-tap', [{ x: 160 }]);
+    await fireGesture('zoom-tap', [{ state: State.ACTIVE, x: 160 }]);
 
     expect(monitor.getSession().settings.zoom).toBe(3);
   });
