@@ -14,6 +14,7 @@ export const LEGAL_DOCUMENTS = {
       { icon: 'visibility-off', titleKey: 'about.privacy.collection.title', bodyKey: 'about.privacy.collection.body' },
       { icon: 'lock', titleKey: 'about.privacy.link.title', bodyKey: 'about.privacy.link.body' },
       { icon: 'smartphone', titleKey: 'about.privacy.storage.title', bodyKey: 'about.privacy.storage.body' },
+      { icon: 'slideshow', titleKey: 'about.privacy.replay.title', bodyKey: 'about.privacy.replay.body' },
       { icon: 'graphic-eq', titleKey: 'about.privacy.voice.title', bodyKey: 'about.privacy.voice.body' },
       { icon: 'videocam', titleKey: 'about.privacy.permissions.title', bodyKey: 'about.privacy.permissions.body' },
       { icon: 'storefront', titleKey: 'about.privacy.purchases.title', bodyKey: 'about.privacy.purchases.body' },

@@ -2,6 +2,7 @@ import { createPhones, pairPhones } from '@/test/connectPhones';
 import { restartPhone, type TestPhone } from '@/test/createTestPhone';
 import type { FaultAction, Scenario } from '@/test/simulation/faultSteps';
 import { findDisagreements } from '@/test/simulation/findDisagreements';
+import { findTakeLogErrors } from '@/test/simulation/findTakeLogErrors';
 import { FreeLimitAudit } from '@/test/simulation/FreeLimitAudit';
 import { CLAIM_SAMPLE_INTERVAL_MS, MonitorClaimAudit } from '@/test/simulation/MonitorClaimAudit';
 import { RecordingAudit } from '@/test/simulation/RecordingAudit';
@@ -11,6 +12,8 @@ type Role = 'camera' | 'monitor';
 /** Longer than detecting a dead link, one failed connection attempt and a countdown. */
 const RECOVERY_ROUND_MS = 12_000;
 const MAX_RECOVERY_ROUND_COUNT = 4;
+/** Long enough to open the camera, connect and report. */
+const REPORT_DELAY_MS = 4_000;
 
 class FaultSimulation {
   readonly recordingAudit: RecordingAudit;
@@ -155,7 +158,7 @@ class FaultSimulation {
     else network.disconnectCable();
   }
 
-  private reconnectPhones() {
+  reconnectPhones() {
     const { camera, monitor } = this.phones;
     if (camera.getSession().role === null) void camera.runtime.cameraController.openSetup();
     void monitor.runtime.monitorController.connectToPair(camera.deviceId);
@@ -188,10 +191,15 @@ export async function runScenario(scenario: Scenario): Promise<string[]> {
   await simulation.restartApp('camera');
   await clock.advanceTime(0);
   recordingAudit.checkGallery(phones.camera);
+  // After a restart, the log holds only what was stored and what the camera reports again.
+  await simulation.restartApp('monitor');
+  simulation.reconnectPhones();
+  await clock.advanceTime(REPORT_DELAY_MS);
   return [
     ...recordingAudit.violations,
     ...freeLimitAudit.violations,
     ...simulation.claimAudit.violations,
     ...disagreements,
+    ...findTakeLogErrors(phones.camera, phones.monitor),
   ];
 }

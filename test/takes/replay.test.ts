@@ -180,3 +180,17 @@ describe('a recording', () => {
     expect(getReplay().takeId).toBeNull();
   });
 });
+
+test.each([
+  [['KeyP'], { isPlaying: true }],
+  [['KeyP', 'KeyP'], { takeId: null }],
+  [['KeyP', 'Space'], { isPlaying: false }],
+  [['KeyP', 'PageDown'], { positionMs: 5000 }],
+])('the keys %j give %j', async (keyCodes, expectedReplay) => {
+  const { monitor, getReplay } = await recordCachedTake();
+  monitor.runtime.remoteControl.captureKeys();
+
+  for (const keyCode of keyCodes) monitor.system.pressKey(keyCode);
+
+  expect(getReplay()).toMatchObject(expectedReplay);
+});
