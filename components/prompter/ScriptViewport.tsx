@@ -60,7 +60,7 @@ export function ScriptViewport({ maxReadingLineTopDp, style }: ScriptViewportPro
   return (
     <View testID="script-viewport" style={[styles.fill, style]}>
       <SectionLabel />
-      <View onLayout={handleLayout} style={styles.viewport}>
+      <View testID="script-lines" onLayout={handleLayout} style={styles.viewport}>
         {/* The key makes new line breaks appear in position, without an animation from the old ones. */}
         {script && (
           <ScrollingScript

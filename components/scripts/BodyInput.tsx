@@ -64,7 +64,9 @@ export function BodyInput({
         onChangeText={changeText}
         style={[styles.fill, styles.text, styles.body]}
       >
-        <MarkedBody body={body} wordLimit={wordLimit} />
+        <Text>
+          <MarkedBody body={body} wordLimit={wordLimit} />
+        </Text>
       </EditorInput>
     </View>
   );

@@ -1,7 +1,8 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextStyle } from 'react-native';
 
 import { useColors } from '@/hooks/useColors';
+import { updateChunks } from '@/services/scriptText/textChunks';
 import { clipRanges } from '@/services/scriptText/TextRange';
 import { findTextSpans, type TextSpan } from '@/services/scriptText/textSpans';
 import type { WordLimit } from '@/services/scriptText/wordCount';
@@ -33,15 +34,17 @@ const MarkedText = memo(function MarkedText({ text, length }: { text: string; le
   });
 });
 
-function renderLines(body: string): ReactNode[] {
-  // An index as the key would change for every line below a new one.
-  const occurrenceCounts = new Map<string, number>();
-  return body.split(MARKED_LINE_PATTERN).map((text, index) => {
-    if (index % 2 === 0) return text;
-    const occurrenceCount = (occurrenceCounts.get(text) ?? 0) + 1;
-    occurrenceCounts.set(text, occurrenceCount);
-    return <MarkedText key={`${occurrenceCount} ${text}`} text={text} length={text.length} />;
-  });
+const MarkedChunk = memo(function MarkedChunk({ text }: { text: string }): ReactNode {
+  return text
+    .split(MARKED_LINE_PATTERN)
+    .map((part, index) => (index % 2 === 0 ? part : <MarkedText key={index} text={part} length={part.length} />));
+});
+
+/** A long script has over a thousand lines. In chunks, a keystroke compares only the few around the caret. */
+function ChunkedText({ text }: { text: string }): ReactNode {
+  const [rendered, setRendered] = useState(() => ({ text, chunks: updateChunks([], text) }));
+  if (text !== rendered.text) setRendered({ text, chunks: updateChunks(rendered.chunks, text) });
+  return rendered.chunks.map((chunk) => <MarkedChunk key={chunk.id} text={chunk.text} />);
 }
 
 interface MarkedBodyProps {
@@ -50,17 +53,18 @@ interface MarkedBodyProps {
   wordLimit: WordLimit | null;
 }
 
+/** The children of a `Text`. */
 export function MarkedBody({ body, wordLimit }: MarkedBodyProps): ReactElement {
   const colors = useColors();
-  if (wordLimit === null) return <Text>{renderLines(body)}</Text>;
+  if (wordLimit === null) return <ChunkedText text={body} />;
 
   const lineEnd = `${body}\n`.indexOf('\n', wordLimit.wordEnd);
   return (
-    <Text>
+    <>
       <MarkedText text={body.slice(0, lineEnd)} length={wordLimit.wordStart} />
       <Text style={styles.lastFreeWord}>{body.slice(wordLimit.wordStart, wordLimit.wordEnd)}</Text>
       <Text style={{ color: colors.onSurfaceMuted }}>{body.slice(wordLimit.wordEnd)}</Text>
-    </Text>
+    </>
   );
 }
 

@@ -34,7 +34,7 @@ async function rehearseScript(body, prefs = {}) {
   const scriptId = phone.runtime.scriptLibrary.createScript({ title: 'Draft', body });
   phone.runtime.prompterController.changePrefs(prefs);
   const controls = await renderScreen(<RehearseScreen scriptId={scriptId} />, phone);
-  fireLayout(screen.getByTestId('script-viewport'), 390, 600);
+  fireLayout(screen.getByTestId('script-lines'), 390, 600);
   return { phone, ...controls };
 }
 
@@ -286,7 +286,10 @@ describe('beam-splitter mode', () => {
 
     await pressControl('Play script');
 
-    expect(screen.getAllByRole('button').map((button) => button.props.accessibilityLabel)).toEqual(['Pause script']);
+    expect(screen.getAllByRole('button').map((button) => button.props.accessibilityLabel)).toEqual([
+      'Say again',
+      'Pause script',
+    ]);
   });
 });
 
