@@ -45,18 +45,17 @@ export class EndRequestTracker {
   }
 
   private reportUnconfirmed(): void {
-    if (this.request !== null) this.notices.addNotice({ kind: 'stopFailed', isCertain: false });
+    if (this.request === null) this.notices.dismissNotice('stopFailed');
+    else this.notices.addNotice({ kind: 'stopFailed', isCertain: false });
   }
 
   private handleReconnection(): void {
     const { request } = this;
-    if (request === null) return this.forgetRequest();
-    const takeNumber = getUnderwayTakeNumber(this.context.stores.camera.getState());
-    const isSameTake = takeNumber !== null && takeNumber === (request.takeNumber ?? takeNumber);
-    if (isSameTake) this.notices.addNotice({ kind: 'stopFailed', isCertain: true });
-    else this.forgetRequest();
     // The reader has gone on, so a later end of this take must not move the script.
-    request.onConfirmed = undefined;
+    this.forgetRequest();
+    const takeNumber = getUnderwayTakeNumber(this.context.stores.camera.getState());
+    const isSameTake = request !== null && takeNumber !== null && takeNumber === (request.takeNumber ?? takeNumber);
+    if (isSameTake) this.notices.addNotice({ kind: 'stopFailed', isCertain: true });
   }
 
   private forgetRequest(): void {

@@ -5,8 +5,6 @@ import type { NoticeQueue } from '@/services/session/NoticeQueue';
 import type { SessionWarning } from '@/services/session/noticesStore';
 import type { RoleContext } from '@/services/session/RoleContext';
 import { WarningWatcher } from '@/services/session/WarningWatcher';
-import type { ReadonlyStore } from '@/services/state/storeAccess';
-import { watchSelection } from '@/services/state/watchSelection';
 import type { VideoState } from '@/services/video/videoStore';
 
 /** The warnings of both roles, and those about the monitor's own picture and teleprompter. */
@@ -17,7 +15,7 @@ export function createMonitorWarnings(
   const { camera, connection, prompter, video } = context.stores;
   const watcher = new WarningWatcher(context, notices, isLinkLive);
 
-  function listWarnings(): SessionWarning[] {
+  function updateWarnings(): void {
     const { frameLayout, isStale } = video.getState();
     const pictureStatus = getPictureStatus({
       connectionPhase: connection.getState().phase,
@@ -28,12 +26,9 @@ export function createMonitorWarnings(
     const warnings: SessionWarning[] = [];
     if (pictureStatus === 'stale') warnings.push('stalePicture');
     if (prompter.getState().voiceFallbackReason !== null) warnings.push('voiceFallback');
-    return warnings;
+    watcher.setRoleWarnings(warnings);
   }
 
-  const stores: ReadonlyStore<unknown>[] = [camera, connection, prompter, video];
-  context.cleanup.add(
-    ...stores.map((store) => watchSelection(store, listWarnings, (warnings) => watcher.setRoleWarnings(warnings))),
-  );
+  context.cleanup.add(...[camera, connection, prompter, video].map((store) => store.subscribe(updateWarnings)));
   return watcher;
 }

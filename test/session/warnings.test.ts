@@ -95,3 +95,15 @@ test('Pro that is bought during a take reports that the take keeps its watermark
 
   expect(getMessages(monitor)).toEqual(['watermarkedTake']);
 });
+
+test('a frozen picture is no longer a warning once the link counts as lost', async () => {
+  const { camera, monitor, clock } = await connectPhones();
+  await clock.advanceTime(1_000);
+  camera.networkPhone.setWifiEnabled(false);
+  await clock.advanceTime(2_000);
+  expect(getMessages(monitor)).toEqual(['stalePicture']);
+
+  await clock.advanceTime(2_000);
+
+  expect(getMessages(monitor)).toEqual([]);
+});
