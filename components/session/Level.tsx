@@ -12,7 +12,7 @@ import { darkColors, liveColors, motion, radius, spacing } from '@/styles/design
 /** Keeps a line visible over a white wall. */
 const LINE_OUTLINE = '0 0 0 1px rgba(0, 0, 0, 0.6)';
 
-/** The true horizon between two fixed marks, in the middle of the picture. It shows only while the camera is tilted. */
+/** The true horizon between two fixed marks, below where a face is. It shows only while the camera is tilted. */
 export function Level({ isFlipped = false }: { isFlipped?: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
@@ -52,7 +52,7 @@ export function Level({ isFlipped = false }: { isFlipped?: boolean }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  layer: { position: 'absolute', top: '62%', start: 0, end: 0, alignItems: 'center', pointerEvents: 'none' },
   level: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -7,8 +7,6 @@ import { darkColors, radius } from '@/styles/designTokens';
 export const ZOOM_THUMB_SIZE = 36;
 
 const LABEL_WIDTH = 28;
-/** From the center of a label to the line beside it. */
-const LINE_GAP = 12;
 /** The thumb covers part of a label that is closer to its center. */
 export const LABEL_HIDING_DISTANCE = ZOOM_THUMB_SIZE / 2 + 5;
 
@@ -30,13 +28,18 @@ export function getZoomOffset(position: number, width: number): number {
   return ZOOM_THUMB_SIZE / 2 + position * (width - ZOOM_THUMB_SIZE);
 }
 
+/** From the center of a label to the line beside it. */
+function getLineGap({ label }: ZoomStop): number {
+  return label.length === 1 ? 10 : 16;
+}
+
 /** The labels of the stops, and the line that runs between them to the end of the scale. */
 export const ZoomTrack = memo(function ZoomTrack({ stops, width, hiddenStop }: ZoomTrackProps): ReactElement[] {
   return stops.map((stop, index) => {
     const offset = getZoomOffset(stop.position, width);
     const nextStop = stops.at(index + 1);
-    const lineEnd = nextStop ? getZoomOffset(nextStop.position, width) - LINE_GAP : getZoomOffset(1, width);
-    const lineStart = offset + LINE_GAP;
+    const lineEnd = nextStop ? getZoomOffset(nextStop.position, width) - getLineGap(nextStop) : getZoomOffset(1, width);
+    const lineStart = offset + getLineGap(stop);
     return (
       <View key={stop.label} style={styles.layer}>
         <View style={[styles.line, { start: lineStart, width: Math.max(0, lineEnd - lineStart) }]} />
