@@ -32,7 +32,8 @@ describe('recording', () => {
   });
 
   test('Retake starts the next take', async () => {
-    const { pressLabel } = await renderRecordingMonitor({ isPro: true });
+    const { pressLabel, advanceTime } = await renderRecordingMonitor({ isPro: true });
+    await advanceTime(1000);
 
     await pressLabel('Retake');
 

@@ -193,12 +193,12 @@ describe('without a live picture', () => {
     expect(monitor.getSession().connectionState).toBe('live');
   });
 
-  test('says that the camera keeps recording while reconnecting', async () => {
+  test('says that the camera may still be recording while reconnecting', async () => {
     const { setWifiEnabled } = await renderRecordingMonitor();
 
     await setWifiEnabled(false, 4000);
 
-    expect(screen.getByText('Pixel 9 keeps recording without the link.')).toBeOnTheScreen();
+    expect(screen.getByText('Pixel 9 may still be recording.')).toBeOnTheScreen();
   });
 
   test('says that the camera may still be recording after the retries end', async () => {

@@ -54,8 +54,8 @@ test('"Retake clean" replaces a take that started before Pro', async () => {
   expect(camera.getSession()).toMatchObject({ recordingPhase: 'recording', isWatermarked: false });
 });
 
-test('Rehearse can stop a take', async () => {
-  const { camera, pressControl } = await openDuringTake('/rehearse/[id]');
+test.each(['/paywall', '/rehearse/[id]'])('%s can stop a take', async (pathname) => {
+  const { camera, pressControl } = await openDuringTake(pathname);
 
   await pressControl('Stop recording');
 
