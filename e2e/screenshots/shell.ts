@@ -110,6 +110,21 @@ test('Camera setup: blocked', async ({ preview, camera, captureState }) => {
   await captureState(camera, 'camera-setup-nearby-wifi-denied');
 });
 
+test('Camera setup: direct Wi-Fi band', async ({ preview, camera, captureState }) => {
+  preview.allowConsoleMessage(/failsGroup/);
+  const bandSwitch = camera.screen.getByRole('switch', { name: 'Use 2.4 GHz' });
+  await camera.getButton('Use as camera').click();
+  await selectOption(camera, /^Direct Wi-Fi/);
+  await bandSwitch.click();
+  await waitForText(camera, 'Waiting for monitor…');
+  await captureState(camera, 'camera-setup-low-band');
+
+  await camera.setConditions({ fault: 'directWifiFails' });
+  await bandSwitch.click();
+  await waitForText(camera, /hotspot is on/);
+  await captureState(camera, 'camera-setup-group-failed');
+});
+
 test('Camera setup: iPhone', async ({ camera, captureState }) => {
   await camera.setConditions({ platform: 'ios26' });
   await camera.restartApp();
