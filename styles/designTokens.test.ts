@@ -67,3 +67,10 @@ test.each([
 ])('liveColors.%s on %s over a white picture has a contrast of 4.5:1', (textRole, scrimRole) => {
   expect(getContrast(liveColors[textRole], blendOverWhite(liveColors[scrimRole]))).toBeGreaterThanOrEqual(4.5);
 });
+
+test.each(['onSurfaceVariant', 'primary', 'success'])(
+  '%s on a gradient over a white wall has a contrast of 4.5:1',
+  (textRole) => {
+    expect(getContrast(liveThemeColors[textRole], blendOverWhite(liveColors.areaScrim))).toBeGreaterThanOrEqual(4.5);
+  },
+);

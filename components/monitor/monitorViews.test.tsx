@@ -12,6 +12,7 @@ describe('the magnifier', () => {
     layOutStage();
     await rendered.pressLabel(/^Focus/);
     await rendered.pressLabel('Magnifier');
+    await rendered.advanceTime(100);
     return rendered;
   }
 
@@ -33,9 +34,10 @@ describe('the magnifier', () => {
   });
 
   test('ends when a recording starts', async () => {
-    const { camera, pressLabel } = await renderMagnifiedMonitor();
+    const { camera, pressLabel, advanceTime } = await renderMagnifiedMonitor();
 
     await pressLabel('Record');
+    await advanceTime(100);
 
     expect(getUniforms().viewToFrame).toEqual([1, 0, 0, 1]);
     expect(camera.fakes.camera.streamFormat.shortSidePx).toBe(720);

@@ -23,6 +23,8 @@ const MIN_REGULAR_WIDTH_DP = 340;
 export type PrompterSheet = 'scriptPicker' | 'sections' | 'prompterOptions';
 
 interface PrompterControlsProps {
+  /** Shown before the script's title. */
+  leading?: ReactElement;
   onOpenSheet(sheet: PrompterSheet): void;
 }
 
@@ -44,7 +46,7 @@ function CollapsedControls(): ReactElement {
   );
 }
 
-function ExpandedControls({ onOpenSheet }: PrompterControlsProps): ReactElement {
+function ExpandedControls({ leading, onOpenSheet }: PrompterControlsProps): ReactElement {
   const { t } = useTranslation();
   const { prompterController } = useRuntime();
   const speedWpm = useScriptSpeed(usePrompterStore((state) => state.script?.id));
@@ -63,6 +65,7 @@ function ExpandedControls({ onOpenSheet }: PrompterControlsProps): ReactElement 
   return (
     <View style={styles.panel} onLayout={handleLayout}>
       <View style={[styles.group, styles.scriptGroup]}>
+        {leading}
         <ScriptTitleButton onPress={() => onOpenSheet('scriptPicker')} />
         {isNarrow && !hasSections && restartButton}
         {hasSections && (
@@ -118,13 +121,13 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.xs,
+    gap: spacing.xs,
     width: '100%',
     maxWidth: MAX_CONTROLS_WIDTH_DP,
   },
   group: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
-  scriptGroup: { flexBasis: 250 },
-  playbackGroup: { flexBasis: 350 },
+  scriptGroup: { flexBasis: 310 },
+  playbackGroup: { flexBasis: 310 },
   collapsed: { alignSelf: 'flex-start', flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.sm },
   divider: { width: 1, height: spacing.xl, backgroundColor: liveColors.track },
 });

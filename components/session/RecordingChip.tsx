@@ -4,10 +4,10 @@ import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { darkColors, liveColors, radius, spacing } from '@/styles/designTokens';
 
-/** `distant` reads from three metres, and `narrow` is the same text for a 320 dp line. */
+/** `distant` reads from three metres, and `narrow` is the same text for a crowded line. */
 const SIZES = {
   regular: { variant: 'subtitle', dotSize: 8, paddingHorizontal: 10, borderRadius: spacing.sm },
-  narrow: { variant: 'distant', dotSize: 0, paddingHorizontal: spacing.xs, borderRadius: spacing.sm },
+  narrow: { variant: 'distant', dotSize: 0, paddingHorizontal: 6, borderRadius: 10 },
   distant: { variant: 'distant', dotSize: 10, paddingHorizontal: spacing.sm, borderRadius: radius.control },
   large: { variant: 'clock', dotSize: 16, paddingHorizontal: spacing.lg, borderRadius: radius.card },
 } as const;

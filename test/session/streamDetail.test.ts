@@ -1,13 +1,16 @@
-import { connectPhones } from '@/test/connectPhones';
+import { createPhones, pairPhones } from '@/test/connectPhones';
 
-function slowDownLink({ network }) {
-  network.bitsPerSecond = 2_000_000;
+function slowDownLink({ camera, network }) {
+  camera.fakes.camera.maxPacketBytes = 3000;
+  network.bitsPerSecond = 400_000;
 }
 
 async function requestDetail({ isPro = true, arrange = (_phones) => {} } = {}) {
-  const phones = await connectPhones({ isPro });
+  const phones = await createPhones({ isPro });
+  phones.camera.fakes.camera.maxFps = 30;
+  await pairPhones(phones);
   arrange(phones);
-  await phones.clock.advanceTime(2000);
+  await phones.clock.advanceTime(1000);
   phones.monitor.controller.requestStreamDetail(true);
   await phones.clock.advanceTime(200);
   return { ...phones, getShortSidePx: () => phones.camera.fakes.camera.streamFormat.shortSidePx };

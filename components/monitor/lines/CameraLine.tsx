@@ -63,7 +63,9 @@ export function CameraLine({ stage, sheets, magnifier }: CameraLineProps): React
     </>
   ) : (
     <>
-      <View style={styles.zoom}>{maxZoom > 1 && <ZoomControl maxZoom={maxZoom} />}</View>
+      <View style={[styles.zoom, !hasSingleBottomRow && styles.centered]}>
+        {maxZoom > 1 && <ZoomControl maxZoom={maxZoom} />}
+      </View>
       <RetakeButton isCompact={isCompact} />
     </>
   );
@@ -92,5 +94,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   inlineValues: { flexGrow: 1, width: 5 * MIN_TOUCH_SIZE, maxWidth: 420 },
   oneValue: { flexGrow: 0, width: 80 },
+  centered: { marginHorizontal: 'auto' },
   zoom: { flexGrow: 1, flexShrink: 1, width: 150, maxWidth: 260 },
 });

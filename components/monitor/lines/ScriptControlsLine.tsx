@@ -15,6 +15,7 @@ import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
 import { usePrimaryStatus } from '@/hooks/monitor/usePrimaryStatus';
 import type { Stage } from '@/hooks/monitor/useStage';
 import { useTimeLeftLabel } from '@/hooks/prompter/useTimeLeftLabel';
+import { useIsPro } from '@/hooks/useIsPro';
 import { usePrompterStore } from '@/hooks/useStores';
 import { hasPicture } from '@/services/overlays/pictureStatus';
 import { areControlsCollapsed, hasScriptText } from '@/services/prompter/prompterStore';
@@ -29,26 +30,25 @@ export function ScriptControlsLine({ stage, sheets }: { stage: Stage; sheets: Mo
   const { t } = useTranslation();
   const hasText = usePrompterStore(hasScriptText);
   const isCollapsed = usePrompterStore(areControlsCollapsed);
+  const isPro = useIsPro();
   const isRecording = usePrimaryStatus() === 'recordingTime';
   // A top line of two rows gives its second row to the script.
   const hasMeter = hasPicture(usePictureStatus()) && !stage.hasSingleTopRow;
+  const hasFreeTime = hasMeter && isRecording && !isPro;
+  const latestTake = <LatestTakeButton onOpenTakes={() => sheets.openSheet('takes')} />;
   const fitsInRow = (labels: string): boolean =>
     UNLABELED_ROW_WIDTH + labels.length * LABEL_CHARACTER_WIDTH <= stage.panel.width;
 
   return (
     <View style={styles.line}>
-      {hasText && !isCollapsed && <PrompterControls onOpenSheet={sheets.openSheet} />}
+      {hasText && !isCollapsed && <PrompterControls leading={latestTake} onOpenSheet={sheets.openSheet} />}
       {/* The last row, so that Say again stays under the finger when the controls collapse. */}
       <View style={styles.row}>
-        {isCollapsed ? (
-          <PlayPauseButton variant="plain" />
-        ) : (
-          <LatestTakeButton onOpenTakes={() => sheets.openSheet('takes')} />
-        )}
+        {isCollapsed && <PlayPauseButton variant="plain" />}
+        {!hasText && latestTake}
         <View style={isCollapsed ? styles.statusColumn : styles.statusRow}>
           {hasMeter && <AudioMeter />}
-          {isCollapsed && <ScriptTimeLeft />}
-          {hasMeter && isRecording && <FreeTime isCompact />}
+          {hasFreeTime ? <FreeTime isCompact /> : isCollapsed && <ScriptTimeLeft />}
         </View>
         <View style={styles.actions}>
           <SayAgainButton isCompact={!fitsInRow(t('prompter.sayAgain'))} />
@@ -78,7 +78,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    padding: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingTop: spacing.xs,
     pointerEvents: 'none',
   },
   statusColumn: { flex: 1, alignItems: 'flex-start', pointerEvents: 'none' },

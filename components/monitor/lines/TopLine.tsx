@@ -23,6 +23,8 @@ import { MAX_LIVE_FONT_SCALE, spacing } from '@/styles/designTokens';
 
 /** Below this width, the status drops its optional words. */
 const MIN_REGULAR_WIDTH = 370;
+/** The same for a single row, which also holds the meter and the tools. */
+const MIN_REGULAR_SINGLE_ROW_WIDTH = 780;
 /** Below this width, which occurs beside a sheet on a small phone, only the primary status shows. */
 const MIN_WIDTH_FOR_HEALTH = 300;
 
@@ -45,13 +47,13 @@ export function TopLine({ stage, sheets, centerLabel, onCleanView, onDisconnect 
   const hasTools = hasPicture(usePictureStatus()) && hasCamera && sheets.activeSheet === null;
 
   const { width } = stage.panel;
-  const isCompact = width > 0 && width / fontScale < MIN_REGULAR_WIDTH;
   const isTooNarrow = width > 0 && width < MIN_WIDTH_FOR_HEALTH;
   const hasHealth = !hasEnded && !isTooNarrow;
   const hasInlineTools = hasTools && stage.hasSingleTopRow;
+  const isCompact =
+    width > 0 && width / fontScale < (hasInlineTools ? MIN_REGULAR_SINGLE_ROW_WIDTH : MIN_REGULAR_WIDTH);
   const hasSecondRow = hasTools && !stage.hasSingleTopRow && stage.script === null;
   const openFormat = (): void => sheets.openSheet('format');
-  const audioMeter = <AudioMeter isCompact={isCompact || primaryStatus !== 'format'} />;
   const viewTools = <ViewTools onOpenTools={() => sheets.openSheet('tools')} onCleanView={onCleanView} />;
 
   return (
@@ -60,9 +62,9 @@ export function TopLine({ stage, sheets, centerLabel, onCleanView, onDisconnect 
         <View style={[styles.side, !isCompact && styles.equalSide]}>
           <IconButton icon="close" label={t('session.disconnect')} onPress={onDisconnect} />
           <View style={styles.items}>
-            {hasHealth && <LinkStatus />}
-            {hasInlineTools && audioMeter}
-            {hasInlineTools && <SecondaryStatus isCompact onOpenFormat={openFormat} />}
+            {hasHealth && <LinkStatus isCompact={isCompact} />}
+            {hasInlineTools && <AudioMeter isStacked />}
+            {hasInlineTools && <SecondaryStatus isCompact={isCompact} onOpenFormat={openFormat} />}
           </View>
         </View>
         {!hasEnded && (
@@ -80,7 +82,7 @@ export function TopLine({ stage, sheets, centerLabel, onCleanView, onDisconnect 
       {hasSecondRow && (
         <View style={[styles.row, !isCompact && styles.spacedRow]}>
           <View style={[styles.details, isCompact && styles.compactDetails]}>
-            {audioMeter}
+            <AudioMeter isStacked />
             <SecondaryStatus isCompact={isCompact} onOpenFormat={openFormat} />
           </View>
           {viewTools}

@@ -7,7 +7,7 @@ import type { Size } from '@/services/overlays/pictureGeometry';
 import { AREA_SCRIM_OPACITY, liveColors } from '@/styles/designTokens';
 
 const EDGE_OPACITY = 0.76;
-const FADE_HEIGHTS = { shortScreen: 40, regularScreen: 72 };
+const FADE_HEIGHTS = { shortScreen: 52, regularScreen: 72 };
 /** A row's text ends this far inside its touch targets, so the fade can begin there. */
 const TEXT_MARGIN = 8;
 /** An ease-in-out curve. A straight fade shows a line at each of its ends. */

@@ -33,13 +33,13 @@ function LevelSegments({ isClipping, isLarge }: { isClipping: boolean; isLarge: 
 }
 
 interface AudioMeterProps {
-  /** Names an external microphone by its kind, such as USB. */
-  isCompact?: boolean;
+  /** Puts the microphone's name under the meter. Beside the meter there is only room for its kind, such as USB. */
+  isStacked?: boolean;
   isLarge?: boolean;
 }
 
 /** The level of the camera's microphone, and its name unless it is the built-in one. */
-export function AudioMeter({ isCompact = true, isLarge = false }: AudioMeterProps): ReactElement | null {
+export function AudioMeter({ isStacked = false, isLarge = false }: AudioMeterProps): ReactElement | null {
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();
   const { getMicrophoneName } = useSessionMessages();
@@ -50,26 +50,29 @@ export function AudioMeter({ isCompact = true, isLarge = false }: AudioMeterProp
   if (input === null) return <StatusItem icon="mic-off" alert={t('monitor.audio.unavailable')} />;
 
   const name = getMicrophoneName(input);
-  const visibleName = isCompact ? t(MICROPHONE_KEYS[input.kind]) : name;
+  const visibleName = isStacked ? name : t(MICROPHONE_KEYS[input.kind]);
+  const rowStyle = [styles.row, isLarge && styles.largeRow];
   const description = t('monitor.audio.meter', { name });
   return (
     <View
       accessible
       aria-label={isClipping ? joinDetails([description, t('monitor.audio.clipping')]) : description}
-      style={[styles.meter, isLarge && styles.largeMeter]}
+      style={[styles.meter, isStacked ? styles.stacked : rowStyle]}
     >
-      <Icon
-        name={isClipping ? 'error' : 'mic'}
-        size={isLarge ? 24 : 16}
-        color={isClipping ? liveColors.recording : undefined}
-      />
-      <LevelSegments isClipping={isClipping} isLarge={isLarge} />
+      <View style={[styles.level, rowStyle]}>
+        <Icon
+          name={isClipping ? 'error' : 'mic'}
+          size={isLarge ? 24 : 16}
+          color={isClipping ? liveColors.recording : undefined}
+        />
+        <LevelSegments isClipping={isClipping} isLarge={isLarge} />
+      </View>
       {(isClipping || input.kind !== 'builtIn') && (
         <AppText
-          variant={isClipping || isLarge ? 'labelLarge' : 'label'}
-          color={isClipping ? 'caution' : 'onSurface'}
+          variant={isLarge ? 'labelLarge' : 'label'}
+          color={isClipping ? 'caution' : 'onSurfaceVariant'}
+          isCentered
           numberOfLines={1}
-          style={!isClipping && styles.name}
         >
           {isClipping ? t('monitor.audio.clipping') : visibleName}
         </AppText>
@@ -80,15 +83,11 @@ export function AudioMeter({ isCompact = true, isLarge = false }: AudioMeterProp
 
 const styles = StyleSheet.create({
   // In a crowded line the meter narrows before any text beside it is cut.
-  meter: {
-    flexShrink: 1000,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    minWidth: 44,
-    maxWidth: '100%',
-  },
-  largeMeter: { gap: spacing.sm },
+  meter: { flexShrink: 1000, minWidth: 44, maxWidth: '100%' },
+  stacked: { width: 80 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  largeRow: { gap: spacing.sm },
+  level: { flexShrink: 1 },
   segments: {
     flexShrink: 1,
     flexDirection: 'row',
@@ -99,5 +98,4 @@ const styles = StyleSheet.create({
   },
   largeSegments: { width: 108, height: 20 },
   segment: { width: `${65 / METER_SEGMENTS.length}%`, borderRadius: 1 },
-  name: { flexShrink: 1000, maxWidth: 120 },
 });

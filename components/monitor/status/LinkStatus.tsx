@@ -30,9 +30,10 @@ function formatLatency(latencyMs: number, t: TFunction): string {
   return t('format.seconds', { seconds: Math.round(latencyMs / 100) / 10 });
 }
 
-export function LinkStatus(): ReactElement {
+/** With `isCompact`, a word of warning takes the room of the latency's unit. */
+export function LinkStatus({ isCompact = false }: { isCompact?: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { joinDetails } = useFormatters();
+  const { formatNumber, joinDetails } = useFormatters();
   const isConnected = useIsConnected();
   const isUsb = useConnectionStore((connection) => connection.transport === 'usb');
   const latencyMs = useVideoStore((video) => video.latencyMs);
@@ -51,7 +52,7 @@ export function LinkStatus(): ReactElement {
     <StatusItem
       icon={isUsb && quality !== 'slow' ? 'usb' : icon}
       iconColor={iconColor}
-      value={latency}
+      value={isCompact && alertKey && latencyMs !== null ? formatNumber(latencyMs) : latency}
       alert={alertKey && t(alertKey)}
       accessibilityLabel={latency === undefined ? t(labelKey) : joinDetails([t(labelKey), latency])}
     />

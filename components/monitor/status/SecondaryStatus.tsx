@@ -40,7 +40,7 @@ export function SecondaryStatus({ isCompact, onOpenFormat }: SecondaryStatusProp
   return (
     <View style={styles.column}>
       <FreeTime isCompact={isCompact} />
-      {spaceLeft ?? (isPro && <StatusItem value={t('session.take', { takeNumber })} />)}
+      {spaceLeft ?? (isPro && !isCompact && <StatusItem value={t('session.take', { takeNumber })} />)}
     </View>
   );
 }

@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Banner, type BannerProps } from '@/components/ui/Banner';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { darkColors, liveColors, radius, spacing } from '@/styles/designTokens';
+import { darkColors, liveColors, radius, spacing, typography } from '@/styles/designTokens';
 
 const ICON_SIZE = 32;
-const MIN_WIDTH_FOR_ICON = 320;
+const HORIZONTAL_PADDING = spacing.lg + spacing.sm;
+const CHARACTER_WIDTH_EM = 0.58;
 const MIN_SINGLE_ROW_WIDTH = 600;
 
 interface WarningCardProps extends Pick<BannerProps, 'message' | 'action' | 'onDismiss'> {
@@ -19,18 +20,21 @@ interface WarningCardProps extends Pick<BannerProps, 'message' | 'action' | 'onD
 /** A warning whose headline reads from three metres. Its sentence is for the user who then comes closer. */
 export function WarningCard({ icon, headline, width, ...bannerProps }: WarningCardProps): ReactElement {
   const isSingleRow = width >= MIN_SINGLE_ROW_WIDTH;
+  const headlineWidth = headline.length * CHARACTER_WIDTH_EM * typography.distant.fontSize;
+  const availableWidth = width - HORIZONTAL_PADDING;
+  const hasIcon = headlineWidth + ICON_SIZE + spacing.sm <= availableWidth;
+  const fontSize = typography.distant.fontSize * (availableWidth > 0 ? Math.min(1, availableWidth / headlineWidth) : 1);
 
   return (
     <View style={[styles.card, isSingleRow && styles.row]}>
       <View aria-hidden style={[styles.row, styles.heading, !isSingleRow && styles.stackedHeading]}>
-        {width >= MIN_WIDTH_FOR_ICON && <Icon name={icon} size={ICON_SIZE} color={liveColors.amber} />}
+        {hasIcon && <Icon name={icon} size={ICON_SIZE} color={liveColors.amber} />}
         <AppText
           variant="distant"
           color="caution"
           allowFontScaling={false}
-          adjustsFontSizeToFit
           numberOfLines={1}
-          style={styles.headline}
+          style={[styles.headline, { fontSize }]}
         >
           {headline}
         </AppText>
