@@ -8,7 +8,21 @@ import type { Take } from '@/services/takes/Take';
 import { getTakeCoverage } from '@/services/takes/takeCoverage';
 
 /** The worst first. */
-const FAULT_KINDS: TakeFault['kind'][] = ['noSound', 'cameraTurned', 'microphoneChange', 'clipping', 'other'];
+const FAULT_KEYS = {
+  noSound: 'takes.fault.noSound',
+  cameraTurned: 'takes.fault.cameraTurned',
+  microphoneChange: 'takes.fault.microphoneChange',
+  clipping: 'takes.fault.clipping',
+  other: 'takes.fault.other',
+} as const satisfies Record<TakeFault['kind'], string>;
+const END_REASON_KEYS = {
+  thermal: 'takes.endReason.thermal',
+  storage: 'takes.endReason.storage',
+  limit: 'takes.endReason.limit',
+  battery: 'takes.endReason.battery',
+  interrupted: 'takes.endReason.interrupted',
+  error: 'takes.endReason.error',
+} as const;
 /** A summary names this many times for each kind of fault. */
 const SUMMARY_TIME_COUNT = 2;
 
@@ -34,17 +48,17 @@ export function useTakeText(): TakeText {
   }
 
   function describeFaults({ faults }: Take, maxTimeCount = SUMMARY_TIME_COUNT): string[] {
-    return FAULT_KINDS.flatMap((kind) => {
+    return Object.entries(FAULT_KEYS).flatMap(([kind, key]) => {
       const times = faults.filter((fault) => fault.kind === kind).map(formatTimeRange);
       const time = times.slice(0, maxTimeCount).join(', ') + (times.length > maxTimeCount ? '…' : '');
-      return times.length === 0 ? [] : t(`takes.fault.${kind}`, { time });
+      return times.length === 0 ? [] : t(key, { time });
     });
   }
 
   function describeEnding({ status, endReason }: Take): string[] {
     if (status === 'unsaved') return [t('takes.unsaved')];
     if (endReason === null || endReason === 'user' || endReason === 'link') return [];
-    return [t(`takes.endReason.${endReason}`)];
+    return [t(END_REASON_KEYS[endReason])];
   }
 
   return {
@@ -67,5 +81,5 @@ export function useCoverageText(take: Take | null): string | null {
   if (!coverage) return null;
   if (coverage.kind === 'sentences') return t('takes.coverage.sentences', { count: coverage.sentenceCount });
   if (coverage.kind === 'laterSectionEnd') return t('takes.coverage.laterSectionEnd', { title: coverage.sectionTitle });
-  return t(`takes.coverage.${coverage.kind}`);
+  return t(coverage.kind === 'scriptEnd' ? 'takes.coverage.scriptEnd' : 'takes.coverage.sectionEnd');
 }

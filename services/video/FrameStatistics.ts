@@ -61,6 +61,13 @@ export class FrameStatistics {
     this.videoWriter.setState({ isStale: true, latencyMs: null, isLatencyHigh: false });
   }
 
+  /** A pause is no fault of the link, so the picture is stale only if no frame follows it in time. */
+  setPaused(isPaused: boolean): void {
+    this.cleanup.runAll();
+    this.staleTimer.setDeadline(isPaused ? null : this.clock.getMonotonicMs() + MAX_FRESH_AGE_MS);
+    if (!isPaused) this.start();
+  }
+
   addDrawnFrame({ layout, capturedAtMs, isCongested }: DrawnFrame): void {
     const nowMs = this.clock.getMonotonicMs();
     // The clock offset is an estimate, which can put a capture slightly in the future.

@@ -73,8 +73,7 @@ export class VideoReceiver {
     this.isPaused = isPaused;
     this.handleDecoderChange();
     this.reportDecoderState(isPaused);
-    if (isPaused) this.frameStatistics.stop();
-    else this.frameStatistics.start();
+    this.frameStatistics.setPaused(isPaused);
   }
 
   private reportDecoderState(isFull: boolean): void {

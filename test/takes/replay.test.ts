@@ -130,6 +130,20 @@ test('it plays on through a lost link and a reconnect', async () => {
   expect(getShownFileTimeMs(phones)).toBeCloseTo(7000, -3);
 });
 
+test('it shows no warning about the live camera', async () => {
+  const { monitor } = await replayFor(3000, { camera: { audioLevel: { averageDb: -120, peakDb: -120 } } });
+
+  expect(monitor.stores.notices.getState().messages).toEqual([]);
+});
+
+test('closing it does not flash a warning about a frozen picture', async () => {
+  const { monitor, controller } = await replayFor(3000);
+
+  controller.closeReplay();
+
+  expect(monitor.stores.notices.getState().messages).toEqual([]);
+});
+
 test('closing it brings the live picture back', async () => {
   const { monitor, controller, clock } = await replayFor(2000);
 

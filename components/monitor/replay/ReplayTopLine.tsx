@@ -17,6 +17,14 @@ import { getReplayedMedia } from '@/services/replay/replayStore';
 import type { Take } from '@/services/takes/Take';
 import { darkColors, radius, spacing } from '@/styles/designTokens';
 
+const SOUND_KEYS = {
+  ready: 'replay.sound.ready',
+  loading: 'replay.sound.loading',
+  needsLink: 'replay.sound.needsLink',
+  absent: 'replay.sound.absent',
+  unavailable: 'replay.sound.unavailable',
+} as const;
+
 interface ReplayTopLineProps {
   take: Take;
   stage: Stage;
@@ -35,7 +43,7 @@ function SoundStatusText(): ReactElement {
       color={status === 'ready' || status === 'loading' ? 'onSurface' : 'caution'}
       numberOfLines={2}
     >
-      {t(`replay.sound.${status}`)}
+      {t(SOUND_KEYS[status])}
     </AppText>
   );
 }
