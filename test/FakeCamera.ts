@@ -6,8 +6,6 @@ import type {
   CaptureConfig,
   Lens,
   RecordingOptions,
-  SavedVideo,
-  UnsavedFile,
 } from '@/services/platform/CameraDevice';
 import { PlatformError, type PlatformErrorCode } from '@/services/platform/PlatformError';
 import type { AudioInput, AudioLevel } from '@/services/protocol/audioState';
@@ -19,51 +17,8 @@ import {
   type FramePoint,
   type SensorValues,
 } from '@/services/protocol/cameraSettings';
+import { FakeGallery, type GalleryVideo } from '@/test/FakeGallery';
 import { FakeVideoSource } from '@/test/video/FakeVideoSource';
-
-export interface GalleryVideo extends SavedVideo, CaptureFormat {
-  isWatermarked: boolean;
-  /** The `Clock` time of the first frame. */
-  startedAtMs: number;
-}
-
-const FRAME_HEIGHTS = { '720p': 720, '1080p': 1080, '4K': 2160 };
-const FILE_BYTES_PER_MS = 2000;
-
-function describeUnsavedFile({ galleryUri, durationMs }: SavedVideo, isPlayable: boolean): UnsavedFile {
-  return { fileUri: galleryUri, sizeBytes: durationMs * FILE_BYTES_PER_MS, isPlayable };
-}
-
-/** What survives a restart of the app. */
-export class FakeGallery {
-  readonly videos: GalleryVideo[] = [];
-  readonly unfinishedVideos: GalleryVideo[] = [];
-  /** What a crash left in a state that does not play. */
-  unplayableFiles: UnsavedFile[] = [];
-  /** While true, every video stays unfinished, in `stopRecording`, an abort and `recoverRecordings` alike. */
-  refusesVideos = false;
-  /** While true, each new file finds its name taken. */
-  renamesVideos = false;
-  photoCount = 0;
-  startedRecordingCount = 0;
-
-  createFile(requestedName: string, format: CaptureFormat, rotationDegrees: number, hasAudio: boolean) {
-    const galleryUri = `gallery://videos/${++this.startedRecordingCount}`;
-    const height = FRAME_HEIGHTS[format.resolution];
-    const audioFormat = { audioChannelCount: hasAudio ? 2 : 0, audioSampleRateHz: hasAudio ? 48_000 : 0 };
-    return {
-      ...format,
-      galleryUri,
-      readableUri: galleryUri,
-      fileName: this.renamesVideos ? requestedName.replace('.', ' (1).') : requestedName,
-      trackFormat: { width: (height * 16) / 9, height, rotationDegrees, ...audioFormat },
-    };
-  }
-
-  finishVideo(video: GalleryVideo) {
-    this.videos.push(...this.unfinishedVideos.splice(this.unfinishedVideos.indexOf(video), 1));
-  }
-}
 
 export const FULL_CAPABILITIES: Lens = {
   id: 'main',
@@ -234,16 +189,12 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
 
   async recoverRecordings() {
     await this.runCall('recoverRecordings', !this.isRecording);
-    if (this.gallery.refusesVideos) return [];
-    const videos = this.gallery.unfinishedVideos.splice(0);
-    this.gallery.videos.push(...videos);
-    return videos;
+    return this.gallery.recoverVideos();
   }
 
-  async listUnsavedFiles(): Promise<UnsavedFile[]> {
+  async listUnsavedFiles() {
     await this.runCall('listUnsavedFiles', !this.isRecording);
-    const playableFiles = this.gallery.unfinishedVideos.map((video) => describeUnsavedFile(video, true));
-    return [...playableFiles, ...this.gallery.unplayableFiles];
+    return this.gallery.listUnsavedFiles();
   }
 
   /** Deleting a file that plays would lose a take, so it counts as a violation. */
@@ -289,9 +240,7 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
   /** Imitates a killed app, which leaves its recording unfinished. */
   kill() {
     const video = this.closeFile();
-    if (video === null || this.isFileCrashSafe) return;
-    this.gallery.unfinishedVideos.pop();
-    this.gallery.unplayableFiles.push(describeUnsavedFile(video, false));
+    if (video !== null && !this.isFileCrashSafe) this.gallery.damageLastVideo();
   }
 
   private closeFile(): GalleryVideo | null {

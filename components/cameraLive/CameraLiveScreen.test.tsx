@@ -56,7 +56,9 @@ test('announces why a recording stopped', async () => {
 });
 
 test('offers only Disconnect while mirroring', async () => {
-  await renderCameraLive(await connectPhones({ mode: 'mirror' }));
+  const { pressControl } = await renderCameraLive(await connectPhones({ mode: 'mirror' }));
+
+  await pressControl('Dismiss');
 
   expect(getButtonLabels()).toEqual(['Disconnect']);
 });

@@ -2,7 +2,7 @@ import type { FileCache } from '@/services/platform/FileCache';
 import { PlatformError } from '@/services/platform/PlatformError';
 import type { VideoFileReader } from '@/services/platform/VideoFileReader';
 import type { Clock } from '@/services/time/Clock';
-import type { FakeGallery } from '@/test/FakeCamera';
+import type { FakeGallery } from '@/test/FakeGallery';
 
 /** 256 kbit/s. */
 const AUDIO_BYTES_PER_MS = 32;
