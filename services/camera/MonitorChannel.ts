@@ -23,6 +23,7 @@ export class MonitorChannel {
   /** Null until the monitor's `entitlement` message arrives. */
   isMonitorPro: boolean | null = null;
   private state: 'authenticated' | 'requested' | 'live' = 'authenticated';
+  private hasSkippedMessage = false;
   private readonly publisher: StatePublisher;
   private readonly cleanup = new CleanupList();
 
@@ -83,7 +84,8 @@ export class MonitorChannel {
   private handleMismatch({ seq, isSkipped }: MessageMismatch): void {
     if (!isSkipped) return;
     this.sendResult(seq, 'updateRequired');
-    this.listener.onNewerMonitor();
+    if (!this.hasSkippedMessage) this.listener.onNewerMonitor();
+    this.hasSkippedMessage = true;
   }
 
   private handleCommand(command: Command, commandSeq: number): void {
