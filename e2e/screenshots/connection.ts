@@ -13,6 +13,7 @@ test('Connection: Wi-Fi off', async ({ camera, monitor, captureState }) => {
   await captureState(monitor, 'scan-no-network');
 
   await monitor.setConditions({ wifi: 'connected' });
+  await monitor.waitForDrawnFrames(1);
   await expect(camera.getText(/^Paired with/)).toBeVisible();
   await captureState(camera, 'camera-live-paired');
 });

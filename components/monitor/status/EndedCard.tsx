@@ -52,7 +52,8 @@ export function EndedCard({ isRestarting, isCompact }: EndedCardProps): ReactEle
       icon={icon}
       title={title}
       messages={doubtMessage === null ? [message] : [doubtMessage, message]}
-      actions={[...actions, getLastAction()]}
+      // A third would not fit a small screen in landscape, and the top bar has its own close button.
+      actions={[...actions, getLastAction()].slice(0, 2)}
       isCompact={isCompact}
     />
   );
