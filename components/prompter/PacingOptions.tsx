@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { VoiceSetupPanel } from '@/components/prompter/VoiceSetupPanel';
 import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
 import { OptionCard } from '@/components/ui/OptionCard';
 import { ProBadge } from '@/components/ui/ProBadge';
 import { useOpenPaywall } from '@/hooks/monitor/useOpenPaywall';
@@ -27,26 +28,23 @@ export function PacingOptions(): ReactElement {
   const openPaywall = useOpenPaywall();
   const conditions = usePacingConditions();
   const storedPacing = usePrefsStore((prefs) => prefs.prompter.pacing);
-  const unavailableHints: Record<Pacing, string | null> = {
-    steady: null,
-    pauseWithVoice: hasCameraMicrophone(conditions) ? null : t('prompter.pacing.needsCamera'),
-    followVoice: platform.speechRecognizer.isSupported() ? null : t('prompter.pacing.needsNewerPhone'),
+  const isAvailable: Record<Pacing, boolean> = {
+    steady: true,
+    pauseWithVoice: hasCameraMicrophone(conditions),
+    followVoice: platform.speechRecognizer.isSupported(),
   };
-  const isUsable = (pacing: Pacing): boolean =>
-    unavailableHints[pacing] === null && !isPacingLocked(pacing, conditions);
-  const selectedPacing = isUsable(storedPacing) ? storedPacing : 'steady';
+  const isStoredPacingUsable = isAvailable[storedPacing] && !isPacingLocked(storedPacing, conditions);
+  const selectedPacing = isStoredPacingUsable ? storedPacing : 'steady';
 
   function renderCard(pacing: Pacing): ReactElement {
-    const unavailableHint = unavailableHints[pacing];
-    const isLocked = unavailableHint === null && isPacingLocked(pacing, conditions);
+    const isLocked = isAvailable[pacing] && isPacingLocked(pacing, conditions);
     return (
       <OptionCard
-        key={pacing}
         title={t(TEXT_KEYS[pacing].title)}
-        description={unavailableHint ?? t(TEXT_KEYS[pacing].hint)}
+        description={t(TEXT_KEYS[pacing].hint)}
         trailing={isLocked && <ProBadge />}
         isSelected={pacing === selectedPacing}
-        isDisabled={unavailableHint !== null}
+        isDisabled={!isAvailable[pacing]}
         onPress={isLocked ? openPaywall : () => prompterController.choosePacing(pacing)}
       />
     );
@@ -60,7 +58,10 @@ export function PacingOptions(): ReactElement {
       <View role="radiogroup" aria-label={t('prompter.pacing.title')} style={styles.cards}>
         {renderCard('followVoice')}
         {selectedPacing === 'followVoice' && <VoiceSetupPanel />}
-        {renderCard('pauseWithVoice')}
+        {!isAvailable.followVoice && (
+          <Banner tone="neutral" icon="system-update" message={t('prompter.pacing.needsNewerPhone')} />
+        )}
+        {isAvailable.pauseWithVoice && renderCard('pauseWithVoice')}
         {renderCard('steady')}
       </View>
     </>

@@ -26,8 +26,8 @@ function MarkerIcon(): ReactElement {
 
   const { icon, color, labelKey } = VOICE_MARKERS[voiceStatus];
   return (
-    <View accessible role="img" aria-label={t(labelKey)}>
-      <Icon name={icon} size={22} color={color} />
+    <View accessible role="img" aria-label={t(labelKey)} style={styles.voiceMarker}>
+      <Icon name={icon} size={20} color={color} />
     </View>
   );
 }
@@ -59,5 +59,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   marker: { width: MARKER_WIDTH_DP, alignItems: 'center', marginStart: 2 },
+  // Clears the recording border. The margin is physical, because right to left mirrors the whole marker.
+  voiceMarker: { marginLeft: spacing.xs },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

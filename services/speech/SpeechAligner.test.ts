@@ -84,6 +84,14 @@ describe('the recognizer', () => {
     ]);
   });
 
+  test('reports a whole sentence at once, which began earlier', () => {
+    const aligner = createSpeechAligner(SCRIPT);
+
+    aligner.alignTranscript({ atMs: 5000, text: FIRST_SENTENCE, isFinal: true });
+
+    expect(aligner.getReadings()).toMatchObject([{ startMs: 2100, endMs: 5000 }]);
+  });
+
   test('takes back a word without moving the position back', () => {
     const aligner = createSpeechAligner(SCRIPT);
     aligner.alignTranscript({ atMs: 0, text: 'good light does', isFinal: false });

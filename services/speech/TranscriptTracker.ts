@@ -9,6 +9,8 @@ const ANCHOR_LENGTH = 12;
 const MAX_ANCHOR_SHIFT = 40;
 /** Results that are this far apart have a pause between them. */
 const MIN_PAUSE_MS = 600;
+/** Tokens that arrive together were spoken about this far apart. */
+const TOKEN_DURATION_MS = 350;
 
 export interface Transcript extends RecognitionResult {
   atMs: number;
@@ -54,11 +56,12 @@ export class TranscriptTracker {
 
     const { tail, previous } = this;
     const isAfterPause = previous.isFinal || atMs - previous.atMs >= MIN_PAUSE_MS;
+    const tokenIntervalMs = Math.min(TOKEN_DURATION_MS, (atMs - previous.atMs) / (tokens.length - tail.length));
     const heardTokens = tokens.map(({ kind, key, start }, index) => ({
       kind,
       key,
       start,
-      atMs: tail.at(index)?.atMs ?? atMs,
+      atMs: tail.at(index)?.atMs ?? Math.round(atMs - (tokens.length - 1 - index) * tokenIntervalMs),
       isAfterPause: tail.at(index)?.isAfterPause ?? (isAfterPause && index === tail.length),
     }));
     this.previous = transcript;

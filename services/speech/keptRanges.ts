@@ -1,3 +1,4 @@
+import { clampToRange } from '@/services/math/clampToRange';
 import type { SentenceReading, TimeRange } from '@/services/speech/sentenceReadings';
 import { createSpeechAligner } from '@/services/speech/SpeechAligner';
 import type { Transcript } from '@/services/speech/TranscriptTracker';
@@ -91,7 +92,9 @@ function extendOverAdLibs(ranges: SentenceRange[], durationMs: number): Sentence
     const next = ranges.at(index + 1);
     const isBeforeRestart = next !== undefined && next.sentenceIndex <= range.sentenceIndex;
     const startMs = Math.max(previousEndMs, range.startMs);
-    const limitMs = Math.min(durationMs, Math.max(next?.startMs ?? durationMs, range.speech.endMs));
+    // Without a pause between two readings, the first may take the second's padding but not its speech.
+    const boundaryMs = next && clampToRange(range.speech.endMs, { min: next.startMs, max: next.speech.startMs });
+    const limitMs = Math.min(durationMs, boundaryMs ?? durationMs);
     const endMs = isBeforeRestart ? Math.min(range.endMs, limitMs) : limitMs;
     const speech = { startMs: Math.max(startMs, range.speech.startMs), endMs: Math.min(endMs, range.speech.endMs) };
     if (speech.endMs <= speech.startMs) return [];

@@ -84,6 +84,7 @@ export function findSentenceReadings(script: SpokenScript, path: Path): Sentence
   const readings = [...findUnrecognizedOpening(script, steps, recognizedReadings.at(0)), ...recognizedReadings];
   return readings.map((reading, index) => ({
     ...reading,
-    startMs: Math.max(readings[index - 1]?.endMs ?? 0, reading.startMs - RECOGNITION_DELAY_MS),
+    startMs: Math.max(0, readings[index - 1]?.endMs ?? 0, reading.startMs - RECOGNITION_DELAY_MS),
+    endMs: Math.max(0, reading.endMs),
   }));
 }
