@@ -28,7 +28,7 @@ function measurePicture(monitor: Phone, marginFraction: number) {
 /** Expects a clear picture on each screen in each orientation, and returns the picture's sizes. */
 async function expectClearPicture(preview: Preview, stateName: string, marginFraction = 1 / 4) {
   const pictureSizes: string[] = [];
-  await preview.setClockPaused(true);
+  await preview.pauseOnLivePicture();
   for (const screenSize of SCREEN_SIZES) {
     for (const orientation of ORIENTATIONS) {
       await preview.monitor.setConditions({ screenSize, orientation });
@@ -39,6 +39,7 @@ async function expectClearPicture(preview: Preview, stateName: string, marginFra
     }
   }
   await preview.monitor.setConditions({ screenSize: 'phone', orientation: 'portrait' });
+  await waitForStableLayout(preview.monitor);
   await preview.setClockPaused(false);
   return pictureSizes;
 }

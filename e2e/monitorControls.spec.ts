@@ -4,7 +4,7 @@ import { WINDOW_PANE } from '@/e2e/support/studioScene';
 import { expect, test } from '@/e2e/support/test';
 
 // Parts of the studio in an upright 9:16 picture that no control covers.
-const WALL: Region = [0.62, 0.18, 0.72, 0.23];
+const WALL: Region = [0.66, 0.23, 0.76, 0.27];
 const FLIPPED_WINDOW_PANE: Region = [0.89, 0.36, 0.98, 0.42];
 const WINDOW_EDGE: Region = [0.08, 0.36, 0.18, 0.42];
 
@@ -95,7 +95,6 @@ test('the white balance ruler warms the picture', async ({ monitor }) => {
 });
 
 test('the focus ruler sharpens the background', async ({ monitor }) => {
-  await monitor.getButton('Camera settings').click();
   await monitor.waitForDrawnFrames(5);
   const { sharpness } = await measureRegion(monitor, WINDOW_EDGE);
 
@@ -142,6 +141,21 @@ test('with color locked, warmer light tints the picture', async ({ camera, monit
   await camera.setConditions({ lighting: 'lamp' });
 
   await pollRegion(monitor, WINDOW_PANE, 'blue').toBeLessThan(blue - 20);
+});
+
+test('a drag pans the magnifier to the window', async ({ monitor }) => {
+  await monitor.getButton(/^Focus/).click();
+  await monitor.getButton('Magnifier').click();
+  await pollRegion(monitor, WINDOW_PANE, 'blue').toBeLessThan(200);
+  const { x, y, width, height } = (await monitor.screen.getByTestId('monitor-picture').boundingBox())!;
+  const { mouse } = monitor.page;
+
+  await mouse.move(x + 10, y + height / 2);
+  await mouse.down();
+  await mouse.move(x + width - 10, y + height / 3, { steps: 8 });
+  await mouse.up();
+
+  await pollRegion(monitor, WINDOW_PANE, 'blue').toBeGreaterThan(220);
 });
 
 test('Flip picture moves the window to the other side', async ({ monitor }) => {

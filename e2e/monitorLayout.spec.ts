@@ -94,3 +94,12 @@ test('a touch on the picture wakes a resting camera', async ({ preview, monitor 
 
   await expect(monitor.getText('Camera resting')).toBeHidden();
 });
+
+test('Home shows Reconnect without scrolling at 320 × 568', async ({ preview, monitor }) => {
+  await monitor.setConditions({ screenSize: 'small' });
+  await preview.pairPhones();
+
+  await monitor.evaluateRuntime(({ monitorController }) => monitorController.disconnect());
+
+  await expect(monitor.getButton('Reconnect')).toBeInViewport({ ratio: 0.99 });
+});

@@ -57,6 +57,16 @@ export class Preview {
     await this.page.evaluate((isPaused) => window.simulation.clock.setPaused(isPaused), isPaused);
   }
 
+  /** Pauses while the picture is fresh. A fast-forward or a slow computer leaves it stale for a moment. */
+  async pauseOnLivePicture() {
+    await expect(async () => {
+      await this.setClockPaused(false);
+      await this.monitor.waitForDrawnFrames(2);
+      await this.setClockPaused(true);
+      expect(await this.monitor.evaluateRuntime(({ stores }) => stores.video.getState().isStale)).toBe(false);
+    }).toPass();
+  }
+
   /** Pairs from both Home screens, and waits for the first frame. With `isPro`, the monitor owns Pro. */
   async pairPhones({ isPro = false } = {}) {
     if (isPro) await this.monitor.setConditions({ ownedProduct: 'lifetime' });
