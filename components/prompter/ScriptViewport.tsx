@@ -12,7 +12,7 @@ import { findRenderedNoteLines, type LineLayout } from '@/services/prompter/line
 import type { PrompterState } from '@/services/prompter/prompterStore';
 import { darkColors, radius, spacing } from '@/styles/designTokens';
 
-const LEAD_IN_HEIGHT_DP = 30;
+const LEAD_IN_HEIGHT_DP = 28;
 /** In lines. It keeps the previous line visible across a paragraph gap. */
 const TOP_MARGIN_LINES = 0.2;
 /** A short viewport drops the lines above the reading line before those below it. */
@@ -76,7 +76,7 @@ export function ScriptViewport({ maxReadingLineTopDp, style }: ScriptViewportPro
             style={[
               styles.leadIn,
               readingLineTopDp > 0 && !hasCueAbove
-                ? { top: readingLineTopDp - LEAD_IN_HEIGHT_DP - spacing.xs }
+                ? { top: Math.max(0, readingLineTopDp - LEAD_IN_HEIGHT_DP - spacing.xs) }
                 : styles.leadInBelow,
             ]}
           >

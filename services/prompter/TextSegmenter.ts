@@ -1,21 +1,19 @@
 import { graphemeSegments } from 'unicode-segmenter/grapheme';
 
+import type { WordBreaker } from '@/services/platform/WordBreaker';
 import {
   getCharacterMetrics,
   SPACE_WIDTH_EM,
+  UNSPACED_PATTERN,
   type CharacterMetrics,
   type SpaceKind,
 } from '@/services/prompter/characterMetrics';
-import type { WordBreaker } from '@/services/platform/WordBreaker';
 import type { PrompterScript } from '@/services/prompter/prompterScript';
 import { findTextBlocks, type TextBlock } from '@/services/prompter/textBlocks';
 import type { TextRange } from '@/services/scriptText/TextRange';
 
 /** A word joiner, which is as invisible as the delimiter that it replaces. */
 const DELIMITER_PLACEHOLDER = '\u2060';
-/** Thai, Lao, Burmese, Khmer, kana and Han, which set no spaces between words. */
-const UNSPACED_PATTERN = /[\u0E01-\u0EDF\u1000-\u109F\u1780-\u17DD\u3041-\u30FF\u3400-\u9FFF]/;
-const HIRAGANA_PATTERN = /[\u3041-\u309F]/;
 
 /** A run of text with no line break opportunity inside, usually a word. */
 export interface Segment extends TextRange {
@@ -31,6 +29,10 @@ function isBreakForbidden(before: CharacterMetrics, after: CharacterMetrics): bo
 
 function isBreakAllowed(before: CharacterMetrics, after: CharacterMetrics, isBetweenWords: boolean): boolean {
   return (isBetweenWords || before.breakAfter === 'allowed') && !isBreakForbidden(before, after);
+}
+
+function canStartUnspacedUnit(before: CharacterMetrics | null, after: CharacterMetrics, unit: SegmentUnit): boolean {
+  return (after.isUnspaced || before?.isUnspaced === true) && (unit === 'word' || !after.isHiragana);
 }
 
 /** Measures a script once, in em, so that a new text size or column width only has to refill the lines. */
@@ -79,7 +81,8 @@ export class TextSegmenter {
         if (spaceKind !== 'breaking') spaceKind = unit === 'word' ? 'breaking' : metrics.spaceKind;
         continue;
       }
-      const isBetweenWords = spaceKind === 'breaking' || this.isUnspacedStart(start, unit);
+      const isBetweenWords =
+        spaceKind === 'breaking' || (canStartUnspacedUnit(previous, metrics, unit) && this.wordStarts.has(start));
       if (previous === null || isBreakAllowed(previous, metrics, isBetweenWords)) {
         segments.push({ start, end, widthEm: metrics.widthEm });
       } else {
@@ -90,11 +93,6 @@ export class TextSegmenter {
       if (metrics.widthEm > 0 || previous === null) previous = metrics;
     }
     return segments;
-  }
-
-  private isUnspacedStart(offset: number, unit: SegmentUnit): boolean {
-    if (!this.wordStarts.has(offset) || !UNSPACED_PATTERN.test(this.text.slice(offset - 1, offset + 1))) return false;
-    return unit === 'word' || !HIRAGANA_PATTERN.test(this.text[offset]);
   }
 
   /** Grapheme clusters, joined where a break between them is forbidden. */

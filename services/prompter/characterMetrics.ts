@@ -7,11 +7,16 @@ export interface CharacterMetrics {
   widthEm: number;
   /** Null for every character but whitespace. */
   spaceKind: SpaceKind | null;
+  isUnspaced: boolean;
+  isHiragana: boolean;
   breakBefore: BreakRule;
   breakAfter: BreakRule;
 }
 
 export const SPACE_WIDTH_EM = 0.25;
+
+/** Thai, Lao, Burmese, Khmer, kana and Han, which set no spaces between words. */
+export const UNSPACED_PATTERN = /[\u0E01-\u0EDF\u1000-\u109F\u1780-\u17DD\u3041-\u30FF\u3400-\u9FFF]/;
 
 /** Advance widths of Inter SemiBold, rounded to 0.05 em. An accented letter has the width of its base letter. */
 const INTER_WIDTHS_EM: [widthEm: number, characters: string][] = [
@@ -74,6 +79,8 @@ export function getCharacterMetrics(character: string): CharacterMetrics {
   return {
     widthEm: estimateWidthEm(character),
     spaceKind: getSpaceKind(character),
+    isUnspaced: UNSPACED_PATTERN.test(character),
+    isHiragana: /\p{Script=Hiragana}/u.test(character),
     breakBefore: rule?.[1] ?? 'neutral',
     breakAfter: rule?.[2] ?? 'neutral',
   };
