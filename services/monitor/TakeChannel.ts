@@ -60,7 +60,7 @@ export class TakeChannel {
     const { takeLog, replayCache } = this.dependencies;
     const { id: takeId, status } = payload.report;
     if (status !== 'recording' && takeId === this.clipRecorder?.timing.takeId) this.stopCaching();
-    takeLog.applyReport(payload.report, this.connection.peer.name);
+    takeLog.applyReport(payload.report, this.connection.peer.name, payload.firstFrameOffsetMs);
     replayCache.applyReport(payload);
     if (await takeLog.saveChanges()) this.connection.sendMessage({ type: 'take.ack', payload: { takeId, status } });
   }

@@ -2,9 +2,9 @@ import type { CameraConnector } from '@/services/connection/CameraConnector';
 import { ActivityReporter } from '@/services/monitor/ActivityReporter';
 import { CameraStateReplica } from '@/services/monitor/CameraStateReplica';
 import type { ConnectFlow } from '@/services/monitor/ConnectFlow';
-import { CoverageTracker } from '@/services/monitor/CoverageTracker';
 import { createMonitorWarnings } from '@/services/monitor/createMonitorWarnings';
 import { MonitorSession } from '@/services/monitor/MonitorSession';
+import { ReadingTracker } from '@/services/monitor/ReadingTracker';
 import { RecordingFlow } from '@/services/monitor/RecordingFlow';
 import type { RecordingFlowState, RecordingFlowStore } from '@/services/monitor/recordingFlowStore';
 import { startSettingsNotices } from '@/services/monitor/startSettingsNotices';
@@ -95,7 +95,7 @@ export function createMonitorRole(
     onRetryOutcome: (refusalReason) => connectFlow.setFailureReason(refusalReason),
   });
 
-  new CoverageTracker(context, takeLog).start();
+  new ReadingTracker(context, takeLog, prompter.voiceFollower).start();
 
   startSettingsNotices(context, notices);
 

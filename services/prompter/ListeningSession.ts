@@ -6,7 +6,7 @@ import type { PrompterContext } from '@/services/prompter/PrompterContext';
 import type { PrompterScript } from '@/services/prompter/prompterScript';
 import type { PrompterState } from '@/services/prompter/prompterStore';
 import { ContinuousRecognition } from '@/services/speech/ContinuousRecognition';
-import type { SentenceReading, TimeRange } from '@/services/speech/sentenceReadings';
+import type { SentenceReading } from '@/services/speech/sentenceReadings';
 import { SpeechAligner } from '@/services/speech/SpeechAligner';
 import type { SpokenScript } from '@/services/speech/SpokenScript';
 import type { Transcript } from '@/services/speech/TranscriptTracker';
@@ -16,8 +16,8 @@ const NOT_HEARING_DELAY_MS = 3000;
 /** About one word, which either confirms a jump or takes it back before the text has moved. */
 const JUMP_DELAY_MS = 400;
 
-/** What was read between two `Clock` times, during which the script followed the voice. */
-export interface ListeningSpan extends TimeRange {
+/** What was read, in `Clock` time, while the script followed the voice without a break. */
+export interface ListeningSpan {
   script: PrompterScript;
   readings: SentenceReading[];
 }
@@ -36,7 +36,6 @@ export class ListeningSession {
   private readonly hearingTimer: RestartableTimer;
   private readonly jumpTimer: RestartableTimer;
   private readonly unsubscribe: Unsubscribe;
-  private spanStartMs: number;
   private reachedOffset = 0;
 
   constructor(
@@ -45,7 +44,6 @@ export class ListeningSession {
     readonly options: ListeningOptions,
   ) {
     const { clock, speechRecognizer } = context.platform;
-    this.spanStartMs = clock.getMonotonicMs();
     this.hearingTimer = new RestartableTimer(clock);
     this.jumpTimer = new RestartableTimer(clock);
     this.aligner = new SpeechAligner(options.spokenScript);
@@ -66,16 +64,8 @@ export class ListeningSession {
     this.jumpTimer.cancel();
   }
 
-  /** Returns the span since the previous call, or since construction. */
-  endSpan(): ListeningSpan {
-    const startMs = this.spanStartMs;
-    const endMs = this.context.platform.clock.getMonotonicMs();
-    this.spanStartMs = endMs;
-    const readings = this.aligner
-      .getReadings()
-      .filter((reading) => reading.endMs > startMs)
-      .map((reading) => ({ ...reading, startMs: Math.max(startMs, reading.startMs) }));
-    return { script: this.options.script, startMs, endMs, readings };
+  getSpan(): ListeningSpan {
+    return { script: this.options.script, readings: this.aligner.getReadings() };
   }
 
   private getState(): PrompterState {

@@ -10,8 +10,9 @@ const HANGOVER_MS = 450;
 
 /** Tells speech from pauses by the microphone level alone. */
 export class SpeechDetector {
+  /** The time of the latest level that stood out from the noise floor. */
+  lastSpeechAtMs = -Infinity;
   private samples: { atMs: number; levelDb: number }[] = [];
-  private lastSpeechAtMs = -Infinity;
 
   /** Adds one RMS level, and returns whether someone is speaking at `atMs`. */
   detectSpeech(levelDb: number, atMs: number): boolean {

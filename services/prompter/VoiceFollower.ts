@@ -15,7 +15,7 @@ import { watchSelection } from '@/services/state/watchSelection';
 /** "Follow my voice": listens while the script plays, and hands over to another pacing when it cannot. */
 export class VoiceFollower {
   private readonly spans = new EventChannel<ListeningSpan>();
-  /** Emitted when listening stops, and by `flushReadings`. */
+  /** Emitted when listening stops. */
   readonly onReadings = this.spans.subscribe;
 
   private readonly subscriptions = new CleanupList();
@@ -47,8 +47,9 @@ export class VoiceFollower {
     this.subscriptions.runAll();
   }
 
-  flushReadings(): void {
-    if (this.session !== null) this.spans.emit(this.session.endSpan());
+  /** Null while it is not listening. */
+  getOngoingSpan(): ListeningSpan | null {
+    return this.session?.getSpan() ?? null;
   }
 
   private getSpokenScript(script: PrompterScript): SpokenScript {
@@ -85,7 +86,7 @@ export class VoiceFollower {
 
   private updateSession(script: PrompterScript | null, locale: string | null): void {
     if (this.session?.options.script === script && this.session.options.locale === locale) return;
-    this.flushReadings();
+    if (this.session !== null) this.spans.emit(this.session.getSpan());
     this.session?.stop();
     this.session = null;
     if (script === null || locale === null) return;

@@ -3,10 +3,12 @@ import type { Script } from '@/services/scripts/Script';
 import { fitToLine } from '@/services/scripts/scriptExcerpts';
 import { parseScript, type ParsedScript } from '@/services/scriptText/parseScript';
 import { SentenceAnchors } from '@/services/scriptText/SentenceAnchors';
-import type { Take } from '@/services/takes/Take';
+import type { Take, TakeReading } from '@/services/takes/Take';
 
 /** Finds the sentences and sections that takes refer to in the present text of their script. */
 export class ScriptIndex {
+  private indicesByAnchor: Map<string, number | null> | null = null;
+
   constructor(
     readonly script: Pick<Script, 'id' | 'title' | 'body'>,
     readonly parsed: ParsedScript = parseScript(script.body),
@@ -40,13 +42,47 @@ export class ScriptIndex {
     );
   }
 
-  /** The indices of the sentences that any of `takes` covers. A reworded sentence is not among them. */
+  /** Null when the sentence of `anchor` was reworded or deleted. */
+  findSentenceIndex(anchor: string): number | null {
+    // Resolving the anchor of a repeated sentence is slow, and most anchors are from the present text.
+    this.indicesByAnchor ??= new Map(
+      this.parsed.sentences.map((_, index) => [this.anchors.createAnchor(index), index]),
+    );
+    if (!this.indicesByAnchor.has(anchor)) this.indicesByAnchor.set(anchor, this.anchors.findSentenceIndex(anchor));
+    return this.indicesByAnchor.get(anchor) ?? null;
+  }
+
+  getReadings(take: Take): TakeReading[] {
+    return take.readingsByScriptId[this.script.id] ?? [];
+  }
+
+  /** The indices of the sentences with a complete reading in any of `takes`. A reworded sentence is not among them. */
   findCoveredSentences(takes: Take[]): Set<number> {
-    const anchors = new Set(takes.flatMap((take) => take.coveredSentences.map(({ anchor }) => anchor)));
-    return new Set([...anchors].flatMap((anchor) => this.anchors.findSentenceIndex(anchor) ?? []));
+    const sentenceIndices = new Set<number>();
+    for (const take of takes) {
+      for (const { anchor, isComplete } of this.getReadings(take)) {
+        const sentenceIndex = this.findSentenceIndex(anchor);
+        if (isComplete && sentenceIndex !== null) sentenceIndices.add(sentenceIndex);
+      }
+    }
+    return sentenceIndices;
+  }
+
+  /** Only a take that is in the gallery counts. */
+  findFilmedSentences(takes: Take[]): Set<number> {
+    return this.findCoveredSentences(takes.filter(({ status }) => status === 'saved'));
   }
 
   private getSectionTitle(sectionIndex: number): string {
     return fitToLine(this.parsed.sections[sectionIndex].title, MAX_SECTION_TITLE_LENGTH);
   }
+}
+
+/** An edit replaces the `Script`, so an entry is never stale. */
+const indexesByScript = new WeakMap<Script, ScriptIndex>();
+
+export function getScriptIndex(script: Script): ScriptIndex {
+  const index = indexesByScript.get(script) ?? new ScriptIndex(script);
+  indexesByScript.set(script, index);
+  return index;
 }

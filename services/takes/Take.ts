@@ -2,16 +2,32 @@ import { z } from 'zod';
 
 import { takeLabelSchema, takeReportSchema } from '@/services/protocol/takeMessages';
 
-/** A sentence that was read to its end, at `endMs` of the take. `anchor` is from `SentenceAnchors`. */
-const coveredSentenceSchema = z.object({ anchor: z.string(), endMs: z.number() });
-export type CoveredSentence = z.infer<typeof coveredSentenceSchema>;
+/** In the file's own time. */
+const timeRangeSchema = z.object({ startMs: z.int().nonnegative(), endMs: z.int().nonnegative() });
+
+/** One attempt at a sentence. */
+const readingSchema = z.object({
+  /** From `SentenceAnchors`. */
+  anchor: z.string(),
+  ...timeRangeSchema.shape,
+  isComplete: z.boolean(),
+  /** The times are from the scroll position, not from speech recognition. */
+  isEstimated: z.boolean(),
+  /** The user chose this take for the sentence. */
+  isChosen: z.boolean(),
+});
+export type TakeReading = z.infer<typeof readingSchema>;
 
 /** An entry of the take log: the camera's latest report, and what the monitor adds to it. */
 export const takeSchema = z.object({
   ...takeReportSchema.omit({ label: true }).shape,
   ...takeLabelSchema.pick({ takeNumber: true, position: true }).shape,
   cameraName: z.string(),
-  coveredSentences: z.array(coveredSentenceSchema),
+  /** Each list is in time order. A take can continue from one script into the next. */
+  readingsByScriptId: z.record(z.string(), z.array(readingSchema)),
+  pauses: z.array(timeRangeSchema),
+  /** As in the latest `take.report`. */
+  firstFrameOffsetMs: z.number(),
   isStarred: z.boolean(),
   /** A retake followed it. */
   isReplaced: z.boolean(),

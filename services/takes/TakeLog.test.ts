@@ -42,7 +42,8 @@ describe('a take stored in version 1', () => {
     );
 
     const scriptId = phone.runtime.scriptLibrary.scripts[0].id;
-    expect(getTakes(phone)).toMatchObject([{ ...TAKE, position: { ...TAKE.position, scriptId } }]);
+    const readingsByScriptId = { [scriptId]: TAKE.readingsByScriptId[script.id] };
+    expect(getTakes(phone)).toMatchObject([{ ...TAKE, position: { ...TAKE.position, scriptId }, readingsByScriptId }]);
   });
 });
 

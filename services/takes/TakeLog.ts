@@ -8,8 +8,10 @@ import { watchSelection } from '@/services/state/watchSelection';
 import type { BackupSection } from '@/services/storage/BackupSection';
 import { RecordStorage, type SaveState } from '@/services/storage/RecordStorage';
 import { parseRecord, type RecordFormat } from '@/services/storage/storedRecord';
+import type { ScriptIndex } from '@/services/takes/ScriptIndex';
 import { takeSchema, type Take } from '@/services/takes/Take';
-import type { TakesStore } from '@/services/takes/takesStore';
+import { getScriptTakes, type TakesStore } from '@/services/takes/takesStore';
+import { applyTakeTimes, type TakeTimes } from '@/services/takes/takeTimes';
 
 const KEY_PREFIX = 'takes/';
 const RECORD_FORMAT: RecordFormat<Take> = { version: 1, schema: takeSchema };
@@ -18,8 +20,8 @@ function getScriptIds({ scripts }: ScriptsState): Set<string> {
   return new Set(scripts.map(({ id }) => id));
 }
 
-function isListed({ position }: Take, scriptIds: Set<string>): boolean {
-  return position === null || scriptIds.has(position.scriptId);
+function isListed({ position, readingsByScriptId }: Take, scriptIds: Set<string>): boolean {
+  return position === null || [position.scriptId, ...Object.keys(readingsByScriptId)].some((id) => scriptIds.has(id));
 }
 
 /** Owns the takes store, and stores one record per take. The takes of a deleted script leave both. */
@@ -66,15 +68,19 @@ export class TakeLog {
   }
 
   /** Adds the take or brings it up to date. A repeated report changes nothing. */
-  applyReport({ label, ...report }: TakeReport, cameraName: string): void {
+  applyReport({ label, ...report }: TakeReport, cameraName: string, firstFrameOffsetMs = 0): void {
     const { takeNumber, position, replacedTakeId } = label;
-    const defaults = { takeNumber, position, cameraName, coveredSentences: [], isStarred: false, isReplaced: false };
-    const take: Take = { ...defaults, ...this.takesById.get(report.id), ...report };
-    if (take.status === 'saved') {
-      // Without a link, the teleprompter plays on after the recording has ended.
-      take.coveredSentences = take.coveredSentences.filter(({ endMs }) => endMs <= take.durationMs);
-    }
-    this.saveTake(take);
+    const previous = this.takesById.get(report.id) ?? {
+      takeNumber,
+      position,
+      cameraName,
+      readingsByScriptId: {},
+      pauses: [],
+      firstFrameOffsetMs,
+      isStarred: false,
+      isReplaced: false,
+    };
+    this.saveTake(applyTakeTimes({ ...previous, ...report, firstFrameOffsetMs }, previous));
     if (replacedTakeId !== null) this.updateTake(replacedTakeId, { isReplaced: true });
   }
 
@@ -82,6 +88,27 @@ export class TakeLog {
   updateTake(takeId: string, changes: Partial<Omit<Take, keyof TakeReport>>): void {
     const take = this.takesById.get(takeId);
     if (take !== undefined) this.saveTake({ ...take, ...changes });
+  }
+
+  /** Does nothing for an unknown `takeId`. */
+  setTimes(takeId: string, times: TakeTimes): void {
+    const take = this.takesById.get(takeId);
+    if (take !== undefined) this.saveTake(applyTakeTimes(take, times));
+  }
+
+  /** The rough cut then uses `takeId` wherever it covers the section. Null returns to the automatic choice. */
+  chooseTake(index: ScriptIndex, sectionIndex: number, takeId: string | null): void {
+    const scriptId = index.script.id;
+    for (const take of getScriptTakes(this.store.getState(), scriptId)) {
+      const readings = index.getReadings(take).map((reading) => {
+        const sentenceIndex = index.findSentenceIndex(reading.anchor);
+        const isInSection =
+          sentenceIndex !== null && index.parsed.sentences[sentenceIndex].sectionIndex === sectionIndex;
+        return isInSection ? { ...reading, isChosen: take.id === takeId } : reading;
+      });
+      if (readings.length > 0)
+        this.saveTake({ ...take, readingsByScriptId: { ...take.readingsByScriptId, [scriptId]: readings } });
+    }
   }
 
   toggleStar(takeId: string): void {
@@ -93,7 +120,14 @@ export class TakeLog {
       const existingTake = this.takesById.get(take.id);
       if (existingTake !== undefined && isListed(existingTake, this.scriptIds)) continue;
       const scriptId = position && scriptIds.get(position.scriptId);
-      this.writeTake({ ...take, position: position && scriptId ? { ...position, scriptId } : null });
+      const readingEntries = Object.entries(take.readingsByScriptId).map(
+        ([id, readings]) => [scriptIds.get(id) ?? id, readings] as const,
+      );
+      this.writeTake({
+        ...take,
+        readingsByScriptId: Object.fromEntries(readingEntries),
+        position: position && scriptId ? { ...position, scriptId } : null,
+      });
     }
     this.publishTakes();
   }

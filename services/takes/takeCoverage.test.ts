@@ -5,7 +5,8 @@ const SCRIPT = { id: 'id', title: 'Title', body: '# Hook\nOne. Two.\n# Middle\nT
 
 function createTake(sentenceIndices, status = 'saved') {
   const { anchors } = new ScriptIndex(SCRIPT);
-  return { status, coveredSentences: sentenceIndices.map((index) => ({ anchor: anchors.createAnchor(index) })) };
+  const readings = sentenceIndices.map((index) => ({ anchor: anchors.createAnchor(index), isComplete: true }));
+  return { status, readingsByScriptId: { [SCRIPT.id]: readings } };
 }
 
 test.each([

@@ -1,5 +1,5 @@
 import type { Script } from '@/services/scripts/Script';
-import { ScriptIndex } from '@/services/takes/ScriptIndex';
+import { getScriptIndex } from '@/services/takes/ScriptIndex';
 import type { Take } from '@/services/takes/Take';
 
 /** How far a take got in its script. */
@@ -7,15 +7,6 @@ export type TakeCoverage =
   | { kind: 'scriptEnd' | 'sectionEnd' }
   | { kind: 'laterSectionEnd'; sectionTitle: string }
   | { kind: 'sentences'; sentenceCount: number };
-
-/** An edit replaces the `Script`, so an entry is never stale. */
-const indexesByScript = new WeakMap<Script, ScriptIndex>();
-
-function getScriptIndex(script: Script): ScriptIndex {
-  const index = indexesByScript.get(script) ?? new ScriptIndex(script);
-  indexesByScript.set(script, index);
-  return index;
-}
 
 /** Null when `take` covers no sentence of the script's present text. */
 export function getTakeCoverage(script: Script, take: Take): TakeCoverage | null {
@@ -38,6 +29,5 @@ export function getTakeCoverage(script: Script, take: Take): TakeCoverage | null
 /** The fraction of the script's sentences that are in a saved take. */
 export function getFilmedFraction(script: Script, takes: Take[]): number {
   const index = getScriptIndex(script);
-  const savedTakes = takes.filter(({ status }) => status === 'saved');
-  return index.findCoveredSentences(savedTakes).size / Math.max(1, index.parsed.sentences.length);
+  return index.findFilmedSentences(takes).size / Math.max(1, index.parsed.sentences.length);
 }

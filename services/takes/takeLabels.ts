@@ -2,7 +2,7 @@ import { MAX_TAKE_NUMBER, type TakeLabel } from '@/services/protocol/takeMessage
 import type { ScriptIndex } from '@/services/takes/ScriptIndex';
 import type { Take } from '@/services/takes/Take';
 import { createNamePrefix } from '@/services/takes/takeNames';
-import { getScriptTakes, type TakesState } from '@/services/takes/takesStore';
+import type { TakesState } from '@/services/takes/takesStore';
 
 function getNextTakeNumber(takes: Take[]): number {
   return Math.min(MAX_TAKE_NUMBER, takes.reduce((highest, take) => Math.max(highest, take.takeNumber), 0) + 1);
@@ -13,8 +13,9 @@ export function createScriptedLabel(log: TakesState, index: ScriptIndex, sentenc
   const position = index.createPosition(sentenceIndex);
   const { sectionNumber, sectionTitle } = position;
   const hasHeadings = index.parsed.sections.some(({ title }) => title !== '');
-  const sectionTakes = getScriptTakes(log, index.script.id).filter(
-    (take) => take.position !== null && index.findSectionIndex(take.position) === sectionNumber - 1,
+  const sectionTakes = log.takes.filter(
+    (take) =>
+      take.position?.scriptId === index.script.id && index.findSectionIndex(take.position) === sectionNumber - 1,
   );
   return {
     namePrefix: createNamePrefix(

@@ -18,7 +18,9 @@ export function findTake({ takes }: TakesState, takeId: string | null): Take | n
 }
 
 export function getScriptTakes({ takes }: TakesState, scriptId: string): Take[] {
-  return takes.filter(({ position }) => position?.scriptId === scriptId);
+  return takes.filter(
+    ({ position, readingsByScriptId }) => position?.scriptId === scriptId || scriptId in readingsByScriptId,
+  );
 }
 
 /** Meaningful only while the camera has an open file: a take whose end was never reported keeps its status. */
