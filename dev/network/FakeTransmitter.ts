@@ -46,19 +46,23 @@ export class FakeTransmitter {
     this.queuesByFlow.delete(flow);
   }
 
-  private sendSegments(): void {
+  /** The link has been free for `idleMs`, so that a late timer, as in a busy browser, costs no bandwidth. */
+  private sendSegments(idleMs = 0): void {
+    let remainingMs = -idleMs;
     while (!this.isSending && this.queuesByFlow.size > 0) {
       const bytesPerMs = this.conditions.bitsPerSecond / 8000;
       const segment = this.takeSegment(Math.max(PACKET_BYTES, Math.floor(bytesPerMs * SEGMENT_DURATION_MS)));
-      if (bytesPerMs === Infinity) {
+      remainingMs += segment.bytes.length / bytesPerMs;
+      if (remainingMs <= 0) {
         this.propagateSegment(segment);
         continue;
       }
       this.isSending = true;
-      this.clock.startTimeout(segment.bytes.length / bytesPerMs, () => {
+      const sentAtMs = this.clock.getMonotonicMs() + remainingMs;
+      this.clock.startTimeout(remainingMs, () => {
         this.isSending = false;
         this.propagateSegment(segment);
-        this.sendSegments();
+        this.sendSegments(Math.max(0, this.clock.getMonotonicMs() - sentAtMs));
       });
     }
   }
