@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -35,11 +35,8 @@ export function CameraViewfinder(): ReactElement {
   const [areaSize, handleLayout] = useLayoutSize();
   const streamLayout = useCameraRoleStore((cameraRole) => cameraRole.viewfinderLayout);
   const layout = alignWithScreen(streamLayout, useIsLandscape());
-  const { rotationDegrees } = layout;
-  const uniforms = useMemo(
-    () => createOverlayUniforms(NO_OVERLAYS, { mapping: getViewMapping(rotationDegrees, false), isStale: false }),
-    [rotationDegrees],
-  );
+  const mapping = getViewMapping(layout.rotationDegrees, false);
+  const uniforms = createOverlayUniforms(NO_OVERLAYS, { mapping, isStale: false });
   const { width, height } = fitRectangle(areaSize, getUprightAspectRatio(layout));
 
   return (
