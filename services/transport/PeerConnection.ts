@@ -48,7 +48,7 @@ export interface PeerConnection {
   onMismatch: Subscribe<MessageMismatch>;
   onVideoBody: Subscribe<Uint8Array>;
   onVideoDelivery: Subscribe<VideoDelivery>;
-  /** The link lost part of a body, which has just been sent again. */
+  /** An outage has ended, and the video that it lost has just been sent again. */
   onVideoRetransmit: Subscribe;
   onAudioChunk: Subscribe<AudioChunk>;
   /** Emitted exactly once, whichever side or fault closed the connection. */

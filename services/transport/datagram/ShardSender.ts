@@ -102,10 +102,15 @@ export class ShardSender {
       if (wasAnyLost && nowMs - this.probeTimer.silentSinceMs >= MIN_OUTAGE_MS) this.onRetransmit();
     }
 
+    if (this.bodies.length === 0) {
+      // A burst that stays unanswered until the next frame would count the wait for that frame as its round trip.
+      this.unansweredBursts = [];
+      this.probeTimer.suspend();
+      return;
+    }
     // A report that overtakes a burst shows a slow link, on which more probes would only lengthen the queue.
     this.probeTimer.raiseRoundTrip(nowMs - (this.unansweredBursts.at(0)?.sentAtMs ?? nowMs));
-    if (this.bodies.length > 0) this.probeTimer.expectReport(nowMs);
-    else this.probeTimer.suspend();
+    this.probeTimer.expectReport(nowMs);
   }
 
   /** Forgets every body. */
