@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useRuntime } from '@/hooks/useRuntime';
 import { useCameraStore } from '@/hooks/useStores';
-import { isRecorderBusy } from '@/services/session/cameraStore';
+import { getTakeKey, isRecorderBusy } from '@/services/session/cameraStore';
 
 const RELOCK_TIMEOUT_MS = 15_000;
 
@@ -10,8 +10,7 @@ const RELOCK_TIMEOUT_MS = 15_000;
 export function useTouchLock(): { isLocked: boolean; unlockTouches(): void } {
   const { clock } = useRuntime().platform;
   const isBusyRecording = useCameraStore(isRecorderBusy);
-  // It changes when a take ends. `takeNumber` may not, because takes count per section.
-  const takeKey = useCameraStore((camera) => camera.lastRecording?.id ?? '');
+  const takeKey = useCameraStore(getTakeKey);
   const [unlockedTakeKey, setUnlockedTakeKey] = useState<string | null>(null);
 
   useEffect(() => {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { TakeThumbnail } from '@/components/takes/TakeThumbnail';
 import { Icon } from '@/components/ui/Icon';
 import { PressableSurface } from '@/components/ui/PressableSurface';
+import { useTakeText } from '@/hooks/takes/useTakeText';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useCameraStore, useReplayStore, useTakesStore } from '@/hooks/useStores';
 import { canReplay } from '@/services/replay/ReplayPlayer';
@@ -16,23 +17,26 @@ import { darkColors, liveColors, radius } from '@/styles/designTokens';
 export function LatestTakeButton({ onOpenTakes }: { onOpenTakes(): void }): ReactElement | null {
   const { t } = useTranslation();
   const { monitorController } = useRuntime();
+  const { describeProblems } = useTakeText();
   const isBetweenTakes = useCameraStore(canReplay);
   const cachedTakeId = useReplayStore(findLatestTakeId);
   const take = useTakesStore((log) => findTake(log, cachedTakeId) ?? log.takes.at(-1));
   if (!isBetweenTakes || take === undefined) return null;
 
   const isCached = take.id === cachedTakeId;
+  const [problem] = describeProblems(take);
   return (
     <PressableSurface
       aria-label={t(isCached ? 'takes.replayLatest' : 'takes.title')}
       onPress={() => (isCached ? monitorController.openReplay(take.id) : onOpenTakes())}
+      accessibilityHint={problem}
       onLongPress={() => onOpenTakes()}
       style={styles.button}
     >
       <TakeThumbnail takeId={take.id} style={styles.thumbnail} />
-      {take.isStarred && (
-        <View style={styles.badge}>
-          <Icon name="star" size={14} color={darkColors.onPrimary} />
+      {(take.isStarred || problem) && (
+        <View style={[styles.badge, !take.isStarred && styles.problemBadge]}>
+          <Icon name={take.isStarred ? 'star' : 'priority-high'} size={14} color={darkColors.surface} />
         </View>
       )}
     </PressableSurface>
@@ -53,4 +57,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     backgroundColor: darkColors.primary,
   },
+  problemBadge: { backgroundColor: liveColors.amber },
 });

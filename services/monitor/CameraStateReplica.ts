@@ -55,8 +55,8 @@ export class CameraStateReplica {
   /** A countdown may elapse or be cancelled, and a recording may stop, without the monitor learning of it. */
   handleLinkLost(isStartUnanswered: boolean): void {
     const mayBeRecording = isStartUnanswered || isTakeUnderway(this.context.stores.camera.getState());
-    this.targets.cameraWriter.setState({ countdown: null });
     if (mayBeRecording) this.targets.cameraWriter.setState({ recordingDoubt: 'linkLost' });
+    this.targets.cameraWriter.setState({ countdown: null });
   }
 
   /** A phone that refuses a connection is reachable, so it is the app that has gone. */

@@ -1,18 +1,17 @@
-import { hasOpenFile, isRecordingRunning, isTakeUnderway, type CameraState } from '@/services/session/cameraStore';
+import { getTakeKey, isTakeUnderway, type CameraState } from '@/services/session/cameraStore';
 import { hasSessionEndedOnBothPhones, isLinkLive } from '@/services/session/connectionStore';
 import type { NoticeQueue } from '@/services/session/NoticeQueue';
 import type { RoleContext } from '@/services/session/RoleContext';
 import { watchSelection } from '@/services/state/watchSelection';
 
 /** The take that is running, starting or counting down. */
-function getUnderwayTakeNumber(camera: CameraState): number | null {
-  if (isRecordingRunning(camera)) return camera.takeNumber;
-  return isTakeUnderway(camera) && !hasOpenFile(camera) ? camera.takeNumber + 1 : null;
+function getUnderwayTakeKey(camera: CameraState): string | null {
+  return isTakeUnderway(camera) && camera.recordingPhase !== 'saving' ? getTakeKey(camera) : null;
 }
 
 /** Follows a request to end a take until the camera confirms it, and tells the user when the link lost it. */
 export class EndRequestTracker {
-  private request: { takeNumber: number | null; onConfirmed?(): void } | null = null;
+  private request: { takeKey: string | null; onConfirmed?(): void } | null = null;
 
   constructor(
     private readonly context: RoleContext,
@@ -20,7 +19,7 @@ export class EndRequestTracker {
   ) {
     const { camera, connection } = context.stores;
     context.cleanup.add(
-      watchSelection(camera, getUnderwayTakeNumber, () => this.handleTakeChange()),
+      watchSelection(camera, getUnderwayTakeKey, () => this.handleTakeChange()),
       watchSelection(connection, isLinkLive, (isLive) =>
         isLive ? this.handleReconnection() : this.reportUnconfirmed(),
       ),
@@ -31,14 +30,16 @@ export class EndRequestTracker {
   /** `onConfirmed` runs only for a prompt confirmation, not for one that follows a reconnection. */
   trackRequest(onConfirmed?: () => void): void {
     const { camera, connection } = this.context.stores;
-    const takeNumber = getUnderwayTakeNumber(camera.getState());
-    if (takeNumber === null && camera.getState().recordingDoubt === null) return;
-    this.request = { takeNumber, onConfirmed };
+    const takeKey = getUnderwayTakeKey(camera.getState());
+    if (takeKey === null && camera.getState().recordingDoubt === null) return;
+    this.request = { takeKey, onConfirmed };
     if (!isLinkLive(connection.getState())) this.reportUnconfirmed();
   }
 
   private handleTakeChange(): void {
-    if (!isLinkLive(this.context.stores.connection.getState())) return;
+    const { camera, connection } = this.context.stores;
+    // A lost link sets the doubt and removes the countdown just before the connection's phase changes.
+    if (!isLinkLive(connection.getState()) || camera.getState().recordingDoubt !== null) return;
     const { request } = this;
     this.forgetRequest();
     request?.onConfirmed?.();
@@ -53,8 +54,8 @@ export class EndRequestTracker {
     const { request } = this;
     // The reader has gone on, so a later end of this take must not move the script.
     this.forgetRequest();
-    const takeNumber = getUnderwayTakeNumber(this.context.stores.camera.getState());
-    const isSameTake = request !== null && takeNumber !== null && takeNumber === (request.takeNumber ?? takeNumber);
+    const takeKey = getUnderwayTakeKey(this.context.stores.camera.getState());
+    const isSameTake = request !== null && takeKey !== null && takeKey === (request.takeKey ?? takeKey);
     if (isSameTake) this.notices.addNotice({ kind: 'stopFailed', isCertain: true });
   }
 

@@ -40,7 +40,9 @@ export class TakeReview {
   }
 
   openReplay(takeId: string): void {
-    const { camera, prompter } = this.context.stores;
+    const { camera, prompter, takes } = this.context.stores;
+    // The cache outlasts the log entries of a deleted script.
+    if (findTake(takes.getState(), takeId) === null) return;
     // Follow my voice would follow the replay's sound.
     if (canReplay(camera.getState()) && prompter.getState().isPlaying) this.prompter.togglePlayback();
     this.player.openReplay(takeId);

@@ -93,6 +93,11 @@ export function isRecorderBusy({ recordingPhase }: CameraState): boolean {
   return recordingPhase !== 'idle';
 }
 
+/** Tells one take from the next, from its timer until it is saved. `takeNumber` cannot: it counts per section. */
+export function getTakeKey({ lastRecording }: CameraState): string {
+  return `after ${lastRecording?.id}`;
+}
+
 /** True also while the timer counts down to a recording. */
 export function isTakeUnderway(camera: CameraState): boolean {
   return isRecorderBusy(camera) || camera.countdown?.action === 'record';

@@ -1,6 +1,7 @@
 import { connectAndRecord, connectPhones, ROUND_TRIP_MS } from '@/test/connectPhones';
 import { restartPhone } from '@/test/createTestPhone';
 import { connectWithScript } from '@/test/prompter/connectWithScript';
+import { recordTake } from '@/test/takes/recordTake';
 
 const LINK_TIMEOUT_MS = 4_000;
 
@@ -15,7 +16,10 @@ async function restoreLink({ monitor, clock }) {
 }
 
 /** The command leaves the monitor before it has noticed that the link is gone. */
-async function loseCommand(phones, command: 'startRecording' | 'stopRecording' | 'retakeRecording') {
+async function loseCommand(
+  phones,
+  command: 'startRecording' | 'stopRecording' | 'retakeRecording' | 'cancelCountdown',
+) {
   phones.network.makeStreamsHalfOpen();
   phones.monitor.controller[command]();
   await dropLink(phones);
@@ -95,6 +99,20 @@ describe.each(['stopRecording', 'retakeRecording'] as const)('a lost %s', (comma
 
     expect(phones.monitor.getSession().notices).toMatchObject([{ kind: 'recordingEnded' }]);
   });
+});
+
+test('a lost Cancel is reported for the first take of a script, whose number starts again', async () => {
+  const phones = await connectWithScript({ isPro: true });
+  await recordTake(phones);
+  phones.prompter.selectScript(phones.monitor.runtime.scriptLibrary.createScript({ title: 'Next', body: 'Hello.' }));
+  phones.monitor.controller.changeSettings({ timerSec: 3 });
+  phones.monitor.controller.startRecording();
+  await phones.clock.advanceTime(ROUND_TRIP_MS);
+
+  await loseCommand(phones, 'cancelCountdown');
+  await restoreLink(phones);
+
+  expect(phones.monitor.getSession().notices).toContainEqual({ kind: 'stopFailed', isCertain: true });
 });
 
 test('the record key says that it did not reach the camera while the link is down', async () => {

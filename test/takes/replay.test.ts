@@ -144,6 +144,15 @@ test('closing it does not flash a warning about a frozen picture', async () => {
   expect(monitor.stores.notices.getState().messages).toEqual([]);
 });
 
+test('a take that has left the log is not replayed, because nothing could label it', async () => {
+  const { monitor, controller, getReplay } = await recordCachedTake();
+  monitor.stores.takes.setState({ takes: [] });
+
+  controller.toggleReplay();
+
+  expect(getReplay().takeId).toBeNull();
+});
+
 test('closing it brings the live picture back', async () => {
   const { monitor, controller, clock } = await replayFor(2000);
 
