@@ -14,7 +14,7 @@ export function TakeThumbnail({ takeId, style }: { takeId: string; style?: Style
       {media?.thumbnailBase64 ? (
         <Image source={{ uri: `data:image/jpeg;base64,${media.thumbnailBase64}` }} style={StyleSheet.absoluteFill} />
       ) : (
-        <Icon name={media ? 'play-arrow' : 'movie'} color={media ? darkColors.onSurface : darkColors.outline} />
+        <Icon name={media ? 'slideshow' : 'movie'} color={media ? darkColors.onSurface : darkColors.outline} />
       )}
     </View>
   );

@@ -8,9 +8,10 @@ import { useScriptArea } from '@/hooks/monitor/useScriptArea';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
 import { useLogicalInsets } from '@/hooks/useLogicalInsets';
-import { useCameraStore, useConnectionStore, usePrompterStore, useVideoStore } from '@/hooks/useStores';
+import { useCameraStore, useConnectionStore, usePrompterStore, useReplayStore, useVideoStore } from '@/hooks/useStores';
 import { getUprightAspectRatio, type Rectangle, type Size } from '@/services/overlays/pictureGeometry';
 import { getStageLayout, type StageLayout } from '@/services/overlays/stageLayout';
+import { isReplaying } from '@/services/replay/replayStore';
 import { hasSessionEndedOnBothPhones } from '@/services/session/connectionStore';
 import { spacing } from '@/styles/designTokens';
 
@@ -39,10 +40,10 @@ export function useStage(sheets: MonitorSheets, { isInGlass }: CleanView): Stage
   const aspectRatio = useVideoStore(({ frameLayout }) =>
     frameLayout === null ? INITIAL_ASPECT_RATIO : getUprightAspectRatio(frameLayout),
   );
-  // Only one `ScriptViewport` may be mounted, and Rehearse has its own. A paused script gives way to a picture sheet.
+  const needsPicture = useReplayStore(isReplaying) || sheets.isAdjustingPicture || sheets.activeSheet === 'takes';
+  // Only one `ScriptViewport` may be mounted, and Rehearse has its own. A paused script gives way to the picture.
   const hasScript = usePrompterStore(
-    ({ isOpen, isRehearsing, isPlaying }) =>
-      isOpen && !isRehearsing && !isSessionOver && (isPlaying || !sheets.isAdjustingPicture),
+    ({ isOpen, isRehearsing, isPlaying }) => isOpen && !isRehearsing && !isSessionOver && (isPlaying || !needsPicture),
   );
 
   const layout = getStageLayout({

@@ -14,7 +14,7 @@ async function renderAfterTake(options) {
 test('the saved message names what went wrong, and when', async () => {
   await renderAfterTake({ cameraFake: { audioLevel: { averageDb: -120, peakDb: -120 } } });
 
-  expect(screen.getByText('Take 1 saved on Pixel 9 · 0:04 · No sound 0:00–0:04')).toBeOnTheScreen();
+  expect(screen.getByText('Take 1 saved on Pixel 9 · 0:04 No sound 0:00–0:04')).toBeOnTheScreen();
 });
 
 test('a replay is labelled, and hides the controls of the live camera', async () => {

@@ -18,8 +18,9 @@ export function useTakeDetails(): (message: SessionMessage) => SessionMessage {
     if (take?.status !== 'saved') return original;
     const faults = describeFaults(take);
     const sectionTitle = original.tone === 'success' ? take.position?.sectionTitle : null;
-    const parts = [sectionTitle, original.message, coverageText, ...faults].flatMap((part) => part || []);
+    const parts = [sectionTitle, original.message, faults.length === 0 && coverageText].flatMap((part) => part || []);
     const message = parts.length > 1 ? joinDetails(parts) : original.message;
-    return faults.length === 0 ? { ...original, message } : { ...original, icon: 'warning', tone: 'caution', message };
+    if (faults.length === 0) return { ...original, message };
+    return { ...original, icon: 'warning', tone: 'caution', message: [message, ...faults].join('\n') };
   };
 }
