@@ -38,20 +38,27 @@ export function CameraPanel(): ReactElement {
     return false;
   }
 
+  // In landscape the viewfinder needs the whole first column, so this moves to the second.
+  const header = (
+    <>
+      <MonitorCard />
+      <CameraAlerts isLocked={isLocked} />
+      {!isLocked && <PairingBanners />}
+    </>
+  );
+
   return (
     <View testID="camera-panel" style={styles.screen} onStartShouldSetResponderCapture={reportTouch}>
       <View style={[isLandscape ? styles.landscapeLayout : styles.portraitLayout, safeAreaStyle]}>
         <ScrollView alwaysBounceVertical={false} style={styles.scrollView} contentContainerStyle={styles.summary}>
-          <MonitorCard />
-          <CameraAlerts isLocked={isLocked} />
-          {!isLocked && <PairingBanners />}
+          {!(isLandscape && hasViewfinder) && header}
           {hasViewfinder ? <CameraViewfinder /> : <CameraActivity />}
           {!isLandscape && !hasViewfinder && <CameraStatusCards />}
         </ScrollView>
         <View style={isLandscape ? styles.secondColumn : !isSmallPhone && styles.spacedActions}>
           {isLandscape && (
             <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.summary}>
-              <CameraStatusCards />
+              {hasViewfinder ? header : <CameraStatusCards />}
             </ScrollView>
           )}
           <CameraActions isLocked={isLocked} onUnlock={unlockTouches} />
