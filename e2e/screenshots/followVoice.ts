@@ -44,7 +44,8 @@ test('pacing in a free session', async ({ preview, monitor, captureLiveState }) 
   await captureLiveState('voice-options-free');
 });
 
-test('setting up Follow my voice', async ({ monitor, captureState }) => {
+test('setting up Follow my voice', async ({ preview, monitor, captureState }) => {
+  preview.allowConsoleMessage(/languageListFails|languageDownloadFails|getLocales exceeded/);
   async function captureSetup(name: string, conditions: Parameters<Phone['setConditions']>[0]) {
     await monitor.screen.getByRole('radio', { name: /Steady/ }).click();
     await monitor.setConditions({ deniedPermission: null, fault: null, recognizer: 'working', ...conditions });
@@ -59,6 +60,10 @@ test('setting up Follow my voice', async ({ monitor, captureState }) => {
   await captureSetup('voice-checking', { fault: 'languageListHangs' });
   await captureSetup('voice-check-failed', { fault: 'languageListFails' });
   await captureSetup('voice-denied', { deniedPermission: 'microphone' });
+  await monitor.evaluateRuntime(({ stores }) =>
+    stores.prompter.setState({ voiceAvailability: { status: 'permissionNeeded' } }),
+  );
+  await captureState(monitor, 'voice-permission-expired');
   await captureSetup('voice-language-unsupported', { recognizer: 'languageUnsupported' });
   await captureSetup('voice-language-missing', { recognizer: 'languageMissing', fault: 'languageDownloadFails' });
   await monitor.getButton('Download').click();
@@ -85,7 +90,7 @@ test('Follow my voice on an iPhone without the language', async ({ monitor, capt
   await monitor.getButton('Teleprompter options').click();
   await captureState(monitor, 'voice-language-not-installed');
 
-  await monitor.pressBack();
+  await monitor.getButton('Close').last().click();
   await monitor.getButton('Play script').click();
   await captureState(monitor, 'voice-rehearse-fallback');
 });
