@@ -20,12 +20,12 @@ export const phoneDocuments: DocumentExchange = {
   readClipboardText: () => getStringAsync(),
   onSourceReceived: subscribeToSources,
 
-  async shareDocument({ fileName, mimeType, text }) {
+  async shareDocument({ fileName, mimeType, ...content }) {
     // The file stays in the cache, because the receiving app may read it after the share sheet closes.
     const file = new File(Paths.cache, fileName.replace(BRACKET_PATTERN, '_'));
     file.create({ overwrite: true });
     // Android writes bytes directly, but copies a string through the Java heap.
-    file.write(new TextEncoder().encode(text));
+    file.write('bytes' in content ? content.bytes : new TextEncoder().encode(content.text));
     await shareAsync(file.uri, { mimeType });
   },
 };

@@ -1,6 +1,6 @@
 import { intlWordBreaker } from '@/dev/device/intlWordBreaker';
 import { EventChannel } from '@/services/events/EventChannel';
-import type { ImportSource, PickedDocument, TextDocument } from '@/services/platform/DocumentExchange';
+import type { BinaryDocument, ImportSource, PickedDocument, TextDocument } from '@/services/platform/DocumentExchange';
 import type { HapticEffect } from '@/services/platform/Haptics';
 import type { PermissionName, PermissionStatus } from '@/services/platform/Permissions';
 import type { SystemStatus } from '@/services/platform/SystemStatusProvider';
@@ -21,7 +21,7 @@ export class FakeSystem {
   openedSettingsCount = 0;
   readonly keepAwakeTags = new Set<string>();
   readonly hapticEffects: HapticEffect[] = [];
-  readonly sharedDocuments: TextDocument[] = [];
+  readonly sharedDocuments: (TextDocument | BinaryDocument)[] = [];
   readonly loggedErrors: { operation: string; error: unknown }[] = [];
 
   private readonly foregroundChanges = new EventChannel<boolean>();
@@ -68,7 +68,7 @@ export class FakeSystem {
         pickDocuments: async () => [this.documentToPick ?? []].flat(),
         readClipboardText: async () => this.clipboardText,
         onSourceReceived: this.receivedSources.subscribe,
-        shareDocument: async (document: TextDocument) => {
+        shareDocument: async (document: TextDocument | BinaryDocument) => {
           this.sharedDocuments.push(document);
         },
       },

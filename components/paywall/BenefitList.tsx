@@ -15,6 +15,7 @@ const BENEFITS = [
   { icon: 'tune', labelKey: 'paywall.benefits.controls' },
   { icon: 'layers', labelKey: 'paywall.benefits.tools' },
   { icon: 'subject', labelKey: 'paywall.benefits.teleprompter' },
+  { icon: 'movie', labelKey: 'paywall.benefits.roughCut' },
   { icon: '4k', labelKey: 'paywall.benefits.quality' },
 ] as const satisfies { icon: IconName; labelKey: ParseKeys }[];
 

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ScriptTitle } from '@/components/prompter/ScriptTitle';
 import { Icon } from '@/components/ui/Icon';
 import { PressableSurface } from '@/components/ui/PressableSurface';
+import { ScriptTitle } from '@/components/ui/ScriptTitle';
 import { useRevealRow } from '@/components/ui/SheetScrollView';
 import { darkColors, liveColors, MIN_TOUCH_SIZE, radius, spacing } from '@/styles/designTokens';
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { OptionSwitch } from '@/components/prompter/OptionSwitch';
 import { PacingOptions } from '@/components/prompter/PacingOptions';
+import { UnfilmedOnlyOption } from '@/components/prompter/UnfilmedOnlyOption';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { DirectionView } from '@/components/ui/DirectionView';
@@ -32,6 +33,7 @@ export function PrompterOptions(): ReactElement {
 
   return (
     <View style={styles.options}>
+      <UnfilmedOnlyOption />
       <PacingOptions />
       {!isRehearsing && <LensEdgeOption />}
       {!isRehearsing && isCameraMode && <RecordingOption />}
@@ -87,7 +89,7 @@ function RecordingOption(): ReactElement {
 function BeamSplitterOptions(): ReactElement {
   const { t } = useTranslation();
   const { prompterController } = useRuntime();
-  const { usesBeamSplitter, mirrored, isFlippedVertically } = usePrefsStore((prefs) => prefs.prompter);
+  const { usesBeamSplitter, isFlippedVertically } = usePrefsStore((prefs) => prefs.prompter);
 
   return (
     <>

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ChoiceList } from '@/components/prompter/ChoiceList';
 import { ChoiceRow } from '@/components/prompter/ChoiceRow';
 import { ImportButtons } from '@/components/scripts/ImportButtons';
 import { ScriptStats } from '@/components/scripts/ScriptStats';
 import { Button } from '@/components/ui/Button';
+import { ChoiceList } from '@/components/ui/ChoiceList';
 import { IconButton } from '@/components/ui/IconButton';
 import { useRuntime } from '@/hooks/useRuntime';
 import { usePrompterStore, useScriptsStore } from '@/hooks/useStores';

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ScriptTitle } from '@/components/prompter/ScriptTitle';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { PressableSurface } from '@/components/ui/PressableSurface';
+import { ScriptTitle } from '@/components/ui/ScriptTitle';
 import { useTimeLeftLabel } from '@/hooks/prompter/useTimeLeftLabel';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePrompterStore } from '@/hooks/useStores';

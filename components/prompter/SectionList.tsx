@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ChoiceList } from '@/components/prompter/ChoiceList';
 import { ChoiceRow } from '@/components/prompter/ChoiceRow';
-import { ScriptTitle } from '@/components/prompter/ScriptTitle';
+import { ChoiceList } from '@/components/ui/ChoiceList';
 import { ProBadge } from '@/components/ui/ProBadge';
+import { ScriptTitle } from '@/components/ui/ScriptTitle';
 import { useOpenPaywall } from '@/hooks/monitor/useOpenPaywall';
 import { useRuntime } from '@/hooks/useRuntime';
 import { usePrompterStore } from '@/hooks/useStores';

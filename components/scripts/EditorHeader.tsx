@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RoughCutButton } from '@/components/roughCut/RoughCutButton';
 import { SaveStatus } from '@/components/scripts/SaveStatus';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -25,6 +26,7 @@ export function EditorHeader({ script, isTyping, onStopTyping, onShare }: Editor
     <PinnedBarTheme>
       <ScreenHeader onBack={goBack}>
         {script && <SaveStatus />}
+        {script && script.body !== '' && !isTyping && <RoughCutButton script={script} />}
         {isTyping ? (
           <Button variant="text" label={t('common.done')} onPress={onStopTyping} />
         ) : (

@@ -1,17 +1,15 @@
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 
 import { AppText } from '@/components/ui/AppText';
 import { useDeferredResult } from '@/hooks/scripts/useDeferredResult';
+import { useScriptTakes } from '@/hooks/takes/useScriptTakes';
 import { useColors } from '@/hooks/useColors';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useTakesStore } from '@/hooks/useStores';
 import type { Script } from '@/services/scripts/Script';
 import type { Take } from '@/services/takes/Take';
 import { getFilmedFraction } from '@/services/takes/takeCoverage';
-import { getScriptTakes } from '@/services/takes/takesStore';
 import { radius, spacing } from '@/styles/designTokens';
 
 function ProgressRow({ script, takes }: { script: Script; takes: Take[] }): ReactElement {
@@ -40,7 +38,7 @@ function ProgressRow({ script, takes }: { script: Script; takes: Take[] }): Reac
 
 /** "80% filmed · 11 takes", with a bar. It renders nothing for a script without takes. */
 export function FilmedProgress({ script }: { script: Script }): ReactElement | null {
-  const takes = useTakesStore(useShallow((log) => getScriptTakes(log, script.id)));
+  const takes = useScriptTakes(script.id);
   return takes.length === 0 ? null : <ProgressRow script={script} takes={takes} />;
 }
 

@@ -37,8 +37,8 @@ export const browserDocuments: DocumentExchange = {
     window.addEventListener('drop', receiveDrop, { signal: subscription.signal });
     return () => subscription.abort();
   },
-  async shareDocument({ fileName, mimeType, text }) {
-    const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  async shareDocument({ fileName, mimeType, ...content }) {
+    const href = URL.createObjectURL(new Blob(['bytes' in content ? content.bytes : content.text], { type: mimeType }));
     Object.assign(document.createElement('a'), { href, download: fileName }).click();
     URL.revokeObjectURL(href);
   },

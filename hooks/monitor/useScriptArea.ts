@@ -6,7 +6,7 @@ import { useLayoutDirection } from '@/hooks/useLayoutDirection';
 import { usePrompterStore } from '@/hooks/useStores';
 import { clampToRange } from '@/services/math/clampToRange';
 import { isSideEdge, type ScriptArea, type StageEdge } from '@/services/overlays/stageLayout';
-import { hasHeadings, hasScriptText } from '@/services/prompter/prompterStore';
+import { hasSectionLabel, hasScriptText } from '@/services/prompter/prompterStore';
 import { SECTION_LABEL_HEIGHT } from '@/styles/designTokens';
 
 const VISIBLE_LINE_COUNT = 3.7;
@@ -32,7 +32,7 @@ export function useScriptArea(): ScriptArea {
   const isLandscape = useIsLandscape();
   const hasText = usePrompterStore(hasScriptText);
   const contentHeight = usePrompterStore(
-    (state) => state.layout.lineHeightDp * VISIBLE_LINE_COUNT + (hasHeadings(state) ? SECTION_LABEL_HEIGHT : 0),
+    (state) => state.layout.lineHeightDp * VISIBLE_LINE_COUNT + (hasSectionLabel(state) ? SECTION_LABEL_HEIGHT : 0),
   );
   if (isLandscape && isSideEdge(edge)) return { edge, length: Math.round(width * COLUMN_WIDTH_FRACTION) };
 

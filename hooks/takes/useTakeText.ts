@@ -29,7 +29,7 @@ const SUMMARY_TIME_COUNT = 2;
 interface TakeText {
   /** "Key light · Take 3" */
   getTitle(take: Take): string;
-  getDuration(take: Take): string;
+  getDuration(take: Pick<Take, 'durationMs'>): string;
   /** "0:01–0:09" */
   formatTimeRange(range: TimeRange): string;
   /** One text for each kind of fault, as "No sound 0:01–0:09". */

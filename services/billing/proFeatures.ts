@@ -22,6 +22,7 @@ const FEATURE_TIERS = {
   safeArea: 'pro',
   cropGuide: 'pro',
   voicePacing: 'pro',
+  roughCut: 'pro',
 } as const satisfies Record<string, 'free' | 'pro'>;
 
 export type Feature = keyof typeof FEATURE_TIERS;

@@ -16,6 +16,10 @@ export interface TextDocument {
   text: string;
 }
 
+export interface BinaryDocument extends Omit<TextDocument, 'text'> {
+  bytes: Uint8Array<ArrayBuffer>;
+}
+
 /** Files, or plain text. */
 export type ImportSource = PickedDocument[] | string;
 
@@ -25,7 +29,7 @@ export interface DocumentExchange {
   pickDocuments(): Promise<PickedDocument[]>;
   /** Empty when the clipboard holds no text, or when the user denies the paste. */
   readClipboardText(): Promise<string>;
-  shareDocument(document: TextDocument): Promise<void>;
+  shareDocument(document: TextDocument | BinaryDocument): Promise<void>;
   /** Another app shared something or opened a file with this one. What launched the app goes to the first listener. */
   onSourceReceived: Subscribe<() => ImportSource>;
 }

@@ -37,6 +37,8 @@ export class PrompterController {
   private readonly scriptLoader: ScriptLoader;
   private readonly voicePacer: VoicePacer;
   private isActive = false;
+  /** Of a call to `filmRemainder` that waits for a session. */
+  private pendingScriptId: string | null = null;
 
   constructor(
     private readonly context: PrompterContext,
@@ -52,10 +54,15 @@ export class PrompterController {
     this.voiceFollower = new VoiceFollower(context, store, this.playback, this.voiceSetup);
     this.scriptedTake = new ScriptedTake(context, store, this.playback, this.bookmarks);
 
-    context.stores.connection.subscribe(({ sessionId, endReason }, previous) => {
+    context.stores.connection.subscribe(({ role, sessionId, endReason }, previous) => {
       // After a lost link the camera may still be recording, so the reader keeps the script.
       if (endReason !== previous.endReason && endReason !== null && endReason !== 'linkLost') this.playback.pause();
-      if (sessionId === null && previous.sessionId !== null) this.closePrompter();
+      if (sessionId === null && previous.sessionId !== null) {
+        this.closePrompter();
+        this.setUnfilmedOnly(false);
+      }
+      if (sessionId !== null && role === 'monitor' && this.pendingScriptId !== null)
+        this.filmRemainder(this.pendingScriptId);
     });
     context.platform.appLifecycle.onForegroundChange((isForeground) => {
       if (!isForeground) this.playback.pause();
@@ -86,6 +93,7 @@ export class PrompterController {
   endRehearsal(): void {
     this.playback.seekToOffset(this.bookmarks.findStoredOffset(this.getState().script, 'readingPosition'));
     this.setVisibility({ isRehearsing: false });
+    if (!this.getState().isOpen) this.setUnfilmedOnly(false);
   }
 
   selectScript(scriptId: string): void {
@@ -97,6 +105,21 @@ export class PrompterController {
     this.selectScript(scriptId);
     this.playback.rewindIfAtEnd();
     this.scriptedTake.continueTake();
+  }
+
+  /** Opens the teleprompter on the sentences of `scriptId` that are not filmed, now or when a session begins. */
+  filmRemainder(scriptId: string): void {
+    const hasSession = this.context.stores.connection.getState().sessionId !== null;
+    this.pendingScriptId = hasSession ? null : scriptId;
+    if (!hasSession) return;
+    this.selectScript(scriptId);
+    this.openPrompter();
+    this.setUnfilmedOnly(true);
+  }
+
+  setUnfilmedOnly(isEnabled: boolean): void {
+    this.scriptLoader.setUnfilmedOnly(isEnabled);
+    if (isEnabled) this.restartScript();
   }
 
   setEditing(isEditing: boolean): void {

@@ -1,4 +1,5 @@
 import { CleanupList } from '@/services/events/CleanupList';
+import { hideFilmedSentences } from '@/services/prompter/hideFilmedSentences';
 import { EMPTY_LAYOUT, layOutLines, type LineLayout } from '@/services/prompter/lineLayout';
 import type { Playback } from '@/services/prompter/Playback';
 import type { PrompterContext } from '@/services/prompter/PrompterContext';
@@ -8,6 +9,7 @@ import type { ScriptBookmarks } from '@/services/prompter/ScriptBookmarks';
 import { TextSegmenter } from '@/services/prompter/TextSegmenter';
 import type { Script } from '@/services/scripts/Script';
 import { hasProAccess } from '@/services/session/tierStore';
+import type { Take } from '@/services/takes/Take';
 import { RestartableTimer } from '@/services/time/RestartableTimer';
 
 /** Joins the changes of one operation on the library, such as an import of several files. */
@@ -20,6 +22,8 @@ export class ScriptLoader {
   private source: { script: Script | undefined; isPro: boolean } | null = null;
   private segmenter: TextSegmenter | null = null;
   private isEditing = false;
+  /** The log as it was when the user hid the filmed sentences, so that a new take can still be retaken. */
+  private filmedSnapshot: { scriptId: string; takes: Take[] } | null = null;
 
   constructor(
     private readonly context: PrompterContext,
@@ -60,6 +64,16 @@ export class ScriptLoader {
     if (!isEditing && isPrompterActive(this.getState())) this.loadScript();
   }
 
+  /** Lasts until another script is loaded. */
+  setUnfilmedOnly(isEnabled: boolean): void {
+    const state = this.getState();
+    if (state.script === null || (!isEnabled && this.filmedSnapshot === null)) return;
+    const { takes } = this.context.stores.takes.getState();
+    this.filmedSnapshot = isEnabled ? { scriptId: state.script.id, takes } : null;
+    this.source = null;
+    if (isPrompterActive(state)) this.loadScript();
+  }
+
   private getState(): PrompterState {
     return this.context.stores.prompter.getState();
   }
@@ -77,8 +91,11 @@ export class ScriptLoader {
     if (this.source !== null && script === this.source.script && isPro === this.source.isPro) return;
 
     this.source = { script, isPro };
-    if (script !== undefined) this.bookmarks.addScript(script.id);
-    this.showScript(script === undefined ? null : createPrompterScript(script, isPro));
+    if (script?.id !== this.filmedSnapshot?.scriptId) this.filmedSnapshot = null;
+    if (script === undefined) return this.showScript(null);
+    this.bookmarks.addScript(script.id);
+    const wholeScript = createPrompterScript(script, isPro);
+    this.showScript(this.filmedSnapshot ? hideFilmedSentences(wholeScript, this.filmedSnapshot.takes) : wholeScript);
   }
 
   private showScript(script: PrompterScript | null): void {

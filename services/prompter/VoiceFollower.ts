@@ -55,7 +55,10 @@ export class VoiceFollower {
   private getSpokenScript(script: PrompterScript): SpokenScript {
     let spokenScript = this.spokenScripts.get(script);
     if (spokenScript === undefined) {
-      const shownSentences = clipRanges(script.parsed.sentences, { start: 0, end: script.text.length });
+      const shownSentences = clipRanges(script.parsed.sentences, { start: 0, end: script.text.length }).map(
+        // Emptied instead of removed, so that the other sentences keep their indices.
+        (sentence, index) => (script.hiddenSentences.has(index) ? { ...sentence, end: sentence.start } : sentence),
+      );
       spokenScript = new SpokenScript({ ...script.parsed, sentences: shownSentences });
       this.spokenScripts.set(script, spokenScript);
     }

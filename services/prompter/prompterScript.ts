@@ -20,6 +20,8 @@ export interface PrompterScript {
   /** Of the whole body, also past the free limit. */
   parsed: ParsedScript;
   anchors: SentenceAnchors;
+  /** The indices of the sentences that the teleprompter leaves out, with their cues. */
+  hiddenSentences: ReadonlySet<number>;
 }
 
 export function createPrompterScript(
@@ -39,6 +41,7 @@ export function createPrompterScript(
     isTruncatedInNote: wordLimit?.isInNote === true,
     parsed,
     anchors: new SentenceAnchors(parsed),
+    hiddenSentences: new Set(),
   };
 }
 

@@ -109,6 +109,14 @@ export function hasHeadings({ script }: PrompterState): boolean {
   return script?.parsed.sections.some(({ title }, index) => title !== '' || index > 0) ?? false;
 }
 
+export function hasHiddenSentences({ script }: PrompterState): boolean {
+  return script !== null && script.hiddenSentences.size > 0;
+}
+
+export function hasSectionLabel(state: PrompterState): boolean {
+  return hasHeadings(state) || hasHiddenSentences(state);
+}
+
 /** The start of the reading line. At the end of the script, that of the last line. */
 function getReadingLineStart({ layout: { lines }, lineIndex }: PrompterState): number {
   return (lines.at(lineIndex) ?? lines.at(-1))?.start ?? 0;
@@ -126,5 +134,7 @@ export function getSentenceIndex(state: PrompterState): number {
 
 /** The offset of the sentence that lies `sentencesBack` before the current one, or 0 past the first. */
 export function getSentenceStart(state: PrompterState, sentencesBack: number): number {
-  return state.script?.parsed.sentences[getSentenceIndex(state) - sentencesBack]?.start ?? 0;
+  let sentenceIndex = getSentenceIndex(state) - sentencesBack;
+  while (state.script?.hiddenSentences.has(sentenceIndex)) sentenceIndex--;
+  return state.script?.parsed.sentences[sentenceIndex]?.start ?? 0;
 }

@@ -1,7 +1,8 @@
 import type { PrompterScript } from '@/services/prompter/prompterScript';
 import { getTextDirection, type TextDirection } from '@/services/scripts/textDirection';
+import { findCuedSentenceIndex } from '@/services/scriptText/parseScript';
 import { findNotes, maskNotes } from '@/services/scriptText/scriptMarks';
-import { clipRanges, type TextRange } from '@/services/scriptText/TextRange';
+import { clipRanges, findRangeIndex, type TextRange } from '@/services/scriptText/TextRange';
 import type { TextSpan } from '@/services/scriptText/textSpans';
 
 const PARAGRAPH_PATTERN = /\S.*/g;
@@ -29,6 +30,15 @@ function findBlockOpenings({ parsed: { body, sentences } }: PrompterScript): Blo
   return Array.from(kindsByStart, ([start, kind]) => ({ start, kind })).sort((a, b) => a.start - b.start);
 }
 
+/** A heading is hidden with the last sentence of its section. */
+function isHidden({ parsed, hiddenSentences }: PrompterScript, { start, kind }: BlockOpening): boolean {
+  if (hiddenSentences.size === 0) return false;
+  if (kind !== 'heading') return hiddenSentences.has(findCuedSentenceIndex(parsed, start));
+  const section = parsed.sections[findRangeIndex(parsed.sections, start)];
+  const firstIndex = findRangeIndex(parsed.sentences, section.start);
+  return clipRanges(parsed.sentences, section).every((_, index) => hiddenSentences.has(firstIndex + index));
+}
+
 /** A block may be blank. Each sentence opens one, so that a return to its start shows none of the sentence before. */
 export function findTextBlocks(script: PrompterScript): TextBlock[] {
   const { body } = script.parsed;
@@ -38,10 +48,11 @@ export function findTextBlocks(script: PrompterScript): TextBlock[] {
     end: openings[index + 1]?.start ?? body.length,
     kind,
   }));
+  const shownRanges = ranges.filter((range) => !isHidden(script, range));
   return [...script.text.matchAll(PARAGRAPH_PATTERN)].flatMap((match) => {
     const paragraph = { start: match.index, end: match.index + match[0].length };
     const speechDirection = getTextDirection(spokenText.slice(paragraph.start, paragraph.end).trimStart());
-    return clipRanges(ranges, paragraph).map(({ start, end, kind }) => ({
+    return clipRanges(shownRanges, paragraph).map(({ start, end, kind }) => ({
       start,
       end,
       kind,

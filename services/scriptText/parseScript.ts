@@ -84,3 +84,10 @@ export function getSpokenText({ body, spokenRanges }: ParsedScript, range: TextR
   }
   return text.replace(/\s+/g, ' ').trim();
 }
+
+/** The sentence that a cue at `offset` belongs to: the one around it, else the next of its section, else the previous. */
+export function findCuedSentenceIndex({ sections, sentences }: ParsedScript, offset: number): number {
+  const nextIndex = findRangeIndex(sentences, offset);
+  const isInSameSection = sentences.at(nextIndex)?.sectionIndex === findRangeIndex(sections, offset);
+  return isInSameSection ? nextIndex : Math.max(0, nextIndex - 1);
+}

@@ -33,6 +33,11 @@ export class ScriptIndex {
     return indices.includes(sectionNumber - 1) ? sectionNumber - 1 : (indices.at(0) ?? null);
   }
 
+  /** Takes count per section, from the one in which they began. */
+  isNumberedInSection({ position }: Take, sectionIndex: number): boolean {
+    return position?.scriptId === this.script.id && this.findSectionIndex(position) === sectionIndex;
+  }
+
   /** The sentence of `position`, or the first of its section if it was reworded. */
   findStartIndex(position: ScriptPosition): number | null {
     const sectionIndex = this.findSectionIndex(position);

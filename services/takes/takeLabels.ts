@@ -13,10 +13,7 @@ export function createScriptedLabel(log: TakesState, index: ScriptIndex, sentenc
   const position = index.createPosition(sentenceIndex);
   const { sectionNumber, sectionTitle } = position;
   const hasHeadings = index.parsed.sections.some(({ title }) => title !== '');
-  const sectionTakes = log.takes.filter(
-    (take) =>
-      take.position?.scriptId === index.script.id && index.findSectionIndex(take.position) === sectionNumber - 1,
-  );
+  const sectionTakes = log.takes.filter((take) => index.isNumberedInSection(take, sectionNumber - 1));
   return {
     namePrefix: createNamePrefix(
       index.script.title,

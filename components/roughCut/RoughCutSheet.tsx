@@ -1,0 +1,79 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CutProgress } from '@/components/roughCut/CutProgress';
+import { CutSectionList } from '@/components/roughCut/CutSectionList';
+import { ExportPanel } from '@/components/roughCut/ExportPanel';
+import { AppModal } from '@/components/ui/AppModal';
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SheetScrollView } from '@/components/ui/SheetScrollView';
+import { SheetSurface } from '@/components/ui/SheetSurface';
+import { useFilmScript } from '@/hooks/takes/useFilmScript';
+import { useScriptTakes } from '@/hooks/takes/useScriptTakes';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { createCut } from '@/services/roughCut/createCut';
+import { summarizeCut } from '@/services/roughCut/summarizeCut';
+import type { Script } from '@/services/scripts/Script';
+import { getScriptIndex } from '@/services/takes/ScriptIndex';
+import { spacing } from '@/styles/designTokens';
+
+interface RoughCutSheetProps {
+  script: Script;
+  onClose(): void;
+}
+
+/** What is filmed of a script, which takes its rough cut uses, and the export. */
+export function RoughCutSheet({ script, onClose }: RoughCutSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isShortScreen = useIsShortScreen();
+  const isLargeText = useIsLargeText();
+  const filmScript = useFilmScript(script.id);
+  const takes = useScriptTakes(script.id);
+  const index = getScriptIndex(script);
+  const summary = useMemo(() => summarizeCut(index, takes, createCut(index, takes)), [index, takes]);
+
+  function startFilming(): void {
+    onClose();
+    filmScript();
+  }
+
+  if (takes.length === 0) {
+    return (
+      <BottomSheet isOpen onClose={onClose}>
+        <EmptyState
+          icon="movie"
+          title={t('takes.empty.title')}
+          message={t('roughCut.emptyMessage')}
+          primaryAction={{ label: t('roughCut.filmScript'), icon: 'videocam', onPress: startFilming }}
+          isCompact
+          style={styles.emptyState}
+        />
+      </BottomSheet>
+    );
+  }
+
+  const isPanelPinned = !isShortScreen && !isLargeText;
+  const exportPanel = <ExportPanel index={index} takes={takes} summary={summary} />;
+  return (
+    <AppModal label={t('roughCut.title')} placement="bottom" onClose={onClose}>
+      <SheetSurface onClose={onClose} style={{ paddingBottom: insets.bottom }}>
+        <SheetScrollView contentContainerStyle={styles.content}>
+          <CutProgress summary={summary} takes={takes} />
+          <CutSectionList index={index} sections={summary.sections} onFilmRemainder={startFilming} />
+          {!isPanelPinned && exportPanel}
+        </SheetScrollView>
+        {isPanelPinned && <View style={styles.content}>{exportPanel}</View>}
+      </SheetSurface>
+    </AppModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  emptyState: { padding: spacing.lg },
+});

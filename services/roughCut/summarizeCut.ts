@@ -1,0 +1,71 @@
+import { getTotalDurationMs, getUsedTakes, type CutSentence } from '@/services/roughCut/createCut';
+import type { ScriptIndex } from '@/services/takes/ScriptIndex';
+import type { Take } from '@/services/takes/Take';
+
+/** A take with a complete reading of `sentenceCount` sentences of a section. */
+export interface TakeOption {
+  take: Take;
+  sentenceCount: number;
+  isChosen: boolean;
+}
+
+export interface SectionSummary {
+  sectionIndex: number;
+  title: string;
+  sentenceCount: number;
+  unfilmedIndices: number[];
+  usedTakes: Take[];
+  durationMs: number;
+  /** Newest first. */
+  options: TakeOption[];
+}
+
+export interface CutSummary {
+  /** Only those that have a sentence. */
+  sections: SectionSummary[];
+  durationMs: number;
+  cameraNames: string[];
+  hasEstimates: boolean;
+}
+
+function addTakeOptions(sections: SectionSummary[], index: ScriptIndex, take: Take): void {
+  const countedIndices = new Set<number>();
+  for (const { anchor, isComplete, isChosen } of index.getReadings(take)) {
+    const sentenceIndex = index.findSentenceIndex(anchor);
+    if (!isComplete || sentenceIndex === null || countedIndices.has(sentenceIndex)) continue;
+    countedIndices.add(sentenceIndex);
+    const { options } = sections[index.parsed.sentences[sentenceIndex].sectionIndex];
+    if (options[0]?.take !== take) options.unshift({ take, sentenceCount: 0, isChosen: false });
+    options[0].sentenceCount++;
+    options[0].isChosen ||= isChosen;
+  }
+}
+
+export function summarizeCut(index: ScriptIndex, takes: Take[], cut: CutSentence[]): CutSummary {
+  const { sentences } = index.parsed;
+  const sections = index.parsed.sections.map(({ title }, sectionIndex): SectionSummary => {
+    return { sectionIndex, title, sentenceCount: 0, unfilmedIndices: [], usedTakes: [], durationMs: 0, options: [] };
+  });
+
+  const filmedIndices = index.findFilmedSentences(takes);
+  sentences.forEach(({ sectionIndex }, sentenceIndex) => {
+    sections[sectionIndex].sentenceCount++;
+    if (!filmedIndices.has(sentenceIndex)) sections[sectionIndex].unfilmedIndices.push(sentenceIndex);
+  });
+  for (const { sentenceIndex, take, startMs, endMs } of cut) {
+    const section = sections[sentences[sentenceIndex].sectionIndex];
+    section.durationMs += endMs - startMs;
+    if (!section.usedTakes.includes(take)) section.usedTakes.push(take);
+  }
+  for (const take of takes) {
+    if (take.status === 'saved') addTakeOptions(sections, index, take);
+  }
+
+  const usedTakes = getUsedTakes(cut);
+  return {
+    sections: sections.filter(({ sentenceCount }) => sentenceCount > 0),
+    durationMs: getTotalDurationMs(cut),
+    cameraNames: [...new Set(usedTakes.map(({ cameraName }) => cameraName))],
+    hasEstimates: usedTakes.some((take) => index.getReadings(take).some(({ isEstimated }) => isEstimated)),
+  };
+}
