@@ -30,6 +30,8 @@ export class SentenceAnchors {
   private readonly indicesByWordHash = new Map<string, number[]>();
   /** One list for each kind of context, indexed by sentence. */
   private readonly contextHashes: string[][];
+  private readonly occurrenceIndices: number[] = [];
+  private indicesByContextField: Map<string, number[]> | null = null;
 
   constructor(script: ParsedScript) {
     this.wordHashes = script.sentences.map((sentence) => {
@@ -38,6 +40,7 @@ export class SentenceAnchors {
     });
     this.wordHashes.forEach((wordHash, index) => {
       const indices = this.getIndices(wordHash);
+      this.occurrenceIndices.push(indices.length);
       indices.push(index);
       this.indicesByWordHash.set(wordHash, indices);
     });
@@ -60,7 +63,7 @@ export class SentenceAnchors {
     // A sentence that was repeated must match some context, or deleting it would select one of its copies.
     let bestIndex = context[0] === formatOccurrence(0, 1) ? (indices[0] ?? null) : null;
     let bestScore = 0;
-    for (const index of indices) {
+    for (const index of indices.length > 1 ? this.findCopiesWithContext(wordHash, context) : indices) {
       const score = this.getContext(index).reduce(
         (sum, field, fieldIndex) => (field === context[fieldIndex] ? sum + CONTEXT_WEIGHTS[fieldIndex] : sum),
         0,
@@ -72,15 +75,38 @@ export class SentenceAnchors {
     return bestIndex;
   }
 
+  /** The copies of a sentence that match a field of `context`, in order. Scoring all copies would be quadratic. */
+  private findCopiesWithContext(wordHash: string, context: string[]): number[] {
+    const indicesByField = (this.indicesByContextField ??= this.groupByContextField());
+    const indices = createFieldKeys(wordHash, context).flatMap((key) => indicesByField.get(key) ?? []);
+    return [...new Set(indices)].sort((first, second) => first - second);
+  }
+
+  private groupByContextField(): Map<string, number[]> {
+    const indicesByField = new Map<string, number[]>();
+    this.wordHashes.forEach((wordHash, index) => {
+      for (const key of createFieldKeys(wordHash, this.getContext(index))) {
+        const indices = indicesByField.get(key) ?? [];
+        indices.push(index);
+        indicesByField.set(key, indices);
+      }
+    });
+    return indicesByField;
+  }
+
   private getIndices(wordHash: string): number[] {
     return this.indicesByWordHash.get(wordHash) ?? [];
   }
 
   private getContext(sentenceIndex: number): string[] {
     const indices = this.getIndices(this.wordHashes[sentenceIndex]);
-    const occurrence = formatOccurrence(indices.indexOf(sentenceIndex), indices.length);
+    const occurrence = formatOccurrence(this.occurrenceIndices[sentenceIndex], indices.length);
     return [occurrence, ...this.contextHashes.map((hashes) => hashes[sentenceIndex])];
   }
+}
+
+function createFieldKeys(wordHash: string, context: string[]): string[] {
+  return context.map((field, fieldIndex) => `${wordHash} ${fieldIndex} ${field}`);
 }
 
 function formatOccurrence(occurrenceIndex: number, occurrenceCount: number): string {

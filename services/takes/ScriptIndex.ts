@@ -7,7 +7,7 @@ import type { Take, TakeReading } from '@/services/takes/Take';
 
 /** Finds the sentences and sections that takes refer to in the present text of their script. */
 export class ScriptIndex {
-  private indicesByAnchor: Map<string, number | null> | null = null;
+  private readonly indicesByAnchor = new Map<string, number | null>();
 
   constructor(
     readonly script: Pick<Script, 'id' | 'title' | 'body'>,
@@ -49,10 +49,6 @@ export class ScriptIndex {
 
   /** Null when the sentence of `anchor` was reworded or deleted. */
   findSentenceIndex(anchor: string): number | null {
-    // Resolving the anchor of a repeated sentence is slow, and most anchors are from the present text.
-    this.indicesByAnchor ??= new Map(
-      this.parsed.sentences.map((_, index) => [this.anchors.createAnchor(index), index]),
-    );
     if (!this.indicesByAnchor.has(anchor)) this.indicesByAnchor.set(anchor, this.anchors.findSentenceIndex(anchor));
     return this.indicesByAnchor.get(anchor) ?? null;
   }
