@@ -13,11 +13,11 @@ interface Chapter extends TimeRange {
 
 function findChapters(parsed: ParsedScript, sequence: Sequence): Chapter[] {
   const chapters: Chapter[] = [];
-  for (const { sentenceIndex, endMs } of sequence.sentences) {
+  for (const { sentenceIndex, startMs, endMs } of sequence.sentences) {
     const { sectionIndex } = parsed.sentences[sentenceIndex];
     const previous = chapters.at(-1);
     if (previous?.sectionIndex === sectionIndex) previous.endMs = endMs;
-    else chapters.push({ sectionIndex, startMs: previous?.endMs ?? 0, endMs });
+    else chapters.push({ sectionIndex, startMs, endMs });
   }
   return chapters;
 }
