@@ -11,7 +11,6 @@ import { useCoverageText, useTakeText } from '@/hooks/takes/useTakeText';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useCameraStore, useReplayStore } from '@/hooks/useStores';
-import { markDirection } from '@/services/i18n/languages';
 import { canReplay } from '@/services/replay/ReplayPlayer';
 import type { Take } from '@/services/takes/Take';
 import { darkColors, liveColors, MIN_TOUCH_SIZE, radius, spacing, type ColorRole } from '@/styles/designTokens';
@@ -51,8 +50,8 @@ function TakeDetails({ take, isCached }: { take: Take; isCached: boolean }): Rea
 
   return (
     <View style={styles.details}>
-      <AppText variant="caption" selectable>
-        {markDirection(take.fileName, 'ltr')}
+      <AppText variant="caption" selectable style={styles.fileName}>
+        {take.fileName}
       </AppText>
       <AppText variant="caption" color="onSurfaceVariant">
         {joinDetails([cameraName, resolution, formatNumber(fps), formatRelativeDay(startedAt)])}
@@ -122,6 +121,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   texts: { flex: 1 },
+  fileName: { writingDirection: 'ltr' },
   dimmed: { opacity: 0.5 },
   star: {
     alignItems: 'center',

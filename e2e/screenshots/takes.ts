@@ -63,6 +63,12 @@ test('takes of a script', async ({ preview, camera, monitor, captureState, captu
   await monitor.getButton('Back to live').click();
   await captureLiveState('takes-sheet-details');
 
+  const deletion = await monitor.evaluateRuntime(({ scriptLibrary }) =>
+    scriptLibrary.deleteScript(scriptLibrary.scripts[0].id),
+  );
+  await captureLiveState('takes-sheet-empty');
+  await monitor.evaluateRuntime(({ scriptLibrary }, deletion) => scriptLibrary.undoDeletions([deletion]), deletion);
+
   await monitor.restartApp('/scripts');
   await expect(monitor.getText(/filmed/)).toBeVisible();
   await captureState(monitor, 'scripts-filmed');
