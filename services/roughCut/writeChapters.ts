@@ -12,14 +12,11 @@ interface Chapter extends TimeRange {
 }
 
 function findChapters(parsed: ParsedScript, sequence: Sequence): Chapter[] {
-  const chapters: Chapter[] = [];
-  for (const { sentenceIndex, startMs, endMs } of sequence.sentences) {
-    const { sectionIndex } = parsed.sentences[sentenceIndex];
-    const previous = chapters.at(-1);
-    if (previous?.sectionIndex === sectionIndex) previous.endMs = endMs;
-    else chapters.push({ sectionIndex, startMs, endMs });
-  }
-  return chapters;
+  const openings = sequence.sentences
+    .map(({ sentenceIndex, startMs }) => ({ sectionIndex: parsed.sentences[sentenceIndex].sectionIndex, startMs }))
+    .filter(({ sectionIndex }, index, sentences) => sectionIndex !== sentences[index - 1]?.sectionIndex);
+  const durationMs = (1000 * sequence.frameCount) / sequence.fps;
+  return openings.map((opening, index) => ({ ...opening, endMs: openings[index + 1]?.startMs ?? durationMs }));
 }
 
 /** A chapter that is too short becomes the start of the next one, or the end of the last. */
