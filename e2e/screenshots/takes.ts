@@ -15,6 +15,10 @@ async function readSection({ monitor }: Preview, sectionIndex: number) {
   }, sectionIndex);
 }
 
+function getGaps({ monitor }: Preview) {
+  return monitor.evaluateRuntime(({ stores }) => Object.values(stores.replay.getState().mediaByTakeId).at(-1)!.gaps);
+}
+
 async function showPosition({ monitor }: Preview, positionMs: number) {
   await monitor.evaluateRuntime(
     ({ monitorController }, positionMs) => monitorController.seekReplay(positionMs),
@@ -54,7 +58,8 @@ test('takes of a script', async ({ preview, camera, monitor, captureState, captu
   await expect(monitor.getText('Preview picture, recorded sound')).toBeVisible();
   await monitor.getButton('Pause take').click();
   await monitor.getButton('Keep').click();
-  await showPosition(preview, 4000);
+  // A fast-forward leaves gaps.
+  await showPosition(preview, ((await getGaps(preview)).at(0)?.endMs ?? 4000) + 1);
   await captureState(monitor, 'replay');
 
   await monitor.getButton('Takes').click();
@@ -85,7 +90,7 @@ test('replay with missing parts', async ({ preview, camera, monitor, captureStat
   await monitor.setConditions({ wifi: 'connected' });
   await monitor.waitForDrawnFrames(15);
   await preview.stopRecording();
-  await captureLiveState('take-without-thumbnail');
+  await captureLiveState('take-thumbnail');
 
   await preview.advanceTime(10_000);
   await monitor.getButton('Replay last take').click();
@@ -95,9 +100,7 @@ test('replay with missing parts', async ({ preview, camera, monitor, captureStat
 
   await camera.setConditions({ fault: 'soundExtractionFails' });
   await expect(monitor.getText('Couldn’t get the sound')).toBeVisible();
-  const [gap] = await monitor.evaluateRuntime(
-    ({ stores }) => Object.values(stores.replay.getState().mediaByTakeId)[0]!.gaps,
-  );
+  const [gap] = await getGaps(preview);
   await showPosition(preview, gap.startMs + 500);
   await captureState(monitor, 'replay-gap');
 

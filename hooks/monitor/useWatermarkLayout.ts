@@ -3,10 +3,11 @@ import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
 import type { Stage } from '@/hooks/monitor/useStage';
 import { useIsPro } from '@/hooks/useIsPro';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
-import { useCameraStore } from '@/hooks/useStores';
+import { useCameraStore, useReplayStore } from '@/hooks/useStores';
 import { getTierLimits } from '@/services/billing/proFeatures';
 import { WATERMARK } from '@/services/billing/watermark';
 import { hasPicture } from '@/services/overlays/pictureStatus';
+import { isReplaying } from '@/services/replay/replayStore';
 import { hasOpenFile } from '@/services/session/cameraStore';
 
 const LINE_HEIGHT_RATIO = 1.2;
@@ -32,7 +33,8 @@ export function useWatermarkLayout({ picture, size }: Stage): WatermarkLayout | 
   );
   const hasCamera = useCameraStore((camera) => camera.mode === 'camera');
   const isVisible = hasPicture(usePictureStatus());
-  if (!isWatermarked || !hasCamera || !isVisible) return null;
+  const isReplay = useReplayStore(isReplaying);
+  if (!isWatermarked || !hasCamera || !isVisible || isReplay) return null;
 
   const shortSide = Math.min(picture.width, picture.height);
   const fontSize = shortSide * WATERMARK.fontSizeFraction;

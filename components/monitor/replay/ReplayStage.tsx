@@ -20,6 +20,9 @@ import type { TimeRange } from '@/services/speech/sentenceReadings';
 import type { Take } from '@/services/takes/Take';
 import { darkColors, spacing } from '@/styles/designTokens';
 
+/** A narrower picture, as beside a sheet, has room only for the icon. */
+const MIN_WIDTH_FOR_GAP_TEXT = 170;
+
 interface ReplayStageProps {
   take: Take;
   stage: Stage;
@@ -36,12 +39,16 @@ function GapCover({ gap, picture }: { gap: TimeRange; picture: Rectangle }): Rea
   return (
     <View style={[styles.gap, { start, top, width, height }]}>
       <Icon name="visibility-off" size={32} color={darkColors.onSurfaceVariant} />
-      <AppText variant="subtitle" isCentered isTabular>
-        {t('replay.gap.title', { time: formatTimeRange(gap) })}
-      </AppText>
-      <AppText variant="bodySmall" color="onSurfaceVariant" isCentered style={styles.gapMessage}>
-        {t('replay.gap.message')}
-      </AppText>
+      {width >= MIN_WIDTH_FOR_GAP_TEXT && (
+        <>
+          <AppText variant="subtitle" isCentered isTabular>
+            {t('replay.gap.title', { time: formatTimeRange(gap) })}
+          </AppText>
+          <AppText variant="bodySmall" color="onSurfaceVariant" isCentered style={styles.gapMessage}>
+            {t('replay.gap.message')}
+          </AppText>
+        </>
+      )}
     </View>
   );
 }
@@ -75,7 +82,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
     padding: spacing.lg,
-    overflow: 'hidden',
+    // The picture is scaled by a transform, so its edge can lie between two pixels.
+    boxShadow: `0 0 0 1px ${darkColors.surfaceContainer}`,
     backgroundColor: darkColors.surfaceContainer,
     pointerEvents: 'none',
   },
