@@ -5,6 +5,7 @@ import { createDeviceStandIns } from '@/dev/device/createDeviceStandIns';
 import { createNetworkStandIns } from '@/dev/device/createNetworkStandIns';
 import { createPreviewBilling } from '@/dev/device/createPreviewBilling';
 import { intlWordBreaker } from '@/dev/device/intlWordBreaker';
+import { PreviewSpeechRecognizer } from '@/dev/device/PreviewSpeechRecognizer';
 import { createQrScanner } from '@/dev/media/createQrScanner';
 import { createReplayStandIns } from '@/dev/media/createReplayStandIns';
 import { createVideoView } from '@/dev/media/createVideoView';
@@ -15,7 +16,6 @@ import { Scene } from '@/dev/media/Scene';
 import { nobleCipher } from '@/dev/network/nobleCipher';
 import { BrowserStyledTextInput } from '@/dev/preview/BrowserStyledTextInput';
 import type { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
-import { PreviewSpeechRecognizer } from '@/dev/speech/PreviewSpeechRecognizer';
 import type { AppPlatform } from '@/platform/AppPlatform';
 
 export function createPreviewPlatform(environment: PhoneEnvironment): AppPlatform {
