@@ -62,7 +62,8 @@ test('keeps the picture clear', async ({ preview, camera, monitor }) => {
 
     await preview.advanceTime(1000);
     await preview.stopRecording();
-    await preview.advanceTime(15_000);
+    await expect(monitor.getText(/^Take \d saved/)).toBeVisible();
+    await monitor.evaluateRuntime(({ monitorController }) => monitorController.dismissNotice('recordingEnded'));
   }
 });
 

@@ -15,6 +15,7 @@ import { useIsConnected } from '@/hooks/monitor/useIsConnected';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useCameraStore } from '@/hooks/useStores';
 import { isRecordingRunning } from '@/services/session/cameraStore';
+import { BACKDROP_COLOR } from '@/styles/designTokens';
 
 export function BeamSplitterLayer({ messageStack }: { messageStack: ReactElement }): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +37,7 @@ export function BeamSplitterLayer({ messageStack }: { messageStack: ReactElement
         </>
       }
       warnings={messageStack}
-      countdown={isCountingDown ? <Countdown /> : null}
+      countdown={isCountingDown ? <Countdown style={{ backgroundColor: BACKDROP_COLOR }} /> : null}
       actions={
         <>
           <SayAgainButton isCompact />

@@ -15,7 +15,6 @@ import { Picture } from '@/components/monitor/picture/Picture';
 import { PictureGestures } from '@/components/monitor/picture/PictureGestures';
 import { ReplayStage } from '@/components/monitor/replay/ReplayStage';
 import { MonitorSheet } from '@/components/monitor/sheets/MonitorSheet';
-import { Countdown } from '@/components/monitor/status/Countdown';
 import { MessageStack } from '@/components/monitor/status/MessageStack';
 import { useMonitorMessages } from '@/components/monitor/status/useMonitorMessages';
 import { DisconnectDialog } from '@/components/session/DisconnectDialog';
@@ -55,7 +54,6 @@ export function MonitorLiveScreen(): ReactElement {
   const insets = useLogicalInsets();
   const isLandscape = useIsLandscape();
   const isRecording = useCameraStore(isRecordingRunning);
-  const isCountingDown = useCameraStore((camera) => camera.countdown !== null);
   const hasEnded = useConnectionStore(hasSessionEnded);
   const isBeamSplitterActive = useIsBeamSplitterActive();
   const replayedTake = useReplayedTake();
@@ -131,25 +129,19 @@ export function MonitorLiveScreen(): ReactElement {
       <SystemBars isHidden={isLandscape || isBeamSplitterActive || cleanView.isInGlass} />
       <View style={styles.screen} onStartShouldSetResponderCapture={reportTouch}>
         <View style={[styles.content, { flexDirection, paddingTop: insets.top, paddingStart: insets.start }]}>
-          <View
-            testID="monitor-viewport"
-            style={[styles.viewport, { flexDirection }, cleanView.isInGlass && flipStyle]}
-            onLayout={handleViewportLayout}
-          >
-            <Picture
-              viewportSize={viewportSize}
-              stage={stage}
-              magnifier={magnifier}
-              isCleanView={cleanView.isActive && !replayedTake}
-            />
-            <View testID="monitor-stage" style={styles.stage} onLayout={stage.handleLayout}>
+          <View style={[styles.viewport, { flexDirection }]} onLayout={handleViewportLayout}>
+            <Picture viewportSize={viewportSize} stage={stage} magnifier={magnifier} cleanView={cleanView} />
+            <View
+              testID="monitor-stage"
+              style={[styles.stage, cleanView.isInGlass && flipStyle]}
+              onLayout={stage.handleLayout}
+            >
               {!isBeamSplitterActive && (
                 <>
                   {!replayedTake && (
                     <PictureGestures stage={stage} sheets={sheets} magnifier={magnifier} cleanView={cleanView} />
                   )}
                   {renderStage()}
-                  {isCountingDown && <Countdown />}
                 </>
               )}
             </View>

@@ -124,9 +124,15 @@ describe('between takes in the glass', () => {
   test('mirrors the next sentence and the battery together', async () => {
     await renderMonitorUnderGlass();
 
-    const viewport = screen.getByTestId('monitor-viewport');
-    expect(viewport).toHaveStyle({ transform: [{ scaleX: -1 }, { scaleY: 1 }] });
-    expect(viewport).toHaveTextContent(/82%.*Next · 140 wpmFind a window and turn\./);
+    const stage = screen.getByTestId('monitor-stage');
+    expect(stage).toHaveStyle({ transform: [{ scaleX: -1 }, { scaleY: 1 }] });
+    expect(stage).toHaveTextContent(/82%.*Next · 140 wpmFind a window and turn\./);
+  });
+
+  test('mirrors the picture in the shader', async () => {
+    await renderMonitorUnderGlass();
+
+    expect(getUniforms().viewToFrame).toEqual([-1, -0, 0, 1]);
   });
 
   test('Show controls reaches the script settings', async () => {

@@ -76,6 +76,12 @@ export function getViewMapping(
   return { viewToFrame: [xToX * xScale, xToY * xScale, yToX * yScale, yToY * yScale], viewCenter: [x, y] };
 }
 
+/** Mirrors the view along each axis whose scale is -1. */
+export function flipViewMapping(mapping: ViewMapping, scaleX: number, scaleY: number): ViewMapping {
+  const [xToX, xToY, yToX, yToY] = mapping.viewToFrame;
+  return { ...mapping, viewToFrame: [xToX * scaleX, xToY * scaleX, yToX * scaleY, yToY * scaleY] };
+}
+
 function applyViewMapping(viewPoint: Point, { viewToFrame, viewCenter: [centerX, centerY] }: ViewMapping): FramePoint {
   const [xToX, xToY, yToX, yToY] = viewToFrame;
   return { x: xToX * viewPoint.x + yToX * viewPoint.y + centerX, y: xToY * viewPoint.x + yToY * viewPoint.y + centerY };

@@ -5,41 +5,52 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { Guides } from '@/components/monitor/picture/Guides';
 import { Level } from '@/components/session/Level';
 import { useActiveOverlays } from '@/hooks/monitor/useActiveOverlays';
+import type { CleanView } from '@/hooks/monitor/useCleanView';
 import { useViewMapping, type Magnifier } from '@/hooks/monitor/useMagnifier';
 import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
 import type { Stage } from '@/hooks/monitor/useStage';
+import { useFlipScales } from '@/hooks/prompter/useFlipStyle';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useReplayStore } from '@/hooks/useStores';
+import { useCameraStore, useReplayStore } from '@/hooks/useStores';
 import { createOverlayUniforms, getCleanViewOverlays } from '@/services/overlays/activeOverlays';
-import { fitRectangle, getFitTransform, type Size } from '@/services/overlays/pictureGeometry';
+import { fitRectangle, flipViewMapping, getFitTransform, type Size } from '@/services/overlays/pictureGeometry';
 import { isReplaying } from '@/services/replay/replayStore';
 import { BACKDROP_COLOR, motion } from '@/styles/designTokens';
 
 const TIMING = { duration: motion.sheetMs };
+const NO_FLIP = { scaleX: 1, scaleY: 1 };
 
 interface PictureProps {
   viewportSize: Size;
   /** It is at the viewport's top and start edges. */
   stage: Stage;
   magnifier: Magnifier;
-  isCleanView: boolean;
+  cleanView: CleanView;
 }
 
 /** The video and its guides. A transform moves and scales it, so the decoder's surface keeps its size. */
-export function Picture({ viewportSize, stage, magnifier, isCleanView }: PictureProps): ReactElement {
+export function Picture({ viewportSize, stage, magnifier, cleanView }: PictureProps): ReactElement {
   const { VideoView } = useRuntime().platform;
   const isRightToLeft = useLayoutDirection() === 'rtl';
   const activeOverlays = useActiveOverlays();
   const mapping = useViewMapping(magnifier);
   const isReplay = useReplayStore(isReplaying);
   const isStale = usePictureStatus() !== 'live' && !isReplay;
+  const isCountingDown = useCameraStore((camera) => camera.countdown !== null);
+  const isCleanView = cleanView.isActive && !isReplay;
+  const flipScales = useFlipScales();
+  // The shader flips the picture for the glass, because Android's `SurfaceView` does not mirror with a transform.
+  const { scaleX, scaleY } = cleanView.isInGlass ? flipScales : NO_FLIP;
 
   const overlays = useMemo(
     () => (isCleanView ? getCleanViewOverlays(activeOverlays) : activeOverlays),
     [activeOverlays, isCleanView],
   );
-  const uniforms = useMemo(() => createOverlayUniforms(overlays, { mapping, isStale }), [overlays, mapping, isStale]);
+  const uniforms = useMemo(
+    () => createOverlayUniforms(overlays, { mapping: flipViewMapping(mapping, scaleX, scaleY), isStale }),
+    [overlays, mapping, scaleX, scaleY, isStale],
+  );
 
   const { aspectRatio, physicalPicture } = stage;
   const { width, height } = fitRectangle(viewportSize, aspectRatio);
@@ -48,8 +59,8 @@ export function Picture({ viewportSize, stage, magnifier, isCleanView }: Picture
   const { translateX, translateY, scale } = getFitTransform(viewportSize, target, aspectRatio);
   const transformStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: withTiming(translateX, TIMING) },
-      { translateY: withTiming(translateY, TIMING) },
+      { translateX: withTiming(translateX * scaleX, TIMING) },
+      { translateY: withTiming(translateY * scaleY, TIMING) },
       { scale: withTiming(scale, TIMING) },
     ],
   }));
@@ -58,7 +69,7 @@ export function Picture({ viewportSize, stage, magnifier, isCleanView }: Picture
     <View style={styles.viewport}>
       <Animated.View testID="monitor-picture" style={[{ width, height }, transformStyle]}>
         <VideoView uniforms={uniforms} style={styles.video} />
-        {isStale && <View style={styles.dimmer} />}
+        {(isStale || isCountingDown) && <View style={styles.dimmer} />}
         {!isStale && !magnifier.isActive && <Guides size={{ width, height }} prefs={overlays} />}
         {!isStale && !magnifier.isActive && !isCleanView && !isReplay && <Level isFlipped={overlays.isVideoFlipped} />}
       </Animated.View>

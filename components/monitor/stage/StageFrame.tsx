@@ -4,10 +4,12 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { EdgeGradient } from '@/components/monitor/stage/EdgeGradient';
 import { ColumnScrim, StageScript } from '@/components/monitor/stage/StageScript';
 import { WatermarkPreview } from '@/components/monitor/stage/WatermarkPreview';
+import { Countdown } from '@/components/monitor/status/Countdown';
 import { ScriptPane } from '@/components/prompter/ScriptPane';
 import { useLayoutSize } from '@/hooks/monitor/useLayoutSize';
 import type { Stage } from '@/hooks/monitor/useStage';
 import { useWatermarkLayout, type WatermarkLayout } from '@/hooks/monitor/useWatermarkLayout';
+import { useCameraStore } from '@/hooks/useStores';
 import { BOTTOM_ROW_HEIGHT, isSideEdge, type StageEdge } from '@/services/overlays/stageLayout';
 import { liveColors, spacing } from '@/styles/designTokens';
 
@@ -52,6 +54,7 @@ export function StageFrame({
   onChooseScript,
 }: StageFrameProps): ReactElement {
   const { panel, picture, isPanelBesidePicture, setFooterHeight } = stage;
+  const isCountingDown = useCameraStore((camera) => camera.countdown !== null);
   const watermark = useWatermarkLayout(stage);
   const [topSize, handleTopLayout] = useLayoutSize();
   const [bottomSize, handleBottomLayout] = useLayoutSize();
@@ -87,7 +90,10 @@ export function StageFrame({
         <View style={[styles.body, { flexDirection }]}>
           {bottomBandHeight === 0 && scriptElement}
           <View style={[styles.remainder, flexDirection !== 'column' && styles.besideColumn]}>
-            <View style={styles.content}>{children}</View>
+            <View style={styles.content}>
+              {children}
+              {isCountingDown && !isPanelBesidePicture && <Countdown />}
+            </View>
             <View style={styles.passThrough} onLayout={handleMessagesLayout}>
               {messages}
             </View>
@@ -102,6 +108,11 @@ export function StageFrame({
         </View>
         {bottomBandHeight > 0 && scriptElement}
       </View>
+      {isCountingDown && isPanelBesidePicture && (
+        <View style={[styles.panel, { start: picture.x, width: picture.width }]}>
+          <Countdown />
+        </View>
+      )}
       {!canScriptCoverWatermark && watermarkElement}
     </>
   );

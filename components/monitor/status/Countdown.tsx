@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { PressableSurface } from '@/components/ui/PressableSurface';
@@ -13,7 +13,7 @@ import { useCameraStore } from '@/hooks/useStores';
 import { liveColors, MIN_TOUCH_SIZE, radius, spacing, typography } from '@/styles/designTokens';
 
 /** The timer's seconds, as large as two digits and the Cancel button allow in the parent. */
-export function Countdown(): ReactElement {
+export function Countdown({ style }: { style?: ViewStyle }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { monitorController } = useRuntime();
@@ -21,12 +21,12 @@ export function Countdown(): ReactElement {
   const endsAtMs = useCameraStore((camera) => camera.countdown?.endsAtMs ?? null);
   // The camera ends the countdown, so 1 stays until its message arrives.
   const secondsText = formatNumber(Math.max(1, useRemainingSec(endsAtMs)));
-  const fontSize = Math.max(typography.display.fontSize, Math.round(Math.min(width * 0.7, height * 0.55)));
+  const fontSize = Math.max(typography.display.fontSize, Math.round(Math.min(width * 0.7, height * 0.65)));
 
   useAnnouncement(secondsText);
 
   return (
-    <View style={styles.overlay} onLayout={handleLayout}>
+    <View style={[styles.overlay, style]} onLayout={handleLayout}>
       <AppText
         testID="countdown"
         weight="bold"
@@ -53,8 +53,6 @@ const styles = StyleSheet.create({
     inset: 0,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingTop: spacing.xl,
-    backgroundColor: 'rgba(0, 0, 0, 0.45)',
     pointerEvents: 'box-none',
   },
   cancelButton: {

@@ -52,7 +52,7 @@ export function LinkStatus({ isCompact = false }: { isCompact?: boolean }): Reac
     <StatusItem
       icon={isUsb && quality !== 'slow' ? 'usb' : icon}
       iconColor={iconColor}
-      value={isCompact && alertKey && latencyMs !== null ? formatNumber(latencyMs) : latency}
+      value={isCompact && alertKey && latencyMs !== null && latencyMs < 1000 ? formatNumber(latencyMs) : latency}
       alert={alertKey && t(alertKey)}
       accessibilityLabel={latency === undefined ? t(labelKey) : joinDetails([t(labelKey), latency])}
     />

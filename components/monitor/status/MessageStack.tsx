@@ -30,6 +30,7 @@ function Message({ message, width }: { message: MonitorMessage; width: number })
     <Banner
       {...bannerProps}
       tone={message.tone}
+      style={styles.banner}
       icon={isNarrow ? undefined : icon}
       leading={thumbnailBase64 ? <PhotoThumbnail base64={thumbnailBase64} /> : undefined}
     />
@@ -56,6 +57,7 @@ export function MessageStack({ messages, maxVisibleCount }: MessageStackProps): 
 
 const styles = StyleSheet.create({
   stack: { alignSelf: 'center', width: '100%', maxWidth: 660, gap: spacing.sm },
+  banner: { alignSelf: 'center', width: '100%', maxWidth: 420 },
   padded: { paddingVertical: spacing.xs },
   thumbnail: { width: 48, height: 48, marginStart: -spacing.sm, borderRadius: spacing.sm },
 });
