@@ -5,7 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CutProgress } from '@/components/roughCut/CutProgress';
 import { CutSectionList } from '@/components/roughCut/CutSectionList';
-import { ExportPanel } from '@/components/roughCut/ExportPanel';
+import { EditorChoice } from '@/components/roughCut/EditorChoice';
+import { ExportButtons } from '@/components/roughCut/ExportButtons';
 import { AppModal } from '@/components/ui/AppModal';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -57,17 +58,21 @@ export function RoughCutSheet({ script, onClose }: RoughCutSheetProps): ReactEle
     );
   }
 
-  const isPanelPinned = !isShortScreen && !isLargeText;
-  const exportPanel = <ExportPanel index={index} takes={takes} summary={summary} />;
+  const isChoicePinned = !isShortScreen && !isLargeText;
+  const hasCut = summary.durationMs > 0;
+  const editorChoice = hasCut && <EditorChoice summary={summary} />;
   return (
     <AppModal label={t('roughCut.title')} placement="bottom" onClose={onClose}>
       <SheetSurface onClose={onClose} style={{ paddingBottom: insets.bottom }}>
         <SheetScrollView contentContainerStyle={styles.content}>
           <CutProgress summary={summary} takes={takes} />
           <CutSectionList index={index} sections={summary.sections} onFilmRemainder={startFilming} />
-          {!isPanelPinned && exportPanel}
+          {!isChoicePinned && editorChoice}
         </SheetScrollView>
-        {isPanelPinned && <View style={styles.content}>{exportPanel}</View>}
+        <View style={styles.footer}>
+          {isChoicePinned && editorChoice}
+          <ExportButtons index={index} takes={takes} hasCut={hasCut} />
+        </View>
       </SheetSurface>
     </AppModal>
   );
@@ -75,5 +80,6 @@ export function RoughCutSheet({ script, onClose }: RoughCutSheetProps): ReactEle
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  footer: { paddingHorizontal: spacing.lg },
   emptyState: { padding: spacing.lg },
 });
