@@ -19,6 +19,8 @@ export const useCameraRoleStore = createStoreHook((stores) => stores.cameraRole)
 export const useConnectStore = createStoreHook((stores) => stores.connect);
 export const useConnectionStore = createStoreHook((stores) => stores.connection);
 export const useEntitlementStore = createStoreHook((stores) => stores.entitlement);
+export const useLookFlowStore = createStoreHook((stores) => stores.lookFlow);
+export const useLooksStore = createStoreHook((stores) => stores.looks);
 export const useNoticesStore = createStoreHook((stores) => stores.notices);
 export const usePairedDevicesStore = createStoreHook((stores) => stores.pairedDevices);
 export const usePrefsStore = createStoreHook((stores) => stores.prefs);

@@ -2,6 +2,7 @@ import { EntitlementService } from '@/services/billing/EntitlementService';
 import { CameraController } from '@/services/camera/CameraController';
 import { createAppStores, type AppStores } from '@/services/createAppStores';
 import { Localization } from '@/services/i18n/Localization';
+import { LookLibrary } from '@/services/looks/LookLibrary';
 import { MonitorController } from '@/services/monitor/MonitorController';
 import { PairedDeviceRepository } from '@/services/pairing/PairedDeviceRepository';
 import type { ServicePlatform } from '@/services/platform/ServicePlatform';
@@ -16,6 +17,7 @@ import { NoticeQueue } from '@/services/session/NoticeQueue';
 import type { BackupSection } from '@/services/storage/BackupSection';
 import { TakeLog } from '@/services/takes/TakeLog';
 import { UsbLink } from '@/services/transport/usb/UsbLink';
+import { LumaFeed } from '@/services/video/LumaFeed';
 
 /** One app instance. It lives outside React, because Android can unmount React during a recording. */
 export interface AppRuntime<Platform extends ServicePlatform = ServicePlatform> {
@@ -28,6 +30,8 @@ export interface AppRuntime<Platform extends ServicePlatform = ServicePlatform> 
   scriptLibrary: ScriptLibrary;
   scriptImporter: ScriptImporter;
   takeLog: TakeLog;
+  lookLibrary: LookLibrary;
+  lumaFeed: LumaFeed;
   backupSections: BackupSection[];
   prompterController: PrompterController;
   cameraController: CameraController;
@@ -49,6 +53,8 @@ export function createAppRuntime<Platform extends ServicePlatform>(platform: Pla
   const entitlements = new EntitlementService(context, stores.entitlement, stores.purchases);
   const scriptLibrary = new ScriptLibrary(context, stores.scripts);
   const takeLog = new TakeLog(context, stores.takes);
+  const lookLibrary = new LookLibrary(platform, stores.looks);
+  const lumaFeed = new LumaFeed(platform.videoDecoder);
   const notices = new NoticeQueue(platform, stores.notices);
   const prompterController = new PrompterController(context, stores.prompter, preferences);
   const usbLink = new UsbLink(platform);
@@ -65,9 +71,11 @@ export function createAppRuntime<Platform extends ServicePlatform>(platform: Pla
     notices,
     prompter: prompterController,
     takeLog,
+    lookLibrary,
+    lumaFeed,
   });
   const remoteControl = new RemoteControl(context, { prompter: prompterController, monitor: monitorController });
-  const backupSections: BackupSection[] = [takeLog.backupSection];
+  const backupSections: BackupSection[] = [takeLog.backupSection, lookLibrary.backupSection];
   const scriptImporter = new ScriptImporter(scriptLibrary, backupSections, platform.logError);
 
   let loading: Promise<void> | null = null;
@@ -80,6 +88,7 @@ export function createAppRuntime<Platform extends ServicePlatform>(platform: Pla
         pairedDevices.load(),
         entitlements.load(),
         scriptLibrary.load(),
+        lookLibrary.load(),
       ]);
       await prompterController.load();
       await Promise.all([takeLog.load(), cameraController.load()]);
@@ -102,6 +111,8 @@ export function createAppRuntime<Platform extends ServicePlatform>(platform: Pla
     scriptLibrary,
     scriptImporter,
     takeLog,
+    lookLibrary,
+    lumaFeed,
     backupSections,
     prompterController,
     cameraController,

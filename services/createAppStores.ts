@@ -4,6 +4,8 @@ import { createCameraRoleStore, type CameraRoleStore } from '@/services/camera/c
 import { createRecoveryStore, type RecoveryStore } from '@/services/camera/recoveryStore';
 import { createAdvertisingStore, type AdvertisingStore } from '@/services/connection/advertisingStore';
 import { createConnectStore, type ConnectStore } from '@/services/connection/connectStore';
+import { createLookFlowStore, type LookFlowStore } from '@/services/looks/lookFlowStore';
+import { createLooksStore, type LooksStore } from '@/services/looks/looksStore';
 import { createRecordingFlowStore, type RecordingFlowStore } from '@/services/monitor/recordingFlowStore';
 import { createPairedDevicesStore, type PairedDevicesStore } from '@/services/pairing/pairedDevicesStore';
 import type { LocalDevice } from '@/services/preferences/preferenceSchemas';
@@ -27,6 +29,8 @@ export interface AppStores {
   connect: ConnectStore;
   connection: ConnectionStore;
   entitlement: EntitlementStore;
+  lookFlow: LookFlowStore;
+  looks: LooksStore;
   notices: NoticesStore;
   pairedDevices: PairedDevicesStore;
   prefs: PrefsStore;
@@ -50,6 +54,8 @@ export function createAppStores(defaultDevice: LocalDevice): AppStores {
     connect: createConnectStore(),
     connection: createConnectionStore(),
     entitlement: createEntitlementStore(),
+    lookFlow: createLookFlowStore(),
+    looks: createLooksStore(),
     notices: createNoticesStore(),
     pairedDevices: createPairedDevicesStore(),
     prefs: createPrefsStore(defaultDevice),

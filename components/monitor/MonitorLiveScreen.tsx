@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SaveLookDialog } from '@/components/looks/SaveLookDialog';
 import { BeamSplitterLayer } from '@/components/monitor/BeamSplitterLayer';
 import { CapacityDialog } from '@/components/monitor/CapacityDialog';
 import { CleanStage } from '@/components/monitor/CleanStage';
@@ -155,6 +156,7 @@ export function MonitorLiveScreen(): ReactElement {
         <RecordingBorder />
       </View>
       <CapacityDialog />
+      <SaveLookDialog />
       <DisconnectDialog
         isOpen={isConfirmingDisconnect}
         onConfirm={leaveSession}

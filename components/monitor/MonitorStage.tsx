@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MatchLabel } from '@/components/looks/MatchLabel';
 import { CameraLine } from '@/components/monitor/lines/CameraLine';
 import { ScriptControlsLine } from '@/components/monitor/lines/ScriptControlsLine';
 import { TopLine } from '@/components/monitor/lines/TopLine';
@@ -93,6 +94,7 @@ export function MonitorStage({
         <View>{!isMirroring && histogram}</View>
         {!isLabelOnTopLine && magnifierLabel}
       </View>
+      {hasPicture(status) && !isSheetOpen && !magnifier.isActive && <MatchLabel />}
       <NoPictureCard isCompact={isSheetOpen || hasScript} />
     </StageFrame>
   );

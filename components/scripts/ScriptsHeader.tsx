@@ -5,6 +5,7 @@ import { ActionSheet } from '@/components/ui/ActionSheet';
 import type { Action } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useLooksStore } from '@/hooks/useStores';
 import type { ImportKind } from '@/services/scripts/ScriptImporter';
 
 interface ScriptsHeaderProps {
@@ -18,10 +19,12 @@ interface ScriptsHeaderProps {
 export function ScriptsHeader({ hasScripts, onSearch, onImport, onPaste, onBackUp }: ScriptsHeaderProps): ReactElement {
   const { t } = useTranslation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const hasLooks = useLooksStore(({ looks }) => looks.length > 0);
+  const backUpLabel = t(hasLooks ? 'looks.backUp' : 'scripts.backUp');
   const actions: Action[] = [
     { icon: 'file-open', label: t('scripts.importFile'), onPress: () => onImport('script') },
     { icon: 'content-paste', label: t('scripts.paste'), onPress: onPaste },
-    { icon: 'save-alt', label: t('scripts.backUp'), onPress: onBackUp, isDisabled: !hasScripts },
+    { icon: 'save-alt', label: backUpLabel, onPress: onBackUp, isDisabled: !hasScripts && !hasLooks },
     { icon: 'settings-backup-restore', label: t('scripts.restore'), onPress: () => onImport('backup') },
   ];
 

@@ -109,6 +109,12 @@ export function useSessionMessages(): SessionMessages {
         return { icon: 'vibration', tone: 'neutral', message: t('session.settings.stabilizationPending') };
       case 'formatLimitedByLens':
         return createCaution({ icon: 'camera', messageKey: 'monitor.format.limitedByLens' });
+      case 'lookOffered':
+        return { icon: 'bookmark-border', tone: 'neutral', message: t('looks.offer', { name: notice.name }) };
+      case 'lookDiffers':
+        return { icon: 'bookmark', tone: 'caution', message: t('looks.differs', { name: notice.name }) };
+      case 'lookPictureFailed':
+        return createCaution({ icon: 'hide-image', messageKey: 'looks.pictureFailed' });
       case 'newerPeer':
         return createCaution({ icon: 'system-update', messageKey: 'session.newerPeer' });
       case 'transportFallback': {

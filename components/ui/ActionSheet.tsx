@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 
 import { BottomSheet, type BottomSheetProps } from '@/components/ui/BottomSheet';
 import type { Action } from '@/components/ui/Button';
@@ -6,6 +6,8 @@ import { ListRow } from '@/components/ui/ListRow';
 
 interface ActionSheetProps extends Omit<BottomSheetProps, 'children'> {
   actions: readonly Action[];
+  /** Shown above the actions. */
+  children?: ReactNode;
 }
 
 /** A menu. Choosing an action calls `onClose`, then the action. */
@@ -13,7 +15,7 @@ export function ActionSheet(props: ActionSheetProps): ReactElement | null {
   return props.isOpen ? <OpenActionSheet {...props} /> : null;
 }
 
-function OpenActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
+function OpenActionSheet({ actions, children, ...sheetProps }: ActionSheetProps): ReactElement {
   // The rows stay on screen while the sheet slides away, where the second tap of a double tap can reach them.
   const hasChosen = useRef(false);
 
@@ -26,6 +28,7 @@ function OpenActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactEle
 
   return (
     <BottomSheet {...sheetProps}>
+      {children}
       {actions.map((action) => (
         <ListRow
           key={action.label}

@@ -1,3 +1,4 @@
+import { encodeScaledJpeg } from '@/dev/media/canvas';
 import type { OverlayRenderer } from '@/dev/media/OverlayRenderer';
 import { H264_CODEC } from '@/dev/media/StreamEncoder';
 import { EventChannel } from '@/services/events/EventChannel';
@@ -26,6 +27,7 @@ export class PreviewVideoDecoder implements PlatformVideoDecoder {
   private readonly drawnFrames = new EventChannel<FrameSize & { sequenceNumber: number }>();
   private readonly lumaImages = new EventChannel<LumaImage>();
   private readonly errors = new EventChannel<Error>();
+  private readonly frameRequests: ((frame: VideoFrame) => void)[] = [];
   private decoder: VideoDecoder | null = null;
   private renderer: OverlayRenderer | null = null;
   private nextLumaAtMs = Infinity;
@@ -65,6 +67,11 @@ export class PreviewVideoDecoder implements PlatformVideoDecoder {
     this.nextLumaAtMs = isEnabled ? 0 : Infinity;
   }
 
+  /** Takes the next frame, because a drawn one is closed at once. */
+  captureFrame(size: FrameSize): Promise<string> {
+    return new Promise((resolve) => this.frameRequests.push((frame) => resolve(encodeScaledJpeg(frame, size))));
+  }
+
   private createDecoder(): VideoDecoder {
     const decoder = new VideoDecoder({
       output: (frame) => {
@@ -84,6 +91,7 @@ export class PreviewVideoDecoder implements PlatformVideoDecoder {
     if (this.renderer === null) return;
     this.renderer.drawFrame(frame);
     this.drawnFrames.emit({ sequenceNumber: frame.timestamp, width: frame.displayWidth, height: frame.displayHeight });
+    for (const handleFrame of this.frameRequests.splice(0)) handleFrame(frame);
     if (performance.now() < this.nextLumaAtMs) return;
     this.nextLumaAtMs = performance.now() + LUMA_INTERVAL_MS;
     void readLumaImage(frame).then((image) => this.lumaImages.emit(image));

@@ -1,7 +1,6 @@
-import { toBase64 } from '@exodus/bytes/base64.js';
 import { BlobSource, BufferTarget, CanvasSink, Conversion, Input, MP4, Mp4OutputFormat, Output } from 'mediabunny';
 
-import { createDrawingContext } from '@/dev/media/canvas';
+import { encodeScaledJpeg } from '@/dev/media/canvas';
 import type { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
 import type { FileCache } from '@/services/platform/FileCache';
 import { PlatformError } from '@/services/platform/PlatformError';
@@ -40,9 +39,6 @@ export class PreviewVideoFileReader implements VideoFileReader {
     const frame = track && (await new CanvasSink(track).getCanvas(timeMs / 1000));
     if (!frame) throw new PlatformError('ERR_UNEXPECTED', `videoUri ${videoUri} has no frame at timeMs ${timeMs}`);
     const scale = sizePx / Math.max(frame.canvas.width, frame.canvas.height);
-    const context = createDrawingContext({ width: frame.canvas.width * scale, height: frame.canvas.height * scale });
-    context.drawImage(frame.canvas, 0, 0, context.canvas.width, context.canvas.height);
-    const jpeg = await context.canvas.convertToBlob({ type: 'image/jpeg' });
-    return toBase64(new Uint8Array(await jpeg.arrayBuffer()));
+    return encodeScaledJpeg(frame.canvas, { width: frame.canvas.width * scale, height: frame.canvas.height * scale });
   }
 }

@@ -1,3 +1,5 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+
 import type { FrameSize } from '@/services/platform/VideoDecoder';
 
 export type DrawingContext = OffscreenCanvasRenderingContext2D;
@@ -37,6 +39,14 @@ export function drawCoverImage(
   );
   context.drawImage(image, -size.width / 2, -size.height / 2);
   context.restore();
+}
+
+/** Returns a JPEG in base64. `image` is read before this returns. */
+export async function encodeScaledJpeg(image: CanvasImageSource, size: FrameSize): Promise<string> {
+  const context = createDrawingContext(size);
+  context.drawImage(image, 0, 0, size.width, size.height);
+  const jpeg = await context.canvas.convertToBlob({ type: 'image/jpeg', quality: 0.8 });
+  return toBase64(new Uint8Array(await jpeg.arrayBuffer()));
 }
 
 export async function rasterizeSvg(svg: Element, sidePx: number): Promise<OffscreenCanvas> {

@@ -1,13 +1,5 @@
+import { changeSettings } from '@/e2e/support/cameraSettings';
 import { expect, test } from '@/e2e/support/monitorScreenshotTest';
-import type { Phone } from '@/e2e/support/Phone';
-import type { CameraSettings } from '@/services/protocol/cameraSettings';
-
-function changeSettings(monitor: Phone, changes: Partial<CameraSettings>) {
-  return monitor.evaluateRuntime(
-    ({ monitorController }, changes) => monitorController.changeSettings(changes),
-    changes,
-  );
-}
 
 test('camera lenses', async ({ preview, monitor, captureLiveState }) => {
   await preview.pairPhones({ isPro: true });

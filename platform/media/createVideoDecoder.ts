@@ -1,5 +1,5 @@
 import type { DecoderModule } from '@/modules/media';
-import { toUnsubscribe } from '@/platform/native/nativeCalls';
+import { mapNativeError, toUnsubscribe } from '@/platform/native/nativeCalls';
 import { EventChannel } from '@/services/events/EventChannel';
 import type { VideoDecoder } from '@/services/platform/VideoDecoder';
 
@@ -18,6 +18,7 @@ export function createVideoDecoder(module: DecoderModule): VideoDecoder {
       module.decodePacket(sequenceNumber, isKeyframe, accessUnit, width, height),
     reset: () => module.resetDecoder(),
     setLumaEnabled: (isEnabled) => module.setLumaEnabled(isEnabled),
+    captureFrame: ({ width, height }) => mapNativeError(module.captureFrame(width, height), 'ERR_UNEXPECTED'),
     onSurfaceChange: surfaceChanges.subscribe,
     onFrameDrawn: (listener) => toUnsubscribe(module.addListener('onFrameDrawn', listener)),
     onLumaImage: (listener) => toUnsubscribe(module.addListener('onLumaImage', listener)),

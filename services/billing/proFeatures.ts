@@ -13,6 +13,7 @@ const FEATURE_TIERS = {
   focus: 'pro',
   whiteBalance: 'pro',
   timer: 'pro',
+  looks: 'pro',
   resolution4K: 'pro',
   zebra: 'pro',
   peaking: 'pro',

@@ -36,13 +36,11 @@ export function getControlReading(
   return { mode: locks[control] ? 'locked' : 'auto', value: sensorValues[control] };
 }
 
+/** The changes that release both locks and a tapped focus point. */
+export const RELEASE_CHANGES: Partial<CameraSettings> = { aeLock: false, awbLock: false, focusPoint: null };
+
 /** The changes that return every Pro value to its default. The format and anti-flicker stay. */
-export const RESET_CHANGES: Partial<CameraSettings> = {
-  ...DEFAULT_CAMERA_PREFS,
-  aeLock: false,
-  awbLock: false,
-  focusPoint: null,
-};
+export const RESET_CHANGES: Partial<CameraSettings> = { ...DEFAULT_CAMERA_PREFS, ...RELEASE_CHANGES };
 
 /** The changes that return `control` to automatic. ISO and shutter are automatic only together. */
 export function getAutomaticSettings(control: RulerControl): Partial<CameraSettings> {

@@ -120,7 +120,7 @@ export class CameraChannel {
         this.unansweredStartSeqs.delete(message.payload.commandSeq);
         if (this.requestTimer.isPending && message.payload.refusalReason === 'updateRequired')
           return this.closeForUpdate();
-        return this.settings.completeCommand(message.payload.commandSeq);
+        return this.settings.completeCommand(message.payload.commandSeq, message.payload.refusalReason === null);
       case 'session.state':
         if (this.requestTimer.isPending) this.reportTransport();
         this.requestTimer.cancel();

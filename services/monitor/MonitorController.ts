@@ -9,6 +9,7 @@ import {
   type MonitorRoleStores,
   type MonitorStates,
 } from '@/services/monitor/createMonitorRole';
+import type { ApplyLookOptions } from '@/services/monitor/LookFlow';
 import type { PairedDeviceRepository } from '@/services/pairing/PairedDeviceRepository';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
 import type { CameraSettings, FramePoint } from '@/services/protocol/cameraSettings';
@@ -156,6 +157,34 @@ export class MonitorController {
 
   changeSettings(changes: Partial<CameraSettings>): void {
     this.role?.session.liveChannel?.settings.changeSettings(changes);
+  }
+
+  resetSettings(): void {
+    this.role?.lookFlow.resetSettings();
+  }
+
+  async captureLookDraft(): Promise<void> {
+    await this.role?.lookFlow.captureDraft();
+  }
+
+  saveLookDraft(name: string): void {
+    this.role?.lookFlow.saveDraft(name);
+  }
+
+  discardLookDraft(): void {
+    this.role?.lookFlow.discardDraft();
+  }
+
+  async updateLook(lookId: string): Promise<void> {
+    await this.role?.lookFlow.updateLook(lookId);
+  }
+
+  applyLook(lookId: string, options?: ApplyLookOptions): void {
+    this.role?.lookFlow.applyLook(lookId, options);
+  }
+
+  setMatching(isMatching: boolean): void {
+    this.role?.lookMatcher.setMatching(isMatching);
   }
 
   reportActivity(): void {

@@ -10,12 +10,18 @@ import type { PeerConnection } from '@/services/transport/PeerConnection';
 /** Twice the time that a camera may take to reopen in another format. */
 const RESULT_TIMEOUT_MS = 10_000;
 
+interface SettingsRequest {
+  changes: Partial<CameraSettings>;
+  /** Receives the camera's settings once it has accepted the changes. */
+  onAccepted?(settings: CameraSettings): void;
+}
+
 /** Keeps one `settings.set` in flight, and shows the newest value until the camera has answered. */
 export class SettingsCoalescer {
   private readonly resultTimer: RestartableTimer;
   private confirmedSettings: CameraSettings;
-  private inFlight: { seq: number; changes: Partial<CameraSettings> } | null = null;
-  private queuedChanges: Partial<CameraSettings> | null = null;
+  private inFlight: (SettingsRequest & { seq: number }) | null = null;
+  private queuedRequest: SettingsRequest | null = null;
 
   constructor(
     private readonly context: RoleContext,
@@ -27,8 +33,9 @@ export class SettingsCoalescer {
     this.confirmedSettings = context.stores.camera.getState().settings;
   }
 
-  changeSettings(changes: Partial<CameraSettings>): void {
-    this.queuedChanges = { ...this.queuedChanges, ...changes };
+  /** `onAccepted` is dropped when later changes join the same command. */
+  changeSettings(changes: Partial<CameraSettings>, onAccepted?: SettingsRequest['onAccepted']): void {
+    this.queuedRequest = { changes: { ...this.queuedRequest?.changes, ...changes }, onAccepted };
     this.sendQueuedChanges();
   }
 
@@ -37,27 +44,29 @@ export class SettingsCoalescer {
     this.showSettings();
   }
 
-  completeCommand(commandSeq: number): void {
+  completeCommand(commandSeq: number, isAccepted: boolean): void {
     if (this.inFlight?.seq !== commandSeq) return;
+    const { onAccepted } = this.inFlight;
     this.resultTimer.cancel();
     this.inFlight = null;
     this.sendQueuedChanges();
+    if (isAccepted) onAccepted?.(this.confirmedSettings);
   }
 
   /** Commands are never queued across a lost link. */
   discardChanges(): void {
     this.resultTimer.cancel();
     this.inFlight = null;
-    this.queuedChanges = null;
+    this.queuedRequest = null;
     this.showSettings();
   }
 
   private sendQueuedChanges(): void {
-    if (this.inFlight === null && this.queuedChanges !== null) {
-      const changes = this.queuedChanges;
-      this.queuedChanges = null;
-      const seq = this.connection.sendMessage({ type: 'settings.set', payload: changes });
-      this.inFlight = { seq, changes };
+    if (this.inFlight === null && this.queuedRequest !== null) {
+      const request = this.queuedRequest;
+      this.queuedRequest = null;
+      const seq = this.connection.sendMessage({ type: 'settings.set', payload: request.changes });
+      this.inFlight = { ...request, seq };
       this.resultTimer.restart(RESULT_TIMEOUT_MS, () => this.failCommand(seq));
     }
     this.showSettings();
@@ -65,11 +74,11 @@ export class SettingsCoalescer {
 
   private failCommand(commandSeq: number): void {
     this.notices.addNotice({ kind: 'commandRefused', reason: 'failed' });
-    this.completeCommand(commandSeq);
+    this.completeCommand(commandSeq, false);
   }
 
   private showSettings(): void {
-    const settings = { ...this.confirmedSettings, ...this.inFlight?.changes, ...this.queuedChanges };
+    const settings = { ...this.confirmedSettings, ...this.inFlight?.changes, ...this.queuedRequest?.changes };
     writeChangedFields(this.cameraWriter, this.context.stores.camera.getState(), { settings });
   }
 }

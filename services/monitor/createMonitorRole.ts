@@ -1,8 +1,15 @@
 import type { CameraConnector } from '@/services/connection/CameraConnector';
+import type { LookFlowState, LookFlowStore } from '@/services/looks/lookFlowStore';
+import type { LookLibrary } from '@/services/looks/LookLibrary';
+import { LookMatcher } from '@/services/looks/LookMatcher';
+import type { LooksState } from '@/services/looks/looksStore';
+import { SceneReader } from '@/services/looks/SceneReader';
+import { startScriptLooks } from '@/services/looks/startScriptLooks';
 import { ActivityReporter } from '@/services/monitor/ActivityReporter';
 import { CameraStateReplica } from '@/services/monitor/CameraStateReplica';
 import type { ConnectFlow } from '@/services/monitor/ConnectFlow';
 import { createMonitorWarnings } from '@/services/monitor/createMonitorWarnings';
+import { LookFlow } from '@/services/monitor/LookFlow';
 import { MonitorSession } from '@/services/monitor/MonitorSession';
 import { ReadingTracker } from '@/services/monitor/ReadingTracker';
 import { RecordingFlow } from '@/services/monitor/RecordingFlow';
@@ -26,10 +33,13 @@ import type { TierStore } from '@/services/session/tierStore';
 import type { WarningWatcher } from '@/services/session/WarningWatcher';
 import type { TakeLog } from '@/services/takes/TakeLog';
 import type { TakesState } from '@/services/takes/takesStore';
+import type { LumaFeed } from '@/services/video/LumaFeed';
 import type { VideoState, VideoStore } from '@/services/video/videoStore';
 
 /** The stores that the monitor role reads, besides those of every session. */
 export interface MonitorStates {
+  lookFlow: LookFlowState;
+  looks: LooksState;
   prompter: PrompterState;
   recordingFlow: RecordingFlowState;
   replay: ReplayState;
@@ -42,6 +52,7 @@ export interface MonitorRoleStores {
   audio: AudioStore;
   camera: CameraStore;
   connection: ConnectionStore;
+  lookFlow: LookFlowStore;
   recordingFlow: RecordingFlowStore;
   replay: ReplayStore;
   tier: TierStore;
@@ -52,6 +63,8 @@ export interface MonitorRoleStores {
 export interface MonitorRoleDependencies {
   connector: CameraConnector;
   connectFlow: ConnectFlow;
+  lookLibrary: LookLibrary;
+  lumaFeed: LumaFeed;
   notices: NoticeQueue;
   prompter: PrompterController;
   takeLog: TakeLog;
@@ -61,6 +74,8 @@ export interface MonitorRole {
   session: MonitorSession;
   recordingFlow: RecordingFlow;
   takeReview: TakeReview;
+  lookFlow: LookFlow;
+  lookMatcher: LookMatcher;
   warnings: WarningWatcher;
   activityReporter: ActivityReporter;
   dispose(): void;
@@ -70,7 +85,7 @@ export interface MonitorRole {
 export function createMonitorRole(
   appContext: ServiceContext<SessionStates & MonitorStates>,
   stores: MonitorRoleStores,
-  { connector, connectFlow, notices, prompter, takeLog }: MonitorRoleDependencies,
+  { connector, connectFlow, lookLibrary, lumaFeed, notices, prompter, takeLog }: MonitorRoleDependencies,
 ): MonitorRole {
   const scope = new RoleScope<MonitorStates>(appContext, notices);
   const { context } = scope;
@@ -98,10 +113,15 @@ export function createMonitorRole(
   new ReadingTracker(context, takeLog, prompter.voiceFollower).start();
 
   startSettingsNotices(context, notices);
+  startScriptLooks(context, lookLibrary, notices);
+  const lookFlowWriter = scope.createWriter(stores.lookFlow);
+  const sceneReader = new SceneReader(context, lumaFeed);
 
   return {
     session,
     takeReview,
+    lookFlow: new LookFlow(context, lookFlowWriter, { lookLibrary, notices, sceneReader, session }),
+    lookMatcher: new LookMatcher(context, lookFlowWriter, sceneReader),
     warnings: createMonitorWarnings(context, notices),
     recordingFlow: new RecordingFlow(
       context,

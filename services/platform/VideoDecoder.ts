@@ -19,6 +19,8 @@ export interface VideoDecoder {
   reset(): void;
   /** While enabled, `onLumaImage` emits a 128 × 72 image five times per second. */
   setLumaEnabled(isEnabled: boolean): void;
+  /** The current frame as a JPEG in base64: unrotated, without overlays, and scaled to `size`. Rejects without one. */
+  captureFrame(size: FrameSize): Promise<string>;
   onSurfaceChange: Subscribe<boolean>;
   /** The sequence number and unrotated size of the frame drawn. Earlier frames may have been skipped. */
   onFrameDrawn: Subscribe<FrameSize & { sequenceNumber: number }>;

@@ -18,6 +18,9 @@ export type SessionNotice =
   | { kind: 'photoSaved'; thumbnailBase64: string }
   | { kind: 'commandRefused'; reason: RefusalReason }
   | { kind: SettingsNoticeKind }
+  | { kind: 'lookOffered'; lookId: string; name: string }
+  | { kind: 'lookDiffers'; name: string }
+  | { kind: 'lookPictureFailed' }
   | { kind: 'newerPeer' }
   | { kind: 'transportFallback'; transport: Transport; selectedTransport: Transport }
   | { kind: 'freeTimeWarning'; remainingSec: number };

@@ -44,6 +44,19 @@ export class RecordStorage {
     }
   }
 
+  /** Leaves out an unreadable record, which stays under its key. */
+  async loadRecordsByPrefix<Data>(keyPrefix: string, format: RecordFormat<Data>): Promise<Data[]> {
+    const { storage, logError } = this.platform;
+    return (await storage.getItemsByPrefix(keyPrefix)).flatMap(([key, text]) => {
+      try {
+        return [parseRecord(format, text)];
+      } catch (error) {
+        logError(`parseRecord ${key}`, error);
+        return [];
+      }
+    });
+  }
+
   /** `data` is serialized when it is written, so it must not be mutated. */
   setRecord<Data>(key: string, format: RecordFormat<Data>, data: Data): void {
     this.addPendingWrite(key, () => this.platform.storage.setItem(key, serializeRecord(format, data)));

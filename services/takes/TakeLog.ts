@@ -7,7 +7,7 @@ import type { ScriptsState } from '@/services/scripts/scriptsStore';
 import { watchSelection } from '@/services/state/watchSelection';
 import type { BackupSection } from '@/services/storage/BackupSection';
 import { RecordStorage, type SaveState } from '@/services/storage/RecordStorage';
-import { parseRecord, type RecordFormat } from '@/services/storage/storedRecord';
+import type { RecordFormat } from '@/services/storage/storedRecord';
 import type { ScriptIndex } from '@/services/takes/ScriptIndex';
 import { takeSchema, type Take } from '@/services/takes/Take';
 import { getScriptTakes, type TakesStore } from '@/services/takes/takesStore';
@@ -39,7 +39,7 @@ export class TakeLog {
   private scriptIds: Set<string>;
 
   constructor(
-    private readonly context: ServiceContext<{ scripts: ScriptsState }>,
+    context: ServiceContext<{ scripts: ScriptsState }>,
     private readonly store: TakesStore,
   ) {
     this.records = new RecordStorage(context.platform, (saveState) => (this.saveState = saveState));
@@ -49,15 +49,8 @@ export class TakeLog {
 
   /** Call it after the scripts have loaded. An unreadable record stays under its key. */
   async load(): Promise<void> {
-    const { storage, logError } = this.context.platform;
-    for (const [key, text] of await storage.getItemsByPrefix(KEY_PREFIX)) {
-      try {
-        const take = parseRecord(RECORD_FORMAT, text);
-        this.takesById.set(take.id, take);
-      } catch (error) {
-        logError(`parseRecord ${key}`, error);
-      }
-    }
+    const takes = await this.records.loadRecordsByPrefix(KEY_PREFIX, RECORD_FORMAT);
+    for (const take of takes) this.takesById.set(take.id, take);
     this.publishTakes();
   }
 

@@ -1,21 +1,15 @@
 import { RESET_CHANGES } from '@/services/controls/controlReadings';
 import { DEFAULT_CAMERA_SETTINGS } from '@/services/protocol/cameraSettings';
-import sample from '@/test/cameraPrefsVersion1.json';
 import { connectPhones, createPhones, pairPhones, ROUND_TRIP_MS, type PhonePair } from '@/test/connectPhones';
 import { createSettingsChanger } from '@/test/connectWithLenses';
-import { restartPhone } from '@/test/createTestPhone';
+import { restartPhones } from '@/test/restartPhones';
+import sample from '@/test/cameraPrefsVersion1.json';
 
 const PRO_VALUES = { zoom: 2, iso: 400, shutterNs: 20_000_000, focus: 0.4, wbKelvin: 4300, timerSec: 3 } as const;
 
 /** Restarts both apps and connects them again. */
 async function startNextSession(previous: PhonePair, { isPro = true } = {}) {
-  const camera = await restartPhone(previous.camera);
-  const monitor = await restartPhone(previous.monitor, { isPro });
-  const phones = {
-    ...previous,
-    camera: { ...camera, controller: camera.runtime.cameraController },
-    monitor: { ...monitor, controller: monitor.runtime.monitorController },
-  };
+  const phones = await restartPhones(previous, { isPro });
   await pairPhones(phones);
   await phones.clock.advanceTime(ROUND_TRIP_MS);
   return { ...phones, changeSettings: createSettingsChanger(phones) };

@@ -15,6 +15,10 @@ export class FakeVideoDecoder implements VideoDecoder {
   busyUntilMs = 0;
   /** While true, frames are drawn but their events are lost. */
   losesDrawEvents = false;
+  /** When set, every drawn frame gives a luma image of this value. */
+  pictureLuma: number | null = null;
+  /** Null makes `captureFrame` reject. */
+  jpegBase64: string | null = 'anBlZw==';
 
   isLumaEnabled = false;
   drawnFrameCount = 0;
@@ -76,6 +80,11 @@ export class FakeVideoDecoder implements VideoDecoder {
     this.isLumaEnabled = isEnabled;
   }
 
+  async captureFrame(): Promise<string> {
+    if (this.displayedPicture === null || this.jpegBase64 === null) throw new Error('captureFrame has no frame');
+    return this.jpegBase64;
+  }
+
   setSurfaceAttached(isAttached: boolean): void {
     this.isSurfaceAttached = isAttached;
     this.reset();
@@ -109,5 +118,6 @@ export class FakeVideoDecoder implements VideoDecoder {
     this.drawnFrameCount++;
     this.displayedPicture = picture;
     this.drawnFrames.emit({ sequenceNumber, width: picture.width, height: picture.height });
+    if (this.pictureLuma !== null) this.emitLumaImage({ width: 1, height: 1, pixels: Uint8Array.of(this.pictureLuma) });
   }
 }

@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { MatchOverlay } from '@/components/looks/MatchOverlay';
 import { Guides } from '@/components/monitor/picture/Guides';
 import { Level } from '@/components/session/Level';
 import { useActiveOverlays } from '@/hooks/monitor/useActiveOverlays';
@@ -39,6 +40,7 @@ export function Picture({ viewportSize, stage, magnifier, cleanView }: PicturePr
   const isStale = usePictureStatus() !== 'live' && !isReplay;
   const isCountingDown = useCameraStore((camera) => camera.countdown !== null);
   const isCleanView = cleanView.isActive && !isReplay;
+  const showsAimingAids = !isStale && !magnifier.isActive && !isCleanView && !isReplay;
   const flipScales = useFlipScales();
   // The shader flips the picture for the glass, because Android's `SurfaceView` does not mirror with a transform.
   const { scaleX, scaleY } = cleanView.isInGlass ? flipScales : NO_FLIP;
@@ -70,8 +72,9 @@ export function Picture({ viewportSize, stage, magnifier, cleanView }: PicturePr
       <Animated.View testID="monitor-picture" style={[{ width, height }, transformStyle]}>
         <VideoView uniforms={uniforms} style={styles.video} />
         {(isStale || isCountingDown) && <View style={styles.dimmer} />}
+        {showsAimingAids && <MatchOverlay size={{ width, height }} isFlipped={overlays.isVideoFlipped} />}
         {!isStale && !magnifier.isActive && <Guides size={{ width, height }} prefs={overlays} />}
-        {!isStale && !magnifier.isActive && !isCleanView && !isReplay && <Level isFlipped={overlays.isVideoFlipped} />}
+        {showsAimingAids && <Level isFlipped={overlays.isVideoFlipped} />}
       </Animated.View>
     </View>
   );

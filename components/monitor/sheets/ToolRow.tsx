@@ -9,8 +9,8 @@ import { MIN_TOUCH_SIZE, spacing } from '@/styles/designTokens';
 interface ToolRowProps {
   icon: IconName;
   label: string;
-  /** An amber line under the label. */
-  note?: string;
+  /** Shown under the label. */
+  note?: ReactNode;
   isEnabled: boolean;
   onChange(isEnabled: boolean): void;
   /** The tool's options, shown while it is enabled. They wrap below the label in a narrow sheet. */
@@ -25,11 +25,7 @@ export function ToolRow({ icon, label, note, isEnabled, onChange, children }: To
           <Icon name={icon} />
           <View style={styles.texts}>
             <AppText aria-hidden>{label}</AppText>
-            {note !== undefined && (
-              <AppText variant="caption" color="caution">
-                {note}
-              </AppText>
-            )}
+            {note}
           </View>
         </View>
         {isEnabled && children}

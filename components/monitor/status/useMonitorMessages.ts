@@ -6,11 +6,11 @@ import { useTakeDetails } from '@/components/monitor/status/useTakeDetails';
 import { useVoiceFallbackMessage } from '@/components/prompter/useVoiceFallbackMessage';
 import { useSessionMessages, type SessionMessage } from '@/components/session/useSessionMessages';
 import type { Action } from '@/components/ui/Button';
+import { useLookDifferences } from '@/hooks/looks/useLookDifferences';
 import { useOpenPaywall } from '@/hooks/monitor/useOpenPaywall';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useNoticesStore } from '@/hooks/useStores';
-import { RESET_CHANGES } from '@/services/controls/controlReadings';
-import type { SessionNotice, SessionWarning } from '@/services/session/noticesStore';
+import type { QueuedMessage, SessionNotice, SessionWarning } from '@/services/session/noticesStore';
 
 export interface MonitorMessage extends SessionMessage {
   id: string;
@@ -18,6 +18,10 @@ export interface MonitorMessage extends SessionMessage {
   thumbnailBase64?: string;
   action?: Action;
   onDismiss?(): void;
+}
+
+function isLookDiffersNotice(message: QueuedMessage): boolean {
+  return typeof message !== 'string' && message.kind === 'lookDiffers';
 }
 
 /** In the order in which to show as many as fit. The first must always be shown: only its time runs out. */
@@ -30,6 +34,7 @@ export function useMonitorMessages(): MonitorMessage[] {
   const openPaywall = useOpenPaywall();
   const voiceMessage = useVoiceFallbackMessage();
   const messages = useNoticesStore((state) => state.messages);
+  const lookDifferences = useLookDifferences(messages.some(isLookDiffersNotice));
 
   function createNoticeMessage(notice: SessionNotice): MonitorMessage {
     const description = describeNotice(notice);
@@ -41,11 +46,18 @@ export function useMonitorMessages(): MonitorMessage[] {
     if (notice.kind === 'freeTimeWarning')
       return { ...message, action: { label: t('common.getPro'), onPress: openPaywall } };
     if (notice.kind === 'settingsRestored') {
-      const resetSettings = (): void => monitorController.changeSettings(RESET_CHANGES);
+      const resetSettings = (): void => monitorController.resetSettings();
       return { ...message, action: { label: t('monitor.controls.reset'), onPress: resetSettings } };
     }
     if (message.tone === 'success') return message;
-    return { ...message, onDismiss: () => monitorController.dismissNotice(notice.kind) };
+
+    const onDismiss = (): void => monitorController.dismissNotice(notice.kind);
+    if (notice.kind === 'lookOffered') {
+      const applyLook = (): void => monitorController.applyLook(notice.lookId, { reportsDifferences: true });
+      return { ...message, action: { label: t('looks.apply'), onPress: applyLook }, onDismiss };
+    }
+    if (notice.kind === 'lookDiffers') return { ...message, message: lookDifferences ?? message.message, onDismiss };
+    return { ...message, onDismiss };
   }
 
   function createWarningMessage(warning: SessionWarning): MonitorMessage {

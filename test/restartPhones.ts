@@ -1,0 +1,13 @@
+import type { PhonePair } from '@/test/connectPhones';
+import { restartPhone } from '@/test/createTestPhone';
+
+/** Restarts both apps. With `isPro`, the monitor owns Pro afterwards. */
+export async function restartPhones(previous: PhonePair, { isPro = true } = {}): Promise<PhonePair> {
+  const camera = await restartPhone(previous.camera);
+  const monitor = await restartPhone(previous.monitor, { isPro });
+  return {
+    ...previous,
+    camera: { ...camera, controller: camera.runtime.cameraController },
+    monitor: { ...monitor, controller: monitor.runtime.monitorController },
+  };
+}
