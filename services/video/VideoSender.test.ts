@@ -57,6 +57,16 @@ describe('flow control', () => {
     expect((await measurePicture(5000)).p95AgeMs).toBeLessThan(300);
   });
 
+  test('delay does not build up behind an encoder that ignores its bitrate', async () => {
+    const { clock, link, source, measurePicture } = await startSteadyStream();
+    jest.spyOn(source, 'setBitrate').mockReturnValue();
+
+    link.bitsPerSecond = 2_000_000;
+    await clock.advanceTime(10_000);
+
+    expect((await measurePicture(10_000)).p95LatencyMs).toBeLessThan(135);
+  });
+
   test('brief stalls do not lower the bitrate', async () => {
     const { clock, link, source } = await startSteadyStream();
     const setBitrate = jest.spyOn(source, 'setBitrate');

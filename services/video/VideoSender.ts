@@ -10,6 +10,8 @@ import { SendWindow } from '@/services/video/SendWindow';
 import { encodeVideoBody } from '@/services/video/videoBody';
 
 const RECEIPT_TIMEOUT_MS = 3000;
+const IDLE_PING_INTERVAL_MS = 1000;
+const IDLE_PING_MIN_QUEUE_DELAY_MS = 20;
 
 interface RunningStream {
   credits: FrameCredits;
@@ -28,6 +30,7 @@ export class VideoSender {
   private readonly receiptTimer: DeadlineTimer;
   private readonly cleanup = new CleanupList();
   private stream: RunningStream | null = null;
+  private idlePingSentAtMs = -Infinity;
 
   constructor(
     context: ServiceContext,
@@ -118,9 +121,19 @@ export class VideoSender {
 
   private handleDelivery(delivery: VideoDelivery): void {
     const receipt = this.window.acknowledgePackets(delivery, this.clock.getMonotonicMs());
-    if (receipt) this.bitrateController.addReceipt(receipt);
+    if (!receipt) return;
+    this.bitrateController.addReceipt(receipt);
+    if (receipt.queueDelayMs > IDLE_PING_MIN_QUEUE_DELAY_MS) this.pingIfIdle();
     this.updateReceiptDeadline();
     this.updateEncoder();
+  }
+
+  /** On a busy link, every regular ping can wait behind a frame, which would inflate the base delay. */
+  private pingIfIdle(): void {
+    const nowMs = this.clock.getMonotonicMs();
+    if (this.window.oldestSentAtMs !== null || nowMs - this.idlePingSentAtMs < IDLE_PING_INTERVAL_MS) return;
+    this.idlePingSentAtMs = nowMs;
+    this.connection.sendMessage({ type: 'ping', payload: { sentAtMs: this.connection.toLinkTimeMs(nowMs) } });
   }
 
   private updateReceiptDeadline(): void {
