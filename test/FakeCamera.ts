@@ -228,6 +228,11 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
     else this.clock.startTimeout(this.callDurationMs, finishSave);
   }
 
+  reportSensorValues(changes: Partial<SensorValues>) {
+    this.sensorValues = { ...this.sensorValues, ...changes };
+    this.sensorReports.emit(this.sensorValues);
+  }
+
   setAudioInput(input: AudioInput | null) {
     this.audioInput = input;
     this.audioInputChanges.emit(input);

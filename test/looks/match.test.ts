@@ -51,7 +51,7 @@ test('a rounded value is not a difference', () => {
 test('Match reports a darker room that automatic exposure has compensated', async () => {
   const { camera, clock, getFlow } = await startMatching();
 
-  camera.fakes.camera.sensorValues = { ...camera.fakes.camera.sensorValues, iso: 1600 };
+  camera.fakes.camera.reportSensorValues({ iso: 1600 });
   await clock.advanceTime(4000);
 
   expect(getFlow().lightChange).toBe('darker');
