@@ -6,7 +6,7 @@ import type { ReplayState, SoundStatus, TakeMedia } from '@/services/replay/repl
 import type { RoleContext } from '@/services/session/RoleContext';
 import type { StoreWriter } from '@/services/state/storeAccess';
 
-export const MAX_CACHE_BYTES = 1_000_000_000;
+const MAX_CACHE_BYTES = 1_000_000_000;
 /** The rest is for the sound of that take. */
 const MAX_CLIP_BYTES = 0.85 * MAX_CACHE_BYTES;
 /** The cache never takes the phone's free space below this. */
