@@ -1,4 +1,5 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { EventEmitter } from 'node:events';
 import { Platform } from 'react-native';
 
 import { phoneAudioPlayer } from '@/platform/media/phoneAudioPlayer';
@@ -8,9 +9,11 @@ jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync
 function openFileOn(platform, status = { isLoaded: true, error: null }) {
   Platform.OS = platform;
   setAudioModeAsync.mockClear();
-  const player = { seekTo: jest.fn(), addListener: (_eventName, listener) => listener(status) };
+  const player = Object.assign(new EventEmitter(), { seekTo: jest.fn(), play: jest.fn(), pause: jest.fn() });
   createAudioPlayer.mockReturnValue(player);
-  return { player, playback: phoneAudioPlayer.openFile('file:///take.m4a') };
+  const playback = phoneAudioPlayer.openFile('file:///take.m4a');
+  player.emit('playbackStatusUpdate', status);
+  return { player, playback };
 }
 
 test('seeks exactly, in seconds', async () => {
@@ -31,6 +34,25 @@ test('makes no call that needs the blocked permission on Android', async () => {
   await openFileOn('android').playback.seekTo(0);
 
   expect(setAudioModeAsync).not.toHaveBeenCalled();
+});
+
+test('pauses again when the library resumes a paused player', () => {
+  const { player, playback } = openFileOn('android');
+  playback.play();
+  playback.pause();
+
+  player.emit('playbackStatusUpdate', { playing: true });
+
+  expect(player.pause).toHaveBeenCalledTimes(2);
+});
+
+test('keeps playing after play', () => {
+  const { player, playback } = openFileOn('android');
+  playback.play();
+
+  player.emit('playbackStatusUpdate', { playing: true });
+
+  expect(player.pause).not.toHaveBeenCalled();
 });
 
 test('rejects for a file that does not load', async () => {

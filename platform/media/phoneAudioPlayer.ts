@@ -17,9 +17,20 @@ function openFile(uri: string): AudioPlayback {
   // Otherwise iOS deactivates the session shortly after a pause, when speech recognition may already be using it.
   const player = createAudioPlayer({ uri }, { keepAudioSessionActive: true });
   const loading = waitUntilLoaded(player);
+  let isPlayRequested = false;
+  // After a call or a return to the foreground, expo-audio resumes even a player that was paused in the meantime.
+  player.addListener('playbackStatusUpdate', ({ playing }) => {
+    if (playing && !isPlayRequested) player.pause();
+  });
   return {
-    play: () => player.play(),
-    pause: () => player.pause(),
+    play() {
+      isPlayRequested = true;
+      player.play();
+    },
+    pause() {
+      isPlayRequested = false;
+      player.pause();
+    },
     async seekTo(positionMs) {
       // Android plays in silent mode anyway, and this call would need MODIFY_AUDIO_SETTINGS there.
       if (Platform.OS === 'ios') await setAudioModeAsync({ playsInSilentMode: true });
@@ -31,6 +42,7 @@ function openFile(uri: string): AudioPlayback {
     getPositionMs: () => player.currentTime * 1000,
     getDurationMs: () => player.duration * 1000,
     close() {
+      player.removeAllListeners('playbackStatusUpdate');
       player.pause();
       player.remove();
       player.release();
