@@ -3,6 +3,7 @@ package app.viewpair.test
 import app.viewpair.link.packBatch
 import app.viewpair.link.tcp.TcpEvents
 import app.viewpair.link.tcp.TcpSockets
+import app.viewpair.link.udp.UdpSocket
 import app.viewpair.link.unpackBatch
 import java.net.DatagramPacket
 import java.net.DatagramSocket
@@ -103,6 +104,22 @@ class UdpSocketTest : AutoCloseable {
     tcpPeer.close()
 
     waitUntil { runCatching { DatagramSocket(tcpPeer.remoteSocketAddress).close() }.isSuccess }
+  }
+
+  @Test
+  fun `leaves no exception uncaught when the system refuses the network lookup`() {
+    val readerThreads = EventQueue<Thread>()
+    val uncaughtErrors = EventQueue<Throwable>()
+    val refuseLookup = { _: DatagramSocket, _: InetAddress ->
+      Thread.currentThread().setUncaughtExceptionHandler { _, error -> uncaughtErrors.addEvent(error) }
+      readerThreads.addEvent(Thread.currentThread())
+      throw SecurityException("getNetworkCapabilities was refused")
+    }
+
+    UdpSocket(tcpPeer, refuseLookup, onBatch = {}).start()
+    readerThreads.awaitEvent().join()
+
+    uncaughtErrors.assertNoEvent()
   }
 
   private fun openUdpPeer() = DatagramSocket(tcpPeer.localSocketAddress).apply {
