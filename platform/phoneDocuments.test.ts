@@ -1,18 +1,22 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { getSharedPayloads, shareAsync } from 'expo-sharing';
-import { Linking, Platform } from 'react-native';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { redirectSystemPath } from '@/app/+native-intent';
 import { phoneDocuments } from '@/platform/phoneDocuments';
 
 const mockFiles = new Map();
+const mockLaunch = { url: null, payloads: [] };
 jest.mock('expo-clipboard', () => ({}));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-linking', () => ({ getLinkingURL: () => 'file:///Inbox/Intro.md', clearInitialURL: () => {} }));
+jest.mock('expo-linking', () => ({
+  getLinkingURL: () => mockLaunch.url,
+  clearInitialURL: () => (mockLaunch.url = null),
+}));
 jest.mock('expo-sharing', () => ({
   shareAsync: jest.fn(),
-  getSharedPayloads: jest.fn(),
-  clearSharedPayloads: () => {},
+  getSharedPayloads: () => mockLaunch.payloads,
+  clearSharedPayloads: () => (mockLaunch.payloads = []),
 }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
@@ -39,12 +43,11 @@ async function pickFile(bytes) {
   return (await phoneDocuments.pickDocuments())[0];
 }
 
-async function getLaunchSources(platformName, androidUrl = null) {
+function getLaunchSources(platformName, launch = {}) {
   jest.replaceProperty(Platform, 'OS', platformName);
-  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(androidUrl);
+  Object.assign(mockLaunch, launch);
   const sources = [];
   phoneDocuments.onSourceReceived((getSource) => sources.push(getSource()));
-  await new Promise(setImmediate);
   return sources;
 }
 
@@ -82,28 +85,35 @@ test('shares a title with square brackets under a name without them', async () =
   expect(shareAsync.mock.lastCall[0]).toBe('file:///cache/Intro _v2_.txt');
 });
 
-test('receives the file that launched the app on an iPhone', async () => {
-  expect(await getLaunchSources('ios')).toMatchObject([[{ fileName: 'Intro.md' }]]);
+test('receives the file that launched the app on an iPhone', () => {
+  expect(getLaunchSources('ios', { url: 'file:///Inbox/Intro.md' })).toMatchObject([[{ fileName: 'Intro.md' }]]);
 });
 
 test.each([
   ['content://files/document/primary%3ADownload%2FMy%20intro.rtf', 'My intro.rtf'],
   ['content://media/external/file/42', '.rtf'],
-])('names the file that Android opens as %s', async (url, fileName) => {
-  expect(await getLaunchSources('android', url)).toMatchObject([[{ fileName }]]);
+])('names the file that Android opens as %s', (url, fileName) => {
+  expect(getLaunchSources('android', { url })).toMatchObject([[{ fileName }]]);
 });
 
 test.each([
   ['Hello there', 'Hello there'],
   ['content://notes/Intro.txt', [{ fileName: 'Intro.txt' }]],
-])('receives the Android share of %s', async (value, expectedSource) => {
-  getSharedPayloads.mockReturnValue([{ value }]);
-
-  expect(await getLaunchSources('android', 'viewpair://expo-sharing')).toMatchObject([expectedSource]);
+])('receives the Android share of %s, which no URL announces after a restore', (value, expectedSource) => {
+  expect(getLaunchSources('android', { payloads: [{ value }] })).toMatchObject([expectedSource]);
 });
 
-test('ignores a file URL on Android', async () => {
-  expect(await getLaunchSources('android', 'file:///data/data/app.viewpair/databases/RKStorage')).toEqual([]);
+test.each([{ url: 'content://notes/Intro.txt' }, { payloads: [{ value: 'Hello there' }] }])(
+  'does not pass the launch with %j to a second subscriber',
+  (launch) => {
+    getLaunchSources('android', launch);
+
+    expect(getLaunchSources('android')).toEqual([]);
+  },
+);
+
+test('ignores a file URL on Android', () => {
+  expect(getLaunchSources('android', { url: 'file:///data/data/app.viewpair/databases/RKStorage' })).toEqual([]);
 });
 
 test.each([

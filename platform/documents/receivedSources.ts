@@ -26,20 +26,20 @@ function findSource(url: string): (() => ImportSource) | null {
   return SHARE_URL_PATTERN.test(url) ? takeSharedSource : null;
 }
 
-/** On Android, only React Native reads the launch intent after expo-sharing has put its URL there. */
-async function takeLaunchUrl(): Promise<string | null> {
-  if (Platform.OS === 'android') return Linking.getInitialURL();
+/** `Linking.getInitialURL` would miss what arrives while Android restores an app whose process it had ended. */
+function findLaunchSource(): (() => ImportSource) | null {
+  if (Platform.OS === 'android' && getSharedPayloads().length > 0) return takeSharedSource;
   const url = getLinkingURL();
-  clearInitialURL();
-  return url;
+  return url ? findSource(url) : null;
 }
 
 export function subscribeToSources(listener: (getSource: () => ImportSource) => void): Unsubscribe {
-  function handleUrl(url: string | null): void {
-    const getSource = url ? findSource(url) : null;
+  function reportSource(getSource: (() => ImportSource) | null): void {
+    // expo-linking keeps the latest URL, which the next subscriber would receive again.
+    clearInitialURL();
     if (getSource) listener(getSource);
   }
-  void takeLaunchUrl().then(handleUrl);
-  const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
+  reportSource(findLaunchSource());
+  const subscription = Linking.addEventListener('url', ({ url }) => reportSource(findSource(url)));
   return () => subscription.remove();
 }

@@ -12,6 +12,8 @@ export function checkScriptDocuments(projectDirectory: string): void {
     const hasFilter = filters.some((filter) => filter.includes(`.action.${action}"`) && filter.includes('"text/rtf"'));
     assert(hasFilter, `The main activity has no ${action} filter for documents`);
   }
+  const activitySource = readFile('android/app/src/main/java/app/viewpair/MainActivity.kt');
+  assert.match(activitySource, /LAUNCHED_FROM_HISTORY.*super\.onCreate/s, 'MainActivity keeps a stale launch intent');
   assert.match(readFile('ios/Viewpair/Info.plist'), /<key>LSSupportsOpeningDocumentsInPlace<\/key>\s*<false\/>/);
 
   // The precompiled library lacks the patch.
