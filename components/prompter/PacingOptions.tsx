@@ -49,6 +49,9 @@ export function PacingOptions(): ReactElement {
       />
     );
   }
+  const followVoiceCard = renderCard('followVoice');
+  const pauseWithVoiceCard = renderCard('pauseWithVoice');
+  const steadyCard = renderCard('steady');
 
   return (
     <>
@@ -56,13 +59,13 @@ export function PacingOptions(): ReactElement {
         {t('prompter.pacing.title')}
       </AppText>
       <View role="radiogroup" aria-label={t('prompter.pacing.title')} style={styles.cards}>
-        {renderCard('followVoice')}
+        {followVoiceCard}
         {selectedPacing === 'followVoice' && <VoiceSetupPanel />}
         {!isAvailable.followVoice && (
           <Banner tone="neutral" icon="system-update" message={t('prompter.pacing.needsNewerPhone')} />
         )}
-        {isAvailable.pauseWithVoice && renderCard('pauseWithVoice')}
-        {renderCard('steady')}
+        {isAvailable.pauseWithVoice && pauseWithVoiceCard}
+        {steadyCard}
       </View>
     </>
   );

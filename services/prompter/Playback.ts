@@ -158,7 +158,11 @@ export class Playback {
       this.seekToLine(lineIndex);
       return;
     }
-    this.prompterWriter.setState({ lineIndex, characterOffset: getLineOffset(layout, lineIndex) });
+    this.prompterWriter.setState({
+      lineIndex,
+      characterOffset: getLineOffset(layout, lineIndex),
+      isOffsetSpoken: false,
+    });
     this.scheduleNextLine();
   }
 }

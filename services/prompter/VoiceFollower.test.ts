@@ -136,6 +136,16 @@ describe('the script falls back to another pacing', () => {
     expect(getState().isWaitingForSpeech).toBe(true);
   });
 
+  test('that marks no word as spoken', async () => {
+    const { clock, recognizer, sayText, getState } = await playWithVoice({ mode: 'mirror' });
+    await sayText('good light');
+
+    recognizer.endSession('permissionDenied');
+    await clock.advanceTime(5000);
+
+    expect(getState()).toMatchObject({ lineIndex: 1, isOffsetSpoken: false });
+  });
+
   test('without stopping the take', async () => {
     const { monitor, clock, recognizer, getState } = await connectWithVoice();
     monitor.runtime.monitorController.startRecording();
