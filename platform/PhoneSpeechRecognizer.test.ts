@@ -6,8 +6,6 @@ import { createFakeNativeModule } from '@/test/createFakeNativeModule';
 
 jest.mock('expo-speech-recognition', () => ({ ExpoSpeechRecognitionModule: {} }));
 
-const PLAYBACK_CATEGORY = { category: 'playback', categoryOptions: [], mode: 'default' };
-
 function startRecognizer() {
   Object.assign(
     nativeModule,
@@ -15,11 +13,10 @@ function startRecognizer() {
       start: jest.fn(),
       abort: jest.fn(),
       setCategoryIOS: jest.fn(),
-      getAudioSessionCategoryAndOptionsIOS: () => PLAYBACK_CATEGORY,
       supportsOnDeviceRecognition: () => true,
     }),
   );
-  const recognizer = new PhoneSpeechRecognizer(jest.fn());
+  const recognizer = new PhoneSpeechRecognizer();
   const events: unknown[] = [];
   recognizer.onResult((result) => events.push(result));
   recognizer.onEnd((reason) => events.push(reason));
@@ -96,10 +93,37 @@ test('starts a session only after the previous one has ended', () => {
   expect(nativeModule.start).toHaveBeenLastCalledWith(expect.objectContaining({ lang: 'de-DE' }));
 });
 
-test('restores the iOS audio category when a session ends', () => {
+test('aborts a session that starts after its abort has ended', () => {
+  const { recognizer } = startRecognizer();
+  recognizer.stopListening();
+  nativeModule.emit('end');
+
+  nativeModule.emit('start');
+
+  expect(nativeModule.abort).toHaveBeenCalledTimes(2);
+});
+
+test('aborts a session that starts after an abort without an end event', () => {
+  const { recognizer } = startRecognizer();
+  recognizer.stopListening();
+
+  nativeModule.emit('start');
+
+  expect(nativeModule.abort).toHaveBeenCalledTimes(2);
+});
+
+test('keeps a requested session when it starts', () => {
   startRecognizer();
+
+  nativeModule.emit('start');
+
+  expect(nativeModule.abort).not.toHaveBeenCalled();
+});
+
+test("leaves a replay's iOS audio category unchanged when a session ends", () => {
+  startRecognizer().recognizer.stopListening();
 
   nativeModule.emit('end');
 
-  expect(nativeModule.setCategoryIOS).toHaveBeenCalledWith(PLAYBACK_CATEGORY);
+  expect(nativeModule.setCategoryIOS).not.toHaveBeenCalled();
 });

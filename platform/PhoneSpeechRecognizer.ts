@@ -7,7 +7,6 @@ import { Platform } from 'react-native';
 
 import { mapNativeError } from '@/platform/native/nativeCalls';
 import { EventChannel } from '@/services/events/EventChannel';
-import type { LogError } from '@/services/platform/ServicePlatform';
 import type {
   RecognitionEndReason,
   RecognitionLocales,
@@ -18,7 +17,10 @@ import type {
 /** The library reports on-device support from API level 31, but uses it only from this one. */
 const MIN_ANDROID_API_LEVEL = 33;
 
-/** The library's default would switch to a Bluetooth headset's microphone and turn off automatic gain. */
+/**
+ * The library's default would switch to a Bluetooth headset's microphone and turn off automatic gain. It is never
+ * restored: replay and the camera each set their own category, and a late `end` event would overwrite that.
+ */
 const IOS_AUDIO_CATEGORY: SetCategoryOptions = {
   category: 'playAndRecord',
   categoryOptions: ['defaultToSpeaker', 'allowBluetoothA2DP'],
@@ -46,9 +48,12 @@ export class PhoneSpeechRecognizer implements SpeechRecognizer {
   private endReason: RecognitionEndReason = 'finished';
   /** The locale of a `startListening` call that waits for the previous session's `end` event. */
   private pendingLocale: string | null = null;
-  private previousAudioCategory: SetCategoryOptions | null = null;
 
-  constructor(private readonly logError: LogError) {
+  constructor() {
+    // On iOS, `abort` can overtake `start`, which then leaves the microphone on.
+    ExpoSpeechRecognitionModule.addListener('start', () => {
+      if (this.phase !== 'listening') this.abortSession();
+    });
     ExpoSpeechRecognitionModule.addListener('result', ({ results, isFinal }) => {
       if (this.phase === 'listening') this.results.emit({ text: results.at(0)?.transcript ?? '', isFinal });
     });
@@ -82,9 +87,6 @@ export class PhoneSpeechRecognizer implements SpeechRecognizer {
     }
     this.phase = 'listening';
     this.endReason = 'finished';
-    if (Platform.OS === 'ios') {
-      this.previousAudioCategory = ExpoSpeechRecognitionModule.getAudioSessionCategoryAndOptionsIOS();
-    }
     ExpoSpeechRecognitionModule.start({
       lang: locale,
       requiresOnDeviceRecognition: true,
@@ -97,7 +99,10 @@ export class PhoneSpeechRecognizer implements SpeechRecognizer {
 
   stopListening(): void {
     this.pendingLocale = null;
-    if (this.phase !== 'listening') return;
+    if (this.phase === 'listening') this.abortSession();
+  }
+
+  private abortSession(): void {
     this.phase = 'stopping';
     ExpoSpeechRecognitionModule.abort();
   }
@@ -105,18 +110,7 @@ export class PhoneSpeechRecognizer implements SpeechRecognizer {
   private handleEnd(): void {
     const { phase, pendingLocale } = this;
     this.phase = 'idle';
-    this.restoreAudioCategory();
     if (phase === 'listening') this.ends.emit(this.endReason);
     else if (pendingLocale !== null) this.startListening(pendingLocale);
-  }
-
-  private restoreAudioCategory(): void {
-    if (this.previousAudioCategory === null) return;
-    try {
-      ExpoSpeechRecognitionModule.setCategoryIOS(this.previousAudioCategory);
-    } catch (error) {
-      this.logError('speechRecognizer.restoreAudioCategory', error);
-    }
-    this.previousAudioCategory = null;
   }
 }

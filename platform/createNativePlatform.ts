@@ -71,7 +71,7 @@ export function createNativePlatform(): NativePlatform {
     screenCapture: createScreenCapture(captureModule),
     screenReader: AccessibilityInfo,
     secretStorage: phoneSecretStorage,
-    speechRecognizer: new PhoneSpeechRecognizer(logError),
+    speechRecognizer: new PhoneSpeechRecognizer(),
     storage: phoneStorage,
     systemStatus: createSystemStatus(deviceModule, captureModule),
     usbPort: createUsbPort(linkModule),
