@@ -70,7 +70,9 @@ export class VoiceFollower {
     if (isPacingLocked('followVoice', getPacingConditions(stores))) return 'locked';
     const { status } = stores.prompter.getState().voiceAvailability;
     if (status !== 'ready' && status !== 'checking') return 'unavailable';
-    return this.hasFailed ? 'failed' : null;
+    // A received script opens on the camera phone too, where recognition would take the recording's microphone.
+    const isCamera = stores.connection.getState().role === 'camera';
+    return this.hasFailed || isCamera ? 'failed' : null;
   }
 
   private updateListening(): void {
