@@ -116,6 +116,19 @@ describe('the recognizer', () => {
 });
 
 describe('the script falls back to another pacing', () => {
+  test('on the camera phone, whose microphone belongs to the recording', async () => {
+    const { camera, clock } = await connectWithVoice();
+    const { prompterController, scriptLibrary } = camera.runtime;
+    prompterController.startRehearsal(scriptLibrary.createScript({ title: 'Intro', body: SENTENCES[0] }).id);
+    prompterController.choosePacing('followVoice');
+    await clock.advanceTime(0);
+
+    prompterController.togglePlayback();
+
+    expect(camera.fakes.speechRecognizer.listeningLocale).toBeNull();
+    expect(camera.stores.prompter.getState().voiceFallbackReason).toBe('failed');
+  });
+
   test.each([
     ['failed', { recognizerFields: { startFault: 'failed' } }],
     ['unavailable', { recognizerFields: { installedLocales: [] } }],
