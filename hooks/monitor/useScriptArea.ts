@@ -4,9 +4,8 @@ import { useLensEdge } from '@/hooks/prompter/useLensEdge';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
 import { usePrompterStore } from '@/hooks/useStores';
-import { clampToRange } from '@/services/math/clampToRange';
 import { isSideEdge, type ScriptArea, type StageEdge } from '@/services/overlays/stageLayout';
-import { hasSectionLabel, hasScriptText } from '@/services/prompter/prompterStore';
+import { hasHeadings, hasScriptText } from '@/services/prompter/prompterStore';
 import { SECTION_LABEL_HEIGHT } from '@/styles/designTokens';
 
 const VISIBLE_LINE_COUNT = 3.7;
@@ -31,14 +30,13 @@ export function useScriptArea(): ScriptArea {
   const edge = useStageLensEdge();
   const isLandscape = useIsLandscape();
   const hasText = usePrompterStore(hasScriptText);
-  const contentHeight = usePrompterStore(
-    (state) => state.layout.lineHeightDp * VISIBLE_LINE_COUNT + (hasSectionLabel(state) ? SECTION_LABEL_HEIGHT : 0),
-  );
+  const lineHeight = usePrompterStore((state) => state.layout.lineHeightDp);
+  const labelHeight = usePrompterStore(hasHeadings) ? SECTION_LABEL_HEIGHT : 0;
   if (isLandscape && isSideEdge(edge)) return { edge, length: Math.round(width * COLUMN_WIDTH_FRACTION) };
 
-  const bandHeight = clampToRange(contentHeight, {
-    min: MIN_BAND_HEIGHT,
-    max: Math.max(MIN_BAND_HEIGHT, height - MIN_UNCOVERED_HEIGHT),
-  });
+  const preferredHeight = Math.min(labelHeight + lineHeight * VISIBLE_LINE_COUNT, height - MIN_UNCOVERED_HEIGHT);
+  // Large text keeps the next line in view, even at the cost of the picture.
+  const twoLineHeight = Math.min(labelHeight + lineHeight * 2, height / 2);
+  const bandHeight = Math.max(MIN_BAND_HEIGHT, preferredHeight, twoLineHeight);
   return { edge: edge === 'bottom' ? 'bottom' : 'top', length: hasText ? Math.floor(bandHeight) : EMPTY_STATE_HEIGHT };
 }

@@ -69,6 +69,8 @@ export function StageFrame({
   const bottomOverlap = picture.y + picture.height + bottomSize.height + bottomBandHeight - stage.size.height;
   const needsGradient = (edge: StageEdge, overlap: number): boolean =>
     gradientEdges.includes(edge) && !isPanelBesidePicture && overlap > ROUNDING_TOLERANCE;
+  const hasTopGradient = !hasTopBand && needsGradient('top', topOverlap);
+  const hasBottomGradient = needsGradient('bottom', bottomOverlap);
   // The watermark is drawn over a gradient, which would hide it, but never over the script's text.
   const canScriptCoverWatermark = stage.script !== null && !hasTopBand;
   const watermarkElement = watermark && <WatermarkPreview layout={watermark} />;
@@ -84,7 +86,7 @@ export function StageFrame({
       <View style={[styles.panel, { start: panel.x, width: panel.width }]}>
         {stage.script && flexDirection !== 'column' && <ColumnScrim area={stage.script} />}
         <View style={[styles.passThrough, hasTopBand && styles.aboveBand]} onLayout={handleTopLayout}>
-          {topLine && !hasTopBand && needsGradient('top', topOverlap) && <EdgeGradient edge="top" size={topSize} />}
+          {topLine && hasTopGradient && <EdgeGradient edge="top" size={topSize} />}
           {topLine}
         </View>
         <View style={[styles.body, { flexDirection }]}>
@@ -103,7 +105,7 @@ export function StageFrame({
           style={[styles.passThrough, { paddingBottom: getBottomPadding(stage, watermark) }]}
           onLayout={handleBottomLayout}
         >
-          {bottomLine && needsGradient('bottom', bottomOverlap) && <EdgeGradient edge="bottom" size={bottomSize} />}
+          {bottomLine && hasBottomGradient && <EdgeGradient edge="bottom" size={bottomSize} />}
           {bottomLine}
         </View>
         {bottomBandHeight > 0 && scriptElement}
