@@ -39,6 +39,8 @@ export interface BannerProps {
   onDismiss?(): void;
   /** Square corners, for a banner that spans the screen. */
   isFullBleed?: boolean;
+  /** Puts the action under the message, in a column that is too narrow for both. */
+  isNarrow?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -51,6 +53,7 @@ export function Banner({
   action,
   onDismiss,
   isFullBleed,
+  isNarrow = false,
   style,
 }: BannerProps): ReactElement {
   const { t } = useTranslation();
@@ -59,7 +62,8 @@ export function Banner({
   const isLargeText = useIsLargeText();
   const isNarrowWindow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
   const isStacked =
-    action !== undefined && (isLargeText || (isNarrowWindow && action.label.length > MAX_SHORT_ACTION_LENGTH));
+    action !== undefined &&
+    (isNarrow || isLargeText || (isNarrowWindow && action.label.length > MAX_SHORT_ACTION_LENGTH));
   useAnnouncement(message);
 
   return (

@@ -29,6 +29,8 @@ function Message({ message, width }: { message: MonitorMessage; width: number })
   return (
     <Banner
       {...bannerProps}
+      action={message.action}
+      isNarrow={isNarrow}
       tone={message.tone}
       style={styles.banner}
       icon={isNarrow ? undefined : icon}

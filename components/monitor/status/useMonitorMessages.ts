@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useHeadline } from '@/components/monitor/status/useHeadline';
