@@ -152,6 +152,15 @@ describe('thermal level 2', () => {
     expect(camera.fakes.camera.captureFormat?.fps).toBe(30);
   });
 
+  test('still gives the heat as the reason for 30 fps after the phone cools', async () => {
+    const { monitor, setThermalLevel } = await recordAt60Fps();
+    await setThermalLevel(2);
+
+    await setThermalLevel(0);
+
+    expect(monitor.getSession().settingsStatus.formatLimit).toBe('thermal');
+  });
+
   test('returns to 60 fps with the next recording after the phone cools', async () => {
     const { camera, monitor, clock, setThermalLevel } = await recordAt60Fps();
     await setThermalLevel(2);
