@@ -5,7 +5,7 @@ import { ConnectError, type ConnectFailureReason } from '@/services/pairing/Conn
 import type { Command } from '@/services/protocol/controlMessages';
 import type { SessionEndReason } from '@/services/protocol/sessionTypes';
 import type { ReplayState } from '@/services/replay/replayStore';
-import { isRecorderBusy } from '@/services/session/cameraStore';
+import { isTakeUnderway } from '@/services/session/cameraStore';
 import { isLinkLive, isSessionInProgress, type ConnectionStore } from '@/services/session/connectionStore';
 import type { RoleContext } from '@/services/session/RoleContext';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
@@ -23,7 +23,7 @@ export class MonitorSession {
   private readonly store: ConnectionStore;
   private readonly reconnectLoop: ReconnectLoop;
   private channel: CameraChannel | null = null;
-  /** True after Disconnect, while the camera saves its recording. */
+  /** True after Disconnect, while the camera ends its take. */
   private isLeaving = false;
   /** True when the retries ran out, so the camera may still hold the session. */
   private canResume = false;
@@ -73,11 +73,11 @@ export class MonitorSession {
     this.store.dispatch({ type: 'attemptEnded' });
   }
 
-  /** Ends the session on both phones. During a recording, it waits until the camera has saved the file. */
+  /** Ends the session on both phones. During a take or its timer, it waits until the camera has ended that. */
   disconnect(): void {
     const channel = this.liveChannel;
     channel?.connection.sendMessage({ type: 'session.end', payload: { reason: 'monitorLeft' } });
-    if (channel !== null && isRecorderBusy(this.context.stores.camera.getState())) this.isLeaving = true;
+    if (channel !== null && isTakeUnderway(this.context.stores.camera.getState())) this.isLeaving = true;
     else this.store.dispatch({ type: 'roleLeft' });
   }
 
