@@ -23,12 +23,11 @@ export class SettingsMemory {
     return removeLockedValues({ ...DEFAULT_CAMERA_SETTINGS, ...camera, resolution, fps, mainsHz }, isPro);
   }
 
-  /** Writes only the records that `changes` concerns. No free change concerns the one with the Pro values. */
+  /** Writes only what `changes` concerns, so a free session erases no Pro value. */
   storeSettings(settings: CameraSettings, changes: Partial<CameraSettings>): void {
-    const { resolution: defaultResolution, fps: defaultFps, mainsHz } = settings;
-    if ('resolution' in changes || 'fps' in changes || 'mainsHz' in changes) {
-      this.preferences.changeSection('app', { defaultResolution, defaultFps, mainsHz });
-    }
+    if ('resolution' in changes) this.preferences.changeSection('app', { defaultResolution: settings.resolution });
+    if ('fps' in changes) this.preferences.changeSection('app', { defaultFps: settings.fps });
+    if ('mainsHz' in changes) this.preferences.changeSection('app', { mainsHz: settings.mainsHz });
     if (Object.keys(changes).some((name) => name in cameraPrefsSchema.shape)) {
       this.preferences.changeSection('camera', settings);
     }

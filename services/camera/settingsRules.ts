@@ -60,10 +60,11 @@ export function hasLockedChange(changes: Partial<CameraSettings>, isPro: boolean
   return getLockedSettings(isPro).some((name) => name in changes);
 }
 
-/** Puts each setting that the tier lacks at its default. The resolution is left to `limitSettings`. */
+/** Puts each setting that the tier lacks at its default. */
 export function removeLockedValues(settings: CameraSettings, isPro: boolean): CameraSettings {
   const lockedDefaults = getLockedSettings(isPro).map((name) => [name, DEFAULT_CAMERA_SETTINGS[name]]);
-  return { ...settings, ...Object.fromEntries(lockedDefaults) };
+  const { resolution } = isResolutionLocked(settings.resolution, isPro) ? DEFAULT_CAMERA_SETTINGS : settings;
+  return { ...settings, ...Object.fromEntries(lockedDefaults), resolution };
 }
 
 /**

@@ -141,6 +141,19 @@ describe('a free session after a Pro one', () => {
 
     expect(monitor.getSession()).toMatchObject({ proActive: true, settings: DEFAULT_CAMERA_SETTINGS });
   });
+
+  test('keeps its format for the clean retake after Pro is bought', async () => {
+    const { camera, monitor, clock } = await startFreeSession();
+    monitor.controller.startRecording();
+    await clock.advanceTime(2000);
+    monitor.fakes.billing.setOwnedProduct('lifetime');
+    await clock.advanceTime(1000);
+
+    monitor.controller.retakeRecording();
+    await clock.advanceTime(1000);
+
+    expect(camera.fakes.camera).toMatchObject({ isRecording: true, captureFormat: { resolution: '1080p' } });
+  });
 });
 
 describe('50 Hz', () => {
