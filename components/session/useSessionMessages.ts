@@ -60,10 +60,12 @@ export function useSessionMessages(): SessionMessages {
     return { icon, title: t(titleKey), message: t(messageKey) };
   }
 
-  function describeRecording({ galleryUri, endReason, takeNumber, durationSec }: Recording): SessionMessage {
+  function describeRecording(recording: Recording): SessionMessage {
+    const { galleryUri, endReason, takeNumber, durationSec, missingSoundSec } = recording;
     if (galleryUri === null) {
       return createCaution({ icon: 'error-outline', messageKey: 'session.recordingEnded.notInGallery' });
     }
+    if (missingSoundSec > 0) return describeMissingSound(recording);
     if (endReason !== 'user') return createCaution(RECORDING_END_KEYS[endReason]);
     const duration = formatClock(durationSec);
     const message =
@@ -73,11 +75,12 @@ export function useSessionMessages(): SessionMessages {
     return { icon: 'check-circle', tone: 'success', message };
   }
 
-  function describeMissingSound({ durationSec, missingSoundSec }: Recording): SessionMessage {
-    const message =
+  function describeMissingSound({ durationSec, endReason, missingSoundSec }: Recording): SessionMessage {
+    const soundText =
       missingSoundSec >= durationSec
         ? t('session.soundMissing.all')
         : t('session.soundMissing.part', { duration: formatClock(missingSoundSec) });
+    const message = endReason === 'user' ? soundText : `${t(RECORDING_END_KEYS[endReason].messageKey)}\n${soundText}`;
     return { icon: 'mic-off', tone: 'caution', message };
   }
 
@@ -85,8 +88,6 @@ export function useSessionMessages(): SessionMessages {
     switch (notice.kind) {
       case 'recordingEnded':
         return describeRecording(notice.recording);
-      case 'soundMissing':
-        return describeMissingSound(notice.recording);
       case 'videoRecovered': {
         const message = t('session.videoRecovered', { duration: formatClock(notice.durationSec) });
         return { icon: 'restore', tone: 'caution', message };

@@ -5,6 +5,7 @@ import type { Recording, RecoveryReport } from '@/services/protocol/sessionTypes
 import { MessageRotation } from '@/services/session/MessageRotation';
 import { getMessageRules, isAlert } from '@/services/session/messageRules';
 import type { NoticesStore, QueuedMessage, SessionNotice, SessionWarning } from '@/services/session/noticesStore';
+import { isRecordingIntact } from '@/services/session/recordingRules';
 import { ReportHistory } from '@/services/session/ReportHistory';
 
 function isUnsavedReport(notice: SessionNotice): boolean {
@@ -13,8 +14,8 @@ function isUnsavedReport(notice: SessionNotice): boolean {
 
 /** Home confirms a recording that Disconnect stopped, and reports one that lacks sound or did not reach the gallery. */
 function isShownOnHome(notice: SessionNotice): boolean {
-  if (notice.kind === 'soundMissing' || isUnsavedReport(notice)) return true;
-  return notice.kind === 'recordingEnded' && notice.recording.endReason === 'link';
+  if (notice.kind !== 'recordingEnded') return false;
+  return notice.recording.endReason === 'link' || !isRecordingIntact(notice.recording);
 }
 
 /** Adds, orders, expires and dismisses notices. It outlasts a role, because Home shows some of them. */
@@ -49,9 +50,7 @@ export class NoticeQueue {
 
   /** The camera repeats its last recording in each `record.state`; the user is told once. */
   reportRecording(recording: Recording): void {
-    if (!this.history.addId(recording.id)) return;
-    this.addNotice({ kind: 'recordingEnded', recording });
-    if (recording.missingSoundSec > 0) this.addNotice({ kind: 'soundMissing', recording });
+    if (this.history.addId(recording.id)) this.addNotice({ kind: 'recordingEnded', recording });
   }
 
   reportRecovery({ lastRecovered }: RecoveryReport): void {

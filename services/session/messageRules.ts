@@ -1,5 +1,6 @@
 import type { RotatingMessage } from '@/services/session/MessageRotation';
 import type { QueuedMessage, SessionNotice, SessionWarning } from '@/services/session/noticesStore';
+import { isRecordingIntact } from '@/services/session/recordingRules';
 
 /** Null for a notice that stays until it is dismissed or resolved. */
 const NOTICE_DURATIONS_MS: Record<SessionNotice['kind'], number | null> = {
@@ -17,7 +18,6 @@ const NOTICE_DURATIONS_MS: Record<SessionNotice['kind'], number | null> = {
   lookOffered: 15_000,
   lookDiffers: 15_000,
   lookPictureFailed: 7_000,
-  soundMissing: null,
   stopFailed: null,
   videoRecovered: null,
 };
@@ -27,7 +27,6 @@ const URGENCY_RANKS: Record<SessionNotice['kind'] | SessionWarning, number> = {
   interrupted: 0,
   noSignal: 0,
   stopFailed: 0,
-  soundMissing: 0,
   unsavedVideo: 0,
   cameraTurned: 1,
   clipping: 1,
@@ -57,9 +56,10 @@ const URGENCY_RANKS: Record<SessionNotice['kind'] | SessionWarning, number> = {
   transportFallback: 3,
 };
 
-/** A recording that the user did not stop is reported until they dismiss it or record again. */
+/** The report of a recording that is not intact, or that the user did not stop. It does not expire. */
 export function isAlert(notice: SessionNotice): boolean {
-  return notice.kind === 'recordingEnded' && !['user', 'link'].includes(notice.recording.endReason);
+  if (notice.kind !== 'recordingEnded') return false;
+  return !isRecordingIntact(notice.recording) || !['user', 'link'].includes(notice.recording.endReason);
 }
 
 export function getMessageRules(message: QueuedMessage): RotatingMessage {

@@ -10,7 +10,6 @@ export type SettingsNoticeKind = 'settingsRestored' | 'lensPending' | 'stabiliza
 /** An event that the user has not dismissed yet. */
 export type SessionNotice =
   | { kind: 'recordingEnded'; recording: Recording }
-  | { kind: 'soundMissing'; recording: Recording }
   | { kind: 'videoRecovered'; durationSec: number }
   /** Stop, Retake or Cancel. It is certain once the link is back and the same take still runs. */
   | { kind: 'stopFailed'; isCertain: boolean }

@@ -1,6 +1,6 @@
 import type { SavedVideo } from '@/services/platform/CameraDevice';
 import type { CaptureFormat, Resolution } from '@/services/protocol/cameraSettings';
-import type { CameraStatus } from '@/services/protocol/sessionTypes';
+import type { CameraStatus, Recording } from '@/services/protocol/sessionTypes';
 
 export const MIN_STORAGE_TO_START_MB = 500;
 export const MIN_STORAGE_TO_CONTINUE_MB = 200;
@@ -26,6 +26,11 @@ const MAX_TRACK_DIFFERENCE_MS = 1_000;
 export function getMissingSoundSec({ durationMs, audioDurationMs }: SavedVideo): number {
   const missingMs = durationMs - audioDurationMs;
   return missingMs > MAX_TRACK_DIFFERENCE_MS ? Math.round(missingMs / 1000) : 0;
+}
+
+/** True when the file is in the gallery with all of its sound. */
+export function isRecordingIntact({ galleryUri, missingSoundSec }: Recording): boolean {
+  return galleryUri !== null && missingSoundSec === 0;
 }
 
 export type ProtectionReason = 'thermal' | 'storage' | 'battery';

@@ -1,6 +1,7 @@
 import { CleanupList } from '@/services/events/CleanupList';
 import { isRecordingRunning } from '@/services/session/cameraStore';
 import type { NoticeQueue } from '@/services/session/NoticeQueue';
+import { isRecordingIntact } from '@/services/session/recordingRules';
 import type { ConnectionState } from '@/services/session/reduceConnection';
 import type { RoleContext } from '@/services/session/RoleContext';
 import { watchSelection } from '@/services/state/watchSelection';
@@ -13,9 +14,9 @@ const FREE_TIME_WARNINGS_SEC = [60, 10];
 function dismissAlertsOnRecording({ stores: { camera }, cleanup }: RoleContext, notices: NoticeQueue): void {
   cleanup.add(
     watchSelection(camera, isRecordingRunning, (isRunning) => {
-      // A retake follows its save at once, so the report of a failed save has to outlive the next start.
-      const isSaved = camera.getState().lastRecording?.galleryUri !== null;
-      if (isRunning && isSaved) notices.dismissAlerts();
+      // A retake follows its save at once, so the report of a faulty file has to outlive the next start.
+      const { lastRecording } = camera.getState();
+      if (isRunning && (lastRecording === null || isRecordingIntact(lastRecording))) notices.dismissAlerts();
     }),
   );
 }

@@ -3,6 +3,7 @@ import sample from '@/test/session/storedReportsVersion1.json';
 import { ReportHistory } from '@/services/session/ReportHistory';
 import { connectAndRecord, connectPhones, ROUND_TRIP_MS } from '@/test/connectPhones';
 import { createTestPhone, restartPhone } from '@/test/createTestPhone';
+import { recordTake } from '@/test/takes/recordTake';
 
 function getMessages(phone) {
   return phone.stores.notices.getState().messages;
@@ -107,6 +108,30 @@ test.each([
   await clock.advanceTime(20_000);
 
   expect(monitor.getSession().notices).toMatchObject(expectedNotices);
+});
+
+describe.each(['camera', 'monitor'] as const)('missing sound on the %s', (role) => {
+  async function recordWithoutSound() {
+    const phones = await connectPhones();
+    phones.camera.fakes.camera.lostAudioMs = 4_000;
+    await recordTake(phones, 10_000);
+    phones.camera.fakes.camera.lostAudioMs = 0;
+    return phones;
+  }
+
+  test('is reported in one message', async () => {
+    const phones = await recordWithoutSound();
+
+    expect(getMessages(phones[role])).toMatchObject([{ recording: { missingSoundSec: 4 } }]);
+  });
+
+  test('is no longer reported once the next take is saved with its sound', async () => {
+    const phones = await recordWithoutSound();
+
+    await recordTake(phones);
+
+    expect(getMessages(phones[role])).toMatchObject([{ recording: { missingSoundSec: 0 } }]);
+  });
 });
 
 describe('a restarted monitor', () => {

@@ -35,9 +35,8 @@ function getNoticeHeadlineKey(notice: SessionNotice): ParseKeys | undefined {
   switch (notice.kind) {
     case 'recordingEnded':
       if (notice.recording.galleryUri === null) return 'monitor.headlines.notSaved';
-      return notice.recording.endReason === 'user' ? undefined : 'monitor.headlines.stopped';
-    case 'soundMissing':
-      return 'monitor.headlines.checkSound';
+      if (notice.recording.endReason !== 'user') return 'monitor.headlines.stopped';
+      return notice.recording.missingSoundSec > 0 ? 'monitor.headlines.checkSound' : undefined;
     case 'stopFailed':
       return 'monitor.headlines.checkCamera';
     case 'commandRefused':
