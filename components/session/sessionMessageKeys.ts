@@ -73,6 +73,7 @@ export const SESSION_END_KEYS: Record<SessionEndReason, ExplanationKeys> = {
   limit: { icon: 'hourglass-bottom', titleKey: 'session.ended.limitTitle', messageKey: 'session.ended.limit' },
   monitorLeft: { icon: 'link-off', titleKey: 'session.ended.title', messageKey: 'session.ended.monitorLeft' },
   cameraLeft: { icon: 'link-off', titleKey: 'session.ended.title', messageKey: 'session.ended.cameraLeft' },
+  cameraRestarted: { icon: 'videocam', titleKey: 'session.ended.title', messageKey: 'session.ended.cameraRestarted' },
   linkLost: { icon: 'wifi-off', titleKey: 'session.ended.linkLostTitle', messageKey: 'session.ended.linkLost' },
   mirroringStopped: {
     icon: 'stop-screen-share',

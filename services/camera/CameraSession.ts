@@ -114,9 +114,11 @@ export class CameraSession {
   private answerRequest(channel: MonitorChannel, requestedSessionId: string | null): void {
     if (channel !== this.channel) return;
     const { sessionId: lastSessionId, endReason } = this.getConnection();
-    // This app has restarted, or has left the camera role, since the requested session.
-    if (requestedSessionId !== null && requestedSessionId !== lastSessionId) return channel.endSession('cameraLeft');
-    if (requestedSessionId !== null && endReason !== null) return channel.endSession(endReason);
+    if (requestedSessionId !== null) {
+      // This app has restarted, or has left the camera role, since the requested session.
+      if (requestedSessionId !== lastSessionId) return channel.endSession('cameraRestarted');
+      if (endReason !== null) return channel.endSession(endReason);
+    }
 
     const { peer, transport } = channel.connection;
     const sessionId = lastSessionId !== null && this.isInProgress() ? lastSessionId : this.beginSession(peer);

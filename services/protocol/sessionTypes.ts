@@ -14,7 +14,7 @@ export const captureStateSchema = z
 export type CaptureState = z.infer<typeof captureStateSchema>;
 
 export const sessionEndReasonSchema = z
-  .enum(['limit', 'monitorLeft', 'cameraLeft', 'linkLost', 'mirroringStopped'])
+  .enum(['limit', 'monitorLeft', 'cameraLeft', 'cameraRestarted', 'linkLost', 'mirroringStopped'])
   .catch('cameraLeft');
 export type SessionEndReason = z.infer<typeof sessionEndReasonSchema>;
 

@@ -240,6 +240,9 @@ describe.each(['wifi', 'usb'] as const)('a restarted app over %s', (transport) =
     void relaunchedCamera.runtime.cameraController.openSetup();
     await clock.advanceTime(10_000);
 
-    expect([relaunchedCamera.getSession().sessionId, monitor.getSession().endReason]).toEqual([null, 'cameraLeft']);
+    expect([relaunchedCamera.getSession().sessionId, monitor.getSession().endReason]).toEqual([
+      null,
+      'cameraRestarted',
+    ]);
   });
 });
