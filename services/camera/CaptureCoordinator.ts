@@ -99,7 +99,7 @@ export class CaptureCoordinator {
     void this.synchronizeHardware();
   }
 
-  /** While it is open, the encoder also runs without a connection. */
+  /** While it is open, the encoder also runs without a connection and during the monitor's replay. */
   setViewfinderOpen(isOpen: boolean): void {
     this.isViewfinderOpen = isOpen;
     void this.synchronizeHardware();
@@ -179,6 +179,7 @@ export class CaptureCoordinator {
     const source = camera.mode === 'camera' ? this.rotationLock.source : platform.screenCapture;
     const sender = await this.previewStream.ensureRunning(source, connection, format);
     sender.setThermalThrottled(isThermalThrottled(camera.cameraStatus));
+    sender.setPauseAllowed(!this.isViewfinderOpen);
   }
 
   private async tryOperation(name: string, operation: () => Promise<void>): Promise<boolean> {

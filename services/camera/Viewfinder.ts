@@ -13,7 +13,7 @@ import { DecoderInput } from '@/services/video/DecoderInput';
 
 /** Decoding heats a phone that may be recording. */
 const OPEN_DURATION_MS = 20_000;
-/** The stream pauses while the monitor replays a take or the link is blocked. */
+/** The stream pauses while the link is blocked. */
 const STALE_AFTER_MS = 1000;
 /** The monitor gets these keyframes too, so a failing decoder must not make every frame one. */
 const KEYFRAME_REQUEST_INTERVAL_MS = 1000;

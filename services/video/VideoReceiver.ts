@@ -67,13 +67,17 @@ export class VideoReceiver {
     if (!this.isPaused) this.platform.videoDecoder.reset();
   }
 
-  /** While paused, it leaves the decoder to replay, and the camera encodes nothing. Call it after `start`. */
+  /** While paused, it leaves the decoder to replay, and asks the camera to send nothing. Call it after `start`. */
   setPaused(isPaused: boolean): void {
     if (isPaused === this.isPaused) return;
     this.isPaused = isPaused;
     this.handleDecoderChange();
-    this.reportDecoderState(isPaused);
+    this.reportPause();
     this.frameStatistics.setPaused(isPaused);
+  }
+
+  private reportPause(): void {
+    this.connection.sendMessage({ type: 'video.pause', payload: { isPaused: this.isPaused } });
   }
 
   private reportDecoderState(isFull: boolean): void {
@@ -91,7 +95,7 @@ export class VideoReceiver {
     }
 
     // The report is repeated, because a sender that has restarted its stream no longer knows it.
-    if (this.isPaused) this.reportDecoderState(true);
+    if (this.isPaused) this.reportPause();
     else this.showBody(body);
     this.bodies.emit(body);
   }

@@ -17,6 +17,7 @@ interface RunningStream {
   credits: FrameCredits;
   encoderBitrateBps: number;
   isDecoderFull: boolean;
+  isPauseRequested: boolean;
 }
 
 /**
@@ -30,6 +31,7 @@ export class VideoSender {
   private readonly receiptTimer: DeadlineTimer;
   private readonly cleanup = new CleanupList();
   private stream: RunningStream | null = null;
+  private isPauseAllowed = true;
   private idlePingSentAtMs = -Infinity;
 
   constructor(
@@ -56,7 +58,7 @@ export class VideoSender {
     await this.source.startStream(format, encoderBitrateBps);
 
     const credits = new FrameCredits(this.source, format.fps);
-    this.stream = { credits, encoderBitrateBps, isDecoderFull: false };
+    this.stream = { credits, encoderBitrateBps, isDecoderFull: false, isPauseRequested: false };
     this.cleanup.add(
       this.source.onPacket((packet) => this.sendPacket(packet, credits)),
       this.source.onFrameDropped(() => this.handleDroppedFrame(credits)),
@@ -80,6 +82,12 @@ export class VideoSender {
   /** While throttled, the bitrate's ceiling is halved. */
   setThermalThrottled(isThrottled: boolean): void {
     this.bitrateController.setThermalThrottled(isThrottled);
+    this.updateEncoder();
+  }
+
+  /** While it is not allowed, the stream continues through the monitor's `video.pause`. */
+  setPauseAllowed(isAllowed: boolean): void {
+    this.isPauseAllowed = isAllowed;
     this.updateEncoder();
   }
 
@@ -107,11 +115,18 @@ export class VideoSender {
     this.updateEncoder();
   }
 
-  private handleMessage(message: ReceivedMessage): void {
-    if (message.type === 'keyframe.request') this.source.requestKeyframe();
-    if (message.type !== 'decoder.state' || !this.stream) return;
-    this.stream.isDecoderFull = message.payload.isFull;
-    this.updateEncoder();
+  private handleMessage({ type, payload }: ReceivedMessage): void {
+    if (!this.stream) return;
+    switch (type) {
+      case 'keyframe.request':
+        return this.source.requestKeyframe();
+      case 'decoder.state':
+        this.stream.isDecoderFull = payload.isFull;
+        return this.updateEncoder();
+      case 'video.pause':
+        this.stream.isPauseRequested = payload.isPaused;
+        return this.updateEncoder();
+    }
   }
 
   private handleRetransmission(): void {
@@ -151,7 +166,8 @@ export class VideoSender {
       this.source.setBitrate(bitrateBps);
     }
 
-    if (stream.isDecoderFull || window.isLinkFull(stream.credits.pipeline, this.clock.getMonotonicMs())) {
+    const isPaused = stream.isPauseRequested && this.isPauseAllowed;
+    if (isPaused || stream.isDecoderFull || window.isLinkFull(stream.credits.pipeline, this.clock.getMonotonicMs())) {
       stream.credits.withholdCredits();
     } else {
       stream.credits.grantCredits();

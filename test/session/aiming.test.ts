@@ -1,4 +1,5 @@
 import { connectAndRecord, connectPhones } from '@/test/connectPhones';
+import { recordTake } from '@/test/takes/recordTake';
 
 async function countViewfinderFrames({ camera, clock }, durationMs: number) {
   const initialCount = camera.fakes.videoDecoder.drawnFrameCount;
@@ -81,6 +82,33 @@ describe('the viewfinder', () => {
     await clock.advanceTime(10_000);
 
     expect(camera.getSession().captureState).toBe('active');
+  });
+
+  describe('while the monitor replays a take', () => {
+    async function openDuringReplay() {
+      const phones = await connectPhones();
+      phones.monitor.controller.openReplay((await recordTake(phones)).id);
+      await phones.clock.advanceTime(3000);
+      phones.camera.controller.reportTouch();
+      await phones.clock.advanceTime(2000);
+      return phones;
+    }
+
+    test('draws every frame', async () => {
+      expect(await countViewfinderFrames(await openDuringReplay(), 3000)).toBe(6);
+    });
+
+    test('lets the encoder rest once it has closed', async () => {
+      const { camera, clock } = await openDuringReplay();
+      camera.controller.closeViewfinder();
+      await clock.advanceTime(2000);
+      const onPacket = jest.fn();
+      camera.fakes.camera.onPacket(onPacket);
+
+      await clock.advanceTime(3000);
+
+      expect(onPacket).not.toHaveBeenCalled();
+    });
   });
 
   describe('without a link', () => {
