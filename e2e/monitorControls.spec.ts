@@ -56,10 +56,11 @@ async function dragRuler(monitor: Phone, name: string, stopCount: number) {
   await ruler.hover();
   const { x, y, width, height } = (await ruler.boundingBox())!;
   const distance = stopCount * RULER_STOP_SPACING;
+  const startX = distance > 0 ? x + width - RULER_STOP_SPACING : x + RULER_STOP_SPACING;
   const { mouse } = monitor.page;
-  await mouse.move(x + (width + distance) / 2, y + height / 2);
+  await mouse.move(startX, y + height / 2);
   await mouse.down();
-  await mouse.move(x + (width - distance) / 2, y + height / 2, { steps: 10 });
+  await mouse.move(startX - distance, y + height / 2, { steps: 10 });
   await mouse.up();
 }
 
