@@ -72,10 +72,11 @@ export class ActiveTake {
 
   markStopped(): void {
     this.stoppedAtMs = this.context.platform.clock.getMonotonicMs();
+    this.faultTracker?.stop();
   }
 
   finishTake(endReason: RecordingEndReason, video: SavedVideo | null): void {
-    this.faultTracker?.stop();
+    if (this.stoppedAtMs === null) this.faultTracker?.stop(video?.durationMs);
     const report = { ...this.getProgress(), endReason };
     if (video === null) return this.journal.updateTake({ ...report, status: 'unsaved' }, this.firstFrameOffsetMs);
 

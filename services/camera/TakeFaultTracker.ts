@@ -7,7 +7,7 @@ import { MIN_CLIPPING_PEAK_DB, MIN_SIGNAL_PEAK_DB } from '@/services/session/Aud
 import type { RoleContext } from '@/services/session/RoleContext';
 import { watchSelection } from '@/services/state/watchSelection';
 
-/** A microphone's noise gate makes shorter silences between sentences. */
+/** A microphone's noise gate makes shorter silences before and between sentences. */
 const MIN_SILENCE_MS = 3000;
 /** The shortest silence that counts when it fills the take, or when the microphone was interrupted. */
 const MIN_CERTAIN_SILENCE_MS = 1000;
@@ -22,7 +22,7 @@ export class TakeFaultTracker {
   private readonly startedAtMs: number;
   private lastInput: AudioInput | null;
   private lastSoundMs = 0;
-  private minSilenceMs = MIN_CERTAIN_SILENCE_MS;
+  private minSilenceMs = MIN_SILENCE_MS;
 
   constructor(
     private readonly context: RoleContext,
@@ -48,13 +48,15 @@ export class TakeFaultTracker {
     return Math.round(this.context.platform.clock.getMonotonicMs() - this.startedAtMs);
   }
 
-  stop(): void {
+  /** Pass `fileDurationMs` for a file that ended before this call. */
+  stop(fileDurationMs = Infinity): void {
     this.cleanup.runAll();
-    this.endSilence();
+    if (this.lastSoundMs === 0) this.minSilenceMs = MIN_CERTAIN_SILENCE_MS;
+    this.endSilence(Math.min(this.getElapsedMs(), fileDurationMs));
   }
 
   private handleLevel({ peakDb }: AudioLevel): void {
-    if (peakDb >= MIN_SIGNAL_PEAK_DB) this.endSilence();
+    if (peakDb >= MIN_SIGNAL_PEAK_DB) this.endSilence(this.getElapsedMs());
     if (peakDb >= MIN_CLIPPING_PEAK_DB) this.addFault('clipping');
   }
 
@@ -64,9 +66,9 @@ export class TakeFaultTracker {
     this.lastInput = input ?? this.lastInput;
   }
 
-  private endSilence(): void {
-    if (this.getElapsedMs() - this.lastSoundMs >= this.minSilenceMs) this.addFault('noSound', this.lastSoundMs);
-    this.lastSoundMs = this.getElapsedMs();
+  private endSilence(endMs: number): void {
+    if (endMs - this.lastSoundMs >= this.minSilenceMs) this.addFault('noSound', this.lastSoundMs);
+    this.lastSoundMs = endMs;
     this.minSilenceMs = MIN_SILENCE_MS;
   }
 

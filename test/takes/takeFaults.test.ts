@@ -1,5 +1,5 @@
 import { connectAndRecord } from '@/test/connectPhones';
-import { interruptLink, stopTake } from '@/test/takes/recordTake';
+import { getTakes, interruptLink, stopTake } from '@/test/takes/recordTake';
 
 const SPEECH = { averageDb: -22, peakDb: -14 };
 const SILENCE = { averageDb: -120, peakDb: -120 };
@@ -47,6 +47,14 @@ test.each([
     [],
   ],
   [
+    'no fault for a gated pause before the first sentence',
+    [
+      [SILENCE, 2],
+      [SPEECH, 1],
+    ],
+    [],
+  ],
+  [
     'nearby clipping as one fault',
     [
       [SPEECH, 1],
@@ -62,6 +70,20 @@ test.each([
   await playLevels(phones, ...steps);
 
   expect(await stopAndGetFaults(phones)).toEqual(expectedFaults);
+});
+
+test.each([
+  ['Stop', ({ monitor }) => monitor.controller.stopRecording()],
+  ['an interruption', ({ camera }) => camera.fakes.camera.setInterrupted(true)],
+])('logs no fault for the silence during a slow save after %s', async (_description, endTake) => {
+  const phones = await connectAndRecord();
+  phones.camera.fakes.camera.callDurationMs = 4000;
+  await playLevels(phones, [SPEECH, 2], [SILENCE, 0.5]);
+
+  endTake(phones);
+  await playLevels(phones, [SILENCE, 5]);
+
+  expect(getTakes(phones.monitor)).toMatchObject([{ status: 'saved', faults: [] }]);
 });
 
 test('logs a microphone change', async () => {
