@@ -31,7 +31,9 @@ export class TakeReview {
   findCurrentTake(): Take | null {
     const { camera, replay, takes } = this.context.stores;
     if (hasOpenFile(camera.getState())) return findRunningTake(takes.getState());
-    return findTake(takes.getState(), replay.getState().takeId ?? camera.getState().lastRecording?.id ?? null);
+    // A camera that has restarted reports no last recording.
+    const latestTakeId = camera.getState().lastRecording?.id ?? findLatestTakeId(replay.getState());
+    return findTake(takes.getState(), replay.getState().takeId ?? latestTakeId);
   }
 
   keepTake(): void {

@@ -183,6 +183,18 @@ describe('Keep', () => {
     expect(getTakes(phones.monitor).map(({ isStarred }) => isStarred)).toEqual([false, true]);
   });
 
+  test('stars the take that a crashed camera recovered', async () => {
+    const { camera, monitor, clock } = await connectAndRecord();
+    await clock.advanceTime(2000);
+    const { runtime } = await restartPhone(camera);
+    await clock.advanceUntilResolved(runtime.cameraController.openSetup());
+    await clock.advanceTime(10_000);
+
+    monitor.controller.keepTake();
+
+    expect(getTakes(monitor)).toMatchObject([{ status: 'saved', isStarred: true }]);
+  });
+
   test('stars the take in replay', async () => {
     const phones = await connectPhones();
     const { id } = await recordTake(phones);
