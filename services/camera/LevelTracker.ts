@@ -1,6 +1,7 @@
 import type { CameraState } from '@/services/session/cameraStore';
 import type { RoleContext } from '@/services/session/RoleContext';
 import type { StoreWriter } from '@/services/state/storeAccess';
+import { writeChangedFields } from '@/services/state/writeChangedFields';
 import { RestartableTimer } from '@/services/time/RestartableTimer';
 
 /** The weight of each reading, which smooths about half a second of the sensor's noise. */
@@ -45,7 +46,6 @@ export class LevelTracker {
   }
 
   private showLevel(levelDegrees: number | null): void {
-    if (levelDegrees !== this.context.stores.camera.getState().levelDegrees)
-      this.cameraWriter.setState({ levelDegrees });
+    writeChangedFields(this.cameraWriter, this.context.stores.camera.getState(), { levelDegrees });
   }
 }

@@ -1,10 +1,9 @@
-import { shallow } from 'zustand/vanilla/shallow';
-
 import { BatteryTrend } from '@/services/camera/BatteryTrend';
 import type { CameraState } from '@/services/session/cameraStore';
 import { getProtectionReason, type ProtectionReason } from '@/services/session/recordingRules';
 import type { RoleContext } from '@/services/session/RoleContext';
 import type { StoreWriter } from '@/services/state/storeAccess';
+import { writeChangedFields } from '@/services/state/writeChangedFields';
 
 const POLL_INTERVAL_MS = 1_000;
 
@@ -33,7 +32,7 @@ export class StatusWatcher {
       const { batteryPercent: percent, isCharging } = status;
       if (percent !== null) this.batteryTrend.addSample({ percent, isCharging, atMs: clock.getMonotonicMs() });
       const cameraStatus = { ...status, batteryRemainingSec: this.batteryTrend.getRemainingSec() };
-      if (!shallow(camera.getState().cameraStatus, cameraStatus)) this.cameraWriter.setState({ cameraStatus });
+      writeChangedFields(this.cameraWriter, camera.getState(), { cameraStatus });
     } catch (error) {
       logError('systemStatus.getStatus', error);
     }

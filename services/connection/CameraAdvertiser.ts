@@ -20,6 +20,7 @@ import { DEFAULT_PORT, PAIRING_PAYLOAD_VERSION } from '@/services/protocol/pairi
 import type { CaptureMode } from '@/services/protocol/sessionTypes';
 import type { Transport } from '@/services/protocol/transports';
 import type { StoreWriter } from '@/services/state/storeAccess';
+import { writeChangedFields } from '@/services/state/writeChangedFields';
 import type { PeerConnection } from '@/services/transport/PeerConnection';
 import type { UsbLink } from '@/services/transport/usb/UsbLink';
 
@@ -206,8 +207,7 @@ export class CameraAdvertiser {
   private publishState(): void {
     const { advertising } = this.context.stores;
     const state = { status: this.route.status, pairingCode: this.createPairingCode() };
-    const { status, pairingCode } = advertising.getState();
-    if (state.status !== status || state.pairingCode !== pairingCode) this.advertisingWriter.setState(state);
+    writeChangedFields(this.advertisingWriter, advertising.getState(), state);
   }
 
   private createPairingCode(): string | null {

@@ -1,11 +1,10 @@
-import { shallow } from 'zustand/vanilla/shallow';
-
 import { CleanupList } from '@/services/events/CleanupList';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
 import type { FrameSize } from '@/services/platform/VideoDecoder';
 import type { RotationDegrees } from '@/services/platform/VideoSource';
 import type { ClipFrame, PictureClip } from '@/services/replay/PictureClip';
 import type { StoreWriter } from '@/services/state/storeAccess';
+import { writeChangedFields } from '@/services/state/writeChangedFields';
 import { DecoderInput } from '@/services/video/DecoderInput';
 import type { VideoState } from '@/services/video/videoStore';
 
@@ -140,9 +139,7 @@ export class FramePacer {
       this.decodeDelayMs += (delayMs - this.decodeDelayMs) * DECODE_DELAY_WEIGHT;
     }
     const frameLayout = { width, height, rotationDegrees };
-    if (!shallow(frameLayout, this.context.stores.video.getState().frameLayout)) {
-      this.videoWriter.setState({ frameLayout });
-    }
+    writeChangedFields(this.videoWriter, this.context.stores.video.getState(), { frameLayout });
   }
 
   private handleDecoderReset(): void {
