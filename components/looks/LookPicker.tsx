@@ -8,6 +8,8 @@ import { ActionPill } from '@/components/ui/ActionPill';
 import { AppText } from '@/components/ui/AppText';
 import { useLookDifferences } from '@/hooks/looks/useLookDifferences';
 import { useSelectedLook } from '@/hooks/looks/useSelectedLook';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
+import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useCameraStore, useLookFlowStore, useLooksStore } from '@/hooks/useStores';
 import type { Look } from '@/services/looks/Look';
@@ -18,6 +20,8 @@ import { spacing } from '@/styles/designTokens';
 export function LookPicker(): ReactElement {
   const { t } = useTranslation();
   const { monitorController } = useRuntime();
+  const isSmallPhone = useIsSmallPhone();
+  const isLandscape = useIsLandscape();
   const looks = useLooksStore((state) => state.looks);
   const hasSaveFailed = useLooksStore((state) => state.hasSaveFailed);
   const isCapturing = useLookFlowStore((flow) => flow.isCapturing);
@@ -43,6 +47,7 @@ export function LookPicker(): ReactElement {
         <ActionPill
           icon="add"
           label={t('looks.save')}
+          isCompact={looks.length > 1 && (isSmallPhone || isLandscape)}
           isDisabled={isDisabled}
           onPress={() => void monitorController.captureLookDraft()}
         />

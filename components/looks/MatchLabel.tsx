@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { useSelectedLook } from '@/hooks/looks/useSelectedLook';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useLookFlowStore } from '@/hooks/useStores';
 import { liveColors, radius, spacing } from '@/styles/designTokens';
@@ -16,6 +17,7 @@ export function MatchLabel(): ReactElement | null {
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();
   const { monitorController } = useRuntime();
+  const isSmallPhone = useIsSmallPhone();
   const look = useSelectedLook();
   const isMatching = useLookFlowStore((flow) => flow.isMatching);
   if (!isMatching || look === null) return null;
@@ -26,7 +28,7 @@ export function MatchLabel(): ReactElement | null {
         <AppText variant="label" numberOfLines={1}>
           {joinDetails([t('looks.match.title'), look.name])}
         </AppText>
-        <MatchFindings look={look} variant="labelLarge" />
+        <MatchFindings look={look} variant={isSmallPhone ? 'caption' : 'labelLarge'} />
       </View>
       <IconButton
         icon="close"

@@ -86,6 +86,7 @@ export function MonitorStage({
         <>
           {/* A mirrored screen makes room for whatever is here. */}
           {isMirroring && histogram}
+          {hasPicture(status) && !isSheetOpen && !magnifier.isActive && <MatchLabel />}
           {messageStack}
         </>
       }
@@ -94,7 +95,6 @@ export function MonitorStage({
         <View>{!isMirroring && histogram}</View>
         {!isLabelOnTopLine && magnifierLabel}
       </View>
-      {hasPicture(status) && !isSheetOpen && !magnifier.isActive && <MatchLabel />}
       <NoPictureCard isCompact={isSheetOpen || hasScript} />
     </StageFrame>
   );
