@@ -31,6 +31,17 @@ export class Paragraph {
     if (cue !== '') this.appendText(` ${cue}`);
   }
 
+  /** Call it when the text is complete. An item without text gets no label. */
+  prependListLabel(label: string): void {
+    if (label === '' || this.isBlank()) return;
+    this.runs[0].text = this.runs[0].text.trimStart();
+    this.runs.unshift({ text: `${label} `, isBold: false });
+  }
+
+  isBlank(): boolean {
+    return this.getPlainText().trim() === '';
+  }
+
   getPlainText(): string {
     return this.runs.map(({ text }) => text).join('');
   }

@@ -1,3 +1,4 @@
+import { applyListProperty, DocxNumbering, NO_LIST, type ListReference } from '@/services/documents/DocxNumbering';
 import { convertOutlineLevel, DocxStyles, isPropertyOn } from '@/services/documents/DocxStyles';
 import { Paragraph } from '@/services/documents/Paragraph';
 import { ScriptTextBuilder } from '@/services/documents/ScriptTextBuilder';
@@ -7,6 +8,7 @@ import type { XmlAttributes, XmlHandler } from '@/services/documents/XmlStream';
 /** Word for the web names the main part document2.xml. */
 export const DOCX_BODY_PATTERN = /^word\/document\d*\.xml$/;
 const STYLES_PATTERN = /^word\/styles\d*\.xml$/;
+const NUMBERING_PATTERN = /^word\/numbering\d*\.xml$/;
 const NOTES_PATTERNS = [/^word\/footnotes\d*\.xml$/, /^word\/endnotes\d*\.xml$/];
 
 const RUN_CHARACTERS = new Map([
@@ -17,12 +19,18 @@ const RUN_CHARACTERS = new Map([
   ['noBreakHyphen', '-'],
 ]);
 
+interface OpenParagraph {
+  paragraph: Paragraph;
+  list: ListReference;
+  isContinued: boolean;
+}
+
 /** Reads the notes of a WordprocessingML document, then its body. */
 class DocxReader implements XmlHandler {
   /** Tracked deletions, the source of a tracked move, former formatting, furigana, and Word's second copy of a text box. */
   readonly skippedElements = new Set(['del', 'moveFrom', 'rPrChange', 'pPrChange', 'rt', 'Fallback']);
   /** The paragraphs of a text box nest inside the paragraph that anchors it. */
-  private readonly openParagraphs: { paragraph: Paragraph; isContinued: boolean }[] = [];
+  private readonly openParagraphs: OpenParagraph[] = [];
   /** A drop cap, or a paragraph whose mark is a tracked deletion, continues in the next one. */
   private continuedParagraph: Paragraph | null = null;
   private run = { isBold: false, isHidden: false };
@@ -32,6 +40,7 @@ class DocxReader implements XmlHandler {
 
   constructor(
     private readonly styles: DocxStyles,
+    private readonly numbering: DocxNumbering,
     private readonly body: ScriptTextBuilder,
   ) {}
 
@@ -40,7 +49,8 @@ class DocxReader implements XmlHandler {
     if (name === 'r') {
       this.run = { isBold: false, isHidden: false };
     } else if (name === 'p') {
-      this.openParagraphs.push({ paragraph: this.continuedParagraph ?? new Paragraph(), isContinued: false });
+      const paragraph = this.continuedParagraph ?? new Paragraph();
+      this.openParagraphs.push({ paragraph, list: NO_LIST, isContinued: false });
       this.continuedParagraph = null;
     } else if (name === 'footnote' || name === 'endnote') {
       this.openNote = new ScriptTextBuilder(this.body.maxLength);
@@ -67,13 +77,21 @@ class DocxReader implements XmlHandler {
     const builder = this.openNote ?? this.body;
     if (name === 'p') {
       const closed = this.openParagraphs.pop();
-      if (closed?.isContinued) this.continuedParagraph = closed.paragraph;
-      else if (closed) builder.addParagraph(closed.paragraph);
+      if (closed) this.endParagraph(closed, builder);
     } else if (name === 'body' || name === 'tc' || name === 'footnote' || name === 'endnote') {
       if (this.continuedParagraph) builder.addParagraph(this.continuedParagraph);
       this.continuedParagraph = null;
       if (name !== 'tc') this.openNote = null;
     }
+  }
+
+  private endParagraph({ paragraph, list, isContinued }: OpenParagraph, builder: ScriptTextBuilder): void {
+    if (isContinued) {
+      this.continuedParagraph = paragraph;
+      return;
+    }
+    paragraph.prependListLabel(this.numbering.addItem(list));
+    builder.addParagraph(paragraph);
   }
 
   private setRunProperty(name: string, value: string): void {
@@ -86,9 +104,17 @@ class DocxReader implements XmlHandler {
     const { 'w:val': value = '', 'w:dropCap': dropCap = 'none' } = attributes;
     const open = this.openParagraphs.at(-1);
     if (!open) return;
-    if (name === 'pStyle') open.paragraph.headingLevel = this.styles.getStyle(value).headingLevel;
-    else if (name === 'outlineLvl') open.paragraph.headingLevel = convertOutlineLevel(Number.parseInt(value, 10));
-    else if (name === 'del' || name === 'moveFrom' || dropCap !== 'none') open.isContinued = true;
+    if (name === 'pStyle') {
+      const { headingLevel, list } = this.styles.getStyle(value);
+      open.paragraph.headingLevel = headingLevel;
+      open.list = list;
+    } else if (name === 'outlineLvl') {
+      open.paragraph.headingLevel = convertOutlineLevel(Number.parseInt(value, 10));
+    } else if (name === 'numId' || name === 'ilvl') {
+      open.list = applyListProperty(open.list, name, value);
+    } else if (name === 'del' || name === 'moveFrom' || dropCap !== 'none') {
+      open.isContinued = true;
+    }
   }
 
   private appendText(text: string): void {
@@ -106,6 +132,8 @@ class DocxReader implements XmlHandler {
 export function readDocx(archive: XmlArchive, body: ScriptTextBuilder): void {
   const styles = new DocxStyles();
   archive.parseEntry(STYLES_PATTERN, styles);
-  const reader = new DocxReader(styles, body);
+  const numbering = new DocxNumbering();
+  archive.parseEntry(NUMBERING_PATTERN, numbering);
+  const reader = new DocxReader(styles, numbering, body);
   for (const pattern of [...NOTES_PATTERNS, DOCX_BODY_PATTERN]) archive.parseEntry(pattern, reader);
 }

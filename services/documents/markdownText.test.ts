@@ -42,6 +42,7 @@ test.each([
 test.each([
   ['directions in angle brackets', 'I am <name>. <smile>\n\n<cut to the desk>\n\nHello.'],
   ['a tag that the script talks about', 'First.\n\n<script> holds code, and <div> groups it.\n\nLast.'],
+  ['a cue that looks like a checkbox', '[X] marks the spot.'],
   ['an unclosed comment', '<!-- starts a comment.\n\nLast.'],
   ['speaker lines', '[Ana]: Hello!\n\n[Ben]: Thanks.\n\n[嘉宾]: 谢谢邀请。\n\n[Ana] waves.'],
   ['an address after a cue', '[On screen]: https://example.com'],

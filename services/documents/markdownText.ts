@@ -18,6 +18,17 @@ const TASK_CHECKBOX_PATTERN = /^\[[ xX]\] /;
 const CODE_LANGUAGE_PATTERN = /^[a-z\d+#-]*$/;
 const CELL_PATTERN = /(?:\\.|[^|])+/g;
 
+/** Only a list item has a checkbox. Anywhere else, `[x]` is a cue. */
+function removeTaskCheckboxes(tokens: Token[]): void {
+  tokens.forEach(({ children }, index) => {
+    const firstChild = children?.at(0);
+    // The token between the two opens the item's paragraph.
+    if (firstChild && tokens[index - 2]?.type === 'list_item_open') {
+      firstChild.content = firstChild.content.replace(TASK_CHECKBOX_PATTERN, '');
+    }
+  });
+}
+
 function appendInlineTokens(paragraph: Paragraph, tokens: Token[], htmlMeanings: Map<Token, HtmlMeaning>): void {
   let boldDepth = 0;
   let isAtLineStart = true;
@@ -31,8 +42,7 @@ function appendInlineTokens(paragraph: Paragraph, tokens: Token[], htmlMeanings:
       if (!isAtLineStart) paragraph.appendText('\n');
       isAtLineStart = true;
     } else if (type !== 'none' && token.content !== '') {
-      const text = token === tokens[0] ? token.content.replace(TASK_CHECKBOX_PATTERN, '') : token.content;
-      paragraph.appendText(type === 'image' ? formatCue(text) : text, boldDepth > 0);
+      paragraph.appendText(type === 'image' ? formatCue(token.content) : token.content, boldDepth > 0);
       isAtLineStart = false;
     }
   }
@@ -55,6 +65,7 @@ class MarkdownReader {
     this.lines = source.split('\n');
     assertParagraphCount(this.lines.filter((line) => line !== '').length);
     this.tokens = parseMarkdown(source);
+    removeTaskCheckboxes(this.tokens);
     this.htmlMeanings = findFormattingHtml(this.tokens.flatMap((token) => token.children ?? []));
   }
 
@@ -103,7 +114,7 @@ class MarkdownReader {
   }
 
   private endParagraph(): void {
-    if (this.paragraph.getPlainText().trim() !== '') {
+    if (!this.paragraph.isBlank()) {
       if (this.isBlankLinePending) this.body.addParagraph(new Paragraph());
       this.isBlankLinePending = false;
       this.body.addParagraph(this.paragraph);

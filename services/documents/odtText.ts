@@ -1,10 +1,12 @@
 import { assertTextLength } from '@/services/documents/documentLimits';
+import { OdtNumbering } from '@/services/documents/OdtNumbering';
 import { Paragraph } from '@/services/documents/Paragraph';
 import { ScriptTextBuilder } from '@/services/documents/ScriptTextBuilder';
 import type { XmlArchive } from '@/services/documents/XmlArchive';
 import type { XmlAttributes, XmlHandler } from '@/services/documents/XmlStream';
 
 export const ODT_BODY_PATTERN = /^content\.xml$/;
+const STYLES_PATTERN = /^styles\.xml$/;
 
 /** Google Docs exports a heading as a paragraph with one of these styles. */
 const HEADING_STYLE_PATTERN = /^(?:Heading_20_([1-9])|Title)$/;
@@ -21,7 +23,7 @@ interface Style {
 
 /** Reads content.xml, which defines a style for each piece of direct formatting before the text that uses it. */
 class OdtReader implements XmlHandler {
-  /** Comments, tracked deletions, a note's number, a list's number, furigana, and a picture's description and data. */
+  /** Comments, tracked deletions, a note's number, a cached list label, furigana, a picture's description and data. */
   readonly skippedElements = new Set([
     'annotation',
     'tracked-changes',
@@ -36,13 +38,17 @@ class OdtReader implements XmlHandler {
   /** One for each open paragraph and span. */
   private readonly openStyles: Style[] = [];
   /** The paragraphs of a text box or a note nest inside the paragraph that anchors it. */
-  private readonly openParagraphs: Paragraph[] = [];
+  private readonly openParagraphs: { paragraph: Paragraph; listLabel: string }[] = [];
   private openNote: ScriptTextBuilder | null = null;
   private spaceCount = 0;
 
-  constructor(private readonly body: ScriptTextBuilder) {}
+  constructor(
+    private readonly numbering: OdtNumbering,
+    private readonly body: ScriptTextBuilder,
+  ) {}
 
   onElementStart(name: string, attributes: XmlAttributes, path: readonly string[]): void {
+    this.numbering.onElementStart(name, attributes);
     switch (name) {
       case 'style':
         this.definedStyle = { ...this.getStyle(attributes['style:parent-style-name']) };
@@ -75,16 +81,15 @@ class OdtReader implements XmlHandler {
   }
 
   onElementEnd(name: string): void {
+    this.numbering.onElementEnd(name);
     if (name === 'span') {
       this.openStyles.pop();
     } else if (name === 'p' || name === 'h') {
-      this.openStyles.pop();
-      const paragraph = this.openParagraphs.pop();
-      if (paragraph) (this.openNote ?? this.body).addParagraph(paragraph);
+      this.endParagraph();
     } else if (name === 'note-citation') {
       this.openNote = new ScriptTextBuilder(this.body.maxLength);
     } else if (name === 'note') {
-      this.openParagraphs.at(-1)?.appendCue(this.openNote?.getPlainText() ?? '');
+      this.openParagraphs.at(-1)?.paragraph.appendCue(this.openNote?.getPlainText() ?? '');
       this.openNote = null;
     }
   }
@@ -107,8 +112,16 @@ class OdtReader implements XmlHandler {
     const style = this.getStyle(attributes['text:style-name']);
     const paragraph = new Paragraph();
     paragraph.headingLevel = isHeading ? parseCount(attributes['text:outline-level']) : (style.headingLevel ?? 0);
-    this.openParagraphs.push(paragraph);
+    this.openParagraphs.push({ paragraph, listLabel: this.numbering.takeLabel() });
     this.openStyles.push(style);
+  }
+
+  private endParagraph(): void {
+    this.openStyles.pop();
+    const closed = this.openParagraphs.pop();
+    if (!closed) return;
+    closed.paragraph.prependListLabel(closed.listLabel);
+    (this.openNote ?? this.body).addParagraph(closed.paragraph);
   }
 
   /** One short element can stand for any number of spaces, so the total is checked before they are allocated. */
@@ -120,7 +133,7 @@ class OdtReader implements XmlHandler {
 
   private appendText(text: string): void {
     const style = this.openStyles.at(-1);
-    if (!style?.isHidden) this.openParagraphs.at(-1)?.appendText(text, style?.isBold);
+    if (!style?.isHidden) this.openParagraphs.at(-1)?.paragraph.appendText(text, style?.isBold);
   }
 }
 
@@ -131,5 +144,7 @@ function parseCount(value = ''): number {
 
 /** Adds the visible text of an .odt file to `body`, with its tracked changes accepted. Pictures are not unpacked. */
 export function readOdt(archive: XmlArchive, body: ScriptTextBuilder): void {
-  archive.parseEntry(ODT_BODY_PATTERN, new OdtReader(body));
+  const numbering = new OdtNumbering();
+  archive.parseEntry(STYLES_PATTERN, numbering);
+  archive.parseEntry(ODT_BODY_PATTERN, new OdtReader(numbering, body));
 }

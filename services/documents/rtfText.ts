@@ -7,11 +7,13 @@ import { RtfEncodings } from '@/services/documents/RtfEncodings';
 import { tokenizeRtf, type RtfHandler } from '@/services/documents/rtfTokens';
 import type { ScriptTextBuilder } from '@/services/documents/ScriptTextBuilder';
 
-/** Tables of the header, pictures, page headers and footers, list numbers, field codes, and copies for older readers. */
+/** Tables of the header, pictures, page headers and footers, field codes, and copies for older readers. */
 const SKIPPED_DESTINATION_PATTERN =
-  /^(?:(?:font|color|file|rev)tbl|stylesheet|list(?:override)?table|info|pict|(?:header|footer)[lrf]?|listtext|pntext|fldinst|xe|tc|sp|shprslt|nonshppict|nonesttables)$/;
+  /^(?:(?:font|color|file|rev)tbl|stylesheet|list(?:override)?table|info|pict|(?:header|footer)[lrf]?|fldinst|xe|tc|sp|shprslt|nonshppict|nonesttables)$/;
 /** Of the groups that `\*` marks as optional, these hold text: notes, and shapes with text boxes. */
 const TEXT_DESTINATIONS = new Set(['footnote', 'shpinst', 'do']);
+/** "3", "2.1." or "b)", and not a bullet, which can be any character of a symbol font. */
+const LIST_LABEL_PATTERN = /^\(?(?:\d[\d.]*\)?|[a-z]+[.)])$/i;
 
 const CHARACTERS = new Map(
   Object.entries({
@@ -38,11 +40,19 @@ const PARAGRAPH_ENDS = new Set(['par', '\n', '\r']);
 /** These end a paragraph only if it has text, because some writers put `\par` before them. */
 const BLOCK_ENDS = new Set(['cell', 'nestcell', 'row', 'sect', 'page', 'column']);
 
+/** A note or a text box collects its own paragraph. */
+interface Output {
+  paragraph: Paragraph;
+  isNote: boolean;
+  /** Not decoded, because a bullet is often invalid in the code page of its font. */
+  listLabelBytes: string;
+}
+
 /** What a group inherits from its parent, and what its end restores. */
 interface GroupState {
-  /** A note or a text box collects its own paragraph. */
-  output: { paragraph: Paragraph; isNote: boolean };
+  output: Output;
   isSkipped: boolean;
+  isListLabel: boolean;
   isBold: boolean;
   isHidden: boolean;
   isDeleted: boolean;
@@ -59,8 +69,9 @@ class RtfReader implements RtfHandler {
   private readonly parentStates: GroupState[] = [];
   private state: GroupState = {
     ...PLAIN_FORMAT,
-    output: { paragraph: new Paragraph(), isNote: false },
+    output: { paragraph: new Paragraph(), isNote: false, listLabelBytes: '' },
     isSkipped: false,
+    isListLabel: false,
     headingLevel: 0,
     fallbackLength: 1,
   };
@@ -91,7 +102,9 @@ class RtfReader implements RtfHandler {
   onBytes(bytes: string): void {
     const skippedCount = Math.min(this.fallbackBytesLeft, bytes.length);
     this.fallbackBytesLeft -= skippedCount;
-    if (!this.state.isSkipped) this.pendingBytes += bytes.slice(skippedCount);
+    if (this.state.isSkipped) return;
+    if (this.state.isListLabel) this.state.output.listLabelBytes += bytes.slice(skippedCount);
+    else this.pendingBytes += bytes.slice(skippedCount);
   }
 
   onControl(name: string, parameter: number | undefined): void {
@@ -117,7 +130,7 @@ class RtfReader implements RtfHandler {
   /** Ends the current paragraph if it has text. */
   endBlock(): void {
     this.flushBytes();
-    if (this.state.output.paragraph.getPlainText().trim() !== '') this.endParagraph();
+    if (!this.state.output.paragraph.isBlank()) this.endParagraph();
   }
 
   private applyControl(name: string, parameter: number | undefined): void {
@@ -149,10 +162,15 @@ class RtfReader implements RtfHandler {
       case 'outlinelevel':
         state.headingLevel = convertOutlineLevel(parameter ?? 0);
         break;
+      case 'listtext':
+      case 'pntext':
+        state.isListLabel = true;
+        state.output.listLabelBytes = '';
+        break;
       case 'footnote':
       case 'shptxt':
       case 'dptxbxtext':
-        state.output = { paragraph: new Paragraph(), isNote: name === 'footnote' };
+        state.output = { paragraph: new Paragraph(), isNote: name === 'footnote', listLabelBytes: '' };
     }
   }
 
@@ -166,8 +184,8 @@ class RtfReader implements RtfHandler {
   }
 
   private appendText(text: string): void {
-    const { output, isBold, isHidden, isDeleted } = this.state;
-    if (!isHidden && !isDeleted) output.paragraph.appendText(text, isBold);
+    const { output, isBold, isHidden, isDeleted, isListLabel } = this.state;
+    if (!isHidden && !isDeleted && !isListLabel) output.paragraph.appendText(text, isBold);
   }
 
   private readParagraphMark(): void {
@@ -178,8 +196,11 @@ class RtfReader implements RtfHandler {
     const { output, headingLevel } = this.state;
     if (output.isNote) return output.paragraph.appendText(' ');
     output.paragraph.headingLevel = headingLevel;
+    const listLabel = output.listLabelBytes.trim();
+    if (LIST_LABEL_PATTERN.test(listLabel)) output.paragraph.prependListLabel(listLabel);
     this.body.addParagraph(output.paragraph);
     output.paragraph = new Paragraph();
+    output.listLabelBytes = '';
   }
 }
 
