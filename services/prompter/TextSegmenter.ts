@@ -4,13 +4,13 @@ import type { WordBreaker } from '@/services/platform/WordBreaker';
 import {
   getCharacterMetrics,
   SPACE_WIDTH_EM,
-  UNSPACED_PATTERN,
   type CharacterMetrics,
   type SpaceKind,
 } from '@/services/prompter/characterMetrics';
 import type { PrompterScript } from '@/services/prompter/prompterScript';
 import { findTextBlocks, type TextBlock } from '@/services/prompter/textBlocks';
 import type { TextRange } from '@/services/scriptText/TextRange';
+import { UNSPACED_PATTERN } from '@/services/scriptText/unspacedWriting';
 
 /** A word joiner, which is as invisible as the delimiter that it replaces. */
 const DELIMITER_PLACEHOLDER = '\u2060';

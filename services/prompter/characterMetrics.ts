@@ -1,3 +1,5 @@
+import { UNSPACED_PATTERN } from '@/services/scriptText/unspacedWriting';
+
 /** A line may break at a space, between words or where one side allows it, unless one side forbids it. */
 type BreakRule = 'allowed' | 'forbidden' | 'neutral';
 
@@ -14,9 +16,6 @@ export interface CharacterMetrics {
 }
 
 export const SPACE_WIDTH_EM = 0.25;
-
-/** Thai, Lao, Burmese, Khmer, kana and Han, which set no spaces between words. */
-export const UNSPACED_PATTERN = /[\u0E01-\u0EDF\u1000-\u109F\u1780-\u17DD\u3041-\u30FF\u3400-\u9FFF]/;
 
 /** Advance widths of Inter SemiBold, rounded to 0.05 em. An accented letter has the width of its base letter. */
 const INTER_WIDTHS_EM: [widthEm: number, characters: string][] = [

@@ -1,5 +1,6 @@
 import { EMPHASIS_DELIMITER, findEmphases, findNotes, type Mark } from '@/services/scriptText/scriptMarks';
 import type { TextRange } from '@/services/scriptText/TextRange';
+import { UNSPACED_PATTERN } from '@/services/scriptText/unspacedWriting';
 
 export const MARK_KINDS = ['heading', 'cue', 'emphasis'] as const;
 export type MarkKind = (typeof MARK_KINDS)[number];
@@ -13,7 +14,7 @@ const DELIMITERS: Record<MarkKind, [opening: string, closing: string]> = {
 /** A longer line, or one that ends as a sentence does, is speech, and gets a new heading above it. */
 const HEADING_LIKE_PATTERN = /^.{0,59}[^\s.!?…。！？؟।\]]\s*$/;
 /** Without the writing systems that set no spaces, where a run of letters is a whole clause. */
-const WORD_PATTERN = /(?:(?![\u0E01-\u0EDF\u1000-\u109F\u1780-\u17DD\u3041-\u9FFF])[\p{L}\p{M}\p{N}'’-])+/gu;
+const WORD_PATTERN = new RegExp(`(?:(?!${UNSPACED_PATTERN.source})[\\p{L}\\p{M}\\p{N}'’-])+`, 'gu');
 
 export interface SelectedText {
   body: string;

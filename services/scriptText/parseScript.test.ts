@@ -36,6 +36,13 @@ describe('marks', () => {
     expect(getSentences('# Hook\n[smile] Hello [wave], **dear [nod] all**.')).toEqual(['Hello, dear all.']);
   });
 
+  test.each([
+    ['in fullwidth signs', '＃\u3000見出し\n［手を振る］こんにちは。', 'こんにちは。'],
+    ['after a direction mark', '\u200F# عنوان\nمرحبا.', 'مرحبا.'],
+  ])('finds marks %s', (_description, body, expectedSentence) => {
+    expect(getSentences(body)).toEqual([expectedSentence]);
+  });
+
   test.each(['#hashtag', 'a # b', '[open\nclosed]', 'closed] [open', '**open\nclosed**', '2 ** 3 ** 4', '****'])(
     'treats %j as ordinary text',
     (body) => {
@@ -99,6 +106,26 @@ describe('sentences', () => {
     ['finds no sentence in a rule', 'One.\n---\nTwo.', ['One.', 'Two.']],
   ])('%s', (_description, body, expectedSentences) => {
     expect(getSentences(body)).toEqual(expectedSentences);
+  });
+
+  test.each([
+    'Ask Sen. Warren or Capt. Kirk.',
+    'It was No. 1 on Jan. 5, see ch. 3.',
+    'CANON VS. SONY, WITH DR. LEE.',
+    'Play a band, e.g. The Beatles.',
+    'Mein 3. Video kostet max. 5 Euro zzgl. Versand.',
+    'b. The tripod',
+  ])('keeps %j as one sentence', (body) => {
+    expect(getSentences(body)).toEqual([body]);
+  });
+
+  test.each([
+    ['That is plan B.', 'Then we go.'],
+    ['I live in the U.S.', 'It is big.'],
+    ['I said no.', '5 people left.'],
+    ['No.', 'Turn it to the max.'],
+  ])('ends %j before %j', (...sentences) => {
+    expect(getSentences(sentences.join(' '))).toEqual(sentences);
   });
 
   test('puts every spoken letter in exactly one sentence', () => {

@@ -1,3 +1,4 @@
+import { isAbbreviationPeriod } from '@/services/scriptText/abbreviations';
 import type { TextRange } from '@/services/scriptText/TextRange';
 
 /** Quotation marks, brackets and emphasis delimiters. French sets a space before its closing guillemet. */
@@ -16,28 +17,6 @@ const CANDIDATE_PATTERN = new RegExp(
 
 /** The rules read this many code units on each side of a candidate. */
 const CONTEXT_LENGTH = 24;
-
-/** Abbreviations that a capital letter or a digit often follows. Before a lowercase letter no list is needed. */
-const ABBREVIATIONS = [
-  'Mr Mrs Ms Dr Prof St Mt vs approx Fig Vol',
-  'Sr Sra Srta Dra Ud Av pág núm aprox',
-  'Mme Mlle cf env Sig Dott',
-  'Hr Fr Nr nr bzw ca inkl ggf evtl vgl sog Mio Mrd dhr mevr bijv',
-  'np tzw tj ul dr prof m.in Doç Sn örn Bpk Jl Rp TP',
-  'ул им стр проф напр вул г',
-  'डॉ प्रो د أ',
-].flatMap((line) => line.split(' '));
-
-/** Each matches the end of the text before a period that ends no sentence. */
-const ABBREVIATION_PATTERNS = [
-  new RegExp(`(?:^|[\\s("“*])(?:${ABBREVIATIONS.join('|').replaceAll('.', '\\.')})$`),
-  // An initial, as in "J. Smith".
-  /(?:^|\s)(?!I)\p{Lu}$/u,
-  // "e.g.", "U.S." and "т. е.", though not a time of day.
-  /(?:^|[\s(.])(?![ap]\. ?m)\p{L}\. ?\p{L}$/u,
-  // The number of a list item, and a German ordinal.
-  /(?:^\**|\b(?:[AaIi]m|[Zz]u[mr]|[Vv]om|[Bb]eim|[Dd](?:e[mnrs]|ie|as)) )\d{1,2}$/,
-];
 
 /** A lowercase word, and not a name such as "iPhone". */
 const LOWERCASE_START_PATTERN = /^[ \t\u00A0*]*\p{Ll}(?!\p{Lu})/u;
@@ -63,9 +42,7 @@ function isEndAtSpacedTerminator(candidate: Candidate): boolean {
   const { match, before, after } = candidate;
   // Chinese and Japanese are also typed with the narrow ! and ?, and no space.
   if (/^\S/.test(after)) return /[!?]/.test(match[1]) && /^[\u3040-\u9FFF]/.test(after);
-  if (match[1] === '.' && ABBREVIATION_PATTERNS.some((pattern) => pattern.test(before))) return false;
-  // The first half of "z. B.".
-  if (match[1] === '.' && /(?:^|[\s(])\p{Ll}$/u.test(before) && /^ (?:\p{L}\.|\d)/u.test(after)) return false;
+  if (match[1] === '.' && isAbbreviationPeriod(before, after)) return false;
   return !continuesInLowercase(candidate);
 }
 
