@@ -24,11 +24,12 @@ describe('a presentation remote', () => {
     expect(getState().lineIndex).toBe(expectedLineIndex);
   });
 
-  test('F5 and Escape in turn play and pause, and the teleprompter stays open', () => {
-    const { keys, getState } = openAtLineFive();
+  test('F5 and Escape in turn play and pause, and the teleprompter stays open', async () => {
+    const { keys, clock, getState } = openAtLineFive();
 
     keys.emit('F5');
     expect(getState().isPlaying).toBe(true);
+    await clock.advanceTime(300);
     keys.emit('Escape');
 
     expect(getState()).toMatchObject({ isPlaying: false, isOpen: true });
@@ -86,6 +87,16 @@ test('a shutter button that sends two keys toggles the recording once', () => {
   keys.emit('AudioVolumeUp');
 
   expect(monitor.toggleRecording).toHaveBeenCalledTimes(1);
+});
+
+test('a shutter button that was taught to play sends two keys and plays', () => {
+  const { keys, stores, getState } = openAtLineFive();
+  stores.prefs.setState({ remote: { learnedKeys: { Enter: 'togglePlayback', AudioVolumeUp: 'togglePlayback' } } });
+
+  keys.emit('Enter');
+  keys.emit('AudioVolumeUp');
+
+  expect(getState().isPlaying).toBe(true);
 });
 
 test('takes only the volume key that has an action from the system', () => {

@@ -11,9 +11,19 @@ import { isReplaying, type ReplayState } from '@/services/replay/replayStore';
 /** One button of a shutter remote can send both Enter and AudioVolumeUp. */
 const SAME_PRESS_MS = 100;
 
+interface Press {
+  action: RemoteAction;
+  keyCode: string;
+  atMs: number;
+}
+
+function isSamePress(first: Press, second: Press): boolean {
+  return first.action === second.action && first.keyCode !== second.keyCode && second.atMs - first.atMs < SAME_PRESS_MS;
+}
+
 /** Turns the keys of a remote or keyboard into the actions of `REMOTE_ACTIONS`. */
 export class RemoteControl {
-  private lastPress: { action: RemoteAction; keyCode: string; atMs: number } | null = null;
+  private lastPress: Press | null = null;
 
   constructor(
     private readonly context: ServiceContext<{
@@ -42,16 +52,9 @@ export class RemoteControl {
     const action = this.findAction(keyCode);
     if (!action || !this.isAvailable(action, isDialogOpen)) return;
 
-    const { lastPress } = this;
-    const atMs = this.context.platform.clock.getMonotonicMs();
-    if (
-      lastPress?.action === action &&
-      lastPress.keyCode !== keyCode &&
-      action.group === 'monitor' &&
-      atMs - lastPress.atMs < SAME_PRESS_MS
-    )
-      return;
-    this.lastPress = { action, keyCode, atMs };
+    const press = { action, keyCode, atMs: this.context.platform.clock.getMonotonicMs() };
+    if (this.lastPress !== null && isSamePress(this.lastPress, press)) return;
+    this.lastPress = press;
     if (action.group === 'monitor' || !isReplaying(this.context.stores.replay.getState())) action.run(this.targets);
     else if ('runInReplay' in action) action.runInReplay(this.targets);
   }
