@@ -1,6 +1,7 @@
 import { findLanguageCode, type LanguageCode } from '@/services/i18n/languages';
 import type { RecognitionLocales, SpeechRecognizer } from '@/services/platform/SpeechRecognizer';
 import type { Clock } from '@/services/time/Clock';
+import { rejectAfterTimeout } from '@/services/time/rejectAfterTimeout';
 
 const LOCALES_TIMEOUT_MS = 3000;
 /** For the languages whose code in capitals is not their main region. */
@@ -14,12 +15,7 @@ const DEFAULT_REGIONS: Partial<Record<LanguageCode, string>> = {
 /** Asks twice, since Android's first answer can be an error or never come. */
 export function loadLocales(recognizer: SpeechRecognizer, clock: Clock): Promise<RecognitionLocales> {
   const requestLocales = (): Promise<RecognitionLocales> =>
-    new Promise((resolve, reject) => {
-      const cancelTimeout = clock.startTimeout(LOCALES_TIMEOUT_MS, () =>
-        reject(new Error(`getLocales exceeded timeoutMs ${LOCALES_TIMEOUT_MS}`)),
-      );
-      recognizer.getLocales().then(resolve, reject).finally(cancelTimeout);
-    });
+    rejectAfterTimeout(clock, recognizer.getLocales(), LOCALES_TIMEOUT_MS);
   return requestLocales().catch(requestLocales);
 }
 

@@ -23,13 +23,15 @@ const TOKEN_PATTERN = new RegExp(
   'gu',
 );
 const PLAIN_WORD_PATTERN = /^[a-z]+$/;
-/** Accents, Arabic vowel marks and elongation, and apostrophes. */
-const OPTIONAL_MARK_PATTERN = /[\u0300-\u036F\u064B-\u065F\u0640'’]/g;
+/** Accents, Arabic vowel marks and elongation, the Devanagari nukta, and apostrophes. */
+const OPTIONAL_MARK_PATTERN = /[\u0300-\u036F\u064B-\u065F\u0640\u093C'’]/g;
 const KATAKANA_TO_HIRAGANA_DISTANCE = 0x60;
 
 function getWordKey(word: string): string {
   const key = word.toLowerCase();
-  return PLAIN_WORD_PATTERN.test(key) ? key : key.normalize('NFKD').replace(OPTIONAL_MARK_PATTERN, '');
+  if (PLAIN_WORD_PATTERN.test(key)) return key;
+  // A script in capitals has I for the Turkish ı, and SS for the German ß.
+  return key.toUpperCase().toLowerCase().normalize('NFKD').replace(OPTIONAL_MARK_PATTERN, '');
 }
 
 function getCharacterKey(character: string): string {
