@@ -110,46 +110,44 @@ export function ScriptEditorScreen({ initialScriptId, isFromPrompter = false }: 
   );
 
   return (
-    <>
-      <Screen header={header} footer={<PinnedBarTheme>{footer}</PinnedBarTheme>} edges={['top']}>
-        <KeyboardAwareScrollView
-          ref={scrollView}
-          // The footer moves up with the keyboard, with its safe-area padding behind the keys.
-          bottomOffset={footerHeight - insets.bottom + spacing.xl}
-          keyboardDismissMode="interactive"
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.fill}
-        >
-          <DirectionView direction={textDirection} style={styles.fill}>
-            <EditorInput
-              {...focusProps}
-              aria-label={t('editor.title')}
-              placeholder={t('editor.title')}
-              value={title}
-              onChangeText={changeTitle}
-              autoFocus={initialScriptId === null}
-              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-              returnKeyType="next"
-              submitBehavior="submit"
-              onSubmitEditing={() => bodyInput.current?.focus()}
-              style={[styles.title, getFontStyle(title || t('editor.title'), 'bold')]}
-            />
-            <BodyInput
-              {...focusProps}
-              ref={bodyInput}
-              body={body}
-              wordLimit={wordLimit}
-              initialOffset={initialOffset}
-              selection={editing.requestedSelection}
-              // `topDp` leaves out the title, whose height keeps a line of context above the caret.
-              onMeasureInitialOffset={(topDp) => scrollView.current?.scrollTo({ y: topDp, animated: false })}
-              onSelectionChange={editing.handleSelectionChange}
-              onChangeBody={editing.handleTextChange}
-            />
-          </DirectionView>
-        </KeyboardAwareScrollView>
-      </Screen>
-    </>
+    <Screen header={header} footer={<PinnedBarTheme>{footer}</PinnedBarTheme>} edges={['top']}>
+      <KeyboardAwareScrollView
+        ref={scrollView}
+        // The footer moves up with the keyboard, with its safe-area padding behind the keys.
+        bottomOffset={footerHeight - insets.bottom + spacing.xl}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.fill}
+      >
+        <DirectionView direction={textDirection} style={styles.fill}>
+          <EditorInput
+            {...focusProps}
+            aria-label={t('editor.title')}
+            placeholder={t('editor.title')}
+            value={title}
+            onChangeText={changeTitle}
+            autoFocus={initialScriptId === null}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => bodyInput.current?.focus()}
+            style={[styles.title, getFontStyle(title || t('editor.title'), 'bold')]}
+          />
+          <BodyInput
+            {...focusProps}
+            ref={bodyInput}
+            body={body}
+            wordLimit={wordLimit}
+            initialOffset={initialOffset}
+            selection={editing.requestedSelection}
+            // `topDp` leaves out the title, whose height keeps a line of context above the caret.
+            onMeasureInitialOffset={(topDp) => scrollView.current?.scrollTo({ y: topDp, animated: false })}
+            onSelectionChange={editing.handleSelectionChange}
+            onChangeBody={editing.handleTextChange}
+          />
+        </DirectionView>
+      </KeyboardAwareScrollView>
+    </Screen>
   );
 }
 
