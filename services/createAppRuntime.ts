@@ -75,7 +75,11 @@ export function createAppRuntime<Platform extends ServicePlatform>(platform: Pla
     lumaFeed,
   });
   const remoteControl = new RemoteControl(context, { prompter: prompterController, monitor: monitorController });
-  const backupSections: BackupSection[] = [takeLog.backupSection, lookLibrary.backupSection];
+  const backupSections: BackupSection[] = [
+    takeLog.backupSection,
+    lookLibrary.backupSection,
+    prompterController.bookmarks.backupSection,
+  ];
   const scriptImporter = new ScriptImporter(scriptLibrary, backupSections, platform.logError);
 
   let loading: Promise<void> | null = null;

@@ -1,5 +1,6 @@
 import { FakeBilling } from '@/dev/FakeBilling';
 import { createTestPhone } from '@/test/createTestPhone';
+import flipsSample from '@/test/prompter/storedFlipsVersion2.json';
 import { relaunchWithRecords } from '@/test/relaunchWithRecords';
 import sample from '@/test/storedDataVersion1.json';
 import pacingSample from '@/test/storedPacingVersion2.json';
@@ -80,4 +81,12 @@ describe('pacing stored in version 2', () => {
 
     expect(stores.prompter.getState().spokenLanguagesByScriptId.get(SCRIPT_ID)).toBe('de');
   });
+});
+
+test('beam-splitter mode returns to the flips stored in version 2', async () => {
+  const { runtime, stores } = await launchWithSample(flipsSample);
+
+  runtime.prompterController.setBeamSplitter(true);
+
+  expect(stores.prefs.getState().prompter).toMatchObject({ mirrored: true, isFlippedVertically: true });
 });

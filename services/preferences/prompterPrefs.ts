@@ -19,6 +19,8 @@ export const prompterPrefsSchema = z.object({
   pacing: z.enum(['steady', 'pauseWithVoice', 'followVoice']).default('steady'),
   usesBeamSplitter: z.boolean().default(false),
   isFlippedVertically: z.boolean().default(false),
+  /** The value of `mirrored` when beam-splitter mode was last turned off. */
+  wasMirroredInBeamSplitter: z.boolean().optional(),
 });
 export type PrompterPrefs = z.infer<typeof prompterPrefsSchema>;
 export type Pacing = PrompterPrefs['pacing'];
@@ -34,6 +36,11 @@ export const prompterPrefsVersion1Schema = prompterPrefsSchema
 /** The vertical flip applies only in beam-splitter mode. */
 export function getVerticalScale({ usesBeamSplitter, isFlippedVertically }: PrompterPrefs): 1 | -1 {
   return usesBeamSplitter && isFlippedVertically ? -1 : 1;
+}
+
+/** Most glass needs the horizontal flip, so the mode starts with it unless only the vertical flip was chosen. */
+export function isMirroredInBeamSplitter(prefs: PrompterPrefs): boolean {
+  return prefs.wasMirroredInBeamSplitter ?? (prefs.mirrored || !prefs.isFlippedVertically);
 }
 
 export interface SteppedRange {

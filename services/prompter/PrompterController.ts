@@ -2,6 +2,7 @@ import type { LanguageCode } from '@/services/i18n/languages';
 import type { Preferences } from '@/services/preferences/Preferences';
 import {
   FONT_PT_RANGE,
+  isMirroredInBeamSplitter,
   SPEED_WPM_RANGE,
   stepValue,
   type Pacing,
@@ -28,11 +29,11 @@ const KEEP_AWAKE_TAG = 'prompter';
 
 /** The teleprompter, on the monitor and in Rehearse. */
 export class PrompterController {
+  readonly bookmarks: ScriptBookmarks;
   readonly scriptedTake: ScriptedTake;
   readonly voiceSetup: VoiceSetup;
   readonly voiceFollower: VoiceFollower;
   private readonly playback: Playback;
-  private readonly bookmarks: ScriptBookmarks;
   private readonly navigator: ScriptNavigator;
   private readonly scriptLoader: ScriptLoader;
   private readonly voicePacer: VoicePacer;
@@ -197,10 +198,12 @@ export class PrompterController {
     if (script !== null) this.bookmarks.setSpokenLanguage(script.id, languageCode);
   }
 
-  /** Most glass needs the horizontal flip, so the mode turns `mirrored` on unless the vertical flip was chosen. */
+  /** The mode returns to the flips that it had last, and leaves none behind. */
   setBeamSplitter(usesBeamSplitter: boolean): void {
-    const { mirrored, isFlippedVertically } = this.getPrefs();
-    this.changePrefs({ usesBeamSplitter, mirrored: usesBeamSplitter && (mirrored || !isFlippedVertically) });
+    const prefs = this.getPrefs();
+    if (usesBeamSplitter === prefs.usesBeamSplitter) return;
+    if (usesBeamSplitter) this.changePrefs({ usesBeamSplitter, mirrored: isMirroredInBeamSplitter(prefs) });
+    else this.changePrefs({ usesBeamSplitter, mirrored: false, wasMirroredInBeamSplitter: prefs.mirrored });
   }
 
   /** A speed applies to the script that is shown, and to scripts that have never been shown. */

@@ -7,17 +7,23 @@ import type { PrompterScript } from '@/services/prompter/prompterScript';
 import type { PrompterState } from '@/services/prompter/prompterStore';
 import { createTextPosition, findOffset, SCRIPT_START, textPositionSchema } from '@/services/scriptText/textPosition';
 import type { StoreWriter } from '@/services/state/storeAccess';
+import type { BackupSection } from '@/services/storage/BackupSection';
 import { RecordStorage } from '@/services/storage/RecordStorage';
 import { parseRecord, type RecordFormat } from '@/services/storage/storedRecord';
 
 const KEY_PREFIX = 'bookmarks/';
 
-const bookmarkSchema = z.object({
+const settingsSchema = z.object({
   speedWpm: z.int().min(SPEED_WPM_RANGE.min).max(SPEED_WPM_RANGE.max),
   spokenLanguage: z
     .enum(LANGUAGES.map(({ code }) => code))
     .nullable()
     .default(null),
+});
+type ScriptSettings = z.infer<typeof settingsSchema>;
+type SettingsByScriptId = Record<string, ScriptSettings>;
+
+const bookmarkSchema = settingsSchema.extend({
   readingPosition: textPositionSchema,
   /** Where the latest take of the script began. */
   takeStart: textPositionSchema,
@@ -29,6 +35,13 @@ const RECORD_FORMAT: RecordFormat<Bookmark> = { version: 1, schema: bookmarkSche
 
 /** Stores the speed, spoken language and positions of each script that was shown. A rehearsal moves no position. */
 export class ScriptBookmarks {
+  readonly backupSection: BackupSection<SettingsByScriptId> = {
+    name: 'scriptSettings',
+    schema: z.record(z.string(), settingsSchema),
+    exportData: () => this.exportSettings(),
+    restoreData: (settings, scriptIds) => this.restoreSettings(settings, scriptIds),
+  };
+
   private readonly bookmarks = new Map<string, Bookmark>();
   private readonly records: RecordStorage;
 
@@ -69,13 +82,8 @@ export class ScriptBookmarks {
   addScript(scriptId: string): void {
     if (this.bookmarks.has(scriptId)) return;
     const { speedWpm } = this.context.stores.prefs.getState().prompter;
-    this.bookmarks.set(scriptId, {
-      speedWpm,
-      spokenLanguage: null,
-      readingPosition: SCRIPT_START,
-      takeStart: SCRIPT_START,
-    });
-    this.setSpeed(scriptId, speedWpm);
+    this.addBookmark(scriptId, { speedWpm, spokenLanguage: null });
+    this.publishSettings();
   }
 
   setSpeed(scriptId: string, speedWpm: number): void {
@@ -99,10 +107,31 @@ export class ScriptBookmarks {
     return script === null ? 0 : findOffset(script, this.bookmarks.get(script.id)?.[name] ?? SCRIPT_START);
   }
 
+  private exportSettings(): SettingsByScriptId {
+    return Object.fromEntries(
+      [...this.bookmarks].map(([scriptId, bookmark]) => [scriptId, settingsSchema.parse(bookmark)]),
+    );
+  }
+
+  private restoreSettings(settingsByBackupId: SettingsByScriptId, scriptIds: ReadonlyMap<string, string>): void {
+    for (const [backupId, settings] of Object.entries(settingsByBackupId)) {
+      const scriptId = scriptIds.get(backupId);
+      if (scriptId !== undefined && !this.bookmarks.has(scriptId)) this.addBookmark(scriptId, settings);
+    }
+    this.publishSettings();
+  }
+
+  private addBookmark(scriptId: string, settings: ScriptSettings): void {
+    this.setBookmark(scriptId, { ...settings, readingPosition: SCRIPT_START, takeStart: SCRIPT_START });
+  }
+
   private updateBookmark(scriptId: string, changes: Partial<Bookmark>): void {
     const current = this.bookmarks.get(scriptId);
     if (current === undefined) throw new RangeError(`no bookmark has scriptId ${scriptId}`);
-    const bookmark = { ...current, ...changes };
+    this.setBookmark(scriptId, { ...current, ...changes });
+  }
+
+  private setBookmark(scriptId: string, bookmark: Bookmark): void {
     this.bookmarks.set(scriptId, bookmark);
     this.records.setRecord(KEY_PREFIX + scriptId, RECORD_FORMAT, bookmark);
   }

@@ -46,12 +46,13 @@ export class ScriptLoader {
       }),
     );
     this.loadScript();
+    if (this.getState().layout.fontPt !== prefs.getState().prompter.fontPt) this.updateLayout();
   }
 
+  /** Keeps the lines, so that an unchanged script opens again at once. */
   stop(): void {
     this.subscriptions.runAll();
     this.reloadTimer.cancel();
-    this.source = null;
   }
 
   setColumnWidth(columnWidthDp: number): void {
