@@ -45,6 +45,15 @@ test('the recording clock does not run without a link', async () => {
   expect(screen.getByText('?:??')).toBeOnTheScreen();
 });
 
+test('one message says why a take stopped and that it has no sound', async () => {
+  const { camera, runAction } = await renderRecordingMonitor({ cameraFake: { lostAudioMs: Infinity } });
+  await runAction(() => {}, 2_000);
+
+  await runAction(() => camera.fakes.camera.abortRecording('error'));
+
+  expect(screen.getByText(/The saved video has no sound/)).toHaveTextContent(/^The recording stopped unexpectedly/);
+});
+
 test('"Retake clean" replaces a take that started before Pro', async () => {
   const { camera, monitor, runAction } = await renderRecordingMonitor();
   await runAction(() => monitor.runtime.entitlements.purchase('lifetime'), 1_000);
