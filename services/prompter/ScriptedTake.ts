@@ -7,7 +7,7 @@ import {
   type PrompterState,
 } from '@/services/prompter/prompterStore';
 import type { ScriptBookmarks } from '@/services/prompter/ScriptBookmarks';
-import { isRecordingRunning, isTakeUnderway, type CameraState } from '@/services/session/cameraStore';
+import { getTakeKey, isRecordingRunning, isTakeUnderway, type CameraState } from '@/services/session/cameraStore';
 import type { StoreWriter } from '@/services/state/storeAccess';
 import { watchSelection } from '@/services/state/watchSelection';
 import { RestartableTimer } from '@/services/time/RestartableTimer';
@@ -15,8 +15,8 @@ import { RestartableTimer } from '@/services/time/RestartableTimer';
 /** The camera reports `idle` for a moment between the two recordings of a retake. */
 const TAKE_END_DELAY_MS = 500;
 
-function getRunningTakeNumber(camera: CameraState): number | null {
-  return isRecordingRunning(camera) ? camera.takeNumber : null;
+function getRunningTakeKey(camera: CameraState): string | null {
+  return isRecordingRunning(camera) ? getTakeKey(camera) : null;
 }
 
 /** The script's side of a recording: where a take starts, and playing and pausing with the camera. */
@@ -32,8 +32,8 @@ export class ScriptedTake {
     const { camera } = context.stores;
     this.takeEndTimer = new RestartableTimer(context.platform.clock);
     watchSelection(camera, isTakeUnderway, (isUnderway) => this.updateTakeProgress(isUnderway));
-    watchSelection(camera, getRunningTakeNumber, (takeNumber) => {
-      if (takeNumber !== null) this.handleTakeStart();
+    watchSelection(camera, getRunningTakeKey, (takeKey) => {
+      if (takeKey !== null) this.handleTakeStart();
       else if (this.isFollowingRecording()) playback.pause();
     });
   }
@@ -70,7 +70,7 @@ export class ScriptedTake {
   }
 
   private handleTakeStart(): void {
-    // The script can move during the timer, and the camera phone can start a take too.
+    // The script can move during the timer.
     this.seekToSentenceStart();
     this.bookmarks.storeCurrentPosition('takeStart');
     if (this.isFollowingRecording()) this.playback.playAfterLeadIn();
