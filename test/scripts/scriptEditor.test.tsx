@@ -1,10 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { ScriptEditorScreen } from '@/components/scripts/ScriptEditorScreen';
 import { connectAndRecord } from '@/test/connectPhones';
 import { createTestPhone } from '@/test/createTestPhone';
 import { createNumberedWords } from '@/test/prompter/scriptSamples';
-import { renderScreen } from '@/test/renderScreen';
+import { renderApp, renderScreen } from '@/test/renderScreen';
 import { loadStoredScripts } from '@/test/scripts/loadScriptLibrary';
 import { typeText } from '@/test/scripts/typeText';
 
@@ -184,7 +185,8 @@ test('opens Rehearse for the script', async () => {
 
 test('keeps Stop one tap away during a recording', async () => {
   const { camera, monitor } = await connectAndRecord();
-  const { pressControl } = await renderScreen(<ScriptEditorScreen initialScriptId={null} />, monitor);
+  const { pressControl, runAction } = await renderApp(monitor);
+  await runAction(() => router.navigate('/script/new'), 1000);
 
   await pressControl('Stop recording');
 
