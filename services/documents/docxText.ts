@@ -107,7 +107,8 @@ class DocxReader implements XmlHandler {
     if (name === 'pStyle') {
       const { headingLevel, list } = this.styles.getStyle(value);
       open.paragraph.headingLevel = headingLevel;
-      open.list = list;
+      // Pandoc writes the paragraph's own list before its style.
+      if (open.list === NO_LIST) open.list = list;
     } else if (name === 'outlineLvl') {
       open.paragraph.headingLevel = convertOutlineLevel(Number.parseInt(value, 10));
     } else if (name === 'numId' || name === 'ilvl') {

@@ -36,6 +36,7 @@ describe('a .docx file', () => {
     ['counts on after a restart', [createItemXml('x', { listId: 2 }), createItemXml('y', { listId: 2 })], '5. x\n6. y'],
     ['restarts a nested list', [item, subitem, subitem, item, subitem], '1. x\na. y\nb. y\n2. x\na. y'],
     ['numbers by style', [`<w:p><w:pPr><w:pStyle w:val="ListNumber"/></w:pPr>${createRunXml('x')}</w:p>`], '1. x'],
+    ['numbers an item whose style comes last', [item.replace('</w:pPr>', '<w:pStyle w:val="Compact"/>$&')], '1. x'],
     ['has no bullet', [createItemXml('x', { levelIndex: 2 })], 'x'],
     ['has no number where numbering is turned off', [createItemXml('x', { listId: 0 })], 'x'],
     ['has no number for an empty item', [item, createItemXml('')], '1. x'],
