@@ -11,3 +11,10 @@ export async function restartPhones(previous: PhonePair, { isPro = true } = {}):
     monitor: { ...monitor, controller: monitor.runtime.monitorController },
   };
 }
+
+/** Restarts the camera's app, opens Camera setup, and waits until the monitor's retry has reached it. */
+export async function crashAndReopenCamera({ camera, clock }: PhonePair) {
+  const { runtime } = await restartPhone(camera);
+  await clock.advanceUntilResolved(runtime.cameraController.openSetup());
+  await clock.advanceTime(10_000);
+}

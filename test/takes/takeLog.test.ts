@@ -1,5 +1,6 @@
 import { connectAndRecord, connectPhones, pairPhones, ROUND_TRIP_MS } from '@/test/connectPhones';
 import { createTestPhone, restartPhone } from '@/test/createTestPhone';
+import { crashAndReopenCamera } from '@/test/restartPhones';
 import { getTakes, interruptLink, recordTake, stopTake } from '@/test/takes/recordTake';
 import journalRecord from '@/test/takes/takeJournalVersion1.json';
 import { script } from '@/test/takes/takesVersion1.json';
@@ -184,15 +185,13 @@ describe('Keep', () => {
   });
 
   test('stars the take that a crashed camera recovered', async () => {
-    const { camera, monitor, clock } = await connectAndRecord();
-    await clock.advanceTime(2000);
-    const { runtime } = await restartPhone(camera);
-    await clock.advanceUntilResolved(runtime.cameraController.openSetup());
-    await clock.advanceTime(10_000);
+    const phones = await connectAndRecord();
+    await phones.clock.advanceTime(2000);
+    await crashAndReopenCamera(phones);
 
-    monitor.controller.keepTake();
+    phones.monitor.controller.keepTake();
 
-    expect(getTakes(monitor)).toMatchObject([{ status: 'saved', isStarred: true }]);
+    expect(getTakes(phones.monitor)).toMatchObject([{ status: 'saved', isStarred: true }]);
   });
 
   test('stars the take in replay', async () => {
