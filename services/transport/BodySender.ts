@@ -6,7 +6,7 @@ import { RouteSelector, type Route } from '@/services/transport/datagram/RouteSe
 import { ShardSender } from '@/services/transport/datagram/ShardSender';
 import type { VideoDelivery } from '@/services/transport/PeerConnection';
 
-type Progress = Pick<ReportPacket, 'deliveredSeq' | 'missingRanges'>;
+type Progress = Pick<ReportPacket, 'deliveredSeq' | 'newestSeq' | 'missingRanges'>;
 
 function getFirstMissingIndex({ missingRanges }: Progress): number {
   return missingRanges.at(0)?.firstIndex ?? 0;
@@ -16,14 +16,16 @@ function isAheadOf(progress: Progress, earlierProgress: Progress): boolean {
   if (progress.deliveredSeq !== earlierProgress.deliveredSeq) {
     return progress.deliveredSeq > earlierProgress.deliveredSeq;
   }
-  return getFirstMissingIndex(progress) > getFirstMissingIndex(earlierProgress);
+  // A body that a later one has overtaken grows only by retransmissions: the link is dropping datagrams, not slow.
+  const isOvertaken = progress.newestSeq > progress.deliveredSeq + 1;
+  return !isOvertaken && getFirstMissingIndex(progress) > getFirstMissingIndex(earlierProgress);
 }
 
 /** Delivers every video body, by datagrams where they get through and by the stream otherwise. */
 export class BodySender {
   sentSeq = 0;
   private undeliveredBodies: BodyPacket[] = [];
-  private progress: Progress = { deliveredSeq: 0, missingRanges: [] };
+  private progress: Progress = { deliveredSeq: 0, newestSeq: 0, missingRanges: [] };
   private readonly datagrams: { shardSender: ShardSender; routeSelector: RouteSelector } | null;
   private readonly deliveries = new EventChannel<VideoDelivery>();
   private readonly retransmissions = new EventChannel();

@@ -45,6 +45,22 @@ describe.each<[string, FakeMedium['transformDatagram']]>([
   });
 });
 
+test('video moves to the stream within half a second when only one large datagram in 100 ms gets through', async () => {
+  const { clock, link } = await startSteadyStream();
+  const traffic = recordTraffic(link);
+  let nextPassAtMs = 0;
+  link.transformDatagram = ({ bytes }) => {
+    if (bytes.length <= 1000) return [bytes];
+    if (clock.getMonotonicMs() < nextPassAtMs) return [];
+    nextPassAtMs = clock.getMonotonicMs() + 100;
+    return [bytes];
+  };
+
+  await clock.advanceTime(500);
+
+  expect(traffic.streamBytes).toBeGreaterThan(10_000);
+});
+
 test('video returns to datagrams when they get through again', async () => {
   const { clock, link } = await startSteadyStream();
   link.blocksDatagrams = true;
