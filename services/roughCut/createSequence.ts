@@ -5,7 +5,7 @@ import { clipRanges, type TextRange } from '@/services/scriptText/TextRange';
 import type { TimeRange } from '@/services/speech/sentenceReadings';
 import type { Take } from '@/services/takes/Take';
 
-/** For a file whose format the camera could not read. */
+/** For a file whose format the camera could not read, which it reports with a `width` of 0. */
 const FALLBACK_FORMAT = {
   width: 1920,
   height: 1080,
@@ -49,7 +49,7 @@ export interface Sequence extends VideoFormat {
 }
 
 function createSourceFile({ fileName, fps, durationMs, trackFormat }: Take, fileNumber: number): SourceFile {
-  const { width, height, rotationDegrees, ...audioFormat } = trackFormat ?? FALLBACK_FORMAT;
+  const { width, height, rotationDegrees, ...audioFormat } = trackFormat?.width ? trackFormat : FALLBACK_FORMAT;
   const size = rotationDegrees % 180 === 0 ? { width, height } : { width: height, height: width };
   return { fileNumber, fileName, fps, frameCount: Math.floor((durationMs * fps) / 1000), ...size, ...audioFormat };
 }

@@ -70,6 +70,18 @@ describe('FCPXML', () => {
     ]);
   });
 
+  test('assumes 1080p for a file whose size the camera could not read', () => {
+    const { fcpxml } = exportFiles({ body: 'One.', changes: [{ trackFormat: { ...FORMAT, width: 0, height: 0 } }] });
+
+    expect(readElements(fcpxml, 'format')[0]).toMatchObject({ width: '1920', height: '1080' });
+  });
+
+  test.each(['event', 'project'])('has no slash in the name of its %s', (tagName) => {
+    const { fcpxml } = exportFiles({ title: 'A/B or C\\D' });
+
+    expect(fcpxml).toContain(`<${tagName} name="A-B or C-D">`);
+  });
+
   test("states each file's channel count", () => {
     const changes = [1, 0].map((audioChannelCount) => ({ trackFormat: { ...FORMAT, audioChannelCount } }));
 

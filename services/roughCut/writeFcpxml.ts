@@ -3,6 +3,8 @@ import { createElement, serializeDocument, type XmlElement } from '@/services/ro
 
 /** The first version with `media-rep`. Resolve 18 rejects the newest ones. */
 const FCPXML_VERSION = '1.9';
+/** Final Cut Pro refuses the whole document if the name of an event or project has one. */
+const PATH_SEPARATORS = /[/\\]/g;
 
 function formatTime(frameCount: number, fps: number): string {
   return frameCount === 0 ? '0s' : `${frameCount}/${fps}s`;
@@ -82,7 +84,8 @@ export function writeFcpxml(sequence: Sequence): string {
     audioLayout: 'stereo',
     audioRate: '48k',
   });
-  const event = createElement('event', [createElement('project', [sequenceElement], { name: title })], { name: title });
+  const name = title.replace(PATH_SEPARATORS, '-');
+  const event = createElement('event', [createElement('project', [sequenceElement], { name })], { name });
   return serializeDocument(
     createElement('fcpxml', [resources, createElement('library', [event])], { version: FCPXML_VERSION }),
   );
