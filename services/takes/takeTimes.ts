@@ -14,6 +14,8 @@ export type TakeTimes = Pick<Take, 'readingsByScriptId' | 'pauses' | 'firstFrame
 export function applyTakeTimes(take: Take, times: TakeTimes): Take {
   const shiftMs = times.firstFrameOffsetMs - take.firstFrameOffsetMs;
   const durationMs = take.status === 'saved' ? take.durationMs : Infinity;
+  // A recovered file lacks its last moments, so a reading that outlasts it has lost words.
+  const latestEndMs = take.endReason === 'error' ? durationMs : durationMs + MAX_STOP_DELAY_MS;
 
   function convertRanges<Range extends TimeRange>(ranges: Range[]): Range[] {
     return ranges
@@ -26,7 +28,7 @@ export function applyTakeTimes(take: Take, times: TakeTimes): Take {
   }
 
   function markTruncation(reading: TakeReading): TakeReading {
-    return reading.endMs + shiftMs > durationMs + MAX_STOP_DELAY_MS ? { ...reading, isComplete: false } : reading;
+    return reading.endMs + shiftMs > latestEndMs ? { ...reading, isComplete: false } : reading;
   }
 
   const readingEntries = Object.entries(times.readingsByScriptId).map(
