@@ -1,28 +1,50 @@
 import { selectReadings } from '@/services/roughCut/selectReadings';
-import { findSentenceRanges, type SentenceRange } from '@/services/speech/keptRanges';
+import { findKeptSentenceRanges, type SentenceRange } from '@/services/speech/keptRanges';
 import type { TimeRange } from '@/services/speech/sentenceReadings';
 import type { ScriptIndex } from '@/services/takes/ScriptIndex';
-import type { Take } from '@/services/takes/Take';
+import type { Take, TakeReading } from '@/services/takes/Take';
 
 /** The part of a take that the cut uses for one sentence, in the time of the take's file. */
 export interface CutSentence extends SentenceRange {
   take: Take;
 }
 
-/** The reading of a sentence that was reworded since still bounds its neighbors, so it is not kept as their ad-lib. */
+/** The index of a sentence in the script's present text, or else its anchor. */
+type SentenceKey = number | string;
+
+/** In time order, with the readings of reworded sentences and of other scripts, so that none is kept as an ad-lib. */
+function listAllReadings(index: ScriptIndex, take: Take): { key: SentenceKey; reading: TakeReading }[] {
+  return Object.entries(take.readingsByScriptId)
+    .flatMap(([scriptId, readings]) =>
+      readings.map((reading) => {
+        const sentenceIndex = scriptId === index.script.id ? index.findSentenceIndex(reading.anchor) : null;
+        return { key: sentenceIndex ?? reading.anchor, reading };
+      }),
+    )
+    .sort((first, second) => first.reading.startMs - second.reading.startMs);
+}
+
+function isInScriptOrder(key: SentenceKey, nextKey: SentenceKey): boolean {
+  return typeof key === 'number' && typeof nextKey === 'number' && key < nextKey;
+}
+
 function findRangesBySentence(index: ScriptIndex, take: Take): Map<number, SentenceRange> {
   // Numbered in the order in which they were first read, because the script's order may have changed.
-  const ordinals = new Map<number | string, number>();
-  const readings = index.getReadings(take).map(({ anchor, startMs, endMs, isComplete }) => {
-    const key = index.findSentenceIndex(anchor) ?? anchor;
+  const ordinals = new Map<SentenceKey, number>();
+  const readings = listAllReadings(index, take).map(({ key, reading: { startMs, endMs, isComplete } }) => {
     const ordinal = ordinals.get(key) ?? ordinals.size;
     ordinals.set(key, ordinal);
     return { sentenceIndex: ordinal, startMs, endMs, isComplete };
   });
 
   const keys = [...ordinals.keys()];
+  const isRestart = (ordinal: number, nextOrdinal: number): boolean =>
+    nextOrdinal <= ordinal && !isInScriptOrder(keys[ordinal], keys[nextOrdinal]);
   const ranges = new Map<number, SentenceRange>();
-  for (const range of findSentenceRanges({ readings, pauses: take.pauses, durationMs: take.durationMs })) {
+  for (const range of findKeptSentenceRanges(
+    { readings, pauses: take.pauses, durationMs: take.durationMs },
+    isRestart,
+  )) {
     const key = keys[range.sentenceIndex];
     if (typeof key === 'number') ranges.set(key, range);
   }

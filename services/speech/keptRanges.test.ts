@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { findKeptRanges, findSentenceRanges } from '@/services/speech/keptRanges';
+import { findKeptRanges, findKeptSentenceRanges } from '@/services/speech/keptRanges';
 import { dictateText, WORD_DURATION_MS } from '@/test/speech/dictateText';
 
 const FIRST = 'Good light does not have to be expensive.';
@@ -55,7 +55,7 @@ test('returns ranges that lie within the take and do not overlap', () => {
   fc.assert(
     fc.property(ranges, ranges, (readingRanges, pauses) => {
       const readings = readingRanges.map((range) => ({ ...range, sentenceIndex: range.endMs % 5, isComplete: true }));
-      const edgesMs = findSentenceRanges({ readings, pauses, durationMs: 10_000 })
+      const edgesMs = findKeptSentenceRanges({ readings, pauses, durationMs: 10_000 })
         .toSorted((first, second) => first.startMs - second.startMs)
         .flatMap(({ startMs, speech, endMs }) => [startMs, speech.startMs, speech.endMs, endMs]);
       return [0, ...edgesMs, 10_000].every((timeMs, index, timesMs) => index === 0 || timeMs >= timesMs[index - 1]);
