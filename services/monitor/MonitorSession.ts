@@ -78,7 +78,7 @@ export class MonitorSession {
     const channel = this.liveChannel;
     channel?.connection.sendMessage({ type: 'session.end', payload: { reason: 'monitorLeft' } });
     if (channel !== null && isTakeUnderway(this.context.stores.camera.getState())) this.isLeaving = true;
-    else this.store.dispatch({ type: 'roleLeft' });
+    else this.leaveRole();
   }
 
   private joinSession(connection: PeerConnection, requestedSessionId: string | null): Promise<void> {
@@ -113,13 +113,18 @@ export class MonitorSession {
     });
   }
 
+  private leaveRole(): void {
+    this.store.dispatch({ type: 'roleLeft' });
+    this.dependencies.connector.release();
+  }
+
   private closeChannel(): void {
     this.channel?.close();
     this.channel = null;
   }
 
   private handleSessionEnd(reason: SessionEndReason): void {
-    if (this.isLeaving || reason === 'monitorLeft') return this.store.dispatch({ type: 'roleLeft' });
+    if (this.isLeaving || reason === 'monitorLeft') return this.leaveRole();
     this.reconnectLoop.stop();
     this.canResume = false;
     this.store.dispatch({ type: 'sessionEnded', reason });
