@@ -7,6 +7,7 @@ import { CutProgress } from '@/components/roughCut/CutProgress';
 import { CutSectionList } from '@/components/roughCut/CutSectionList';
 import { EditorChoice } from '@/components/roughCut/EditorChoice';
 import { ExportButtons } from '@/components/roughCut/ExportButtons';
+import { ExportNotes } from '@/components/roughCut/ExportNotes';
 import { AppModal } from '@/components/ui/AppModal';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -58,19 +59,20 @@ export function RoughCutSheet({ script, onClose }: RoughCutSheetProps): ReactEle
     );
   }
 
-  const isChoicePinned = !isShortScreen && !isLargeText;
+  const areNotesPinned = !isShortScreen && !isLargeText;
   const hasCut = summary.durationMs > 0;
-  const editorChoice = hasCut && <EditorChoice summary={summary} />;
+  const notes = hasCut && <ExportNotes summary={summary} />;
   return (
     <AppModal label={t('roughCut.title')} placement="bottom" onClose={onClose}>
       <SheetSurface onClose={onClose} style={{ paddingBottom: insets.bottom }}>
         <SheetScrollView contentContainerStyle={styles.content}>
           <CutProgress summary={summary} takes={takes} />
           <CutSectionList index={index} sections={summary.sections} onFilmRemainder={startFilming} />
-          {!isChoicePinned && editorChoice}
+          {!areNotesPinned && notes}
         </SheetScrollView>
         <View style={styles.footer}>
-          {isChoicePinned && editorChoice}
+          {hasCut && <EditorChoice />}
+          {areNotesPinned && notes}
           <ExportButtons index={index} takes={takes} hasCut={hasCut} />
         </View>
       </SheetSurface>
