@@ -32,6 +32,8 @@ test('replays a take', async ({ preview, camera, monitor }) => {
     await camera.setConditions({ sound: 'silent' });
     await monitor.evaluateRuntime(({ monitorController }) => monitorController.changeSettings({ evBias: -2 }));
     const darkSec = await recordAroundTime();
+    // A silence is logged from 3 s.
+    await monitor.waitForRecordingTime(darkSec + 4);
     await preview.stopRecording();
     await expect(monitor.getText(/Take 1 saved.*No sound/s)).toBeVisible();
     return { litSec, darkSec };
