@@ -34,7 +34,10 @@ module.exports = {
       ...sharedConfig,
       displayName: 'services',
       testEnvironment: 'node',
-      transform: phonePreset.transform,
+      transform: { [SOURCE_PATTERN]: '<rootDir>/test/transformWithEsbuild.js' },
+      // Each read of a global crosses Jest's sandbox, unless it is injected.
+      sandboxInjectedGlobals: ['Math', 'JSON', 'Array', 'Number', 'Uint8Array', 'DataView', 'Infinity'],
+      setupFiles: ['<rootDir>/test/setUpProperties.ts'],
       testMatch: ['<rootDir>/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/(node_modules|platform|hooks|components)/'],
     },

@@ -120,7 +120,10 @@ describe('acceptance 8: clean overlays', () => {
     monitor.controller.stopRecording();
     await clock.advanceTime(ROUND_TRIP_MS);
 
-    const messages = cipher.decrypt.mock.results.map(({ value }) => JSON.parse(Buffer.from(value).toString()));
+    const omitRandomId = (key, value) => (key === 'takeId' ? undefined : value);
+    const messages = cipher.decrypt.mock.results.map(({ value }) =>
+      JSON.parse(Buffer.from(value).toString(), omitRandomId),
+    );
     return { monitor, messages, videos: camera.gallery.videos };
   }
 
