@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { MARK_NAME_KEYS } from '@/hooks/scripts/useBodyEditing';
 import { useColors } from '@/hooks/useColors';
 import { MARK_KINDS, type MarkKind } from '@/services/scriptText/markEdits';
 import { spacing } from '@/styles/designTokens';
@@ -21,7 +22,7 @@ export function MarkButtons({ hasLabels, onToggleMark }: MarkButtonsProps): Reac
   const colors = useColors();
   const actions = MARK_KINDS.map((kind) => ({
     icon: MARK_ICONS[kind],
-    label: t(`editor.marks.${kind}`),
+    label: t(MARK_NAME_KEYS[kind]),
     onPress: () => onToggleMark(kind),
   }));
 

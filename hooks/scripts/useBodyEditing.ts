@@ -6,6 +6,12 @@ import type { ScriptDraft } from '@/hooks/scripts/useScriptDraft';
 import { toggleMark, type MarkKind } from '@/services/scriptText/markEdits';
 import type { TextRange } from '@/services/scriptText/TextRange';
 
+export const MARK_NAME_KEYS = {
+  heading: 'editor.marks.heading',
+  cue: 'editor.marks.cue',
+  emphasis: 'editor.marks.emphasis',
+} as const;
+
 interface BodyEditing {
   /** Set only until the field takes it. A selection that stays controlled makes the caret jump during fast typing. */
   requestedSelection: TextRange | undefined;
@@ -33,7 +39,7 @@ export function useBodyEditing({ body, changeBody }: ScriptDraft, initialOffset:
 
   function toggleSelectedMark(kind: MarkKind): void {
     const current = { body, selection: selection.current ?? { start: body.length, end: body.length } };
-    const edited = toggleMark(current, kind, t(`editor.marks.${kind}`));
+    const edited = toggleMark(current, kind, t(MARK_NAME_KEYS[kind]));
     if (!changeBody(edited.body)) return;
     selection.current = edited.selection;
     setRequestedSelection(edited.selection);
