@@ -4,7 +4,7 @@ import { version } from './package.json';
 
 const APP_ID = 'app.viewpair';
 /** Both stores need a higher number for each upload. */
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 const BRAND_COLOR = '#5145CD';
 const LIGHT_SURFACE_COLOR = '#FCF8FF';
 const DARK_SURFACE_COLOR = '#131318';
