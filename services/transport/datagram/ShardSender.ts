@@ -15,6 +15,7 @@ const MIN_PROTECTED_LOSS_FRACTION = 0.003;
 const PARITY_SHARDS_PER_LOSS = 5;
 const MAX_PARITY_FRACTION = 1 / 3;
 const MIN_OUTAGE_MS = 50;
+const MAX_DOUBLED_SHARD_COUNT = 4;
 
 /** Datagrams sent together. The last one requests a report. */
 interface Burst {
@@ -133,7 +134,10 @@ export class ShardSender {
       if (lastCounter > answeredBurst.lastCounter || sentAtMs + reorderingMs > answeredBurst.sentAtMs) continue;
       const missingIndexes = listMissingIndexes(body, report);
       if (missingIndexes.length === 0) continue;
-      body.burst = this.sendBurst(createShardPackets(body.sequenceNumber, body.shards, missingIndexes));
+      // A second copy of a few shards costs less than the round trip that another loss would add.
+      const copyIndexes = missingIndexes.length <= MAX_DOUBLED_SHARD_COUNT ? missingIndexes : [];
+      const shardIndexes = [...missingIndexes, ...copyIndexes];
+      body.burst = this.sendBurst(createShardPackets(body.sequenceNumber, body.shards, shardIndexes));
       wasAnyLost = true;
     }
     return wasAnyLost;
