@@ -28,7 +28,9 @@ class FaultSimulation {
     this.recordingAudit = new RecordingAudit(phones.camera.clock);
     this.prepareCamera();
     phones.camera.clock.startInterval(CLAIM_SAMPLE_INTERVAL_MS, () => {
-      if (!this.isAppSuspended) this.claimAudit.sampleClaims(phones.camera, phones.monitor);
+      if (this.isAppSuspended) return;
+      this.claimAudit.sampleClaims(phones.camera, phones.monitor);
+      this.freeLimitAudit.checkTimeLimit(phones.camera);
     });
   }
 

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { cameraControlsSchema, DEFAULT_CAMERA_SETTINGS } from '@/services/protocol/cameraSettings';
+import { isLinkLive } from '@/services/session/connectionStore';
 import { watchSelection } from '@/services/state/watchSelection';
 import type { TestPhone } from '@/test/createTestPhone';
 
@@ -25,7 +26,13 @@ export class FreeLimitAudit {
     }
   }
 
-  private checkFeatures({ clock, fakes, gallery, getSession }: TestPhone) {
+  /** Call it between tasks: a resumed app runs its overdue timers before the session's end takes effect. */
+  checkTimeLimit({ clock, stores }: TestPhone) {
+    const isOverdue = isLinkLive(stores.connection.getState()) && clock.getMonotonicMs() > this.expectedDeadlineMs;
+    if (isOverdue && !this.hasPurchase) this.violations.add('a free session has no time limit');
+  }
+
+  private checkFeatures({ fakes, gallery, getSession }: TestPhone) {
     if (this.hasPurchase) return;
     const { controls, captureFormat } = fakes.camera;
     const { proActive, countdown, connectionState, freeEndsAtMs } = getSession();
@@ -36,7 +43,6 @@ export class FreeLimitAudit {
       manualControls: controls !== null && !isDeepStrictEqual(controls, AUTOMATIC_CONTROLS),
       noWatermark: gallery.videos.some((video) => !video.isWatermarked),
       movedDeadline: connectionState === 'live' && freeEndsAtMs !== this.expectedDeadlineMs,
-      noTimeLimit: connectionState === 'live' && clock.getMonotonicMs() > this.expectedDeadlineMs,
     };
     for (const [name, isActive] of Object.entries(proFeatures)) {
       if (isActive) this.violations.add(`a free session has ${name}`);
