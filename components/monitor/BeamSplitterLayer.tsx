@@ -6,6 +6,7 @@ import { AudioMeter } from '@/components/monitor/status/AudioMeter';
 import { Countdown } from '@/components/monitor/status/Countdown';
 import { FreeTime } from '@/components/monitor/status/FreeTime';
 import { LinkStatus } from '@/components/monitor/status/LinkStatus';
+import { LostLinkHeadline } from '@/components/monitor/status/LostLinkHeadline';
 import { StatusItem } from '@/components/monitor/status/StatusItem';
 import { BeamSplitterView } from '@/components/prompter/BeamSplitterView';
 import { SayAgainButton } from '@/components/prompter/SayAgainButton';
@@ -36,7 +37,12 @@ export function BeamSplitterLayer({ messageStack }: { messageStack: ReactElement
           {isConnected ? <AudioMeter /> : <LinkStatus />}
         </>
       }
-      warnings={messageStack}
+      warnings={
+        <>
+          {!isConnected && <LostLinkHeadline />}
+          {messageStack}
+        </>
+      }
       countdown={isCountingDown ? <Countdown style={{ backgroundColor: BACKDROP_COLOR }} /> : null}
       actions={
         <>

@@ -146,7 +146,7 @@ export function MonitorLiveScreen(): ReactElement {
                 </>
               )}
             </View>
-            {!isBeamSplitterActive && <MonitorSheet sheets={sheets} />}
+            {!isBeamSplitterActive && <MonitorSheet sheets={sheets} onCleanView={cleanView.toggleCleanView} />}
           </View>
           {!isBeamSplitterActive && (
             <CaptureBar isBesideSheet={sheets.activeSheet !== null}>{renderButtons()}</CaptureBar>

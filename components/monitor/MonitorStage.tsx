@@ -62,7 +62,9 @@ export function MonitorStage({
           <LatestTakeButton onOpenTakes={() => sheets.openSheet('takes')} />
         </CornerRow>
       ) : null;
-    if (hasScript && sheets.rulerControl === null) return <ScriptControlsLine stage={stage} sheets={sheets} />;
+    if (hasScript && sheets.rulerControl === null) {
+      return <ScriptControlsLine stage={stage} sheets={sheets} onCleanView={onCleanView} />;
+    }
     return hasPicture(status) && !isMirroring ? (
       <CameraLine stage={stage} sheets={sheets} magnifier={magnifier} />
     ) : null;

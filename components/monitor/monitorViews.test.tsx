@@ -5,6 +5,22 @@ import { getUniforms, layOutView, renderMonitor, renderRecordingMonitor } from '
 
 const getButtonLabels = () => screen.getAllByRole('button').map((button) => button.props.accessibilityLabel);
 const layOutStage = () => layOutView(screen.getByTestId('monitor-stage'), 640, 360);
+/** The top line, which comes first in the tree, can hold the same text. */
+const getHeadline = (text) => screen.getAllByText(text, { includeHiddenElements: true }).at(-1);
+
+function openScript({ runtime: { scriptLibrary, prompterController } }) {
+  scriptLibrary.createScript({ title: 'Light', body: 'Find a window [point] and turn. Then wait.' });
+  prompterController.openPrompter();
+}
+
+async function renderMonitorUnderGlass() {
+  const rendered = await renderMonitor();
+  await rendered.runAction(() => {
+    openScript(rendered.monitor);
+    rendered.monitor.runtime.prompterController.setBeamSplitter(true);
+  });
+  return rendered;
+}
 
 describe('the magnifier', () => {
   async function renderMagnifiedMonitor() {
@@ -74,7 +90,58 @@ describe('clean view', () => {
 
     expect(screen.getByLabelText(/^Recording, /)).toBeOnTheScreen();
     expect(screen.getByLabelText('Microphone: Built-in')).toBeOnTheScreen();
-    expect(screen.getByText('Camera hot', { includeHiddenElements: true })).toHaveStyle({ fontSize: 36 });
+    expect(getHeadline('Camera hot')).toHaveStyle({ fontSize: 36 });
+  });
+});
+
+describe('with a script open', () => {
+  async function renderMonitorWithScript(stageWidth, stageHeight) {
+    const rendered = await renderMonitor();
+    layOutView(screen.getByTestId('monitor-stage'), stageWidth, stageHeight);
+    await rendered.runAction(() => openScript(rendered.monitor));
+    return rendered;
+  }
+
+  test('a tall screen keeps the view tools', async () => {
+    await renderMonitorWithScript(390, 680);
+
+    expect(getButtonLabels()).toEqual(expect.arrayContaining(['Grid', 'Flip picture', 'Clean view']));
+  });
+
+  test('a short screen reaches clean view through the teleprompter options', async () => {
+    const { pressLabel } = await renderMonitorWithScript(320, 460);
+    await pressLabel('Teleprompter options');
+
+    await pressLabel('Clean view');
+
+    expect(getButtonLabels()).toContain('Show controls');
+  });
+});
+
+describe('a lost link reads from three metres', () => {
+  test('while standing by', async () => {
+    const { setWifiEnabled } = await renderMonitor();
+
+    await setWifiEnabled(false, 4000);
+
+    expect(getHeadline('No signal')).toHaveStyle({ fontSize: 36 });
+  });
+
+  test.each([4000, 35_000])('%i ms into an outage during a take', async (outageMs) => {
+    const { setWifiEnabled } = await renderRecordingMonitor();
+
+    await setWifiEnabled(false, outageMs);
+
+    expect(getHeadline('Still recording?')).toHaveStyle({ fontSize: 36 });
+  });
+
+  test('while reading in the glass', async () => {
+    const { pressLabel, setWifiEnabled } = await renderMonitorUnderGlass();
+    await pressLabel('Record');
+
+    await setWifiEnabled(false, 4000);
+
+    expect(screen.getByTestId('beam-splitter-content')).toContainElement(getHeadline('Still recording?'));
   });
 });
 
@@ -110,17 +177,6 @@ describe('the watermark', () => {
 });
 
 describe('between takes in the glass', () => {
-  async function renderMonitorUnderGlass() {
-    const rendered = await renderMonitor();
-    const { scriptLibrary, prompterController } = rendered.monitor.runtime;
-    await rendered.runAction(() => {
-      scriptLibrary.createScript({ title: 'Light', body: 'Find a window [point] and turn. Then wait.' });
-      prompterController.openPrompter();
-      prompterController.setBeamSplitter(true);
-    });
-    return rendered;
-  }
-
   test('mirrors the next sentence and the battery together', async () => {
     await renderMonitorUnderGlass();
 

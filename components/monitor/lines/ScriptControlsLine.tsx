@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RetakeButton } from '@/components/monitor/controls/RetakeButton';
+import { ViewTools } from '@/components/monitor/controls/ViewTools';
 import { AudioMeter } from '@/components/monitor/status/AudioMeter';
 import { FreeTime } from '@/components/monitor/status/FreeTime';
 import { StatusItem } from '@/components/monitor/status/StatusItem';
@@ -16,7 +17,7 @@ import { usePrimaryStatus } from '@/hooks/monitor/usePrimaryStatus';
 import type { Stage } from '@/hooks/monitor/useStage';
 import { useTimeLeftLabel } from '@/hooks/prompter/useTimeLeftLabel';
 import { useIsPro } from '@/hooks/useIsPro';
-import { usePrompterStore } from '@/hooks/useStores';
+import { useCameraStore, usePrompterStore } from '@/hooks/useStores';
 import { hasPicture } from '@/services/overlays/pictureStatus';
 import { areControlsCollapsed, hasScriptText } from '@/services/prompter/prompterStore';
 import { spacing } from '@/styles/designTokens';
@@ -24,17 +25,29 @@ import { spacing } from '@/styles/designTokens';
 /** Of the last row without the labels of its two actions. */
 const UNLABELED_ROW_WIDTH = 262;
 const LABEL_CHARACTER_WIDTH = 8;
+/** Below this stage height, the view tools would cover the face, so only the teleprompter's options have them. */
+const MIN_HEIGHT_FOR_VIEW_TOOLS = 600;
+
+interface ScriptControlsLineProps {
+  stage: Stage;
+  sheets: MonitorSheets;
+  onCleanView(): void;
+}
 
 /** The bottom line while the script is open. While it plays, one row holds everything. */
-export function ScriptControlsLine({ stage, sheets }: { stage: Stage; sheets: MonitorSheets }): ReactElement {
+export function ScriptControlsLine({ stage, sheets, onCleanView }: ScriptControlsLineProps): ReactElement {
   const { t } = useTranslation();
   const hasText = usePrompterStore(hasScriptText);
   const isCollapsed = usePrompterStore(areControlsCollapsed);
+  const isPlaying = usePrompterStore((prompter) => prompter.isPlaying);
+  const hasCamera = useCameraStore((camera) => camera.mode === 'camera');
   const isPro = useIsPro();
   const isRecording = usePrimaryStatus() === 'recordingTime';
   // A top line of two rows gives its second row to the script.
   const hasMeter = hasPicture(usePictureStatus()) && !stage.hasSingleTopRow;
   const hasFreeTime = hasMeter && isRecording && !isPro;
+  const hasViewTools =
+    hasMeter && hasCamera && !isRecording && !isPlaying && stage.size.height >= MIN_HEIGHT_FOR_VIEW_TOOLS;
   const latestTake = <LatestTakeButton onOpenTakes={() => sheets.openSheet('takes')} />;
   const fitsInRow = (labels: string): boolean =>
     UNLABELED_ROW_WIDTH + labels.length * LABEL_CHARACTER_WIDTH <= stage.panel.width;
@@ -50,6 +63,7 @@ export function ScriptControlsLine({ stage, sheets }: { stage: Stage; sheets: Mo
           {hasMeter && <AudioMeter />}
           {hasFreeTime ? <FreeTime isCompact /> : isCollapsed && <ScriptTimeLeft />}
         </View>
+        {hasViewTools && <ViewTools onOpenTools={() => sheets.openSheet('tools')} onCleanView={onCleanView} />}
         <View style={styles.actions}>
           <SayAgainButton isCompact={!fitsInRow(t('prompter.sayAgain'))} />
           <RetakeButton isCompact={!fitsInRow(t('prompter.sayAgain') + t('monitor.retake'))} />

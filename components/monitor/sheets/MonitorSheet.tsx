@@ -7,6 +7,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { FormatPicker } from '@/components/monitor/sheets/FormatPicker';
 import { MonitoringTools } from '@/components/monitor/sheets/MonitoringTools';
 import { SettingsDrawer } from '@/components/monitor/sheets/SettingsDrawer';
+import { ViewToolsRow } from '@/components/monitor/sheets/ViewToolsRow';
 import { PROMPTER_SHEET_TITLE_KEYS, PrompterSheetContent } from '@/components/prompter/PrompterSheetContent';
 import { TakeList } from '@/components/takes/TakeList';
 import { SheetScrollView } from '@/components/ui/SheetScrollView';
@@ -40,7 +41,13 @@ function renderContent(name: SheetName, sheets: MonitorSheets): ReactElement {
 }
 
 /** The open sheet. It takes space from the stage instead of covering it: below in portrait, beside in landscape. */
-export function MonitorSheet({ sheets }: { sheets: MonitorSheets }): ReactElement | null {
+export function MonitorSheet({
+  sheets,
+  onCleanView,
+}: {
+  sheets: MonitorSheets;
+  onCleanView(): void;
+}): ReactElement | null {
   const { t } = useTranslation();
   const isLandscape = useIsLandscape();
   const bottomInset = useLogicalInsets().bottom;
@@ -62,6 +69,9 @@ export function MonitorSheet({ sheets }: { sheets: MonitorSheets }): ReactElemen
         style={isLandscape ? [styles.sideSurface, { paddingBottom: bottomInset }] : { paddingHorizontal: tabletMargin }}
       >
         <SheetScrollView contentContainerStyle={[styles.content, isLandscape && styles.sideContent]}>
+          {activeSheet === 'prompterOptions' && (
+            <ViewToolsRow onOpenTools={() => sheets.openSheet('tools')} onCleanView={onCleanView} />
+          )}
           {renderContent(activeSheet, sheets)}
         </SheetScrollView>
       </SheetSurface>

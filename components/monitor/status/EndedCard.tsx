@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LostLinkHeadline } from '@/components/monitor/status/LostLinkHeadline';
 import { StateCard } from '@/components/monitor/status/StateCard';
 import { useConnectFailureActions } from '@/components/session/useConnectFailureActions';
 import { useDoubtMessage } from '@/components/session/useDoubtMessage';
@@ -50,6 +51,7 @@ export function EndedCard({ isRestarting, isCompact }: EndedCardProps): ReactEle
   return (
     <StateCard
       icon={icon}
+      headline={doubtMessage !== null && <LostLinkHeadline />}
       title={title}
       messages={doubtMessage === null ? [message] : [doubtMessage, message]}
       // A third would not fit a small screen in landscape, and the top bar has its own close button.

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EndedCard } from '@/components/monitor/status/EndedCard';
+import { LostLinkHeadline } from '@/components/monitor/status/LostLinkHeadline';
 import { StateCard } from '@/components/monitor/status/StateCard';
 import { useDoubtMessage } from '@/components/session/useDoubtMessage';
 import { useSessionMessages } from '@/components/session/useSessionMessages';
@@ -33,7 +34,14 @@ export function PictureStatusCard({ status, isCompact }: PictureStatusCardProps)
   if (status === 'reconnecting') {
     const retryMessage = t('monitor.status.retrying', { count: retryRemainingSec });
     const messages = doubtMessage === null ? [retryMessage] : [doubtMessage, retryMessage];
-    return <StateCard title={t('session.reconnecting')} messages={messages} isCompact={isCompact} />;
+    return (
+      <StateCard
+        headline={<LostLinkHeadline />}
+        title={t('session.reconnecting')}
+        messages={messages}
+        isCompact={isCompact}
+      />
+    );
   }
 
   const { icon, title, message } = describeCaptureState(status);

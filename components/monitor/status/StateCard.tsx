@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -14,6 +14,8 @@ import { darkColors, radius, spacing } from '@/styles/designTokens';
 interface StateCardProps {
   /** Without an icon, the card shows a spinner. */
   icon?: IconName;
+  /** Replaces the icon or spinner, and shows on a compact card too. */
+  headline?: ReactNode;
   title: string;
   /** One paragraph each. */
   messages: string[];
@@ -24,10 +26,10 @@ interface StateCardProps {
 }
 
 /** Explains why there is no live picture. Its text scrolls when space is short, and its actions stay visible. */
-export function StateCard({ icon, title, messages, actions = [], isCompact }: StateCardProps): ReactElement {
+export function StateCard({ icon, headline, title, messages, actions = [], isCompact }: StateCardProps): ReactElement {
   const isShortScreen = useIsShortScreen();
   const isWide = useIsLandscape() && isShortScreen;
-  const hasGraphic = !isCompact && !(isShortScreen && actions.length > 1);
+  const hasGraphic = !headline && !isCompact && !(isShortScreen && actions.length > 1);
   const [mainAction, ...otherActions] = isCompact ? actions.slice(0, 1) : actions;
 
   useAnnouncement(title);
@@ -38,11 +40,13 @@ export function StateCard({ icon, title, messages, actions = [], isCompact }: St
         styles.card,
         isWide && actions.length > 1 && styles.wideCard,
         (isCompact || isShortScreen) && styles.compactCard,
+        Boolean(headline) && styles.headlineCard,
       ]}
     >
       <ScrollView style={styles.scrollView} contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+        {headline}
         {hasGraphic && <View style={styles.graphic}>{icon ? <IconTile icon={icon} size={56} /> : <Spinner />}</View>}
-        <AppText role="heading" variant={isCompact ? 'subtitle' : 'title'} isCentered>
+        <AppText role="heading" variant={isCompact || headline ? 'subtitle' : 'title'} isCentered>
           {title}
         </AppText>
         <View>
@@ -78,6 +82,7 @@ const styles = StyleSheet.create({
   },
   wideCard: { maxWidth: 420 },
   compactCard: { gap: spacing.md, padding: spacing.lg },
+  headlineCard: { maxWidth: 420, padding: spacing.md },
   scrollView: { flexGrow: 0 },
   content: { gap: spacing.xs },
   graphic: { alignItems: 'center', paddingBottom: spacing.sm },
