@@ -5,6 +5,8 @@ import { startSteadyStream } from '@/test/video/startVideoStream';
 /** Without faults, the p95 picture age on this link is 42 ms. */
 async function startLossyStream(faults: Partial<FakeRadio>) {
   const stream = await startSteadyStream({ link: { bitsPerSecond: 20_000_000, delayMs: 3 } });
+  // The warm-up ends just as a frame arrives, where the smallest delay would change the frame count.
+  await stream.clock.advanceTime(15);
   Object.assign(stream.link.radio, faults);
   return stream;
 }
