@@ -12,10 +12,27 @@ import { createTestPhone } from '@/test/createTestPhone';
 import { renderScreen } from '@/test/renderScreen';
 
 describe('Camera setup', () => {
-  async function renderSetup(phone) {
+  async function renderSetup(phone, elapsedMs = 1000) {
     await phone.clock.advanceUntilResolved(phone.runtime.cameraController.openSetup());
-    return renderScreen(<CameraSetupScreen />, phone);
+    const setup = await renderScreen(<CameraSetupScreen />, phone);
+    await setup.advanceTime(elapsedMs);
+    return setup;
   }
+
+  test.each([
+    [200, 'wifi'],
+    [1000, 'direct'],
+  ])(
+    'a tap on Direct Wi-Fi %i ms after "Use as camera" leaves the transport %s',
+    async (delayMs, expectedTransport) => {
+      const phone = await createTestPhone();
+      const { pressControl } = await renderSetup(phone, delayMs);
+
+      await pressControl('Direct Wi-Fi', 'radio');
+
+      expect(phone.stores.prefs.getState().app.cameraTransport).toBe(expectedTransport);
+    },
+  );
 
   test('leads from "Wi-Fi is off" to USB, which asks for the cable', async () => {
     const phone = await createTestPhone();

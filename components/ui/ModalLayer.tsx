@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { ThemeContext, type Theme } from '@/hooks/useColors';
+import { useIsJustMounted } from '@/hooks/useIsJustMounted';
 import { useLogicalInsets } from '@/hooks/useLogicalInsets';
 import { BACKDROP_COLOR, MAX_CONTENT_WIDTH, motion, spacing } from '@/styles/designTokens';
 
@@ -34,6 +35,7 @@ export function ModalLayer({
   children,
 }: ModalLayerProps): ReactElement {
   const insets = useLogicalInsets();
+  const isJustMounted = useIsJustMounted();
   const isSheet = placement === 'bottom';
   const progress = useSharedValue(0);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
@@ -51,9 +53,10 @@ export function ModalLayer({
         <Animated.View style={[styles.backdrop, backdropStyle]} />
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <Pressable
+            testID="modal-backdrop"
             aria-hidden
             focusable={false}
-            disabled={isBackdropDisabled}
+            disabled={isBackdropDisabled || isJustMounted}
             onPress={() => onClose()}
             style={StyleSheet.absoluteFill}
           />

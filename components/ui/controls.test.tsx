@@ -210,3 +210,16 @@ describe('TextInputDialog', () => {
     expect(screen.getByText('Enter a title.')).toBeOnTheScreen();
   });
 });
+
+test.each([
+  [200, 0],
+  [1000, 1],
+])('a tap on the backdrop %i ms after a sheet opens closes it %i times', async (delayMs, expectedCount) => {
+  const onClose = jest.fn();
+  const { advanceTime } = await renderControl(<ActionSheet isOpen actions={[]} onClose={onClose} />);
+  await advanceTime(delayMs);
+
+  fireEvent.press(screen.getByTestId('modal-backdrop', { includeHiddenElements: true }));
+
+  expect(onClose).toHaveBeenCalledTimes(expectedCount);
+});
