@@ -53,3 +53,13 @@ test('a small phone shows the price, the button and the renewal terms without sc
   await expect(monitor.getButton(TRIAL_BUTTON)).toBeInViewport({ ratio: 1 });
   await expect(monitor.getText(/Renews until you cancel/)).toBeInViewport({ ratio: 1 });
 });
+
+test('a small phone shows every benefit and the renewal terms in German without scrolling', async ({ monitor }) => {
+  await monitor.setConditions({ screenSize: 'small' });
+  await monitor.getButton('Get Pro').click();
+
+  await monitor.evaluateRuntime(({ preferences }) => preferences.updateSection('app', { language: 'de' }));
+
+  await expect(monitor.getText(/^4K-Aufnahme/)).toBeInViewport({ ratio: 1 });
+  await expect(monitor.getText(/^Danach/)).toBeInViewport({ ratio: 1 });
+});

@@ -13,6 +13,7 @@ import { spacing } from '@/styles/designTokens';
 const BENEFITS = [
   { icon: 'all-inclusive', labelKey: 'paywall.benefits.unlimited' },
   { icon: 'tune', labelKey: 'paywall.benefits.controls' },
+  { icon: 'compare', labelKey: 'paywall.benefits.looks' },
   { icon: 'layers', labelKey: 'paywall.benefits.tools' },
   { icon: 'subject', labelKey: 'paywall.benefits.teleprompter' },
   { icon: 'movie', labelKey: 'paywall.benefits.roughCut' },
@@ -41,7 +42,7 @@ export function BenefitList(): ReactElement {
 
 const styles = StyleSheet.create({
   list: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.lg },
-  compactList: { gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  compactList: { gap: 2, paddingTop: spacing.sm, paddingBottom: spacing.md },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   label: { flex: 1 },
 });

@@ -5,6 +5,14 @@ import { renderLoadedPaywall, renderPaywall, SLOW_RESPONSE_MS, TRIAL_BUTTON } fr
 const UNREACHABLE_MESSAGE = 'The store can’t be reached. Connect to the internet and try again.';
 const REFUSED_MESSAGE = 'The store declined. Check your store account and try again.';
 
+test('names the Pro features', async () => {
+  await renderLoadedPaywall();
+
+  const features = [/Lenses/, /Stabilization/, /looks/, /Match/, /magnifier/, /follow your voice/, /Rough cuts/, /4K/];
+
+  expect(features.filter((feature) => screen.queryByText(feature) === null)).toEqual([]);
+});
+
 describe('plans', () => {
   test('shows the price and trial length that the store reports', async () => {
     await renderPaywall((billing) =>
