@@ -6,13 +6,11 @@ import { PickerRow } from '@/components/settings/PickerRow';
 import { AppText } from '@/components/ui/AppText';
 import { ListSection } from '@/components/ui/ListSection';
 import type { PickerOption } from '@/components/ui/PickerSheet';
-import { useAntiFlickerOptions } from '@/hooks/useAntiFlickerOptions';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsPro } from '@/hooks/useIsPro';
 import { useRuntime } from '@/hooks/useRuntime';
 import { usePrefsStore } from '@/hooks/useStores';
 import { isResolutionLocked } from '@/services/billing/proFeatures';
-import { getRegionMainsHz } from '@/services/preferences/mainsFrequency';
 import { IDLE_TIMEOUTS_MIN } from '@/services/preferences/preferenceSchemas';
 import { FRAME_RATES, RESOLUTIONS, type Resolution } from '@/services/protocol/cameraSettings';
 import { spacing } from '@/styles/designTokens';
@@ -20,10 +18,9 @@ import { spacing } from '@/styles/designTokens';
 export function RecordingSection(): ReactElement {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
-  const { platform, preferences } = useRuntime();
+  const { preferences } = useRuntime();
   const isPro = useIsPro();
   const appPrefs = usePrefsStore((prefs) => prefs.app);
-  const antiFlickerOptions = useAntiFlickerOptions(getRegionMainsHz(platform.deviceInfo.getRegionCode()));
 
   /** A locked resolution can still be chosen, because the monitor may own Pro. */
   function createResolutionOption(resolution: Resolution): PickerOption<Resolution> {
@@ -48,13 +45,6 @@ export function RecordingSection(): ReactElement {
           options={FRAME_RATES.map((fps) => ({ value: fps, label: t('format.fps', { fps }) }))}
           value={appPrefs.defaultFps}
           onChange={(defaultFps) => void preferences.updateSection('app', { defaultFps })}
-        />
-        <PickerRow
-          icon="wb-iridescent"
-          title={t('settings.antiFlicker')}
-          options={antiFlickerOptions}
-          value={appPrefs.mainsHz}
-          onChange={(mainsHz) => void preferences.updateSection('app', { mainsHz })}
         />
         <PickerRow
           icon="bedtime"

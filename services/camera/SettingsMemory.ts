@@ -7,7 +7,7 @@ import type { RoleContext } from '@/services/session/RoleContext';
 /** A single change is written at once, and the steps of a drag share their writes. */
 const MAX_DRAG_STEP_INTERVAL_MS = 200;
 
-/** Keeps the settings from one session to the next. The format and anti-flicker are the values that Settings shows. */
+/** Keeps the settings from one session to the next. The format is the one that Settings shows. */
 export class SettingsMemory {
   private lastChangeAtMs = -Infinity;
 

@@ -4,19 +4,24 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useAntiFlickerOptions } from '@/hooks/useAntiFlickerOptions';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useCameraStore } from '@/hooks/useStores';
-import type { MainsHz } from '@/services/protocol/cameraSettings';
+import { MAINS_FREQUENCIES_HZ, type MainsHz } from '@/services/protocol/cameraSettings';
 import { spacing } from '@/styles/designTokens';
 
 const AUTOMATIC = 'auto';
 
+/** The automatic option names the frequency of the camera phone's region. */
 export function AntiFlickerPicker(): ReactElement {
   const { t } = useTranslation();
+  const { joinDetails } = useFormatters();
   const { monitorController } = useRuntime();
   const mainsHz = useCameraStore((camera) => camera.settings.mainsHz);
-  const options = useAntiFlickerOptions(useCameraStore((camera) => camera.capabilities?.regionMainsHz ?? null));
+  const regionMainsHz = useCameraStore((camera) => camera.capabilities?.regionMainsHz);
+
+  const formatHertz = (hertz: MainsHz): string => t('format.hertz', { hertz });
+  const autoLabel = t('monitor.controls.auto');
 
   return (
     <View style={styles.picker}>
@@ -25,7 +30,10 @@ export function AntiFlickerPicker(): ReactElement {
       </AppText>
       <SegmentedControl<MainsHz | typeof AUTOMATIC>
         label={t('settings.antiFlicker')}
-        options={options.map(({ value, label }) => ({ value: value ?? AUTOMATIC, label }))}
+        options={[
+          { value: AUTOMATIC, label: regionMainsHz ? joinDetails([autoLabel, formatHertz(regionMainsHz)]) : autoLabel },
+          ...MAINS_FREQUENCIES_HZ.map((value) => ({ value, label: formatHertz(value) })),
+        ]}
         value={mainsHz ?? AUTOMATIC}
         onChange={(value) => monitorController.changeSettings({ mainsHz: value === AUTOMATIC ? null : value })}
       />
