@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,15 +9,13 @@ import type { Script } from '@/services/scripts/Script';
 export function RoughCutButton({ script }: { script: Script }): ReactElement | null {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  // A modal covers every route, so the sheet waits while the Paywall is open.
-  const isFocused = useIsFocused();
   const isCamera = useConnectionStore(({ role }) => role === 'camera');
   if (isCamera) return null;
 
   return (
     <>
       <IconButton icon="movie" label={t('roughCut.title')} onPress={() => setIsOpen(true)} />
-      {isOpen && isFocused && <RoughCutSheet script={script} onClose={() => setIsOpen(false)} />}
+      {isOpen && <RoughCutSheet script={script} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -29,9 +30,10 @@ interface RoughCutSheetProps {
 }
 
 /** What is filmed of a script, which takes its rough cut uses, and the export. */
-export function RoughCutSheet({ script, onClose }: RoughCutSheetProps): ReactElement {
+export function RoughCutSheet({ script, onClose }: RoughCutSheetProps): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const isShortScreen = useIsShortScreen();
   const isLargeText = useIsLargeText();
   const filmScript = useFilmScript(script.id);
@@ -44,6 +46,8 @@ export function RoughCutSheet({ script, onClose }: RoughCutSheetProps): ReactEle
     filmScript();
   }
 
+  // A modal covers every route, so the sheet waits while the Paywall is open.
+  if (!isFocused) return null;
   if (takes.length === 0) {
     return (
       <BottomSheet isOpen onClose={onClose}>

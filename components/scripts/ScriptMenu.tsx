@@ -10,6 +10,7 @@ import type { Script } from '@/services/scripts/Script';
 interface ScriptMenuProps {
   script: Script;
   isReorderable: boolean;
+  onOpenRoughCut(): void;
   onRename(): void;
   onShare(): void;
   onDelete(): void;
@@ -19,6 +20,7 @@ interface ScriptMenuProps {
 export function ScriptMenu({
   script,
   isReorderable,
+  onOpenRoughCut,
   onRename,
   onShare,
   onDelete,
@@ -33,6 +35,7 @@ export function ScriptMenu({
   }
 
   const actions: Action[] = [
+    { icon: 'movie', label: t('roughCut.title'), onPress: onOpenRoughCut, isDisabled: script.body === '' },
     { icon: 'edit', label: t('scripts.rename'), onPress: onRename },
     { icon: 'content-copy', label: t('scripts.duplicate'), onPress: duplicateScript },
     { icon: 'share', label: t('scripts.share'), onPress: onShare, isDisabled: script.body === '' },

@@ -3,6 +3,7 @@ import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } f
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
+import { RoughCutSheet } from '@/components/roughCut/RoughCutSheet';
 import { ImportRefusalDialog } from '@/components/scripts/ImportRefusalDialog';
 import { RenameScriptDialog } from '@/components/scripts/RenameScriptDialog';
 import { ScriptList } from '@/components/scripts/ScriptList';
@@ -44,6 +45,7 @@ export function ScriptsScreen(): ReactElement {
 
   const [menuScript, setMenuScript] = useState<Script | null>(null);
   const [scriptToRename, setScriptToRename] = useState<Script | null>(null);
+  const [roughCutScript, setRoughCutScript] = useState<Script | null>(null);
   // One Undo covers every deletion since the snackbar appeared, so a second deletion cannot make the first final.
   const [deletions, setDeletions] = useState<ScriptDeletion[]>([]);
   const [notice, setNotice] = useState<TransferNotice | null>(null);
@@ -142,12 +144,14 @@ export function ScriptsScreen(): ReactElement {
         <ScriptMenu
           script={menuScript}
           isReorderable={isReorderable}
+          onOpenRoughCut={() => setRoughCutScript(menuScript)}
           onRename={() => setScriptToRename(menuScript)}
           onShare={() => shareDocument(createScriptDocument(menuScript))}
           onDelete={() => setDeletions([...deletions, scriptLibrary.deleteScript(menuScript.id)])}
           onClose={() => setMenuScript(null)}
         />
       )}
+      {roughCutScript && <RoughCutSheet script={roughCutScript} onClose={() => setRoughCutScript(null)} />}
       {scriptToRename && <RenameScriptDialog script={scriptToRename} onClose={() => setScriptToRename(null)} />}
       {failure && <ImportRefusalDialog failure={failure} onClose={dismissFailure} />}
     </Screen>

@@ -41,6 +41,15 @@ describe('in the whole app', () => {
     expect(screen.getByText('Welcome back')).toBeOnTheScreen();
   });
 
+  test('a script’s menu leads through its takes to filming it', async () => {
+    const app = await openScriptsTab(await createPhoneWithScripts('Intro'));
+    await chooseAction(app, 'Intro', 'Takes and rough cut');
+
+    await app.pressControl('Film this script');
+
+    expect(screen.getByText('Connect to camera')).toBeOnTheScreen();
+  });
+
   describe.each([
     ['a new script', (app) => editScript(app, 'New', 'Title', 'Recipe'), ['Recipe', 'Intro', 'Outro']],
     ['an edit', (app) => editScript(app, /^Intro/, 'Title', 'Hook'), ['Hook', 'Outro']],
