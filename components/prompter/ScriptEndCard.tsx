@@ -10,6 +10,7 @@ import { useOpenPaywall } from '@/hooks/monitor/useOpenPaywall';
 import { useRuntime } from '@/hooks/useRuntime';
 import { usePrompterStore, useScriptsStore } from '@/hooks/useStores';
 import { FREE_LIMITS } from '@/services/billing/proFeatures';
+import { findNextScript } from '@/services/scripts/scriptsStore';
 import { NOTE_WORD_LIMIT } from '@/services/scriptText/wordCount';
 import { darkColors, MIN_TOUCH_SIZE, radius, spacing } from '@/styles/designTokens';
 
@@ -21,9 +22,7 @@ export function ScriptEndCard(): ReactElement {
   const openPaywall = useOpenPaywall();
   const { prompterController } = useRuntime();
   const script = usePrompterStore((state) => state.script);
-  const nextScript = useScriptsStore(({ scripts }) =>
-    scripts.slice(scripts.findIndex(({ id }) => id === script?.id) + 1).find(({ body }) => body.trim() !== ''),
-  );
+  const nextScript = useScriptsStore((state) => findNextScript(state, script?.id));
   const { lineHeightDp, columnWidthDp } = usePrompterStore((state) => state.layout);
 
   // Not a Banner: it is mounted several lines early, and a screen reader would announce it over the recording.

@@ -82,8 +82,10 @@ export class MonitorController {
     this.role?.session.disconnect();
   }
 
+  /** After an ended session it stands for Reconnect and Start again, which a remote cannot tap. */
   toggleRecording(): void {
     this.role?.recordingFlow.toggleRecording();
+    if (this.stores.connection.getState().phase === 'ended') void this.restartSession();
   }
 
   /** Records without the capacity check. */

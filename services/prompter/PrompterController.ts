@@ -13,6 +13,7 @@ import { Playback } from '@/services/prompter/Playback';
 import type { PrompterContext } from '@/services/prompter/PrompterContext';
 import {
   getScriptSpeedWpm,
+  isAtScriptEnd,
   isPrompterActive,
   type PrompterState,
   type PrompterStore,
@@ -24,6 +25,7 @@ import { ScriptNavigator } from '@/services/prompter/ScriptNavigator';
 import { VoiceFollower } from '@/services/prompter/VoiceFollower';
 import { VoicePacer } from '@/services/prompter/VoicePacer';
 import { VoiceSetup } from '@/services/prompter/VoiceSetup';
+import { findNextScript } from '@/services/scripts/scriptsStore';
 
 const KEEP_AWAKE_TAG = 'prompter';
 
@@ -148,8 +150,12 @@ export class PrompterController {
     this.navigator.sayAgain();
   }
 
+  /** A step forward from the end of a script loads the next script, as the end card's button does. */
   stepSection(direction: 1 | -1): void {
-    this.navigator.stepSection(direction);
+    const state = this.getState();
+    const nextScript = findNextScript(this.context.stores.scripts.getState(), state.script?.id);
+    if (direction === 1 && isAtScriptEnd(state) && nextScript) this.continueWithScript(nextScript.id);
+    else this.navigator.stepSection(direction);
   }
 
   seekToSection(sectionIndex: number): void {

@@ -32,13 +32,13 @@ export class ScriptNavigator {
     if (lineIndex !== undefined) this.playback.seekToLine(lineIndex);
   }
 
-  /** Backward, it stops first at the start of the current section, as a music player does. */
+  /** Backward, it stops first at the start of the current section. Forward, it stops last at the end of the script. */
   stepSection(direction: 1 | -1): void {
-    const { lineIndex } = this.context.stores.prompter.getState();
+    const { lineIndex, layout } = this.context.stores.prompter.getState();
     const sectionLineIndices = this.findSectionLineIndices();
     const targetLineIndex =
       direction === 1
-        ? sectionLineIndices.find((index) => index > lineIndex)
+        ? [...sectionLineIndices, layout.lines.length].find((index) => index > lineIndex)
         : sectionLineIndices.findLast((index) => index < lineIndex);
     if (targetLineIndex !== undefined) this.playback.seekToLine(targetLineIndex);
   }

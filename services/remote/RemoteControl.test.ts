@@ -104,3 +104,17 @@ test('takes only the volume key that has an action from the system', () => {
 
   expect(usedMediaKeys.filter((keyCode) => keyCode.startsWith('Audio'))).toEqual(['AudioVolumeUp']);
 });
+
+test.each([
+  [['BracketRight'], 'script0'],
+  [['BracketRight', 'BracketRight'], 'script2'],
+  [['BracketRight', 'BracketLeft'], 'script0'],
+])('in the last section, the keys %j show %s', (keyCodes, expectedScriptId) => {
+  const { context, controller, keys, getState } = createTestPrompter({ bodies: ['First tip.', '', 'Second tip.'] });
+  controller.openPrompter();
+  new RemoteControl(context, { prompter: controller, monitor: { reportActivity: () => {} } }).captureKeys();
+
+  keyCodes.forEach((keyCode) => keys.emit(keyCode));
+
+  expect(getState().script.id).toBe(expectedScriptId);
+});

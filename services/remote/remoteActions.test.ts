@@ -1,6 +1,6 @@
 import { addActionKey, clearActionKeys, findKeyAction, listActionKeys } from '@/services/remote/keyBindings';
 import { REMOTE_ACTIONS } from '@/services/remote/remoteActions';
-import { connectPhones } from '@/test/connectPhones';
+import { connectAndRecord, connectPhones } from '@/test/connectPhones';
 import { createTestPhone, restartPhone } from '@/test/createTestPhone';
 import storedPrefs from '@/test/storedRemotePrefsVersion1.json';
 
@@ -49,6 +49,25 @@ test.each([
   [['F9'], 'active'],
 ])('after the idle timeout, the keys %j leave captureState %s', async (keyCodes, captureState) => {
   expect(await pressOnMonitor(keyCodes, { idleMs: 125_000 })).toMatchObject({ captureState });
+});
+
+test('the record key starts another session after the free minutes, without recording', async () => {
+  const session = await pressOnMonitor(['Enter'], { idleMs: 601_000 });
+
+  expect(session).toMatchObject({ connectionState: 'live', recordingPhase: 'idle' });
+});
+
+test('the record key reconnects to a running recording after the retries have ended', async () => {
+  const { monitor, clock } = await connectAndRecord();
+  monitor.runtime.remoteControl.captureKeys();
+  monitor.networkPhone.setWifiEnabled(false);
+  await clock.advanceTime(60_000);
+  monitor.networkPhone.setWifiEnabled(true);
+
+  monitor.system.pressKey('Enter');
+  await clock.advanceTime(5000);
+
+  expect(monitor.getSession()).toMatchObject({ connectionState: 'live', recordingPhase: 'recording' });
 });
 
 test('opens the keys stored in version 1', async () => {

@@ -16,3 +16,8 @@ export type ScriptsStore = StoreApi<ScriptsState>;
 export function createScriptsStore(): ScriptsStore {
   return createStore<ScriptsState>(() => ({ scripts: [], saveState: 'saved', unreadableRecordCount: 0 }));
 }
+
+/** The first script with text that follows `scriptId` in the list. */
+export function findNextScript({ scripts }: ScriptsState, scriptId: string | undefined): Script | undefined {
+  return scripts.slice(scripts.findIndex(({ id }) => id === scriptId) + 1).find(({ body }) => body.trim() !== '');
+}
