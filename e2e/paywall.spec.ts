@@ -23,7 +23,7 @@ test('Stop is one tap away on a Paywall that covers a landscape recording', asyn
   await expect(monitor.getButton(TRIAL_BUTTON)).toBeInViewport();
   expect(await monitor.frame.boundingBox()).toMatchObject({ width: 844, height: 390 });
 
-  await monitor.getButton('Stop recording').click();
+  await preview.pressRecordingButton('Stop recording');
 
   await camera.waitForSavedVideos(1);
   await expect(monitor.getButton(TRIAL_BUTTON)).toBeVisible();

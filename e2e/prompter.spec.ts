@@ -68,11 +68,11 @@ test('15 recordings of one script, with one press each, give 15 playable files',
   await openTeleprompter(preview, ONE_WORD_PER_LINE);
 
   for (let takeNumber = 1; takeNumber <= 15; takeNumber += 1) {
-    await monitor.getButton(takeNumber === 1 ? 'Record' : 'Retake').click();
+    await preview.pressRecordingButton(takeNumber === 1 ? 'Record' : 'Retake');
     await expect.poll(() => monitor.getSession()).toMatchObject({ recordingPhase: 'recording', takeNumber });
     await monitor.waitForDrawnFrames(5);
   }
-  await monitor.getButton('Stop recording').click();
+  await preview.pressRecordingButton('Stop recording');
 
   for (const url of await camera.waitForSavedVideos(15)) {
     expect((await decodeVideo(page, url)).durationSec).toBeGreaterThan(0);

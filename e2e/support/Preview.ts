@@ -5,6 +5,13 @@ import { Phone } from '@/e2e/support/Phone';
 
 /** Leaves a two-core machine time for the test itself. */
 const TEST_MAX_FPS = 5;
+/** The monitor takes a press of Record, Stop or Retake within 800 ms of the previous one for a double tap. */
+const MIN_PRESS_INTERVAL_MS = 850;
+
+/** Where these exist, React's development build reports every element and render to the browser's profiler. */
+function disableReactProfiling() {
+  Object.assign(console, { createTask: undefined, timeStamp: undefined });
+}
 
 /** The page with both phones. Tests use the left phone as the camera and the right one as the monitor. */
 export class Preview {
@@ -12,18 +19,18 @@ export class Preview {
   readonly monitor: Phone;
   private readonly problems: string[] = [];
   private readonly allowedMessages: RegExp[] = [];
+  private nextPressAtMs = 0;
 
   constructor(readonly page: Page) {
     this.camera = new Phone(page, 'left');
     this.monitor = new Phone(page, 'right');
   }
 
-  async open(baseUrl: string, bundle: Buffer) {
-    await this.watchForProblems(new URL(baseUrl).host);
-    await this.page.route(/\/index\.tsx\.bundle/, (route) =>
-      route.fulfill({ body: bundle, contentType: 'text/javascript; charset=utf-8' }),
-    );
-    await this.page.goto('/');
+  async open(url: string) {
+    await this.watchForProblems(new URL(url).host);
+    await this.page.addInitScript(disableReactProfiling);
+    await this.page.goto(url);
+    await this.page.waitForFunction(() => window.simulation !== undefined);
     await this.setLinkConditions({ maxFps: TEST_MAX_FPS });
     await Promise.all([this.camera.waitForLaunch(), this.monitor.waitForLaunch()]);
   }
@@ -47,9 +54,15 @@ export class Preview {
     return this.page.evaluate(() => window.simulation.clock.getMonotonicMs());
   }
 
-  /** Fast-forwards both phones. The link stays up. */
+  /** Fast-forwards both phones, with the link up. Frames stop meanwhile: each would turn stale and re-render twice. */
   async advanceTime(durationMs: number) {
-    await this.page.evaluate((durationMs) => window.simulation.clock.advanceTime(durationMs), durationMs);
+    await this.page.evaluate(async (durationMs) => {
+      const { clock, link } = window.simulation;
+      const { maxFps } = link.getState();
+      link.setState({ maxFps: 0 });
+      await clock.advanceTime(durationMs);
+      link.setState({ maxFps });
+    }, durationMs);
   }
 
   /** Stops the timers, sensors and link of both phones. `advanceTime` still works. */
@@ -75,16 +88,24 @@ export class Preview {
     await this.monitor.waitForDrawnFrames(1);
   }
 
+  /** Fast-forwards as far as needed for the monitor to count the tap as a separate press. */
+  async pressRecordingButton(name: 'Record' | 'Stop recording' | 'Retake') {
+    const remainingMs = this.nextPressAtMs - (await this.getTimeMs());
+    if (remainingMs > 0) await this.advanceTime(remainingMs);
+    await this.monitor.getButton(name).click();
+    this.nextPressAtMs = (await this.getTimeMs()) + MIN_PRESS_INTERVAL_MS;
+  }
+
   /** Taps Record on the monitor, and waits until the camera has confirmed it. */
   async startRecording() {
-    await this.monitor.getButton('Record').click();
+    await this.pressRecordingButton('Record');
     await expect(this.monitor.recordingTimer).toBeVisible();
   }
 
   /** Taps Stop on the monitor, and returns the URL of the video that the camera saved. */
   async stopRecording() {
     const videoCount = (await this.camera.getGalleryFiles()).filter(({ kind }) => kind === 'video').length;
-    await this.monitor.getButton('Stop recording').click();
+    await this.pressRecordingButton('Stop recording');
     return (await this.camera.waitForSavedVideos(videoCount))[videoCount - 1];
   }
 
