@@ -27,8 +27,8 @@ const SHARE_RESOLVERS = {
 
 function createImportRule(directory) {
   const forbidden = DIRECTORIES.filter((name) => name !== directory && !ALLOWED_IMPORTS[directory].includes(name));
-  // Hooks need the type of the platform, and none of its implementations.
-  const exception = directory === 'hooks' ? '(?!platform/AppPlatform$)' : '';
+  // Screens need the type of the platform, and none of its implementations.
+  const exception = ['components', 'hooks'].includes(directory) ? '(?!platform/AppPlatform$)' : '';
   const patterns = [
     {
       regex: `^@/${exception}(${forbidden.join('|')})(/|$)`,

@@ -20,7 +20,7 @@ async function recordSection(phones, sectionIndex, durationMs = 1000) {
   return recordTake(phones, durationMs);
 }
 
-async function reconnect(monitor, camera) {
+async function reconnectMonitor(monitor, camera) {
   if (camera.getSession().role === null)
     await camera.clock.advanceUntilResolved(camera.runtime.cameraController.openSetup());
   await monitor.clock.advanceUntilResolved(monitor.runtime.monitorController.connectToPair(camera.deviceId));
@@ -45,7 +45,7 @@ describe('names', () => {
     const phones = await connectWithSections();
     await recordSection(phones, 1);
     const [camera, monitor] = [await restartPhone(phones.camera), await restartPhone(phones.monitor)];
-    await reconnect(monitor, camera);
+    await reconnectMonitor(monitor, camera);
     monitor.runtime.prompterController.openPrompter();
 
     const controller = monitor.runtime.monitorController;
@@ -119,7 +119,7 @@ describe('the log', () => {
     const camera = await restartPhone(phones.camera);
     const monitor = await restartPhone(phones.monitor);
 
-    await reconnect(monitor, camera);
+    await reconnectMonitor(monitor, camera);
 
     const fileName = 'Lighting-on-a-budget_01-Hook_T01_20270109-1412.mp4';
     expect(camera.gallery.videos).toMatchObject([{ fileName }]);
@@ -133,7 +133,7 @@ describe('the log', () => {
     const monitor = await restartPhone(phones.monitor);
     monitor.fakes.storage.failsWrites = false;
 
-    await reconnect(monitor, phones.camera);
+    await reconnectMonitor(monitor, phones.camera);
 
     expect(getTakes(monitor)).toMatchObject([{ status: 'saved' }]);
   });
@@ -158,7 +158,7 @@ describe('the log', () => {
     phones.camera.fakes.storage.items.set('takeJournal', JSON.stringify(storedRecord));
     const [camera, monitor] = [await restartPhone(phones.camera), await restartPhone(phones.monitor)];
 
-    await reconnect(monitor, camera);
+    await reconnectMonitor(monitor, camera);
 
     const { label, ...report } = entry.report;
     expect(getTakes(monitor)).toMatchObject([{ ...report, takeNumber: label.takeNumber }]);
