@@ -96,3 +96,15 @@ test.describe('a saved look', () => {
     await expect(monitor.getText(/^Keep these settings/)).toBeVisible();
   });
 });
+
+test('a double tap on Save does not reach the format under the dialog', async ({ preview, camera, monitor }) => {
+  await preview.pairPhones({ isPro: true });
+  await monitor.getButton('Camera settings').click();
+  await monitor.getButton('Save look').click();
+
+  await monitor.getButton('Save').dblclick();
+
+  await expect(monitor.getButton('Look 1')).toBeVisible();
+  await monitor.waitForDrawnFrames(3);
+  expect(await camera.getSession()).toMatchObject({ settings: { resolution: '1080p', fps: 30 } });
+});

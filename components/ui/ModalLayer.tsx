@@ -38,7 +38,11 @@ export function ModalLayer({
   const isJustMounted = useIsJustMounted();
   const isSheet = placement === 'bottom';
   const progress = useSharedValue(0);
-  const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  // The backdrop takes touches until it has faded, so that a double tap on a button does not reach the screen below.
+  const backdropStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    display: progress.get() === 0 ? 'none' : 'flex',
+  }));
   const contentStyle = useAnimatedStyle(() =>
     isSheet ? { transform: [{ translateY: `${(1 - progress.get()) * 100}%` }] } : { opacity: progress.get() },
   );
@@ -49,9 +53,9 @@ export function ModalLayer({
 
   return (
     <ThemeContext value={theme}>
-      <View aria-hidden={!isOnTop} onAccessibilityEscape={onClose} style={[styles.layer, !isOpen && styles.closed]}>
+      <View aria-hidden={!isOnTop} onAccessibilityEscape={onClose} style={styles.layer}>
         <Animated.View style={[styles.backdrop, backdropStyle]} />
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <KeyboardAvoidingView behavior="padding" style={[styles.fill, !isOpen && styles.closed]}>
           <Pressable
             testID="modal-backdrop"
             aria-hidden
@@ -83,7 +87,7 @@ export function ModalLayer({
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
   closed: { pointerEvents: 'none' },
   backdrop: { position: 'absolute', inset: 0, backgroundColor: BACKDROP_COLOR },
   fill: { flex: 1 },
