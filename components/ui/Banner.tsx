@@ -14,7 +14,7 @@ import { radius, spacing, type ColorRole } from '@/styles/designTokens';
 export type BannerTone = 'neutral' | 'success' | 'caution' | 'error';
 
 const MIN_REGULAR_WINDOW_WIDTH = 360;
-/** In a narrow window, a longer action moves under the message. */
+/** In a narrow window, a longer action, or one beside Dismiss, moves under the message. */
 const MAX_SHORT_ACTION_LENGTH = 10;
 
 const TONE_ROLES: Record<BannerTone, Record<'container' | 'icon' | 'text' | 'action', ColorRole>> = {
@@ -61,9 +61,8 @@ export function Banner({
   const roles = TONE_ROLES[tone];
   const isLargeText = useIsLargeText();
   const isNarrowWindow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
-  const isStacked =
-    action !== undefined &&
-    (isNarrow || isLargeText || (isNarrowWindow && action.label.length > MAX_SHORT_ACTION_LENGTH));
+  const hasWideActions = onDismiss !== undefined || (action?.label.length ?? 0) > MAX_SHORT_ACTION_LENGTH;
+  const isStacked = action !== undefined && (isNarrow || isLargeText || (isNarrowWindow && hasWideActions));
   useAnnouncement(message);
 
   return (

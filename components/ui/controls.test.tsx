@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Dimensions } from 'react-native';
 
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { HoldButton } from '@/components/ui/HoldButton';
 import { IconButton } from '@/components/ui/IconButton';
@@ -222,4 +223,12 @@ test.each([
   fireEvent.press(screen.getByTestId('modal-backdrop', { includeHiddenElements: true }));
 
   expect(onClose).toHaveBeenCalledTimes(expectedCount);
+});
+
+test('at 320 dp, a banner with an action and Dismiss gives its message the full width', async () => {
+  const dimensions = jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 320, height: 568, scale: 2, fontScale: 1 });
+  await renderControl(<Banner message="Look" action={{ label: 'Apply', onPress: jest.fn() }} onDismiss={jest.fn()} />);
+  dimensions.mockRestore();
+
+  expect(screen.getByRole('alert')).toHaveStyle({ width: '100%' });
 });
