@@ -16,11 +16,10 @@ const PAGE_SIZE = 30;
 interface CutSectionListProps {
   index: ScriptIndex;
   sections: SectionSummary[];
-  onFilmRemainder(): void;
 }
 
 /** One section is expanded at a time. An only section starts expanded. */
-export function CutSectionList({ index, sections, onFilmRemainder }: CutSectionListProps): ReactElement {
+export function CutSectionList({ index, sections }: CutSectionListProps): ReactElement {
   const { t } = useTranslation();
   const [expandedIndex, setExpandedIndex] = useState(sections.length === 1 ? sections[0].sectionIndex : null);
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
@@ -40,9 +39,7 @@ export function CutSectionList({ index, sections, onFilmRemainder }: CutSectionL
           onPress={() => setExpandedIndex(isExpanded ? null : sectionIndex)}
         />
         {isExpanded && section.options.length > 0 && <TakeOptions index={index} section={section} />}
-        {isExpanded && section.unfilmedIndices.length > 0 && (
-          <UnfilmedSentences index={index} section={section} onFilmRemainder={onFilmRemainder} />
-        )}
+        {isExpanded && section.unfilmedIndices.length > 0 && <UnfilmedSentences index={index} section={section} />}
       </View>
     );
   }

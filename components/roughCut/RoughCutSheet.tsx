@@ -11,6 +11,7 @@ import { ExportButtons } from '@/components/roughCut/ExportButtons';
 import { ExportNotes } from '@/components/roughCut/ExportNotes';
 import { AppModal } from '@/components/ui/AppModal';
 import { BottomSheet } from '@/components/ui/BottomSheet';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SheetScrollView } from '@/components/ui/SheetScrollView';
 import { SheetSurface } from '@/components/ui/SheetSurface';
@@ -65,13 +66,23 @@ export function RoughCutSheet({ script, onClose }: RoughCutSheetProps): ReactEle
 
   const areNotesPinned = !isShortScreen && !isLargeText;
   const hasCut = summary.durationMs > 0;
+  const hasUnfilmedSentences = summary.sections.some((section) => section.unfilmedIndices.length > 0);
   const notes = hasCut && <ExportNotes summary={summary} />;
   return (
     <AppModal label={t('roughCut.title')} placement="bottom" onClose={onClose}>
       <SheetSurface onClose={onClose} style={{ paddingBottom: insets.bottom }}>
         <SheetScrollView contentContainerStyle={styles.content}>
           <CutProgress summary={summary} takes={takes} />
-          <CutSectionList index={index} sections={summary.sections} onFilmRemainder={startFilming} />
+          {hasUnfilmedSentences && (
+            <Button
+              variant="tonal"
+              icon="videocam"
+              isCompact
+              label={t('roughCut.filmRemainder')}
+              onPress={startFilming}
+            />
+          )}
+          <CutSectionList index={index} sections={summary.sections} />
           {!areNotesPinned && notes}
         </SheetScrollView>
         <View style={styles.footer}>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { DirectionView } from '@/components/ui/DirectionView';
 import type { SectionSummary } from '@/services/roughCut/summarizeCut';
 import { getTextDirection } from '@/services/scripts/textDirection';
@@ -17,14 +16,9 @@ const MAX_SENTENCE_COUNT = 20;
 interface UnfilmedSentencesProps {
   index: ScriptIndex;
   section: SectionSummary;
-  onFilmRemainder(): void;
 }
 
-export function UnfilmedSentences({
-  index: { parsed },
-  section,
-  onFilmRemainder,
-}: UnfilmedSentencesProps): ReactElement {
+export function UnfilmedSentences({ index: { parsed }, section }: UnfilmedSentencesProps): ReactElement {
   const { t } = useTranslation();
   const excerpt = section.unfilmedIndices
     .slice(0, MAX_SENTENCE_COUNT)
@@ -43,19 +37,10 @@ export function UnfilmedSentences({
           {excerpt}
         </AppText>
       </DirectionView>
-      <Button
-        variant="tonal"
-        icon="videocam"
-        isCompact
-        label={t('roughCut.filmRemainder')}
-        onPress={onFilmRemainder}
-        style={styles.button}
-      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { gap: spacing.xs, paddingStart: 52, paddingEnd: spacing.lg, paddingBottom: spacing.sm },
-  button: { alignSelf: 'flex-start', maxWidth: '100%' },
 });

@@ -56,6 +56,15 @@ test.each([
   expect(screen.queryAllByText(/estimated from scrolling/)).toHaveLength(expectedCount);
 });
 
+test.each([
+  [[0, 1], 1],
+  [[0, 1, 2], 0],
+])('with sentences %j filmed, offers "Film what’s missing" %i times', async (sentenceIndices, expectedCount) => {
+  await openSheet({ readingLists: [sentenceIndices] });
+
+  expect(screen.queryAllByText('Film what’s missing')).toHaveLength(expectedCount);
+});
+
 test('a double tap sends one zip', async () => {
   expect(await shareWith(await openSheet(), 'Send to your editor', 'Send to your editor')).toEqual([
     'Intro_rough-cut.zip',
