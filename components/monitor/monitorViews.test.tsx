@@ -22,6 +22,43 @@ async function renderMonitorUnderGlass() {
   return rendered;
 }
 
+describe('Match with a paused script', () => {
+  async function renderMatchingMonitor() {
+    const rendered = await renderMonitor({ isPro: true });
+    const { monitor, runAction } = rendered;
+    layOutStage();
+    await runAction(() => monitor.controller.captureLookDraft(), 5000);
+    await runAction(() => {
+      monitor.controller.saveLookDraft('Course');
+      openScript(monitor);
+      monitor.controller.setMatching(true);
+    });
+    return rendered;
+  }
+
+  test('hides the script', async () => {
+    await renderMatchingMonitor();
+
+    expect(screen.queryByLabelText('Play script')).toBeNull();
+  });
+
+  test('shows the script again when it ends', async () => {
+    const { pressLabel } = await renderMatchingMonitor();
+
+    await pressLabel('End Match');
+
+    expect(screen.getByLabelText('Play script')).toBeOnTheScreen();
+  });
+
+  test('ends on a tap on Teleprompter', async () => {
+    const { pressLabel } = await renderMatchingMonitor();
+
+    await pressLabel('Teleprompter');
+
+    expect(screen.queryByLabelText('End Match')).toBeNull();
+  });
+});
+
 describe('the magnifier', () => {
   async function renderMagnifiedMonitor() {
     const rendered = await renderMonitor({ isPro: true });
@@ -183,6 +220,16 @@ describe('between takes in the glass', () => {
     const stage = screen.getByTestId('monitor-stage');
     expect(stage).toHaveStyle({ transform: [{ scaleX: -1 }, { scaleY: 1 }] });
     expect(stage).toHaveTextContent(/82%.*Next · 140 wpmFind a window and turn\./);
+  });
+
+  test('mirrors the card of an ended session', async () => {
+    const { camera, runAction } = await renderMonitorUnderGlass();
+
+    await runAction(() => camera.controller.disconnect(), 1000);
+
+    const stage = screen.getByTestId('monitor-stage');
+    expect(stage).toHaveStyle({ transform: [{ scaleX: -1 }, { scaleY: 1 }] });
+    expect(stage).toHaveTextContent(/Start again/);
   });
 
   test('mirrors the picture in the shader', async () => {

@@ -23,7 +23,7 @@ export function useCleanView(sheets: MonitorSheets): CleanView {
   const [hasControlsUnderGlass, setHasControlsUnderGlass] = useState(false);
   if (hasControlsUnderGlass && (isReading || !isUnderGlass)) setHasControlsUnderGlass(false);
 
-  const isActive = (isUnderGlass ? !hasControlsUnderGlass : isRequested) && !hasEnded && !sheets.hasSheetOrRuler;
+  const isActive = (isUnderGlass ? !hasControlsUnderGlass : isRequested && !hasEnded) && !sheets.hasSheetOrRuler;
 
   function toggleCleanView(): void {
     sheets.closeSheet();

@@ -8,7 +8,14 @@ import { useScriptArea } from '@/hooks/monitor/useScriptArea';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
 import { useLogicalInsets } from '@/hooks/useLogicalInsets';
-import { useCameraStore, useConnectionStore, usePrompterStore, useReplayStore, useVideoStore } from '@/hooks/useStores';
+import {
+  useCameraStore,
+  useConnectionStore,
+  useLookFlowStore,
+  usePrompterStore,
+  useReplayStore,
+  useVideoStore,
+} from '@/hooks/useStores';
 import { getUprightAspectRatio, type Rectangle, type Size } from '@/services/overlays/pictureGeometry';
 import { getStageLayout, type StageLayout } from '@/services/overlays/stageLayout';
 import { isReplaying } from '@/services/replay/replayStore';
@@ -40,7 +47,9 @@ export function useStage(sheets: MonitorSheets, { isInGlass }: CleanView): Stage
   const aspectRatio = useVideoStore(({ frameLayout }) =>
     frameLayout === null ? INITIAL_ASPECT_RATIO : getUprightAspectRatio(frameLayout),
   );
-  const needsPicture = useReplayStore(isReplaying) || sheets.isAdjustingPicture || sheets.activeSheet === 'takes';
+  const isMatching = useLookFlowStore((flow) => flow.isMatching);
+  const needsPicture =
+    useReplayStore(isReplaying) || isMatching || sheets.isAdjustingPicture || sheets.activeSheet === 'takes';
   // Only one `ScriptViewport` may be mounted, and Rehearse has its own. A paused script gives way to the picture.
   const hasScript = usePrompterStore(
     ({ isOpen, isRehearsing, isPlaying }) => isOpen && !isRehearsing && !isSessionOver && (isPlaying || !needsPicture),

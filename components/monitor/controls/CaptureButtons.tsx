@@ -28,6 +28,7 @@ export function CaptureButtons({ sheets, onCleanView }: { sheets: MonitorSheets;
 
   function togglePrompter(): void {
     sheets.closeSheet();
+    monitorController.setMatching(false);
     if (isPrompterOpen) prompterController.closePrompter();
     else prompterController.openPrompter();
   }
