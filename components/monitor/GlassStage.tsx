@@ -11,6 +11,15 @@ import { NoPictureCard } from '@/components/monitor/status/NoPictureCard';
 import { StatusPlate } from '@/components/monitor/status/StatusPlate';
 import type { Stage } from '@/hooks/monitor/useStage';
 
+const MIN_BAR_HEIGHT_FOR_THREE_LINES = 150;
+
+/** A black bar holds more of the next sentence than the picture can without covering the face. */
+function getMaxLineCount({ size, picture, isPanelBesidePicture, hasSingleBottomRow }: Stage): number {
+  const bottomBarHeight = size.height - picture.y - picture.height;
+  if (isPanelBesidePicture || bottomBarHeight >= MIN_BAR_HEIGHT_FOR_THREE_LINES) return 3;
+  return hasSingleBottomRow ? 1 : 2;
+}
+
 /** Between takes under beam-splitter glass: the last take's result, a bright face and the next line. */
 export function GlassStage({ stage, messageStack }: { stage: Stage; messageStack: ReactElement }): ReactElement {
   return (
@@ -27,7 +36,7 @@ export function GlassStage({ stage, messageStack }: { stage: Stage; messageStack
           </StatusPlate>
         </CornerRow>
       }
-      bottomLine={<NextLine maxLineCount={stage.hasSingleBottomRow ? 1 : 2} />}
+      bottomLine={<NextLine maxLineCount={getMaxLineCount(stage)} />}
       messages={messageStack}
     >
       <NoPictureCard isCompact />

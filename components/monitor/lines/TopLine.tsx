@@ -52,6 +52,8 @@ export function TopLine({ stage, sheets, centerLabel, onCleanView, onDisconnect 
   const hasInlineTools = hasTools && stage.hasSingleTopRow;
   const isCompact =
     width > 0 && width / fontScale < (hasInlineTools ? MIN_REGULAR_SINGLE_ROW_WIDTH : MIN_REGULAR_WIDTH);
+  // In a narrow panel, a centered `centerLabel` would truncate the latency.
+  const hasEqualSides = !isCompact && (stage.hasSingleTopRow || !centerLabel);
   const hasSecondRow = hasTools && !stage.hasSingleTopRow && stage.script === null;
   const openFormat = (): void => sheets.openSheet('format');
   const viewTools = <ViewTools onOpenTools={() => sheets.openSheet('tools')} onCleanView={onCleanView} />;
@@ -59,7 +61,7 @@ export function TopLine({ stage, sheets, centerLabel, onCleanView, onDisconnect 
   return (
     <>
       <View style={[styles.row, styles.firstRow, !isCompact && styles.spacedRow]}>
-        <View style={[styles.side, !isCompact && styles.equalSide]}>
+        <View style={[styles.side, hasEqualSides && styles.equalSide]}>
           <IconButton icon="close" label={t('session.disconnect')} onPress={onDisconnect} />
           <View style={styles.items}>
             {hasHealth && <LinkStatus isCompact={isCompact} />}
@@ -74,7 +76,7 @@ export function TopLine({ stage, sheets, centerLabel, onCleanView, onDisconnect 
             {primaryStatus === 'format' && (centerLabel || <FormatButton isPrimary onPress={openFormat} />)}
           </View>
         )}
-        <View style={[styles.side, styles.endSide, !isCompact && styles.equalSide]}>
+        <View style={[styles.side, styles.endSide, hasEqualSides && styles.equalSide]}>
           <View style={[styles.items, styles.health]}>{hasHealth && <CameraHealth />}</View>
           {hasInlineTools && viewTools}
         </View>

@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
   reversed: { flexDirection: 'column-reverse' },
   column: { maxWidth: '100%' },
   panelColumn: { flexGrow: 1000, flexBasis: MIN_TEXT_HEIGHT },
-  columnProgress: { marginHorizontal: spacing.lg },
+  columnProgress: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
   scrim: { position: 'absolute', top: 0, bottom: 0, backgroundColor: liveColors.scriptScrim, pointerEvents: 'none' },
 });
