@@ -52,8 +52,12 @@ export function MonitorStage({
   const magnifierLabel = magnifier.isActive && <MagnifierLabel magnifier={magnifier} aspectRatio={stage.aspectRatio} />;
   // It never replaces the clock, and a narrow line has no room for it.
   const isLabelOnTopLine = usePrimaryStatus() === 'format' && stage.panel.width >= MIN_WIDTH_FOR_LABEL_ON_TOP_LINE;
+  const hasScriptControls = hasScript && sheets.rulerControl === null;
+  // Above a band at the bottom of a portrait picture, they would cover the face.
+  const areControlsAtTop =
+    hasScriptControls && stage.script?.edge === 'bottom' && stage.aspectRatio < 1 && !isMirroring;
 
-  function renderBottomLine(): ReactElement | null {
+  function renderControls(): ReactElement | null {
     if (isSheetOpen || isCountingDown || status === 'restarting') return null;
     // A free session often ends a take, which the user then wants to see.
     if (status === 'ended')
@@ -62,8 +66,8 @@ export function MonitorStage({
           <LatestTakeButton onOpenTakes={() => sheets.openSheet('takes')} />
         </CornerRow>
       ) : null;
-    if (hasScript && sheets.rulerControl === null) {
-      return <ScriptControlsLine stage={stage} sheets={sheets} onCleanView={onCleanView} />;
+    if (hasScriptControls) {
+      return <ScriptControlsLine stage={stage} sheets={sheets} isAtTop={areControlsAtTop} onCleanView={onCleanView} />;
     }
     return hasPicture(status) && !isMirroring ? (
       <CameraLine stage={stage} sheets={sheets} magnifier={magnifier} />
@@ -74,15 +78,18 @@ export function MonitorStage({
     <StageFrame
       stage={stage}
       topLine={
-        <TopLine
-          stage={stage}
-          sheets={sheets}
-          centerLabel={isLabelOnTopLine && magnifierLabel}
-          onCleanView={onCleanView}
-          onDisconnect={onDisconnect}
-        />
+        <>
+          <TopLine
+            stage={stage}
+            sheets={sheets}
+            centerLabel={isLabelOnTopLine && magnifierLabel}
+            onCleanView={onCleanView}
+            onDisconnect={onDisconnect}
+          />
+          {areControlsAtTop && renderControls()}
+        </>
       }
-      bottomLine={renderBottomLine()}
+      bottomLine={!areControlsAtTop && renderControls()}
       onChooseScript={() => sheets.openSheet('scriptPicker')}
       messages={
         <>

@@ -10,7 +10,7 @@ import { SECTION_LABEL_HEIGHT } from '@/styles/designTokens';
 
 const VISIBLE_LINE_COUNT = 3.7;
 const MIN_BAND_HEIGHT = 150;
-const EMPTY_STATE_HEIGHT = 260;
+const EMPTY_STATE_HEIGHT = 200;
 /** Of the window, so that a sheet beside the script does not change its line breaks. */
 const COLUMN_WIDTH_FRACTION = 0.44;
 /** Of the window, so that the face, the controls and the capture bar stay visible under a tall band. */

@@ -31,11 +31,13 @@ const MIN_HEIGHT_FOR_VIEW_TOOLS = 600;
 interface ScriptControlsLineProps {
   stage: Stage;
   sheets: MonitorSheets;
+  /** True under the top line, where the rows are in reverse order. */
+  isAtTop: boolean;
   onCleanView(): void;
 }
 
-/** The bottom line while the script is open. While it plays, one row holds everything. */
-export function ScriptControlsLine({ stage, sheets, onCleanView }: ScriptControlsLineProps): ReactElement {
+/** The controls while the script is open. While it plays, one row holds everything. */
+export function ScriptControlsLine({ stage, sheets, isAtTop, onCleanView }: ScriptControlsLineProps): ReactElement {
   const { t } = useTranslation();
   const hasText = usePrompterStore(hasScriptText);
   const isCollapsed = usePrompterStore(areControlsCollapsed);
@@ -53,9 +55,9 @@ export function ScriptControlsLine({ stage, sheets, onCleanView }: ScriptControl
     UNLABELED_ROW_WIDTH + labels.length * LABEL_CHARACTER_WIDTH <= stage.panel.width;
 
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, isAtTop && styles.reversed]}>
       {hasText && !isCollapsed && <PrompterControls leading={latestTake} onOpenSheet={sheets.openSheet} />}
-      {/* The last row, so that Say again stays under the finger when the controls collapse. */}
+      {/* The row nearest the screen's edge, so that Say again stays under the finger when the controls collapse. */}
       <View style={styles.row}>
         {isCollapsed && <PlayPauseButton variant="plain" />}
         {!hasText && latestTake}
@@ -86,6 +88,7 @@ const styles = StyleSheet.create({
     paddingBottom: 2,
     pointerEvents: 'box-none',
   },
+  reversed: { flexDirection: 'column-reverse' },
   row: { flexDirection: 'row', alignItems: 'center', pointerEvents: 'box-none' },
   statusRow: {
     flex: 1,

@@ -3,10 +3,12 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { getCharacterMetrics } from '@/services/prompter/characterMetrics';
 import { liveColors, spacing, typography } from '@/styles/designTokens';
 
 const ICON_SIZE = 32;
-const CHARACTER_WIDTH_EM = 0.58;
+/** The character metrics are those of a semibold font, and a headline is bold. */
+const BOLD_WIDTH_RATIO = 1.06;
 
 interface HeadlineProps {
   icon: IconName;
@@ -18,7 +20,8 @@ interface HeadlineProps {
 
 /** A word or two that read from three metres. Screen readers get the full sentence next to it instead. */
 export function Headline({ icon, text, availableWidth, style }: HeadlineProps): ReactElement {
-  const textWidth = text.length * CHARACTER_WIDTH_EM * typography.distant.fontSize;
+  const widthEm = [...text].reduce((sum, character) => sum + getCharacterMetrics(character).widthEm, 0);
+  const textWidth = widthEm * BOLD_WIDTH_RATIO * typography.distant.fontSize;
   const hasIcon = textWidth + ICON_SIZE + spacing.sm <= availableWidth;
   const fontSize = typography.distant.fontSize * (availableWidth > 0 ? Math.min(1, availableWidth / textWidth) : 1);
 
