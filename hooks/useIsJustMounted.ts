@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useRuntime } from '@/hooks/useRuntime';
-
-const DOUBLE_TAP_MS = 400;
+import { DOUBLE_TAP_MS } from '@/services/time/doubleTap';
 
 /** True while a tap on the calling component can be the second half of the double tap that opened it. */
 export function useIsJustMounted(): boolean {

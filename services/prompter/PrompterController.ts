@@ -26,6 +26,7 @@ import { VoiceFollower } from '@/services/prompter/VoiceFollower';
 import { VoicePacer } from '@/services/prompter/VoicePacer';
 import { VoiceSetup } from '@/services/prompter/VoiceSetup';
 import { findNextScript } from '@/services/scripts/scriptsStore';
+import { DOUBLE_TAP_MS } from '@/services/time/doubleTap';
 
 const KEEP_AWAKE_TAG = 'prompter';
 
@@ -40,6 +41,7 @@ export class PrompterController {
   private readonly scriptLoader: ScriptLoader;
   private readonly voicePacer: VoicePacer;
   private isActive = false;
+  private continuedAtMs = -Infinity;
   /** Of a call to `filmRemainder` that waits for a session. */
   private pendingScriptId: string | null = null;
 
@@ -105,6 +107,7 @@ export class PrompterController {
 
   /** Loads the script that follows a finished one. A take that is running continues with it. */
   continueWithScript(scriptId: string): void {
+    this.continuedAtMs = this.context.platform.clock.getMonotonicMs();
     this.selectScript(scriptId);
     this.playback.rewindIfAtEnd();
     this.scriptedTake.continueTake();
@@ -134,6 +137,8 @@ export class PrompterController {
   }
 
   togglePlayback(): void {
+    // The next script's text replaces the end card's button, and so receives the second tap of a double tap.
+    if (this.context.platform.clock.getMonotonicMs() - this.continuedAtMs < DOUBLE_TAP_MS) return;
     if (this.getState().isPlaying) {
       this.playback.pause();
       return;
