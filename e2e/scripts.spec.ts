@@ -17,7 +17,7 @@ async function writeScript(phone: Phone, title: string, body: string) {
   await phone.getButton('Back').click();
 }
 
-test.beforeEach(({ monitor }) => monitor.restartApp('/scripts'));
+test.beforeEach(({ monitor }) => monitor.openTab('Scripts'));
 
 test('acceptance 11: scripts are created, edited, dragged and deleted, and survive a reload', async ({
   monitor,
@@ -77,7 +77,7 @@ test('a backup of one phone restores on the other', async ({ camera, monitor, pa
   await monitor.getButton('Back up all scripts').click();
   const backup = await download;
 
-  await camera.restartApp('/scripts');
+  await camera.openTab('Scripts');
   await camera.getButton('More options').click();
   await importFile(camera, 'Restore a backup', backup.suggestedFilename(), await readFile(await backup.path()));
 
