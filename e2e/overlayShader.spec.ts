@@ -2,7 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { createOverlayShaderSources } from '@/services/video/overlayShader';
 import type { OverlayUniforms } from '@/services/video/OverlayUniforms';
-import { drawPattern, type Rgb } from '@/test/video/drawPattern';
+import { drawPattern } from '@/test/video/drawPattern';
 
 const SIZE_PX = 108;
 const CENTER_PX = SIZE_PX / 2;
@@ -22,6 +22,7 @@ const NO_OVERLAYS: OverlayUniforms = {
   saturation: 1,
 };
 
+type Rgb = number[];
 type Pattern = (x: number, y: number) => Rgb;
 
 const createGray = (ire: number) => Array(3).fill(Math.round((ire * 255) / 100));
@@ -32,14 +33,23 @@ function createRows(pattern: Pattern, sizePx = SIZE_PX) {
   return Array.from({ length: sizePx }, (_, y) => Array.from({ length: sizePx }, (_, x) => pattern(x, y)));
 }
 
-function renderPattern(page: Page, pattern: Pattern, uniforms: Partial<OverlayUniforms> = {}, hostInputs = {}) {
-  return page.evaluate(drawPattern, {
+/** Returns the drawn rows, top first. Pixels cross as typed arrays, which Playwright serializes far faster. */
+async function renderPattern(
+  page: Page,
+  pattern: Pattern,
+  uniforms: Partial<OverlayUniforms> = {},
+  { textureRows = createRows(pattern), textureMatrix = TOP_ROW_FIRST_MATRIX } = {},
+) {
+  const rgba = await page.evaluate(drawPattern, {
     sources: createOverlayShaderSources('sampler2D'),
     uniforms: { ...NO_OVERLAYS, ...uniforms },
-    textureRows: createRows(pattern),
-    textureMatrix: TOP_ROW_FIRST_MATRIX,
+    texture: { sizePx: textureRows.length, rgb: new Uint8Array(textureRows.flat(2)) },
+    textureMatrix,
     frameSizePx: SIZE_PX,
-    ...hostInputs,
+  });
+  return createRows((x, y) => {
+    const offset = ((SIZE_PX - 1 - y) * SIZE_PX + x) * 4;
+    return [...rgba.subarray(offset, offset + 3)];
   });
 }
 

@@ -78,6 +78,7 @@ test('acceptance 9: a recording continues through 10 s without Wi-Fi on the moni
   await monitor.setConditions({ wifi: 'off' });
   const dropTimeSec = await camera.getRecordingTimeSec();
   await expect(monitor.getText('Reconnecting…')).toBeVisible();
+  await preview.advanceTime(8000);
   await camera.waitForRecordingTime(dropTimeSec + 11);
   await monitor.setConditions({ wifi: 'connected' });
 

@@ -10,6 +10,8 @@ test('acceptance 4: the free time limit saves the recording and ends the session
   camera,
   monitor,
 }) => {
+  // Both phones render each second of the ten minutes.
+  test.slow();
   await preview.pairPhones();
   await preview.startRecording();
   await preview.setClockPaused(true);

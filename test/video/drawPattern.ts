@@ -1,19 +1,17 @@
 import type { ShaderSources } from '@/services/video/overlayShader';
 import type { OverlayUniforms } from '@/services/video/OverlayUniforms';
 
-export type Rgb = number[];
-
 export interface PatternDrawing {
   sources: ShaderSources;
   uniforms: OverlayUniforms;
   /** Square, with the top row first. */
-  textureRows: Rgb[][];
+  texture: { sizePx: number; rgb: Uint8Array };
   textureMatrix: number[];
   frameSizePx: number;
 }
 
-/** Runs in the browser, so it can use nothing outside its body. Returns the drawn rows, top first. */
-export function drawPattern({ sources, uniforms, textureRows, textureMatrix, frameSizePx }: PatternDrawing): Rgb[][] {
+/** Runs in the browser, so it can use nothing outside its body. Returns RGBA bytes, bottom row first. */
+export function drawPattern({ sources, uniforms, texture, textureMatrix, frameSizePx }: PatternDrawing): Uint8Array {
   const gl = new OffscreenCanvas(frameSizePx, frameSizePx).getContext('webgl', { antialias: false })!;
   const program = gl.createProgram();
   for (const type of [gl.VERTEX_SHADER, gl.FRAGMENT_SHADER]) {
@@ -32,12 +30,11 @@ export function drawPattern({ sources, uniforms, textureRows, textureMatrix, fra
   gl.enableVertexAttribArray(0);
   gl.vertexAttribPointer(0, 2, gl.FLOAT, false, 0, 0);
 
-  const texels = new Uint8Array(textureRows.flat(2));
   gl.bindTexture(gl.TEXTURE_2D, gl.createTexture());
   gl.texParameteri(gl.TEXTURE_2D, gl.TEXTURE_MIN_FILTER, gl.LINEAR);
   gl.texParameteri(gl.TEXTURE_2D, gl.TEXTURE_WRAP_S, gl.CLAMP_TO_EDGE);
   gl.texParameteri(gl.TEXTURE_2D, gl.TEXTURE_WRAP_T, gl.CLAMP_TO_EDGE);
-  gl.texImage2D(gl.TEXTURE_2D, 0, gl.RGB, textureRows.length, textureRows.length, 0, gl.RGB, gl.UNSIGNED_BYTE, texels);
+  gl.texImage2D(gl.TEXTURE_2D, 0, gl.RGB, texture.sizePx, texture.sizePx, 0, gl.RGB, gl.UNSIGNED_BYTE, texture.rgb);
 
   const { viewToFrame, viewCenter, peakingColor, ...scalars } = uniforms;
   gl.uniformMatrix4fv(gl.getUniformLocation(program, 'textureMatrix'), false, textureMatrix);
@@ -50,6 +47,5 @@ export function drawPattern({ sources, uniforms, textureRows, textureMatrix, fra
 
   const rgba = new Uint8Array(frameSizePx * frameSizePx * 4);
   gl.readPixels(0, 0, frameSizePx, frameSizePx, gl.RGBA, gl.UNSIGNED_BYTE, rgba);
-  const pixels = Array.from({ length: frameSizePx ** 2 }, (_, index) => [...rgba.subarray(index * 4, index * 4 + 3)]);
-  return Array.from({ length: frameSizePx }, () => pixels.splice(-frameSizePx));
+  return rgba;
 }
