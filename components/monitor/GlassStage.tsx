@@ -10,6 +10,8 @@ import { LastTakeResult } from '@/components/monitor/status/LastTakeResult';
 import { NoPictureCard } from '@/components/monitor/status/NoPictureCard';
 import { StatusPlate } from '@/components/monitor/status/StatusPlate';
 import type { Stage } from '@/hooks/monitor/useStage';
+import { useConnectionStore } from '@/hooks/useStores';
+import { hasSessionEnded } from '@/services/session/connectionStore';
 
 const MIN_BAR_HEIGHT_FOR_THREE_LINES = 150;
 
@@ -22,21 +24,26 @@ function getMaxLineCount({ size, picture, isPanelBesidePicture, hasSingleBottomR
 
 /** Between takes under beam-splitter glass: the last take's result, a bright face and the next line. */
 export function GlassStage({ stage, messageStack }: { stage: Stage; messageStack: ReactElement }): ReactElement {
+  // The card of an ended session needs the whole height of a sideways phone.
+  const hasEnded = useConnectionStore(hasSessionEnded);
+
   return (
     <StageFrame
       stage={stage}
       gradientEdges={['bottom']}
       topLine={
-        <CornerRow>
-          <LastTakeResult />
-          <StatusPlate>
-            {(stage.hasSingleBottomRow || stage.isPanelBesidePicture) && <AudioMeter />}
-            <FreeTime isCompact />
-            <CameraHealth />
-          </StatusPlate>
-        </CornerRow>
+        hasEnded ? null : (
+          <CornerRow>
+            <LastTakeResult />
+            <StatusPlate>
+              {(stage.hasSingleBottomRow || stage.isPanelBesidePicture) && <AudioMeter />}
+              <FreeTime isCompact />
+              <CameraHealth />
+            </StatusPlate>
+          </CornerRow>
+        )
       }
-      bottomLine={<NextLine maxLineCount={getMaxLineCount(stage)} />}
+      bottomLine={hasEnded ? null : <NextLine maxLineCount={getMaxLineCount(stage)} />}
       messages={messageStack}
     >
       <NoPictureCard isCompact />

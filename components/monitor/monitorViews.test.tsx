@@ -232,6 +232,14 @@ describe('between takes in the glass', () => {
     expect(stage).toHaveTextContent(/Start again/);
   });
 
+  test('shows nothing beside the card of an ended session', async () => {
+    const { camera, runAction } = await renderMonitorUnderGlass();
+
+    await runAction(() => camera.controller.disconnect(), 1000);
+
+    expect(screen.getByTestId('monitor-stage')).not.toHaveTextContent(/82%|Find a window/);
+  });
+
   test('mirrors the picture in the shader', async () => {
     await renderMonitorUnderGlass();
 
