@@ -1,10 +1,13 @@
 import { EventChannel } from '@/services/events/EventChannel';
-import type { BodyPacket, Packet, ReportPacket } from '@/services/protocol/packets';
+import { countDataShards, type BodyPacket, type Packet, type ReportPacket } from '@/services/protocol/packets';
 import type { Clock } from '@/services/time/Clock';
 import type { DatagramPath } from '@/services/transport/datagram/DatagramPath';
 import { RouteSelector, type Route } from '@/services/transport/datagram/RouteSelector';
 import { ShardSender } from '@/services/transport/datagram/ShardSender';
 import type { VideoDelivery } from '@/services/transport/PeerConnection';
+
+/** A delivery is gradual if no report added more than this fraction of the body. */
+const MAX_GRADUAL_STEP_FRACTION = 0.4;
 
 type Progress = Pick<ReportPacket, 'deliveredSeq' | 'newestSeq' | 'missingRanges'>;
 
@@ -26,6 +29,8 @@ export class BodySender {
   sentSeq = 0;
   private undeliveredBodies: BodyPacket[] = [];
   private progress: Progress = { deliveredSeq: 0, newestSeq: 0, missingRanges: [] };
+  /** The most shards of the oldest undelivered body that one report has added. */
+  private maxStepShardCount = 0;
   private readonly datagrams: { shardSender: ShardSender; routeSelector: RouteSelector } | null;
   private readonly deliveries = new EventChannel<VideoDelivery>();
   private readonly retransmissions = new EventChannel();
@@ -66,16 +71,23 @@ export class BodySender {
 
   handleReport(report: ReportPacket, route: Route): void {
     const { deliveredSeq, deliveredAtMs } = report;
+    const deliveredBodies = this.undeliveredBodies.filter(({ sequenceNumber }) => sequenceNumber <= deliveredSeq);
     this.undeliveredBodies = this.undeliveredBodies.filter(({ sequenceNumber }) => sequenceNumber > deliveredSeq);
     if (route === 'stream') this.datagrams?.routeSelector.handleStreamReport();
     else this.datagrams?.routeSelector.handleDatagramReport(report.highestCounter);
-    this.datagrams?.shardSender.handleReport(report);
+    const wasAnyLost = this.datagrams?.shardSender.handleReport(report);
 
     if (!isAheadOf(report, this.progress)) return;
-    const isNewDelivery = deliveredSeq > this.progress.deliveredSeq;
+    const shardCount = deliveredBodies.reduce((total, { body }) => total + countDataShards(body.length), 0);
+    const arrivedShardCount = deliveredBodies.length > 0 ? shardCount : getFirstMissingIndex(report);
+    this.maxStepShardCount = Math.max(this.maxStepShardCount, arrivedShardCount - getFirstMissingIndex(this.progress));
     this.progress = report;
-    this.recordProgress();
-    if (isNewDelivery) this.deliveries.emit({ deliveredSeq, deliveredAtMs });
+    if (deliveredBodies.length > 0 || !wasAnyLost) this.recordProgress();
+    if (deliveredBodies.length === 0) return;
+
+    const isGradual = this.maxStepShardCount <= shardCount * MAX_GRADUAL_STEP_FRACTION;
+    this.maxStepShardCount = getFirstMissingIndex(report);
+    this.deliveries.emit({ deliveredSeq, deliveredAtMs, isGradual });
   }
 
   private moveUndeliveredBodies(route: Route): void {

@@ -21,6 +21,8 @@ export interface VideoDelivery {
   deliveredSeq: number;
   /** In the peer's link time. */
   deliveredAtMs: number;
+  /** The body arrived in small steps, as on a slow link. After a stall, most of it arrives at once. */
+  isGradual: boolean;
 }
 
 /** The authenticated, encrypted link to one peer. It answers pings and detects silence itself. */

@@ -5,7 +5,14 @@ function addReceipts(controller: BitrateController, queueDelaysMs: number[], int
   const byteCount = (deliveredBps / 8000) * intervalMs;
   queueDelaysMs.forEach((queueDelayMs, index) => {
     const deliveredAtMs = index * intervalMs;
-    controller.addReceipt({ deliveredAtMs, byteCount, transmissionMs: intervalMs, queueDelayMs, jitterAllowanceMs: 0 });
+    controller.addReceipt({
+      deliveredAtMs,
+      byteCount,
+      transmissionMs: intervalMs,
+      queueDelayMs,
+      jitterAllowanceMs: 0,
+      isGradual: false,
+    });
   });
 }
 
@@ -41,6 +48,24 @@ describe('decrease', () => {
     const controller = new BitrateController();
 
     addReceipts(controller, queueDelaysMs, intervalMs, 2_000_000);
+
+    expect(controller.bitrateBps).toBe(expectedBps);
+  });
+
+  test.each([
+    [true, 1_600_000],
+    [false, 4_000_000],
+  ])('one delayed receipt with isGradual %s gives %i', (isGradual, expectedBps) => {
+    const controller = new BitrateController();
+
+    controller.addReceipt({
+      deliveredAtMs: 0,
+      byteCount: 25_000,
+      transmissionMs: 100,
+      queueDelayMs: 100,
+      jitterAllowanceMs: 0,
+      isGradual,
+    });
 
     expect(controller.bitrateBps).toBe(expectedBps);
   });

@@ -83,8 +83,8 @@ export class BitrateController {
     else this.delayedReceipts = [];
 
     if (this.isLinkOverloaded()) {
-      // The link may have slowed in the middle of the first delayed packet.
-      const receipts = this.delayedReceipts.slice(1);
+      // Unless its delivery was gradual, the link may have slowed in the middle of the first delayed packet.
+      const receipts = this.delayedReceipts.filter(({ isGradual }, index) => isGradual || index > 0);
       if (this.canBitrateReduceQueue(receipts)) this.decreaseBitrate(getCapacityBps(receipts));
       this.clearReceipts();
     } else if (getDurationMs(this.recentReceipts) >= CAPACITY_WINDOW_MS) {
@@ -115,9 +115,13 @@ export class BitrateController {
     this.linkLimitBps = increasedBps < this.ceilingBps ? increasedBps : Infinity;
   }
 
-  /** True for a queue that grows or persists. After a brief stall, receipts arrive together with falling delays. */
+  /**
+   * True for a delayed packet that arrived gradually, and for a queue that grows or persists. After a brief stall,
+   * receipts arrive together with falling delays.
+   */
   private isLinkOverloaded(): boolean {
     const receipts = this.delayedReceipts;
+    if (receipts.some(({ isGradual }) => isGradual)) return true;
     if (receipts.length < 2) return false;
     const queueGrowthMs = receipts[receipts.length - 1].queueDelayMs - receipts[0].queueDelayMs;
     return queueGrowthMs > DECREASE_QUEUE_GROWTH_MS || getDurationMs(receipts) >= DECREASE_WINDOW_MS;

@@ -11,13 +11,16 @@ function createWindow(minPingRoundTripMs: number | null = null) {
   let sequenceNumber = 0;
 
   function sendPacket(sentAtMs: number, byteCount = 1000) {
-    window.addPacket({ sequenceNumber: ++sequenceNumber, byteCount, sentAtMs });
+    window.addPacket({ sequenceNumber: ++sequenceNumber, byteCount, encodedAtMs: sentAtMs, sentAtMs });
   }
 
   function deliverPacket(sentAtMs: number, transitMs: number, returnMs = 10) {
     sendPacket(sentAtMs);
     const deliveredAtMs = sentAtMs + transitMs + MONITOR_CLOCK_OFFSET_MS;
-    return window.acknowledgePackets({ deliveredSeq: sequenceNumber, deliveredAtMs }, sentAtMs + transitMs + returnMs)!;
+    return window.acknowledgePackets(
+      { deliveredSeq: sequenceNumber, deliveredAtMs, isGradual: false },
+      sentAtMs + transitMs + returnMs,
+    )!;
   }
 
   deliverPacket(0, 10);
@@ -37,7 +40,7 @@ describe('isLinkFull', () => {
 
       sendPacket(100);
 
-      expect(window.isLinkFull({ committedMs, leadMs: 0 }, 100 + ageMs)).toBe(expected);
+      expect(window.isLinkFull({ committedMs, leadMs: 0 }, 0, 100 + ageMs)).toBe(expected);
     },
   );
 
@@ -51,7 +54,16 @@ describe('isLinkFull', () => {
 
     sendPacket(200, byteCount);
 
-    expect(window.isLinkFull({ committedMs: 0, leadMs }, 200)).toBe(expected);
+    expect(window.isLinkFull({ committedMs: 0, leadMs }, 0, 200)).toBe(expected);
+  });
+
+  test('counts the bytes that wait to be sent', () => {
+    const { window, sendPacket, deliverPacket } = createWindow();
+    deliverPacket(100, 20);
+
+    sendPacket(200, 4000);
+
+    expect(window.isLinkFull({ committedMs: 0, leadMs: 0 }, 4100, 200)).toBe(true);
   });
 
   test('is false once an old packet has been retransmitted', () => {
@@ -60,11 +72,45 @@ describe('isLinkFull', () => {
 
     window.recordRetransmission(350);
 
-    expect(window.isLinkFull({ committedMs: 0, leadMs: 0 }, 350)).toBe(false);
+    expect(window.isLinkFull({ committedMs: 0, leadMs: 0 }, 0, 350)).toBe(false);
+  });
+});
+
+describe('canSendPacket', () => {
+  test.each([
+    [33, true],
+    [34, false],
+  ])('behind a packet of age %i is %s', (ageMs, expected) => {
+    const { window, sendPacket } = createWindow();
+
+    sendPacket(100);
+
+    expect(window.canSendPacket(100 + ageMs)).toBe(expected);
+  });
+
+  test.each([
+    [6500, true],
+    [6600, false],
+  ])('behind %i bytes at 100 per ms is %s', (byteCount, expected) => {
+    const { window, sendPacket, deliverPacket } = createWindow();
+    deliverPacket(100, 20);
+
+    sendPacket(200, byteCount);
+
+    expect(window.canSendPacket(200)).toBe(expected);
   });
 });
 
 describe('queue delay', () => {
+  test('includes the wait before sending', () => {
+    const { window } = createWindow();
+    window.addPacket({ sequenceNumber: 2, byteCount: 1000, encodedAtMs: 70, sentAtMs: 100 });
+
+    const receipt = window.acknowledgePackets({ deliveredSeq: 2, deliveredAtMs: 7110, isGradual: false }, 120);
+
+    expect(receipt?.queueDelayMs).toBe(30);
+  });
+
   test('is the one-way delay beyond the fastest recent one', () => {
     expect(createWindow().deliverPacket(4900, 110).queueDelayMs).toBe(100);
   });
@@ -90,5 +136,7 @@ test('the transmission time of a queued packet starts when the one before it arr
 });
 
 test('a repeated delivery gives no receipt', () => {
-  expect(createWindow().window.acknowledgePackets({ deliveredSeq: 1, deliveredAtMs: 7010 }, 30)).toBeNull();
+  expect(
+    createWindow().window.acknowledgePackets({ deliveredSeq: 1, deliveredAtMs: 7010, isGradual: false }, 30),
+  ).toBeNull();
 });

@@ -7,6 +7,7 @@ const BASE_DELAY_WINDOW_MS = 5000;
 const MAX_OVERDUE_MS = 40;
 const MIN_OVERDUE_LIMIT_MS = 12;
 const MAX_QUEUE_MS = 60;
+const MAX_IN_FLIGHT_QUEUE_MS = 45;
 /** A queue that never empties would become part of the base delay, and then grow without limit. */
 const MAX_STANDING_QUEUE_DURATION_MS = 1000;
 const TIMING_RESOLUTION_MS = 1;
@@ -22,6 +23,7 @@ const MAX_JITTER_SAMPLE_MS = 60;
 interface InFlightPacket {
   sequenceNumber: number;
   byteCount: number;
+  encodedAtMs: number;
   sentAtMs: number;
 }
 
@@ -32,10 +34,11 @@ export interface Receipt {
   byteCount: number;
   /** How long the link was busy with these bytes. */
   transmissionMs: number;
-  /** The one-way delay in excess of the fastest recent one. */
+  /** The wait before sending, plus the one-way delay in excess of the fastest recent one. */
   queueDelayMs: number;
   /** How much of a delay the link's jitter can explain. */
   jitterAllowanceMs: number;
+  isGradual: VideoDelivery['isGradual'];
 }
 
 /** Tracks the packets that the monitor has not received, and decides whether the link has room for another. */
@@ -47,7 +50,7 @@ export class SendWindow {
   private baseRoundTripMs = 0;
   private jitterMs = 0;
   private lastReceipt: Receipt | null = null;
-  private lastDeliveredSentAtMs = -Infinity;
+  private lastEncodedAtMs = -Infinity;
   private lastProgressAtMs = -Infinity;
   private lastEmptyAtMs = 0;
 
@@ -72,24 +75,25 @@ export class SendWindow {
   }
 
   /** Returns null when `delivery` names no packet in flight. */
-  acknowledgePackets({ deliveredSeq, deliveredAtMs }: VideoDelivery, nowMs: number): Receipt | null {
+  acknowledgePackets({ deliveredSeq, deliveredAtMs, isGradual }: VideoDelivery, nowMs: number): Receipt | null {
     const packets = this.inFlightPackets.filter(({ sequenceNumber }) => sequenceNumber <= deliveredSeq);
     if (packets.length === 0) return null;
     this.inFlightPackets.splice(0, packets.length);
 
-    const { sentAtMs } = packets[packets.length - 1];
+    const { encodedAtMs, sentAtMs } = packets[packets.length - 1];
     const baseTransitMs = this.updateBaseDelays(deliveredAtMs - sentAtMs, nowMs - sentAtMs, nowMs);
     const previousDeliveredAtMs = this.lastReceipt?.deliveredAtMs ?? -Infinity;
     const transmissionStartMs = Math.max(previousDeliveredAtMs, packets[0].sentAtMs + baseTransitMs);
 
-    this.updateJitter(sentAtMs, deliveredAtMs - previousDeliveredAtMs, nowMs);
+    this.updateJitter(encodedAtMs, deliveredAtMs - previousDeliveredAtMs, nowMs);
     this.lastProgressAtMs = nowMs;
     this.lastReceipt = {
       deliveredAtMs,
       byteCount: sumBytes(packets),
       transmissionMs: Math.max(TIMING_RESOLUTION_MS, deliveredAtMs - transmissionStartMs),
-      queueDelayMs: deliveredAtMs - sentAtMs - baseTransitMs,
+      queueDelayMs: deliveredAtMs - encodedAtMs - baseTransitMs,
       jitterAllowanceMs: this.jitterAllowanceMs,
+      isGradual,
     };
     return this.lastReceipt;
   }
@@ -99,34 +103,47 @@ export class SendWindow {
     this.inFlightPackets = [];
   }
 
-  isLinkFull({ committedMs, leadMs }: EncoderPipeline, nowMs: number): boolean {
-    const oldestPacket = this.inFlightPackets.at(0);
-    if (!oldestPacket) return false;
-    const { baseRoundTripMs, jitterAllowanceMs } = this;
+  /** False while another packet would only wait in the link's own queue, from which it cannot be discarded. */
+  canSendPacket(nowMs: number): boolean {
+    return this.getOverdueMs(nowMs) <= MIN_OVERDUE_LIMIT_MS && this.estimateQueueMs(0) <= MAX_IN_FLIGHT_QUEUE_MS;
+  }
 
-    const startedAtMs = Math.max(oldestPacket.sentAtMs + baseRoundTripMs, this.lastProgressAtMs);
-    const overdueMs = nowMs - startedAtMs - this.estimateTransmissionMs([oldestPacket]) - jitterAllowanceMs;
-    if (overdueMs > Math.max(MIN_OVERDUE_LIMIT_MS, MAX_OVERDUE_MS - committedMs)) return true;
+  /** True while the encoder must skip frames. `unsentByteCount` is what it has emitted beyond the packets in flight. */
+  isLinkFull({ committedMs, leadMs }: EncoderPipeline, unsentByteCount: number, nowMs: number): boolean {
+    if (this.inFlightPackets.length === 0) return false;
+    if (this.getOverdueMs(nowMs) > Math.max(MIN_OVERDUE_LIMIT_MS, MAX_OVERDUE_MS - committedMs)) return true;
 
-    const hasQueue = (this.lastReceipt?.queueDelayMs ?? 0) - jitterAllowanceMs > MAX_OVERDUE_MS;
+    const hasQueue = (this.lastReceipt?.queueDelayMs ?? 0) - this.jitterAllowanceMs > MAX_OVERDUE_MS;
     if (hasQueue && nowMs - this.lastEmptyAtMs > MAX_STANDING_QUEUE_DURATION_MS) return true;
 
-    const queueMs = this.estimateTransmissionMs(this.inFlightPackets) - baseRoundTripMs - jitterAllowanceMs;
-    return queueMs - leadMs > MAX_QUEUE_MS;
+    return this.estimateQueueMs(unsentByteCount) - leadMs > MAX_QUEUE_MS;
+  }
+
+  /** How late the report for the oldest packet in flight is. */
+  private getOverdueMs(nowMs: number): number {
+    const oldestPacket = this.inFlightPackets.at(0);
+    if (!oldestPacket) return 0;
+    const startedAtMs = Math.max(oldestPacket.sentAtMs + this.baseRoundTripMs, this.lastProgressAtMs);
+    return nowMs - startedAtMs - this.estimateTransmissionMs(oldestPacket.byteCount) - this.jitterAllowanceMs;
+  }
+
+  private estimateQueueMs(unsentByteCount: number): number {
+    const transmissionMs = this.estimateTransmissionMs(sumBytes(this.inFlightPackets) + unsentByteCount);
+    return transmissionMs - this.baseRoundTripMs - this.jitterAllowanceMs;
   }
 
   /** At the rate of the last receipt. */
-  private estimateTransmissionMs(packets: InFlightPacket[]): number {
+  private estimateTransmissionMs(byteCount: number): number {
     if (!this.lastReceipt) return 0;
-    return (sumBytes(packets) * this.lastReceipt.transmissionMs) / this.lastReceipt.byteCount;
+    return (byteCount * this.lastReceipt.transmissionMs) / this.lastReceipt.byteCount;
   }
 
   /** A packet that has caught up with the one before it was not held by a slow link, so its delay was jitter. */
-  private updateJitter(sentAtMs: number, deliveryGapMs: number, nowMs: number): void {
-    const hasCaughtUp = deliveryGapMs < Math.min((sentAtMs - this.lastDeliveredSentAtMs) / 2, MAX_CATCH_UP_GAP_MS);
-    const sampleMs = hasCaughtUp ? Math.min(nowMs - sentAtMs - this.baseRoundTripMs, MAX_JITTER_SAMPLE_MS) : 0;
+  private updateJitter(encodedAtMs: number, deliveryGapMs: number, nowMs: number): void {
+    const hasCaughtUp = deliveryGapMs < Math.min((encodedAtMs - this.lastEncodedAtMs) / 2, MAX_CATCH_UP_GAP_MS);
+    const sampleMs = hasCaughtUp ? Math.min(nowMs - encodedAtMs - this.baseRoundTripMs, MAX_JITTER_SAMPLE_MS) : 0;
     this.jitterMs += (sampleMs - this.jitterMs) * JITTER_GAIN;
-    this.lastDeliveredSentAtMs = sentAtMs;
+    this.lastEncodedAtMs = encodedAtMs;
   }
 
   /** Returns the base transit. */

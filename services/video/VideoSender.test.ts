@@ -21,12 +21,25 @@ describe('flow control', () => {
   test('skipping frames needs no keyframe', async () => {
     const { clock, link, source, failedOperations } = await startSteadyStream();
 
-    link.bitsPerSecond = 500_000;
+    link.bitsPerSecond = 2_000_000;
     await clock.advanceTime(5000);
 
     expect(source.keyframeCount).toBe(1);
     expect(failedOperations).toEqual([]);
   });
+
+  test.each([0, 40])(
+    'one keyframe replaces the unsent packets of a %i ms encoder at 0.5 Mbit/s',
+    async (encodeDelayMs) => {
+      const { clock, link, source, failedOperations } = await startSteadyStream({ source: { encodeDelayMs } });
+
+      link.bitsPerSecond = 500_000;
+      await clock.advanceTime(5000);
+
+      expect(source.keyframeCount).toBe(2);
+      expect(failedOperations).toEqual([]);
+    },
+  );
 
   test('the full bitrate returns within 2 s of the link', async () => {
     const { clock, link, source } = await startSteadyStream();

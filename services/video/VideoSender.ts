@@ -6,15 +6,19 @@ import type { PeerConnection, ReceivedMessage, VideoDelivery } from '@/services/
 import { BitrateController } from '@/services/video/BitrateController';
 import { DeadlineTimer } from '@/services/time/DeadlineTimer';
 import { CREDIT_CHECK_INTERVAL_MS, FrameCredits } from '@/services/video/FrameCredits';
+import { PacketQueue, type QueuedPacket } from '@/services/video/PacketQueue';
 import { SendWindow } from '@/services/video/SendWindow';
 import { encodeVideoBody } from '@/services/video/videoBody';
 
 const RECEIPT_TIMEOUT_MS = 3000;
 const IDLE_PING_INTERVAL_MS = 1000;
 const IDLE_PING_MIN_QUEUE_DELAY_MS = 20;
+/** A keyframe is about four delta frames. Below this ratio, it is smaller than one old delta frame and one new one. */
+const DISCARD_BITRATE_RATIO = 1 / 3;
 
 interface RunningStream {
   credits: FrameCredits;
+  queue: PacketQueue;
   encoderBitrateBps: number;
   isDecoderFull: boolean;
   isPauseRequested: boolean;
@@ -22,7 +26,8 @@ interface RunningStream {
 
 /**
  * Sends a source's packets over one connection. When the link or the monitor's decoder falls behind, it withholds
- * frame credits, so frames are skipped before the encoder and every packet stays decodable.
+ * frame credits, so frames are skipped before the encoder and every packet stays decodable. It discards packets only
+ * when the link has slowed so much that a keyframe arrives sooner than they would.
  */
 export class VideoSender {
   private readonly clock: Clock;
@@ -58,16 +63,17 @@ export class VideoSender {
     await this.source.startStream(format, encoderBitrateBps);
 
     const credits = new FrameCredits(this.source, format.fps);
-    this.stream = { credits, encoderBitrateBps, isDecoderFull: false, isPauseRequested: false };
+    const queue = new PacketQueue(this.source);
+    this.stream = { credits, queue, encoderBitrateBps, isDecoderFull: false, isPauseRequested: false };
     this.cleanup.add(
-      this.source.onPacket((packet) => this.sendPacket(packet, credits)),
+      this.source.onPacket((packet) => this.handlePacket(packet, credits, queue)),
       this.source.onFrameDropped(() => this.handleDroppedFrame(credits)),
       this.connection.onMessage((message) => this.handleMessage(message)),
       this.connection.onVideoDelivery((delivery) => this.handleDelivery(delivery)),
       this.connection.onVideoRetransmit(() => this.handleRetransmission()),
       this.clock.startInterval(CREDIT_CHECK_INTERVAL_MS, () => credits.replaceLostCredit()),
     );
-    this.updateEncoder();
+    this.updateStream();
   }
 
   async stop(): Promise<void> {
@@ -82,18 +88,34 @@ export class VideoSender {
   /** While throttled, the bitrate's ceiling is halved. */
   setThermalThrottled(isThrottled: boolean): void {
     this.bitrateController.setThermalThrottled(isThrottled);
-    this.updateEncoder();
+    this.updateStream();
   }
 
   /** While it is not allowed, the stream continues through the monitor's `video.pause`. */
   setPauseAllowed(isAllowed: boolean): void {
     this.isPauseAllowed = isAllowed;
-    this.updateEncoder();
+    this.updateStream();
   }
 
-  private sendPacket(packet: EncodedPacket, credits: FrameCredits): void {
+  private handlePacket(packet: EncodedPacket, credits: FrameCredits, queue: PacketQueue): void {
     const nowMs = this.clock.getMonotonicMs();
-    const { accessUnit, isKeyframe, captureTimeMs, rotationDegrees } = packet;
+    queue.addPacket(packet, nowMs);
+    credits.recordSpentCredit();
+    credits.recordEncodeDelay(nowMs - packet.captureTimeMs);
+    this.updateStream();
+  }
+
+  private sendQueuedPackets(queue: PacketQueue): void {
+    const nowMs = this.clock.getMonotonicMs();
+    while (!queue.isEmpty) {
+      const packet = queue.takePacket(this.window.canSendPacket(nowMs));
+      if (!packet) return;
+      this.sendPacket(packet, nowMs);
+    }
+  }
+
+  private sendPacket(packet: QueuedPacket, nowMs: number): void {
+    const { accessUnit, isKeyframe, captureTimeMs, encodedAtMs, rotationDegrees } = packet;
     const body = encodeVideoBody({
       captureLinkTimeMs: this.connection.toLinkTimeMs(captureTimeMs),
       isKeyframe,
@@ -102,17 +124,13 @@ export class VideoSender {
       accessUnit,
     });
     const sequenceNumber = this.connection.sendVideoBody(body);
-    this.window.addPacket({ sequenceNumber, byteCount: accessUnit.length, sentAtMs: nowMs });
+    this.window.addPacket({ sequenceNumber, byteCount: accessUnit.length, encodedAtMs, sentAtMs: nowMs });
     this.updateReceiptDeadline();
-
-    credits.recordSpentCredit();
-    credits.recordEncodeDelay(nowMs - captureTimeMs);
-    this.updateEncoder();
   }
 
   private handleDroppedFrame(credits: FrameCredits): void {
     credits.recordSpentCredit();
-    this.updateEncoder();
+    this.updateStream();
   }
 
   private handleMessage({ type, payload }: ReceivedMessage): void {
@@ -122,16 +140,16 @@ export class VideoSender {
         return this.source.requestKeyframe();
       case 'decoder.state':
         this.stream.isDecoderFull = payload.isFull;
-        return this.updateEncoder();
+        return this.updateStream();
       case 'video.pause':
         this.stream.isPauseRequested = payload.isPaused;
-        return this.updateEncoder();
+        return this.updateStream();
     }
   }
 
   private handleRetransmission(): void {
     this.window.recordRetransmission(this.clock.getMonotonicMs());
-    this.updateEncoder();
+    this.updateStream();
   }
 
   private handleDelivery(delivery: VideoDelivery): void {
@@ -140,7 +158,7 @@ export class VideoSender {
     this.bitrateController.addReceipt(receipt);
     if (receipt.queueDelayMs > IDLE_PING_MIN_QUEUE_DELAY_MS) this.pingIfIdle();
     this.updateReceiptDeadline();
-    this.updateEncoder();
+    this.updateStream();
   }
 
   /** On a busy link, every regular ping can wait behind a frame, which would inflate the base delay. */
@@ -156,21 +174,27 @@ export class VideoSender {
     this.receiptTimer.setDeadline(oldestSentAtMs === null ? null : oldestSentAtMs + RECEIPT_TIMEOUT_MS);
   }
 
-  private updateEncoder(): void {
+  private updateStream(): void {
     const { stream, window } = this;
     if (!stream) return;
 
+    const { credits, queue } = stream;
     const { bitrateBps } = this.bitrateController;
+    const nowMs = this.clock.getMonotonicMs();
+    if (!queue.isEmpty && bitrateBps < stream.encoderBitrateBps * DISCARD_BITRATE_RATIO)
+      queue.replaceWithKeyframe(nowMs);
+    this.sendQueuedPackets(queue);
+
     if (bitrateBps !== stream.encoderBitrateBps) {
       stream.encoderBitrateBps = bitrateBps;
       this.source.setBitrate(bitrateBps);
     }
 
     const isPaused = stream.isPauseRequested && this.isPauseAllowed;
-    if (isPaused || stream.isDecoderFull || window.isLinkFull(stream.credits.pipeline, this.clock.getMonotonicMs())) {
-      stream.credits.withholdCredits();
+    if (isPaused || stream.isDecoderFull || window.isLinkFull(credits.pipeline, queue.byteCount, nowMs)) {
+      credits.withholdCredits();
     } else {
-      stream.credits.grantCredits();
+      credits.grantCredits();
     }
   }
 }

@@ -15,6 +15,8 @@ export class ProbeTimer {
   /** The smoothed time from sending a burst of datagrams to its report. */
   roundTripMs = INITIAL_ROUND_TRIP_MS;
   silentSinceMs = 0;
+  /** Infinity until the current silence has needed a probe. */
+  firstProbeAtMs = Infinity;
   private readonly timer: DeadlineTimer;
 
   constructor(
@@ -34,6 +36,7 @@ export class ProbeTimer {
 
   expectReport(nowMs: number): void {
     this.silentSinceMs = nowMs;
+    this.firstProbeAtMs = Infinity;
     this.timer.setDeadline(nowMs + this.roundTripMs * REPORT_TIMEOUT_ROUND_TRIPS + REPORT_TIMEOUT_MARGIN_MS);
   }
 
@@ -54,5 +57,6 @@ export class ProbeTimer {
     );
     this.timer.setDeadline(nowMs + intervalMs);
     this.sendProbe();
+    this.firstProbeAtMs = Math.min(this.firstProbeAtMs, this.clock.getMonotonicMs());
   }
 }

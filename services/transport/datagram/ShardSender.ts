@@ -90,28 +90,34 @@ export class ShardSender {
     this.trackBody({ sequenceNumber, shards: ShardSet.fromBody(body, 0), burst: this.sendProbe() });
   }
 
-  handleReport(report: ReportPacket): void {
+  /** Returns true if `report` caused a retransmission. */
+  handleReport(report: ReportPacket): boolean {
     const nowMs = this.clock.getMonotonicMs();
     this.lossFraction = report.lossFraction;
     this.bodies = this.bodies.filter(({ sequenceNumber }) => sequenceNumber > report.deliveredSeq);
 
     const answeredBurst = this.unansweredBursts.findLast(({ lastCounter }) => lastCounter <= report.highestCounter);
+    let wasAnyLost = false;
     if (answeredBurst) {
       this.unansweredBursts = this.unansweredBursts.filter(({ lastCounter }) => lastCounter > report.highestCounter);
       this.probeTimer.addRoundTrip(nowMs - answeredBurst.sentAtMs);
-      const wasAnyLost = this.retransmitLostShards(report, answeredBurst);
-      if (wasAnyLost && nowMs - this.probeTimer.silentSinceMs >= MIN_OUTAGE_MS) this.onRetransmit();
+      wasAnyLost = this.retransmitLostShards(report, answeredBurst);
+      const { silentSinceMs, firstProbeAtMs } = this.probeTimer;
+      // A link that answers the first probe was not down: its queue overflowed.
+      const wasOutage = nowMs - silentSinceMs >= MIN_OUTAGE_MS && answeredBurst.sentAtMs > firstProbeAtMs;
+      if (wasAnyLost && wasOutage) this.onRetransmit();
     }
 
     if (this.bodies.length === 0) {
       // A burst that stays unanswered until the next frame would count the wait for that frame as its round trip.
       this.unansweredBursts = [];
       this.probeTimer.suspend();
-      return;
+      return false;
     }
     // A report that overtakes a burst shows a slow link, on which more probes would only lengthen the queue.
     this.probeTimer.raiseRoundTrip(nowMs - (this.unansweredBursts.at(0)?.sentAtMs ?? nowMs));
     this.probeTimer.expectReport(nowMs);
+    return wasAnyLost;
   }
 
   /** Forgets every body. */
