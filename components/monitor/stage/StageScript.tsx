@@ -9,6 +9,8 @@ import { hasScriptText } from '@/services/prompter/prompterStore';
 import { liveColors, spacing } from '@/styles/designTokens';
 
 const MIN_TEXT_HEIGHT = 84;
+/** What a landscape phone has left beside a warning and the expanded controls. */
+const MIN_PANEL_TEXT_HEIGHT = 68;
 
 /** In portrait, a lens at one side narrows the band toward that corner. */
 const BAND_TEXT_STYLES: Partial<Record<StageEdge, ViewStyle>> = {
@@ -55,7 +57,7 @@ const styles = StyleSheet.create({
   band: { flexShrink: 1000, minHeight: MIN_TEXT_HEIGHT, backgroundColor: liveColors.scriptScrim },
   reversed: { flexDirection: 'column-reverse' },
   column: { maxWidth: '100%' },
-  panelColumn: { flexGrow: 1000, flexBasis: MIN_TEXT_HEIGHT },
+  panelColumn: { flexGrow: 1000, flexBasis: MIN_PANEL_TEXT_HEIGHT },
   columnProgress: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
   scrim: { position: 'absolute', top: 0, bottom: 0, backgroundColor: liveColors.scriptScrim, pointerEvents: 'none' },
 });

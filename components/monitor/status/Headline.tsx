@@ -3,12 +3,12 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { getCharacterMetrics } from '@/services/prompter/characterMetrics';
+import { getCharacterMetrics, SPACE_WIDTH_EM } from '@/services/prompter/characterMetrics';
 import { liveColors, spacing, typography } from '@/styles/designTokens';
 
 const ICON_SIZE = 32;
 /** The character metrics are those of a semibold font, and a headline is bold. */
-const BOLD_WIDTH_RATIO = 1.06;
+const BOLD_WIDTH_RATIO = 1.03;
 
 interface HeadlineProps {
   icon: IconName;
@@ -18,10 +18,16 @@ interface HeadlineProps {
   style?: StyleProp<ViewStyle>;
 }
 
+function estimateTextWidth(text: string): number {
+  const widthEm = [...text]
+    .map((character) => (character === ' ' ? SPACE_WIDTH_EM : getCharacterMetrics(character).widthEm))
+    .reduce((sum, characterWidthEm) => sum + characterWidthEm, 0);
+  return widthEm * BOLD_WIDTH_RATIO * typography.distant.fontSize;
+}
+
 /** A word or two that read from three metres. Screen readers get the full sentence next to it instead. */
 export function Headline({ icon, text, availableWidth, style }: HeadlineProps): ReactElement {
-  const widthEm = [...text].reduce((sum, character) => sum + getCharacterMetrics(character).widthEm, 0);
-  const textWidth = widthEm * BOLD_WIDTH_RATIO * typography.distant.fontSize;
+  const textWidth = estimateTextWidth(text);
   const hasIcon = textWidth + ICON_SIZE + spacing.sm <= availableWidth;
   const fontSize = typography.distant.fontSize * (availableWidth > 0 ? Math.min(1, availableWidth / textWidth) : 1);
 
