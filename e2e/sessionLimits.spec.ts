@@ -22,7 +22,8 @@ test('acceptance 4: the free time limit saves the recording and ends the session
 
   await preview.setClockPaused(false);
 
-  await expect(monitor.getText('Your 10 free minutes are up')).toBeVisible();
+  // The session ends after the save, for which the preview encodes ten minutes of sound.
+  await expect(monitor.getText('Your 10 free minutes are up')).toBeVisible({ timeout: 120_000 });
   expect(await camera.getSession()).toMatchObject({ connectionState: 'ended', lastRecording: { endReason: 'limit' } });
   const [videoUrl] = await camera.waitForSavedVideos(1);
   const { durationSec } = await decodeVideo(page, videoUrl);

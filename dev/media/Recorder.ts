@@ -82,13 +82,14 @@ export class Recorder {
     this.sourceFrameCount += 1;
     if (this.pendingWrite !== null || this.sourceFrameCount % frameStride !== 0) return;
     this.drawFrame(captureFrame());
-    await this.writeFrame();
+    await this.writeFrame(this.getElapsedMs());
   }
 
   async finalize(): Promise<void> {
+    const stopTimeMs = this.getElapsedMs();
     await this.pendingWrite;
-    // Repeat the last frame, so that the file lasts until now however many frames were skipped.
-    await this.writeFrame();
+    // Repeat the last frame, so that the file lasts until `stopTimeMs` however many frames were skipped.
+    await this.writeFrame(stopTimeMs);
     await this.output.finalize();
   }
 
@@ -101,8 +102,8 @@ export class Recorder {
     if (this.options.watermark) drawWatermark(this.context, this.options.watermark);
   }
 
-  private async writeFrame(): Promise<void> {
-    this.lastFrameTimeMs = this.getElapsedMs();
+  private async writeFrame(timeMs: number): Promise<void> {
+    this.lastFrameTimeMs = timeMs;
     this.pendingWrite = Promise.all([
       this.source.add(this.lastFrameTimeMs / 1000),
       this.soundTrack.writeUntil(this.lastFrameTimeMs, this.startedAtMs),
