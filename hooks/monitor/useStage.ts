@@ -2,11 +2,11 @@ import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
 import type { CleanView } from '@/hooks/monitor/useCleanView';
-import { useLayoutSize } from '@/hooks/monitor/useLayoutSize';
 import type { MonitorSheets } from '@/hooks/monitor/useMonitorSheets';
 import { useScriptArea } from '@/hooks/monitor/useScriptArea';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useLogicalInsets } from '@/hooks/useLogicalInsets';
 import {
   useCameraStore,

@@ -6,7 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { getScaleWidth, RULER_HEIGHT, RulerScale, STOP_SPACING } from '@/components/monitor/controls/RulerScale';
 import { createAdjustableProps } from '@/components/ui/createAdjustableProps';
-import { useLayoutSize } from '@/hooks/monitor/useLayoutSize';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useRuntime } from '@/hooks/useRuntime';
 import { liveColors, motion, radius, spacing } from '@/styles/designTokens';
 

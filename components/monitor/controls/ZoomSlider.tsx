@@ -11,7 +11,7 @@ import {
 } from '@/components/monitor/controls/ZoomTrack';
 import { AppText } from '@/components/ui/AppText';
 import { createAdjustableProps } from '@/components/ui/createAdjustableProps';
-import { useLayoutSize } from '@/hooks/monitor/useLayoutSize';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useRuntime } from '@/hooks/useRuntime';
 import { liveColors, MIN_TOUCH_SIZE, radius, spacing } from '@/styles/designTokens';
 

@@ -6,9 +6,9 @@ import { ColumnScrim, StageScript } from '@/components/monitor/stage/StageScript
 import { WatermarkPreview } from '@/components/monitor/stage/WatermarkPreview';
 import { Countdown } from '@/components/monitor/status/Countdown';
 import { ScriptPane } from '@/components/prompter/ScriptPane';
-import { useLayoutSize } from '@/hooks/monitor/useLayoutSize';
 import type { Stage } from '@/hooks/monitor/useStage';
 import { useWatermarkLayout, type WatermarkLayout } from '@/hooks/monitor/useWatermarkLayout';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useCameraStore } from '@/hooks/useStores';
 import { BOTTOM_ROW_HEIGHT, isSideEdge, type StageEdge } from '@/services/overlays/stageLayout';
 import { liveColors, spacing } from '@/styles/designTokens';

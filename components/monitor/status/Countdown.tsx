@@ -4,9 +4,9 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { PressableSurface } from '@/components/ui/PressableSurface';
-import { useLayoutSize } from '@/hooks/monitor/useLayoutSize';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useRemainingSec } from '@/hooks/useRemainingSec';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useCameraStore } from '@/hooks/useStores';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Headline } from '@/components/monitor/status/Headline';
-import { useLayoutSize } from '@/hooks/monitor/useLayoutSize';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useCameraStore } from '@/hooks/useStores';
 import type { RecordingDoubt } from '@/services/session/cameraStore';
 

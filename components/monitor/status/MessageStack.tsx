@@ -4,7 +4,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import type { MonitorMessage } from '@/components/monitor/status/useMonitorMessages';
 import { WarningCard } from '@/components/monitor/status/WarningCard';
 import { Banner } from '@/components/ui/Banner';
-import { useLayoutSize } from '@/hooks/monitor/useLayoutSize';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { spacing } from '@/styles/designTokens';
 
 /** Below this width, which occurs beside the teleprompter, the text needs the room of the icon and the action. */
