@@ -13,14 +13,14 @@ import { SayAgainButton } from '@/components/prompter/SayAgainButton';
 import { RecordingTimeChip } from '@/components/session/RecordingTimeChip';
 import { IconButton } from '@/components/ui/IconButton';
 import { useIsConnected } from '@/hooks/monitor/useIsConnected';
-import { useRuntime } from '@/hooks/useRuntime';
+import { useRetakeAction } from '@/hooks/monitor/useRetakeAction';
 import { useCameraStore } from '@/hooks/useStores';
 import { isRecordingRunning } from '@/services/session/cameraStore';
 import { BACKDROP_COLOR } from '@/styles/designTokens';
 
 export function BeamSplitterLayer({ messageStack }: { messageStack: ReactElement }): ReactElement {
   const { t } = useTranslation();
-  const { monitorController } = useRuntime();
+  const retakeAction = useRetakeAction();
   const isConnected = useIsConnected();
   const hasCamera = useCameraStore((camera) => camera.mode === 'camera');
   const isRecording = useCameraStore(isRecordingRunning);
@@ -49,13 +49,7 @@ export function BeamSplitterLayer({ messageStack }: { messageStack: ReactElement
           <SayAgainButton isCompact />
           {hasCamera && (
             <>
-              <IconButton
-                icon="replay"
-                label={t('monitor.retake')}
-                variant="tonal"
-                isDisabled={!isConnected || !isRecording}
-                onPress={() => monitorController.retakeRecording()}
-              />
+              <IconButton {...retakeAction} variant="tonal" />
               <RecordButton />
             </>
           )}
