@@ -7,7 +7,8 @@ import { useElapsedSec } from '@/hooks/useElapsedSec';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useCameraStore } from '@/hooks/useStores';
 
-const UNKNOWN_TIME = '?:??';
+/** These characters have no direction of their own: without left-to-right marks, an RTL layout reverses them. */
+const UNKNOWN_TIME = '\u200E?:??\u200E';
 
 /** The running time of the current recording. It renders nothing when there is none. */
 export function RecordingTimeChip({ size }: { size?: RecordingChipSize }): ReactElement | null {

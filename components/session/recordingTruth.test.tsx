@@ -42,7 +42,7 @@ test('the recording clock does not run without a link', async () => {
 
   await setWifiEnabled(false, 4_000);
 
-  expect(screen.getByText('?:??')).toBeOnTheScreen();
+  expect(screen.getByText('\u200E?:??\u200E')).toBeOnTheScreen();
 });
 
 test('one message says why a take stopped and that it has no sound', async () => {
@@ -61,6 +61,21 @@ test('"Retake clean" replaces a take that started before Pro', async () => {
   await runAction(() => fireEvent.press(screen.getByText('Retake clean')));
 
   expect(camera.getSession()).toMatchObject({ recordingPhase: 'recording', isWatermarked: false });
+});
+
+test.each([
+  ['Apply', { kind: 'lookOffered', lookId: 'course', name: 'Course' }],
+  ['Retake clean', 'watermarkedTake'],
+])('a message offers "%s" only while the link is live', async (label, message) => {
+  const { monitor, runAction, setWifiEnabled } = await renderMonitor({ isPro: true });
+  const showMessage = () => runAction(() => monitor.stores.notices.setState({ messages: [message] }), 0);
+  await showMessage();
+  expect(screen.getByText(label)).toBeOnTheScreen();
+
+  await setWifiEnabled(false, 4_000);
+  await showMessage();
+
+  expect(screen.queryByText(label)).toBeNull();
 });
 
 test.each(['/paywall', '/rehearse/[id]'])('%s can stop a take', async (pathname) => {

@@ -6,6 +6,7 @@ import { useVoiceFallbackMessage } from '@/components/prompter/useVoiceFallbackM
 import { useSessionMessages, type SessionMessage } from '@/components/session/useSessionMessages';
 import type { Action } from '@/components/ui/Button';
 import { useLookDifferences } from '@/hooks/looks/useLookDifferences';
+import { useIsConnected } from '@/hooks/monitor/useIsConnected';
 import { useOpenPaywall } from '@/hooks/monitor/useOpenPaywall';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useNoticesStore } from '@/hooks/useStores';
@@ -30,10 +31,16 @@ export function useMonitorMessages(): MonitorMessage[] {
   const { describeNotice, describeWarning } = useSessionMessages();
   const addTakeDetails = useTakeDetails();
   const getHeadline = useHeadline();
+  const isConnected = useIsConnected();
   const openPaywall = useOpenPaywall();
   const voiceMessage = useVoiceFallbackMessage();
   const messages = useNoticesStore((state) => state.messages);
   const lookDifferences = useLookDifferences(messages.some(isLookDiffersNotice));
+
+  /** No command waits for a link, so a message offers none without one. */
+  function createCameraAction(label: string, onPress: () => void): Action | undefined {
+    return isConnected ? { label, onPress } : undefined;
+  }
 
   function createNoticeMessage(notice: SessionNotice): MonitorMessage {
     const description = describeNotice(notice);
@@ -46,14 +53,14 @@ export function useMonitorMessages(): MonitorMessage[] {
       return { ...message, action: { label: t('common.getPro'), onPress: openPaywall } };
     if (notice.kind === 'settingsRestored') {
       const resetSettings = (): void => monitorController.resetSettings();
-      return { ...message, action: { label: t('monitor.controls.reset'), onPress: resetSettings } };
+      return { ...message, action: createCameraAction(t('monitor.controls.reset'), resetSettings) };
     }
     if (message.tone === 'success') return message;
 
     const onDismiss = (): void => monitorController.dismissNotice(notice.kind);
     if (notice.kind === 'lookOffered') {
       const applyLook = (): void => monitorController.applyLook(notice.lookId, { reportsDifferences: true });
-      return { ...message, action: { label: t('looks.apply'), onPress: applyLook }, onDismiss };
+      return { ...message, action: createCameraAction(t('looks.apply'), applyLook), onDismiss };
     }
     if (notice.kind === 'lookDiffers') return { ...message, message: lookDifferences ?? message.message, onDismiss };
     return { ...message, onDismiss };
@@ -69,7 +76,7 @@ export function useMonitorMessages(): MonitorMessage[] {
     if (warning !== 'watermarkedTake') return message;
     return {
       ...message,
-      action: { label: t('monitor.cleanRetake'), onPress: () => monitorController.retakeRecording() },
+      action: createCameraAction(t('monitor.cleanRetake'), () => monitorController.retakeRecording()),
     };
   }
 
