@@ -46,7 +46,7 @@ export function GlassStage({ stage, messageStack }: { stage: Stage; messageStack
       bottomLine={hasEnded ? null : <NextLine maxLineCount={getMaxLineCount(stage)} />}
       messages={messageStack}
     >
-      <NoPictureCard isCompact />
+      <NoPictureCard isCompact={!hasEnded} />
     </StageFrame>
   );
 }

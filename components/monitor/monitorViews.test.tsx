@@ -240,6 +240,15 @@ describe('between takes in the glass', () => {
     expect(screen.getByTestId('monitor-stage')).not.toHaveTextContent(/82%|Find a window/);
   });
 
+  test('leaves an ended session with Close', async () => {
+    const { camera, monitor, pressLabel, runAction } = await renderMonitorUnderGlass();
+    await runAction(() => camera.controller.disconnect(), 1000);
+
+    await pressLabel('Close');
+
+    expect(monitor.getSession().role).toBeNull();
+  });
+
   test('mirrors the picture in the shader', async () => {
     await renderMonitorUnderGlass();
 
