@@ -190,3 +190,22 @@ describe('screen transitions', () => {
     expect(nativeScreens.map(({ props }) => props.stackAnimation)).toEqual(expectedAnimations);
   });
 });
+
+describe('the guard against a double tap on Disconnect', () => {
+  test('covers Home for 400 ms', async () => {
+    const { camera } = await connectPhones();
+    const { advanceTime, pressControl } = await renderApp(camera);
+
+    await pressControl('Disconnect');
+    expect(screen.getByTestId('touch-blocker')).toBeOnTheScreen();
+
+    await advanceTime(400);
+    expect(screen.queryByTestId('touch-blocker')).toBeNull();
+  });
+
+  test('is absent at launch', async () => {
+    await renderApp(await createTestPhone());
+
+    expect(screen.queryByTestId('touch-blocker')).toBeNull();
+  });
+});
