@@ -27,11 +27,12 @@ export function ScriptMenu({
   onClose,
 }: ScriptMenuProps): ReactElement {
   const { t } = useTranslation();
-  const { scriptLibrary } = useRuntime();
+  const { prompterController, scriptLibrary } = useRuntime();
   const moveActions = useMoveActions(script.id);
 
   function duplicateScript(): void {
-    scriptLibrary.duplicateScript(script.id, (title) => t('scripts.copyTitle', { title }));
+    const copyId = scriptLibrary.duplicateScript(script.id, (title) => t('scripts.copyTitle', { title }));
+    prompterController.copyScriptSettings(script.id, copyId);
   }
 
   const actions: Action[] = [

@@ -209,6 +209,10 @@ export class PrompterController {
     if (script !== null) this.bookmarks.setSpokenLanguage(script.id, languageCode);
   }
 
+  copyScriptSettings(sourceScriptId: string, targetScriptId: string): void {
+    this.bookmarks.copySettings(sourceScriptId, targetScriptId);
+  }
+
   /** The mode returns to the flips that it had last, and leaves none behind. */
   setBeamSplitter(usesBeamSplitter: boolean): void {
     const prefs = this.getPrefs();

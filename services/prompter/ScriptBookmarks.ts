@@ -96,6 +96,14 @@ export class ScriptBookmarks {
     this.publishSettings();
   }
 
+  /** Copies the speed and the spoken language, not the positions. A script that was never shown has neither. */
+  copySettings(sourceScriptId: string, targetScriptId: string): void {
+    const source = this.bookmarks.get(sourceScriptId);
+    if (source === undefined) return;
+    this.addBookmark(targetScriptId, source);
+    this.publishSettings();
+  }
+
   storeCurrentPosition(name: PositionName): void {
     const { script, characterOffset, lineIndex } = this.context.stores.prompter.getState();
     if (script === null) return;

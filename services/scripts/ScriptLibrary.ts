@@ -53,12 +53,12 @@ export class ScriptLibrary {
     this.persistence.setScript(updated);
   }
 
-  /** `formatTitle` marks a title as a copy. The original title is shortened where the mark would not fit. */
-  duplicateScript(id: string, formatTitle: (title: string) => string): void {
+  /** Returns the copy's id. `formatTitle` marks a title as a copy, shortened first where the mark would not fit. */
+  duplicateScript(id: string, formatTitle: (title: string) => string): string {
     const index = this.getIndex(id);
     const { title, body } = this.scripts[index];
     const shortenedTitle = fitToLine(title, MAX_TITLE_LENGTH - formatTitle('').length);
-    this.createScript({ title: formatTitle(shortenedTitle), body }, index + 1);
+    return this.createScript({ title: formatTitle(shortenedTitle), body }, index + 1);
   }
 
   moveScript(id: string, targetIndex: number): void {

@@ -111,6 +111,21 @@ test('duplicates a title with markup exactly as typed', async () => {
   expect(getTitles()).toEqual([title, `${title} (copy)`]);
 });
 
+test('duplicates the speed and the spoken language', async () => {
+  const phone = await createPhoneWithScripts('A');
+  const { prompterController, scriptLibrary } = phone.runtime;
+  prompterController.changePrefs({ speedWpm: 90 });
+  prompterController.openPrompter();
+  prompterController.setSpokenLanguage('de');
+  prompterController.closePrompter();
+
+  await chooseAction(await renderScreen(<ScriptsScreen />, phone), 'A', 'Duplicate');
+
+  const copyId = scriptLibrary.scripts[1].id;
+  const { speedsByScriptId, spokenLanguagesByScriptId } = phone.stores.prompter.getState();
+  expect([speedsByScriptId.get(copyId), spokenLanguagesByScriptId.get(copyId)]).toEqual([90, 'de']);
+});
+
 test.each([
   ['Delete', []],
   ['Duplicate', ['A', 'A (copy)']],
