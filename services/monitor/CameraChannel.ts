@@ -56,6 +56,11 @@ export class CameraChannel {
     this.settings = new SettingsCoalescer(context, dependencies.settingsWriter, dependencies.notices, connection);
   }
 
+  /** True while the camera may have started a take that it has not yet reported. */
+  get hasUnansweredStart(): boolean {
+    return this.unansweredStartSeqs.size > 0;
+  }
+
   /** A `sessionId` resumes only that session. Null joins the camera's session, or starts one. */
   requestSession(sessionId: string | null): void {
     const { connection } = this;
@@ -71,7 +76,7 @@ export class CameraChannel {
       connection.onMismatch((mismatch) => this.handleMismatch(mismatch)),
       connection.onClose(() => {
         this.cleanup.runAll();
-        this.dependencies.replica.handleLinkLost(this.unansweredStartSeqs.size > 0);
+        this.dependencies.replica.handleLinkLost(this.hasUnansweredStart);
         this.listener.onLinkLost();
       }),
       shareEntitlement(this.context.stores.entitlement, connection),
@@ -101,7 +106,7 @@ export class CameraChannel {
 
   private closeForUpdate(): void {
     this.close();
-    this.dependencies.replica.handleLinkLost(this.unansweredStartSeqs.size > 0);
+    this.dependencies.replica.handleLinkLost(this.hasUnansweredStart);
     this.listener.onUpdateRequired();
   }
 

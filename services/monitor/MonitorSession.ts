@@ -73,11 +73,12 @@ export class MonitorSession {
     this.store.dispatch({ type: 'attemptEnded' });
   }
 
-  /** Ends the session on both phones. During a take or its timer, it waits until the camera has ended that. */
+  /** Ends the session on both phones. If a take or its timer may be running, it waits until the camera ends that. */
   disconnect(): void {
     const channel = this.liveChannel;
     channel?.connection.sendMessage({ type: 'session.end', payload: { reason: 'monitorLeft' } });
-    if (channel !== null && isTakeUnderway(this.context.stores.camera.getState())) this.isLeaving = true;
+    const mayBeRecording = channel?.hasUnansweredStart || isTakeUnderway(this.context.stores.camera.getState());
+    if (channel !== null && mayBeRecording) this.isLeaving = true;
     else this.leaveRole();
   }
 

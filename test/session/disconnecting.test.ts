@@ -51,6 +51,29 @@ describe('Disconnect', () => {
     expect(monitor.getSession()).toMatchObject({ connectionState: 'live', countdown: { action: 'record' } });
   });
 
+  test('on the monitor stays and warns when a dead link leaves Record unanswered', async () => {
+    const { camera, monitor, clock, network } = await connectPhones();
+    network.makeStreamsHalfOpen();
+    monitor.controller.startRecording();
+
+    monitor.controller.disconnect();
+    camera.networkPhone.setWifiEnabled(false);
+    await clock.advanceTime(5_000);
+
+    expect(monitor.getSession().connectionState).toBe('reconnecting');
+    expect(monitor.stores.camera.getState().recordingDoubt).toBe('linkLost');
+  });
+
+  test('on the monitor leaves when the camera answers a Record that was sent just before', async () => {
+    const { camera, monitor, clock } = await connectPhones();
+    monitor.controller.startRecording();
+
+    monitor.controller.disconnect();
+    await clock.advanceTime(1_000);
+
+    expect([monitor.getSession().role, camera.getSession().recordingPhase]).toEqual([null, 'idle']);
+  });
+
   test('on the monitor cancels the timer and leaves', async () => {
     const { camera, monitor, clock } = await connectAndCountDown();
 
