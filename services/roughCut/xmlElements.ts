@@ -28,14 +28,22 @@ function escapeValue(value: XmlValue): string {
   return value.replace(FORBIDDEN_CHARACTERS, ' ').replace(/[&<>"]/g, (character) => ENTITIES[character]);
 }
 
-function serializeElement({ name, attributes, content }: XmlElement, indent: string): string {
-  const attributeTexts = Object.entries(attributes).map(([key, value]) => ` ${key}="${escapeValue(value)}"`);
-  const opening = `${indent}<${name}${attributeTexts.join('')}`;
-  if (!Array.isArray(content)) return `${opening}>${escapeValue(content)}</${name}>\n`;
-  if (content.length === 0) return `${opening}/>\n`;
-  return `${opening}>\n${content.map((child) => serializeElement(child, `${indent}\t`)).join('')}${indent}</${name}>\n`;
+function appendElement(lines: string[], { name, attributes, content }: XmlElement, indent: string): void {
+  let opening = `${indent}<${name}`;
+  for (const key in attributes) opening += ` ${key}="${escapeValue(attributes[key])}"`;
+  if (!Array.isArray(content)) {
+    lines.push(`${opening}>${escapeValue(content)}</${name}>`);
+  } else if (content.length === 0) {
+    lines.push(`${opening}/>`);
+  } else {
+    lines.push(`${opening}>`);
+    for (const child of content) appendElement(lines, child, `${indent}\t`);
+    lines.push(`${indent}</${name}>`);
+  }
 }
 
 export function serializeDocument(root: XmlElement): string {
-  return `<?xml version="1.0" encoding="UTF-8"?>\n<!DOCTYPE ${root.name}>\n${serializeElement(root, '')}`;
+  const lines = ['<?xml version="1.0" encoding="UTF-8"?>', `<!DOCTYPE ${root.name}>`];
+  appendElement(lines, root, '');
+  return `${lines.join('\n')}\n`;
 }
