@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RecordingChip, type RecordingChipSize } from '@/components/session/RecordingChip';
@@ -15,7 +15,12 @@ export function RecordingTimeChip({ size }: { size?: RecordingChipSize }): React
   const { t } = useTranslation();
   const { formatTimecode } = useFormatters();
   const startedAtMs = useCameraStore((camera) => camera.recordingStartedAtMs);
-  const time = formatTimecode(useElapsedSec(startedAtMs));
+  const isSaving = useCameraStore((camera) => camera.recordingPhase === 'saving');
+  const elapsedSec = useElapsedSec(startedAtMs);
+  // A slow save adds nothing to the take.
+  const [recordedSec, setRecordedSec] = useState(elapsedSec);
+  if (!isSaving && recordedSec !== elapsedSec) setRecordedSec(elapsedSec);
+  const time = formatTimecode(recordedSec);
   const doubtMessage = useDoubtMessage();
   if (doubtMessage !== null)
     return <RecordingChip aria-label={doubtMessage} label={UNKNOWN_TIME} size={size} isInDoubt />;

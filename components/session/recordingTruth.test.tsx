@@ -54,6 +54,17 @@ test('one message says why a take stopped and that it has no sound', async () =>
   expect(screen.getByText(/The saved video has no sound/)).toHaveTextContent(/^The recording stopped unexpectedly/);
 });
 
+test('the recording clock stops during a slow save', async () => {
+  const { camera, advanceTime, pressLabel } = await renderRecordingMonitor();
+  await advanceTime(2_200);
+  camera.fakes.camera.callDurationMs = 5_000;
+
+  await pressLabel('Stop recording');
+  await advanceTime(3_000);
+
+  expect(screen.getByText('00:02')).toBeOnTheScreen();
+});
+
 test('"Retake clean" replaces a take that started before Pro', async () => {
   const { camera, monitor, runAction } = await renderRecordingMonitor();
   await runAction(() => monitor.runtime.entitlements.purchase('lifetime'), 1_000);

@@ -22,7 +22,7 @@ test('monitor in a free session', async ({ preview, monitor, captureLiveState })
   await preview.advanceTime(12_000);
   await captureLiveState('monitor-free-recording');
 
-  await monitor.getButton('Stop recording').click();
+  await preview.pressRecordingButton('Stop recording');
   await expect(monitor.getText(/^Take 1 saved/)).toBeVisible();
   await captureLiveState('monitor-saved');
 
@@ -60,7 +60,7 @@ test('monitor with Pro', async ({ preview, camera, monitor, captureLiveState }) 
   await monitor.waitForDrawnFrames(LATENCY_REFRESH_FRAME_COUNT);
   await captureLiveState('monitor-pro-recording');
 
-  await monitor.getButton('Stop recording').click();
+  await preview.pressRecordingButton('Stop recording');
   await expect(monitor.getText(/^Take 1 saved/)).toBeVisible();
   await camera.setConditions({ orientation: 'landscape' });
   await preview.advanceTime(10_000);

@@ -99,7 +99,7 @@ test('teleprompter while recording', async ({ preview, camera, monitor, captureL
 
   await monitor.evaluateRuntime(({ prompterController }) => prompterController.setBeamSplitter(false));
   await camera.setConditions({ thermalLevel: 0 });
-  await monitor.getButton('Stop recording').click();
+  await preview.pressRecordingButton('Stop recording');
   await expect(monitor.getText(/saved/)).toBeVisible();
   await captureLiveState('prompter-take-saved');
 });

@@ -6,7 +6,7 @@ test('a take whose state is unknown', async ({ preview, camera, monitor, capture
   await monitor.waitForRecordingTime(3);
 
   await preview.setLinkConditions({ radio: 'dropped' });
-  await monitor.getButton('Stop recording').click();
+  await preview.pressRecordingButton('Stop recording');
   await expect(monitor.getText(/may still be recording/)).toBeVisible();
   await captureState(monitor, 'monitor-stop-unconfirmed');
 
@@ -43,7 +43,7 @@ test('warnings about a take', async ({ preview, camera, monitor, captureState, c
   await captureLiveState('monitor-clean-retake');
 
   await camera.setConditions({ fault: 'soundIsLost' });
-  await monitor.getButton('Stop recording').click();
+  await preview.pressRecordingButton('Stop recording');
   await expect(monitor.getText(/^The saved video/)).toBeVisible();
   await captureLiveState('monitor-sound-missing');
 });

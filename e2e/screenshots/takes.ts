@@ -42,7 +42,7 @@ test('takes of a script', async ({ preview, camera, monitor, captureState, captu
   await monitor.evaluateRuntime(({ prompterController }) => prompterController.seekToSection(1));
   await preview.startRecording();
   await preview.advanceTime(4000);
-  await monitor.getButton('Retake').click();
+  await preview.pressRecordingButton('Retake');
   await camera.waitForSavedVideos(2);
   await monitor.waitForRecordingTime(1);
   await camera.setConditions({ sound: 'silent' });
