@@ -8,7 +8,11 @@ jest.mock('expo', () => {
   const { createFakeNativeModule } = jest.requireActual('@/test/createFakeNativeModule');
   const nativeFunctions = {
     ViewpairBilling: { queryPurchases: async () => ({ purchases: [], isStoreReachable: true }) },
-    ViewpairCapture: { isScreenCaptureSupported: () => true, recoverRecordings: async () => [] },
+    ViewpairCapture: {
+      isScreenCaptureSupported: () => true,
+      recoverRecordings: async () => [],
+      listUnsavedFiles: async () => [],
+    },
     ViewpairDecoder: {},
     ViewpairDevice: { getMonotonicMs: () => 0, startTimer: () => {}, cancelTimer: () => {} },
     ViewpairLink: { getFeatures: () => ({ canHostGroup: false, hasPeerToPeer: true, hasUsbAccessory: false }) },
