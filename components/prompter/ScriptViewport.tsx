@@ -103,5 +103,5 @@ const styles = StyleSheet.create({
     backgroundColor: darkColors.primary,
     pointerEvents: 'none',
   },
-  leadInBelow: { bottom: spacing.xs },
+  leadInBelow: { bottom: 0 },
 });
