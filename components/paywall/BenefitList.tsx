@@ -13,7 +13,7 @@ import { spacing } from '@/styles/designTokens';
 const BENEFITS = [
   { icon: 'all-inclusive', labelKey: 'paywall.benefits.unlimited' },
   { icon: 'tune', labelKey: 'paywall.benefits.controls' },
-  { icon: 'compare', labelKey: 'paywall.benefits.looks' },
+  { icon: 'join-inner', labelKey: 'paywall.benefits.looks' },
   { icon: 'layers', labelKey: 'paywall.benefits.tools' },
   { icon: 'subject', labelKey: 'paywall.benefits.teleprompter' },
   { icon: 'movie', labelKey: 'paywall.benefits.roughCut' },

@@ -15,7 +15,7 @@ export function SayAgainButton({ isCompact }: { isCompact: boolean }): ReactElem
 
   return (
     <ActionPill
-      icon="undo"
+      icon="fast-rewind"
       label={t('prompter.sayAgain')}
       isCompact={isCompact}
       onPress={() => prompterController.sayAgain()}

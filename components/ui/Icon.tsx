@@ -9,7 +9,7 @@ import { ICON_FONT_FAMILY } from '@/styles/designTokens';
 export type IconName = keyof typeof MaterialIcons.glyphMap;
 
 /** These point along the reading direction, so right to left mirrors them. */
-const DIRECTIONAL_ICONS: IconName[] = ['arrow-back', 'arrow-forward', 'chevron-right', 'logout', 'open-in-new', 'undo'];
+const DIRECTIONAL_ICONS: IconName[] = ['arrow-back', 'arrow-forward', 'chevron-right', 'logout', 'open-in-new'];
 
 interface IconProps {
   name: IconName;

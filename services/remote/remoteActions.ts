@@ -79,7 +79,7 @@ export const REMOTE_ACTIONS = [
     id: 'sayAgain',
     group: 'script',
     labelKey: 'prompter.sayAgain',
-    icon: 'undo',
+    icon: 'fast-rewind',
     defaultKeys: ['KeyA', 'Numpad1', 'ButtonX'],
     run: ({ prompter }) => prompter.sayAgain(),
   },

@@ -56,7 +56,7 @@ function MatchRow(): ReactElement | null {
   );
   return (
     <ToolRow
-      icon="compare"
+      icon="join-inner"
       label={t('looks.match.title')}
       note={isMatching || look.reference === null ? <MatchFindings look={look} variant="caption" /> : hint}
       isEnabled={isMatching}
