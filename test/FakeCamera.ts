@@ -204,6 +204,11 @@ export class FakeCamera extends FakeVideoSource implements CameraDevice {
     this.gallery.unplayableFiles = this.gallery.unplayableFiles.filter((file) => file.fileUri !== fileUri);
   }
 
+  async findSavedVideo(fileName: string) {
+    await this.runCall('findSavedVideo', !this.isRecording);
+    return this.gallery.findVideo(fileName);
+  }
+
   /** As on a phone, an interruption finalizes a running recording natively. */
   setInterrupted(isInterrupted: boolean) {
     if (isInterrupted) this.abortRecording('interrupted');

@@ -35,7 +35,7 @@ export class FakeGallery {
       ...format,
       galleryUri,
       readableUri: galleryUri,
-      fileName: this.renamesVideos ? requestedName.replace('.', ' (1).') : requestedName,
+      fileName: this.getFinalName(requestedName),
       trackFormat: { width: (height * 16) / 9, height, rotationDegrees, ...audioFormat },
     };
   }
@@ -57,5 +57,13 @@ export class FakeGallery {
 
   listUnsavedFiles() {
     return [...this.unfinishedVideos.map((video) => describeUnsavedFile(video, true)), ...this.unplayableFiles];
+  }
+
+  findVideo(requestedName: string) {
+    return this.videos.find(({ fileName }) => fileName === this.getFinalName(requestedName)) ?? null;
+  }
+
+  private getFinalName(requestedName: string) {
+    return this.renamesVideos ? requestedName.replace('.', ' (1).') : requestedName;
   }
 }

@@ -186,6 +186,10 @@ export class PreviewCamera extends StreamEncoder implements CameraDevice {
     this.requireIdleFiles().deleteUnsavedFile(fileUri);
   }
 
+  async findSavedVideo(fileName: string): Promise<SavedVideo | null> {
+    return this.requireIdleFiles().findSavedVideo(fileName);
+  }
+
   protected processFrame(): void {
     if (this.isInterrupted()) return;
     let frame: CapturedFrame | undefined;

@@ -1,3 +1,4 @@
+import type { GalleryFile } from '@/dev/simulation/Gallery';
 import type { PhoneEnvironment } from '@/dev/simulation/PhoneEnvironment';
 import type { SavedVideo, UnsavedFile } from '@/services/platform/CameraDevice';
 
@@ -10,17 +11,7 @@ export class VideoFiles {
 
   publishFile(fileIndex: number): SavedVideo {
     this.environment.throwOnFault('galleryFails', 'ERR_GALLERY_FAILED');
-    const { url, name, durationMs, trackFormat } = this.environment.phone.gallery.publishFile(fileIndex);
-    if (trackFormat === null) throw new RangeError(`fileIndex ${fileIndex} is not a video`);
-    const soundFraction = this.environment.conditions.fault === 'soundIsLost' ? REMAINING_SOUND_FRACTION : 1;
-    return {
-      galleryUri: url,
-      readableUri: url,
-      fileName: name,
-      trackFormat,
-      durationMs,
-      audioDurationMs: durationMs * soundFraction,
-    };
+    return this.describeVideo(this.environment.phone.gallery.publishFile(fileIndex));
   }
 
   recoverFiles(): SavedVideo[] {
@@ -41,5 +32,24 @@ export class VideoFiles {
   deleteUnsavedFile(fileUri: string): void {
     const isListed = this.listUnsavedFiles().some((file) => file.fileUri === fileUri);
     if (isListed) this.environment.phone.gallery.truncateFile(Number(fileUri));
+  }
+
+  findSavedVideo(fileName: string): SavedVideo | null {
+    const { files } = this.environment.phone.gallery.store.getState();
+    const file = files.find(({ name, url }) => name === fileName && url !== null);
+    return file === undefined ? null : this.describeVideo(file);
+  }
+
+  private describeVideo({ url, name, durationMs, trackFormat }: GalleryFile): SavedVideo {
+    if (url === null || trackFormat === null) throw new RangeError(`file ${name} is not a published video`);
+    const soundFraction = this.environment.conditions.fault === 'soundIsLost' ? REMAINING_SOUND_FRACTION : 1;
+    return {
+      galleryUri: url,
+      readableUri: url,
+      fileName: name,
+      trackFormat,
+      durationMs,
+      audioDurationMs: durationMs * soundFraction,
+    };
   }
 }

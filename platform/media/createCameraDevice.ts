@@ -36,6 +36,7 @@ export function createCameraDevice(module: CaptureModule): CameraDevice {
     recoverRecordings: () => mapNativeError(module.recoverRecordings(), 'ERR_GALLERY_FAILED'),
     listUnsavedFiles: () => mapNativeError(module.listUnsavedFiles(), 'ERR_GALLERY_FAILED'),
     deleteUnsavedFile: (fileUri) => mapNativeError(module.deleteUnsavedFile(fileUri), 'ERR_GALLERY_FAILED'),
+    findSavedVideo: (fileName) => mapNativeError(module.findSavedVideo(fileName), 'ERR_GALLERY_FAILED'),
     onRecordingAborted: (listener) => toUnsubscribe(module.addListener('onRecordingAborted', listener)),
     onInterruptionChange: (listener) =>
       toUnsubscribe(module.addListener('onInterruptionChange', ({ isInterrupted }) => listener(isInterrupted))),

@@ -1,5 +1,6 @@
 import { TakeFaultTracker } from '@/services/camera/TakeFaultTracker';
 import { needsReport, type JournalEntry, type TakeJournal } from '@/services/camera/TakeJournal';
+import { CleanupList } from '@/services/events/CleanupList';
 import type { SavedVideo } from '@/services/platform/CameraDevice';
 import type { RecordingEndReason } from '@/services/protocol/sessionTypes';
 import { MAX_TAKE_NUMBER, type TakeLabel, type TakeReport } from '@/services/protocol/takeMessages';
@@ -7,6 +8,8 @@ import type { RoleContext } from '@/services/session/RoleContext';
 import { createFileName, sanitizeNamePrefix } from '@/services/takes/takeNames';
 
 const FILE_EXTENSIONS = { android: 'mp4', ios: 'mov' };
+/** A crash loses at most this much of a take's duration and faults. */
+const PROGRESS_INTERVAL_MS = 1000;
 
 /** The monitor counted without any take whose report was still on its way. */
 function correctLabel(label: TakeLabel, monitorId: string, entries: JournalEntry[]): TakeLabel {
@@ -21,7 +24,8 @@ function correctLabel(label: TakeLabel, monitorId: string, entries: JournalEntry
 
 /** Names one take, and keeps its journal entry current from the request to open its file until it has ended. */
 export class ActiveTake {
-  readonly report: TakeReport;
+  report: TakeReport;
+  private readonly tracking = new CleanupList();
   private readonly originAtMs: number;
   private faultTracker: TakeFaultTracker | null = null;
   private firstFrameOffsetMs = 0;
@@ -65,19 +69,23 @@ export class ActiveTake {
   markStarted(firstFrameTimeMs: number | null): void {
     this.isOffsetExact = firstFrameTimeMs !== null;
     this.firstFrameOffsetMs = (firstFrameTimeMs ?? this.context.platform.clock.getMonotonicMs()) - this.originAtMs;
-    // Each fault is stored at once, so that it outlasts a crash.
-    this.faultTracker = new TakeFaultTracker(this.context, () => this.saveProgress());
+    this.faultTracker = new TakeFaultTracker(this.context, this.tracking);
+    this.tracking.add(this.context.platform.clock.startInterval(PROGRESS_INTERVAL_MS, () => this.saveProgress()));
     this.saveProgress();
   }
 
-  markStopped(): void {
+  /** Stores `endReason` before the save, so that it outlasts a crash during it. */
+  markStopped(endReason: RecordingEndReason): void {
     this.stoppedAtMs = this.context.platform.clock.getMonotonicMs();
-    this.faultTracker?.stop();
+    this.tracking.runAll();
+    this.report = { ...this.report, endReason };
+    this.saveProgress();
   }
 
   finishTake(endReason: RecordingEndReason, video: SavedVideo | null): void {
-    if (this.stoppedAtMs === null) this.faultTracker?.stop(video?.durationMs);
-    const report = { ...this.getProgress(), endReason };
+    this.tracking.runAll();
+    if (this.stoppedAtMs === null) this.updateProgress(video?.durationMs);
+    const report = { ...this.report, endReason };
     if (video === null) return this.journal.updateTake({ ...report, status: 'unsaved' }, this.firstFrameOffsetMs);
 
     // Android reports its start only after the encoder's delay, but ends the file at the time of the stop call.
@@ -90,12 +98,12 @@ export class ActiveTake {
     this.journal.markSaved(report, this.firstFrameOffsetMs, video);
   }
 
-  private getProgress(): TakeReport {
-    const { faultTracker, report } = this;
-    return faultTracker ? { ...report, durationMs: faultTracker.getElapsedMs(), faults: faultTracker.faults } : report;
+  private updateProgress(fileDurationMs?: number): void {
+    this.report = { ...this.report, ...this.faultTracker?.getProgress(fileDurationMs) };
   }
 
   private saveProgress(): void {
-    this.journal.updateTake(this.getProgress(), this.firstFrameOffsetMs);
+    this.updateProgress();
+    this.journal.updateTake(this.report, this.firstFrameOffsetMs);
   }
 }

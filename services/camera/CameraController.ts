@@ -26,9 +26,8 @@ export class CameraController {
     dependencies: Omit<CameraRoleDependencies, 'groupHost' | 'journal' | 'recovery' | 'sourceQueues'>,
   ) {
     const groupHost = new WifiGroupHost(context.platform, dependencies.pairedDevices.keychain);
-    const recovery = new RecordingRecovery(context, stores.recovery);
     const journal = new TakeJournal(context.platform);
-    recovery.onRecovered((videos) => videos.forEach((video) => journal.markRecovered(video)));
+    const recovery = new RecordingRecovery(context, stores.recovery, journal);
     this.dependencies = {
       ...dependencies,
       recovery,

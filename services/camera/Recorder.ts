@@ -75,7 +75,7 @@ export class Recorder {
       if (this.activeRecording === null) return;
       const { camera, logError } = this.context.platform;
       this.cameraWriter.setState({ recordingPhase: 'saving' });
-      this.activeRecording.take.markStopped();
+      this.activeRecording.take.markStopped(endReason);
       try {
         this.finishRecording(endReason, await camera.stopRecording());
       } catch (error) {

@@ -1,5 +1,5 @@
 import type { RecoveryState } from '@/services/camera/recoveryStore';
-import { EventChannel } from '@/services/events/EventChannel';
+import type { TakeJournal } from '@/services/camera/TakeJournal';
 import { TaskQueue } from '@/services/events/TaskQueue';
 import type { SavedVideo, UnsavedFile } from '@/services/platform/CameraDevice';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
@@ -13,13 +13,11 @@ const RETRY_INTERVAL_MS = 10_000;
 export class RecordingRecovery {
   private readonly queue = new TaskQueue();
   private readonly retryTimer: RestartableTimer;
-  private readonly recoveries = new EventChannel<SavedVideo[]>();
-
-  readonly onRecovered = this.recoveries.subscribe;
 
   constructor(
     private readonly context: ServiceContext<{ camera: CameraState; recovery: RecoveryState }>,
     private readonly recoveryWriter: StoreWriter<RecoveryState>,
+    private readonly journal: TakeJournal,
   ) {
     this.retryTimer = new RestartableTimer(context.platform.clock);
   }
@@ -64,6 +62,7 @@ export class RecordingRecovery {
       const unsavedCount = files.length - damagedFiles.length;
       this.recoveryWriter.setState({ damagedFiles, unsavedCount });
       if (unsavedCount > 0) this.retryLater();
+      await this.reconcileJournal();
     } catch (error) {
       logError('camera.recoverRecordings', error);
       this.retryLater();
@@ -75,6 +74,14 @@ export class RecordingRecovery {
     if (lastRecoveredVideo === undefined) return;
     const { recoveredVideos } = this.context.stores.recovery.getState();
     this.recoveryWriter.setState({ recoveredVideos: [...recoveredVideos, ...videos], lastRecoveredVideo });
-    this.recoveries.emit(videos);
+    for (const video of videos) this.journal.markRecovered(video);
+  }
+
+  /** The app can end after the gallery has accepted a video and before the journal has stored that. */
+  private async reconcileJournal(): Promise<void> {
+    for (const { fileName } of this.journal.listUnsavedReports()) {
+      const video = await this.context.platform.camera.findSavedVideo(fileName);
+      if (video) this.journal.markRecovered(video);
+    }
   }
 }

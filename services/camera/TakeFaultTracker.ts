@@ -1,8 +1,8 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { CleanupList } from '@/services/events/CleanupList';
+import type { CleanupList } from '@/services/events/CleanupList';
 import type { AudioInput, AudioLevel } from '@/services/protocol/audioState';
-import type { TakeFault } from '@/services/protocol/takeMessages';
+import type { TakeFault, TakeReport } from '@/services/protocol/takeMessages';
 import { MIN_CLIPPING_PEAK_DB, MIN_SIGNAL_PEAK_DB } from '@/services/session/AudioLevelMonitor';
 import type { RoleContext } from '@/services/session/RoleContext';
 import { watchSelection } from '@/services/state/watchSelection';
@@ -15,10 +15,17 @@ const MIN_CERTAIN_SILENCE_MS = 1000;
 const MERGE_DISTANCE_MS = 2000;
 const MAX_FAULTS_PER_KIND = 20;
 
-/** Records what goes wrong during one take, from construction until `stop`. It runs without a link too. */
+function appendFault(faults: TakeFault[], newFault: TakeFault): TakeFault[] {
+  const earlierFaults = faults.filter(({ kind }) => kind === newFault.kind);
+  const lastFault = earlierFaults.at(-1);
+  const isNearLastFault = lastFault !== undefined && newFault.startMs - lastFault.endMs < MERGE_DISTANCE_MS;
+  if (!isNearLastFault && earlierFaults.length < MAX_FAULTS_PER_KIND) return [...faults, newFault];
+  return faults.map((fault) => (fault === lastFault ? { ...fault, endMs: newFault.endMs } : fault));
+}
+
+/** Records what goes wrong during one take, from construction until `cleanup` runs. It needs no link. */
 export class TakeFaultTracker {
-  faults: TakeFault[] = [];
-  private readonly cleanup = new CleanupList();
+  private faults: TakeFault[] = [];
   private readonly startedAtMs: number;
   private lastInput: AudioInput | null;
   private lastSoundMs = 0;
@@ -26,12 +33,12 @@ export class TakeFaultTracker {
 
   constructor(
     private readonly context: RoleContext,
-    private readonly onFaultAdded: () => void,
+    cleanup: CleanupList,
   ) {
     const { platform, stores } = context;
     this.startedAtMs = platform.clock.getMonotonicMs();
     this.lastInput = stores.audio.getState().input;
-    this.cleanup.add(
+    cleanup.add(
       platform.camera.onAudioLevel((level) => this.handleLevel(level)),
       platform.camera.onAudioInputChange((input) => this.handleInput(input)),
       watchSelection(
@@ -44,19 +51,19 @@ export class TakeFaultTracker {
     );
   }
 
-  getElapsedMs(): number {
+  /** As if the take ended now. Pass `fileDurationMs` for a file that ended before this call. */
+  getProgress(fileDurationMs = Infinity): Pick<TakeReport, 'durationMs' | 'faults'> {
+    const durationMs = Math.min(this.getElapsedMs(), Math.round(fileDurationMs));
+    const minSilenceMs = this.lastSoundMs === 0 ? MIN_CERTAIN_SILENCE_MS : this.minSilenceMs;
+    return { durationMs, faults: this.getFaultsWithSilence(durationMs, minSilenceMs) };
+  }
+
+  private getElapsedMs(): number {
     return Math.round(this.context.platform.clock.getMonotonicMs() - this.startedAtMs);
   }
 
-  /** Pass `fileDurationMs` for a file that ended before this call. */
-  stop(fileDurationMs = Infinity): void {
-    this.cleanup.runAll();
-    if (this.lastSoundMs === 0) this.minSilenceMs = MIN_CERTAIN_SILENCE_MS;
-    this.endSilence(Math.min(this.getElapsedMs(), fileDurationMs));
-  }
-
   private handleLevel({ peakDb }: AudioLevel): void {
-    if (peakDb >= MIN_SIGNAL_PEAK_DB) this.endSilence(this.getElapsedMs());
+    if (peakDb >= MIN_SIGNAL_PEAK_DB) this.endSilence();
     if (peakDb >= MIN_CLIPPING_PEAK_DB) this.addFault('clipping');
   }
 
@@ -66,22 +73,21 @@ export class TakeFaultTracker {
     this.lastInput = input ?? this.lastInput;
   }
 
-  private endSilence(endMs: number): void {
-    if (endMs - this.lastSoundMs >= this.minSilenceMs) this.addFault('noSound', this.lastSoundMs);
-    this.lastSoundMs = endMs;
+  private getFaultsWithSilence(endMs: number, minSilenceMs: number): TakeFault[] {
+    const { faults, lastSoundMs: startMs } = this;
+    return endMs - startMs < minSilenceMs ? faults : appendFault(faults, { kind: 'noSound', startMs, endMs });
+  }
+
+  private endSilence(): void {
+    const elapsedMs = this.getElapsedMs();
+    this.faults = this.getFaultsWithSilence(elapsedMs, this.minSilenceMs);
+    this.lastSoundMs = elapsedMs;
     this.minSilenceMs = MIN_SILENCE_MS;
   }
 
-  private addFault(kind: TakeFault['kind'], startMs = this.getElapsedMs()): void {
-    const endMs = this.getElapsedMs();
-    const earlierFaults = this.faults.filter((fault) => fault.kind === kind);
-    const lastFault = earlierFaults.at(-1);
-    if (lastFault && (startMs - lastFault.endMs < MERGE_DISTANCE_MS || earlierFaults.length === MAX_FAULTS_PER_KIND)) {
-      this.faults = this.faults.map((fault) => (fault === lastFault ? { ...fault, endMs } : fault));
-    } else {
-      this.faults = [...this.faults, { kind, startMs, endMs }];
-      this.onFaultAdded();
-    }
+  private addFault(kind: TakeFault['kind']): void {
+    const elapsedMs = this.getElapsedMs();
+    this.faults = appendFault(this.faults, { kind, startMs: elapsedMs, endMs: elapsedMs });
   }
 }
 

@@ -28,6 +28,8 @@ const STORAGE_KEY = 'takeJournal';
 const RECORD_FORMAT: RecordFormat<JournalEntry[]> = { version: 1, schema: z.array(entrySchema) };
 /** These stay after their acknowledgement, so that no new file gets one of their names. */
 const RECENT_ENTRY_COUNT = 20;
+/** A file that is shorter than its take by more than this was cut off. */
+const DURATION_TOLERANCE_MS = 500;
 
 export function needsReport({ firstFrameOffsetMs, acknowledgedStatus, report }: JournalEntry): boolean {
   return firstFrameOffsetMs !== null && acknowledgedStatus !== report.status;
@@ -49,12 +51,15 @@ export class TakeJournal {
     this.records = new RecordStorage(platform);
   }
 
-  /** A take that is still `recording` ended with the app. */
+  /** The app ended during a take that is still `recording`, or during its save if it has an `endReason`. */
   async load(): Promise<void> {
     const entries = (await this.records.loadRecord(STORAGE_KEY, RECORD_FORMAT)) ?? [];
     this.entries = entries.map(({ report, ...entry }) => ({
       ...entry,
-      report: report.status === 'recording' ? { ...report, status: 'unsaved', endReason: 'error' } : report,
+      report:
+        report.status === 'recording'
+          ? { ...report, status: 'unsaved', endReason: report.endReason ?? 'error' }
+          : report,
     }));
   }
 
@@ -93,7 +98,14 @@ export class TakeJournal {
     // The gallery appends " (1)" to a name that is taken.
     const requestedName = video.fileName.replace(/ \(\d+\)/, '');
     const entry = this.entries.find(({ report }) => report.status === 'unsaved' && report.fileName === requestedName);
-    if (entry !== undefined) this.markSaved(entry.report, entry.firstFrameOffsetMs ?? 0, video);
+    if (entry === undefined) return;
+    const { report, firstFrameOffsetMs } = entry;
+    const isTruncated = video.durationMs < report.durationMs - DURATION_TOLERANCE_MS;
+    this.markSaved(isTruncated ? { ...report, endReason: 'error' } : report, firstFrameOffsetMs ?? 0, video);
+  }
+
+  listUnsavedReports(): TakeReport[] {
+    return this.entries.map(({ report }) => report).filter(({ status }) => status === 'unsaved');
   }
 
   acknowledgeReport(takeId: string, acknowledgedStatus: TakeReport['status']): void {

@@ -130,12 +130,14 @@ export interface CameraDevice extends VideoSource {
   takePhoto(): Promise<SavedPhoto>;
   /**
    * Puts the unsaved recordings of this run and of earlier ones in the gallery, and resolves with those that got there.
-   * This and the next two need no `open`, and must not be called during a recording. They reject with ERR_GALLERY_FAILED.
+   * This and the next three need no `open`, and must not be called during a recording. They reject with ERR_GALLERY_FAILED.
    */
   recoverRecordings(): Promise<SavedVideo[]>;
   listUnsavedFiles(): Promise<UnsavedFile[]>;
   /** Ignores a `fileUri` that `listUnsavedFiles` would not list. */
   deleteUnsavedFile(fileUri: string): Promise<void>;
+  /** The recording that was started as `fileName`, in this run or an earlier one. Null if it never reached the gallery. */
+  findSavedVideo(fileName: string): Promise<SavedVideo | null>;
   /** Native code finalized a recording for which `stopRecording` had not been called. */
   onRecordingAborted: Subscribe<AbortedRecording>;
   /** True while the operating system withholds the camera. Capture resumes by itself. */

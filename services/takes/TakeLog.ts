@@ -62,6 +62,8 @@ export class TakeLog {
 
   /** Adds the take or brings it up to date. A repeated report changes nothing. */
   applyReport({ label, ...report }: TakeReport, cameraName: string, firstFrameOffsetMs = 0): void {
+    // A camera that crashed before it stored the save reports it again, with less exact times.
+    if (this.takesById.get(report.id)?.status === 'saved') return;
     const { takeNumber, position, replacedTakeId } = label;
     const previous = this.takesById.get(report.id) ?? {
       takeNumber,

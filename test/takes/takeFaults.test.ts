@@ -1,4 +1,5 @@
 import { connectAndRecord } from '@/test/connectPhones';
+import { crashAndReopenCamera } from '@/test/restartPhones';
 import { getTakes, interruptLink, stopTake } from '@/test/takes/recordTake';
 
 const SPEECH = { averageDb: -22, peakDb: -14 };
@@ -13,9 +14,12 @@ async function playLevels({ camera, clock }, ...steps) {
 }
 
 /** As `[kind, startSec, endSec]`. */
-async function stopAndGetFaults(phones) {
-  const { faults } = await stopTake(phones);
+function listFaults({ faults }) {
   return faults.map(({ kind, startMs, endMs }) => [kind, Math.round(startMs / 1000), Math.round(endMs / 1000)]);
+}
+
+async function stopAndGetFaults(phones) {
+  return listFaults(await stopTake(phones));
 }
 
 test.each([
@@ -120,4 +124,16 @@ test('logs a fault that happened while the link was down', async () => {
   await interruptLink(phones, 5000, () => playLevels(phones, [SILENCE, 4], [SPEECH, 1]));
 
   expect(await stopAndGetFaults(phones)).toEqual([['noSound', 5, 9]]);
+});
+
+test.each([
+  ['noSound', SILENCE],
+  ['clipping', CLIPPING],
+])('logs %s that lasts until a crash', async (kind, level) => {
+  const phones = await connectAndRecord();
+  await playLevels(phones, [SPEECH, 1], [level, 8]);
+
+  await crashAndReopenCamera(phones);
+
+  expect(listFaults(getTakes(phones.monitor)[0])).toEqual([[kind, 1, 9]]);
 });
