@@ -1,4 +1,4 @@
-import { deriveTitle, fitToLine } from '@/services/scripts/scriptExcerpts';
+import { createExcerpt, deriveTitle, fitToLine } from '@/services/scripts/scriptExcerpts';
 
 test.each([
   ['puts the text on one line', ' Back\n lens ', 'Back lens'],
@@ -7,6 +7,14 @@ test.each([
   ['cuts a long token outside a surrogate pair', '😀'.repeat(20), '😀'.repeat(5)],
 ])('fitToLine %s', (_description, text, expectedTitle) => {
   expect(fitToLine(text, 11)).toBe(expectedTitle);
+});
+
+test.each([
+  ['headings', '# Hook\nStop buying it.\n\n# Tip\nMake your own.', 'Stop buying it. Make your own.'],
+  ['cues', 'Look. [Hold the jar up, close to the lens] It is full.', 'Look. It is full.'],
+  ['the delimiters of emphasis', 'Add **four cups**.', 'Add four cups.'],
+])('createExcerpt leaves out %s', (_description, body, expectedExcerpt) => {
+  expect(createExcerpt(body, 30)).toBe(expectedExcerpt);
 });
 
 test('deriveTitle takes the first line that has text', () => {

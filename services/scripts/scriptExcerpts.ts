@@ -1,3 +1,4 @@
+import { maskNotes, removeEmphasisDelimiters } from '@/services/scriptText/scriptMarks';
 import { findTextSpans } from '@/services/scriptText/textSpans';
 import { tokenizeText } from '@/services/scriptText/wordCount';
 
@@ -14,16 +15,20 @@ export function fitToLine(text: string, maxLength: number): string {
   return excerpt.replace(/\s+/g, ' ');
 }
 
-/** Returns the opening of `body` on one line, without the delimiters of headings and emphasis. */
+/** Returns enough of the start of `body` for `maxLength` characters to remain once its marks are removed. */
+function getOpening(body: string, maxLength: number): string {
+  return body.trimStart().slice(0, maxLength + MARK_LOOKAHEAD_LENGTH);
+}
+
+/** Returns the first spoken words of `body` on one line. Headings and cues would read as a part of their sentences. */
 export function createExcerpt(body: string, maxLength: number): string {
-  // The extra length covers the delimiters, and closes a mark that starts within `maxLength`.
-  const opening = body.trimStart().slice(0, maxLength + MARK_LOOKAHEAD_LENGTH);
-  const shownSpans = findTextSpans(opening).filter(({ kind, isDelimiter }) => kind === 'cue' || !isDelimiter);
-  return fitToLine(shownSpans.map(({ start, end }) => opening.slice(start, end)).join(''), maxLength);
+  const spokenText = maskNotes(removeEmphasisDelimiters(getOpening(body, maxLength)));
+  return fitToLine(spokenText.replace(/\s+/g, ' '), maxLength);
 }
 
 /** The opening words of `body`, for a script without a title. Empty when `body` is blank. */
 export function deriveTitle(body: string): string {
-  const [firstLine] = body.trimStart().split('\n', 1);
-  return createExcerpt(firstLine, DERIVED_TITLE_LENGTH);
+  const [firstLine] = getOpening(body, DERIVED_TITLE_LENGTH).split('\n', 1);
+  const shownSpans = findTextSpans(firstLine).filter(({ kind, isDelimiter }) => kind === 'cue' || !isDelimiter);
+  return fitToLine(shownSpans.map(({ start, end }) => firstLine.slice(start, end)).join(''), DERIVED_TITLE_LENGTH);
 }
