@@ -7,7 +7,7 @@ const HIGH_FRAME_RATE_FACTOR = 1.5;
 const MIN_BITRATE_FRACTION = 0.1;
 const MIN_CHANGE_FRACTION = 0.05;
 
-// docs/performance.md explains these rules and lists the links on which they were tuned.
+// Tuned on the links that SendWindow.ts lists.
 const DECREASE_QUEUE_DELAY_MS = 50;
 const DECREASE_WINDOW_MS = 120;
 const DECREASE_QUEUE_GROWTH_MS = 25;

@@ -2,11 +2,16 @@ import { WindowedMinimum } from '@/services/math/WindowedMinimum';
 import type { PeerConnection, VideoDelivery } from '@/services/transport/PeerConnection';
 import type { EncoderPipeline } from '@/services/video/FrameCredits';
 
-// docs/performance.md explains these rules and lists the links on which they were tuned.
+// These limits were tuned in virtual time on: a cut from 20 to 1.5 Mbit/s, steady links of 0.2 to 5 Mbit/s, up to 40 ms
+// of jitter, stalls of 100 and 150 ms, a round trip that jumps to 120 ms, 15% and 30% random loss, and the benchmarks'
+// codecs and LOSSY_PROFILES.
+
+/** A jump in the round trip looks like a queue for this long, and costs frames, bitrate and delay meanwhile. */
 const BASE_DELAY_WINDOW_MS = 5000;
 const MAX_OVERDUE_MS = 40;
 const MIN_OVERDUE_LIMIT_MS = 12;
 const MAX_QUEUE_MS = 60;
+/** Keeps the link's own queue so short that a command waits behind about one frame. */
 const MAX_IN_FLIGHT_QUEUE_MS = 45;
 /** A queue that never empties would become part of the base delay, and then grow without limit. */
 const MAX_STANDING_QUEUE_DURATION_MS = 1000;
