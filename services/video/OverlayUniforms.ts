@@ -3,6 +3,7 @@ export interface OverlayUniforms {
   /**
    * Column-major 2 × 2 matrix from a point of the view to an offset from `viewCenter`.
    * The view runs from -0.5 to 0.5, with x to the right and y downwards.
+   * The magnifier scales this matrix and not the view, so peaking runs on the stream's own pixels.
    */
   viewToFrame: [number, number, number, number];
   /** The point of the unrotated frame, from 0 to 1, that is at the center of the view. */

@@ -7,7 +7,7 @@ import type { Packet } from '@/services/protocol/packets';
 import { DatagramCipher } from '@/services/transport/datagram/DatagramCipher';
 import { nodeCipher } from '@/test/network/nodeCipher';
 
-const referenceText = readFileSync(require.resolve('@/docs/protocol-packets.md'), 'utf8');
+const referenceText = readFileSync(require.resolve('@/docs/protocol.md'), 'utf8');
 const readVector = (name: string) => hexToBytes(referenceText.match(new RegExp(`^${name} = (\\w+)$`, 'm'))![1]);
 
 const BODY = hexToBytes('aabbcc');
