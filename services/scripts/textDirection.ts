@@ -9,7 +9,10 @@ const RTL_LETTER_PATTERN = /[\p{Script=Arabic}\p{Script=Hebrew}\p{Script=Syriac}
  * Arabic sentence around whenever it opens with a Latin product name.
  */
 export function getTextDirection(text: string): TextDirection {
-  const words = text.slice(0, SAMPLE_LENGTH).match(WORD_PATTERN) ?? [];
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  // Splitting into words is most of the cost, and the teleprompter calls this for every paragraph.
+  if (!RTL_LETTER_PATTERN.test(sample)) return 'ltr';
+  const words = sample.match(WORD_PATTERN) ?? [];
   const rtlWordCount = words.filter((word) => RTL_LETTER_PATTERN.test(word)).length;
   return rtlWordCount > 0 && rtlWordCount >= words.length / 2 ? 'rtl' : 'ltr';
 }
