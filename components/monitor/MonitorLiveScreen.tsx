@@ -16,7 +16,7 @@ import { Picture } from '@/components/monitor/picture/Picture';
 import { PictureGestures } from '@/components/monitor/picture/PictureGestures';
 import { ReplayStage } from '@/components/monitor/replay/ReplayStage';
 import { MonitorSheet } from '@/components/monitor/sheets/MonitorSheet';
-import { MessageStack } from '@/components/monitor/status/MessageStack';
+import { MESSAGE_HEIGHTS, MessageStack } from '@/components/monitor/status/MessageStack';
 import { useMonitorMessages } from '@/components/monitor/status/useMonitorMessages';
 import { DisconnectDialog } from '@/components/session/DisconnectDialog';
 import { RecordingBorder } from '@/components/session/RecordingBorder';
@@ -42,9 +42,6 @@ import { isRecordingRunning } from '@/services/session/cameraStore';
 import { hasSessionEnded } from '@/services/session/connectionStore';
 import { liveColors, MAX_LIVE_FONT_SCALE } from '@/styles/designTokens';
 
-/** On a phone, a second message would cover the face or the script. */
-const MIN_HEIGHT_FOR_TWO_MESSAGES = 790;
-
 /**
  * The viewport holds the picture, the stage above it, and any open sheet; the capture bar is beside the viewport.
  * Both orientations use one element tree, because remounting the picture would restart the decoder.
@@ -68,7 +65,11 @@ export function MonitorLiveScreen(): ReactElement {
     ({ id, tone }) => !(cleanView.isInGlass && id === 'recordingEnded' && tone === 'success'),
   );
   const messageStack = (
-    <MessageStack messages={messages} maxVisibleCount={stage.size.height >= MIN_HEIGHT_FOR_TWO_MESSAGES ? 2 : 1} />
+    <MessageStack
+      messages={sheets.activeSheet === 'messages' ? [] : messages}
+      maxHeight={stage.maxMessageHeight}
+      onOpenMessages={() => sheets.openSheet('messages')}
+    />
   );
   const [viewportSize, handleViewportLayout] = useLayoutSize();
   const [isConfirmingDisconnect, setIsConfirmingDisconnect] = useState(false);
@@ -152,7 +153,13 @@ export function MonitorLiveScreen(): ReactElement {
             <CaptureBar isBesideSheet={sheets.activeSheet !== null}>{renderButtons()}</CaptureBar>
           )}
         </View>
-        {isBeamSplitterActive && <BeamSplitterLayer messageStack={messageStack} />}
+        {isBeamSplitterActive && (
+          <BeamSplitterLayer
+            messageStack={
+              <MessageStack messages={messages} maxHeight={MESSAGE_HEIGHTS[isLandscape ? 'row' : 'card']} />
+            }
+          />
+        )}
         <RecordingBorder />
       </View>
       <CapacityDialog />

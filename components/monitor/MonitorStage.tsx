@@ -20,6 +20,7 @@ import type { Stage } from '@/hooks/monitor/useStage';
 import { useCameraStore, useReplayStore } from '@/hooks/useStores';
 import { hasPicture } from '@/services/overlays/pictureStatus';
 import { findLatestTakeId } from '@/services/replay/replayStore';
+import { spacing } from '@/styles/designTokens';
 
 const MIN_WIDTH_FOR_LABEL_ON_TOP_LINE = 380;
 
@@ -100,15 +101,13 @@ export function MonitorStage({
         </>
       }
     >
-      <View style={styles.tools}>
-        <View>{!isMirroring && histogram}</View>
-        {!isLabelOnTopLine && magnifierLabel}
-      </View>
+      {!isMirroring && histogram}
+      {!isLabelOnTopLine && <View style={styles.endCorner}>{magnifierLabel}</View>}
       <NoPictureCard isCompact={isSheetOpen || hasScript} />
     </StageFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  tools: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between', pointerEvents: 'none' },
+  endCorner: { position: 'absolute', top: 0, end: spacing.md, pointerEvents: 'none' },
 });

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionPill } from '@/components/ui/ActionPill';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { PressableSurface } from '@/components/ui/PressableSurface';
 import { useOpenPaywall } from '@/hooks/monitor/useOpenPaywall';
 import { useRuntime } from '@/hooks/useRuntime';
 import { usePrompterStore, useScriptsStore } from '@/hooks/useStores';
@@ -14,8 +14,6 @@ import { findNextScript } from '@/services/scripts/scriptsStore';
 import { NOTE_WORD_LIMIT } from '@/services/scriptText/wordCount';
 import { darkColors, MIN_TOUCH_SIZE, radius, spacing } from '@/styles/designTokens';
 
-const MIN_WIDTH_FOR_ICON_DP = 320;
-
 /** Follows the last line: the Pro prompt where the free limit cut the script, or else its end and the next script. */
 export function ScriptEndCard(): ReactElement {
   const { t } = useTranslation();
@@ -23,28 +21,31 @@ export function ScriptEndCard(): ReactElement {
   const { prompterController } = useRuntime();
   const script = usePrompterStore((state) => state.script);
   const nextScript = useScriptsStore((state) => findNextScript(state, script?.id));
-  const { lineHeightDp, columnWidthDp } = usePrompterStore((state) => state.layout);
+  const lineHeightDp = usePrompterStore((state) => state.layout.lineHeightDp);
 
   // Not a Banner: it is mounted several lines early, and a screen reader would announce it over the recording.
   if (script?.isTruncated) {
+    const message = script.isTruncatedInNote
+      ? t('prompter.limit.notesMessage', { wordCount: NOTE_WORD_LIMIT })
+      : t('prompter.limit.message', { wordCount: FREE_LIMITS.prompterWordCount });
     return (
       <View style={[styles.row, { minHeight: lineHeightDp }]}>
-        <View style={[styles.row, styles.prompt]}>
-          {columnWidthDp >= MIN_WIDTH_FOR_ICON_DP && <Icon name="lock" size={20} color={darkColors.onCautionSurface} />}
+        <PressableSurface
+          aria-label={t('common.getPro')}
+          accessibilityHint={message}
+          onPress={openPaywall}
+          style={styles.prompt}
+        >
           <AppText variant="bodySmall" color="onCautionSurface" style={styles.message}>
-            {script.isTruncatedInNote
-              ? t('prompter.limit.notesMessage', { wordCount: NOTE_WORD_LIMIT })
-              : t('prompter.limit.message', { wordCount: FREE_LIMITS.prompterWordCount })}
+            {message}
           </AppText>
-          <Button
-            variant="text"
-            color="caution"
-            isCompact
-            label={t('common.getPro')}
-            onPress={openPaywall}
-            style={styles.action}
-          />
-        </View>
+          <View style={styles.action}>
+            <Icon name="lock" size={16} color={darkColors.caution} />
+            <AppText variant="labelLarge" color="caution">
+              {t('common.getPro')}
+            </AppText>
+          </View>
+        </PressableSurface>
       </View>
     );
   }
@@ -72,15 +73,22 @@ export function ScriptEndCard(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xs },
+  // In a narrow column the action wraps, and the message gets the whole width.
   prompt: {
     flex: 1,
-    paddingStart: spacing.md,
-    paddingEnd: 0,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+    marginVertical: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: radius.control,
     backgroundColor: darkColors.cautionSurface,
   },
-  message: { flex: 1, paddingVertical: spacing.sm },
-  action: { maxWidth: '40%' },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+  action: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   nextScript: { flexDirection: 'row', justifyContent: 'center' },
   rule: { flex: 1, height: 1, backgroundColor: darkColors.outline },
   title: { flexShrink: 1, paddingHorizontal: spacing.xs },

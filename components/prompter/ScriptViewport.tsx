@@ -6,32 +6,20 @@ import { MARKER_WIDTH_DP, ReadingMarker } from '@/components/prompter/ReadingMar
 import { ScrollingScript } from '@/components/prompter/ScrollingScript';
 import { SectionLabel } from '@/components/prompter/SectionLabel';
 import { AppText } from '@/components/ui/AppText';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useRuntime } from '@/hooks/useRuntime';
 import { usePrompterStore } from '@/hooks/useStores';
-import { findRenderedNoteLines, type LineLayout } from '@/services/prompter/lineLayout';
-import type { PrompterState } from '@/services/prompter/prompterStore';
+import { findRenderedNoteLines } from '@/services/prompter/lineLayout';
+import { isAtScriptEnd, type PrompterState } from '@/services/prompter/prompterStore';
+import { getViewportLayout } from '@/services/prompter/viewportLayout';
 import { darkColors, radius, spacing } from '@/styles/designTokens';
 
 const LEAD_IN_HEIGHT_DP = 28;
-/** In lines. It keeps the previous line visible across a paragraph gap. */
-const TOP_MARGIN_LINES = 0.2;
-/** A short viewport drops the lines above the reading line before those below it. */
-const MIN_LINES_FROM_READING_LINE = 2.2;
 
 interface ScriptViewportProps {
   /** As many whole lines as fit in this height stay visible above the reading line. */
   maxReadingLineTopDp: number;
   style?: StyleProp<ViewStyle>;
-}
-
-function getReadingLineTopDp(maxTopDp: number, layout: LineLayout, viewportHeightDp: number): number {
-  const { lineHeightDp, noteLineHeightDp, noteLines } = layout;
-  const availableDp = Math.min(maxTopDp, viewportHeightDp - MIN_LINES_FROM_READING_LINE * lineHeightDp);
-  const lineCount = Math.floor(availableDp / lineHeightDp);
-  if (lineCount > 0) return Math.round((lineCount + TOP_MARGIN_LINES) * lineHeightDp);
-  // A cue that opens a section lies above the reading line, and would never be seen.
-  const hasRoomForCue = noteLineHeightDp + lineHeightDp <= viewportHeightDp;
-  return hasRoomForCue && noteLines.some(({ kind }) => kind === 'cue') ? noteLineHeightDp : 0;
 }
 
 function isCueAboveReadingLine({ layout, lineIndex }: PrompterState): boolean {
@@ -47,7 +35,9 @@ export function ScriptViewport({ maxReadingLineTopDp, style }: ScriptViewportPro
   const { fontPt, columnWidthDp, lineHeightDp } = lineLayout;
   const leadInRemainingSec = usePrompterStore((state) => (state.isPlaying ? state.leadInRemainingSec : 0));
   const [heightDp, setHeightDp] = useState(0);
-  const readingLineTopDp = getReadingLineTopDp(maxReadingLineTopDp, lineLayout, heightDp);
+  const [endCardSize, handleEndCardLayout] = useLayoutSize();
+  const endCardHeightDp = usePrompterStore(isAtScriptEnd) ? endCardSize.height : 0;
+  const { scale, readingLineTopDp } = getViewportLayout(lineLayout, { heightDp, maxReadingLineTopDp, endCardHeightDp });
   const hasCueAbove = usePrompterStore(isCueAboveReadingLine);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -61,16 +51,19 @@ export function ScriptViewport({ maxReadingLineTopDp, style }: ScriptViewportPro
     <View testID="script-viewport" style={[styles.fill, style]}>
       <SectionLabel />
       <View testID="script-lines" onLayout={handleLayout} style={styles.viewport}>
-        {/* The key makes new line breaks appear in position, without an animation from the old ones. */}
-        {script && (
-          <ScrollingScript
-            key={`${script.id}/${fontPt}/${columnWidthDp}`}
-            script={script}
-            readingLineTopDp={readingLineTopDp}
-            viewportHeightDp={Math.max(heightDp, lineHeightDp)}
-          />
-        )}
-        <ReadingMarker topDp={readingLineTopDp} />
+        <View style={[styles.content, { height: heightDp / scale, transform: [{ scale }] }]}>
+          {/* The key makes new line breaks appear in position, without an animation from the old ones. */}
+          {script && (
+            <ScrollingScript
+              key={`${script.id}/${fontPt}/${columnWidthDp}`}
+              script={script}
+              readingLineTopDp={readingLineTopDp}
+              viewportHeightDp={Math.max(heightDp / scale, lineHeightDp)}
+              onEndCardLayout={handleEndCardLayout}
+            />
+          )}
+          <ReadingMarker topDp={readingLineTopDp} />
+        </View>
         {leadInRemainingSec > 0 && (
           <View
             style={[
@@ -93,6 +86,7 @@ export function ScriptViewport({ maxReadingLineTopDp, style }: ScriptViewportPro
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   viewport: { flex: 1, overflow: 'hidden' },
+  content: { position: 'absolute', top: 0, start: 0, end: 0, transformOrigin: 'top' },
   leadIn: {
     position: 'absolute',
     alignSelf: 'center',

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -18,10 +18,16 @@ interface ScrollingScriptProps {
   script: PrompterScript;
   readingLineTopDp: number;
   viewportHeightDp: number;
+  onEndCardLayout(event: LayoutChangeEvent): void;
 }
 
 /** The lines in and near the viewport, each as its own text view, and the card that follows the last line. */
-export function ScrollingScript({ script, readingLineTopDp, viewportHeightDp }: ScrollingScriptProps): ReactElement {
+export function ScrollingScript({
+  script,
+  readingLineTopDp,
+  viewportHeightDp,
+  onEndCardLayout,
+}: ScrollingScriptProps): ReactElement {
   const { t } = useTranslation();
   const { prompterController } = useRuntime();
   const layout = usePrompterStore((state) => state.layout);
@@ -61,7 +67,7 @@ export function ScrollingScript({ script, readingLineTopDp, viewportHeightDp }: 
         </View>
       </GestureDetector>
       {lineIndices.includes(lines.length) && (
-        <Animated.View style={[styles.endCard, { width: columnWidthDp }, endCardStyle]}>
+        <Animated.View style={[styles.endCard, { width: columnWidthDp }, endCardStyle]} onLayout={onEndCardLayout}>
           <ScriptEndCard />
         </Animated.View>
       )}

@@ -17,7 +17,7 @@ const MIN_REGULAR_WINDOW_WIDTH = 360;
 /** In a narrow window, a longer action, or one beside Dismiss, moves under the message. */
 const MAX_SHORT_ACTION_LENGTH = 10;
 
-const TONE_ROLES: Record<BannerTone, Record<'container' | 'icon' | 'text' | 'action', ColorRole>> = {
+export const TONE_ROLES: Record<BannerTone, Record<'container' | 'icon' | 'text' | 'action', ColorRole>> = {
   neutral: { container: 'surfaceContainerHighest', icon: 'onSurface', text: 'onSurface', action: 'primary' },
   success: { container: 'surfaceContainerHighest', icon: 'success', text: 'onSurface', action: 'primary' },
   error: { container: 'surfaceContainerHighest', icon: 'error', text: 'onSurface', action: 'primary' },

@@ -4,9 +4,9 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { PressableSurface } from '@/components/ui/PressableSurface';
-import { ProBadge } from '@/components/ui/ProBadge';
+import { CORNER_BADGE_STYLE, ProBadge } from '@/components/ui/ProBadge';
 import { useColors } from '@/hooks/useColors';
-import { DISABLED_OPACITY, liveColors, MIN_TOUCH_SIZE, radius, spacing, type Colors } from '@/styles/designTokens';
+import { DISABLED_OPACITY, liveColors, MIN_TOUCH_SIZE, radius, type Colors } from '@/styles/designTokens';
 
 type IconButtonVariant = 'plain' | 'tonal' | 'scrim' | 'filled';
 
@@ -65,13 +65,12 @@ export function IconButton({
       <View style={[styles.circle, { width: diameter, height: diameter, backgroundColor: container }]}>
         <Icon name={icon} size={diameter < 40 ? 20 : 24} color={content} />
       </View>
-      {hasProBadge && <ProBadge style={styles.badge} />}
+      {hasProBadge && <ProBadge style={CORNER_BADGE_STYLE} />}
     </PressableSurface>
   );
 }
 
 const styles = StyleSheet.create({
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.full },
-  badge: { position: 'absolute', top: -spacing.xs, end: -spacing.xs },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -3,15 +3,16 @@ import { useState } from 'react';
 import { useIsConnected } from '@/hooks/monitor/useIsConnected';
 import { useSupportedControls } from '@/hooks/monitor/useSupportedControls';
 import { useIsPro } from '@/hooks/useIsPro';
-import { useReplayStore } from '@/hooks/useStores';
+import { useNoticesStore, useReplayStore } from '@/hooks/useStores';
 import { isFeatureLocked } from '@/services/billing/proFeatures';
 import type { RulerControl } from '@/services/controls/rulerStops';
 import { isReplaying } from '@/services/replay/replayStore';
 
-export type SheetName = 'settings' | 'tools' | 'format' | 'takes' | 'scriptPicker' | 'sections' | 'prompterOptions';
+export type SheetName =
+  'settings' | 'tools' | 'format' | 'takes' | 'messages' | 'scriptPicker' | 'sections' | 'prompterOptions';
 
 const PICTURE_SHEETS: SheetName[] = ['settings', 'tools', 'format'];
-const REPLAY_SHEETS: SheetName[] = ['tools', 'takes'];
+const REPLAY_SHEETS: SheetName[] = ['tools', 'takes', 'messages'];
 
 /** At most one sheet or one ruler is open. */
 export interface MonitorSheets {
@@ -35,17 +36,26 @@ export function useMonitorSheets(): MonitorSheets {
   const isConnected = useIsConnected();
   const isReplay = useReplayStore(isReplaying);
   const areControlsLocked = isFeatureLocked('exposure', useIsPro());
+  const hasMessages = useNoticesStore((notices) => notices.messages.length > 0);
   const controls = useSupportedControls();
   const closeSheet = (): void => setSelection({});
 
-  const isAdjustingPicture = activeSheet !== null && PICTURE_SHEETS.includes(activeSheet);
-  if (isAdjustingPicture && !isConnected && !isReplay) closeSheet();
-  if (isReplay && (activeSheet === null ? rulerControl !== null : !REPLAY_SHEETS.includes(activeSheet))) closeSheet();
-  if (rulerControl !== null && (!isConnected || areControlsLocked || !controls.includes(rulerControl))) closeSheet();
+  function isSheetAvailable(name: SheetName): boolean {
+    if (name === 'messages' && !hasMessages) return false;
+    if (isReplay) return REPLAY_SHEETS.includes(name);
+    return isConnected || !PICTURE_SHEETS.includes(name);
+  }
+
+  function isRulerAvailable(control: RulerControl): boolean {
+    return isConnected && !isReplay && !areControlsLocked && controls.includes(control);
+  }
+
+  if (activeSheet !== null && !isSheetAvailable(activeSheet)) closeSheet();
+  if (rulerControl !== null && !isRulerAvailable(rulerControl)) closeSheet();
 
   return {
     activeSheet,
-    isAdjustingPicture,
+    isAdjustingPicture: activeSheet !== null && PICTURE_SHEETS.includes(activeSheet),
     rulerControl,
     hasSheetOrRuler: activeSheet !== null || rulerControl !== null,
     openSheet: (name) => setSelection({ activeSheet: name }),

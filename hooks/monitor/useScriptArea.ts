@@ -5,8 +5,9 @@ import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
 import { usePrompterStore } from '@/hooks/useStores';
 import { isSideEdge, type ScriptArea, type StageEdge } from '@/services/overlays/stageLayout';
-import { hasHeadings, hasScriptText } from '@/services/prompter/prompterStore';
-import { SECTION_LABEL_HEIGHT } from '@/styles/designTokens';
+import { hasScriptText, hasSectionLabel } from '@/services/prompter/prompterStore';
+import { getMinViewportHeightDp } from '@/services/prompter/viewportLayout';
+import { SECTION_LABEL_HEIGHT, spacing } from '@/styles/designTokens';
 
 const VISIBLE_LINE_COUNT = 3.7;
 const MIN_BAND_HEIGHT = 150;
@@ -31,12 +32,13 @@ export function useScriptArea(): ScriptArea {
   const isLandscape = useIsLandscape();
   const hasText = usePrompterStore(hasScriptText);
   const lineHeight = usePrompterStore((state) => state.layout.lineHeightDp);
-  const labelHeight = usePrompterStore(hasHeadings) ? SECTION_LABEL_HEIGHT : 0;
+  const minTextHeight = usePrompterStore((state) => getMinViewportHeightDp(state.layout));
+  const labelHeight = usePrompterStore(hasSectionLabel) ? SECTION_LABEL_HEIGHT : 0;
   if (isLandscape && isSideEdge(edge)) return { edge, length: Math.round(width * COLUMN_WIDTH_FRACTION) };
 
   const preferredHeight = Math.min(labelHeight + lineHeight * VISIBLE_LINE_COUNT, height - MIN_UNCOVERED_HEIGHT);
   // Large text keeps the next line in view, even at the cost of the picture.
-  const twoLineHeight = Math.min(labelHeight + lineHeight * 2, height / 2);
+  const twoLineHeight = Math.min(labelHeight + minTextHeight + spacing.xs, height / 2);
   const bandHeight = Math.max(MIN_BAND_HEIGHT, preferredHeight, twoLineHeight);
   return { edge: edge === 'bottom' ? 'bottom' : 'top', length: hasText ? Math.floor(bandHeight) : EMPTY_STATE_HEIGHT };
 }

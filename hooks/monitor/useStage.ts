@@ -18,6 +18,8 @@ import {
 } from '@/hooks/useStores';
 import { getUprightAspectRatio, type Rectangle, type Size } from '@/services/overlays/pictureGeometry';
 import { getStageLayout, type StageLayout } from '@/services/overlays/stageLayout';
+import type { CoveredHeights } from '@/services/overlays/uncoverFace';
+import { hasScriptText } from '@/services/prompter/prompterStore';
 import { isReplaying } from '@/services/replay/replayStore';
 import { hasSessionEndedOnBothPhones } from '@/services/session/connectionStore';
 import { spacing } from '@/styles/designTokens';
@@ -32,38 +34,48 @@ export interface Stage extends StageLayout {
   /** `picture` with `x` from the left edge in every layout direction, as touches and transforms are measured. */
   physicalPicture: Rectangle;
   handleLayout(event: LayoutChangeEvent): void;
-  setFooterHeight(height: number): void;
+  setLineHeights(heights: CoveredHeights): void;
+}
+
+/** A paused script gives way to whatever needs the picture, and one without text to any sheet. */
+function useIsScriptShown({ activeSheet, isAdjustingPicture }: MonitorSheets): boolean {
+  const isSessionOver = useConnectionStore(hasSessionEndedOnBothPhones);
+  const isMatching = useLookFlowStore((flow) => flow.isMatching);
+  const isReplay = useReplayStore(isReplaying);
+  const isPlaying = usePrompterStore((prompter) => prompter.isPlaying);
+  const hasText = usePrompterStore(hasScriptText);
+  // Only one `ScriptViewport` may be mounted, and Rehearse has its own.
+  const isOpen = usePrompterStore((prompter) => prompter.isOpen && !prompter.isRehearsing);
+  if (!isOpen || isSessionOver) return false;
+  if (isPlaying) return true;
+
+  const needsPicture = isReplay || isMatching || isAdjustingPicture || activeSheet === 'takes';
+  return !needsPicture && (hasText || activeSheet === null);
 }
 
 export function useStage(sheets: MonitorSheets, { isInGlass }: CleanView): Stage {
   const [size, handleLayout] = useLayoutSize();
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [lineHeights, setLineHeights] = useState({ top: 0, bottom: 0 });
   const insets = useLogicalInsets();
   const isLandscape = useIsLandscape();
   const isRightToLeft = useLayoutDirection() === 'rtl';
   const scriptArea = useScriptArea();
   const isMirroring = useCameraStore((camera) => camera.mode === 'mirror');
-  const isSessionOver = useConnectionStore(hasSessionEndedOnBothPhones);
+  const hasScript = useIsScriptShown(sheets) && !isInGlass;
   const aspectRatio = useVideoStore(({ frameLayout }) =>
     frameLayout === null ? INITIAL_ASPECT_RATIO : getUprightAspectRatio(frameLayout),
-  );
-  const isMatching = useLookFlowStore((flow) => flow.isMatching);
-  const needsPicture =
-    useReplayStore(isReplaying) || isMatching || sheets.isAdjustingPicture || sheets.activeSheet === 'takes';
-  // Only one `ScriptViewport` may be mounted, and Rehearse has its own. A paused script gives way to the picture.
-  const hasScript = usePrompterStore(
-    ({ isOpen, isRehearsing, isPlaying }) => isOpen && !isRehearsing && !isSessionOver && (isPlaying || !needsPicture),
   );
 
   const layout = getStageLayout({
     stage: size,
     aspectRatio,
     bottomInset: Math.max(spacing.xs, isLandscape ? insets.bottom : 0),
-    script: hasScript && !isInGlass ? scriptArea : null,
+    script: hasScript ? scriptArea : null,
     isSheetOpen: sheets.activeSheet !== null,
-    mirroringFooterHeight: isMirroring ? footerHeight : null,
+    isMirroring,
+    lineHeights,
   });
   const { picture } = layout;
   const physicalPicture = isRightToLeft ? { ...picture, x: size.width - picture.x - picture.width } : picture;
-  return { ...layout, size, aspectRatio, physicalPicture, handleLayout, setFooterHeight };
+  return { ...layout, size, aspectRatio, physicalPicture, handleLayout, setLineHeights };
 }

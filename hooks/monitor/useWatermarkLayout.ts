@@ -1,11 +1,11 @@
 import { useActiveOverlays } from '@/hooks/monitor/useActiveOverlays';
 import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
-import type { Stage } from '@/hooks/monitor/useStage';
 import { useIsPro } from '@/hooks/useIsPro';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
 import { useCameraStore, useReplayStore } from '@/hooks/useStores';
 import { getTierLimits } from '@/services/billing/proFeatures';
 import { WATERMARK } from '@/services/billing/watermark';
+import type { Rectangle, Size } from '@/services/overlays/pictureGeometry';
 import { hasPicture } from '@/services/overlays/pictureStatus';
 import { isReplaying } from '@/services/replay/replayStore';
 import { hasOpenFile } from '@/services/session/cameraStore';
@@ -22,8 +22,8 @@ export interface WatermarkLayout {
   bottomOffset: number;
 }
 
-/** Where the file has its watermark, on this stage. Null when it has none. */
-export function useWatermarkLayout({ picture, size }: Stage): WatermarkLayout | null {
+/** Where the file has its watermark, on the stage. Null when it has none. */
+export function useWatermarkLayout(picture: Rectangle, stageSize: Size): WatermarkLayout | null {
   const { isVideoFlipped } = useActiveOverlays();
   const isRightToLeft = useLayoutDirection() === 'rtl';
   const tierLimits = getTierLimits(useIsPro());
@@ -45,7 +45,7 @@ export function useWatermarkLayout({ picture, size }: Stage): WatermarkLayout | 
     fontSize: Math.max(1, fontSize),
     lineHeight: fontSize * LINE_HEIGHT_RATIO,
     side,
-    sideOffset: margin + (side === 'start' ? picture.x : size.width - picture.x - picture.width),
-    bottomOffset: margin + size.height - picture.y - picture.height,
+    sideOffset: margin + (side === 'start' ? picture.x : stageSize.width - picture.x - picture.width),
+    bottomOffset: margin + stageSize.height - picture.y - picture.height,
   };
 }

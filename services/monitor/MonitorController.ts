@@ -197,6 +197,11 @@ export class MonitorController {
     this.dependencies.notices.dismissNotice(kind);
   }
 
+  /** While paused, no message expires or gives way to the next. */
+  setMessagesPaused(isPaused: boolean): void {
+    this.dependencies.notices.setPaused(isPaused);
+  }
+
   dismissWarning(warning: SessionWarning): void {
     this.role?.warnings.dismissWarning(warning);
   }

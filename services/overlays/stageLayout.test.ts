@@ -4,7 +4,13 @@ const UPRIGHT_STAGE = { width: 360, height: 640 };
 const SIDEWAYS_STAGE = { width: 640, height: 360 };
 
 function getLayout(stage, aspectRatio, inputs = {}) {
-  const defaults = { bottomInset: 0, script: null, isSheetOpen: false, mirroringFooterHeight: null };
+  const defaults = {
+    bottomInset: 0,
+    script: null,
+    isSheetOpen: false,
+    isMirroring: false,
+    lineHeights: { top: 52, bottom: 52 },
+  };
   return getStageLayout({ stage, aspectRatio, ...defaults, ...inputs });
 }
 
@@ -52,14 +58,63 @@ describe('with a script', () => {
   });
 
   test('a tall band covers a third of an upright picture', () => {
-    const { picture } = getLayout(UPRIGHT_STAGE, 9 / 16, { script: { edge: 'bottom', length: 320 } });
+    const { picture } = getLayout(UPRIGHT_STAGE, 9 / 16, {
+      script: { edge: 'bottom', length: 320 },
+      lineHeights: { top: 52, bottom: 0 },
+    });
 
     expect(picture).toMatchObject({ y: expect.closeTo(0), height: expect.closeTo(480) });
   });
 
   test('a mirrored screen fits between the band and the footer', () => {
-    const inputs = { script: { edge: 'top', length: 188 }, mirroringFooterHeight: 100 };
+    const inputs = { script: { edge: 'top', length: 188 }, isMirroring: true, lineHeights: { top: 52, bottom: 100 } };
 
     expect(getLayout(UPRIGHT_STAGE, 1 / 2, inputs).picture).toEqual({ x: 105, y: 240, width: 150, height: 300 });
+  });
+});
+
+describe('with a script and a sheet', () => {
+  test('the picture is beside a reduced script on an upright phone', () => {
+    const inputs = { script: { edge: 'top', length: 150 }, isSheetOpen: true };
+
+    expect(getLayout({ width: 390, height: 290 }, 1 / 2, inputs)).toMatchObject({
+      script: { edge: 'start', length: 260, isReduced: true },
+      picture: { x: 260, width: 130 },
+    });
+  });
+
+  test('the picture is under a reduced script on a sideways phone', () => {
+    const inputs = { script: { edge: 'start', length: 370 }, isSheetOpen: true };
+
+    expect(getLayout({ width: 350, height: 390 }, 1 / 2, inputs)).toMatchObject({
+      script: { edge: 'top', length: 130, isReduced: true },
+      picture: { y: expect.closeTo(78), height: expect.closeTo(312) },
+    });
+  });
+});
+
+describe('with a tall bottom line', () => {
+  test('the picture stays while the line is below the face', () => {
+    const { picture } = getLayout(UPRIGHT_STAGE, 9 / 16, { lineHeights: { top: 100, bottom: 250 } });
+
+    expect(picture).toEqual({ x: 0, y: 0, ...UPRIGHT_STAGE });
+  });
+
+  test('a letterboxed picture moves up at full size', () => {
+    const { picture } = getLayout(UPRIGHT_STAGE, 2, { lineHeights: { top: 100, bottom: 400 } });
+
+    expect(picture).toEqual({ x: 0, y: 132, width: 360, height: 180 });
+  });
+
+  test('a picture that fills the stage shrinks', () => {
+    const { picture } = getLayout(UPRIGHT_STAGE, 9 / 16, { lineHeights: { top: 100, bottom: 352 } });
+
+    expect(picture).toEqual({ x: 45, y: 0, width: 270, height: 480 });
+  });
+
+  test('the room for a message does not change', () => {
+    const { maxMessageHeight } = getLayout(UPRIGHT_STAGE, 9 / 16, { lineHeights: { top: 100, bottom: 352 } });
+
+    expect(maxMessageHeight).toBe(152);
   });
 });

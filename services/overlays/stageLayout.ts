@@ -1,5 +1,6 @@
 import { clampToRange } from '@/services/math/clampToRange';
 import { fitRectangle, type Rectangle, type Size } from '@/services/overlays/pictureGeometry';
+import { FACE_ZONE, MIN_PICTURE_LENGTH, uncoverFace, type CoveredHeights } from '@/services/overlays/uncoverFace';
 
 export const TOP_ROW_HEIGHT = 52;
 export const SECOND_ROW_HEIGHT = 48;
@@ -14,8 +15,10 @@ const MIN_SINGLE_BOTTOM_ROW_WIDTH = 480;
 const MESSAGE_HEIGHT = 120;
 /** The script may cover this fraction of the picture's longer side, which leaves a centered face clear. */
 const MAX_SCRIPT_OVERLAP = 1 / 3;
-/** A picture that would have to shrink below this length stays behind the script instead. */
-const MIN_PICTURE_LENGTH = 96;
+/** In a panel beside the picture, a message leaves this much to the script. */
+const MIN_PANEL_SCRIPT_HEIGHT = 100;
+/** Of a script that shares with the picture what a sheet leaves of a phone's screen. */
+export const REDUCED_SCRIPT_SCALE = 2 / 3;
 
 export type StageEdge = 'top' | 'bottom' | 'start' | 'end';
 type Insets = Partial<Record<StageEdge, number>>;
@@ -25,6 +28,8 @@ export interface ScriptArea {
   edge: StageEdge;
   /** The height of a band at the top or bottom, or the width of a column at a side. */
   length: number;
+  /** The text is drawn at `REDUCED_SCRIPT_SCALE`. */
+  isReduced?: boolean;
 }
 
 export interface StageInputs {
@@ -34,13 +39,17 @@ export interface StageInputs {
   script: ScriptArea | null;
   /** An open sheet leaves only the first row of the top line. */
   isSheetOpen: boolean;
-  /** While mirroring, the height of all that is at the bottom, since nothing may cover the picture. Otherwise null. */
-  mirroringFooterHeight: number | null;
+  /** Nothing may cover a mirrored screen. */
+  isMirroring: boolean;
+  /** The measured heights of the top line, and of the bottom line with the messages above it. */
+  lineHeights: CoveredHeights;
 }
 
 /** Each `x` is measured from the stage's start edge, which is its right edge in a right-to-left layout. */
 export interface StageLayout {
   picture: Rectangle;
+  /** `picture` without regard to `lineHeights`. Whatever decides a line's height uses this one, or layout would loop. */
+  basePicture: Rectangle;
   /** The full-height column that holds the lines, the script and the messages. */
   panel: { x: number; width: number };
   isPanelBesidePicture: boolean;
@@ -49,6 +58,8 @@ export interface StageLayout {
   hasSingleTopRow: boolean;
   hasSingleBottomRow: boolean;
   bottomInset: number;
+  /** What fits above the bottom line at its tallest, without covering the face or crowding out the script. */
+  maxMessageHeight: number;
 }
 
 export function isSideEdge(edge: StageEdge): boolean {
@@ -66,38 +77,62 @@ function getRowLayout(panelWidth: number): Pick<StageLayout, 'hasSingleTopRow' |
   };
 }
 
-/** The part of the stage that neither the lines nor the script cover. */
-function getClearArea({ stage, bottomInset, script, isSheetOpen, mirroringFooterHeight }: StageInputs): Rectangle {
-  const { hasSingleTopRow, hasSingleBottomRow } = getRowLayout(stage.width);
-  const hasSecondTopRow = !hasSingleTopRow && !isSheetOpen && script === null && mirroringFooterHeight === null;
-  const controlsHeight = isSheetOpen ? 0 : BOTTOM_ROW_HEIGHT * (hasSingleBottomRow ? 1 : 2) + bottomInset;
-  const insets = {
-    top: TOP_ROW_HEIGHT + (hasSecondTopRow ? SECOND_ROW_HEIGHT : 0),
-    bottom: mirroringFooterHeight ?? controlsHeight,
-    start: 0,
-    end: 0,
-  };
+function getTopLineHeight(panelWidth: number, { script, isSheetOpen, isMirroring }: StageInputs): number {
+  const hasSecondRow = !getRowLayout(panelWidth).hasSingleTopRow && !isSheetOpen && script === null && !isMirroring;
+  return TOP_ROW_HEIGHT + (hasSecondRow ? SECOND_ROW_HEIGHT : 0);
+}
+
+/** A script's controls are tallest while it is paused. */
+function getMaxBottomLineHeight(panelWidth: number, { script, isSheetOpen, bottomInset }: StageInputs): number {
+  if (isSheetOpen) return 0;
+  const { hasSingleTopRow, hasSingleBottomRow } = getRowLayout(panelWidth);
+  const rowCounts = { camera: hasSingleBottomRow ? 1 : 2, script: hasSingleTopRow ? 2 : 3 };
+  return BOTTOM_ROW_HEIGHT * rowCounts[script === null ? 'camera' : 'script'] + bottomInset;
+}
+
+function addScriptInset(lineHeights: CoveredHeights, script: ScriptArea | null): Required<Insets> {
+  const insets = { ...lineHeights, start: 0, end: 0 };
   if (script !== null) insets[script.edge] += script.length;
-  return insetRectangle(stage, insets);
+  return insets;
+}
+
+/** The part of the stage that neither the lines nor the script cover. */
+function getClearArea(inputs: StageInputs, bottomLineHeight: number): Rectangle {
+  const { stage, script } = inputs;
+  const lineHeights = { top: getTopLineHeight(stage.width, inputs), bottom: bottomLineHeight };
+  return insetRectangle(stage, addScriptInset(lineHeights, script));
+}
+
+/** From the script to the opposite edge of the stage. */
+function getUncoveredLength(stage: Size, { edge, length }: ScriptArea): number {
+  if (isSideEdge(edge)) return stage.width - length;
+  return stage.height - length - (edge === 'top' ? TOP_ROW_HEIGHT : 0);
+}
+
+/** Where a sheet leaves no room for both, a reduced script and the picture divide the stage's longer side. */
+function fitScriptArea({ stage, script, isSheetOpen }: StageInputs): ScriptArea | null {
+  if (script === null || !isSheetOpen || getUncoveredLength(stage, script) >= MIN_PICTURE_LENGTH) return script;
+  if (stage.width < stage.height) return { edge: 'top', length: stage.height / 3, isReduced: true };
+  return { edge: script.edge === 'end' ? 'end' : 'start', length: stage.width * REDUCED_SCRIPT_SCALE, isReduced: true };
 }
 
 /** The part of the stage that a camera's picture may fill. */
 function getPictureBounds({ stage, aspectRatio, script }: StageInputs): Rectangle {
   if (script === null) return insetRectangle(stage, {});
-  const isColumn = isSideEdge(script.edge);
-  const stageLength = isColumn ? stage.width : stage.height;
-  const uncoveredLength = stageLength - script.length - (script.edge === 'top' ? TOP_ROW_HEIGHT : 0);
+  const uncoveredLength = getUncoveredLength(stage, script);
   if (uncoveredLength < MIN_PICTURE_LENGTH) return insetRectangle(stage, {});
 
+  const isColumn = isSideEdge(script.edge);
+  const stageLength = isColumn ? stage.width : stage.height;
   const coversLongerSide = isColumn ? aspectRatio > 1 : aspectRatio < 1;
   const pictureLength = coversLongerSide ? uncoveredLength / (1 - MAX_SCRIPT_OVERLAP) : uncoveredLength;
   return insetRectangle(stage, { [script.edge]: Math.max(0, stageLength - pictureLength) });
 }
 
 /** The picture is as large as its bounds allow, and as much of it as possible is in the clear area. */
-function placePicture(inputs: StageInputs): Rectangle {
-  const clearArea = getClearArea(inputs);
-  const bounds = inputs.mirroringFooterHeight === null ? getPictureBounds(inputs) : clearArea;
+function placePicture(inputs: StageInputs, bottomLineHeight: number): Rectangle {
+  const clearArea = getClearArea(inputs, bottomLineHeight);
+  const bounds = inputs.isMirroring ? clearArea : getPictureBounds(inputs);
   const { width, height } = fitRectangle(bounds, inputs.aspectRatio);
   const spareHeight = clearArea.height - height;
   const x = clearArea.x + (clearArea.width - width) / 2;
@@ -110,35 +145,53 @@ function placePicture(inputs: StageInputs): Rectangle {
   };
 }
 
-/** Joins both black bars into one panel: at the lens for a script, and otherwise next to the capture bar. */
-function getSidePanelLayout({ stage, aspectRatio, bottomInset, script }: StageInputs, barWidth: number): StageLayout {
-  const width = script === null ? Math.min(barWidth, MAX_SIDE_PANEL_WIDTH) : barWidth;
-  const edge = script === null || script.edge === 'end' ? 'end' : 'start';
-  const bounds = insetRectangle(stage, { [edge]: width });
-  const picture = fitRectangle(bounds, aspectRatio);
+/** The lines span the stage, at its top and bottom edges. */
+function getFullWidthLayout(inputs: StageInputs): StageLayout {
+  const { stage, bottomInset, script, isMirroring, lineHeights } = inputs;
+  const bottomLineHeight = getMaxBottomLineHeight(stage.width, inputs);
+  const clearArea = getClearArea(inputs, bottomLineHeight);
+  const basePicture = placePicture(inputs, bottomLineHeight);
+  const faceBottom = basePicture.y + basePicture.height * FACE_ZONE.bottom;
   return {
-    picture: { ...picture, x: bounds.x + picture.x },
-    panel: { x: edge === 'start' ? 0 : stage.width - width, width },
-    isPanelBesidePicture: true,
-    script: script && { edge, length: width },
-    ...getRowLayout(width),
-    bottomInset,
-  };
-}
-
-/** Divides the monitor between the picture and what is drawn with it. Black bars are used before the picture is. */
-export function getStageLayout(inputs: StageInputs): StageLayout {
-  const { stage, aspectRatio, bottomInset, script, isSheetOpen } = inputs;
-  const barWidth = stage.width - fitRectangle(stage, aspectRatio).width;
-  const canUseSidePanel = stage.width > stage.height && (script !== null || !isSheetOpen);
-  if (canUseSidePanel && barWidth >= MIN_SIDE_PANEL_WIDTH) return getSidePanelLayout(inputs, barWidth);
-
-  return {
-    picture: placePicture(inputs),
+    picture: isMirroring
+      ? placePicture(inputs, lineHeights.bottom)
+      : uncoverFace(basePicture, stage.height, addScriptInset(lineHeights, script)),
+    basePicture,
     panel: { x: 0, width: stage.width },
     isPanelBesidePicture: false,
     script,
     ...getRowLayout(stage.width),
     bottomInset,
+    maxMessageHeight: clearArea.y + clearArea.height - faceBottom,
   };
+}
+
+/** Joins both black bars into one panel: at the lens for a script, and otherwise next to the capture bar. */
+function getSidePanelLayout(inputs: StageInputs, barWidth: number): StageLayout {
+  const { stage, aspectRatio, bottomInset, script } = inputs;
+  const width = script === null ? Math.min(barWidth, MAX_SIDE_PANEL_WIDTH) : barWidth;
+  const edge = script === null || script.edge === 'end' ? 'end' : 'start';
+  const bounds = insetRectangle(stage, { [edge]: width });
+  const fittedPicture = fitRectangle(bounds, aspectRatio);
+  const picture = { ...fittedPicture, x: bounds.x + fittedPicture.x };
+  const heightBetweenLines = stage.height - getTopLineHeight(width, inputs) - getMaxBottomLineHeight(width, inputs);
+  return {
+    picture,
+    basePicture: picture,
+    panel: { x: edge === 'start' ? 0 : stage.width - width, width },
+    isPanelBesidePicture: true,
+    script: script && { edge, length: width },
+    ...getRowLayout(width),
+    bottomInset,
+    maxMessageHeight: heightBetweenLines - (script === null ? 0 : MIN_PANEL_SCRIPT_HEIGHT),
+  };
+}
+
+/** Divides the monitor between the picture and what is drawn with it. Black bars are used before the picture is. */
+export function getStageLayout(inputs: StageInputs): StageLayout {
+  const { stage, aspectRatio, script, isSheetOpen } = inputs;
+  const barWidth = stage.width - fitRectangle(stage, aspectRatio).width;
+  const canUseSidePanel = stage.width > stage.height && (script !== null || !isSheetOpen);
+  if (canUseSidePanel && barWidth >= MIN_SIDE_PANEL_WIDTH) return getSidePanelLayout(inputs, barWidth);
+  return getFullWidthLayout({ ...inputs, script: fitScriptArea(inputs) });
 }

@@ -45,6 +45,25 @@ test('gives an interrupted notice its whole duration again', async () => {
   expect(rotation.messages[0]).toBe('notice');
 });
 
+test('a notice does not expire while paused', async () => {
+  const { clock, rotation } = createRotation(['notice']);
+
+  rotation.setPaused(true);
+  await clock.advanceTime(60_000);
+
+  expect(rotation.messages).toEqual(['notice']);
+});
+
+test('a notice expires after a pause has ended', async () => {
+  const { clock, rotation } = createRotation(['notice']);
+  rotation.setPaused(true);
+
+  rotation.setPaused(false);
+  await clock.advanceTime(7_000);
+
+  expect(rotation.messages).toEqual([]);
+});
+
 test('lets lasting warnings take turns', async () => {
   const { clock, rotation } = createRotation(['urgentWarning', 'mildWarning']);
 

@@ -21,6 +21,7 @@ export class MessageRotation<Message> {
   /** In the order of their next turns. */
   private seenMessages: Message[] = [];
   private currentMessage: Message | undefined;
+  private isPaused = false;
 
   constructor(
     clock: Clock,
@@ -43,9 +44,16 @@ export class MessageRotation<Message> {
     this.startTurn();
   }
 
+  /** No turn ends while paused. Afterwards, the first message gets a whole turn again. */
+  setPaused(isPaused: boolean): void {
+    this.isPaused = isPaused;
+    this.currentMessage = undefined;
+    this.startTurn();
+  }
+
   private startTurn(): void {
     const message = this.messages.at(0);
-    if (message === undefined) this.turnTimer.cancel();
+    if (message === undefined || this.isPaused) this.turnTimer.cancel();
     else if (message !== this.currentMessage) {
       const durationMs = this.describeMessage(message).durationMs ?? TURN_DURATION_MS;
       this.turnTimer.restart(durationMs, () => this.endTurn(message));

@@ -48,6 +48,10 @@ export class NoticeQueue {
     this.updateRotation();
   }
 
+  setPaused(isPaused: boolean): void {
+    this.rotation.setPaused(isPaused);
+  }
+
   /** The camera repeats its last recording in each `record.state`; the user is told once. */
   reportRecording(recording: Recording): void {
     if (this.history.addId(recording.id)) this.addNotice({ kind: 'recordingEnded', recording });

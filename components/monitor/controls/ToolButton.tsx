@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { PressableSurface } from '@/components/ui/PressableSurface';
-import { ProBadge } from '@/components/ui/ProBadge';
-import { darkColors, MIN_TOUCH_SIZE, radius, spacing } from '@/styles/designTokens';
+import { CORNER_BADGE_STYLE, ProBadge } from '@/components/ui/ProBadge';
+import { darkColors, MIN_TOUCH_SIZE, radius } from '@/styles/designTokens';
 
 interface ToolButtonProps {
   icon: IconName;
@@ -28,7 +28,7 @@ export function ToolButton({ icon, label, isSelected, hasProBadge, onPress }: To
     >
       <Icon name={icon} color={isSelected ? darkColors.primary : undefined} />
       {isSelected && <View style={styles.dot} />}
-      {hasProBadge && <ProBadge style={styles.badge} />}
+      {hasProBadge && <ProBadge style={CORNER_BADGE_STYLE} />}
     </PressableSurface>
   );
 }
@@ -49,5 +49,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     backgroundColor: darkColors.primary,
   },
-  badge: { position: 'absolute', top: 0, end: -spacing.xs },
 });

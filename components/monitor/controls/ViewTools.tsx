@@ -22,7 +22,7 @@ export function ViewTools({ onOpenTools, onCleanView }: { onOpenTools(): void; o
 
   return (
     <>
-      <ToolButton {...gridGate} icon="grid-3x3" label={t('monitor.tools.grid')} isSelected={grid} />
+      <ToolButton {...gridGate} icon="grid-on" label={t('monitor.tools.grid')} isSelected={grid} />
       <ToolButton {...flipGate} icon="swap-horiz" label={t('monitor.tools.flip')} isSelected={isVideoFlipped} />
       <ToolButton {...toolsGate} icon="layers" label={t('monitor.tools.title')} isSelected={hasActiveTool} />
       {onCleanView && <ToolButton icon="fullscreen" label={t('monitor.cleanView.enter')} onPress={onCleanView} />}

@@ -69,12 +69,14 @@ export function ZoomControl({ maxZoom }: { maxZoom: number }): ReactElement {
       <View aria-hidden style={styles.lockedSlider}>
         {slider}
       </View>
-      <ProBadge />
+      <ProBadge style={styles.badge} />
     </PressableSurface>
   );
 }
 
 const styles = StyleSheet.create({
-  lockedButton: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.control },
-  lockedSlider: { flex: 1, pointerEvents: 'none' },
+  lockedButton: { borderRadius: radius.control },
+  lockedSlider: { pointerEvents: 'none' },
+  // Above the middle of the track, where it cannot be taken for the badge of a neighbor.
+  badge: { position: 'absolute', top: 0, alignSelf: 'center' },
 });

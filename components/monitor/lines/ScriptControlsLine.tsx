@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,24 +6,26 @@ import { RetakeButton } from '@/components/monitor/controls/RetakeButton';
 import { ViewTools } from '@/components/monitor/controls/ViewTools';
 import { AudioMeter } from '@/components/monitor/status/AudioMeter';
 import { FreeTime } from '@/components/monitor/status/FreeTime';
+import { MESSAGE_HEIGHTS } from '@/components/monitor/status/MessageStack';
 import { StatusItem } from '@/components/monitor/status/StatusItem';
 import { PlayPauseButton } from '@/components/prompter/PlayPauseButton';
 import { PrompterControls } from '@/components/prompter/PrompterControls';
 import { SayAgainButton } from '@/components/prompter/SayAgainButton';
 import { LatestTakeButton } from '@/components/takes/LatestTakeButton';
+import { IconButton } from '@/components/ui/IconButton';
 import type { MonitorSheets } from '@/hooks/monitor/useMonitorSheets';
 import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
 import { usePrimaryStatus } from '@/hooks/monitor/usePrimaryStatus';
 import type { Stage } from '@/hooks/monitor/useStage';
 import { useTimeLeftLabel } from '@/hooks/prompter/useTimeLeftLabel';
 import { useIsPro } from '@/hooks/useIsPro';
-import { useCameraStore, usePrompterStore } from '@/hooks/useStores';
+import { useCameraStore, useNoticesStore, usePrompterStore } from '@/hooks/useStores';
 import { hasPicture } from '@/services/overlays/pictureStatus';
 import { areControlsCollapsed, hasScriptText } from '@/services/prompter/prompterStore';
-import { spacing } from '@/styles/designTokens';
+import { MIN_TOUCH_SIZE, spacing } from '@/styles/designTokens';
 
 /** Of the last row without the labels of its two actions. */
-const UNLABELED_ROW_WIDTH = 262;
+const UNLABELED_ROW_WIDTH = 270;
 const LABEL_CHARACTER_WIDTH = 8;
 /** Below this stage height, the view tools would cover the face, so only the teleprompter's options have them. */
 const MIN_HEIGHT_FOR_VIEW_TOOLS = 600;
@@ -36,12 +38,16 @@ interface ScriptControlsLineProps {
   onCleanView(): void;
 }
 
-/** The controls while the script is open. While it plays, one row holds everything. */
+/** The controls while the script is open. One row holds everything while it plays, and where a message needs the room. */
 export function ScriptControlsLine({ stage, sheets, isAtTop, onCleanView }: ScriptControlsLineProps): ReactElement {
   const { t } = useTranslation();
   const hasText = usePrompterStore(hasScriptText);
-  const isCollapsed = usePrompterStore(areControlsCollapsed);
-  const isPlaying = usePrompterStore((prompter) => prompter.isPlaying);
+  const isReading = usePrompterStore(areControlsCollapsed);
+  const hasMessage = useNoticesStore((notices) => notices.messages.length > 0);
+  const isCrowded = hasText && !isReading && hasMessage && stage.maxMessageHeight < MESSAGE_HEIGHTS.row;
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (isExpanded && !isCrowded) setIsExpanded(false);
+  const isCollapsed = isReading || (isCrowded && !isExpanded);
   const hasCamera = useCameraStore((camera) => camera.mode === 'camera');
   const isPro = useIsPro();
   const isRecording = usePrimaryStatus() === 'recordingTime';
@@ -49,10 +55,10 @@ export function ScriptControlsLine({ stage, sheets, isAtTop, onCleanView }: Scri
   const hasMeter = hasPicture(usePictureStatus()) && !stage.hasSingleTopRow;
   const hasFreeTime = hasMeter && isRecording && !isPro;
   const hasViewTools =
-    hasMeter && hasCamera && !isRecording && !isPlaying && stage.size.height >= MIN_HEIGHT_FOR_VIEW_TOOLS;
+    hasMeter && hasCamera && !isRecording && !isReading && !isCrowded && stage.size.height >= MIN_HEIGHT_FOR_VIEW_TOOLS;
   const latestTake = <LatestTakeButton onOpenTakes={() => sheets.openSheet('takes')} />;
   const fitsInRow = (labels: string): boolean =>
-    UNLABELED_ROW_WIDTH + labels.length * LABEL_CHARACTER_WIDTH <= stage.panel.width;
+    UNLABELED_ROW_WIDTH + (isCrowded ? MIN_TOUCH_SIZE : 0) + labels.length * LABEL_CHARACTER_WIDTH <= stage.panel.width;
 
   return (
     <View style={[styles.line, isAtTop && styles.reversed]}>
@@ -60,12 +66,21 @@ export function ScriptControlsLine({ stage, sheets, isAtTop, onCleanView }: Scri
       {/* The row nearest the screen's edge, so that Say again stays under the finger when the controls collapse. */}
       <View style={styles.row}>
         {isCollapsed && <PlayPauseButton variant="plain" />}
-        {!hasText && latestTake}
-        <View style={isCollapsed ? styles.statusColumn : styles.statusRow}>
-          {hasMeter && <AudioMeter />}
+        {(!hasText || (isCrowded && isCollapsed)) && latestTake}
+        <View style={isCollapsed || isCrowded ? styles.statusColumn : styles.statusRow}>
+          {hasMeter && <AudioMeter isStacked={isCollapsed} />}
           {hasFreeTime ? <FreeTime isCompact /> : isCollapsed && <ScriptTimeLeft />}
         </View>
         {hasViewTools && <ViewTools onOpenTools={() => sheets.openSheet('tools')} onCleanView={onCleanView} />}
+        {isCrowded && (
+          <IconButton
+            icon="unfold-more"
+            label={t('prompter.controls')}
+            diameter={40}
+            isSelected={isExpanded}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )}
         <View style={styles.actions}>
           <SayAgainButton isCompact={!fitsInRow(t('prompter.sayAgain'))} />
           <RetakeButton isCompact={!fitsInRow(t('prompter.sayAgain') + t('monitor.retake'))} />
@@ -99,6 +114,19 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     pointerEvents: 'none',
   },
-  statusColumn: { flex: 1, alignItems: 'flex-start', pointerEvents: 'none' },
-  actions: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.xs, pointerEvents: 'box-none' },
+  statusColumn: {
+    flexGrow: 1,
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+    height: MIN_TOUCH_SIZE,
+    paddingStart: spacing.xs,
+    pointerEvents: 'none',
+  },
+  actions: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    pointerEvents: 'box-none',
+  },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { FormatPicker } from '@/components/monitor/sheets/FormatPicker';
+import { MessageList } from '@/components/monitor/sheets/MessageList';
 import { MonitoringTools } from '@/components/monitor/sheets/MonitoringTools';
 import { SettingsDrawer } from '@/components/monitor/sheets/SettingsDrawer';
 import { ViewToolsRow } from '@/components/monitor/sheets/ViewToolsRow';
@@ -20,6 +21,7 @@ import { MAX_CONTENT_WIDTH, motion, radius, spacing } from '@/styles/designToken
 /** The settings and tools sheets have no title, which leaves more room for the picture that they adjust. */
 const TITLE_KEYS: Partial<Record<SheetName, ParseKeys>> = {
   format: 'monitor.format.title',
+  messages: 'monitor.messages',
   ...PROMPTER_SHEET_TITLE_KEYS,
 };
 
@@ -33,6 +35,8 @@ function renderContent(name: SheetName, sheets: MonitorSheets): ReactElement {
       return <TakeList onDone={sheets.closeSheet} />;
     case 'format':
       return <FormatPicker />;
+    case 'messages':
+      return <MessageList />;
     case 'scriptPicker':
     case 'sections':
     case 'prompterOptions':

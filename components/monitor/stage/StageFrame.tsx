@@ -22,7 +22,7 @@ interface StageFrameProps {
   bottomLine?: ReactNode;
   /** Leaves out a line in which everything has a surface of its own. */
   gradientEdges?: StageEdge[];
-  /** Above the bottom line and clear of the script, so that a warning never covers the reading line or a face. */
+  /** Above the bottom line and clear of the script, so that a warning never covers the reading line. */
   messages?: ReactNode;
   /** Fills the space that is left. */
   children?: ReactNode;
@@ -53,19 +53,21 @@ export function StageFrame({
   children,
   onChooseScript,
 }: StageFrameProps): ReactElement {
-  const { panel, picture, isPanelBesidePicture, setFooterHeight } = stage;
+  const { panel, picture, isPanelBesidePicture, setLineHeights } = stage;
   const isCountingDown = useCameraStore((camera) => camera.countdown !== null);
-  const watermark = useWatermarkLayout(stage);
+  const watermark = useWatermarkLayout(picture, stage.size);
+  const bottomPadding = getBottomPadding(stage, useWatermarkLayout(stage.basePicture, stage.size));
   const [topSize, handleTopLayout] = useLayoutSize();
   const [bottomSize, handleBottomLayout] = useLayoutSize();
   const [messagesSize, handleMessagesLayout] = useLayoutSize();
-  const footerHeight = messagesSize.height + bottomSize.height;
-  useEffect(() => setFooterHeight(footerHeight), [setFooterHeight, footerHeight]);
+  const topHeight = topSize.height;
+  const bottomHeight = messagesSize.height + bottomSize.height;
+  useEffect(() => setLineHeights({ top: topHeight, bottom: bottomHeight }), [setLineHeights, topHeight, bottomHeight]);
 
   const flexDirection = getBodyDirection(stage);
   const hasTopBand = stage.script?.edge === 'top';
   const bottomBandHeight = stage.script?.edge === 'bottom' ? stage.script.length : 0;
-  const topOverlap = topSize.height - picture.y;
+  const topOverlap = topHeight - picture.y;
   const bottomOverlap = picture.y + picture.height + bottomSize.height + bottomBandHeight - stage.size.height;
   const needsGradient = (edge: StageEdge, overlap: number): boolean =>
     gradientEdges.includes(edge) && !isPanelBesidePicture && overlap > ROUNDING_TOLERANCE;
@@ -92,19 +94,14 @@ export function StageFrame({
         <View style={[styles.body, { flexDirection }]}>
           {bottomBandHeight === 0 && scriptElement}
           <View style={[styles.remainder, flexDirection !== 'column' && styles.besideColumn]}>
-            <View style={styles.content}>
-              {children}
-              {isCountingDown && !isPanelBesidePicture && <Countdown />}
-            </View>
-            <View style={styles.passThrough} onLayout={handleMessagesLayout}>
-              {messages}
-            </View>
+            {children}
+            {isCountingDown && !isPanelBesidePicture && <Countdown />}
           </View>
         </View>
-        <View
-          style={[styles.passThrough, { paddingBottom: getBottomPadding(stage, watermark) }]}
-          onLayout={handleBottomLayout}
-        >
+        <View style={styles.messages} onLayout={handleMessagesLayout}>
+          {messages}
+        </View>
+        <View style={[styles.passThrough, { paddingBottom: bottomPadding }]} onLayout={handleBottomLayout}>
           {bottomLine && hasBottomGradient && <EdgeGradient edge="bottom" size={bottomSize} />}
           {bottomLine}
         </View>
@@ -124,9 +121,9 @@ const styles = StyleSheet.create({
   panel: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'box-none' },
   passThrough: { pointerEvents: 'box-none' },
   aboveBand: { backgroundColor: liveColors.scriptScrim },
-  // `zIndex` keeps a message above the fade of the bottom gradient.
+  // `zIndex` keeps these two above the fade of the bottom gradient.
   body: { flexGrow: 1, flexShrink: 1, flexBasis: 0, zIndex: 1, pointerEvents: 'box-none' },
+  messages: { paddingHorizontal: spacing.md, zIndex: 1, pointerEvents: 'box-none' },
   remainder: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md, pointerEvents: 'box-none' },
   besideColumn: { flexBasis: 0 },
-  content: { flexGrow: 1, flexShrink: 1, pointerEvents: 'box-none' },
 });

@@ -4,13 +4,13 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { ScriptProgress } from '@/components/prompter/ScriptProgress';
 import { useStageLensEdge } from '@/hooks/monitor/useScriptArea';
 import { usePrompterStore } from '@/hooks/useStores';
-import { isSideEdge, type ScriptArea, type StageEdge } from '@/services/overlays/stageLayout';
+import { isSideEdge, REDUCED_SCRIPT_SCALE, type ScriptArea, type StageEdge } from '@/services/overlays/stageLayout';
 import { hasScriptText } from '@/services/prompter/prompterStore';
 import { liveColors, spacing } from '@/styles/designTokens';
 
 const MIN_TEXT_HEIGHT = 84;
 /** What a landscape phone has left beside a warning and the expanded controls. */
-const MIN_PANEL_TEXT_HEIGHT = 68;
+const MIN_PANEL_TEXT_HEIGHT = 52;
 
 /** In portrait, a lens at one side narrows the band toward that corner. */
 const BAND_TEXT_STYLES: Partial<Record<StageEdge, ViewStyle>> = {
@@ -26,21 +26,30 @@ interface StageScriptProps {
 }
 
 /** The script's text and progress, as a band or a column. */
-export function StageScript({ area: { edge, length }, fillsPanel, children }: StageScriptProps): ReactElement {
+export function StageScript({
+  area: { edge, length, isReduced },
+  fillsPanel,
+  children,
+}: StageScriptProps): ReactElement {
   const lensEdge = useStageLensEdge();
   const hasText = usePrompterStore(hasScriptText);
+  const text = (
+    <View style={[styles.fill, !isSideEdge(edge) && !isReduced && BAND_TEXT_STYLES[lensEdge]]}>
+      <View style={isReduced ? styles.reduced : styles.fill}>{children}</View>
+    </View>
+  );
 
   if (isSideEdge(edge)) {
     return (
       <View style={fillsPanel ? styles.panelColumn : [styles.column, { width: length }]}>
-        {children}
+        {text}
         {hasText && <ScriptProgress style={styles.columnProgress} />}
       </View>
     );
   }
   return (
     <View style={[styles.band, { height: length }, edge === 'bottom' && styles.reversed]}>
-      <View style={[styles.fill, BAND_TEXT_STYLES[lensEdge]]}>{children}</View>
+      {text}
       {hasText && <ScriptProgress />}
     </View>
   );
@@ -53,6 +62,12 @@ export function ColumnScrim({ area: { edge, length } }: { area: ScriptArea }): R
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // It is laid out larger than its parent, by as much as the scale takes back.
+  reduced: {
+    position: 'absolute',
+    inset: `${50 - 50 / REDUCED_SCRIPT_SCALE}%`,
+    transform: [{ scale: REDUCED_SCRIPT_SCALE }],
+  },
   // On a small screen the band shrinks first, to make room for the controls and warnings.
   band: { flexShrink: 1000, minHeight: MIN_TEXT_HEIGHT, backgroundColor: liveColors.scriptScrim },
   reversed: { flexDirection: 'column-reverse' },

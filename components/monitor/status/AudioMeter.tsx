@@ -13,6 +13,10 @@ import { useAudioStore, useCameraStore } from '@/hooks/useStores';
 import { countLitSegments, METER_SEGMENTS } from '@/services/overlays/audioMeterScale';
 import { darkColors, liveColors, spacing } from '@/styles/designTokens';
 
+const ICON_SIZE = 16;
+/** Narrower segments run together. */
+const MIN_SEGMENTS_WIDTH = 48;
+
 /** The only component that renders at the rate of the audio level. */
 function LevelSegments({ isClipping, isLarge }: { isClipping: boolean; isLarge: boolean }): ReactElement {
   const litCount = useAudioStore(({ level }) => (level === null ? 0 : countLitSegments(level.peakDb)));
@@ -62,7 +66,7 @@ export function AudioMeter({ isStacked = false, isLarge = false }: AudioMeterPro
       <View style={[styles.level, rowStyle]}>
         <Icon
           name={isClipping ? 'error' : 'mic'}
-          size={isLarge ? 24 : 16}
+          size={isLarge ? 24 : ICON_SIZE}
           color={isClipping ? liveColors.recording : undefined}
         />
         <LevelSegments isClipping={isClipping} isLarge={isLarge} />
@@ -82,8 +86,8 @@ export function AudioMeter({ isStacked = false, isLarge = false }: AudioMeterPro
 }
 
 const styles = StyleSheet.create({
-  // In a crowded line the meter narrows before any text beside it is cut.
-  meter: { flexShrink: 1000, minWidth: 44, maxWidth: '100%' },
+  // In a crowded line the meter narrows a little before any text beside it is cut.
+  meter: { flexShrink: 1000, minWidth: ICON_SIZE + spacing.xs + MIN_SEGMENTS_WIDTH, maxWidth: '100%' },
   stacked: { width: 80 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   largeRow: { gap: spacing.sm },
@@ -93,7 +97,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'space-between',
     width: 60,
-    minWidth: 24,
+    minWidth: MIN_SEGMENTS_WIDTH,
     height: 11,
   },
   largeSegments: { width: 108, height: 20 },

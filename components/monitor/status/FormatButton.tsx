@@ -11,13 +11,15 @@ import { MIN_TOUCH_SIZE, radius } from '@/styles/designTokens';
 
 interface FormatButtonProps {
   isPrimary?: boolean;
+  /** Shows the resolution alone. */
+  isCompact?: boolean;
   onPress(): void;
   /** Shown in place of the format. */
   children?: ReactNode;
 }
 
 /** The recording format, which opens its picker. It renders nothing while mirroring. */
-export function FormatButton({ isPrimary, onPress, children }: FormatButtonProps): ReactElement | null {
+export function FormatButton({ isPrimary, isCompact, onPress, children }: FormatButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatNumber, joinDetails } = useFormatters();
   const isConnected = useIsConnected();
@@ -33,11 +35,22 @@ export function FormatButton({ isPrimary, onPress, children }: FormatButtonProps
       onPress={() => onPress()}
       style={styles.button}
     >
-      {children ?? <StatusItem value={joinDetails([resolution, formatNumber(fps)])} isPrimary={isPrimary} />}
+      {children ?? (
+        <StatusItem
+          value={isCompact ? resolution : joinDetails([resolution, formatNumber(fps)])}
+          isPrimary={isPrimary}
+        />
+      )}
     </PressableSurface>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { justifyContent: 'center', minWidth: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, borderRadius: radius.control },
+  button: {
+    flexShrink: 1,
+    justifyContent: 'center',
+    minWidth: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    borderRadius: radius.control,
+  },
 });

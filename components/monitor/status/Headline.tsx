@@ -3,44 +3,40 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { getCharacterMetrics, SPACE_WIDTH_EM } from '@/services/prompter/characterMetrics';
 import { liveColors, spacing, typography } from '@/styles/designTokens';
 
 const ICON_SIZE = 32;
-/** The character metrics are those of a semibold font, and a headline is bold. */
-const BOLD_WIDTH_RATIO = 1.03;
 
 interface HeadlineProps {
   icon: IconName;
   text: string;
-  /** 0 before the first layout. When it is too small, the icon is omitted first, and then the text shrinks. */
-  availableWidth: number;
   style?: StyleProp<ViewStyle>;
 }
 
+/** The metrics are those of a semibold font. The tight letter spacing makes up for a headline's bold one. */
 function estimateTextWidth(text: string): number {
   const widthEm = [...text]
     .map((character) => (character === ' ' ? SPACE_WIDTH_EM : getCharacterMetrics(character).widthEm))
     .reduce((sum, characterWidthEm) => sum + characterWidthEm, 0);
-  return widthEm * BOLD_WIDTH_RATIO * typography.distant.fontSize;
+  return widthEm * typography.distant.fontSize;
 }
 
-/** A word or two that read from three metres. Screen readers get the full sentence next to it instead. */
-export function Headline({ icon, text, availableWidth, style }: HeadlineProps): ReactElement {
-  const textWidth = estimateTextWidth(text);
-  const hasIcon = textWidth + ICON_SIZE + spacing.sm <= availableWidth;
-  const fontSize = typography.distant.fontSize * (availableWidth > 0 ? Math.min(1, availableWidth / textWidth) : 1);
+/**
+ * A word or two that read from three metres. Screen readers get the full sentence next to it instead.
+ * Where its parent gives it too little width, it drops the icon, then wraps, and shrinks only to fit a single word.
+ */
+export function Headline({ icon, text, style }: HeadlineProps): ReactElement {
+  const [{ width }, handleLayout] = useLayoutSize();
+  const hasIcon = estimateTextWidth(text) + ICON_SIZE + spacing.sm <= width;
+  const maxWordWidth = Math.max(...text.split(' ').map(estimateTextWidth));
+  const fontSize = typography.distant.fontSize * (width > 0 ? Math.min(1, width / maxWordWidth) : 1);
 
   return (
-    <View aria-hidden style={[styles.row, style]}>
+    <View aria-hidden style={[styles.row, style]} onLayout={handleLayout}>
       {hasIcon && <Icon name={icon} size={ICON_SIZE} color={liveColors.amber} />}
-      <AppText
-        variant="distant"
-        color="caution"
-        allowFontScaling={false}
-        numberOfLines={1}
-        style={[styles.text, { fontSize }]}
-      >
+      <AppText variant="distant" color="caution" allowFontScaling={false} style={[styles.text, { fontSize }]}>
         {text}
       </AppText>
     </View>

@@ -10,14 +10,15 @@ import { createHistogramPath } from '@/services/overlays/histogramPath';
 import { liveColors, radius, spacing } from '@/styles/designTokens';
 
 const PLOT_SIZE = { width: 100, height: 40 };
-const SMALL_PHONE_SCALE = 0.6;
+const PANEL_SIZES = { smallPhone: { width: 76, height: 40 }, regular: { width: 116, height: 56 } };
 const CLIPPING_BAR = { y: 0, width: 3, height: PLOT_SIZE.height, rx: 1, fill: liveColors.recording };
 
+/** In a column, it gets flatter when a message needs its room. */
 export function HistogramPanel(): ReactElement {
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();
   const histogram = useHistogram();
-  const scale = useIsSmallPhone() ? SMALL_PHONE_SCALE : 1;
+  const isSmallPhone = useIsSmallPhone();
 
   const details = [
     t('monitor.tools.histogram'),
@@ -26,12 +27,13 @@ export function HistogramPanel(): ReactElement {
   ];
 
   return (
-    <View accessible role="img" aria-label={joinDetails(details)} style={styles.panel}>
-      <Svg
-        width={PLOT_SIZE.width * scale}
-        height={PLOT_SIZE.height * scale}
-        viewBox={`0 0 ${PLOT_SIZE.width} ${PLOT_SIZE.height}`}
-      >
+    <View
+      accessible
+      role="img"
+      aria-label={joinDetails(details)}
+      style={[styles.panel, PANEL_SIZES[isSmallPhone ? 'smallPhone' : 'regular']]}
+    >
+      <Svg width="100%" height="70%" preserveAspectRatio="none" viewBox={`0 0 ${PLOT_SIZE.width} ${PLOT_SIZE.height}`}>
         {histogram && (
           <Path
             d={createHistogramPath(histogram.binHeights, PLOT_SIZE)}
@@ -48,10 +50,12 @@ export function HistogramPanel(): ReactElement {
 
 const styles = StyleSheet.create({
   panel: {
+    flexShrink: 1,
     alignSelf: 'flex-start',
+    justifyContent: 'center',
     marginVertical: spacing.xs,
     pointerEvents: 'none',
-    padding: spacing.sm,
+    paddingHorizontal: spacing.sm,
     borderRadius: radius.control,
     backgroundColor: liveColors.scrim,
   },

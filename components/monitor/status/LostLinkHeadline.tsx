@@ -1,10 +1,9 @@
 import type { ParseKeys } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Headline } from '@/components/monitor/status/Headline';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useCameraStore } from '@/hooks/useStores';
 import type { RecordingDoubt } from '@/services/session/cameraStore';
 
@@ -17,14 +16,9 @@ const DOUBT_HEADLINE_KEYS: Record<RecordingDoubt, ParseKeys> = {
 export function LostLinkHeadline(): ReactElement {
   const { t } = useTranslation();
   const recordingDoubt = useCameraStore((camera) => camera.recordingDoubt);
-  const [{ width }, handleLayout] = useLayoutSize();
   const text = t(recordingDoubt === null ? 'monitor.link.none' : DOUBT_HEADLINE_KEYS[recordingDoubt]);
 
-  return (
-    <View onLayout={handleLayout}>
-      <Headline icon="link-off" text={text} availableWidth={width} style={styles.centered} />
-    </View>
-  );
+  return <Headline icon="link-off" text={text} style={styles.centered} />;
 }
 
 const styles = StyleSheet.create({

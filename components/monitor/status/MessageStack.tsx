@@ -1,65 +1,60 @@
-import type { ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { MessageCard } from '@/components/monitor/status/MessageCard';
+import { MessageRow } from '@/components/monitor/status/MessageRow';
 import type { MonitorMessage } from '@/components/monitor/status/useMonitorMessages';
-import { WarningCard } from '@/components/monitor/status/WarningCard';
-import { Banner } from '@/components/ui/Banner';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { spacing } from '@/styles/designTokens';
 
-/** Below this width, which occurs beside the teleprompter, the text needs the room of the icon and the action. */
-const MIN_WIDTH_FOR_ICON_AND_ACTION = 270;
-
-function PhotoThumbnail({ base64 }: { base64: string }): ReactElement {
-  return (
-    <Image testID="photo-thumbnail" source={{ uri: `data:image/jpeg;base64,${base64}` }} style={styles.thumbnail} />
-  );
-}
-
-function Message({ message, width }: { message: MonitorMessage; width: number }): ReactElement {
-  const { icon, headline, thumbnailBase64 } = message;
-  const isNarrow = width > 0 && width < MIN_WIDTH_FOR_ICON_AND_ACTION;
-  const bannerProps = {
-    message: message.message,
-    action: isNarrow ? undefined : message.action,
-    onDismiss: message.onDismiss,
-  };
-
-  if (headline !== undefined) return <WarningCard {...bannerProps} icon={icon} headline={headline} width={width} />;
-  return (
-    <Banner
-      {...bannerProps}
-      action={message.action}
-      isNarrow={isNarrow}
-      tone={message.tone}
-      style={styles.banner}
-      icon={isNarrow ? undefined : icon}
-      leading={thumbnailBase64 ? <PhotoThumbnail base64={thumbnailBase64} /> : undefined}
-    />
-  );
-}
+/** Typical heights with their margins. The picture makes room for a message that turns out taller. */
+export const MESSAGE_HEIGHTS = { row: 60, card: 110 };
+/** A narrower card is much taller than `MESSAGE_HEIGHTS.card`. */
+const MIN_CARD_WIDTH = 320;
+const MAX_WIDTH = 440;
+/** A row this wide has a warning's sentence beside its headline. */
+const MAX_WARNING_ROW_WIDTH = 660;
 
 interface MessageStackProps {
   messages: MonitorMessage[];
-  /** The next message appears when a visible one ends. */
-  maxVisibleCount: number;
+  maxHeight: number;
+  /** Called for a tap on a row. Without it, the row becomes a card. */
+  onOpenMessages?(): void;
 }
 
-export function MessageStack({ messages, maxVisibleCount }: MessageStackProps): ReactElement {
+/** The first message or two as cards, or the first as a row. The next appears when a visible one ends. */
+export function MessageStack({ messages, maxHeight, onOpenMessages }: MessageStackProps): ReactElement {
   const [{ width }, handleLayout] = useLayoutSize();
+  const [openedId, setOpenedId] = useState<string | null>(null);
+  const lacksRoomForCard = width > 0 && (width < MIN_CARD_WIDTH || maxHeight < MESSAGE_HEIGHTS.card);
+  const visibleCount = maxHeight >= 2 * MESSAGE_HEIGHTS.card ? 2 : 1;
+
+  function renderMessage(message: MonitorMessage): ReactElement {
+    const isRow = lacksRoomForCard && message.id !== openedId;
+    const maxWidth = isRow && message.headline !== undefined ? MAX_WARNING_ROW_WIDTH : MAX_WIDTH;
+    return (
+      <View key={message.id} testID="monitor-message" style={[styles.message, { maxWidth }]}>
+        {isRow ? (
+          <MessageRow
+            message={message}
+            width={Math.min(width, maxWidth)}
+            onOpen={onOpenMessages ?? (() => setOpenedId(message.id))}
+          />
+        ) : (
+          <MessageCard message={message} />
+        )}
+      </View>
+    );
+  }
 
   return (
-    <View style={[styles.stack, messages.length > 0 && styles.padded]} onLayout={handleLayout}>
-      {messages.slice(0, maxVisibleCount).map((message) => (
-        <Message key={message.id} message={message} width={width} />
-      ))}
+    <View testID="message-stack" style={styles.stack} onLayout={handleLayout}>
+      {messages.slice(0, visibleCount).map(renderMessage)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stack: { alignSelf: 'center', width: '100%', maxWidth: 660, gap: spacing.sm },
-  banner: { alignSelf: 'center', width: '100%', maxWidth: 420 },
-  padded: { paddingVertical: spacing.xs },
-  thumbnail: { width: 48, height: 48, marginStart: -spacing.sm, borderRadius: spacing.sm },
+  stack: { alignItems: 'center', pointerEvents: 'box-none' },
+  message: { width: '100%', marginVertical: spacing.xs },
 });

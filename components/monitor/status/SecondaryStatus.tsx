@@ -28,7 +28,7 @@ export function SecondaryStatus({ isCompact, onOpenFormat }: SecondaryStatusProp
   const spaceLeft =
     isStorageLow && duration !== null ? (
       <StatusItem
-        icon="sd-card-alert"
+        icon={isCompact ? undefined : 'sd-card-alert'}
         value={duration}
         alert={t('monitor.alerts.spaceLeft')}
         accessibilityLabel={t('monitor.camera.storage', { duration })}
@@ -36,7 +36,12 @@ export function SecondaryStatus({ isCompact, onOpenFormat }: SecondaryStatusProp
     ) : null;
 
   if (primaryStatus === 'format') return spaceLeft;
-  if (primaryStatus === 'freeTime') return <FormatButton onPress={onOpenFormat}>{spaceLeft}</FormatButton>;
+  if (primaryStatus === 'freeTime')
+    return (
+      <FormatButton isCompact={isCompact} onPress={onOpenFormat}>
+        {spaceLeft}
+      </FormatButton>
+    );
   return (
     <View style={styles.column}>
       <FreeTime isCompact={isCompact} />
@@ -46,5 +51,5 @@ export function SecondaryStatus({ isCompact, onOpenFormat }: SecondaryStatusProp
 }
 
 const styles = StyleSheet.create({
-  column: { alignItems: 'center' },
+  column: { flexShrink: 1, alignItems: 'center' },
 });

@@ -1,0 +1,51 @@
+import type { LineLayout } from '@/services/prompter/lineLayout';
+
+/** The reading line and the next one, without the leading below that. */
+const MIN_VISIBLE_LINES = 1.9;
+/** A short viewport drops the lines above the reading line before it shows fewer than these from it. */
+const PREFERRED_VISIBLE_LINES = 2.2;
+/** In lines. It keeps the previous line visible across a paragraph gap. */
+const TOP_MARGIN_LINES = 0.2;
+
+interface ViewportInputs {
+  /** 0 before the first layout. */
+  heightDp: number;
+  /** As many whole lines as fit in this height stay visible above the reading line. */
+  maxReadingLineTopDp: number;
+  /** 0 unless the card that follows the last line is on the reading line. */
+  endCardHeightDp: number;
+}
+
+interface ViewportLayout {
+  /** Below 1 in a viewport that is too short. Scaling, unlike a smaller font, keeps the line breaks. */
+  scale: number;
+  /** Before scaling. */
+  readingLineTopDp: number;
+}
+
+/** A cue that opens a section lies above the reading line, and would never be seen without room there. */
+function getCueHeightDp({ noteLines, noteLineHeightDp }: LineLayout): number {
+  return noteLines.some(({ kind }) => kind === 'cue') ? noteLineHeightDp : 0;
+}
+
+/** The height that shows a cue, the reading line and the next line at the chosen text size. */
+export function getMinViewportHeightDp(layout: LineLayout): number {
+  return getCueHeightDp(layout) + MIN_VISIBLE_LINES * layout.lineHeightDp;
+}
+
+export function getViewportLayout(
+  layout: LineLayout,
+  { heightDp, maxReadingLineTopDp, endCardHeightDp }: ViewportInputs,
+): ViewportLayout {
+  const { lineHeightDp } = layout;
+  const spareHeightDp =
+    heightDp - Math.max(PREFERRED_VISIBLE_LINES * lineHeightDp, endCardHeightDp + TOP_MARGIN_LINES * lineHeightDp);
+  const previousLineCount = Math.floor(Math.min(maxReadingLineTopDp, spareHeightDp) / lineHeightDp);
+  if (previousLineCount > 0) {
+    return { scale: 1, readingLineTopDp: Math.round((previousLineCount + TOP_MARGIN_LINES) * lineHeightDp) };
+  }
+
+  const cueHeightDp = getCueHeightDp(layout);
+  const requiredHeightDp = Math.max(getMinViewportHeightDp(layout), cueHeightDp + endCardHeightDp);
+  return { scale: heightDp > 0 ? Math.min(1, heightDp / requiredHeightDp) : 1, readingLineTopDp: cueHeightDp };
+}
