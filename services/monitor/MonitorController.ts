@@ -84,8 +84,8 @@ export class MonitorController {
 
   /** After an ended session it stands for Reconnect and Start again, which a remote cannot tap. */
   toggleRecording(): void {
-    this.role?.recordingFlow.toggleRecording();
-    if (this.stores.connection.getState().phase === 'ended') void this.restartSession();
+    if (this.stores.connection.getState().phase !== 'ended') this.role?.recordingFlow.toggleRecording();
+    else if (this.role?.recordingFlow.registerPress()) void this.restartSession();
   }
 
   /** Records without the capacity check. */

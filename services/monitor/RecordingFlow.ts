@@ -98,6 +98,14 @@ export class RecordingFlow {
     this.flowWriter.setState({ capacityShortfall: null });
   }
 
+  /** Returns false for the second half of a double tap. */
+  registerPress(): boolean {
+    const nowMs = this.context.platform.clock.getMonotonicMs();
+    if (nowMs - this.lastPressAtMs < DOUBLE_PRESS_MS) return false;
+    this.lastPressAtMs = nowMs;
+    return true;
+  }
+
   /** Records, unless the script outlasts the camera: then it sets `capacityShortfall` for the user to decide. */
   private requestRecording(): void {
     this.takeReview.player.closeReplay();
@@ -115,15 +123,11 @@ export class RecordingFlow {
 
   /** False for a press that cannot reach the camera, or that repeats the previous one. */
   private acceptPress(): boolean {
-    const { platform, stores } = this.context;
-    const { mode, recordingDoubt } = stores.camera.getState();
+    if (!this.registerPress()) return false;
+    const { camera, connection } = this.context.stores;
+    const { mode, recordingDoubt } = camera.getState();
     if (recordingDoubt !== null) this.endRequests.trackRequest();
-    if (!isLinkLive(stores.connection.getState()) || mode !== 'camera') return false;
-
-    const nowMs = platform.clock.getMonotonicMs();
-    if (nowMs - this.lastPressAtMs < DOUBLE_PRESS_MS) return false;
-    this.lastPressAtMs = nowMs;
-    return true;
+    return isLinkLive(connection.getState()) && mode === 'camera';
   }
 
   private checkCapacity(): CapacityShortfall | null {

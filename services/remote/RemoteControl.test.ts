@@ -6,7 +6,7 @@ function openAtLineFive() {
   const prompter = createTestPrompter({ bodies: [createNumberedWords(100)] });
   prompter.controller.openPrompter();
   prompter.controller.stepLine(5);
-  const monitor = { reportActivity: () => {}, toggleRecording: jest.fn() };
+  const monitor = { reportActivity: () => {}, toggleRecording: jest.fn(), keepTake: jest.fn() };
   const onKeyPress = jest.spyOn(prompter.context.platform.hardwareKeys, 'onKeyPress');
   const releaseKeys = new RemoteControl(prompter.context, { prompter: prompter.controller, monitor }).captureKeys();
   return { ...prompter, monitor, releaseKeys, usedMediaKeys: onKeyPress.mock.lastCall[1] };
@@ -89,6 +89,19 @@ test('a shutter button that sends two keys toggles the recording once', () => {
   expect(monitor.toggleRecording).toHaveBeenCalledTimes(1);
 });
 
+test.each([
+  [250, 1],
+  [1000, 2],
+])('two presses of the Keep key %i ms apart toggle the star %i time(s)', async (intervalMs, expectedCount) => {
+  const { keys, clock, monitor } = openAtLineFive();
+
+  keys.emit('KeyK');
+  await clock.advanceTime(intervalMs);
+  keys.emit('KeyK');
+
+  expect(monitor.keepTake).toHaveBeenCalledTimes(expectedCount);
+});
+
 test('a shutter button that was taught to play sends two keys and plays', () => {
   const { keys, stores, getState } = openAtLineFive();
   stores.prefs.setState({ remote: { learnedKeys: { Enter: 'togglePlayback', AudioVolumeUp: 'togglePlayback' } } });
@@ -109,6 +122,7 @@ test.each([
   [['BracketRight'], 'script0'],
   [['BracketRight', 'BracketRight'], 'script2'],
   [['BracketRight', 'BracketLeft'], 'script0'],
+  [['BracketRight', 'BracketRight', 'BracketLeft'], 'script0'],
 ])('in the last section, the keys %j show %s', (keyCodes, expectedScriptId) => {
   const { context, controller, keys, getState } = createTestPrompter({ bodies: ['First tip.', '', 'Second tip.'] });
   controller.openPrompter();

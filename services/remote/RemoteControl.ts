@@ -7,6 +7,7 @@ import { isPrompterActive, type PrompterState } from '@/services/prompter/prompt
 import { findKeyAction } from '@/services/remote/keyBindings';
 import type { RemoteAction, RemoteTargets } from '@/services/remote/remoteActions';
 import { isReplaying, type ReplayState } from '@/services/replay/replayStore';
+import { DOUBLE_TAP_MS } from '@/services/time/doubleTap';
 
 /** One button of a shutter remote can send both Enter and AudioVolumeUp. */
 const SAME_PRESS_MS = 100;
@@ -18,7 +19,11 @@ interface Press {
 }
 
 function isSamePress(first: Press, second: Press): boolean {
-  return first.action === second.action && first.keyCode !== second.keyCode && second.atMs - first.atMs < SAME_PRESS_MS;
+  if (first.action !== second.action) return false;
+  const intervalMs = second.atMs - first.atMs;
+  // A double press would undo a `monitor` action, whereas a `script` action is repeated on purpose.
+  if (second.action.group === 'monitor') return intervalMs < DOUBLE_TAP_MS;
+  return first.keyCode !== second.keyCode && intervalMs < SAME_PRESS_MS;
 }
 
 /** Turns the keys of a remote or keyboard into the actions of `REMOTE_ACTIONS`. */
@@ -50,13 +55,31 @@ export class RemoteControl {
   private handleKey(keyCode: string, isDialogOpen: boolean): void {
     this.targets.monitor.reportActivity();
     const action = this.findAction(keyCode);
-    if (!action || !this.isAvailable(action, isDialogOpen)) return;
+    if (action === undefined || !this.isOnCurrentScreen(action)) return;
 
     const press = { action, keyCode, atMs: this.context.platform.clock.getMonotonicMs() };
     if (this.lastPress !== null && isSamePress(this.lastPress, press)) return;
     this.lastPress = press;
-    if (action.group === 'monitor' || !isReplaying(this.context.stores.replay.getState())) action.run(this.targets);
-    else if ('runInReplay' in action) action.runInReplay(this.targets);
+    if (isDialogOpen) this.answerCapacityDialog(action);
+    else this.runAction(action);
+  }
+
+  /** The only dialog that a key opens, and so the only one that keys answer. */
+  private answerCapacityDialog(action: RemoteAction): void {
+    if (this.context.stores.recordingFlow.getState().capacityShortfall === null) return;
+    if (action.id === 'toggleRecording') action.run(this.targets);
+    else if (action.group === 'script') this.targets.monitor.dismissShortfall();
+  }
+
+  private runAction(action: RemoteAction): void {
+    const { prompter, replay } = this.context.stores;
+    if (action.group === 'monitor') {
+      action.run(this.targets);
+    } else if (isReplaying(replay.getState())) {
+      if ('runInReplay' in action) action.runInReplay(this.targets);
+    } else if (isPrompterActive(prompter.getState())) {
+      action.run(this.targets);
+    }
   }
 
   private findAction(keyCode: string): RemoteAction | undefined {
@@ -65,13 +88,5 @@ export class RemoteControl {
 
   private isOnCurrentScreen(action: RemoteAction): boolean {
     return action.group === 'script' || !this.context.stores.prompter.getState().isRehearsing;
-  }
-
-  private isAvailable(action: RemoteAction, isDialogOpen: boolean): boolean {
-    const { prompter, recordingFlow, replay } = this.context.stores;
-    // The record key opens the capacity dialog, so it must be able to answer it from across the room.
-    if (isDialogOpen) return action.id === 'toggleRecording' && recordingFlow.getState().capacityShortfall !== null;
-    if (isReplaying(replay.getState())) return true;
-    return action.group === 'script' ? isPrompterActive(prompter.getState()) : this.isOnCurrentScreen(action);
   }
 }

@@ -2,6 +2,7 @@ import { addActionKey, clearActionKeys, findKeyAction, listActionKeys } from '@/
 import { REMOTE_ACTIONS } from '@/services/remote/remoteActions';
 import { connectAndRecord, connectPhones } from '@/test/connectPhones';
 import { createTestPhone, restartPhone } from '@/test/createTestPhone';
+import { createNumberedWords } from '@/test/prompter/scriptSamples';
 import storedPrefs from '@/test/storedRemotePrefsVersion1.json';
 
 const RESTART = REMOTE_ACTIONS.find(({ id }) => id === 'restart');
@@ -57,17 +58,63 @@ test('the record key starts another session after the free minutes, without reco
   expect(session).toMatchObject({ connectionState: 'live', recordingPhase: 'idle' });
 });
 
-test('the record key reconnects to a running recording after the retries have ended', async () => {
-  const { monitor, clock } = await connectAndRecord();
-  monitor.runtime.remoteControl.captureKeys();
-  monitor.networkPhone.setWifiEnabled(false);
-  await clock.advanceTime(60_000);
-  monitor.networkPhone.setWifiEnabled(true);
+describe('after the retries have ended during a recording', () => {
+  async function pressRecordKey() {
+    const { monitor, clock } = await connectAndRecord();
+    monitor.runtime.remoteControl.captureKeys();
+    monitor.networkPhone.setWifiEnabled(false);
+    await clock.advanceTime(60_000);
+    monitor.networkPhone.setWifiEnabled(true);
+    monitor.system.pressKey('Enter');
+    return { monitor, clock };
+  }
 
-  monitor.system.pressKey('Enter');
-  await clock.advanceTime(5000);
+  test('the record key reconnects to it', async () => {
+    const { monitor, clock } = await pressRecordKey();
 
-  expect(monitor.getSession()).toMatchObject({ connectionState: 'live', recordingPhase: 'recording' });
+    await clock.advanceTime(5000);
+
+    expect(monitor.getSession()).toMatchObject({ connectionState: 'live', recordingPhase: 'recording' });
+  });
+
+  test('a double press of the record key does not stop it', async () => {
+    const { monitor, clock } = await pressRecordKey();
+    await clock.advanceTime(600);
+
+    monitor.system.pressKey('Enter');
+    await clock.advanceTime(5000);
+
+    expect(monitor.getSession().recordingPhase).toBe('recording');
+  });
+
+  test('the press that reconnects is not reported as a lost Stop', async () => {
+    const { monitor, clock } = await pressRecordKey();
+
+    await clock.advanceTime(5000);
+
+    expect(monitor.stores.notices.getState().notices).toEqual([]);
+  });
+});
+
+test.each([
+  ['Enter', 'recording'],
+  ['Escape', 'idle'],
+  ['PageUp', 'idle'],
+])('%s answers the capacity dialog with recordingPhase %s', async (keyCode, recordingPhase) => {
+  const { monitor, clock } = await connectPhones();
+  const { scriptLibrary, prompterController, remoteControl } = monitor.runtime;
+  const isDialogOpen = () => monitor.stores.recordingFlow.getState().capacityShortfall !== null;
+  remoteControl.captureKeys(isDialogOpen);
+  scriptLibrary.createScript({ title: 'Intro', body: createNumberedWords(150) });
+  prompterController.openPrompter();
+  await clock.advanceTime(570_000);
+  monitor.controller.toggleRecording();
+  await clock.advanceTime(1000);
+
+  monitor.system.pressKey(keyCode);
+  await clock.advanceTime(1000);
+
+  expect([isDialogOpen(), monitor.getSession().recordingPhase]).toEqual([false, recordingPhase]);
 });
 
 test('opens the keys stored in version 1', async () => {

@@ -206,7 +206,7 @@ describe('a recording', () => {
 
 test.each([
   [['KeyP'], { isPlaying: true }],
-  [['KeyP', 'KeyP'], { takeId: null }],
+  [['KeyP', 'KeyP'], { isPlaying: true }],
   [['KeyP', 'Space'], { isPlaying: false }],
   [['KeyP', 'PageDown'], { positionMs: 5000 }],
 ])('the keys %j give %j', async (keyCodes, expectedReplay) => {
@@ -216,4 +216,14 @@ test.each([
   for (const keyCode of keyCodes) monitor.system.pressKey(keyCode);
 
   expect(getReplay()).toMatchObject(expectedReplay);
+});
+
+test('the replay key returns to the live picture', async () => {
+  const { monitor, getReplay } = await recordCachedTake();
+  monitor.runtime.remoteControl.captureKeys();
+  monitor.controller.toggleReplay();
+
+  monitor.system.pressKey('KeyP');
+
+  expect(getReplay().takeId).toBeNull();
 });
