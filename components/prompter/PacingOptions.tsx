@@ -21,11 +21,35 @@ const TEXT_KEYS = {
   followVoice: { title: 'prompter.pacing.followVoice.title', hint: 'prompter.pacing.followVoice.hint' },
 } as const;
 
+interface PacingCardProps {
+  pacing: Pacing;
+  selectedPacing: Pacing;
+  isDisabled?: boolean;
+}
+
+function PacingCard({ pacing, selectedPacing, isDisabled = false }: PacingCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { prompterController } = useRuntime();
+  const openPaywall = useOpenPaywall();
+  const conditions = usePacingConditions();
+  const isLocked = !isDisabled && isPacingLocked(pacing, conditions);
+
+  return (
+    <OptionCard
+      title={t(TEXT_KEYS[pacing].title)}
+      description={t(TEXT_KEYS[pacing].hint)}
+      trailing={isLocked && <ProBadge />}
+      isSelected={pacing === selectedPacing}
+      isDisabled={isDisabled}
+      onPress={isLocked ? openPaywall : () => prompterController.choosePacing(pacing)}
+    />
+  );
+}
+
 /** The one choice of how the script moves. A stored choice that does not apply here shows as Steady, and is kept. */
 export function PacingOptions(): ReactElement {
   const { t } = useTranslation();
-  const { prompterController, platform } = useRuntime();
-  const openPaywall = useOpenPaywall();
+  const { platform } = useRuntime();
   const conditions = usePacingConditions();
   const storedPacing = usePrefsStore((prefs) => prefs.prompter.pacing);
   const isAvailable: Record<Pacing, boolean> = {
@@ -36,36 +60,19 @@ export function PacingOptions(): ReactElement {
   const isStoredPacingUsable = isAvailable[storedPacing] && !isPacingLocked(storedPacing, conditions);
   const selectedPacing = isStoredPacingUsable ? storedPacing : 'steady';
 
-  function renderCard(pacing: Pacing): ReactElement {
-    const isLocked = isAvailable[pacing] && isPacingLocked(pacing, conditions);
-    return (
-      <OptionCard
-        title={t(TEXT_KEYS[pacing].title)}
-        description={t(TEXT_KEYS[pacing].hint)}
-        trailing={isLocked && <ProBadge />}
-        isSelected={pacing === selectedPacing}
-        isDisabled={!isAvailable[pacing]}
-        onPress={isLocked ? openPaywall : () => prompterController.choosePacing(pacing)}
-      />
-    );
-  }
-  const followVoiceCard = renderCard('followVoice');
-  const pauseWithVoiceCard = renderCard('pauseWithVoice');
-  const steadyCard = renderCard('steady');
-
   return (
     <>
       <AppText variant="label" color="onSurfaceVariant">
         {t('prompter.pacing.title')}
       </AppText>
       <View role="radiogroup" aria-label={t('prompter.pacing.title')} style={styles.cards}>
-        {followVoiceCard}
+        <PacingCard pacing="followVoice" selectedPacing={selectedPacing} isDisabled={!isAvailable.followVoice} />
         {selectedPacing === 'followVoice' && <VoiceSetupPanel />}
         {!isAvailable.followVoice && (
           <Banner tone="neutral" icon="system-update" message={t('prompter.pacing.needsNewerPhone')} />
         )}
-        {isAvailable.pauseWithVoice && pauseWithVoiceCard}
-        {steadyCard}
+        {isAvailable.pauseWithVoice && <PacingCard pacing="pauseWithVoice" selectedPacing={selectedPacing} />}
+        <PacingCard pacing="steady" selectedPacing={selectedPacing} />
       </View>
     </>
   );

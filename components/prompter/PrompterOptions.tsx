@@ -25,19 +25,20 @@ const LENS_EDGE_LABEL_KEYS = {
   right: 'prompter.options.right',
 } as const;
 
-/** Shows only what applies: Rehearse has no picture, and a mirrored screen has no recording. */
+/** Shows only what applies: Rehearse and beam-splitter mode fill the screen, and a mirrored screen has no recording. */
 export function PrompterOptions(): ReactElement {
   const { t } = useTranslation();
   const isRehearsing = usePrompterStore((state) => state.isRehearsing);
   const isCameraMode = useCameraStore((camera) => camera.mode === 'camera');
+  const usesBeamSplitter = usePrefsStore((prefs) => prefs.prompter.usesBeamSplitter);
 
   return (
     <View style={styles.options}>
       <UnfilmedOnlyOption />
       <PacingOptions />
-      {!isRehearsing && <LensEdgeOption />}
       {!isRehearsing && isCameraMode && <RecordingOption />}
       <BeamSplitterOptions />
+      {!isRehearsing && !usesBeamSplitter && <LensEdgeOption />}
       <PositionSlider />
       <Button
         variant="text"
@@ -103,8 +104,9 @@ function BeamSplitterOptions(): ReactElement {
         <View style={styles.flips}>
           <OptionSwitch
             label={t('prompter.options.flipVertically')}
+            hint={t('prompter.options.flipVerticallyHint')}
             value={isFlippedVertically}
-            onChange={(value) => prompterController.changePrefs({ isFlippedVertically: value })}
+            onChange={() => prompterController.toggleVerticalFlip()}
           />
         </View>
       )}

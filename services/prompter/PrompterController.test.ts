@@ -52,6 +52,15 @@ describe('preferences', () => {
     },
   );
 
+  test('the vertical flip replaces the horizontal one', () => {
+    const { controller, stores } = openPrompter();
+    controller.setBeamSplitter(true);
+
+    controller.toggleVerticalFlip();
+
+    expect(stores.prefs.getState().prompter).toMatchObject({ mirrored: false, isFlippedVertically: true });
+  });
+
   test('keeps a vertical-only flip when beam-splitter mode is switched on again', () => {
     const { controller, stores } = openPrompter({ prefs: { isFlippedVertically: true } });
 

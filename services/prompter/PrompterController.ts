@@ -41,7 +41,8 @@ export class PrompterController {
   private readonly scriptLoader: ScriptLoader;
   private readonly voicePacer: VoicePacer;
   private isActive = false;
-  private continuedAtMs = -Infinity;
+  /** Of the call to `continueWithScript` that loaded the current script. */
+  private continuation: { atMs: number; previousScriptId?: string } | null = null;
   /** Of a call to `filmRemainder` that waits for a session. */
   private pendingScriptId: string | null = null;
 
@@ -102,13 +103,15 @@ export class PrompterController {
   }
 
   selectScript(scriptId: string): void {
+    this.continuation = null;
     this.changePrefs({ lastScriptId: scriptId });
   }
 
   /** Loads the script that follows a finished one. A take that is running continues with it. */
   continueWithScript(scriptId: string): void {
-    this.continuedAtMs = this.context.platform.clock.getMonotonicMs();
+    const previousScriptId = this.getState().script?.id;
     this.selectScript(scriptId);
+    this.continuation = { atMs: this.context.platform.clock.getMonotonicMs(), previousScriptId };
     this.playback.rewindIfAtEnd();
     this.scriptedTake.continueTake();
   }
@@ -137,8 +140,9 @@ export class PrompterController {
   }
 
   togglePlayback(): void {
+    const nowMs = this.context.platform.clock.getMonotonicMs();
     // The next script's text replaces the end card's button, and so receives the second tap of a double tap.
-    if (this.context.platform.clock.getMonotonicMs() - this.continuedAtMs < DOUBLE_TAP_MS) return;
+    if (this.continuation !== null && nowMs - this.continuation.atMs < DOUBLE_TAP_MS) return;
     if (this.getState().isPlaying) {
       this.playback.pause();
       return;
@@ -155,11 +159,13 @@ export class PrompterController {
     this.navigator.sayAgain();
   }
 
-  /** A step forward from the end of a script loads the next script, as the end card's button does. */
+  /** A step forward from the end of a script loads the next one, and a step back from that one's start returns. */
   stepSection(direction: 1 | -1): void {
     const state = this.getState();
     const nextScript = findNextScript(this.context.stores.scripts.getState(), state.script?.id);
+    const previousScriptId = this.continuation?.previousScriptId;
     if (direction === 1 && isAtScriptEnd(state) && nextScript) this.continueWithScript(nextScript.id);
+    else if (direction === -1 && state.lineIndex === 0 && previousScriptId) this.selectScript(previousScriptId);
     else this.navigator.stepSection(direction);
   }
 
@@ -219,6 +225,12 @@ export class PrompterController {
     if (usesBeamSplitter === prefs.usesBeamSplitter) return;
     if (usesBeamSplitter) this.changePrefs({ usesBeamSplitter, mirrored: isMirroredInBeamSplitter(prefs) });
     else this.changePrefs({ usesBeamSplitter, mirrored: false, wasMirroredInBeamSplitter: prefs.mirrored });
+  }
+
+  /** Glass reverses one axis, so the vertical flip replaces the horizontal one. Together they turn the text by 180°. */
+  toggleVerticalFlip(): void {
+    const { mirrored, isFlippedVertically } = this.getPrefs();
+    this.changePrefs({ mirrored: !mirrored, isFlippedVertically: !isFlippedVertically });
   }
 
   /** A speed applies to the script that is shown, and to scripts that have never been shown. */
