@@ -7,6 +7,7 @@ import { ModalTitle } from '@/components/ui/ModalTitle';
 import { useTakeText } from '@/hooks/takes/useTakeText';
 import { useColors } from '@/hooks/useColors';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
 import type { CutSummary } from '@/services/roughCut/summarizeCut';
 import type { Take } from '@/services/takes/Take';
 import { radius, spacing } from '@/styles/designTokens';
@@ -40,6 +41,7 @@ export function CutProgress({ summary, takes }: { summary: CutSummary; takes: Ta
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();
   const { getDuration } = useTakeText();
+  const isSmallPhone = useIsSmallPhone();
   const segments = summary.sections.map(({ sentenceCount, unfilmedIndices }) => ({
     filmedCount: sentenceCount - unfilmedIndices.length,
     count: sentenceCount,
@@ -53,7 +55,7 @@ export function CutProgress({ summary, takes }: { summary: CutSummary; takes: Ta
 
   return (
     <View>
-      <ModalTitle variant="title">
+      <ModalTitle variant={isSmallPhone ? 'subtitle' : 'title'}>
         {segments.length > 1
           ? t('roughCut.sectionsFilmed', { filmedCount: filmedSectionCount, totalCount: segments.length })
           : t('roughCut.sentencesFilmed', { filmedCount: total.filmedCount, totalCount: total.count })}
@@ -62,7 +64,7 @@ export function CutProgress({ summary, takes }: { summary: CutSummary; takes: Ta
         {joinDetails([
           t('takes.count', { count: takes.length }),
           getDuration({ durationMs: footageMs }),
-          t('roughCut.duration', { time: getDuration(summary) }),
+          ...(summary.durationMs > 0 ? [t('roughCut.duration', { time: getDuration(summary) })] : []),
         ])}
       </AppText>
       <ProgressBar segments={segments.length > MAX_SEGMENT_COUNT ? [total] : segments} />

@@ -13,6 +13,13 @@ import type { SectionSummary } from '@/services/roughCut/summarizeCut';
 import type { ScriptIndex } from '@/services/takes/ScriptIndex';
 import { spacing } from '@/styles/designTokens';
 
+const UNFILMED_REASON_KEYS = {
+  unsaved: 'roughCut.unfilmedReason.unsaved',
+  recording: 'roughCut.unfilmedReason.recording',
+  reworded: 'roughCut.unfilmedReason.reworded',
+  incomplete: 'roughCut.unfilmedReason.incomplete',
+} as const;
+
 interface CutSectionRowProps {
   index: ScriptIndex;
   section: SectionSummary;
@@ -27,14 +34,20 @@ function getStatusIcon({ sentenceCount, unfilmedIndices, usedTakes }: SectionSum
   return usedTakes.every(({ isStarred }) => isStarred) ? 'star' : 'check-circle';
 }
 
-/** "Key light", and "Take 3 · 0:44" or "Not filmed". */
+/** "Key light", and "Take 3 · 0:44" or "Not filmed". Below them, what is missing or wrong. */
 export function CutSectionRow({ index, section, title, isExpanded, onPress }: CutSectionRowProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const { joinDetails } = useFormatters();
-  const { getDuration, getTitle } = useTakeText();
-  const { sectionIndex, sentenceCount, unfilmedIndices, usedTakes } = section;
+  const { describeFaults, getDuration, getTitle } = useTakeText();
+  const { sectionIndex, sentenceCount, unfilmedIndices, unfilmedReason, usedTakes } = section;
   const filmedCount = sentenceCount - unfilmedIndices.length;
+  const isPartlyFilmed = filmedCount > 0 && filmedCount < sentenceCount;
+  const notes = [
+    ...(isPartlyFilmed ? [t('roughCut.sentenceShare', { filmedCount, totalCount: sentenceCount })] : []),
+    ...(unfilmedReason ? [t(UNFILMED_REASON_KEYS[unfilmedReason])] : []),
+    ...describeFaults(section),
+  ];
 
   function describeUsedTakes(): string {
     const [first, second] = usedTakes.map(({ takeNumber }) => takeNumber);
@@ -51,15 +64,15 @@ export function CutSectionRow({ index, section, title, isExpanded, onPress }: Cu
       <View style={styles.texts}>
         <View style={styles.titles}>
           <ScriptTitle title={title} variant="body" />
-          {filmedCount > 0 && filmedCount < sentenceCount && (
-            <AppText variant="caption" color="caution">
-              {t('roughCut.sentenceShare', { filmedCount, totalCount: sentenceCount })}
-            </AppText>
-          )}
         </View>
         <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.value}>
           {filmedCount === 0 ? t('roughCut.notFilmed') : joinDetails([describeUsedTakes(), getDuration(section)])}
         </AppText>
+        {notes.length > 0 && (
+          <AppText variant="caption" color="caution" style={styles.notes}>
+            {joinDetails(notes)}
+          </AppText>
+        )}
       </View>
       <Icon name={isExpanded ? 'expand-less' : 'expand-more'} color={colors.outline} />
     </PressableSurface>
@@ -81,4 +94,5 @@ const styles = StyleSheet.create({
   },
   titles: { flexGrow: 1, flexShrink: 1 },
   value: { flexShrink: 1 },
+  notes: { width: '100%' },
 });

@@ -15,9 +15,14 @@ export function ExportNotes({ summary }: { summary: CutSummary }): ReactElement 
 
   return (
     <View style={styles.container}>
-      <AppText variant="caption" color="onSurfaceVariant">
-        {t('roughCut.description', { name: summary.cameraNames.join(', ') })}
-      </AppText>
+      <View style={styles.description}>
+        <AppText role="heading" variant="labelLarge" color="primary">
+          {t('roughCut.editors')}
+        </AppText>
+        <AppText variant="caption" color="onSurfaceVariant">
+          {t('roughCut.description', { name: summary.cameraNames.join(', ') })}
+        </AppText>
+      </View>
       {summary.hasEstimates && (
         <View style={styles.note}>
           <Icon name="info-outline" size={16} color={colors.caution} />
@@ -32,6 +37,7 @@ export function ExportNotes({ summary }: { summary: CutSummary }): ReactElement 
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm, paddingTop: spacing.sm },
+  description: { gap: 2 },
   note: { flexDirection: 'row', gap: 6 },
   noteText: { flex: 1 },
 });

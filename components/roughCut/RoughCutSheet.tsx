@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CutProgress } from '@/components/roughCut/CutProgress';
 import { CutSectionList } from '@/components/roughCut/CutSectionList';
-import { EditorChoice } from '@/components/roughCut/EditorChoice';
 import { ExportButtons } from '@/components/roughCut/ExportButtons';
 import { ExportNotes } from '@/components/roughCut/ExportNotes';
 import { AppModal } from '@/components/ui/AppModal';
@@ -86,7 +85,6 @@ export function RoughCutSheet({ script, onClose }: RoughCutSheetProps): ReactEle
           {!areNotesPinned && notes}
         </SheetScrollView>
         <View style={styles.footer}>
-          {hasCut && <EditorChoice />}
           {areNotesPinned && notes}
           <ExportButtons index={index} takes={takes} hasCut={hasCut} />
         </View>

@@ -53,14 +53,15 @@ function OptionRow({ title, details, problems = [], isStarred, isSelected, onPre
   );
 }
 
-/** Chooses the take that the rough cut uses for a section. */
+/** Chooses the take that the rough cut uses for a section. An only take is no choice, so a later one can replace it. */
 export function TakeOptions({ index, section }: { index: ScriptIndex; section: SectionSummary }): ReactElement {
   const { t } = useTranslation();
   const { takeLog } = useRuntime();
   const { joinDetails } = useFormatters();
   const { describeProblems, getDuration, getTitle } = useTakeText();
   const { sectionIndex, options } = section;
-  const chosenIndex = options.findIndex(({ isChosen }) => isChosen);
+  const hasChoice = options.length > 1;
+  const chosenIndex = hasChoice ? options.findIndex(({ isChosen }) => isChosen) : 0;
 
   function renderOption({ take, sentenceCount }: TakeOption, optionIndex: number): ReactElement {
     const coverage =
@@ -79,19 +80,21 @@ export function TakeOptions({ index, section }: { index: ScriptIndex; section: S
         problems={describeProblems(take)}
         isStarred={take.isStarred}
         isSelected={optionIndex === chosenIndex}
-        onPress={() => takeLog.chooseTake(index, sectionIndex, take.id)}
+        onPress={() => hasChoice && takeLog.chooseTake(index, sectionIndex, take.id)}
       />
     );
   }
 
   return (
     <View role="radiogroup" aria-label={t('takes.title')} style={styles.options}>
-      <OptionRow
-        title={t('roughCut.automatic')}
-        details={t('roughCut.automaticHint')}
-        isSelected={chosenIndex === -1}
-        onPress={() => takeLog.chooseTake(index, sectionIndex, null)}
-      />
+      {hasChoice && (
+        <OptionRow
+          title={t('roughCut.automatic')}
+          details={t('roughCut.automaticHint')}
+          isSelected={chosenIndex === -1}
+          onPress={() => takeLog.chooseTake(index, sectionIndex, null)}
+        />
+      )}
       <ChoiceList items={options} selectedIndex={chosenIndex} renderRow={renderOption} />
     </View>
   );

@@ -47,6 +47,14 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test('a section with one take does not offer "Automatic"', async () => {
+  const sheet = await openSheet({ readingLists: [[0, 1]] });
+
+  await sheet.pressControl('button', /^Hook/);
+
+  expect(screen.getByRole('radio')).toHaveTextContent(/Take 1/);
+});
+
 test.each([
   [true, 1],
   [false, 0],

@@ -6,7 +6,7 @@ import { createTimedTake } from '@/test/takes/createTimedTake';
 
 const TITLE = 'Lighting on a budget';
 
-/** Films every section but the last. */
+/** Films every section. The take of the last one is unsaved. */
 async function addTakes(phone, { isEstimated = false } = {}) {
   const script = await phone.evaluateRuntime(({ scriptLibrary }) => scriptLibrary.scripts[0]);
   const index = new ScriptIndex(script);
@@ -22,6 +22,7 @@ async function addTakes(phone, { isEstimated = false } = {}) {
     createTake(1, 4, 2),
     createTake(1, 6, 7),
     createTake(2, 12, 6),
+    createTake(1, 18, 2, { status: 'unsaved' }),
   ];
   await phone.evaluateRuntime(
     ({ takeLog }, { takes, id }) => takeLog.backupSection.restoreData(takes, new Map([[id, id]])),

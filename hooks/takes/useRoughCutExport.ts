@@ -20,17 +20,16 @@ interface RoughCutExport {
 
 export function useRoughCutExport(index: ScriptIndex, takes: Take[]): RoughCutExport {
   const { t } = useTranslation();
-  const { platform, stores } = useRuntime();
+  const { platform } = useRuntime();
   const { describeProblems } = useTakeText();
   const [pendingKind, setPendingKind] = useState<ExportKind | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
 
   async function shareExport(kind: ExportKind): Promise<void> {
     const source = { index, takes, text: { t, describeProblems: (take: Take) => describeProblems(take, Infinity) } };
-    const { videoEditor } = stores.prefs.getState().app;
     try {
       await platform.documents.shareDocument(
-        kind === 'roughCut' ? createRoughCutDocument(source, videoEditor, platform) : createTakeListDocument(source),
+        kind === 'roughCut' ? createRoughCutDocument(source, platform) : createTakeListDocument(source),
       );
     } catch (error) {
       platform.logError(`shareExport ${kind}`, error);

@@ -33,7 +33,7 @@ interface TakeText {
   /** "0:01–0:09" */
   formatTimeRange(range: TimeRange): string;
   /** One text for each kind of fault, as "No sound 0:01–0:09". */
-  describeFaults(take: Take, maxTimeCount?: number): string[];
+  describeFaults(take: Pick<Take, 'faults'>, maxTimeCount?: number): string[];
   /** What kept the take from the gallery or cut it short, then its faults. */
   describeProblems(take: Take, maxTimeCount?: number): string[];
 }
@@ -47,7 +47,7 @@ export function useTakeText(): TakeText {
     return start === end ? start : `${start}–${end}`;
   }
 
-  function describeFaults({ faults }: Take, maxTimeCount = SUMMARY_TIME_COUNT): string[] {
+  function describeFaults({ faults }: Pick<Take, 'faults'>, maxTimeCount = SUMMARY_TIME_COUNT): string[] {
     return Object.entries(FAULT_KEYS).flatMap(([kind, key]) => {
       const times = faults.filter((fault) => fault.kind === kind).map(formatTimeRange);
       const time = times.slice(0, maxTimeCount).join(', ') + (times.length > maxTimeCount ? '…' : '');

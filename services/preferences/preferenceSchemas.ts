@@ -30,10 +30,8 @@ export const appPrefsSchema = z.object({
   directWifiBand: z.enum(['5GHz', '2.4GHz']).default('5GHz'),
   /** Apple requires consent before free storage is shown on another device. Null until the user answers. */
   sharesFreeStorage: z.boolean().nullable().default(null),
-  videoEditor: z.enum(['resolve', 'premiere', 'finalCut']).default('resolve'),
 });
 export type AppPrefs = z.infer<typeof appPrefsSchema>;
-export type VideoEditor = AppPrefs['videoEditor'];
 
 /** The Pro values that return in the next session. Locks and a focus point are measurements, and do not. */
 export const cameraPrefsSchema = cameraSettingsSchema.pick({

@@ -12,12 +12,12 @@ const TEXT = { t: (key) => key.split('.').at(-1), describeProblems: () => [] };
 const FORMAT = { width: 1920, height: 1080, rotationDegrees: 0, audioChannelCount: 2, audioSampleRateHz: 48_000 };
 
 /** Films each sentence in a take of its own, whose other fields are in `changes`. Each clip lasts 3.5 s. */
-function createExport({ title = 'Lighting', body = BODY, editor = 'resolve', changes = [] } = {}) {
+function createExport({ title = 'Lighting', body = BODY, changes = [] } = {}) {
   const index = new ScriptIndex({ id: 'id', title, body });
   const takes = index.parsed.sentences.map((_, position) =>
     createTimedTake(index, position + 1, [position], changes[position]),
   );
-  return createRoughCutDocument({ index, takes, text: TEXT }, editor, PLATFORM);
+  return createRoughCutDocument({ index, takes, text: TEXT }, PLATFORM);
 }
 
 function exportFiles(options) {
@@ -41,6 +41,7 @@ test('names the files after the words of the title', () => {
   expect([fileName, ...Object.keys(unzipSync(bytes))]).toEqual([
     '光-A-B_rough-cut.zip',
     '光-A-B_rough-cut.fcpxml',
+    '光-A-B_rough-cut.xml',
     '光-A-B_captions.srt',
     '光-A-B_chapters.txt',
     '光-A-B_takes.csv',
@@ -112,7 +113,7 @@ describe('FCPXML', () => {
 });
 
 describe('xmeml', () => {
-  const readXmeml = (tagName, changes) => readElements(exportFiles({ editor: 'premiere', changes }).xml, tagName);
+  const readXmeml = (tagName, changes) => readElements(exportFiles({ changes }).xml, tagName);
 
   test('has an item for the picture and for each channel of a clip', () => {
     const first = { name: 'T1.mp4', start: '0', end: '105', in: '53', out: '158' };

@@ -2,7 +2,6 @@ import { strToU8, zipSync } from 'fflate/browser';
 
 import type { BinaryDocument, TextDocument } from '@/services/platform/DocumentExchange';
 import type { ServicePlatform } from '@/services/platform/ServicePlatform';
-import type { VideoEditor } from '@/services/preferences/preferenceSchemas';
 import { createCut } from '@/services/roughCut/createCut';
 import { createSequence } from '@/services/roughCut/createSequence';
 import { writeCaptions } from '@/services/roughCut/writeCaptions';
@@ -13,12 +12,6 @@ import { writeXmeml } from '@/services/roughCut/writeXmeml';
 import type { ScriptIndex } from '@/services/takes/ScriptIndex';
 import type { Take } from '@/services/takes/Take';
 import { createNamePrefix } from '@/services/takes/takeNames';
-
-const TIMELINE_FORMATS = {
-  resolve: { extension: 'fcpxml', writeTimeline: writeFcpxml },
-  premiere: { extension: 'xml', writeTimeline: writeXmeml },
-  finalCut: { extension: 'fcpxml', writeTimeline: writeFcpxml },
-};
 
 export interface ExportSource {
   index: ScriptIndex;
@@ -32,19 +25,18 @@ export function createTakeListDocument({ index, takes, text }: ExportSource): Te
   return { fileName, mimeType: 'text/csv', text: writeTakeList(takes, text) };
 }
 
-/** A zip of the timeline, captions, chapters and take list. The cut must not be empty. */
+/** A zip of the timeline in both formats, captions, chapters and take list. The cut must not be empty. */
 export function createRoughCutDocument(
   source: ExportSource,
-  editor: VideoEditor,
   { clock, wordBreaker }: Pick<ServicePlatform, 'clock' | 'wordBreaker'>,
 ): BinaryDocument {
   const { index, takes } = source;
   const sequence = createSequence(index.script.title, index.parsed, createCut(index, takes));
   const namePrefix = createNamePrefix(index.script.title, null);
-  const { extension, writeTimeline } = TIMELINE_FORMATS[editor];
   const takeList = createTakeListDocument(source);
   const files = {
-    [`${namePrefix}_rough-cut.${extension}`]: strToU8(writeTimeline(sequence)),
+    [`${namePrefix}_rough-cut.fcpxml`]: strToU8(writeFcpxml(sequence)),
+    [`${namePrefix}_rough-cut.xml`]: strToU8(writeXmeml(sequence)),
     [`${namePrefix}_captions.srt`]: strToU8(writeCaptions(index, sequence, wordBreaker)),
     [`${namePrefix}_chapters.txt`]: strToU8(writeChapters(index.parsed, sequence)),
     [takeList.fileName]: strToU8(takeList.text),

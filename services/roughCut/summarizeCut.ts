@@ -1,4 +1,6 @@
+import type { TakeFault } from '@/services/protocol/takeMessages';
 import { getTotalDurationMs, getUsedTakes, type CutSentence } from '@/services/roughCut/createCut';
+import { findUnfilmedReasons, type UnfilmedReason } from '@/services/roughCut/findUnfilmedReasons';
 import type { ScriptIndex } from '@/services/takes/ScriptIndex';
 import type { Take } from '@/services/takes/Take';
 
@@ -14,7 +16,11 @@ export interface SectionSummary {
   title: string;
   sentenceCount: number;
   unfilmedIndices: number[];
+  /** Null when every sentence is filmed, or no take attempted the missing ones. */
+  unfilmedReason: UnfilmedReason | null;
   usedTakes: Take[];
+  /** Those that lie in the parts of `usedTakes` that the cut uses. */
+  faults: TakeFault[];
   durationMs: number;
   /** Newest first. */
   options: TakeOption[];
@@ -41,22 +47,41 @@ function addTakeOptions(sections: SectionSummary[], index: ScriptIndex, take: Ta
   }
 }
 
+function addCutSentence(section: SectionSummary, { take, startMs, endMs }: CutSentence): void {
+  section.durationMs += endMs - startMs;
+  if (!section.usedTakes.includes(take)) section.usedTakes.push(take);
+  for (const fault of take.faults) {
+    if (fault.startMs < endMs && fault.endMs > startMs && !section.faults.includes(fault)) section.faults.push(fault);
+  }
+}
+
 export function summarizeCut(index: ScriptIndex, takes: Take[], cut: CutSentence[]): CutSummary {
   const { sentences } = index.parsed;
   const sections = index.parsed.sections.map(({ title }, sectionIndex): SectionSummary => {
-    return { sectionIndex, title, sentenceCount: 0, unfilmedIndices: [], usedTakes: [], durationMs: 0, options: [] };
+    return {
+      sectionIndex,
+      title,
+      sentenceCount: 0,
+      unfilmedIndices: [],
+      unfilmedReason: null,
+      usedTakes: [],
+      faults: [],
+      durationMs: 0,
+      options: [],
+    };
   });
 
   const filmedIndices = index.findFilmedSentences(takes);
+  const unfilmedReasons = findUnfilmedReasons(index, takes);
   sentences.forEach(({ sectionIndex }, sentenceIndex) => {
-    sections[sectionIndex].sentenceCount++;
-    if (!filmedIndices.has(sentenceIndex)) sections[sectionIndex].unfilmedIndices.push(sentenceIndex);
+    const section = sections[sectionIndex];
+    section.sentenceCount++;
+    if (filmedIndices.has(sentenceIndex)) return;
+    section.unfilmedIndices.push(sentenceIndex);
+    section.unfilmedReason ??= unfilmedReasons.get(sentenceIndex) ?? null;
   });
-  for (const { sentenceIndex, take, startMs, endMs } of cut) {
-    const section = sections[sentences[sentenceIndex].sectionIndex];
-    section.durationMs += endMs - startMs;
-    if (!section.usedTakes.includes(take)) section.usedTakes.push(take);
-  }
+  for (const cutSentence of cut)
+    addCutSentence(sections[sentences[cutSentence.sentenceIndex].sectionIndex], cutSentence);
   for (const take of takes) {
     if (take.status === 'saved') addTakeOptions(sections, index, take);
   }

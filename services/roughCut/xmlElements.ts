@@ -1,5 +1,5 @@
-/** XML 1.0 cannot represent these, not even as references. */
-const FORBIDDEN_CHARACTERS = /[\p{Cc}\p{Cs}\ufffe\uffff]/gu;
+/** Markup, and the characters that XML 1.0 cannot represent even as references, which become spaces. */
+const SPECIAL_CHARACTERS = /[&<>"\p{Cc}\p{Cs}\ufffe\uffff]/gu;
 const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
 
 type XmlValue = string | number;
@@ -20,12 +20,12 @@ export function createElement(
 
 /** One element without attributes for each entry. */
 export function createElements(contentsByName: Record<string, XmlElement['content']>): XmlElement[] {
-  return Object.entries(contentsByName).map(([name, content]) => createElement(name, content));
+  return Object.keys(contentsByName).map((name) => createElement(name, contentsByName[name]));
 }
 
 function escapeValue(value: XmlValue): string {
   if (typeof value === 'number') return String(value);
-  return value.replace(FORBIDDEN_CHARACTERS, ' ').replace(/[&<>"]/g, (character) => ENTITIES[character]);
+  return value.replace(SPECIAL_CHARACTERS, (character) => ENTITIES[character] ?? ' ');
 }
 
 function appendElement(lines: string[], { name, attributes, content }: XmlElement, indent: string): void {
