@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { lookSchema, type Look } from '@/services/looks/Look';
+import { createUniqueLookName } from '@/services/looks/lookNames';
 import { findLook, findScriptLook, type LooksStore, type LookUsage } from '@/services/looks/looksStore';
 import type { ServicePlatform } from '@/services/platform/ServicePlatform';
 import type { BackupSection } from '@/services/storage/BackupSection';
@@ -84,7 +85,9 @@ export class LookLibrary {
 
   private restoreLooks({ looks, lookIdsByScriptId }: LooksBackup, scriptIds: ReadonlyMap<string, string>): void {
     for (const look of looks) {
-      if (findLook(this.store.getState(), look.id) === null) this.saveLook(look);
+      const state = this.store.getState();
+      if (findLook(state, look.id) !== null) continue;
+      this.saveLook({ ...look, name: createUniqueLookName(look.name, state.looks) });
     }
     for (const [backupScriptId, lookId] of Object.entries(lookIdsByScriptId)) {
       const scriptId = scriptIds.get(backupScriptId);

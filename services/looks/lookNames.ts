@@ -16,3 +16,9 @@ export function createDefaultLookName(looks: Pick<Look, 'name'>[], formatName: (
   while (getLookNameError(formatName(lookNumber), looks) === 'duplicate') lookNumber++;
   return formatName(lookNumber);
 }
+
+/** `name`, with a number if one of `looks` has it. */
+export function createUniqueLookName(name: string, looks: Pick<Look, 'name'>[]): string {
+  if (getLookNameError(name, looks) !== 'duplicate') return name;
+  return createDefaultLookName(looks, (lookNumber) => `${name} ${lookNumber}`);
+}

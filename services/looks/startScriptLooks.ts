@@ -19,8 +19,12 @@ export function startScriptLooks(context: LookContext, library: LookLibrary, not
 
   function offerLook(scriptId: string): void {
     const look = findScriptLook(looks.getState(), scriptId);
-    if (look === null || listDifferingSettings(look.settings, camera.getState().settings).length === 0) return;
-    notices.addNotice({ kind: 'lookOffered', lookId: look.id, name: look.name });
+    if (look === null) return;
+    // Another look can have the same values, and Match would then show its picture.
+    const isInUse =
+      look === getSelectedLook(context) &&
+      listDifferingSettings(look.settings, camera.getState().settings).length === 0;
+    if (!isInUse) notices.addNotice({ kind: 'lookOffered', lookId: look.id, name: look.name });
   }
 
   function rememberLook(scriptId: string): void {

@@ -39,6 +39,15 @@ test('a look whose values are in use is not offered', async () => {
   expect(getOfferedNames(session)).toEqual([]);
 });
 
+test('a look is offered while another with the same values is in use', async () => {
+  const session = await filmScriptAndZoom(2);
+  await session.saveLook('Kitchen');
+
+  await openScript(session);
+
+  expect(getOfferedNames(session)).toEqual(['Course']);
+});
+
 test('a free session is offered no look', async () => {
   const session = await startLookSession(await restartPhones(await filmScriptAndZoom(1), { isPro: false }));
 

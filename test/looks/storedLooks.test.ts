@@ -43,6 +43,15 @@ test('a second restore changes no look', async () => {
   expect(phone.stores.looks.getState().looks).toEqual([{ ...COURSE, name: 'Kurs' }]);
 });
 
+test('a restored look whose name is in use gets a number', async () => {
+  const phone = await createTestPhone();
+  phone.runtime.lookLibrary.saveLook({ ...SHORTS, name: 'Course' });
+
+  await restoreText(phone);
+
+  expect(phone.stores.looks.getState().looks).toMatchObject([{ id: COURSE.id, name: 'Course 2' }, { name: 'Course' }]);
+});
+
 test('a backup without scripts carries the looks to another phone', async () => {
   const { runtime } = await restoreText(await createTestPhone());
   const { text } = createBackupDocument([], new Date(0), runtime.backupSections);
