@@ -1,11 +1,12 @@
 import type { ServiceContext } from '@/services/platform/ServiceContext';
+import { createScriptIndex } from '@/services/prompter/createScriptIndex';
 import type { PrompterController } from '@/services/prompter/PrompterController';
 import { getSentenceIndex, type PrompterState } from '@/services/prompter/prompterStore';
 import type { TakeLabel } from '@/services/protocol/takeMessages';
 import { canReplay, type ReplayPlayer } from '@/services/replay/ReplayPlayer';
 import { findLatestTakeId, isReplaying, type ReplayState } from '@/services/replay/replayStore';
 import { hasOpenFile, type CameraState } from '@/services/session/cameraStore';
-import { ScriptIndex } from '@/services/takes/ScriptIndex';
+import type { ScriptIndex } from '@/services/takes/ScriptIndex';
 import type { Take } from '@/services/takes/Take';
 import { createScriptedLabel, createUnscriptedLabel } from '@/services/takes/takeLabels';
 import type { TakeLog } from '@/services/takes/TakeLog';
@@ -86,7 +87,6 @@ export class TakeReview {
   private getShownScript(): ScriptIndex | null {
     const { isOpen, script } = this.context.stores.prompter.getState();
     if (!isOpen || !script?.parsed.sentences.length) return null;
-    const { id, title, parsed, anchors } = script;
-    return new ScriptIndex({ id, title, body: parsed.body }, parsed, anchors);
+    return createScriptIndex(script);
   }
 }

@@ -1,16 +1,14 @@
+import { createScriptIndex } from '@/services/prompter/createScriptIndex';
 import type { PrompterScript } from '@/services/prompter/prompterScript';
 import { getSpokenText } from '@/services/scriptText/parseScript';
 import { clipRanges } from '@/services/scriptText/TextRange';
 import { countWords } from '@/services/scriptText/wordCount';
-import { ScriptIndex } from '@/services/takes/ScriptIndex';
 import type { Take } from '@/services/takes/Take';
 
 /** The filmed sentences, or none when hiding them would leave nothing within the free limit to read. */
-export function findHideableSentences(
-  { id, title, text, parsed, anchors }: PrompterScript,
-  takes: Take[],
-): Set<number> {
-  const filmedIndices = new ScriptIndex({ id, title, body: parsed.body }, parsed, anchors).findFilmedSentences(takes);
+export function findHideableSentences(script: PrompterScript, takes: Take[]): Set<number> {
+  const { text, parsed } = script;
+  const filmedIndices = createScriptIndex(script).findFilmedSentences(takes);
   const hasUnfilmedText = parsed.sentences.some(({ start }, index) => start < text.length && !filmedIndices.has(index));
   return hasUnfilmedText ? filmedIndices : new Set();
 }

@@ -3,6 +3,7 @@ import { Dimensions, StyleSheet } from 'react-native';
 
 import { getRenderedLines, openTeleprompter } from '@/test/prompter/openTeleprompter';
 import { createNumberedWords } from '@/test/prompter/scriptSamples';
+import { addTimedTakes } from '@/test/takes/addTimedTakes';
 
 const PRO_PROMPT = 'The free teleprompter stops after word 150.';
 
@@ -25,6 +26,18 @@ describe('on the monitor', () => {
     await pressControl('Mirror text');
 
     expect(screen.getByTestId('script-viewport')).toHaveStyle({ transform: [{ scaleX: -1 }, { scaleY: 1 }] });
+  });
+
+  test('the list of sections marks what is filmed', async () => {
+    const { monitor, pressControl, runAction } = await openTeleprompter({
+      bodies: ['# A\nOne.\n# B\nTwo. Three.\n# C\nFour.'],
+    });
+    await runAction(() => addTimedTakes(monitor, [0, 1]));
+
+    await pressControl('Sections');
+
+    const labels = screen.getAllByLabelText(/filmed$/).map(({ props }) => props['aria-label']);
+    expect(labels).toEqual(['100% filmed', '50% filmed']);
   });
 
   test('the Pro prompt opens the Paywall', async () => {
