@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LookNameDialog } from '@/components/looks/LookNameDialog';
 import { LookSummary } from '@/components/looks/LookSummary';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import type { Action } from '@/components/ui/Button';
@@ -10,7 +9,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import type { Look } from '@/services/looks/Look';
 
 interface LookDialogProps {
-  kind: 'update' | 'rename' | 'delete';
+  kind: 'update' | 'delete';
   look: Look;
   onClose(): void;
 }
@@ -18,12 +17,8 @@ interface LookDialogProps {
 function LookDialog({ kind, look, onClose }: LookDialogProps): ReactElement {
   const { t } = useTranslation();
   const { lookLibrary, monitorController } = useRuntime();
-  if (kind === 'rename') {
-    const renameLook = (name: string): void => lookLibrary.changeLook(look.id, { name });
-    return <LookNameDialog look={look} onSubmit={renameLook} onClose={onClose} />;
-  }
-
   const isDeletion = kind === 'delete';
+
   function confirmChange(): void {
     onClose();
     if (isDeletion) lookLibrary.deleteLook(look.id);
@@ -45,18 +40,29 @@ function LookDialog({ kind, look, onClose }: LookDialogProps): ReactElement {
   );
 }
 
+interface LookMenuProps {
+  look: Look | null;
+  isApplied: boolean;
+  onClose(): void;
+}
+
 /** The menu of `look`, and the dialog that follows it. A null `look` closes only the menu. */
-export function LookMenu({ look, onClose }: { look: Look | null; onClose(): void }): ReactElement | null {
+export function LookMenu({ look, isApplied, onClose }: LookMenuProps): ReactElement | null {
   const { t } = useTranslation();
   const { monitorController } = useRuntime();
   const [dialog, setDialog] = useState<Omit<LookDialogProps, 'onClose'> | null>(null);
   if (dialog !== null) return <LookDialog {...dialog} onClose={() => setDialog(null)} />;
   if (look === null) return null;
 
+  const applyAction: Action = {
+    icon: 'check',
+    label: t('looks.apply'),
+    onPress: () => monitorController.applyLook(look.id),
+  };
   const actions: Action[] = [
-    { icon: 'check', label: t('looks.apply'), onPress: () => monitorController.applyLook(look.id) },
+    ...(isApplied ? [] : [applyAction]),
     { icon: 'sync', label: t('looks.update.action'), onPress: () => setDialog({ kind: 'update', look }) },
-    { icon: 'edit', label: t('scripts.rename'), onPress: () => setDialog({ kind: 'rename', look }) },
+    { icon: 'edit', label: t('scripts.rename'), onPress: () => monitorController.setRenamedLook(look.id) },
     {
       icon: 'delete',
       label: t('scripts.delete'),

@@ -67,7 +67,11 @@ export function LookPicker(): ReactElement {
           {t('looks.notSaved')}
         </AppText>
       )}
-      <LookMenu look={menuLook} onClose={() => setMenuLook(null)} />
+      <LookMenu
+        look={menuLook}
+        isApplied={menuLook === selectedLook && differences === null}
+        onClose={() => setMenuLook(null)}
+      />
     </>
   );
 }

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SaveLookDialog } from '@/components/looks/SaveLookDialog';
+import { LookNamePrompt } from '@/components/looks/LookNamePrompt';
 import { BeamSplitterLayer } from '@/components/monitor/BeamSplitterLayer';
 import { CapacityDialog } from '@/components/monitor/CapacityDialog';
 import { CleanStage } from '@/components/monitor/CleanStage';
@@ -163,7 +163,7 @@ export function MonitorLiveScreen(): ReactElement {
         <RecordingBorder />
       </View>
       <CapacityDialog />
-      <SaveLookDialog />
+      <LookNamePrompt />
       <DisconnectDialog
         isOpen={isConfirmingDisconnect}
         onConfirm={leaveSession}

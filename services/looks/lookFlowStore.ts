@@ -10,6 +10,8 @@ export interface LookFlowState {
   isCapturing: boolean;
   /** A captured look that waits for its name. */
   draft: LookContent | null;
+  /** A saved look that waits for its new name. */
+  renamedLookId: string | null;
   isMatching: boolean;
   /** Null until Match has measured the live picture. */
   lightChange: LightChange | null;
@@ -18,5 +20,11 @@ export interface LookFlowState {
 export type LookFlowStore = StoreApi<LookFlowState>;
 
 export function createLookFlowStore(): LookFlowStore {
-  return createStore<LookFlowState>(() => ({ isCapturing: false, draft: null, isMatching: false, lightChange: null }));
+  return createStore<LookFlowState>(() => ({
+    isCapturing: false,
+    draft: null,
+    renamedLookId: null,
+    isMatching: false,
+    lightChange: null,
+  }));
 }

@@ -27,7 +27,7 @@ export interface ApplyLookOptions {
 export class LookFlow {
   constructor(
     private readonly context: LookContext,
-    private readonly writer: StoreWriter<LookFlowState, 'isCapturing' | 'draft'>,
+    private readonly writer: StoreWriter<LookFlowState, 'isCapturing' | 'draft' | 'renamedLookId'>,
     private readonly dependencies: LookFlowDependencies,
   ) {}
 
@@ -48,6 +48,10 @@ export class LookFlow {
 
   discardDraft(): void {
     this.writer.setState({ draft: null });
+  }
+
+  setRenamedLook(renamedLookId: string | null): void {
+    this.writer.setState({ renamedLookId });
   }
 
   /** Replaces the look's values and picture. Its picture stays when no new one can be captured. */

@@ -177,6 +177,10 @@ export class MonitorController {
     this.role?.lookFlow.discardDraft();
   }
 
+  setRenamedLook(lookId: string | null): void {
+    this.role?.lookFlow.setRenamedLook(lookId);
+  }
+
   async updateLook(lookId: string): Promise<void> {
     await this.role?.lookFlow.updateLook(lookId);
   }
