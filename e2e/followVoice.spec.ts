@@ -19,7 +19,7 @@ test('reads a script through an ad-lib, a restart and a skip, with no touch', as
   await preview.pairPhones({ isPro: true });
   await monitor.getButton('Teleprompter').click();
   await monitor.setConditions({ reader: 'silent' });
-  await monitor.getButton('Record').click();
+  await preview.pressRecordingButton('Record');
   await expect(monitor.screen.getByRole('img', { name: 'Not hearing you' })).toBeVisible();
   await preview.setClockPaused(true);
   await page.getByText('Voice', { exact: true }).click();

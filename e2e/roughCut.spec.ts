@@ -21,7 +21,7 @@ async function advanceToTakeTime(preview, takeNumber, timeMs) {
 }
 
 async function stopTake(preview, videoCount) {
-  await preview.monitor.getButton('Stop recording').click();
+  await preview.pressRecordingButton('Stop recording');
   await preview.advanceTime(100);
   await preview.camera.waitForSavedVideos(videoCount);
   await preview.advanceTime(1000);
@@ -29,14 +29,14 @@ async function stopTake(preview, videoCount) {
 
 async function filmScript(preview) {
   const { monitor } = preview;
-  await monitor.getButton('Record').click();
+  await preview.pressRecordingButton('Record');
   await advanceToTakeTime(preview, 1, 3800);
-  await monitor.getButton('Retake').click();
+  await preview.pressRecordingButton('Retake');
   await advanceToTakeTime(preview, 2, 3800);
   await stopTake(preview, 2);
 
   await jumpToSection(monitor, 'Key light');
-  await monitor.getButton('Record').click();
+  await preview.pressRecordingButton('Record');
   await advanceToTakeTime(preview, 1, 5500);
   await monitor.getButton('Say again').click();
   await advanceToTakeTime(preview, 1, 12_000);

@@ -19,7 +19,7 @@ test('Follow my voice during a take', async ({ preview, monitor, captureLiveStat
   await monitor.setConditions({ reader: 'silent' });
   await preview.pairPhones({ isPro: true });
   await monitor.getButton('Teleprompter').click();
-  await monitor.getButton('Record').click();
+  await preview.pressRecordingButton('Record');
   await expect(monitor.screen.getByRole('img', { name: 'Not hearing you' })).toBeVisible();
   await captureLiveState('voice-not-hearing');
 

@@ -73,7 +73,7 @@ test('monitor with Pro', async ({ preview, camera, monitor, captureLiveState }) 
 
   await monitor.getButton(/^Timer/).click();
   await monitor.getButton(/^Timer/).click();
-  await monitor.getButton('Record').click();
+  await preview.pressRecordingButton('Record');
   await expect(monitor.screen.getByTestId('countdown')).toBeVisible();
   await captureLiveState('monitor-countdown');
 });

@@ -72,7 +72,7 @@ test('paywall during a recording, then Settings with a pair', async ({ preview, 
   await monitor.getButton('Terms').click();
   await captureState(monitor, 'about-terms-recording');
 
-  await monitor.getButton('Stop recording').click();
+  await preview.pressRecordingButton('Stop recording');
   await monitor.setConditions({ storeBehavior: 'success', ownedProduct: 'lifetime' });
   await monitor.restartApp('/settings');
   await captureState(monitor, 'settings-pro');

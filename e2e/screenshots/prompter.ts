@@ -81,7 +81,7 @@ test('teleprompter in a free session', async ({ preview, monitor, captureLiveSta
 
 test('teleprompter while recording', async ({ preview, camera, monitor, captureLiveState }) => {
   await openTeleprompter(preview);
-  await monitor.getButton('Record').click();
+  await preview.pressRecordingButton('Record');
   await expect(monitor.getButton('Pause script')).toBeVisible();
   await preview.advanceTime(4000);
   await monitor.waitForDrawnFrames(2);
