@@ -8,6 +8,8 @@ import { AppText } from '@/components/ui/AppText';
 import { OptionCard } from '@/components/ui/OptionCard';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useLayoutDirection } from '@/hooks/useLayoutDirection';
+import { isolateValue } from '@/services/i18n/bidiIsolates';
 import type { Product } from '@/services/platform/Billing';
 
 interface PlanCardProps {
@@ -22,6 +24,7 @@ export function PlanCard({ product, ...optionProps }: PlanCardProps): ReactEleme
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();
   const isLargeText = useIsLargeText();
+  const direction = useLayoutDirection();
   const name = t(PRODUCT_NAME_KEYS[product.id]);
   const { summary } = describePlan(t, product);
 
@@ -38,7 +41,7 @@ export function PlanCard({ product, ...optionProps }: PlanCardProps): ReactEleme
       trailing={
         <View style={styles.price}>
           <AppText variant="title" color={color} numberOfLines={1} adjustsFontSizeToFit>
-            {product.localizedPrice}
+            {isolateValue(product.localizedPrice, direction)}
           </AppText>
           {product.id === 'yearly' && (
             <AppText variant="caption" color={color}>

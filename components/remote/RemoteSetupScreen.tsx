@@ -14,6 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Snackbar } from '@/components/ui/Snackbar';
 import { useRemoteSetup, type KeyPress } from '@/hooks/remote/useRemoteSetup';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useRuntime } from '@/hooks/useRuntime';
 import { usePrefsStore } from '@/hooks/useStores';
@@ -28,6 +29,7 @@ const SECTIONS = [
 /** The teleprompter's options link here, so this screen can open during a recording. */
 export function RemoteSetupScreen(): ReactElement {
   const { t } = useTranslation();
+  const { joinDetails } = useFormatters();
   const goBack = useGoBack();
   const isIphone = useRuntime().platform.deviceInfo.platform === 'ios';
   const hasLearnedKeys = usePrefsStore((prefs) => Object.keys(prefs.remote.learnedKeys).length > 0);
@@ -36,7 +38,7 @@ export function RemoteSetupScreen(): ReactElement {
 
   function describePress({ keyCode, action }: KeyPress): string {
     const key = formatKeyName(t, keyCode);
-    return action ? `${key} · ${t(action.labelKey)}` : t('remote.unused', { key });
+    return action ? joinDetails([key, t(action.labelKey)]) : t('remote.unused', { key });
   }
 
   function confirmReset(): void {

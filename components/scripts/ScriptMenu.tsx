@@ -5,6 +5,7 @@ import { ActionSheet } from '@/components/ui/ActionSheet';
 import type { Action } from '@/components/ui/Button';
 import { useMoveActions } from '@/hooks/scripts/useMoveActions';
 import { useRuntime } from '@/hooks/useRuntime';
+import { removeIsolates } from '@/services/i18n/bidiIsolates';
 import type { Script } from '@/services/scripts/Script';
 
 interface ScriptMenuProps {
@@ -31,7 +32,9 @@ export function ScriptMenu({
   const moveActions = useMoveActions(script.id);
 
   function duplicateScript(): void {
-    const copyId = scriptLibrary.duplicateScript(script.id, (title) => t('scripts.copyTitle', { title }));
+    const copyId = scriptLibrary.duplicateScript(script.id, (title) =>
+      removeIsolates(t('scripts.copyTitle', { title })),
+    );
     prompterController.copyScriptSettings(script.id, copyId);
   }
 

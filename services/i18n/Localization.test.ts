@@ -1,3 +1,4 @@
+import { removeIsolates } from '@/services/i18n/bidiIsolates';
 import { createFormatters } from '@/services/i18n/createFormatters';
 import { getLayoutDirection } from '@/services/i18n/languages';
 import { createTestPhone, restartPhone } from '@/test/createTestPhone';
@@ -54,6 +55,31 @@ test.each(['{{x}}', '{{duration}}', '{{- name}}', '$t(common.back)', '<b>Mine</b
   },
 );
 
+describe('a value in a sentence', () => {
+  test.each(['$19.99', '19,99 €'])('the price %s is isolated from Arabic text', async (price) => {
+    const { i18n } = await createLocalizedPhone('ar');
+
+    expect(i18n.t('paywall.buy', { price })).toBe(`شراء بسعر \u2068${price}\u2069`);
+  });
+
+  test.each([
+    ['هاتف أحمد', '\u2067هاتف أحمد\u2069'],
+    ['Galaxy S24 أحمد', '\u2068Galaxy S24 أحمد\u2069'],
+  ])('the name %s is isolated from English text', async (name, expectedName) => {
+    const { i18n } = await createLocalizedPhone();
+
+    expect(i18n.t('session.takeSavedOn', { takeNumber: 3, name, duration: '0:48' })).toBe(
+      `Take 3 saved on ${expectedName} · 0:48`,
+    );
+  });
+
+  test('removeIsolates restores the plain text', async () => {
+    const { i18n } = await createLocalizedPhone('ar');
+
+    expect(removeIsolates(i18n.t('scripts.copyTitle', { title: 'Intro' }))).toBe('Intro (نسخة)');
+  });
+});
+
 describe('formatters', () => {
   test.each([
     ['formatClock', 118, '1:58'],
@@ -71,10 +97,16 @@ describe('formatters', () => {
     expect(formatters[formatterName](value)).toBe(expectedText);
   });
 
-  test('joinDetails starts each Arabic detail with a right-to-left mark', async () => {
+  test('joinDetails isolates the details of a right-to-left line', async () => {
     const { formatters } = await createLocalizedPhone('ar');
 
-    expect(formatters.joinDetails(['1080p', '30'])).toBe('\u200F1080p · \u200F30');
+    expect(formatters.joinDetails(['1080p', '30'])).toBe('\u200F\u20681080p\u2069 · 30');
+  });
+
+  test('formatClock keeps the numbers of an Arabic time in one run', async () => {
+    const { formatters } = await createLocalizedPhone('ar');
+
+    expect(formatters.formatClock(118)).toMatch(/^\p{Nd}:\p{Nd}{2}$/u);
   });
 
   test("formatNumber uses the language's separators", async () => {

@@ -1,6 +1,12 @@
 import { createInstance, type i18n as I18n } from 'i18next';
 
-import { DEFAULT_LANGUAGE_CODE, getAppLanguageCode, type LanguageCode } from '@/services/i18n/languages';
+import { isolateValue } from '@/services/i18n/bidiIsolates';
+import {
+  DEFAULT_LANGUAGE_CODE,
+  getAppLanguageCode,
+  getLayoutDirection,
+  type LanguageCode,
+} from '@/services/i18n/languages';
 import { installPluralRules } from '@/services/i18n/pluralRules';
 import { TRANSLATION_LOADERS } from '@/services/i18n/translationLoaders';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
@@ -21,8 +27,8 @@ export class Localization {
       lng: DEFAULT_LANGUAGE_CODE,
       fallbackLng: DEFAULT_LANGUAGE_CODE,
       load: 'currentOnly',
-      // Native text is not markup, so escaping would show "&amp;" in a phone's name.
-      interpolation: { escapeValue: false },
+      // Replaces HTML escaping, which would show "&amp;" in a phone's name.
+      interpolation: { escape: (value) => isolateValue(value, getLayoutDirection(this.i18n.language)) },
     });
     this.loadTranslation(DEFAULT_LANGUAGE_CODE);
     this.applyLanguage();

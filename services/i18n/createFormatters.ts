@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { TFunction } from 'i18next';
 
+import { isolateValue } from '@/services/i18n/bidiIsolates';
 import { markDirection, type LayoutDirection } from '@/services/i18n/languages';
 import type { Clock } from '@/services/time/Clock';
 
@@ -63,6 +64,7 @@ export function createFormatters(t: TFunction, clock: Clock, direction: LayoutDi
     formatTimecode: (durationSec) => formatTime(durationSec, 2),
     formatDuration,
     formatRelativeDay,
-    joinDetails: (details) => details.map((detail) => markDirection(detail, direction)).join(' · '),
+    joinDetails: (details) =>
+      markDirection(details.map((detail) => isolateValue(detail, direction)).join(' · '), direction),
   };
 }

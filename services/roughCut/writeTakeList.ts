@@ -2,6 +2,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import type { TFunction } from 'i18next';
 import Papa from 'papaparse';
 
+import { removeIsolates } from '@/services/i18n/bidiIsolates';
 import { formatTimestamp } from '@/services/roughCut/formatTimestamp';
 import type { Take } from '@/services/takes/Take';
 
@@ -28,7 +29,8 @@ export function writeTakeList(takes: Take[], { t, describeProblems }: TakeListTe
     [t('takes.keep'), (take) => (take.isStarred ? '★' : '')],
     [
       t('roughCut.columns.notes'),
-      (take) => [...(take.isReplaced ? [t('takes.retaken')] : []), ...describeProblems(take)].join(' · '),
+      (take) =>
+        [...(take.isReplaced ? [t('takes.retaken')] : []), ...describeProblems(take).map(removeIsolates)].join(' · '),
     ],
   ];
   const fields = columns.map(([heading]) => heading);
