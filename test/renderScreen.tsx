@@ -11,6 +11,8 @@ import type { TestPhone } from '@/test/createTestPhone';
 
 type BackListener = () => boolean | null | undefined;
 
+const TOUCH_EVENT = { nativeEvent: { pageX: 0, pageY: 0 } };
+
 /** Adds to the phone's runtime what only screens need, and returns the controls of those additions. */
 function createScreenRuntime({ runtime, clock }: TestPhone, overrides: Partial<AppPlatform>) {
   const backListeners = new Set<BackListener>();
@@ -41,8 +43,15 @@ function createScreenRuntime({ runtime, clock }: TestPhone, overrides: Partial<A
     advanceTime: (durationMs: number) => runAction(() => {}, durationMs),
     pressControl: (name: string | RegExp, role = 'button') =>
       runAction(() => fireEvent.press(screen.getByRole(role, { name }))),
+    /** Two taps at one point, which is on `firstName` and then on `secondName`. */
+    doubleTapControl: async (firstName: string | RegExp, secondName = firstName) => {
+      for (const name of [firstName, secondName]) {
+        fireEvent(screen.getByLabelText(name), 'pressIn', TOUCH_EVENT);
+        await runAction(() => fireEvent.press(screen.getByLabelText(name)), 150);
+      }
+    },
     holdControl: async (name: string, durationMs = 1000) => {
-      await runAction(() => fireEvent(screen.getByRole('button', { name }), 'pressIn'), 0);
+      await runAction(() => fireEvent(screen.getByRole('button', { name }), 'pressIn', TOUCH_EVENT), 0);
       await runAction(() => {}, durationMs);
     },
     pressBack: () => runAction(() => [...backListeners].findLast((listener) => listener())),

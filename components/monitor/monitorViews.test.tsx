@@ -97,11 +97,12 @@ describe('the magnifier', () => {
   });
 });
 
-test.each([/^ISO/, 'Camera settings'])('a tap that closes %s does not refocus', async (label) => {
+test.each([/^ISO/, 'Camera settings'])('a double tap that closes %s does not refocus', async (label) => {
   const { camera, pressLabel, fireGesture } = await renderMonitor({ isPro: true });
   layOutStage();
   await pressLabel(label);
 
+  await fireGesture('focus-tap', [{ state: State.ACTIVE, x: 320, y: 180 }]);
   await fireGesture('focus-tap', [{ state: State.ACTIVE, x: 320, y: 180 }]);
 
   expect(screen.getByLabelText('Zoom')).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider, useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -9,7 +9,9 @@ import { DirectionView } from '@/components/ui/DirectionView';
 import { ModalHost } from '@/components/ui/ModalHost';
 import { SystemTheme } from '@/components/ui/SystemTheme';
 import { RuntimeContext } from '@/hooks/useRuntime';
+import { TapFilterContext } from '@/hooks/useTapFilter';
 import type { AppPlatform } from '@/platform/AppPlatform';
+import { TapFilter } from '@/services/controls/TapFilter';
 import type { AppRuntime } from '@/services/createAppRuntime';
 import { getLayoutDirection } from '@/services/i18n/languages';
 
@@ -21,6 +23,7 @@ interface AppProvidersProps {
 export function AppProviders({ runtime, children }: AppProvidersProps): ReactElement {
   const { i18n } = runtime.localization;
   const { language } = useTranslation(undefined, { i18n }).i18n;
+  const [tapFilter] = useState(() => new TapFilter(runtime.platform.clock));
 
   return (
     <RuntimeContext value={runtime}>
@@ -30,7 +33,9 @@ export function AppProviders({ runtime, children }: AppProvidersProps): ReactEle
             <KeyboardProvider>
               <SystemTheme>
                 <DirectionView direction={getLayoutDirection(language)} style={styles.root}>
-                  <ModalHost>{children}</ModalHost>
+                  <TapFilterContext value={tapFilter}>
+                    <ModalHost>{children}</ModalHost>
+                  </TapFilterContext>
                 </DirectionView>
               </SystemTheme>
             </KeyboardProvider>

@@ -2,7 +2,6 @@ import { DarkTheme, DefaultTheme, LocaleProvider, Stack, ThemeProvider } from 'e
 import { useContext, useMemo, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { DisconnectTapGuard } from '@/components/navigation/DisconnectTapGuard';
 import { SessionFrame } from '@/components/navigation/SessionFrame';
 import { ThemeContext } from '@/hooks/useColors';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
@@ -53,7 +52,6 @@ export function RootNavigator(): ReactElement {
           </Stack.Protected>
           <Stack.Screen name="paywall" options={{ animation: isMotionReduced ? 'none' : 'slide_from_bottom' }} />
         </Stack>
-        <DisconnectTapGuard />
       </ThemeProvider>
     </LocaleProvider>
   );

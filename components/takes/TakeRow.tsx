@@ -96,6 +96,7 @@ export function TakeRow({ take, showsDetails, onReplay }: TakeRowProps): ReactEl
         <PressableSurface
           aria-label={t('takes.keepTake', { title })}
           aria-selected={take.isStarred}
+          isRepeatable={false}
           onPress={() => takeLog.toggleStar(take.id)}
           style={styles.star}
         >

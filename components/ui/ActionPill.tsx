@@ -11,7 +11,7 @@ interface ActionPillProps {
   label: string;
   /** Shows the icon alone, in a line that has no room for the label. */
   isCompact?: boolean;
-  /** Set only on a toggle. A selected pill is filled. */
+  /** Set only on a toggle, which a double tap switches once. A selected pill is filled. */
   isSelected?: boolean;
   isDisabled?: boolean;
   onPress(): void;
@@ -25,6 +25,7 @@ export function ActionPill({ icon, label, isCompact, isSelected, isDisabled, onP
       aria-label={label}
       aria-selected={isSelected}
       disabled={isDisabled}
+      isRepeatable={isSelected === undefined}
       onPress={() => onPress()}
       style={[styles.pill, isSelected && styles.selected, isDisabled && styles.disabled]}
     >

@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { useColors } from '@/hooks/useColors';
+import { useTapFilter } from '@/hooks/useTapFilter';
 import { motion } from '@/styles/designTokens';
 
 const PRESSED_LAYER_OPACITY = 0.14;
@@ -12,21 +13,27 @@ interface PressableSurfaceProps extends Omit<PressableProps, 'style' | 'children
   layerColor?: string;
   /** Fits the pressed layer to a shape that is smaller than the touch target. */
   layerStyle?: StyleProp<ViewStyle>;
+  /** False counts a double tap as one press. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-/** A `Pressable` with Material's state layer, which every control uses to show a press. */
+/** The `Pressable` of every control. It shows a press with Material's state layer, and applies the `TapFilter`. */
 export function PressableSurface({
   layerColor,
   layerStyle,
+  isRepeatable = true,
   style,
   children,
+  onPress,
   onPressIn,
   onPressOut,
   ...pressableProps
 }: PressableSurfaceProps): ReactElement {
   const colors = useColors();
+  const acceptTap = useTapFilter({ isRepeatable });
+  const isTapIgnored = useRef(false);
   const layerOpacity = useSharedValue(0);
   const opacityStyle = useAnimatedStyle(() => ({ opacity: layerOpacity.get() }));
   const shapeStyle = {
@@ -40,8 +47,14 @@ export function PressableSurface({
       {...pressableProps}
       style={style}
       onPressIn={(event) => {
-        layerOpacity.set(PRESSED_LAYER_OPACITY);
+        isTapIgnored.current = !acceptTap({ x: event.nativeEvent.pageX, y: event.nativeEvent.pageY });
+        if (!isTapIgnored.current) layerOpacity.set(PRESSED_LAYER_OPACITY);
         onPressIn?.(event);
+      }}
+      onPress={(event) => {
+        if (!isTapIgnored.current) onPress?.(event);
+        // A screen reader presses without `onPressIn`.
+        isTapIgnored.current = false;
       }}
       onPressOut={(event) => {
         layerOpacity.set(withTiming(0, { duration: motion.pressMs }));

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { ModalTitle } from '@/components/ui/ModalTitle';
+import { PressableSurface } from '@/components/ui/PressableSurface';
 import { useColors } from '@/hooks/useColors';
 import { motion, radius, spacing } from '@/styles/designTokens';
 
@@ -37,15 +38,15 @@ export function SheetSurface({ title, onClose, style, children }: SheetSurfacePr
     <Animated.View style={[styles.sheet, { backgroundColor: colors.sheet }, style, dragStyle]}>
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false}>
-          <Pressable
-            role="button"
+          <PressableSurface
+            layerColor="transparent"
             aria-label={t('common.close')}
             hitSlop={spacing.md}
             onPress={() => onClose()}
             style={styles.handleTarget}
           >
             <View style={[styles.handle, { backgroundColor: colors.outline }]} />
-          </Pressable>
+          </PressableSurface>
           {title !== undefined && (
             <ModalTitle variant="subtitle" numberOfLines={2} style={styles.title}>
               {title}

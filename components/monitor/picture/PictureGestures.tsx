@@ -14,6 +14,7 @@ import type { Stage } from '@/hooks/monitor/useStage';
 import { useIsPro } from '@/hooks/useIsPro';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useCameraStore } from '@/hooks/useStores';
+import { useTapFilter } from '@/hooks/useTapFilter';
 import { isFeatureLocked } from '@/services/billing/proFeatures';
 import { clampZoom } from '@/services/controls/zoomScale';
 import { mapFramePointToOffset, mapPointToFrame, panMagnifier, type Point } from '@/services/overlays/pictureGeometry';
@@ -43,6 +44,7 @@ export function PictureGestures({ stage, sheets, magnifier, cleanView }: Picture
   const maxZoom = useCameraStore((camera) => camera.capabilities?.maxZoom ?? 1);
   const zoom = useCameraStore((camera) => camera.settings.zoom);
   const heldPoint = useCameraStore((camera) => camera.settings.focusPoint);
+  const acceptTap = useTapFilter({ isRepeatable: false });
   const pinchStartZoom = useSharedValue(1);
 
   // A reader who reaches for the script must not move the focus.
@@ -59,7 +61,8 @@ export function PictureGestures({ stage, sheets, magnifier, cleanView }: Picture
     if (framePoint !== null) monitorController.focusAtPoint(framePoint);
   }
 
-  function handleTap(point: Point): void {
+  function handleTap(point: Point, windowPoint: Point): void {
+    if (!acceptTap(windowPoint)) return;
     if (closesOnTap) sheets.closeSheet();
     else focusAtPoint(point);
   }
@@ -90,7 +93,7 @@ export function PictureGestures({ stage, sheets, magnifier, cleanView }: Picture
     .withTestId('focus-tap')
     .enabled(canFocus || closesOnTap)
     .maxDistance(MAX_TAP_DISTANCE_DP)
-    .onStart(({ x, y }) => scheduleOnRN(handleTap, { x, y }));
+    .onStart(({ x, y, absoluteX, absoluteY }) => scheduleOnRN(handleTap, { x, y }, { x: absoluteX, y: absoluteY }));
   const pinchGesture = Gesture.Pinch()
     .withTestId('zoom-pinch')
     .enabled(canZoom)

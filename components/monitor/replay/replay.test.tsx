@@ -26,6 +26,15 @@ test('a replay is labelled, and hides the controls of the live camera', async ()
   expect(screen.queryByLabelText('Take photo')).toBeNull();
 });
 
+test('a double tap on Keep keeps the take', async () => {
+  const { pressLabel, doubleTapControl } = await renderAfterTake();
+  await pressLabel('Replay last take');
+
+  await doubleTapControl('Keep');
+
+  expect(screen.getByLabelText('Keep')).toBeSelected();
+});
+
 test('a take that has left the cache says where its video is', async () => {
   const { monitor, pressLabel, runAction } = await renderAfterTake();
   await runAction(() => monitor.stores.replay.setState({ mediaByTakeId: {} }));
