@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChoiceRow } from '@/components/prompter/ChoiceRow';
 import { ImportButtons } from '@/components/scripts/ImportButtons';
 import { ScriptStats } from '@/components/scripts/ScriptStats';
+import { FilmedProgress } from '@/components/takes/FilmedProgress';
 import { Button } from '@/components/ui/Button';
 import { ChoiceList } from '@/components/ui/ChoiceList';
 import { IconButton } from '@/components/ui/IconButton';
@@ -48,7 +49,12 @@ export function ScriptPicker({ onDone }: { onDone(): void }): ReactElement {
       <ChoiceRow
         key={id}
         title={title}
-        details={<ScriptStats script={script} />}
+        details={
+          <>
+            <ScriptStats script={script} />
+            <FilmedProgress script={script} />
+          </>
+        }
         isSelected={id === selectedId}
         trailing={id === selectedId && canEdit && editButton}
         onPress={() => selectScript(id)}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TakeThumbnail } from '@/components/takes/TakeThumbnail';
+import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { useTakeText } from '@/hooks/takes/useTakeText';
@@ -11,7 +12,22 @@ import { useCameraStore, useReplayStore, useTakesStore } from '@/hooks/useStores
 import { canReplay } from '@/services/replay/ReplayPlayer';
 import { findLatestTakeId } from '@/services/replay/replayStore';
 import { findTake } from '@/services/takes/takesStore';
-import { darkColors, liveColors, radius } from '@/styles/designTokens';
+import { darkColors, liveColors, radius, spacing } from '@/styles/designTokens';
+
+const TILE_SIZE = 44;
+
+function TakesTile(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.tile}>
+      <Icon name="video-library" size={18} />
+      <AppText variant="caption" numberOfLines={1}>
+        {t('takes.title')}
+      </AppText>
+    </View>
+  );
+}
 
 /** Replays the latest take. A long press, or a tap when there is no replay, lists the takes. */
 export function LatestTakeButton({ onOpenTakes }: { onOpenTakes(): void }): ReactElement | null {
@@ -33,7 +49,7 @@ export function LatestTakeButton({ onOpenTakes }: { onOpenTakes(): void }): Reac
       onLongPress={() => onOpenTakes()}
       style={styles.button}
     >
-      <TakeThumbnail takeId={take.id} style={styles.thumbnail} />
+      {isCached ? <TakeThumbnail takeId={take.id} style={styles.thumbnail} /> : <TakesTile />}
       {(take.isStarred || problem) && (
         <View style={[styles.badge, !take.isStarred && styles.problemBadge]}>
           <Icon name={take.isStarred ? 'star' : 'priority-high'} size={14} color={darkColors.surface} />
@@ -45,7 +61,16 @@ export function LatestTakeButton({ onOpenTakes }: { onOpenTakes(): void }): Reac
 
 const styles = StyleSheet.create({
   button: { padding: 2, borderRadius: radius.control },
-  thumbnail: { width: 44, height: 44, borderWidth: 2, borderColor: liveColors.onBackground },
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: TILE_SIZE,
+    height: TILE_SIZE,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.control,
+    backgroundColor: liveColors.control,
+  },
+  thumbnail: { width: TILE_SIZE, height: TILE_SIZE, borderWidth: 2, borderColor: liveColors.onBackground },
   badge: {
     position: 'absolute',
     top: -2,

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,13 +8,25 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { ModalTitle } from '@/components/ui/ModalTitle';
+import { ScriptTitle } from '@/components/ui/ScriptTitle';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useTakesStore } from '@/hooks/useStores';
+import { useScriptsStore, useTakesStore } from '@/hooks/useStores';
 import { spacing } from '@/styles/designTokens';
 
 const PAGE_SIZE = 20;
 
-/** The content of the takes sheet, newest first. */
+function ScriptHeading({ scriptId }: { scriptId: string | null }): ReactElement {
+  const { t } = useTranslation();
+  const title = useScriptsStore(({ scripts }) => scripts.find(({ id }) => id === scriptId)?.title);
+
+  return (
+    <View accessible role="heading" style={styles.scriptHeading}>
+      <ScriptTitle title={title ?? t('takes.withoutScript')} variant="labelLarge" color="primary" />
+    </View>
+  );
+}
+
+/** The content of the takes sheet, newest first. Numbers start again in each script, so a heading names it. */
 export function TakeList({ onDone }: { onDone(): void }): ReactElement {
   const { t } = useTranslation();
   const { monitorController } = useRuntime();
@@ -43,6 +55,8 @@ export function TakeList({ onDone }: { onDone(): void }): ReactElement {
   const shownTakes = takes.slice(-rowCount).reverse();
   const [{ cameraName }] = shownTakes;
   const areAllOnOneCamera = shownTakes.every((take) => take.cameraName === cameraName && take.status === 'saved');
+  const scriptIds = shownTakes.map(({ position }) => position?.scriptId ?? null);
+  const hasScriptedTake = scriptIds.some((scriptId) => scriptId !== null);
   return (
     <>
       <View style={styles.header}>
@@ -63,8 +77,13 @@ export function TakeList({ onDone }: { onDone(): void }): ReactElement {
           style={styles.detailsButton}
         />
       </View>
-      {shownTakes.map((take) => (
-        <TakeRow key={take.id} take={take} showsDetails={showsDetails} onReplay={() => replayTake(take.id)} />
+      {shownTakes.map((take, index) => (
+        <Fragment key={take.id}>
+          {hasScriptedTake && scriptIds[index] !== scriptIds[index - 1] && (
+            <ScriptHeading scriptId={scriptIds[index]} />
+          )}
+          <TakeRow take={take} showsDetails={showsDetails} onReplay={() => replayTake(take.id)} />
+        </Fragment>
       ))}
       {takes.length > rowCount && (
         <Button variant="text" label={t('takes.showEarlier')} onPress={() => setRowCount(rowCount + PAGE_SIZE)} />
@@ -76,5 +95,6 @@ export function TakeList({ onDone }: { onDone(): void }): ReactElement {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
   location: { flex: 1, alignItems: 'flex-end', paddingStart: spacing.md },
+  scriptHeading: { paddingTop: spacing.xs },
   detailsButton: { marginEnd: -spacing.xs },
 });

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { TakeDetails } from '@/components/takes/TakeDetails';
 import { TakeThumbnail } from '@/components/takes/TakeThumbnail';
 import { TakeTitle } from '@/components/takes/TakeTitle';
 import { AppText } from '@/components/ui/AppText';
@@ -13,7 +14,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useCameraStore, useReplayStore } from '@/hooks/useStores';
 import { canReplay } from '@/services/replay/ReplayPlayer';
 import type { Take } from '@/services/takes/Take';
-import { darkColors, liveColors, MIN_TOUCH_SIZE, radius, spacing, type ColorRole } from '@/styles/designTokens';
+import { darkColors, MIN_TOUCH_SIZE, radius, spacing, type ColorRole } from '@/styles/designTokens';
 
 interface TakeRowProps {
   take: Take;
@@ -27,46 +28,24 @@ function TakeSummary({ take, color }: { take: Take; color: ColorRole }): ReactEl
   const { getDuration, describeProblems } = useTakeText();
   const coverageText = useCoverageText(take);
   const [problem] = describeProblems(take);
-  const note = take.isReplaced ? t('takes.retaken') : !problem && coverageText;
-  const facts = take.status === 'recording' ? [t('takes.resultUnknown')] : [getDuration(take), ...(note ? [note] : [])];
+
+  function getFacts(): string[] {
+    if (take.status === 'recording') return [t('takes.resultUnknown')];
+    const duration = getDuration(take);
+    if (take.isReplaced) return [duration, t('takes.retaken')];
+    return problem || coverageText === null ? [duration] : [duration, coverageText];
+  }
 
   return (
     <AppText variant="caption" color={color} isTabular numberOfLines={2}>
-      {joinDetails(problem ? [...facts, ''] : facts)}
+      {/* The empty part puts a separator before the problem, which has its own color. */}
+      {joinDetails(problem ? [...getFacts(), ''] : getFacts())}
       {problem && (
         <AppText variant="caption" color="caution">
           {problem}
         </AppText>
       )}
     </AppText>
-  );
-}
-
-function TakeDetails({ take, isCached }: { take: Take; isCached: boolean }): ReactElement {
-  const { t } = useTranslation();
-  const { formatRelativeDay, formatNumber, joinDetails } = useFormatters();
-  const { describeProblems } = useTakeText();
-  const { cameraName, resolution, fps, startedAt, status } = take;
-
-  return (
-    <View style={styles.details}>
-      <AppText variant="caption" selectable style={styles.fileName}>
-        {take.fileName}
-      </AppText>
-      <AppText variant="caption" color="onSurfaceVariant">
-        {joinDetails([cameraName, resolution, formatNumber(fps), formatRelativeDay(startedAt)])}
-      </AppText>
-      {describeProblems(take, Infinity).map((problem) => (
-        <AppText key={problem} variant="caption" color="caution">
-          {problem}
-        </AppText>
-      ))}
-      {!isCached && status === 'saved' && (
-        <AppText variant="caption" color="onSurfaceVariant">
-          {t('takes.noReplay', { name: cameraName })}
-        </AppText>
-      )}
-    </View>
   );
 }
 
@@ -122,7 +101,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   texts: { flex: 1 },
-  fileName: { writingDirection: 'ltr' },
   dimmed: { opacity: 0.5 },
   star: {
     alignItems: 'center',
@@ -131,12 +109,5 @@ const styles = StyleSheet.create({
     height: MIN_TOUCH_SIZE,
     marginEnd: -spacing.xs,
     borderRadius: radius.full,
-  },
-  details: {
-    gap: spacing.xs,
-    marginBottom: spacing.sm,
-    padding: spacing.md,
-    borderRadius: radius.control,
-    backgroundColor: liveColors.control,
   },
 });

@@ -77,6 +77,13 @@ test('takes of a script', async ({ preview, camera, monitor, captureState, captu
   await monitor.restartApp('/scripts');
   await expect(monitor.getText(/filmed/)).toBeVisible();
   await captureState(monitor, 'scripts-filmed');
+
+  await monitor.openTab('Home');
+  await monitor.getButton(/^Reconnect/).click();
+  await monitor.getButton('Teleprompter').click();
+  await captureLiveState('takes-without-replay');
+  await monitor.getButton(/^Choose a script/).click();
+  await captureLiveState('script-picker-filmed');
 });
 
 test('replay with missing parts', async ({ preview, camera, monitor, captureState, captureLiveState }) => {
@@ -104,8 +111,11 @@ test('replay with missing parts', async ({ preview, camera, monitor, captureStat
   await showPosition(preview, gap.startMs + 500);
   await captureState(monitor, 'replay-gap');
 
-  await monitor.getButton('Back to live').click();
   await camera.evaluateRuntime(({ cameraController }) => cameraController.disconnect());
+  await expect(monitor.getButton('Reconnect')).toBeVisible();
+  await captureState(monitor, 'replay-not-connected');
+
+  await monitor.getButton('Back to live').click();
   await expect(monitor.getText('Session ended')).toBeVisible();
   await captureState(monitor, 'take-after-session');
 });

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsConnected } from '@/hooks/monitor/useIsConnected';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useCameraStore } from '@/hooks/useStores';
+import { useCameraStore, useReplayStore } from '@/hooks/useStores';
+import { isReplaying } from '@/services/replay/replayStore';
 import { isRecordingRunning } from '@/services/session/cameraStore';
 
 interface RetakeAction {
@@ -12,17 +13,18 @@ interface RetakeAction {
   onPress(): void;
 }
 
-/** The props of a button that restarts the running take. */
+/** The props of a button that films the running take again, or the one in replay. */
 export function useRetakeAction(): RetakeAction {
   const { t } = useTranslation();
   const { monitorController } = useRuntime();
   const isConnected = useIsConnected();
   const isRecording = useCameraStore(isRecordingRunning);
+  const isReplay = useReplayStore(isReplaying);
 
   return {
     icon: 'replay',
     label: t('monitor.retake'),
-    isDisabled: !isConnected || !isRecording,
+    isDisabled: !isConnected || !(isRecording || isReplay),
     onPress: () => monitorController.retakeRecording(),
   };
 }

@@ -6,10 +6,11 @@ import { SeekBar } from '@/components/monitor/replay/SeekBar';
 import { BottomRow } from '@/components/monitor/stage/BottomRow';
 import { ActionPill } from '@/components/ui/ActionPill';
 import { IconButton } from '@/components/ui/IconButton';
-import { useIsConnected } from '@/hooks/monitor/useIsConnected';
+import { useRetakeAction } from '@/hooks/monitor/useRetakeAction';
 import type { Stage } from '@/hooks/monitor/useStage';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useReplayStore } from '@/hooks/useStores';
+import { useConnectionStore, useReplayStore } from '@/hooks/useStores';
+import { hasSessionEnded } from '@/services/session/connectionStore';
 import type { Take } from '@/services/takes/Take';
 
 /** The widths from which Keep and Retake have room for their labels. */
@@ -19,11 +20,18 @@ const MIN_LABELED_WIDTHS = { singleRow: 600, twoRows: 360 };
 export function ReplayControls({ take, stage }: { take: Take; stage: Stage }): ReactElement {
   const { t } = useTranslation();
   const { monitorController, takeLog } = useRuntime();
-  const isConnected = useIsConnected();
+  const hasEnded = useConnectionStore(hasSessionEnded);
+  const retakeAction = useRetakeAction();
   const isPlaying = useReplayStore((replay) => replay.isPlaying);
   const { panel, hasSingleBottomRow } = stage;
   const isCompact = panel.width < MIN_LABELED_WIDTHS[hasSingleBottomRow ? 'singleRow' : 'twoRows'];
   const seekBar = <SeekBar take={take} />;
+
+  /** The live view shows the progress of the attempt, and its failure. */
+  function reconnectCamera(): void {
+    monitorController.closeReplay();
+    void monitorController.restartSession();
+  }
 
   return (
     <>
@@ -43,13 +51,16 @@ export function ReplayControls({ take, stage }: { take: Take; stage: Stage }): R
           isSelected={take.isStarred}
           onPress={() => takeLog.toggleStar(take.id)}
         />
-        <ActionPill
-          icon="replay"
-          label={t('monitor.retake')}
-          isCompact={isCompact}
-          isDisabled={!isConnected}
-          onPress={() => monitorController.retakeRecording()}
-        />
+        {hasEnded ? (
+          <ActionPill
+            icon="link"
+            label={t('monitor.status.reconnect')}
+            isCompact={isCompact}
+            onPress={reconnectCamera}
+          />
+        ) : (
+          <ActionPill {...retakeAction} isCompact={isCompact} />
+        )}
       </BottomRow>
     </>
   );

@@ -2,50 +2,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ToolButton } from '@/components/monitor/controls/ToolButton';
 import { ViewTools } from '@/components/monitor/controls/ViewTools';
+import { ReplayStatusText } from '@/components/monitor/replay/ReplayStatusText';
 import { TakeTitle } from '@/components/takes/TakeTitle';
+import { ActionPill } from '@/components/ui/ActionPill';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
-import { useIsConnected } from '@/hooks/monitor/useIsConnected';
 import type { MonitorSheets } from '@/hooks/monitor/useMonitorSheets';
 import type { Stage } from '@/hooks/monitor/useStage';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useReplayStore } from '@/hooks/useStores';
 import { TOP_ROW_HEIGHT } from '@/services/overlays/stageLayout';
-import { getReplayedMedia } from '@/services/replay/replayStore';
 import type { Take } from '@/services/takes/Take';
 import { darkColors, radius, spacing } from '@/styles/designTokens';
-
-const SOUND_KEYS = {
-  ready: 'replay.sound.ready',
-  loading: 'replay.sound.loading',
-  needsLink: 'replay.sound.needsLink',
-  absent: 'replay.sound.absent',
-  unavailable: 'replay.sound.unavailable',
-} as const;
 
 interface ReplayTopLineProps {
   take: Take;
   stage: Stage;
   sheets: MonitorSheets;
-}
-
-function SoundStatusText(): ReactElement {
-  const { t } = useTranslation();
-  const isConnected = useIsConnected();
-  const soundStatus = useReplayStore((replay) => getReplayedMedia(replay)?.soundStatus ?? 'loading');
-  const status = soundStatus === 'loading' && !isConnected ? 'needsLink' : soundStatus;
-
-  return (
-    <AppText
-      variant="caption"
-      color={status === 'ready' || status === 'loading' ? 'onSurface' : 'caution'}
-      numberOfLines={2}
-    >
-      {t(SOUND_KEYS[status])}
-    </AppText>
-  );
 }
 
 /** Names the take and says that it is not live. A narrow panel puts the tools in a second row. */
@@ -54,7 +27,9 @@ export function ReplayTopLine({ take, stage, sheets }: ReplayTopLineProps): Reac
   const { monitorController } = useRuntime();
   const tools = sheets.activeSheet === null && (
     <>
-      <ToolButton icon="video-library" label={t('takes.title')} onPress={() => sheets.openSheet('takes')} />
+      <View style={styles.takesButton}>
+        <ActionPill icon="video-library" label={t('takes.title')} onPress={() => sheets.openSheet('takes')} />
+      </View>
       <ViewTools onOpenTools={() => sheets.openSheet('tools')} />
     </>
   );
@@ -65,7 +40,7 @@ export function ReplayTopLine({ take, stage, sheets }: ReplayTopLineProps): Reac
         <IconButton icon="arrow-back" label={t('takes.backToLive')} onPress={() => monitorController.closeReplay()} />
         <View style={styles.texts}>
           <TakeTitle take={take} />
-          <SoundStatusText />
+          <ReplayStatusText />
         </View>
         {stage.hasSingleTopRow && tools}
         <View style={styles.badge}>
@@ -87,7 +62,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     pointerEvents: 'box-none',
   },
-  toolRow: { justifyContent: 'flex-end', paddingEnd: spacing.md },
+  toolRow: { paddingHorizontal: spacing.md },
+  takesButton: { flexShrink: 1, marginEnd: 'auto' },
   texts: { flex: 1, paddingVertical: spacing.xs },
   badge: {
     marginHorizontal: spacing.md,

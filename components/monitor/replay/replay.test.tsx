@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { renderRecordingMonitor } from '@/test/renderMonitor';
 
@@ -33,6 +33,43 @@ test('a double tap on Keep keeps the take', async () => {
   await doubleTapControl('Keep');
 
   expect(screen.getByLabelText('Keep')).toBeSelected();
+});
+
+test('a replay says that the link is lost', async () => {
+  const { pressLabel, setWifiEnabled } = await renderAfterTake();
+  await pressLabel('Replay last take');
+
+  await setWifiEnabled(false, 5000);
+
+  expect(screen.getByText('The camera isn’t connected')).toBeOnTheScreen();
+});
+
+test('Reconnect leads from a replay to the live camera after the session has ended', async () => {
+  const { pressLabel, setWifiEnabled, advanceTime } = await renderAfterTake();
+  await pressLabel('Replay last take');
+  await setWifiEnabled(false, 35_000);
+  await setWifiEnabled(true, 0);
+
+  await pressLabel('Reconnect');
+  await advanceTime(1000);
+
+  expect(screen.getByLabelText('Take photo')).toBeEnabled();
+});
+
+test('the list of takes names the script of each run of takes', async () => {
+  const { monitor, pressLabel, runAction } = await renderAfterTake();
+  await runAction(() => monitor.runtime.scriptLibrary.createScript({ title: 'Cold brew', body: 'Add water.' }));
+  await pressLabel('Teleprompter');
+  await runAction(() => monitor.controller.startRecording(), 1000);
+  await runAction(() => monitor.controller.retakeRecording(), 1000);
+  await runAction(() => monitor.controller.stopRecording(), 1000);
+  await pressLabel('Replay last take');
+
+  await runAction(() => fireEvent.press(screen.getByText('Takes')));
+
+  const sheet = within(screen.getByTestId('monitor-sheet'));
+  const texts = sheet.getAllByText(/^(Cold brew|Without a script|Take \d)$/).map(({ props }) => props.children);
+  expect(texts).toEqual(['Cold brew', 'Take 2', 'Take 1', 'Without a script', 'Take 1']);
 });
 
 test('a take that has left the cache says where its video is', async () => {
