@@ -5,11 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { formatKeyName } from '@/components/remote/formatKeyName';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { useActionKeys } from '@/hooks/remote/useActionKeys';
 import { useColors } from '@/hooks/useColors';
-import { useRuntime } from '@/hooks/useRuntime';
 import { usePrefsStore } from '@/hooks/useStores';
-import { isKeyDelivered } from '@/services/platform/HardwareKeys';
-import { listActionKeys } from '@/services/remote/keyBindings';
 import type { RemoteAction } from '@/services/remote/remoteActions';
 import { radius, spacing } from '@/styles/designTokens';
 
@@ -24,8 +22,7 @@ export function KeyCaps({ action, maxCount = Infinity }: KeyCapsProps): ReactEle
   const { t } = useTranslation();
   const colors = useColors();
   const learnedKeys = usePrefsStore((prefs) => prefs.remote.learnedKeys);
-  const { platform } = useRuntime().platform.deviceInfo;
-  const keyCodes = listActionKeys(action, learnedKeys).filter((keyCode) => isKeyDelivered(keyCode, platform));
+  const keyCodes = useActionKeys(action);
 
   return (
     <View style={styles.row}>

@@ -1,28 +1,30 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatKeyName } from '@/components/remote/formatKeyName';
 import { KeyCaps } from '@/components/remote/KeyCaps';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { useActionKeys } from '@/hooks/remote/useActionKeys';
 import type { KeyPress } from '@/hooks/remote/useRemoteSetup';
-import { usePrefsStore } from '@/hooks/useStores';
-import { listActionKeys } from '@/services/remote/keyBindings';
 import type { RemoteAction } from '@/services/remote/remoteActions';
+import { spacing } from '@/styles/designTokens';
 
 interface LearnKeyDialogProps {
   action: RemoteAction;
   lastPress: KeyPress | null;
   onClear(): void;
+  /** Null while there is nothing to undo. */
+  onUndo: (() => void) | null;
   onClose(): void;
 }
 
 /** Stays open after a press, because some buttons send a second key on their next press. */
-export function LearnKeyDialog({ action, lastPress, onClear, onClose }: LearnKeyDialogProps): ReactElement {
+export function LearnKeyDialog({ action, lastPress, onClear, onUndo, onClose }: LearnKeyDialogProps): ReactElement {
   const { t } = useTranslation();
-  const hasKeys = usePrefsStore((prefs) => listActionKeys(action, prefs.remote.learnedKeys).length > 0);
+  const hasKeys = useActionKeys(action).length > 0;
 
   function describePress({ keyCode, action: formerAction }: KeyPress): string {
     const key = formatKeyName(t, keyCode);
@@ -38,13 +40,14 @@ export function LearnKeyDialog({ action, lastPress, onClear, onClose }: LearnKey
         <Banner tone="neutral" icon="settings-remote" message={t('remote.pressButton')} />
       )}
       <KeyCaps action={action} />
-      {hasKeys && (
-        <Button variant="outlined" isCompact label={t('remote.clear')} onPress={onClear} style={styles.clear} />
-      )}
+      <View style={styles.buttons}>
+        {hasKeys && <Button variant="outlined" isCompact label={t('remote.clear')} onPress={onClear} />}
+        {onUndo && <Button variant="outlined" isCompact label={t('scripts.undo')} onPress={onUndo} />}
+      </View>
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
-  clear: { alignSelf: 'flex-start' },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -38,6 +38,14 @@ test('names the action that a learned button no longer has', async () => {
   expect(screen.getByText('“Page Down” now does this instead of “Next line”.')).toBeOnTheScreen();
 });
 
+test('Undo gives a button back to its former action', async () => {
+  const { pressControl, getLearnedKeys } = await teachRetake('PageDown');
+
+  await pressControl('Undo');
+
+  expect(getLearnedKeys()).toEqual({});
+});
+
 test('shows what a pressed button does', async () => {
   const { pressKeys } = await renderSetup();
 

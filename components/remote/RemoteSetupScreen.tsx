@@ -33,7 +33,7 @@ export function RemoteSetupScreen(): ReactElement {
   const goBack = useGoBack();
   const isIphone = useRuntime().platform.deviceInfo.platform === 'ios';
   const hasLearnedKeys = usePrefsStore((prefs) => Object.keys(prefs.remote.learnedKeys).length > 0);
-  const { selectedAction, lastPress, selectAction, dismissPress, clearKeys, resetKeys } = useRemoteSetup();
+  const { selectedAction, lastPress, selectAction, dismissPress, clearKeys, undoChanges, resetKeys } = useRemoteSetup();
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
 
   function describePress({ keyCode, action }: KeyPress): string {
@@ -46,17 +46,13 @@ export function RemoteSetupScreen(): ReactElement {
     resetKeys();
   }
 
-  const footer = (
-    <>
-      {lastPress && !selectedAction && (
-        <Snackbar
-          icon="settings-remote"
-          message={describePress(lastPress)}
-          onTimeout={dismissPress}
-          style={styles.snackbar}
-        />
-      )}
-    </>
+  const footer = lastPress && !selectedAction && (
+    <Snackbar
+      icon="settings-remote"
+      message={describePress(lastPress)}
+      onTimeout={dismissPress}
+      style={styles.snackbar}
+    />
   );
 
   return (
@@ -94,6 +90,7 @@ export function RemoteSetupScreen(): ReactElement {
           action={selectedAction}
           lastPress={lastPress}
           onClear={() => clearKeys(selectedAction)}
+          onUndo={undoChanges}
           onClose={() => selectAction(null)}
         />
       )}
