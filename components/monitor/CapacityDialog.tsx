@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { Dialog } from '@/components/ui/Dialog';
+import { useIsUnderGlass } from '@/hooks/prompter/useIsUnderGlass';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useRecordingFlowStore } from '@/hooks/useStores';
@@ -12,11 +15,12 @@ const MESSAGE_KEYS = {
   freeTime: 'prompter.capacity.freeTime',
 } as const;
 
-export function CapacityDialog(): ReactElement | null {
+export function CapacityDialog({ style }: { style: StyleProp<ViewStyle> }): ReactElement | null {
   const { t } = useTranslation();
   const { monitorController } = useRuntime();
   const { formatClock } = useFormatters();
   const shortfall = useRecordingFlowStore((state) => state.capacityShortfall);
+  const isUnderGlass = useIsUnderGlass();
   if (shortfall === null) return null;
 
   const { resource, requiredSec, availableSec } = shortfall;
@@ -30,6 +34,9 @@ export function CapacityDialog(): ReactElement | null {
         onPress: () => monitorController.startRecording(),
       }}
       onClose={() => monitorController.dismissShortfall()}
-    />
+      style={style}
+    >
+      {isUnderGlass && <AppText variant="bodySmall">{t('remote.hints.capacity')}</AppText>}
+    </Dialog>
   );
 }

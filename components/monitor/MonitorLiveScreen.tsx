@@ -3,21 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LookNamePrompt } from '@/components/looks/LookNamePrompt';
-import { BeamSplitterLayer } from '@/components/monitor/BeamSplitterLayer';
 import { CapacityDialog } from '@/components/monitor/CapacityDialog';
 import { CleanStage } from '@/components/monitor/CleanStage';
 import { CaptureBar } from '@/components/monitor/controls/CaptureBar';
 import { CaptureButtons } from '@/components/monitor/controls/CaptureButtons';
 import { CleanViewButtons } from '@/components/monitor/controls/CleanViewButtons';
 import { RecordButton } from '@/components/monitor/controls/RecordButton';
-import { GlassStage } from '@/components/monitor/GlassStage';
+import { GlassReadingView } from '@/components/monitor/glass/GlassReadingView';
+import { GlassStage } from '@/components/monitor/glass/GlassStage';
+import { useShownMessages } from '@/components/monitor/glass/useShownMessages';
 import { MonitorStage } from '@/components/monitor/MonitorStage';
 import { Picture } from '@/components/monitor/picture/Picture';
 import { PictureGestures } from '@/components/monitor/picture/PictureGestures';
 import { ReplayStage } from '@/components/monitor/replay/ReplayStage';
 import { MonitorSheet } from '@/components/monitor/sheets/MonitorSheet';
-import { MESSAGE_HEIGHTS, MessageStack } from '@/components/monitor/status/MessageStack';
-import { useMonitorMessages } from '@/components/monitor/status/useMonitorMessages';
+import { MessageStack } from '@/components/monitor/status/MessageStack';
 import { DisconnectDialog } from '@/components/session/DisconnectDialog';
 import { RecordingBorder } from '@/components/session/RecordingBorder';
 import { LiveTheme } from '@/components/ui/LiveTheme';
@@ -27,7 +27,7 @@ import { useMagnifier } from '@/hooks/monitor/useMagnifier';
 import { useMonitorSheets } from '@/hooks/monitor/useMonitorSheets';
 import { useStage } from '@/hooks/monitor/useStage';
 import { useFlipStyle } from '@/hooks/prompter/useFlipStyle';
-import { useIsBeamSplitterActive } from '@/hooks/prompter/useIsBeamSplitterActive';
+import { useIsReadingUnderGlass } from '@/hooks/prompter/useIsUnderGlass';
 import { useRemoteKeys } from '@/hooks/prompter/useRemoteKeys';
 import { useReplayedTake } from '@/hooks/takes/useReplayedTake';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -53,17 +53,15 @@ export function MonitorLiveScreen(): ReactElement {
   const isLandscape = useIsLandscape();
   const isRecording = useCameraStore(isRecordingRunning);
   const hasEnded = useConnectionStore(hasSessionEnded);
-  const isBeamSplitterActive = useIsBeamSplitterActive();
+  const isReadingUnderGlass = useIsReadingUnderGlass();
   const replayedTake = useReplayedTake();
   const sheets = useMonitorSheets();
   const cleanView = useCleanView(sheets);
   const magnifier = useMagnifier(sheets.rulerControl !== null);
   const stage = useStage(sheets, cleanView);
   const flipStyle = useFlipStyle();
-  // In the glass, the last take's result already says that it was saved.
-  const messages = useMonitorMessages().filter(
-    ({ id, tone }) => !(cleanView.isInGlass && id === 'recordingEnded' && tone === 'success'),
-  );
+  const glassStyle = cleanView.isInGlass && flipStyle;
+  const messages = useShownMessages(cleanView.isInGlass);
   const messageStack = (
     <MessageStack
       messages={sheets.activeSheet === 'messages' ? [] : messages}
@@ -128,17 +126,13 @@ export function MonitorLiveScreen(): ReactElement {
 
   return (
     <LiveTheme maxFontScale={MAX_LIVE_FONT_SCALE}>
-      <SystemBars isHidden={isLandscape || isBeamSplitterActive || cleanView.isInGlass} />
+      <SystemBars isHidden={isLandscape || isReadingUnderGlass || cleanView.isInGlass} />
       <View style={styles.screen} onStartShouldSetResponderCapture={reportTouch}>
         <View style={[styles.content, { flexDirection, paddingTop: insets.top, paddingStart: insets.start }]}>
           <View style={[styles.viewport, { flexDirection }]} onLayout={handleViewportLayout}>
             <Picture viewportSize={viewportSize} stage={stage} magnifier={magnifier} cleanView={cleanView} />
-            <View
-              testID="monitor-stage"
-              style={[styles.stage, cleanView.isInGlass && flipStyle]}
-              onLayout={stage.handleLayout}
-            >
-              {!isBeamSplitterActive && (
+            <View testID="monitor-stage" style={[styles.stage, glassStyle]} onLayout={stage.handleLayout}>
+              {!isReadingUnderGlass && (
                 <>
                   {!replayedTake && (
                     <PictureGestures stage={stage} sheets={sheets} magnifier={magnifier} cleanView={cleanView} />
@@ -147,25 +141,20 @@ export function MonitorLiveScreen(): ReactElement {
                 </>
               )}
             </View>
-            {!isBeamSplitterActive && <MonitorSheet sheets={sheets} onCleanView={cleanView.toggleCleanView} />}
+            {!isReadingUnderGlass && <MonitorSheet sheets={sheets} onCleanView={cleanView.toggleCleanView} />}
           </View>
-          {!isBeamSplitterActive && (
+          {!isReadingUnderGlass && (
             <CaptureBar isBesideSheet={sheets.activeSheet !== null}>{renderButtons()}</CaptureBar>
           )}
         </View>
-        {isBeamSplitterActive && (
-          <BeamSplitterLayer
-            messageStack={
-              <MessageStack messages={messages} maxHeight={MESSAGE_HEIGHTS[isLandscape ? 'row' : 'card']} />
-            }
-          />
-        )}
+        {isReadingUnderGlass && <GlassReadingView messages={messages} />}
         <RecordingBorder />
       </View>
-      <CapacityDialog />
+      <CapacityDialog style={glassStyle} />
       <LookNamePrompt />
       <DisconnectDialog
         isOpen={isConfirmingDisconnect}
+        style={glassStyle}
         onConfirm={leaveSession}
         onClose={() => setIsConfirmingDisconnect(false)}
       />

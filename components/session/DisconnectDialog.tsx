@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Dialog } from '@/components/ui/Dialog';
 import { useCameraStore, useConnectionStore } from '@/hooks/useStores';
@@ -16,6 +17,7 @@ const MESSAGE_KEYS = {
 
 interface DisconnectDialogProps {
   isOpen: boolean;
+  style?: StyleProp<ViewStyle>;
   onConfirm(): void;
   onClose(): void;
 }
@@ -26,7 +28,7 @@ function getDisconnectEffect(connection: ConnectionState, mayBeRecording: boolea
   return mayBeRecording ? 'leavesRecording' : 'stopsRetrying';
 }
 
-export function DisconnectDialog({ isOpen, onConfirm, onClose }: DisconnectDialogProps): ReactElement {
+export function DisconnectDialog({ isOpen, style, onConfirm, onClose }: DisconnectDialogProps): ReactElement {
   const { t } = useTranslation();
   const mayBeRecording = useCameraStore((camera) => isRecorderBusy(camera) || camera.recordingDoubt !== null);
   const effect = useConnectionStore((connection) => getDisconnectEffect(connection, mayBeRecording));
@@ -37,6 +39,7 @@ export function DisconnectDialog({ isOpen, onConfirm, onClose }: DisconnectDialo
       message={t(MESSAGE_KEYS[effect])}
       confirmAction={{ label: t('session.disconnect'), onPress: onConfirm }}
       onClose={onClose}
+      style={style}
     />
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppModal } from '@/components/ui/AppModal';
 import { AppText } from '@/components/ui/AppText';
@@ -19,6 +19,8 @@ interface DialogProps {
   /** Called for the cancel button, the backdrop and Android's Back. */
   onClose(): void;
   isBackdropDisabled?: boolean;
+  /** Of the card. */
+  style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
@@ -30,6 +32,7 @@ export function Dialog({
   cancelLabel,
   onClose,
   isBackdropDisabled,
+  style,
   children,
 }: DialogProps): ReactElement | null {
   const { t } = useTranslation();
@@ -39,7 +42,7 @@ export function Dialog({
 
   return (
     <AppModal label={title} placement="center" onClose={onClose} isBackdropDisabled={isBackdropDisabled}>
-      <View style={[styles.card, { backgroundColor: colors.surfaceContainer }]}>
+      <View style={[styles.card, { backgroundColor: colors.surfaceContainer }, style]}>
         <ScrollView
           contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled"

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { MonitorSheets } from '@/hooks/monitor/useMonitorSheets';
-import { useIsBeamSplitterActive, useIsUnderGlass } from '@/hooks/prompter/useIsBeamSplitterActive';
+import { useIsReadingUnderGlass, useIsUnderGlass } from '@/hooks/prompter/useIsUnderGlass';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useConnectionStore } from '@/hooks/useStores';
 import { hasSessionEnded } from '@/services/session/connectionStore';
@@ -17,11 +17,12 @@ export interface CleanView {
 export function useCleanView(sheets: MonitorSheets): CleanView {
   const { monitorController } = useRuntime();
   const isUnderGlass = useIsUnderGlass();
-  const isReading = useIsBeamSplitterActive();
+  const isReading = useIsReadingUnderGlass();
   const hasEnded = useConnectionStore(hasSessionEnded);
   const [isRequested, setIsRequested] = useState(false);
   const [hasControlsUnderGlass, setHasControlsUnderGlass] = useState(false);
   if (hasControlsUnderGlass && (isReading || !isUnderGlass)) setHasControlsUnderGlass(false);
+  if (sheets.hasSheetOrRuler && isReading) sheets.closeSheet();
 
   const isActive = (isUnderGlass ? !hasControlsUnderGlass : isRequested && !hasEnded) && !sheets.hasSheetOrRuler;
 

@@ -1,4 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import isEqual from 'fast-deep-equal';
+import { StyleSheet } from 'react-native';
 
 import { RehearseScreen } from '@/components/prompter/RehearseScreen';
 import { createTestPhone } from '@/test/createTestPhone';
@@ -76,6 +78,88 @@ describe('beam-splitter mode', () => {
       'Say again',
       'Pause script',
     ]);
+  });
+});
+
+describe('a remote under glass', () => {
+  const MIRRORED_STYLE = { transform: [{ scaleX: -1 }, { scaleY: 1 }] };
+
+  async function openUnderGlass() {
+    const opened = await openTeleprompter({ isPro: true, prefs: { usesBeamSplitter: true, mirrored: true } });
+    const pressKey = (keyCode) => opened.runAction(() => opened.monitor.system.pressKey(keyCode), 1000);
+    return { ...opened, pressKey };
+  }
+
+  function isMirrored(element) {
+    if (element === null) return false;
+    return (
+      isEqual(StyleSheet.flatten(element.props.style)?.transform, MIRRORED_STYLE.transform) ||
+      isMirrored(element.parent)
+    );
+  }
+
+  test('the capacity dialog is mirrored', async () => {
+    const { monitor, runAction } = await openUnderGlass();
+    const capacityShortfall = { resource: 'storage', requiredSec: 1200, availableSec: 600 };
+
+    await runAction(() => monitor.stores.recordingFlow.setState({ capacityShortfall }));
+
+    expect(isMirrored(screen.getByText('Record anyway'))).toBe(true);
+  });
+
+  test("the dialog that a remote's Back opens is mirrored", async () => {
+    const { pressBack } = await openUnderGlass();
+
+    await pressBack();
+
+    expect(isMirrored(screen.getByText('Disconnect?'))).toBe(true);
+  });
+
+  test('a speed key shows the new speed while reading', async () => {
+    const { pressKey } = await openUnderGlass();
+    await pressKey('Space');
+
+    await pressKey('ArrowRight');
+
+    expect(screen.getByText(/150 wpm/)).toBeOnTheScreen();
+  });
+
+  test('the Keep key shows a star during the take', async () => {
+    const { pressKey } = await openUnderGlass();
+    await pressKey('Enter');
+
+    await pressKey('KeyK');
+
+    expect(screen.getByRole('img', { name: 'Keep' })).toBeOnTheScreen();
+  });
+
+  test('a sheet that was left open does not return after reading', async () => {
+    const { pressControl, pressKey } = await openUnderGlass();
+    await pressKey('KeyC');
+    await pressControl('Teleprompter options');
+
+    await pressKey('Space');
+    await pressKey('Space');
+
+    expect(screen.getByTestId('monitor-stage')).toHaveStyle(MIRRORED_STYLE);
+  });
+
+  test('a camera that has cooled down is no longer called too hot', async () => {
+    const { camera, pressKey, runAction } = await openUnderGlass();
+    await pressKey('Enter');
+    await runAction(() => camera.system.setStatus({ thermalLevel: 3 }), 1000);
+
+    await runAction(() => camera.system.setStatus({ thermalLevel: 0 }), 1000);
+
+    expect(screen.getAllByText(/too hot/i).map((text) => text.props.children)).toEqual(['Stopped: too hot']);
+  });
+
+  test('an ended session names the key that reconnects', async () => {
+    const { camera, runAction } = await openUnderGlass();
+
+    await runAction(() => camera.controller.disconnect(), 1000);
+
+    expect(screen.getByText('Press Record on your remote to reconnect.')).toBeOnTheScreen();
   });
 });
 

@@ -9,6 +9,7 @@ import { useDoubtMessage } from '@/components/session/useDoubtMessage';
 import { useSessionMessages } from '@/components/session/useSessionMessages';
 import type { Action } from '@/components/ui/Button';
 import { useOpenPaywall } from '@/hooks/monitor/useOpenPaywall';
+import { useIsUnderGlass } from '@/hooks/prompter/useIsUnderGlass';
 import { useIsPro } from '@/hooks/useIsPro';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useConnectionStore, useConnectStore } from '@/hooks/useStores';
@@ -26,6 +27,7 @@ export function EndedCard({ isRestarting, isCompact }: EndedCardProps): ReactEle
   const router = useRouter();
   const openPaywall = useOpenPaywall();
   const isPro = useIsPro();
+  const isUnderGlass = useIsUnderGlass();
   const endReason = useConnectionStore((connection) => connection.endReason ?? 'linkLost');
   const doubtMessage = useDoubtMessage();
   const failureReason = useConnectStore((connect) => connect.failureReason);
@@ -41,6 +43,7 @@ export function EndedCard({ isRestarting, isCompact }: EndedCardProps): ReactEle
     monitorController.disconnect();
     router.navigate('/monitor/scan');
   });
+  const remoteHint = isUnderGlass && actions.includes(restartAction) ? t('remote.hints.reconnect') : null;
 
   function getLastAction(): Action {
     if (isRestarting) return { label: t('common.cancel'), onPress: () => monitorController.cancelConnecting() };
@@ -53,7 +56,7 @@ export function EndedCard({ isRestarting, isCompact }: EndedCardProps): ReactEle
       icon={icon}
       headline={doubtMessage !== null && <LostLinkHeadline />}
       title={title}
-      messages={doubtMessage === null ? [message] : [doubtMessage, message]}
+      messages={[doubtMessage, message, remoteHint].filter((text) => text !== null)}
       // A third would not fit a small screen in landscape, and the top bar has its own close button.
       actions={[...actions, getLastAction()].slice(0, 2)}
       isCompact={isCompact}

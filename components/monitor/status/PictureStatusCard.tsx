@@ -6,6 +6,7 @@ import { LostLinkHeadline } from '@/components/monitor/status/LostLinkHeadline';
 import { StateCard } from '@/components/monitor/status/StateCard';
 import { useDoubtMessage } from '@/components/session/useDoubtMessage';
 import { useSessionMessages } from '@/components/session/useSessionMessages';
+import { useIsUnderGlass } from '@/hooks/prompter/useIsUnderGlass';
 import { useRemainingSec } from '@/hooks/useRemainingSec';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useConnectionStore } from '@/hooks/useStores';
@@ -23,6 +24,7 @@ export function PictureStatusCard({ status, isCompact }: PictureStatusCardProps)
   const name = useConnectionStore((connection) => connection.peer?.name ?? '');
   const doubtMessage = useDoubtMessage();
   const retryRemainingSec = useRemainingSec(useConnectionStore((connection) => connection.reconnectEndsAtMs));
+  const isUnderGlass = useIsUnderGlass();
 
   if (status === 'ended' || status === 'restarting') {
     return <EndedCard isRestarting={status === 'restarting'} isCompact={isCompact} />;
@@ -45,6 +47,7 @@ export function PictureStatusCard({ status, isCompact }: PictureStatusCardProps)
   }
 
   const { icon, title, message } = describeCaptureState(status);
+  const advice = status === 'resting' && isUnderGlass ? t('remote.hints.wake') : message;
   const wakeCamera = (): void => monitorController.reportActivity();
   const actions = {
     resting: [{ label: t('monitor.status.wake'), onPress: wakeCamera }],
@@ -52,5 +55,5 @@ export function PictureStatusCard({ status, isCompact }: PictureStatusCardProps)
     interrupted: [],
     screenLocked: [],
   };
-  return <StateCard icon={icon} title={title} messages={[message]} actions={actions[status]} isCompact={isCompact} />;
+  return <StateCard icon={icon} title={title} messages={[advice]} actions={actions[status]} isCompact={isCompact} />;
 }

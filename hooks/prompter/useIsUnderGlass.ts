@@ -10,7 +10,7 @@ export function useIsUnderGlass(): boolean {
 }
 
 /** True while the script replaces the monitor's picture. The picture returns between recordings. */
-export function useIsBeamSplitterActive(): boolean {
+export function useIsReadingUnderGlass(): boolean {
   const isUnderGlass = useIsUnderGlass();
   const hasEnded = useConnectionStore(hasSessionEnded);
   // A lost link never ends the take, so a stopped script must reveal the Reconnect button.

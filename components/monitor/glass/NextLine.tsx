@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { DirectionView } from '@/components/ui/DirectionView';
-import { useScriptSpeed } from '@/hooks/prompter/useScriptSpeed';
 import { useSectionLabel } from '@/hooks/prompter/useSectionLabel';
+import { useSpeedLabel } from '@/hooks/prompter/useSpeedLabel';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePrompterStore } from '@/hooks/useStores';
 import { getSentenceIndex, isAtScriptEnd, type PrompterState } from '@/services/prompter/prompterStore';
@@ -25,12 +25,12 @@ function getNextSentence(state: PrompterState): string | null {
 /** The bottom line between takes in the glass: where the script stands, its speed, and what to say next. */
 export function NextLine({ maxLineCount }: { maxLineCount: number }): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber, joinDetails } = useFormatters();
+  const { joinDetails } = useFormatters();
   const sentence = usePrompterStore(getNextSentence);
   const sectionLabel = useSectionLabel();
-  const speedWpm = useScriptSpeed(usePrompterStore((state) => state.script?.id));
+  const speedLabel = useSpeedLabel();
   const text = sentence ?? t('prompter.end');
-  const details = [t('monitor.glass.next'), sectionLabel, `${formatNumber(speedWpm)} ${t('prompter.speedUnit')}`];
+  const details = [t('monitor.glass.next'), sectionLabel, speedLabel];
 
   return (
     <View style={styles.line}>

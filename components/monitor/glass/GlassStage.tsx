@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { NextLine } from '@/components/monitor/lines/NextLine';
+import { NextLine } from '@/components/monitor/glass/NextLine';
 import { CornerRow } from '@/components/monitor/stage/CornerRow';
 import { StageFrame } from '@/components/monitor/stage/StageFrame';
 import { AudioMeter } from '@/components/monitor/status/AudioMeter';
@@ -9,8 +9,10 @@ import { FreeTime } from '@/components/monitor/status/FreeTime';
 import { LastTakeResult } from '@/components/monitor/status/LastTakeResult';
 import { NoPictureCard } from '@/components/monitor/status/NoPictureCard';
 import { StatusPlate } from '@/components/monitor/status/StatusPlate';
+import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
 import type { Stage } from '@/hooks/monitor/useStage';
 import { useConnectionStore } from '@/hooks/useStores';
+import { hasPicture } from '@/services/overlays/pictureStatus';
 import { hasSessionEnded } from '@/services/session/connectionStore';
 
 const MIN_BAR_HEIGHT_FOR_THREE_LINES = 150;
@@ -24,8 +26,9 @@ function getMaxLineCount({ size, picture, isPanelBesidePicture, hasSingleBottomR
 
 /** Between takes under beam-splitter glass: the last take's result, a bright face and the next line. */
 export function GlassStage({ stage, messageStack }: { stage: Stage; messageStack: ReactElement }): ReactElement {
-  // The card of an ended session needs the whole height of a sideways phone.
+  // On a sideways phone, a card needs the height of the bottom line, and that of an ended session the top line's too.
   const hasEnded = useConnectionStore(hasSessionEnded);
+  const hasCard = !hasPicture(usePictureStatus());
 
   return (
     <StageFrame
@@ -43,7 +46,7 @@ export function GlassStage({ stage, messageStack }: { stage: Stage; messageStack
           </CornerRow>
         )
       }
-      bottomLine={hasEnded ? null : <NextLine maxLineCount={getMaxLineCount(stage)} />}
+      bottomLine={hasCard ? null : <NextLine maxLineCount={getMaxLineCount(stage)} />}
       messages={messageStack}
     >
       <NoPictureCard isCompact={!hasEnded} />
