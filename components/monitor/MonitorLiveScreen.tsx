@@ -28,7 +28,7 @@ import { useMonitorSheets } from '@/hooks/monitor/useMonitorSheets';
 import { useStage } from '@/hooks/monitor/useStage';
 import { useFlipStyle } from '@/hooks/prompter/useFlipStyle';
 import { useIsReadingUnderGlass } from '@/hooks/prompter/useIsUnderGlass';
-import { useRemoteKeys } from '@/hooks/prompter/useRemoteKeys';
+import { useRemoteKeys } from '@/hooks/remote/useRemoteKeys';
 import { useReplayedTake } from '@/hooks/takes/useReplayedTake';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackHandler } from '@/hooks/useBackHandler';

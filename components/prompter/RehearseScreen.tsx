@@ -9,13 +9,13 @@ import { PrompterControls, type PrompterSheet } from '@/components/prompter/Prom
 import { PROMPTER_SHEET_TITLE_KEYS, PrompterSheetContent } from '@/components/prompter/PrompterSheetContent';
 import { SayAgainButton } from '@/components/prompter/SayAgainButton';
 import { ScriptProgress } from '@/components/prompter/ScriptProgress';
-import { useVoiceFallbackMessage } from '@/components/prompter/useVoiceFallbackMessage';
 import { Banner } from '@/components/ui/Banner';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { LiveTheme } from '@/components/ui/LiveTheme';
 import { useFlipStyle } from '@/hooks/prompter/useFlipStyle';
-import { useRemoteKeys } from '@/hooks/prompter/useRemoteKeys';
+import { useVoiceFallbackMessage } from '@/hooks/prompter/useVoiceFallbackMessage';
+import { useRemoteKeys } from '@/hooks/remote/useRemoteKeys';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useLogicalInsets } from '@/hooks/useLogicalInsets';
 import { useRotation } from '@/hooks/useRotation';

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useHeadline } from '@/components/monitor/status/useHeadline';
 import { useTakeDetails } from '@/components/monitor/status/useTakeDetails';
-import { useVoiceFallbackMessage } from '@/components/prompter/useVoiceFallbackMessage';
 import { useSessionMessages, type SessionMessage } from '@/components/session/useSessionMessages';
 import type { Action } from '@/components/ui/Button';
 import { useLookDifferences } from '@/hooks/looks/useLookDifferences';
 import { useIsConnected } from '@/hooks/monitor/useIsConnected';
 import { useOpenPaywall } from '@/hooks/monitor/useOpenPaywall';
+import { useVoiceFallbackMessage } from '@/hooks/prompter/useVoiceFallbackMessage';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useNoticesStore } from '@/hooks/useStores';
 import type { QueuedMessage, SessionNotice, SessionWarning } from '@/services/session/noticesStore';
