@@ -152,3 +152,12 @@ describe('lenses and stabilization', () => {
     expect(screen.getByLabelText(/^Focus · Held/)).toBeOnTheScreen();
   });
 });
+
+test('the format sheet sets anti-flicker in a free session', async () => {
+  const { camera, pressLabel } = await renderMonitor();
+  await pressLabel(/^Video format/);
+
+  await pressLabel('50 Hz');
+
+  expect(camera.stores.camera.getState().settings.mainsHz).toBe(50);
+});

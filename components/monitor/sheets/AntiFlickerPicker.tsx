@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { CaptionedSegments } from '@/components/monitor/sheets/CaptionedSegments';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useCameraStore } from '@/hooks/useStores';
 import { MAINS_FREQUENCIES_HZ, type MainsHz } from '@/services/protocol/cameraSettings';
-import { spacing } from '@/styles/designTokens';
 
 const AUTOMATIC = 'auto';
 
@@ -24,23 +21,14 @@ export function AntiFlickerPicker(): ReactElement {
   const autoLabel = t('monitor.controls.auto');
 
   return (
-    <View style={styles.picker}>
-      <AppText aria-hidden variant="caption" color="onSurfaceVariant">
-        {t('settings.antiFlicker')}
-      </AppText>
-      <SegmentedControl<MainsHz | typeof AUTOMATIC>
-        label={t('settings.antiFlicker')}
-        options={[
-          { value: AUTOMATIC, label: regionMainsHz ? joinDetails([autoLabel, formatHertz(regionMainsHz)]) : autoLabel },
-          ...MAINS_FREQUENCIES_HZ.map((value) => ({ value, label: formatHertz(value) })),
-        ]}
-        value={mainsHz ?? AUTOMATIC}
-        onChange={(value) => monitorController.changeSettings({ mainsHz: value === AUTOMATIC ? null : value })}
-      />
-    </View>
+    <CaptionedSegments<MainsHz | typeof AUTOMATIC>
+      label={t('settings.antiFlicker')}
+      options={[
+        { value: AUTOMATIC, label: regionMainsHz ? joinDetails([autoLabel, formatHertz(regionMainsHz)]) : autoLabel },
+        ...MAINS_FREQUENCIES_HZ.map((value) => ({ value, label: formatHertz(value) })),
+      ]}
+      value={mainsHz ?? AUTOMATIC}
+      onChange={(value) => monitorController.changeSettings({ mainsHz: value === AUTOMATIC ? null : value })}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  picker: { gap: spacing.xs },
-});

@@ -1,8 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AntiFlickerPicker } from '@/components/monitor/sheets/AntiFlickerPicker';
 import { SpaceLeftNote } from '@/components/monitor/sheets/SpaceLeftNote';
 import { AppText } from '@/components/ui/AppText';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -18,8 +17,8 @@ import { spacing } from '@/styles/designTokens';
 
 const FORMAT_LIMIT_KEYS = { thermal: 'monitor.format.limitedByHeat', lens: 'monitor.format.limitedByLens' } as const;
 
-/** The camera's resolutions, its frame rates at the selected one, and anti-flicker. `children` go before that. */
-export function FormatPicker({ children }: { children?: ReactNode }): ReactElement {
+/** The camera's resolutions, its frame rates at the selected one, and how much video fits. */
+export function FormatPicker(): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { monitorController } = useRuntime();
@@ -72,8 +71,6 @@ export function FormatPicker({ children }: { children?: ReactNode }): ReactEleme
           {t('session.refused.recording')}
         </AppText>
       )}
-      {children}
-      <AntiFlickerPicker />
     </View>
   );
 }

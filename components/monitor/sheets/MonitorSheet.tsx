@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
+import { AntiFlickerPicker } from '@/components/monitor/sheets/AntiFlickerPicker';
 import { FormatPicker } from '@/components/monitor/sheets/FormatPicker';
 import { MessageList } from '@/components/monitor/sheets/MessageList';
 import { MonitoringTools } from '@/components/monitor/sheets/MonitoringTools';
@@ -34,7 +35,12 @@ function renderContent(name: SheetName, sheets: MonitorSheets): ReactElement {
     case 'takes':
       return <TakeList onDone={sheets.closeSheet} />;
     case 'format':
-      return <FormatPicker />;
+      return (
+        <>
+          <FormatPicker />
+          <AntiFlickerPicker />
+        </>
+      );
     case 'messages':
       return <MessageList />;
     case 'scriptPicker':

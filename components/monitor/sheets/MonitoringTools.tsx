@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CaptionedSegments } from '@/components/monitor/sheets/CaptionedSegments';
 import { FalseColorLegend } from '@/components/monitor/sheets/FalseColorLegend';
 import { PeakColorPicker } from '@/components/monitor/sheets/PeakColorPicker';
 import { ToolRow } from '@/components/monitor/sheets/ToolRow';
 import { AppText } from '@/components/ui/AppText';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Slider } from '@/components/ui/Slider';
 import { useActiveOverlays } from '@/hooks/monitor/useActiveOverlays';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -74,10 +74,7 @@ export function MonitoringTools(): ReactElement {
       />
       {overlays.falseColor && <FalseColorLegend />}
 
-      <AppText variant="caption" color="onSurfaceVariant" style={styles.caption}>
-        {t('monitor.tools.safeArea')}
-      </AppText>
-      <SegmentedControl
+      <CaptionedSegments
         label={t('monitor.tools.safeArea')}
         options={SAFE_AREAS.map((value) => ({
           value,
@@ -86,10 +83,7 @@ export function MonitoringTools(): ReactElement {
         value={overlays.safeArea}
         onChange={(safeArea) => updateOverlays({ safeArea })}
       />
-      <AppText variant="caption" color="onSurfaceVariant" style={styles.caption}>
-        {t('monitor.tools.cropGuide')}
-      </AppText>
-      <SegmentedControl
+      <CaptionedSegments
         label={t('monitor.tools.cropGuide')}
         options={CROP_GUIDES.map((value) => ({ value, label: value === 'off' ? t('common.off') : value }))}
         value={overlays.cropGuide}
@@ -102,5 +96,4 @@ export function MonitoringTools(): ReactElement {
 const styles = StyleSheet.create({
   threshold: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, width: 4 * MIN_TOUCH_SIZE },
   thresholdValue: { minWidth: 40 },
-  caption: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
 });

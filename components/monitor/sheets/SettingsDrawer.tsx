@@ -75,11 +75,10 @@ export function SettingsDrawer({ onSelectControl }: { onSelectControl(control: R
     <View style={styles.drawer}>
       <LookPicker />
       <MatchRow />
-      <FormatPicker>
-        {controls.length > 0 && <ValueStrip controls={controls} onSelect={onSelectControl} />}
-        <LockToggles />
-        <StabilizationRow />
-      </FormatPicker>
+      <FormatPicker />
+      {controls.length > 0 && <ValueStrip controls={controls} onSelect={onSelectControl} />}
+      <LockToggles />
+      <StabilizationRow />
       <Button variant="text" label={t('monitor.controls.resetAll')} onPress={() => monitorController.resetSettings()} />
     </View>
   );
