@@ -42,7 +42,7 @@ export function ScriptCard({
   const colors = useColors();
   const { dragListOverrides } = useRuntime().platform;
   const moveActions = useMoveActions(script.id);
-  const excerpt = createExcerpt(script.body, EXCERPT_LENGTH);
+  const excerpt = createExcerpt(script, EXCERPT_LENGTH);
   const direction = getTextDirection(excerpt || script.title);
   const backgroundColor = isDragging ? colors.surfaceContainerHighest : colors.surfaceContainer;
 

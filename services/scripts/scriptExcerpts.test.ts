@@ -14,7 +14,14 @@ test.each([
   ['cues', 'Look. [Hold the jar up, close to the lens] It is full.', 'Look. It is full.'],
   ['the delimiters of emphasis', 'Add **four cups**.', 'Add four cups.'],
 ])('createExcerpt leaves out %s', (_description, body, expectedExcerpt) => {
-  expect(createExcerpt(body, 30)).toBe(expectedExcerpt);
+  expect(createExcerpt({ title: 'Cold brew', body }, 30)).toBe(expectedExcerpt);
+});
+
+test.each([
+  ['leaves out a title that was derived from the body', 'Water matters.', 'Filter it.'],
+  ["keeps a first word that is also the user's title", 'Water', 'Water matters. Filter it.'],
+])('createExcerpt %s', (_description, title, expectedExcerpt) => {
+  expect(createExcerpt({ title, body: 'Water matters.\nFilter it.' }, 30)).toBe(expectedExcerpt);
 });
 
 test('deriveTitle takes the first line that has text', () => {

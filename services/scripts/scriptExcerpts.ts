@@ -1,3 +1,4 @@
+import type { ScriptContent } from '@/services/scripts/Script';
 import { maskNotes, removeEmphasisDelimiters } from '@/services/scriptText/scriptMarks';
 import { findTextSpans } from '@/services/scriptText/textSpans';
 import { tokenizeText } from '@/services/scriptText/wordCount';
@@ -20,10 +21,15 @@ function getOpening(body: string, maxLength: number): string {
   return body.trimStart().slice(0, maxLength + MARK_LOOKAHEAD_LENGTH);
 }
 
-/** Returns the first spoken words of `body` on one line. Headings and cues would read as a part of their sentences. */
-export function createExcerpt(body: string, maxLength: number): string {
-  const spokenText = maskNotes(removeEmphasisDelimiters(getOpening(body, maxLength)));
-  return fitToLine(spokenText.replace(/\s+/g, ' '), maxLength);
+/**
+ * Returns the first spoken words of `body` on one line, after those that a derived `title` already shows. Headings
+ * and cues would read as a part of their sentences.
+ */
+export function createExcerpt({ title, body }: ScriptContent, maxLength: number): string {
+  const opening = removeEmphasisDelimiters(getOpening(body, maxLength));
+  const spokenText = maskNotes(opening).replace(/\s+/g, ' ');
+  const repeatsTitle = spokenText.startsWith(title) && title === deriveTitle(body);
+  return fitToLine(repeatsTitle ? spokenText.slice(title.length) : spokenText, maxLength);
 }
 
 /** The opening words of `body`, for a script without a title. Empty when `body` is blank. */
