@@ -5,11 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChoiceRow } from '@/components/prompter/ChoiceRow';
 import { ImportButtons } from '@/components/scripts/ImportButtons';
+import { ImportRefusalList } from '@/components/scripts/ImportRefusalList';
 import { ScriptStats } from '@/components/scripts/ScriptStats';
 import { FilmedProgress } from '@/components/takes/FilmedProgress';
 import { Button } from '@/components/ui/Button';
 import { ChoiceList } from '@/components/ui/ChoiceList';
 import { IconButton } from '@/components/ui/IconButton';
+import { useScriptImport } from '@/hooks/scripts/useScriptImport';
 import { useRuntime } from '@/hooks/useRuntime';
 import { usePrompterStore, useScriptsStore } from '@/hooks/useStores';
 import type { Script } from '@/services/scripts/Script';
@@ -23,6 +25,7 @@ export function ScriptPicker({ onDone }: { onDone(): void }): ReactElement {
   const selectedId = usePrompterStore((state) => state.script?.id);
   // Rehearse lies above the editor; opening another editor from it would nest them without end.
   const canEdit = usePrompterStore((state) => !state.isRehearsing);
+  const scriptImport = useScriptImport(selectImportedScript);
 
   function selectScript(scriptId: string): void {
     prompterController.selectScript(scriptId);
@@ -72,7 +75,9 @@ export function ScriptPicker({ onDone }: { onDone(): void }): ReactElement {
       {canEdit && (
         <Button variant="text" icon="add" label={t('prompter.picker.new')} onPress={() => openEditor('new')} />
       )}
-      <ImportButtons onResult={selectImportedScript} />
+      <ImportButtons scriptImport={scriptImport} />
+      {/* A dialog would cover Stop. */}
+      {scriptImport.failure && <ImportRefusalList refusals={scriptImport.failure.result.refusals} />}
     </View>
   );
 }

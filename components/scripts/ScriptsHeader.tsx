@@ -6,26 +6,22 @@ import type { Action } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useLooksStore } from '@/hooks/useStores';
-import type { ImportKind } from '@/services/scripts/ScriptImporter';
 
 interface ScriptsHeaderProps {
   hasScripts: boolean;
   onSearch(): void;
-  onImport(kind: ImportKind): void;
-  onPaste(): void;
   onBackUp(): void;
+  onRestore(): void;
 }
 
-export function ScriptsHeader({ hasScripts, onSearch, onImport, onPaste, onBackUp }: ScriptsHeaderProps): ReactElement {
+export function ScriptsHeader({ hasScripts, onSearch, onBackUp, onRestore }: ScriptsHeaderProps): ReactElement {
   const { t } = useTranslation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const hasLooks = useLooksStore(({ looks }) => looks.length > 0);
   const backUpLabel = t(hasLooks ? 'looks.backUp' : 'scripts.backUp');
   const actions: Action[] = [
-    { icon: 'file-open', label: t('scripts.importFile'), onPress: () => onImport('script') },
-    { icon: 'content-paste', label: t('scripts.paste'), onPress: onPaste },
     { icon: 'save-alt', label: backUpLabel, onPress: onBackUp, isDisabled: !hasScripts && !hasLooks },
-    { icon: 'settings-backup-restore', label: t('scripts.restore'), onPress: () => onImport('backup') },
+    { icon: 'settings-backup-restore', label: t('scripts.restore'), onPress: onRestore },
   ];
 
   return (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { RoughCutSheet } from '@/components/roughCut/RoughCutSheet';
+import { ImportButtons } from '@/components/scripts/ImportButtons';
 import { ImportRefusalDialog } from '@/components/scripts/ImportRefusalDialog';
 import { RenameScriptDialog } from '@/components/scripts/RenameScriptDialog';
 import { ScriptList } from '@/components/scripts/ScriptList';
@@ -41,7 +42,8 @@ export function ScriptsScreen(): ReactElement {
   const deferredQuery = useDeferredValue(query ?? '');
   const [search] = useState(() => new ScriptSearch());
   const matches = useMemo(() => search.filterScripts(scripts, deferredQuery), [search, scripts, deferredQuery]);
-  const isReorderable = query === null;
+  // False for search results, and for the empty state, which has its own New, Import and Paste.
+  const showsLibrary = query === null && scripts.length > 0;
 
   const [menuScript, setMenuScript] = useState<Script | null>(null);
   const [scriptToRename, setScriptToRename] = useState<Script | null>(null);
@@ -52,11 +54,12 @@ export function ScriptsScreen(): ReactElement {
   const [overlayHeight, setOverlayHeight] = useState(0);
 
   const shareDocument = useShareDocument(() => setNotice({ kind: 'shareFailed' }));
-  const { isImporting, failure, pickFiles, pasteText, dismissFailure } = useScriptImport((result) => {
+  const scriptImport = useScriptImport((result) => {
     const { scriptIds, refusals } = result;
     if (scriptIds.length === 1 && refusals.length === 0) router.navigate(`/script/${scriptIds[0]}`);
     setNotice(getImportNotice(result));
   });
+  const { isImporting, failure, pickFiles, pasteText, dismissFailure } = scriptImport;
 
   const newAction: Action = { icon: 'add', label: t('scripts.new'), onPress: () => router.navigate('/script/new') };
   const openScript = useCallback(
@@ -81,9 +84,8 @@ export function ScriptsScreen(): ReactElement {
       <ScriptsHeader
         hasScripts={scripts.length > 0}
         onSearch={() => setQuery('')}
-        onImport={pickFiles}
-        onPaste={pasteText}
         onBackUp={() => shareDocument(createBackupDocument(scripts, platform.clock.getDate(), backupSections))}
+        onRestore={() => pickFiles('backup')}
       />
     ) : (
       <ScriptSearchBar query={query} onChangeQuery={setQuery} onClose={() => setQuery(null)} />
@@ -114,13 +116,18 @@ export function ScriptsScreen(): ReactElement {
     <Screen header={header} edges={['top']}>
       <PinnedBarTheme>
         <StorageBanner />
+        {showsLibrary && (
+          <View style={styles.importButtons}>
+            <ImportButtons scriptImport={scriptImport} />
+          </View>
+        )}
       </PinnedBarTheme>
       {matches.length === 0 ? (
         <ScrollView contentContainerStyle={styles.emptyContent}>{emptyState}</ScrollView>
       ) : (
         <ScriptList
           scripts={matches}
-          isReorderable={isReorderable}
+          isReorderable={showsLibrary}
           bottomInset={overlayHeight}
           onOpen={openScript}
           onOpenMenu={openMenu}
@@ -128,8 +135,10 @@ export function ScriptsScreen(): ReactElement {
       )}
 
       <View style={styles.overlay} onLayout={(event) => setOverlayHeight(event.nativeEvent.layout.height)}>
-        {scripts.length > 0 && query === null && <FloatingButton {...newAction} />}
-        {isImporting && <Snackbar leading={<Spinner size="small" />} message={t('scripts.importing')} />}
+        {showsLibrary && <FloatingButton {...newAction} />}
+        {isImporting && !showsLibrary && (
+          <Snackbar leading={<Spinner size="small" />} message={t('scripts.importing')} />
+        )}
         {notice && <TransferSnackbar notice={notice} onTimeout={() => setNotice(null)} />}
         {deletions.length > 0 && (
           <Snackbar
@@ -143,7 +152,7 @@ export function ScriptsScreen(): ReactElement {
       {menuScript && (
         <ScriptMenu
           script={menuScript}
-          isReorderable={isReorderable}
+          isReorderable={showsLibrary}
           onOpenRoughCut={() => setRoughCutScript(menuScript)}
           onRename={() => setScriptToRename(menuScript)}
           onShare={() => shareDocument(createScriptDocument(menuScript))}
@@ -159,6 +168,7 @@ export function ScriptsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  importButtons: { paddingHorizontal: spacing.lg },
   emptyContent: { flexGrow: 1, padding: spacing.lg, paddingBottom: 2 * spacing.xxl },
   aboveKeyboard: { flexGrow: 0, paddingTop: spacing.xl },
   overlay: {

@@ -13,7 +13,7 @@ export interface ImportFailure {
   pickAgain?(): void;
 }
 
-interface ScriptImport {
+export interface ScriptImport {
   isImporting: boolean;
   failure: ImportFailure | null;
   pickFiles(kind: ImportKind): void;

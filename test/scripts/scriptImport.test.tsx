@@ -49,8 +49,8 @@ test('shows no message when the picker is cancelled', async () => {
   expect(screen.queryByText(/file|imported/)).toBeNull();
 });
 
-test('opens pasted text in the editor', async () => {
-  const list = await renderList();
+test('Paste, above a list with scripts, opens the pasted text in the editor', async () => {
+  const list = await renderList('Intro');
   list.phone.system.clipboardText = 'Hello there';
 
   await list.pressControl('Paste');
