@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ModePicker } from '@/components/cameraSetup/ModePicker';
 import { PairingCard } from '@/components/cameraSetup/PairingCard';
@@ -8,13 +8,12 @@ import { PrivacyNote } from '@/components/cameraSetup/PrivacyNote';
 import { PERMISSION_BLOCKERS } from '@/components/cameraSetup/setupBlockers';
 import { StorageConsent } from '@/components/cameraSetup/StorageConsent';
 import { TransportPicker } from '@/components/cameraSetup/TransportPicker';
-import { PairingBanners } from '@/components/session/PairingBanners';
 import { WifiBandSwitch } from '@/components/cameraSetup/WifiBandSwitch';
+import { PairingBanners } from '@/components/session/PairingBanners';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useBackHandler } from '@/hooks/useBackHandler';
-import { useIsJustMounted } from '@/hooks/useIsJustMounted';
 import { useOpenSettingsAction } from '@/hooks/useOpenSettingsAction';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useCameraRoleStore } from '@/hooks/useStores';
@@ -41,7 +40,6 @@ function SetupContent(): ReactElement {
   const { t } = useTranslation();
   const preparation = useCameraRoleStore((cameraRole) => cameraRole.preparation);
   const openSettingsAction = useOpenSettingsAction();
-  const isJustMounted = useIsJustMounted();
   // "Not now" leads to the mode picker, because mirroring needs none of the camera's permissions.
   const [isPermissionPostponed, setIsPermissionPostponed] = useState(false);
 
@@ -61,10 +59,8 @@ function SetupContent(): ReactElement {
   return (
     <>
       <PairingBanners />
-      <View style={[styles.content, isJustMounted && styles.touchesBlocked]}>
-        <ModePicker />
-        <TransportPicker />
-      </View>
+      <ModePicker />
+      <TransportPicker />
       <PairingCard />
       <WifiBandSwitch />
       <PrivacyNote />
@@ -74,6 +70,4 @@ function SetupContent(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
-  // The pickers appear where "Use as camera" was, and each choice is stored.
-  touchesBlocked: { pointerEvents: 'none' },
 });
