@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ImportRefusalDialog } from '@/components/scripts/ImportRefusalDialog';
-import { getImportNotice, TransferSnackbar, type TransferNotice } from '@/components/scripts/TransferSnackbar';
+import { getImportNotice, ScriptSnackbar, type ScriptNotice } from '@/components/scripts/ScriptSnackbar';
 import { useScriptImport } from '@/hooks/scripts/useScriptImport';
 import { useRuntime } from '@/hooks/useRuntime';
 import { spacing } from '@/styles/designTokens';
@@ -16,7 +16,7 @@ const NOTICE_OFFSET = 96;
 export function ReceivedScriptImport(): ReactElement {
   const { documents } = useRuntime().platform;
   const insets = useSafeAreaInsets();
-  const [notice, setNotice] = useState<TransferNotice | null>(null);
+  const [notice, setNotice] = useState<ScriptNotice | null>(null);
   const { failure, importSource, dismissFailure } = useScriptImport((result) => {
     if (result.scriptIds.length > 0) router.push(`/script/${result.scriptIds[0]}`);
     setNotice(getImportNotice(result));
@@ -27,7 +27,7 @@ export function ReceivedScriptImport(): ReactElement {
 
   return (
     <View style={[styles.overlay, { bottom: insets.bottom + NOTICE_OFFSET }]}>
-      {notice && <TransferSnackbar notice={notice} onTimeout={() => setNotice(null)} />}
+      {notice && <ScriptSnackbar notice={notice} onTimeout={() => setNotice(null)} />}
       {failure && <ImportRefusalDialog failure={failure} onClose={dismissFailure} />}
     </View>
   );

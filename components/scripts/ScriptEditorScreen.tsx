@@ -15,7 +15,7 @@ import { EditorHeader } from '@/components/scripts/EditorHeader';
 import { EditorInput } from '@/components/scripts/EditorInput';
 import { EditorToolbar } from '@/components/scripts/EditorToolbar';
 import { ScriptNotFoundScreen } from '@/components/scripts/ScriptNotFoundScreen';
-import { TransferSnackbar, type TransferNotice } from '@/components/scripts/TransferSnackbar';
+import { ScriptSnackbar, type ScriptNotice } from '@/components/scripts/ScriptSnackbar';
 import { DirectionView } from '@/components/ui/DirectionView';
 import { PinnedBarTheme } from '@/components/ui/PinnedBarTheme';
 import { Screen } from '@/components/ui/Screen';
@@ -60,7 +60,7 @@ export function ScriptEditorScreen({ initialScriptId, isFromPrompter = false }: 
   const bodyInput = useRef<TextInput>(null);
   const [isTyping, setIsTyping] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
-  const [notice, setNotice] = useState<TransferNotice | null>(null);
+  const [notice, setNotice] = useState<ScriptNotice | null>(null);
   const shareDocument = useShareDocument(() => setNotice({ kind: 'shareFailed' }));
 
   if (initialScriptId !== null && !script) return <ScriptNotFoundScreen />;
@@ -101,7 +101,7 @@ export function ScriptEditorScreen({ initialScriptId, isFromPrompter = false }: 
     >
       {notice && (
         <View style={styles.snackbar}>
-          <TransferSnackbar notice={notice} onTimeout={() => setNotice(null)} />
+          <ScriptSnackbar notice={notice} onTimeout={() => setNotice(null)} />
         </View>
       )}
       <EditorBanner refusedField={refusedField} wordLimit={isTyping && isShortScreen ? null : wordLimit} />

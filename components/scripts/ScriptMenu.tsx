@@ -13,6 +13,7 @@ interface ScriptMenuProps {
   isReorderable: boolean;
   onOpenRoughCut(): void;
   onRename(): void;
+  onDuplicated(): void;
   onShare(): void;
   onDelete(): void;
   onClose(): void;
@@ -23,6 +24,7 @@ export function ScriptMenu({
   isReorderable,
   onOpenRoughCut,
   onRename,
+  onDuplicated,
   onShare,
   onDelete,
   onClose,
@@ -36,6 +38,7 @@ export function ScriptMenu({
       removeIsolates(t('scripts.copyTitle', { title })),
     );
     prompterController.copyScriptSettings(script.id, copyId);
+    onDuplicated();
   }
 
   const actions: Action[] = [

@@ -12,7 +12,7 @@ import { ScriptMenu } from '@/components/scripts/ScriptMenu';
 import { ScriptSearchBar } from '@/components/scripts/ScriptSearchBar';
 import { ScriptsHeader } from '@/components/scripts/ScriptsHeader';
 import { StorageBanner } from '@/components/scripts/StorageBanner';
-import { getImportNotice, TransferSnackbar, type TransferNotice } from '@/components/scripts/TransferSnackbar';
+import { getImportNotice, ScriptSnackbar, type ScriptNotice } from '@/components/scripts/ScriptSnackbar';
 import type { Action } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FloatingButton } from '@/components/ui/FloatingButton';
@@ -50,7 +50,7 @@ export function ScriptsScreen(): ReactElement {
   const [roughCutScript, setRoughCutScript] = useState<Script | null>(null);
   // One Undo covers every deletion since the snackbar appeared, so a second deletion cannot make the first final.
   const [deletions, setDeletions] = useState<ScriptDeletion[]>([]);
-  const [notice, setNotice] = useState<TransferNotice | null>(null);
+  const [notice, setNotice] = useState<ScriptNotice | null>(null);
   const [overlayHeight, setOverlayHeight] = useState(0);
 
   const shareDocument = useShareDocument(() => setNotice({ kind: 'shareFailed' }));
@@ -139,7 +139,7 @@ export function ScriptsScreen(): ReactElement {
         {isImporting && !showsLibrary && (
           <Snackbar leading={<Spinner size="small" />} message={t('scripts.importing')} />
         )}
-        {notice && <TransferSnackbar notice={notice} onTimeout={() => setNotice(null)} />}
+        {notice && <ScriptSnackbar notice={notice} onTimeout={() => setNotice(null)} />}
         {deletions.length > 0 && (
           <Snackbar
             message={t('scripts.deleted', { count: deletions.length })}
@@ -155,6 +155,7 @@ export function ScriptsScreen(): ReactElement {
           isReorderable={showsLibrary}
           onOpenRoughCut={() => setRoughCutScript(menuScript)}
           onRename={() => setScriptToRename(menuScript)}
+          onDuplicated={() => setNotice({ kind: 'duplicated' })}
           onShare={() => shareDocument(createScriptDocument(menuScript))}
           onDelete={() => setDeletions([...deletions, scriptLibrary.deleteScript(menuScript.id)])}
           onClose={() => setMenuScript(null)}

@@ -111,6 +111,12 @@ test('duplicates a title with markup exactly as typed', async () => {
   expect(getTitles()).toEqual([title, `${title} (copy)`]);
 });
 
+test('confirms a duplicate, which can be below the visible cards', async () => {
+  await chooseAction(await renderList('A'), 'A', 'Duplicate');
+
+  expect(screen.getByText('Script duplicated')).toBeOnTheScreen();
+});
+
 test('duplicates the speed and the spoken language', async () => {
   const phone = await createPhoneWithScripts('A');
   const { prompterController, scriptLibrary } = phone.runtime;
