@@ -43,8 +43,7 @@ async function filmScript(preview) {
   await stopTake(preview, 3);
 }
 
-async function exportZip(monitor, editorName) {
-  await monitor.screen.getByRole('radio', { name: editorName }).click();
+async function exportZip(monitor) {
   const download = monitor.page.waitForEvent('download');
   await monitor.getButton('Send to your editor').click();
   return readZip(await readFile(await (await download).path()));
@@ -70,8 +69,7 @@ test('exports the rough cut of a shoot with a retake and a Say again', async ({ 
   await monitor.getButton('Done').click();
   await monitor.getButton('Takes and rough cut').click();
   await expect(monitor.getText('3 of 3 sections filmed')).toBeVisible();
-  const { fcpxml, srt, txt, csv } = await exportZip(monitor, 'Final Cut');
-  const { xml } = await exportZip(monitor, 'Premiere');
+  const { fcpxml, xml, srt, txt, csv } = await exportZip(monitor);
 
   await test.step('the timelines have the right takes and ranges', () => {
     const createClip = (fileName, startSec, endSec) => ({

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 
 import { getUniforms, layOutView, renderMonitor, renderRecordingMonitor } from '@/test/renderMonitor';
@@ -22,14 +22,20 @@ async function renderMonitorUnderGlass() {
   return rendered;
 }
 
+async function renderMonitorWithLook() {
+  const rendered = await renderMonitor({ isPro: true });
+  const { monitor, runAction } = rendered;
+  layOutStage();
+  await runAction(() => monitor.controller.captureLookDraft(), 5000);
+  await runAction(() => monitor.controller.saveLookDraft('Course'));
+  return rendered;
+}
+
 describe('Match with a paused script', () => {
   async function renderMatchingMonitor() {
-    const rendered = await renderMonitor({ isPro: true });
+    const rendered = await renderMonitorWithLook();
     const { monitor, runAction } = rendered;
-    layOutStage();
-    await runAction(() => monitor.controller.captureLookDraft(), 5000);
     await runAction(() => {
-      monitor.controller.saveLookDraft('Course');
       openScript(monitor);
       monitor.controller.setMatching(true);
     });
@@ -56,6 +62,31 @@ describe('Match with a paused script', () => {
     await pressLabel('Teleprompter');
 
     expect(screen.queryByLabelText('End Match')).toBeNull();
+  });
+});
+
+describe('the menu of the look in use', () => {
+  async function openLookMenu() {
+    const rendered = await renderMonitorWithLook();
+    await rendered.pressLabel('Camera settings');
+    await rendered.pressLabel('Course');
+    return rendered;
+  }
+
+  test('has no Apply', async () => {
+    await openLookMenu();
+
+    expect(screen.getByText('Update')).toBeOnTheScreen();
+    expect(screen.queryByText('Apply')).toBeNull();
+  });
+
+  test('keeps Rename open through a lost link', async () => {
+    const { runAction, setWifiEnabled } = await openLookMenu();
+    await runAction(() => fireEvent.press(screen.getByText('Rename')), 500);
+
+    await setWifiEnabled(false, 5000);
+
+    expect(screen.getByDisplayValue('Course')).toBeOnTheScreen();
   });
 });
 

@@ -22,10 +22,12 @@ export class VideoFiles {
 
   listUnsavedFiles(): UnsavedFile[] {
     const { gallery } = this.environment.phone;
+    const { files } = gallery.store.getState();
     return gallery.getUnpublishedFileIndexes().map((fileIndex) => ({
       fileUri: String(fileIndex),
-      sizeBytes: gallery.store.getState().files[fileIndex].blob.size,
-      isPlayable: this.environment.conditions.fault !== 'unsavedFileIsDamaged',
+      sizeBytes: files[fileIndex].blob.size,
+      // A file that ended before its first fragment has only a header.
+      isPlayable: files[fileIndex].durationMs > 0 && this.environment.conditions.fault !== 'unsavedFileIsDamaged',
     }));
   }
 
