@@ -28,6 +28,7 @@ export function LookPill({ name, state, isDisabled, onApply, onOpenMenu }: LookP
       aria-selected={isSelected}
       accessibilityActions={[{ name: 'longpress', label: t('scripts.moreOptions') }]}
       disabled={isDisabled}
+      isRepeatable={false}
       onPress={isSelected ? onOpenMenu : onApply}
       onLongPress={onOpenMenu}
       onAccessibilityAction={onOpenMenu}

@@ -59,7 +59,7 @@ export function CutSectionRow({ index, section, title, isExpanded, onPress }: Cu
   }
 
   return (
-    <PressableSurface aria-expanded={isExpanded} onPress={() => onPress()} style={styles.row}>
+    <PressableSurface aria-expanded={isExpanded} isRepeatable={false} onPress={() => onPress()} style={styles.row}>
       <Icon name={getStatusIcon(section)} color={colors.primary} />
       <View style={styles.texts}>
         <View style={styles.titles}>
