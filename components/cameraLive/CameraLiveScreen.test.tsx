@@ -169,3 +169,17 @@ test('a touch shows the picture while touches are locked, and leaves them locked
 
   expect(getButtonLabels()).toEqual(['Hide picture', 'Screen off', 'Hold to unlock']);
 });
+
+test.each([
+  ['Show it', true],
+  ['Dismiss', false],
+])("%s on an iPhone's free space question stores sharesFreeStorage %s", async (label, expectedConsent) => {
+  const phones = await connectPhones({ camera: { platform: 'ios' } });
+  const { controller, stores } = phones.camera;
+  controller.dismissPairingEvent(stores.cameraRole.getState().pairingEvents[0]);
+  const { pressControl } = await renderCameraLive(phones);
+
+  await pressControl(label);
+
+  expect(stores.prefs.getState().app.sharesFreeStorage).toBe(expectedConsent);
+});

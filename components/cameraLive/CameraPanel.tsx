@@ -7,6 +7,7 @@ import { CameraAlerts } from '@/components/cameraLive/CameraAlerts';
 import { CameraStatusCards } from '@/components/cameraLive/CameraStatusCards';
 import { CameraViewfinder } from '@/components/cameraLive/CameraViewfinder';
 import { MonitorCard } from '@/components/cameraLive/MonitorCard';
+import { StorageConsentBanner } from '@/components/cameraLive/StorageConsentBanner';
 import { PairingBanners } from '@/components/session/PairingBanners';
 import { RecordingBorder } from '@/components/session/RecordingBorder';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
@@ -44,6 +45,7 @@ export function CameraPanel(): ReactElement {
       <MonitorCard />
       <CameraAlerts isLocked={isLocked} />
       {!isLocked && <PairingBanners />}
+      {!isLocked && <StorageConsentBanner />}
     </>
   );
 

@@ -9,7 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Spinner } from '@/components/ui/Spinner';
 import { useColors } from '@/hooks/useColors';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useAdvertisingStore, useConnectionStore } from '@/hooks/useStores';
+import { useAdvertisingStore, useConnectionStore, usePairedDevicesStore } from '@/hooks/useStores';
 import { clampToRange } from '@/services/math/clampToRange';
 import type { PhonePlatform } from '@/services/protocol/deviceIdentity';
 import type { Transport } from '@/services/protocol/transports';
@@ -33,6 +33,8 @@ export function PairingCode(): ReactElement {
   const { deviceInfo } = useRuntime().platform;
   const pairingCode = useAdvertisingStore((advertising) => advertising.pairingCode);
   const transport = useConnectionStore((connection) => connection.transport);
+  const lastUsedDevice = usePairedDevicesStore(({ devices }) => devices.at(0));
+  const hasPairedMonitor = lastUsedDevice?.lastRole === 'monitor';
   const preferredSize = Math.round(useWindowDimensions().height * TILE_TO_WINDOW_HEIGHT_RATIO);
   const tileSize = clampToRange(preferredSize, { min: MIN_TILE_SIZE, max: MAX_TILE_SIZE });
   const tileStyle = [styles.tile, { width: tileSize, height: tileSize }];
@@ -50,10 +52,12 @@ export function PairingCode(): ReactElement {
       )}
       <View>
         <AppText variant="subtitle" isCentered>
-          {t('cameraSetup.scanTitle')}
+          {hasPairedMonitor
+            ? t('cameraSetup.reconnectTitle', { name: lastUsedDevice.name })
+            : t('cameraSetup.scanTitle')}
         </AppText>
         <AppText variant="bodySmall" color="onSurfaceVariant" isCentered>
-          {t('cameraSetup.scanMessage')}
+          {hasPairedMonitor ? t('cameraSetup.reconnectMessage') : t('cameraSetup.scanMessage')}
         </AppText>
       </View>
       <WaitingPill label={pairingCode === null ? t('cameraSetup.preparing') : t('session.waitingForMonitor')} />

@@ -24,7 +24,7 @@ const SOURCE_FAILED_BLOCKER: SetupBlocker = {
   actionNames: ['retry'],
 };
 
-export const PERMISSION_BLOCKERS: Record<PermissionName, SetupBlocker> = {
+const PERMISSION_BLOCKERS: Record<PermissionName, SetupBlocker> = {
   camera: {
     icon: 'no-photography',
     titleKey: 'cameraSetup.cameraDenied.title',
@@ -53,7 +53,6 @@ const PREPARATION_BLOCKERS: Record<
   SetupBlocker | null
 > = {
   preparing: null,
-  storageConsentRequired: null,
   mirroringUnsupported: {
     icon: 'stop-screen-share',
     titleKey: 'cameraSetup.unsupported.title',

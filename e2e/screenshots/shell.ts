@@ -129,10 +129,6 @@ test('Camera setup: iPhone', async ({ camera, captureState }) => {
   await camera.setConditions({ platform: 'ios26' });
   await camera.restartApp();
   await camera.getButton('Use as camera').click();
-  await waitForText(camera, /free space/);
-  await captureState(camera, 'camera-setup-storage-consent');
-
-  await camera.getButton('Show it').click();
   await selectOption(camera, /^Direct Wi-Fi/);
   await waitForText(camera, 'Waiting for monitor…');
   // Every simulated phone supports every transport.
@@ -234,6 +230,14 @@ test('Camera live: recording', async ({ preview, camera, captureState }) => {
   await captureState(camera, 'camera-live-too-hot');
 });
 
+test('Camera live: iPhone', async ({ preview, camera, captureState }) => {
+  await camera.setConditions({ platform: 'ios' });
+  await camera.restartApp();
+  await preview.pairPhones();
+  await waitForText(camera, /free space/);
+  await captureState(camera, 'camera-live-storage-consent');
+});
+
 test('Camera live: conditions', async ({ preview, camera, monitor, captureState }) => {
   await preview.pairPhones();
   await camera.setConditions({ thermalLevel: 2, microphone: 'usb', isCharging: true });
@@ -254,6 +258,9 @@ test('Camera live: conditions', async ({ preview, camera, monitor, captureState 
   await captureState(camera, 'camera-live-ended');
 
   await camera.getButton('Show QR code').click();
+  await waitForText(camera, /^Tap Reconnect/);
+  await captureState(camera, 'camera-setup-paired');
+
   await selectOption(camera, /^Mirror screen/);
   await waitForText(camera, 'Waiting for monitor…');
   await monitor.getButton('Use as monitor').click();

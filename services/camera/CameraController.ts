@@ -64,7 +64,7 @@ export class CameraController {
   }
 
   async answerStorageConsent(isGranted: boolean): Promise<void> {
-    await this.role?.setup.answerStorageConsent(isGranted);
+    await this.dependencies.preferences.updateSection('app', { sharesFreeStorage: isGranted });
   }
 
   async stopRecording(): Promise<void> {

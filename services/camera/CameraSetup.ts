@@ -91,11 +91,6 @@ export class CameraSetup {
     await (this.isSourceReady() ? this.startAdvertising() : this.selectMode(mode));
   }
 
-  async answerStorageConsent(isGranted: boolean): Promise<void> {
-    void this.dependencies.preferences.updateSection('app', { sharesFreeStorage: isGranted });
-    await this.retrySetup();
-  }
-
   /** Stops listening at once, and resolves when the camera or the screen is closed. */
   releaseHardware(): Promise<void> {
     this.stopListening();

@@ -101,13 +101,9 @@ export class SourcePreparer {
   }
 
   private async openCamera(isCurrent: () => boolean): Promise<SourcePreparation> {
-    const { camera, permissions, deviceInfo } = this.context.platform;
-    const { prefs } = this.context.stores;
+    const { camera, permissions } = this.context.platform;
     for (const permission of CAMERA_MODE_PERMISSIONS) {
       if ((await permissions.request(permission)) !== 'granted') return { status: 'permissionDenied', permission };
-    }
-    if (deviceInfo.platform === 'ios' && prefs.getState().app.sharesFreeStorage === null) {
-      return { status: 'storageConsentRequired' };
     }
     const notification = await this.prepareNotification('camera');
     if (isCurrent()) this.startOpenTimer();

@@ -14,7 +14,7 @@ export class StatePublisher {
   ) {}
 
   start(): void {
-    const { audio, tier } = this.context.stores;
+    const { audio, prefs, tier } = this.context.stores;
     this.sendAudioInput();
     this.cleanup.add(
       watchSelection(
@@ -58,6 +58,11 @@ export class StatePublisher {
         tier,
         (state) => state.proActive,
         () => this.sendSessionState(),
+      ),
+      watchSelection(
+        prefs,
+        (state) => state.app.sharesFreeStorage,
+        () => this.sendStatus(),
       ),
     );
   }

@@ -9,7 +9,6 @@ export type SourcePreparation =
   | { status: 'preparing' }
   | { status: 'ready' }
   | { status: 'permissionDenied'; permission: PermissionName }
-  | { status: 'storageConsentRequired' }
   | { status: 'mirroringUnsupported' }
   | { status: 'captureRefused' }
   | { status: 'mirroringStopped' }
