@@ -85,7 +85,7 @@ export class BodySender {
     if (deliveredBodies.length > 0 || !wasAnyLost) this.recordProgress();
     if (deliveredBodies.length === 0) return;
 
-    const isGradual = this.maxStepShardCount <= shardCount * MAX_GRADUAL_STEP_FRACTION;
+    const isGradual = route === 'stream' ? null : this.maxStepShardCount <= shardCount * MAX_GRADUAL_STEP_FRACTION;
     this.maxStepShardCount = getFirstMissingIndex(report);
     this.deliveries.emit({ deliveredSeq, deliveredAtMs, isGradual });
   }

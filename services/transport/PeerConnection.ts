@@ -21,8 +21,11 @@ export interface VideoDelivery {
   deliveredSeq: number;
   /** In the peer's link time. */
   deliveredAtMs: number;
-  /** The body arrived in small steps, as on a slow link. After a stall, most of it arrives at once. */
-  isGradual: boolean;
+  /**
+   * The body arrived in small steps, as on a slow link. After a stall, most of it arrives at once.
+   * Null on the stream, whose reports cannot tell the two apart.
+   */
+  isGradual: boolean | null;
 }
 
 /** The authenticated, encrypted link to one peer. It answers pings and detects silence itself. */
@@ -50,7 +53,7 @@ export interface PeerConnection {
   onMismatch: Subscribe<MessageMismatch>;
   onVideoBody: Subscribe<Uint8Array>;
   onVideoDelivery: Subscribe<VideoDelivery>;
-  /** An outage has ended, and the video that it lost has just been sent again. */
+  /** Video that an outage or heavy loss dropped has just been sent again. */
   onVideoRetransmit: Subscribe;
   onAudioChunk: Subscribe<AudioChunk>;
   /** Emitted exactly once, whichever side or fault closed the connection. */

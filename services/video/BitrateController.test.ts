@@ -105,6 +105,25 @@ describe('decrease', () => {
     expect(controller.bitrateBps).toBe(3_200_000);
   });
 
+  test.each([
+    { name: 'arrives at once after a stall', isGradual: false, expectedBps: 4_000_000 },
+    { name: 'may have arrived gradually', isGradual: null, expectedBps: 800_000 },
+  ])('one packet that takes 300 ms and $name gives $expectedBps', ({ isGradual, expectedBps }) => {
+    const controller = new BitrateController();
+    addReceipts(controller, [0], 10, 20_000_000);
+
+    controller.addReceipt({
+      deliveredAtMs: 300,
+      byteCount: 15_000,
+      transmissionMs: 300,
+      queueDelayMs: 300,
+      jitterAllowanceMs: 0,
+      isGradual,
+    });
+
+    expect(controller.bitrateBps).toBe(expectedBps);
+  });
+
   test('carries over to a new format', () => {
     const controller = createReducedController();
 

@@ -98,7 +98,9 @@ export class BitrateController {
     const capacitiesBps = receipts.map((receipt) => getCapacityBps([receipt])).sort((first, second) => first - second);
     const capacityBps = capacitiesBps[Math.floor(capacitiesBps.length * CAPACITY_QUANTILE)];
     const isSaturated = getBusyMs(receipts) > getDurationMs(this.recentReceipts) * MAX_BUSY_FRACTION;
-    if (isSaturated && this.canBitrateReduceQueue(receipts)) this.decreaseBitrate(capacityBps);
+    // One packet that waited out a stall or an outage fills the window by itself, and shows nothing of the capacity.
+    const isStall = receipts.length === 1 && this.delayedReceipts.at(-1)?.isGradual === false;
+    if (isSaturated && !isStall && this.canBitrateReduceQueue(receipts)) this.decreaseBitrate(capacityBps);
     if (this.delayedReceipts.length === 0) this.increaseBitrate(capacityBps);
   }
 
