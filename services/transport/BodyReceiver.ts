@@ -2,6 +2,7 @@ import { EventChannel } from '@/services/events/EventChannel';
 import type { Packet, ReportPacket } from '@/services/protocol/packets';
 import { BodyReassembler } from '@/services/transport/datagram/BodyReassembler';
 import type { ArrivalStatistics, DatagramPath } from '@/services/transport/datagram/DatagramPath';
+import { isHeavyLoss } from '@/services/transport/datagram/LossEstimator';
 import type { Route } from '@/services/transport/datagram/RouteSelector';
 
 /** A report in the middle of a slow frame tells the sender that the link is slow and not down. */
@@ -25,7 +26,11 @@ export class BodyReceiver {
     private readonly datagramPath: DatagramPath | null,
   ) {}
 
-  /** Takes the bodies, shards and probes among `packets`, and answers them with at most one report. */
+  private get arrivalStatistics(): ArrivalStatistics {
+    return this.datagramPath?.arrivalStatistics ?? NO_ARRIVALS;
+  }
+
+  /** Takes the bodies, shards and probes among `packets`, and answers them at most once. */
   receivePackets(packets: Packet[], route: Route, linkTimeMs: number): void {
     const completeBodies: Uint8Array[] = [];
     for (const packet of packets) {
@@ -42,6 +47,10 @@ export class BodyReceiver {
       completeBodies.push(...this.reassembler.takeCompleteBodies());
     }
 
+    // Under heavy loss, the shard that requests a report or the answer to the last probe may be lost too.
+    const hasShardOrProbe = packets.some(({ kind }) => kind === 'shard' || kind === 'probe');
+    if (hasShardOrProbe && isHeavyLoss(this.arrivalStatistics.lossFraction)) this.reportDeadlineMs = linkTimeMs;
+
     if (completeBodies.length > 0) this.deliveredAtMs = linkTimeMs;
     if (completeBodies.length > 0 || linkTimeMs >= this.reportDeadlineMs) this.sendReport(route);
     for (const body of completeBodies) this.bodies.emit(body);
@@ -51,7 +60,7 @@ export class BodyReceiver {
     const { reassembler, datagramPath } = this;
     const report: ReportPacket = {
       kind: 'report',
-      ...(datagramPath?.arrivalStatistics ?? NO_ARRIVALS),
+      ...this.arrivalStatistics,
       deliveredSeq: reassembler.deliveredSeq,
       deliveredAtMs: this.deliveredAtMs,
       newestSeq: reassembler.newestSeq,
@@ -59,6 +68,6 @@ export class BodyReceiver {
     };
     this.reportDeadlineMs = Infinity;
     if (route === 'stream') this.sendOnStream(report);
-    else datagramPath?.sendPackets([report]);
+    else datagramPath?.sendPackets(isHeavyLoss(report.lossFraction) ? [report, report] : [report]);
   }
 }

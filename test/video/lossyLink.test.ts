@@ -14,6 +14,7 @@ async function startLossyStream(faults: Partial<FakeRadio>) {
 describe.each([
   { name: '5% loss', faults: { lossRate: 0.05 }, maxAgeMs: 50, minFps: 29.5 },
   { name: '5% loss in bursts', faults: { lossRate: 0.05, meanBurstPacketCount: 5 }, maxAgeMs: 65, minFps: 29 },
+  { name: '30% loss', faults: { lossRate: 0.3 }, maxAgeMs: 65, minFps: 29 },
   { name: 'reordering and repeats', faults: { reorderRate: 0.2, duplicateRate: 0.2 }, maxAgeMs: 52, minFps: 29.5 },
   { name: '60 ms outages', faults: { outage: { durationMs: 60, periodMs: 1008 } }, maxAgeMs: 62, minFps: 29 },
   { name: '250 ms outages', faults: { outage: { durationMs: 250, periodMs: 2016 } }, maxAgeMs: 225, minFps: 26 },

@@ -1,4 +1,4 @@
-import { LossEstimator } from '@/services/transport/datagram/LossEstimator';
+import { isHeavyLoss, LossEstimator } from '@/services/transport/datagram/LossEstimator';
 
 /** Repeats `counterSteps` with 18 datagrams in order between the repeats. */
 function createEstimator(counterSteps: number[]) {
@@ -21,4 +21,21 @@ test('counts a late datagram as reordering and not as loss', () => {
   const { isReordering, lossFraction } = createEstimator([2, -1]);
 
   expect([isReordering, lossFraction]).toEqual([true, 0]);
+});
+
+test.each([
+  { name: 'three losses among six datagrams', counterSteps: [2, 2, 2], expected: true },
+  { name: 'two losses among four datagrams', counterSteps: [2, 2], expected: false },
+  { name: 'one outage', counterSteps: [100], expected: false },
+  {
+    name: 'heavy loss, then a whole frame',
+    counterSteps: [...Array(20).fill(2), ...Array(15).fill(1)],
+    expected: false,
+  },
+])('after $name, isHeavyLoss is $expected', ({ counterSteps, expected }) => {
+  const estimator = new LossEstimator();
+
+  for (const counterStep of counterSteps) estimator.addArrival(counterStep);
+
+  expect(isHeavyLoss(estimator.lossFraction)).toBe(expected);
 });

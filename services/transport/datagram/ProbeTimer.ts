@@ -34,10 +34,12 @@ export class ProbeTimer {
     this.roundTripMs = Math.max(this.roundTripMs, minRoundTripMs);
   }
 
-  expectReport(nowMs: number): void {
+  /** With `isLossLikely`, the probes start before the report is overdue. */
+  expectReport(nowMs: number, isLossLikely: boolean): void {
     this.silentSinceMs = nowMs;
     this.firstProbeAtMs = Infinity;
-    this.timer.setDeadline(nowMs + this.roundTripMs * REPORT_TIMEOUT_ROUND_TRIPS + REPORT_TIMEOUT_MARGIN_MS);
+    const timeoutMs = this.roundTripMs * REPORT_TIMEOUT_ROUND_TRIPS + REPORT_TIMEOUT_MARGIN_MS;
+    this.timer.setDeadline(nowMs + (isLossLikely ? this.getProbeIntervalMs(nowMs) : timeoutMs));
   }
 
   suspend(): void {
@@ -48,14 +50,17 @@ export class ProbeTimer {
     this.timer.stop();
   }
 
-  private handleTimeout(): void {
-    const nowMs = this.clock.getMonotonicMs();
-    const intervalMs = Math.max(
+  private getProbeIntervalMs(nowMs: number): number {
+    return Math.max(
       MIN_PROBE_INTERVAL_MS,
       this.roundTripMs / PROBES_PER_ROUND_TRIP,
       (nowMs - this.silentSinceMs) * SILENCE_FRACTION,
     );
-    this.timer.setDeadline(nowMs + intervalMs);
+  }
+
+  private handleTimeout(): void {
+    const nowMs = this.clock.getMonotonicMs();
+    this.timer.setDeadline(nowMs + this.getProbeIntervalMs(nowMs));
     this.sendProbe();
     this.firstProbeAtMs = Math.min(this.firstProbeAtMs, this.clock.getMonotonicMs());
   }

@@ -7,6 +7,7 @@ import {
 } from '@/services/protocol/packets';
 import type { Clock } from '@/services/time/Clock';
 import type { DatagramPath } from '@/services/transport/datagram/DatagramPath';
+import { isHeavyLoss } from '@/services/transport/datagram/LossEstimator';
 import { ProbeTimer } from '@/services/transport/datagram/ProbeTimer';
 import { ShardSet } from '@/services/transport/datagram/ShardSet';
 
@@ -16,10 +17,13 @@ const PARITY_SHARDS_PER_LOSS = 5;
 const MAX_PARITY_FRACTION = 1 / 3;
 const MIN_OUTAGE_MS = 50;
 const MAX_DOUBLED_SHARD_COUNT = 4;
+const MAX_COPY_COUNT = 4;
+const BURST_TAIL_FRACTION = 0.25;
 
 /** Datagrams sent together. The last one requests a report. */
 interface Burst {
   lastCounter: number;
+  datagramCount: number;
   sentAtMs: number;
 }
 
@@ -33,6 +37,19 @@ interface TrackedBody {
 function getParityCount(bodyLength: number, lossFraction: number): number {
   if (lossFraction < MIN_PROTECTED_LOSS_FRACTION) return 0;
   return Math.ceil(countDataShards(bodyLength) * Math.min(lossFraction * PARITY_SHARDS_PER_LOSS, MAX_PARITY_FRACTION));
+}
+
+/** More copies of a missing shard cost less than the round trip that another loss would add. */
+function getCopyCount(missingCount: number, dataCount: number, lossFraction: number): number {
+  // The copies together are about as large as the body, for which the link had room.
+  if (isHeavyLoss(lossFraction)) return Math.min(Math.round(dataCount / missingCount), MAX_COPY_COUNT);
+  return missingCount <= MAX_DOUBLED_SHARD_COUNT ? 2 : 1;
+}
+
+/** Under heavy loss the whole tail of a burst is often lost, so a report need not cover it. */
+function isBurstAnswered({ lastCounter, datagramCount }: Burst, report: ReportPacket): boolean {
+  const tailCount = isHeavyLoss(report.lossFraction) ? datagramCount * BURST_TAIL_FRACTION : 0;
+  return report.highestCounter >= lastCounter - tailCount;
 }
 
 function listIndexes(count: number): number[] {
@@ -61,7 +78,8 @@ function listMissingIndexes({ sequenceNumber, shards }: TrackedBody, report: Rep
 
 /**
  * Sends bodies as shards with parity, and retransmits until each is delivered. A shard counts as lost only once a
- * later datagram has arrived, never after a timeout, so a link that has merely slowed gets nothing twice.
+ * later datagram has arrived or a report shows heavy loss, never after a timeout, so a link that has merely slowed
+ * gets nothing twice.
  */
 export class ShardSender {
   private bodies: TrackedBody[] = [];
@@ -72,7 +90,7 @@ export class ShardSender {
   constructor(
     private readonly clock: Clock,
     private readonly path: DatagramPath,
-    /** Called after an outage, once what it lost has been sent again. */
+    /** Called once what an outage or heavy loss dropped has been sent again. */
     private readonly onRetransmit: () => void,
   ) {
     this.probeTimer = new ProbeTimer(clock, () => this.sendProbe());
@@ -94,18 +112,19 @@ export class ShardSender {
   handleReport(report: ReportPacket): boolean {
     const nowMs = this.clock.getMonotonicMs();
     this.lossFraction = report.lossFraction;
+    const isLossHeavy = isHeavyLoss(report.lossFraction);
     this.bodies = this.bodies.filter(({ sequenceNumber }) => sequenceNumber > report.deliveredSeq);
 
-    const answeredBurst = this.unansweredBursts.findLast(({ lastCounter }) => lastCounter <= report.highestCounter);
+    const answeredBurst = this.unansweredBursts.findLast((burst) => isBurstAnswered(burst, report));
     let wasAnyLost = false;
     if (answeredBurst) {
-      this.unansweredBursts = this.unansweredBursts.filter(({ lastCounter }) => lastCounter > report.highestCounter);
+      this.unansweredBursts = this.unansweredBursts.filter((burst) => !isBurstAnswered(burst, report));
       this.probeTimer.addRoundTrip(nowMs - answeredBurst.sentAtMs);
       wasAnyLost = this.retransmitLostShards(report, answeredBurst);
       const { silentSinceMs, firstProbeAtMs } = this.probeTimer;
       // A link that answers the first probe was not down: its queue overflowed.
       const wasOutage = nowMs - silentSinceMs >= MIN_OUTAGE_MS && answeredBurst.sentAtMs > firstProbeAtMs;
-      if (wasAnyLost && wasOutage) this.onRetransmit();
+      if (wasAnyLost && (wasOutage || isLossHeavy)) this.onRetransmit();
     }
 
     if (this.bodies.length === 0) {
@@ -116,7 +135,7 @@ export class ShardSender {
     }
     // A report that overtakes a burst shows a slow link, on which more probes would only lengthen the queue.
     this.probeTimer.raiseRoundTrip(nowMs - (this.unansweredBursts.at(0)?.sentAtMs ?? nowMs));
-    this.probeTimer.expectReport(nowMs);
+    this.probeTimer.expectReport(nowMs, wasAnyLost || isLossHeavy);
     return wasAnyLost;
   }
 
@@ -128,7 +147,7 @@ export class ShardSender {
   }
 
   private trackBody(body: TrackedBody): void {
-    if (this.bodies.length === 0) this.probeTimer.expectReport(body.burst.sentAtMs);
+    if (this.bodies.length === 0) this.probeTimer.expectReport(body.burst.sentAtMs, isHeavyLoss(this.lossFraction));
     this.bodies.push(body);
   }
 
@@ -140,9 +159,8 @@ export class ShardSender {
       if (lastCounter > answeredBurst.lastCounter || sentAtMs + reorderingMs > answeredBurst.sentAtMs) continue;
       const missingIndexes = listMissingIndexes(body, report);
       if (missingIndexes.length === 0) continue;
-      // A second copy of a few shards costs less than the round trip that another loss would add.
-      const copyIndexes = missingIndexes.length <= MAX_DOUBLED_SHARD_COUNT ? missingIndexes : [];
-      const shardIndexes = [...missingIndexes, ...copyIndexes];
+      const copyCount = getCopyCount(missingIndexes.length, body.shards.dataCount, report.lossFraction);
+      const shardIndexes = listIndexes(copyCount).flatMap(() => missingIndexes);
       body.burst = this.sendBurst(createShardPackets(body.sequenceNumber, body.shards, shardIndexes));
       wasAnyLost = true;
     }
@@ -155,7 +173,11 @@ export class ShardSender {
 
   private sendBurst(packets: Packet[]): Burst {
     this.path.sendPackets(packets);
-    const burst = { lastCounter: this.path.sentCounter, sentAtMs: this.clock.getMonotonicMs() };
+    const burst = {
+      lastCounter: this.path.sentCounter,
+      datagramCount: packets.length,
+      sentAtMs: this.clock.getMonotonicMs(),
+    };
     this.unansweredBursts.push(burst);
     return burst;
   }
