@@ -13,7 +13,14 @@ const ES_MODULE_PACKAGES = [
 
 const [packagePattern, ...otherPatterns] = phonePreset.transformIgnorePatterns;
 const SOURCE_PATTERN = '\\.[jt]sx?$';
-const [babelTransformer, babelOptions] = phonePreset.transform[SOURCE_PATTERN];
+const [, presetBabelOptions] = phonePreset.transform[SOURCE_PATTERN];
+const babelOptions = {
+  ...presetBabelOptions,
+  // As Metro does. Without it, Babel also rewrites classes and async functions.
+  caller: { ...presetBabelOptions.caller, engine: 'hermes' },
+  // Jest lacks Metro's require.context, which loads the routes.
+  plugins: ['require-context-hook'],
+};
 const sharedConfig = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
@@ -22,12 +29,15 @@ const sharedConfig = {
   },
   transformIgnorePatterns: [packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`), ...otherPatterns],
   modulePathIgnorePatterns: ['<rootDir>/dev/.*package.json'],
+  // Each read of a global crosses Jest's sandbox, unless it is injected.
+  sandboxInjectedGlobals: ['Math', 'JSON', 'Object', 'Array', 'Number', 'Error', 'Uint8Array', 'DataView', 'Infinity'],
 };
 
 module.exports = {
   testTimeout: 60_000,
   // Jest's default leaves one core idle, which is half of a small machine.
   maxWorkers: '100%',
+  testSequencer: '<rootDir>/test/SlowestFirstSequencer.js',
   projects: [
     {
       // Plain TypeScript starts several times faster without React Native's setup files.
@@ -35,8 +45,6 @@ module.exports = {
       displayName: 'services',
       testEnvironment: 'node',
       transform: { [SOURCE_PATTERN]: '<rootDir>/test/transformWithEsbuild.js' },
-      // Each read of a global crosses Jest's sandbox, unless it is injected.
-      sandboxInjectedGlobals: ['Math', 'JSON', 'Array', 'Number', 'Uint8Array', 'DataView', 'Infinity'],
       setupFiles: ['<rootDir>/test/setUpProperties.ts'],
       testMatch: ['<rootDir>/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/(node_modules|platform|hooks|components)/'],
@@ -45,8 +53,7 @@ module.exports = {
       ...sharedConfig,
       displayName: 'phone',
       preset: 'jest-expo',
-      // Jest lacks Metro's require.context, which loads the routes.
-      transform: { [SOURCE_PATTERN]: [babelTransformer, { ...babelOptions, plugins: ['require-context-hook'] }] },
+      transform: { [SOURCE_PATTERN]: ['<rootDir>/test/transformWithBabelOrEsbuild.js', babelOptions] },
       resolver: 'react-native-worklets/jest/resolver',
       setupFilesAfterEnv: ['<rootDir>/test/setUpNativeLibraries.ts'],
       testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/{platform,hooks,components}/**/*.test.ts'],
