@@ -137,6 +137,15 @@ describe('a free session', () => {
   });
 });
 
+test('the Disconnect dialog closes when the session ends', async () => {
+  const { pressLabel, setWifiEnabled } = await renderMonitor();
+  await pressLabel('Disconnect');
+
+  await setWifiEnabled(false, 35_000);
+
+  expect(screen.queryByText('Disconnect?')).toBeNull();
+});
+
 describe("Android's Back", () => {
   test('closes an open sheet', async () => {
     const { pressLabel, pressBack } = await renderMonitor();

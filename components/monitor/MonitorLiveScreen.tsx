@@ -71,6 +71,7 @@ export function MonitorLiveScreen(): ReactElement {
   );
   const [viewportSize, handleViewportLayout] = useLayoutSize();
   const [isConfirmingDisconnect, setIsConfirmingDisconnect] = useState(false);
+  if (isConfirmingDisconnect && hasEnded) setIsConfirmingDisconnect(false);
 
   function leaveSession(): void {
     setIsConfirmingDisconnect(false);
