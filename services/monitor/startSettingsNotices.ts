@@ -12,7 +12,7 @@ const NOTICE_CONDITIONS: [SettingsNoticeKind, (status: SettingsStatus) => boolea
   ['formatLimitedByLens', (status) => status.formatLimit === 'lens'],
 ];
 
-/** Shows a notice once when its condition begins in a live session, and withdraws it when the condition ends. */
+/** Shows a notice once when its condition begins, and withdraws it when the condition ends or the link is lost. */
 export function startSettingsNotices(
   { stores: { camera, connection }, cleanup }: RoleContext,
   notices: NoticeQueue,
@@ -23,7 +23,9 @@ export function startSettingsNotices(
     for (const [kind, isConditionMet] of NOTICE_CONDITIONS) {
       if (!isConditionMet(camera.getState().settingsStatus)) {
         if (reportedKinds.delete(kind)) notices.dismissNotice(kind);
-      } else if (isLinkLive(connection.getState()) && !reportedKinds.has(kind)) {
+      } else if (!isLinkLive(connection.getState())) {
+        notices.dismissNotice(kind);
+      } else if (!reportedKinds.has(kind)) {
         reportedKinds.add(kind);
         notices.addNotice({ kind });
       }

@@ -55,6 +55,15 @@ describe('after a restart', () => {
     expect(monitor.getSession().notices).toEqual([]);
   });
 
+  test('a lost link removes the notice', async () => {
+    const { monitor, clock } = await startNextSession(await connectWithSettings(PRO_VALUES));
+
+    monitor.networkPhone.setWifiEnabled(false);
+    await clock.advanceTime(5000);
+
+    expect(monitor.getSession().notices).toEqual([]);
+  });
+
   test('a reset lasts beyond the next restart', async () => {
     const phones = await startNextSession(await connectWithSettings(PRO_VALUES));
     await phones.changeSettings(RESET_CHANGES);
