@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ProBadge } from '@/components/ui/ProBadge';
@@ -30,6 +31,11 @@ export function ExportButtons({ index, takes, hasCut }: ExportButtonsProps): Rea
     <View style={styles.container}>
       {!hasCut && <Banner tone="neutral" icon="info-outline" message={t('roughCut.noReadings')} />}
       {hasFailed && <Banner tone="error" icon="error" message={t('scripts.shareFailed')} />}
+      {hasCut && isLocked && (
+        <AppText variant="caption" color="onSurfaceVariant">
+          {t('roughCut.proOnCamera')}
+        </AppText>
+      )}
       <View>
         {hasCut && (
           <Button

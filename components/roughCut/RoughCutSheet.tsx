@@ -26,11 +26,13 @@ import { spacing } from '@/styles/designTokens';
 
 interface RoughCutSheetProps {
   script: Script;
+  /** Called when the user leaves the sheet for the teleprompter. */
+  onStartFilming?(): void;
   onClose(): void;
 }
 
 /** What is filmed of a script, which takes its rough cut uses, and the export. */
-export function RoughCutSheet({ script, onClose }: RoughCutSheetProps): ReactElement | null {
+export function RoughCutSheet({ script, onStartFilming, onClose }: RoughCutSheetProps): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -43,6 +45,7 @@ export function RoughCutSheet({ script, onClose }: RoughCutSheetProps): ReactEle
 
   function startFilming(): void {
     onClose();
+    onStartFilming?.();
     filmScript();
   }
 

@@ -2,29 +2,18 @@ import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ScriptHeading } from '@/components/takes/ScriptHeading';
 import { TakeRow } from '@/components/takes/TakeRow';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { ModalTitle } from '@/components/ui/ModalTitle';
-import { ScriptTitle } from '@/components/ui/ScriptTitle';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useScriptsStore, useTakesStore } from '@/hooks/useStores';
+import { useTakesStore } from '@/hooks/useStores';
 import { spacing } from '@/styles/designTokens';
 
 const PAGE_SIZE = 20;
-
-function ScriptHeading({ scriptId }: { scriptId: string | null }): ReactElement {
-  const { t } = useTranslation();
-  const title = useScriptsStore(({ scripts }) => scripts.find(({ id }) => id === scriptId)?.title);
-
-  return (
-    <View accessible role="heading" style={styles.scriptHeading}>
-      <ScriptTitle title={title ?? t('takes.withoutScript')} variant="labelLarge" color="primary" />
-    </View>
-  );
-}
 
 /** The content of the takes sheet, newest first. Numbers start again in each script, so a heading names it. */
 export function TakeList({ onDone }: { onDone(): void }): ReactElement {
@@ -49,6 +38,11 @@ export function TakeList({ onDone }: { onDone(): void }): ReactElement {
 
   function replayTake(takeId: string): void {
     monitorController.openReplay(takeId);
+    onDone();
+  }
+
+  function returnToLive(): void {
+    monitorController.closeReplay();
     onDone();
   }
 
@@ -80,7 +74,7 @@ export function TakeList({ onDone }: { onDone(): void }): ReactElement {
       {shownTakes.map((take, index) => (
         <Fragment key={take.id}>
           {hasScriptedTake && scriptIds[index] !== scriptIds[index - 1] && (
-            <ScriptHeading scriptId={scriptIds[index]} />
+            <ScriptHeading scriptId={scriptIds[index]} onStartFilming={returnToLive} />
           )}
           <TakeRow take={take} showsDetails={showsDetails} onReplay={() => replayTake(take.id)} />
         </Fragment>
@@ -95,6 +89,5 @@ export function TakeList({ onDone }: { onDone(): void }): ReactElement {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
   location: { flex: 1, alignItems: 'flex-end', paddingStart: spacing.md },
-  scriptHeading: { paddingTop: spacing.xs },
   detailsButton: { marginEnd: -spacing.xs },
 });

@@ -56,20 +56,36 @@ test('Reconnect leads from a replay to the live camera after the session has end
   expect(screen.getByLabelText('Take photo')).toBeEnabled();
 });
 
-test('the list of takes names the script of each run of takes', async () => {
-  const { monitor, pressLabel, runAction } = await renderAfterTake();
-  await runAction(() => monitor.runtime.scriptLibrary.createScript({ title: 'Cold brew', body: 'Add water.' }));
-  await pressLabel('Teleprompter');
-  await runAction(() => monitor.controller.startRecording(), 1000);
-  await runAction(() => monitor.controller.retakeRecording(), 1000);
-  await runAction(() => monitor.controller.stopRecording(), 1000);
-  await pressLabel('Replay last take');
+describe('the list of takes', () => {
+  async function renderList() {
+    const rendered = await renderAfterTake();
+    const { monitor, pressLabel, runAction } = rendered;
+    await runAction(() => monitor.runtime.scriptLibrary.createScript({ title: 'Cold brew', body: 'Add water.' }));
+    await pressLabel('Teleprompter');
+    await runAction(() => monitor.controller.startRecording(), 1000);
+    await runAction(() => monitor.controller.retakeRecording(), 1000);
+    await runAction(() => monitor.controller.stopRecording(), 1000);
+    await pressLabel('Replay last take');
+    await runAction(() => fireEvent.press(screen.getByText('Takes')));
+    return rendered;
+  }
 
-  await runAction(() => fireEvent.press(screen.getByText('Takes')));
+  test('names the script above its takes', async () => {
+    await renderList();
 
-  const sheet = within(screen.getByTestId('monitor-sheet'));
-  const texts = sheet.getAllByText(/^(Cold brew|Without a script|Take \d)$/).map(({ props }) => props.children);
-  expect(texts).toEqual(['Cold brew', 'Take 2', 'Take 1', 'Without a script', 'Take 1']);
+    const sheet = within(screen.getByTestId('monitor-sheet'));
+    const texts = sheet.getAllByText(/^(Cold brew|Without a script|Take \d)$/).map(({ props }) => props.children);
+    expect(texts).toEqual(['Cold brew', 'Take 2', 'Take 1', 'Without a script', 'Take 1']);
+  });
+
+  test("leaves the replay to film what a script's rough cut lacks", async () => {
+    const { monitor, pressLabel } = await renderList();
+
+    await pressLabel('Rough cut');
+    await pressLabel('Film what’s missing');
+
+    expect(monitor.stores.replay.getState().takeId).toBeNull();
+  });
 });
 
 test('a take that has left the cache says where its video is', async () => {
