@@ -44,7 +44,7 @@ export function FilmedProgress({ script }: { script: Script }): ReactElement | n
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: 2 },
-  track: { width: 56, height: 4, overflow: 'hidden', borderRadius: radius.full },
+  track: { flexGrow: 1, width: 16, maxWidth: 56, height: 4, overflow: 'hidden', borderRadius: radius.full },
   fill: { flex: 1, borderRadius: radius.full },
   hidden: { opacity: 0 },
   text: { flexShrink: 1 },

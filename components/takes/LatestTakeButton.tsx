@@ -16,16 +16,18 @@ import { darkColors, liveColors, radius, spacing } from '@/styles/designTokens';
 
 const TILE_SIZE = 44;
 
-function TakesTile(): ReactElement {
+function TakesButton({ onPress }: { onPress(): void }): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <View style={styles.tile}>
-      <Icon name="video-library" size={18} />
-      <AppText variant="caption" numberOfLines={1}>
-        {t('takes.title')}
-      </AppText>
-    </View>
+    <PressableSurface aria-label={t('takes.title')} onPress={() => onPress()} style={styles.button}>
+      <View style={styles.tile}>
+        <Icon name="video-library" size={18} />
+        <AppText variant="caption" numberOfLines={1}>
+          {t('takes.title')}
+        </AppText>
+      </View>
+    </PressableSurface>
   );
 }
 
@@ -38,18 +40,18 @@ export function LatestTakeButton({ onOpenTakes }: { onOpenTakes(): void }): Reac
   const cachedTakeId = useReplayStore(findLatestTakeId);
   const take = useTakesStore((log) => findTake(log, cachedTakeId) ?? log.takes.at(-1));
   if (!isBetweenTakes || take === undefined) return null;
+  if (take.id !== cachedTakeId) return <TakesButton onPress={onOpenTakes} />;
 
-  const isCached = take.id === cachedTakeId;
   const [problem] = describeProblems(take);
   return (
     <PressableSurface
-      aria-label={t(isCached ? 'takes.replayLatest' : 'takes.title')}
-      onPress={() => (isCached ? monitorController.openReplay(take.id) : onOpenTakes())}
+      aria-label={t('takes.replayLatest')}
+      onPress={() => monitorController.openReplay(take.id)}
       accessibilityHint={problem}
       onLongPress={() => onOpenTakes()}
       style={styles.button}
     >
-      {isCached ? <TakeThumbnail takeId={take.id} style={styles.thumbnail} /> : <TakesTile />}
+      <TakeThumbnail takeId={take.id} style={styles.thumbnail} />
       {(take.isStarred || problem) && (
         <View style={[styles.badge, !take.isStarred && styles.problemBadge]}>
           <Icon name={take.isStarred ? 'star' : 'priority-high'} size={14} color={darkColors.surface} />

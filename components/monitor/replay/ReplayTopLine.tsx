@@ -15,6 +15,9 @@ import { TOP_ROW_HEIGHT } from '@/services/overlays/stageLayout';
 import type { Take } from '@/services/takes/Take';
 import { darkColors, radius, spacing } from '@/styles/designTokens';
 
+/** A narrower panel, as beside a sheet on a small phone, has room only for Back and the badge. */
+const MIN_WIDTH_FOR_TEXTS = 240;
+
 interface ReplayTopLineProps {
   take: Take;
   stage: Stage;
@@ -25,6 +28,7 @@ interface ReplayTopLineProps {
 export function ReplayTopLine({ take, stage, sheets }: ReplayTopLineProps): ReactElement {
   const { t } = useTranslation();
   const { monitorController } = useRuntime();
+  const isTooNarrow = stage.panel.width > 0 && stage.panel.width < MIN_WIDTH_FOR_TEXTS;
   const tools = sheets.activeSheet === null && (
     <>
       <View style={styles.takesButton}>
@@ -39,8 +43,12 @@ export function ReplayTopLine({ take, stage, sheets }: ReplayTopLineProps): Reac
       <View style={styles.row}>
         <IconButton icon="arrow-back" label={t('takes.backToLive')} onPress={() => monitorController.closeReplay()} />
         <View style={styles.texts}>
-          <TakeTitle take={take} />
-          <ReplayStatusText />
+          {!isTooNarrow && (
+            <>
+              <TakeTitle take={take} />
+              <ReplayStatusText />
+            </>
+          )}
         </View>
         {stage.hasSingleTopRow && tools}
         <View style={styles.badge}>
