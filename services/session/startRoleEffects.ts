@@ -34,8 +34,17 @@ function warnBeforeFreeLimit({ platform: { clock }, stores, cleanup }: RoleConte
     }
   }
 
+  /** The first warning may have expired before the take began. */
+  function warnAtRecordingStart(isRunning: boolean): void {
+    const { freeEndsAtMs } = stores.tier.getState();
+    if (!isRunning || freeEndsAtMs === null) return;
+    const remainingSec = Math.ceil((freeEndsAtMs - clock.getMonotonicMs()) / 1000);
+    if (remainingSec <= FREE_TIME_WARNINGS_SEC[0]) notices.addNotice({ kind: 'freeTimeWarning', remainingSec });
+  }
+
   cleanup.add(
     watchSelection(stores.tier, (tier) => tier.freeEndsAtMs, scheduleWarnings),
+    watchSelection(stores.camera, isRecordingRunning, warnAtRecordingStart),
     () => timers.runAll(),
   );
 }

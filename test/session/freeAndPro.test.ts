@@ -60,6 +60,19 @@ describe('a free session', () => {
     expect([camera.getSession().notices, monitor.getSession().notices]).toEqual([expectedNotices, expectedNotices]);
   });
 
+  test.each([
+    [25, [{ kind: 'freeTimeWarning', remainingSec: 25 }]],
+    [90, []],
+  ])('a take that starts %i s before the limit has the notices %j', async (remainingSec, expectedNotices) => {
+    const { monitor, clock } = await connectPhones();
+    await clock.advanceTime(FREE_SESSION_MS - remainingSec * 1000);
+
+    monitor.controller.startRecording();
+    await clock.advanceTime(900);
+
+    expect(monitor.getSession().notices).toEqual(expectedNotices);
+  });
+
   test('saves the recording at the limit while the link is down', async () => {
     const { camera, monitor, clock } = await connectAndRecord();
 
