@@ -14,8 +14,8 @@ import type { VideoState } from '@/services/video/videoStore';
 interface MonitorSessionDependencies extends CameraChannelDependencies {
   connectionStore: ConnectionStore;
   connector: CameraConnector;
-  /** Called with the camera's refusal of an automatic retry, and with null when retries start or run out. */
-  onRetryOutcome(refusalReason: ConnectFailureReason | null): void;
+  /** Called with the reason why the retries failed, and with null when they start or the camera stays unreachable. */
+  onRetryOutcome(failureReason: ConnectFailureReason | null): void;
 }
 
 /** The monitor's side of a session: joining it, getting it back after a lost link, and leaving it. */
@@ -27,6 +27,8 @@ export class MonitorSession {
   private isLeaving = false;
   /** True when the retries ran out, so the camera may still hold the session. */
   private canResume = false;
+  /** True when the last retry reached the camera phone, but no app there. */
+  private isCameraClosed = false;
   private isCoveredByJoinDialog = false;
 
   constructor(
@@ -37,7 +39,7 @@ export class MonitorSession {
     this.reconnectLoop = new ReconnectLoop(
       context.platform.clock,
       (signal) => this.resumeSession(signal),
-      (reason) => dependencies.replica.handleRetryFailure(reason),
+      (reason) => this.handleRetryFailure(reason),
       (refusalReason) => this.handleRetriesFailed(refusalReason),
     );
     context.cleanup.add(
@@ -150,6 +152,7 @@ export class MonitorSession {
 
   private startReconnecting(eventType: 'linkLost' | 'retriesRestarted'): void {
     this.closeChannel();
+    this.isCameraClosed = false;
     this.dependencies.onRetryOutcome(null);
     this.store.dispatch({ type: eventType, atMs: this.context.platform.clock.getMonotonicMs() });
     this.reconnectLoop.restart();
@@ -163,10 +166,15 @@ export class MonitorSession {
     await this.joinSession(connection, sessionId);
   }
 
+  private handleRetryFailure(reason: ConnectFailureReason): void {
+    this.isCameraClosed = reason === 'refused';
+    this.dependencies.replica.handleRetryFailure(reason);
+  }
+
   private handleRetriesFailed(refusalReason: ConnectFailureReason | null): void {
     this.closeChannel();
     this.canResume = refusalReason === null;
-    this.dependencies.onRetryOutcome(refusalReason);
+    this.dependencies.onRetryOutcome(refusalReason ?? (this.isCameraClosed ? 'refused' : null));
     this.store.dispatch({ type: 'sessionEnded', reason: 'linkLost' });
     this.dependencies.replica.forgetFreeDeadline();
   }

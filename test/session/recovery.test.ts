@@ -71,6 +71,27 @@ test('the monitor learns what the camera recovered after a crash', async () => {
   expect(getMessages(phones.monitor)).toEqual([{ kind: 'videoRecovered', durationSec: 20 }]);
 });
 
+describe('when the retries run out', () => {
+  test('failureReason is "refused" if the camera app has closed', async () => {
+    const { camera, monitor, clock } = await connectPhones();
+
+    const restartedCamera = await restartPhone(camera);
+    restartedCamera.networkPhone.setWifiAddress(camera.networkPhone.wifiAddress);
+    await clock.advanceTime(40_000);
+
+    expect(monitor.stores.connect.getState().failureReason).toBe('refused');
+  });
+
+  test('failureReason is null if the camera phone is unreachable', async () => {
+    const { camera, monitor, clock } = await connectPhones();
+
+    camera.networkPhone.setWifiEnabled(false);
+    await clock.advanceTime(40_000);
+
+    expect(monitor.stores.connect.getState().failureReason).toBeNull();
+  });
+});
+
 describe('a file that no recovery can play', () => {
   async function connectWithDamagedFile() {
     const phones = await connectPhones();
