@@ -183,3 +183,12 @@ test.each([
 
   expect(stores.prefs.getState().app.sharesFreeStorage).toBe(expectedConsent);
 });
+
+test('names the take that the free limit stopped, without repeating the limit', async () => {
+  const phones = await connectAndRecord();
+  await phones.clock.advanceTime(10 * 60_000);
+
+  await renderCameraLive(phones);
+
+  expect(screen.getByText('Take 1 saved · 10:00')).toBeOnTheScreen();
+});

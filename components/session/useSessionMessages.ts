@@ -15,7 +15,7 @@ import {
 import { TRANSPORT_ICONS, TRANSPORT_LABEL_KEYS } from '@/components/session/transports';
 import type { IconName } from '@/components/ui/Icon';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useConnectionStore } from '@/hooks/useStores';
+import { useCameraRoleStore, useConnectionStore } from '@/hooks/useStores';
 import type { ConnectFailureReason } from '@/services/pairing/ConnectError';
 import type { AudioInput } from '@/services/protocol/audioState';
 import { removeUnsafeCharacters } from '@/services/protocol/deviceIdentity';
@@ -51,6 +51,9 @@ export function useSessionMessages(): SessionMessages {
   const { t } = useTranslation();
   const { formatClock, formatDuration } = useFormatters();
   const remoteCameraName = useConnectionStore(({ role, peer }) => (role === 'monitor' ? peer?.name : undefined));
+  const isScreenOff = useCameraRoleStore((cameraRole) => cameraRole.isScreenOff);
+  // The ended session's own title already names the limit.
+  const isLimitExplained = useConnectionStore(({ endReason }) => endReason === 'limit') && !isScreenOff;
 
   function createCaution({ icon, messageKey }: MessageKeys): SessionMessage {
     return { icon, tone: 'caution', message: t(messageKey) };
@@ -66,13 +69,14 @@ export function useSessionMessages(): SessionMessages {
       return createCaution({ icon: 'error-outline', messageKey: 'session.recordingEnded.notInGallery' });
     }
     if (missingSoundSec > 0) return describeMissingSound(recording);
-    if (endReason !== 'user') return createCaution(RECORDING_END_KEYS[endReason]);
     const duration = formatClock(durationSec);
     const message =
       remoteCameraName === undefined
         ? t('session.takeSaved', { takeNumber, duration })
         : t('session.takeSavedOn', { takeNumber, duration, name: remoteCameraName });
-    return { icon: 'check-circle', tone: 'success', message };
+    if (endReason === 'user') return { icon: 'check-circle', tone: 'success', message };
+    const caution = createCaution(RECORDING_END_KEYS[endReason]);
+    return endReason === 'limit' && isLimitExplained ? { ...caution, message } : caution;
   }
 
   function describeMissingSound({ durationSec, endReason, missingSoundSec }: Recording): SessionMessage {
