@@ -1,5 +1,7 @@
+import { findOverlappingLabels } from '@/e2e/support/overlaps';
 import type { Phone } from '@/e2e/support/Phone';
 import { expect, test } from '@/e2e/support/test';
+import { waitForStableLayout } from '@/e2e/support/waitForStableLayout';
 
 async function getBox(monitor: Phone, testId: string) {
   return (await monitor.screen.getByTestId(testId).boundingBox())!;
@@ -12,16 +14,16 @@ function pollAspectRatio(monitor: Phone) {
   });
 }
 
-/** 0 when the picture is inside the stage and as large as the stage allows. */
-function pollFitError(monitor: Phone) {
+/** 0 when the picture is as large as the stage allows, inside `insets`. */
+function pollFitError(monitor: Phone, insets = { top: 0, bottom: 0 }) {
   return expect.poll(async () => {
     const picture = await getBox(monitor, 'monitor-picture');
     const stage = await getBox(monitor, 'monitor-stage');
     const smallestMargin = Math.min(
       picture.x - stage.x,
-      picture.y - stage.y,
+      picture.y - stage.y - insets.top,
       stage.x + stage.width - picture.x - picture.width,
-      stage.y + stage.height - picture.y - picture.height,
+      stage.y + stage.height - picture.y - picture.height - insets.bottom,
     );
     return Math.floor(Math.abs(smallestMargin));
   });
@@ -64,9 +66,49 @@ for (const [orientation, language] of [
     await monitor.waitForDrawnFrames(3);
 
     await expect(monitor.screen.getByTestId('monitor-sheet')).toBeVisible();
-    await pollFitError(monitor).toBe(0);
+    await pollFitError(monitor, { top: 52, bottom: 8 }).toBe(0);
   });
 }
+
+test('nothing is squeezed or cut off on a small phone', async ({ preview, camera, monitor }) => {
+  await monitor.addSampleScripts();
+  await monitor.setConditions({ screenSize: 'small' });
+  await preview.pairPhones();
+  await monitor.setConditions({ orientation: 'landscape' });
+
+  await test.step('the meter keeps its width in a free session', async () => {
+    await waitForStableLayout(monitor);
+    expect((await getBox(monitor, 'audio-level')).width).toBeGreaterThanOrEqual(48);
+  });
+
+  await test.step('a paused script shows the next line at text size 96', async () => {
+    await monitor.getButton('Teleprompter').click();
+    await monitor.evaluateRuntime(({ prompterController }) => prompterController.changePrefs({ fontPt: 96 }));
+    await waitForStableLayout(monitor);
+    await expect(monitor.screen.getByTestId('script-line').nth(1).locator('..')).toHaveCSS('opacity', '1');
+  });
+
+  await test.step('the whole free-limit card shows in Russian, in the narrowest column', async () => {
+    await camera.setConditions({ orientation: 'landscape' });
+    await pollAspectRatio(monitor).toBeGreaterThan(1);
+    await monitor.evaluateRuntime(({ preferences }) => preferences.updateSection('app', { language: 'ru' }));
+    await monitor.evaluateRuntime(({ prompterController }) => {
+      prompterController.changePrefs({ fontPt: 32 });
+      prompterController.seekToLine(Infinity);
+    });
+    await expect(monitor.getButton('Купить Pro')).toBeInViewport({ ratio: 0.99 });
+  });
+
+  await test.step('a warning leaves the histogram clear', async () => {
+    await camera.setConditions({ thermalLevel: 2 });
+    await monitor.setConditions({ ownedProduct: 'lifetime' });
+    await monitor.evaluateRuntime(({ prompterController }) => prompterController.closePrompter());
+    await monitor.evaluateRuntime(({ preferences }) => preferences.updateSection('overlays', { histogram: true }));
+    await expect(monitor.getText('Нагрев').last()).toHaveCSS('font-size', '36px');
+    await waitForStableLayout(monitor);
+    expect(await findOverlappingLabels(monitor.screen.getByLabel(/Гистограмма/))).toEqual([]);
+  });
+});
 
 test('a mirrored screen rotates 10 times in one session', async ({ camera, monitor }) => {
   await camera.getButton(/^Use as camera/).click();

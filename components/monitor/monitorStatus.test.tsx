@@ -120,6 +120,30 @@ describe('meters and warnings', () => {
   });
 });
 
+describe('a warning with room for only its headline', () => {
+  async function openWarning() {
+    const rendered = await renderRecordingMonitor();
+    await rendered.runAction(() => rendered.monitor.runtime.entitlements.purchase('lifetime'), 1000);
+    layOutView(screen.getByTestId('message-stack'), 296, 60);
+    await rendered.pressLabel('This take started before Pro, so it keeps its watermark.');
+    return rendered;
+  }
+
+  test('shows its sentence after a tap', async () => {
+    await openWarning();
+
+    expect(screen.getByTestId('monitor-sheet')).toHaveTextContent(/so it keeps its watermark/);
+  });
+
+  test.each(['Retake clean', 'Dismiss'])('closes its sheet after %s', async (label) => {
+    const { pressLabel } = await openWarning();
+
+    await pressLabel(label);
+
+    expect(screen.queryByTestId('monitor-sheet')).toBeNull();
+  });
+});
+
 describe('without a live picture', () => {
   test('waits for the first frame', async () => {
     await renderMonitor({ cameraFake: { isPaused: true } });

@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { DirectionView } from '@/components/ui/DirectionView';
 import { Icon } from '@/components/ui/Icon';
+import { useFormatters } from '@/hooks/useFormatters';
 import { usePrompterStore } from '@/hooks/useStores';
 import { MAX_LINE_WIDTH_EM } from '@/services/prompter/lineLayout';
-import { darkColors, liveColors, spacing } from '@/styles/designTokens';
+import { darkColors, liveColors, radius, spacing } from '@/styles/designTokens';
 
 export const MARKER_WIDTH_DP = 28;
 
@@ -32,18 +34,38 @@ function MarkerIcon(): ReactElement {
   );
 }
 
-/** Points at the reading line from the side where its text begins, and shows what the pacing hears. */
+function LeadInCount({ seconds }: { seconds: number }): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+
+  return (
+    <View accessible aria-label={t('prompter.leadIn', { seconds })} style={styles.leadIn}>
+      <AppText variant="title" weight="bold" color="onPrimary" allowFontScaling={false} isCentered>
+        {formatNumber(seconds)}
+      </AppText>
+    </View>
+  );
+}
+
+/** Points at the reading line from the side where its text begins. It counts the lead-in, and shows what is heard. */
 export function ReadingMarker({ topDp }: { topDp: number }): ReactElement {
   const { lineHeightDp, fontPt } = usePrompterStore((state) => state.layout);
   const direction = usePrompterStore(
     ({ layout: { lines }, lineIndex }) => (lines[lineIndex] ?? lines.at(-1))?.direction ?? 'ltr',
   );
+  const leadInSec = usePrompterStore((state) => (state.isPlaying ? state.leadInRemainingSec : 0));
   const maxWidth = MAX_LINE_WIDTH_EM * fontPt + 2 * (MARKER_WIDTH_DP + spacing.sm);
 
   return (
     <DirectionView direction={direction} style={[styles.row, { top: topDp, height: lineHeightDp, maxWidth }]}>
-      <View testID="reading-marker" style={[styles.marker, direction === 'rtl' && styles.mirrored]}>
-        <MarkerIcon />
+      <View testID="reading-marker" style={styles.marker}>
+        {leadInSec > 0 ? (
+          <LeadInCount seconds={leadInSec} />
+        ) : (
+          <View style={direction === 'rtl' && styles.mirrored}>
+            <MarkerIcon />
+          </View>
+        )}
       </View>
     </DirectionView>
   );
@@ -61,5 +83,6 @@ const styles = StyleSheet.create({
   marker: { width: MARKER_WIDTH_DP, alignItems: 'center', marginStart: 2 },
   // Clears the recording border. The margin is physical, because right to left mirrors the whole marker.
   voiceMarker: { marginLeft: spacing.xs },
+  leadIn: { alignSelf: 'flex-end', width: 24, borderRadius: radius.badge, backgroundColor: darkColors.primary },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

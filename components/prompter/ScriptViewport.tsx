@@ -1,20 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MARKER_WIDTH_DP, ReadingMarker } from '@/components/prompter/ReadingMarker';
 import { ScrollingScript } from '@/components/prompter/ScrollingScript';
 import { SectionLabel } from '@/components/prompter/SectionLabel';
-import { AppText } from '@/components/ui/AppText';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useRuntime } from '@/hooks/useRuntime';
 import { usePrompterStore } from '@/hooks/useStores';
-import { findRenderedNoteLines } from '@/services/prompter/lineLayout';
-import { isAtScriptEnd, type PrompterState } from '@/services/prompter/prompterStore';
+import { isAtScriptEnd } from '@/services/prompter/prompterStore';
 import { getViewportLayout } from '@/services/prompter/viewportLayout';
-import { darkColors, radius, spacing } from '@/styles/designTokens';
-
-const LEAD_IN_HEIGHT_DP = 28;
 
 interface ScriptViewportProps {
   /** As many whole lines as fit in this height stay visible above the reading line. */
@@ -22,23 +16,16 @@ interface ScriptViewportProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function isCueAboveReadingLine({ layout, lineIndex }: PrompterState): boolean {
-  return findRenderedNoteLines(layout, lineIndex, [lineIndex]).at(-1)?.kind === 'cue';
-}
-
 /** The script with its reading line. Only one may be mounted, because its width decides the line breaks. */
 export function ScriptViewport({ maxReadingLineTopDp, style }: ScriptViewportProps): ReactElement {
-  const { t } = useTranslation();
   const { prompterController } = useRuntime();
   const script = usePrompterStore((state) => state.script);
   const lineLayout = usePrompterStore((state) => state.layout);
   const { fontPt, columnWidthDp, lineHeightDp } = lineLayout;
-  const leadInRemainingSec = usePrompterStore((state) => (state.isPlaying ? state.leadInRemainingSec : 0));
   const [heightDp, setHeightDp] = useState(0);
   const [endCardSize, handleEndCardLayout] = useLayoutSize();
   const endCardHeightDp = usePrompterStore(isAtScriptEnd) ? endCardSize.height : 0;
   const { scale, readingLineTopDp } = getViewportLayout(lineLayout, { heightDp, maxReadingLineTopDp, endCardHeightDp });
-  const hasCueAbove = usePrompterStore(isCueAboveReadingLine);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen that another one covers can report an empty layout.
@@ -64,20 +51,6 @@ export function ScriptViewport({ maxReadingLineTopDp, style }: ScriptViewportPro
           )}
           <ReadingMarker topDp={readingLineTopDp} />
         </View>
-        {leadInRemainingSec > 0 && (
-          <View
-            style={[
-              styles.leadIn,
-              readingLineTopDp > 0 && !hasCueAbove
-                ? { top: Math.max(0, readingLineTopDp - LEAD_IN_HEIGHT_DP - spacing.xs) }
-                : styles.leadInBelow,
-            ]}
-          >
-            <AppText variant="subtitle" color="onPrimary" isTabular>
-              {t('prompter.leadIn', { seconds: leadInRemainingSec })}
-            </AppText>
-          </View>
-        )}
       </View>
     </View>
   );
@@ -87,15 +60,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   viewport: { flex: 1, overflow: 'hidden' },
   content: { position: 'absolute', top: 0, start: 0, end: 0, transformOrigin: 'top' },
-  leadIn: {
-    position: 'absolute',
-    alignSelf: 'center',
-    justifyContent: 'center',
-    minHeight: LEAD_IN_HEIGHT_DP,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radius.full,
-    backgroundColor: darkColors.primary,
-    pointerEvents: 'none',
-  },
-  leadInBelow: { bottom: 0 },
 });

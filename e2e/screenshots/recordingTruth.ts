@@ -46,4 +46,9 @@ test('warnings about a take', async ({ preview, camera, monitor, captureState, c
   await preview.pressRecordingButton('Stop recording');
   await expect(monitor.getText(/^The saved video/)).toBeVisible();
   await captureLiveState('monitor-sound-missing');
+
+  await monitor.setConditions({ screenSize: 'small' });
+  await monitor.getButton(/^The saved video/).click();
+  await monitor.setConditions({ screenSize: 'phone' });
+  await captureLiveState('monitor-messages');
 });

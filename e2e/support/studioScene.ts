@@ -7,6 +7,12 @@ export const WINDOW_PANE: Region = [0.02, 0.36, 0.11, 0.42];
 const BOTTOM_RIGHT_OF_DESK: Region = [0.6, 0.93, 0.99, 0.99];
 const MAX_PLAIN_CONTRAST = 25;
 
+/** From the eyebrows to the chin, by the camera's orientation. */
+export const FACE_REGIONS: Record<'portrait' | 'landscape', Region> = {
+  portrait: [0.38, 0.4, 0.62, 0.53],
+  landscape: [0.43, 0.33, 0.57, 0.55],
+};
+
 export function hasGrid(picture: LumaImage) {
   return measureLuma(picture, WALL_ON_GRID_LINE).contrast > MAX_PLAIN_CONTRAST;
 }

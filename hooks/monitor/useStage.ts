@@ -3,6 +3,7 @@ import type { LayoutChangeEvent } from 'react-native';
 
 import type { CleanView } from '@/hooks/monitor/useCleanView';
 import type { MonitorSheets } from '@/hooks/monitor/useMonitorSheets';
+import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
 import { useScriptArea } from '@/hooks/monitor/useScriptArea';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
@@ -17,6 +18,7 @@ import {
   useVideoStore,
 } from '@/hooks/useStores';
 import { getUprightAspectRatio, type Rectangle, type Size } from '@/services/overlays/pictureGeometry';
+import { hasPicture } from '@/services/overlays/pictureStatus';
 import { getStageLayout, type StageLayout } from '@/services/overlays/stageLayout';
 import type { CoveredHeights } from '@/services/overlays/uncoverFace';
 import { hasScriptText } from '@/services/prompter/prompterStore';
@@ -61,6 +63,7 @@ export function useStage(sheets: MonitorSheets, { isInGlass }: CleanView): Stage
   const isRightToLeft = useLayoutDirection() === 'rtl';
   const scriptArea = useScriptArea();
   const isMirroring = useCameraStore((camera) => camera.mode === 'mirror');
+  const pictureStatus = usePictureStatus();
   const hasScript = useIsScriptShown(sheets) && !isInGlass;
   const aspectRatio = useVideoStore(({ frameLayout }) =>
     frameLayout === null ? INITIAL_ASPECT_RATIO : getUprightAspectRatio(frameLayout),
@@ -72,6 +75,7 @@ export function useStage(sheets: MonitorSheets, { isInGlass }: CleanView): Stage
     bottomInset: Math.max(spacing.xs, isLandscape ? insets.bottom : 0),
     script: hasScript ? scriptArea : null,
     isSheetOpen: sheets.activeSheet !== null,
+    hasPicture: hasPicture(pictureStatus),
     isMirroring,
     lineHeights,
   });

@@ -15,6 +15,8 @@ const MIN_SINGLE_BOTTOM_ROW_WIDTH = 480;
 const MESSAGE_HEIGHT = 120;
 /** The script may cover this fraction of the picture's longer side, which leaves a centered face clear. */
 const MAX_SCRIPT_OVERLAP = 1 / 3;
+/** With a sheet open, the picture is too small to lie under the top line. */
+const SHEET_PICTURE_INSETS = { top: TOP_ROW_HEIGHT, bottom: 8 };
 /** In a panel beside the picture, a message leaves this much to the script. */
 const MIN_PANEL_SCRIPT_HEIGHT = 100;
 /** Of a script that shares with the picture what a sheet leaves of a phone's screen. */
@@ -39,6 +41,8 @@ export interface StageInputs {
   script: ScriptArea | null;
   /** An open sheet leaves only the first row of the top line. */
   isSheetOpen: boolean;
+  /** False while a card in the picture's position says why there is none. The card needs the stage's width. */
+  hasPicture: boolean;
   /** Nothing may cover a mirrored screen. */
   isMirroring: boolean;
   /** The measured heights of the top line, and of the bottom line with the messages above it. */
@@ -110,15 +114,15 @@ function getUncoveredLength(stage: Size, { edge, length }: ScriptArea): number {
 }
 
 /** Where a sheet leaves no room for both, a reduced script and the picture divide the stage's longer side. */
-function fitScriptArea({ stage, script, isSheetOpen }: StageInputs): ScriptArea | null {
+function fitScriptArea({ stage, script, isSheetOpen, hasPicture }: StageInputs): ScriptArea | null {
   if (script === null || !isSheetOpen || getUncoveredLength(stage, script) >= MIN_PICTURE_LENGTH) return script;
-  if (stage.width < stage.height) return { edge: 'top', length: stage.height / 3, isReduced: true };
+  if (stage.width < stage.height || !hasPicture) return { edge: 'top', length: stage.height / 3, isReduced: true };
   return { edge: script.edge === 'end' ? 'end' : 'start', length: stage.width * REDUCED_SCRIPT_SCALE, isReduced: true };
 }
 
 /** The part of the stage that a camera's picture may fill. */
-function getPictureBounds({ stage, aspectRatio, script }: StageInputs): Rectangle {
-  if (script === null) return insetRectangle(stage, {});
+function getPictureBounds({ stage, aspectRatio, script, isSheetOpen }: StageInputs): Rectangle {
+  if (script === null) return insetRectangle(stage, isSheetOpen ? SHEET_PICTURE_INSETS : {});
   const uncoveredLength = getUncoveredLength(stage, script);
   if (uncoveredLength < MIN_PICTURE_LENGTH) return insetRectangle(stage, {});
 
@@ -136,7 +140,7 @@ function placePicture(inputs: StageInputs, bottomLineHeight: number): Rectangle 
   const { width, height } = fitRectangle(bounds, inputs.aspectRatio);
   const spareHeight = clearArea.height - height;
   const x = clearArea.x + (clearArea.width - width) / 2;
-  const y = clearArea.y + Math.min(spareHeight / 2, Math.max(0, spareHeight - MESSAGE_HEIGHT));
+  const y = clearArea.y + Math.max(0, Math.min(spareHeight / 2, spareHeight - MESSAGE_HEIGHT));
   return {
     x: clampToRange(x, { min: bounds.x, max: bounds.x + bounds.width - width }),
     y: clampToRange(y, { min: bounds.y, max: bounds.y + bounds.height - height }),

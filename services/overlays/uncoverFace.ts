@@ -2,7 +2,7 @@ import { clampToRange } from '@/services/math/clampToRange';
 import type { Rectangle } from '@/services/overlays/pictureGeometry';
 
 /** Where a presenter's face usually is, as fractions of the picture's height. */
-export const FACE_ZONE = { top: 1 / 3, bottom: 0.6 };
+export const FACE_ZONE = { top: 1 / 3, bottom: 7 / 12 };
 /** A smaller picture shows nothing of use, so it stays covered instead. */
 export const MIN_PICTURE_LENGTH = 96;
 

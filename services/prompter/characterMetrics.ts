@@ -84,3 +84,9 @@ export function getCharacterMetrics(character: string): CharacterMetrics {
     breakAfter: rule?.[2] ?? 'neutral',
   };
 }
+
+/** The width of one line of semibold `text`, in the unit of `fontSize`. */
+export function estimateTextWidth(text: string, fontSize: number): number {
+  const widthsEm = [...text].map((character) => (character === ' ' ? SPACE_WIDTH_EM : estimateWidthEm(character)));
+  return widthsEm.reduce((sum, widthEm) => sum + widthEm, 0) * fontSize;
+}

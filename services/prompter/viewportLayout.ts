@@ -1,7 +1,7 @@
 import type { LineLayout } from '@/services/prompter/lineLayout';
 
-/** The reading line and the next one, without the leading below that. */
-const MIN_VISIBLE_LINES = 1.9;
+/** The reading line and the next one. */
+const MIN_VISIBLE_LINES = 2;
 /** A short viewport drops the lines above the reading line before it shows fewer than these from it. */
 const PREFERRED_VISIBLE_LINES = 2.2;
 /** In lines. It keeps the previous line visible across a paragraph gap. */

@@ -102,6 +102,14 @@ describe('on the monitor', () => {
     expect(getRenderedLines()).toEqual(['Second text']);
   });
 
+  test('the reading marker counts the lead-in', async () => {
+    const { pressControl } = await openTeleprompter();
+
+    await pressControl('Record');
+
+    expect(screen.getByTestId('reading-marker')).toContainElement(screen.getByLabelText('Starts in 2'));
+  });
+
   test('the controls stay collapsed when the script ends during a take', async () => {
     const { pressControl, advanceTime } = await openTeleprompter({ bodies: ['One two three.'], isPro: true });
     await pressControl('Record');

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { ZoomSlider } from '@/components/monitor/controls/ZoomSlider';
 import { DirectionView } from '@/components/ui/DirectionView';
 import { PressableSurface } from '@/components/ui/PressableSurface';
-import { ProBadge } from '@/components/ui/ProBadge';
 import { useOpenPaywall } from '@/hooks/monitor/useOpenPaywall';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsPro } from '@/hooks/useIsPro';
@@ -18,7 +17,7 @@ import { radius } from '@/styles/designTokens';
 const ZOOM_FORMAT = { maximumFractionDigits: 1 };
 
 /** The slider at the camera's zoom. It is apart from `ZoomControl`, so that a zoom step renders little. */
-function CameraZoomSlider({ maxZoom }: { maxZoom: number }): ReactElement {
+function CameraZoomSlider({ maxZoom, isLocked }: { maxZoom: number; isLocked: boolean }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber, joinDetails } = useFormatters();
   const { monitorController } = useRuntime();
@@ -44,6 +43,7 @@ function CameraZoomSlider({ maxZoom }: { maxZoom: number }): ReactElement {
       thumbText={zoomText}
       valueText={isPending ? joinDetails([zoomText, t('monitor.controls.afterTake')]) : zoomText}
       isPending={isPending}
+      hasProBadge={isLocked}
       onChange={(position) =>
         monitorController.changeSettings({ zoom: convertPositionToZoom(position, maxZoom, minZoom) })
       }
@@ -59,7 +59,7 @@ export function ZoomControl({ maxZoom }: { maxZoom: number }): ReactElement {
 
   const slider = (
     <DirectionView direction="ltr">
-      <CameraZoomSlider maxZoom={maxZoom} />
+      <CameraZoomSlider maxZoom={maxZoom} isLocked={isLocked} />
     </DirectionView>
   );
   if (!isLocked) return slider;
@@ -69,7 +69,6 @@ export function ZoomControl({ maxZoom }: { maxZoom: number }): ReactElement {
       <View aria-hidden style={styles.lockedSlider}>
         {slider}
       </View>
-      <ProBadge style={styles.badge} />
     </PressableSurface>
   );
 }
@@ -77,6 +76,4 @@ export function ZoomControl({ maxZoom }: { maxZoom: number }): ReactElement {
 const styles = StyleSheet.create({
   lockedButton: { borderRadius: radius.control },
   lockedSlider: { pointerEvents: 'none' },
-  // Above the middle of the track, where it cannot be taken for the badge of a neighbor.
-  badge: { position: 'absolute', top: 0, alignSelf: 'center' },
 });

@@ -11,6 +11,7 @@ import {
 } from '@/components/monitor/controls/ZoomTrack';
 import { AppText } from '@/components/ui/AppText';
 import { createAdjustableProps } from '@/components/ui/createAdjustableProps';
+import { ProBadge } from '@/components/ui/ProBadge';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useRuntime } from '@/hooks/useRuntime';
 import { liveColors, MIN_TOUCH_SIZE, radius, spacing } from '@/styles/designTokens';
@@ -28,6 +29,7 @@ interface ZoomSliderProps {
   valueText: string;
   /** The value waits for the end of the recording. */
   isPending: boolean;
+  hasProBadge: boolean;
   onChange(position: number): void;
 }
 
@@ -39,6 +41,7 @@ export function ZoomSlider({
   thumbText,
   valueText,
   isPending,
+  hasProBadge,
   onChange,
 }: ZoomSliderProps): ReactElement {
   const { haptics } = useRuntime().platform;
@@ -90,6 +93,7 @@ export function ZoomSlider({
           <AppText variant="label" weight="bold" color={isPending ? 'caution' : 'surface'} allowFontScaling={false}>
             {thumbText}
           </AppText>
+          {hasProBadge && <ProBadge style={styles.badge} />}
         </View>
       </View>
     </GestureDetector>
@@ -107,6 +111,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     backgroundColor: liveColors.onBackground,
   },
+  badge: { position: 'absolute', top: -6, end: -spacing.lg },
   pendingThumb: {
     borderWidth: 2,
     borderStyle: 'dashed',

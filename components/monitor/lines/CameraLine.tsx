@@ -21,7 +21,7 @@ import { MIN_TOUCH_SIZE } from '@/styles/designTokens';
 /** From this width, the open ruler shares its row with every value. Below it, only with its own. */
 const MIN_WIDTH_FOR_RULER_AND_VALUES = 760;
 /** The widths from which Retake has room for its label. */
-const MIN_LABELED_WIDTHS = { singleRow: 640, twoRows: 360 };
+const MIN_LABELED_WIDTHS = { besideValues: 640, besideZoomOnly: 360 };
 
 interface CameraLineProps {
   stage: Stage;
@@ -38,7 +38,8 @@ export function CameraLine({ stage, sheets, magnifier }: CameraLineProps): React
   const { panel, hasSingleBottomRow } = stage;
   const { rulerControl } = sheets;
 
-  const isCompact = panel.width < MIN_LABELED_WIDTHS[hasSingleBottomRow && hasValues ? 'singleRow' : 'twoRows'];
+  const isCompact =
+    panel.width < MIN_LABELED_WIDTHS[hasSingleBottomRow && hasValues ? 'besideValues' : 'besideZoomOnly'];
   const showsOneValue = rulerControl !== null && hasSingleBottomRow && panel.width < MIN_WIDTH_FOR_RULER_AND_VALUES;
 
   const values = hasValues && (

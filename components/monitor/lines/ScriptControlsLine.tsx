@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RetakeButton } from '@/components/monitor/controls/RetakeButton';
 import { ViewTools } from '@/components/monitor/controls/ViewTools';
-import { AudioMeter } from '@/components/monitor/status/AudioMeter';
+import { AudioMeter, METER_WIDTH } from '@/components/monitor/status/AudioMeter';
 import { FreeTime } from '@/components/monitor/status/FreeTime';
 import { MESSAGE_HEIGHTS } from '@/components/monitor/status/MessageStack';
 import { StatusItem } from '@/components/monitor/status/StatusItem';
@@ -21,12 +21,12 @@ import { useTimeLeftLabel } from '@/hooks/prompter/useTimeLeftLabel';
 import { useIsPro } from '@/hooks/useIsPro';
 import { useCameraStore, useNoticesStore, usePrompterStore } from '@/hooks/useStores';
 import { hasPicture } from '@/services/overlays/pictureStatus';
+import { estimateTextWidth } from '@/services/prompter/characterMetrics';
 import { areControlsCollapsed, hasScriptText } from '@/services/prompter/prompterStore';
-import { MIN_TOUCH_SIZE, spacing } from '@/styles/designTokens';
+import { MIN_TOUCH_SIZE, spacing, typography } from '@/styles/designTokens';
 
 /** Of the last row without the labels of its two actions. */
-const UNLABELED_ROW_WIDTH = 270;
-const LABEL_CHARACTER_WIDTH = 8;
+const UNLABELED_ROW_WIDTH = 278;
 /** Below this stage height, the view tools would cover the face, so only the teleprompter's options have them. */
 const MIN_HEIGHT_FOR_VIEW_TOOLS = 600;
 
@@ -57,8 +57,9 @@ export function ScriptControlsLine({ stage, sheets, isAtTop, onCleanView }: Scri
   const hasViewTools =
     hasMeter && hasCamera && !isRecording && !isReading && !isCrowded && stage.size.height >= MIN_HEIGHT_FOR_VIEW_TOOLS;
   const latestTake = <LatestTakeButton onOpenTakes={() => sheets.openSheet('takes')} />;
+  const maxLabelsWidth = stage.panel.width - UNLABELED_ROW_WIDTH - (isCrowded ? MIN_TOUCH_SIZE : 0);
   const fitsInRow = (labels: string): boolean =>
-    UNLABELED_ROW_WIDTH + (isCrowded ? MIN_TOUCH_SIZE : 0) + labels.length * LABEL_CHARACTER_WIDTH <= stage.panel.width;
+    estimateTextWidth(labels, typography.labelLarge.fontSize) <= maxLabelsWidth;
 
   return (
     <View style={[styles.line, isAtTop && styles.reversed]}>
@@ -67,8 +68,8 @@ export function ScriptControlsLine({ stage, sheets, isAtTop, onCleanView }: Scri
       <View style={styles.row}>
         {isCollapsed && <PlayPauseButton variant="plain" />}
         {(!hasText || (isCrowded && isCollapsed)) && latestTake}
-        <View style={isCollapsed || isCrowded ? styles.statusColumn : styles.statusRow}>
-          {hasMeter && <AudioMeter isStacked={isCollapsed} />}
+        <View style={styles.status}>
+          {hasMeter && <AudioMeter />}
           {hasFreeTime ? <FreeTime isCompact /> : isCollapsed && <ScriptTimeLeft />}
         </View>
         {hasViewTools && <ViewTools onOpenTools={() => sheets.openSheet('tools')} onCleanView={onCleanView} />}
@@ -105,21 +106,15 @@ const styles = StyleSheet.create({
   },
   reversed: { flexDirection: 'column-reverse' },
   row: { flexDirection: 'row', alignItems: 'center', pointerEvents: 'box-none' },
-  statusRow: {
+  // Its height is limited, so that a word under the meter does not move the buttons.
+  status: {
     flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.sm,
-    paddingTop: spacing.xs,
-    pointerEvents: 'none',
-  },
-  statusColumn: {
-    flexGrow: 1,
     alignItems: 'flex-start',
     justifyContent: 'center',
-    height: MIN_TOUCH_SIZE,
-    paddingStart: spacing.xs,
+    minWidth: METER_WIDTH,
+    maxHeight: MIN_TOUCH_SIZE,
+    marginHorizontal: spacing.xs,
+    paddingTop: spacing.xs,
     pointerEvents: 'none',
   },
   actions: {

@@ -25,6 +25,7 @@ import { MAX_LIVE_FONT_SCALE, spacing } from '@/styles/designTokens';
 const MIN_REGULAR_WIDTH = 370;
 /** The same for a single row, which also holds the meter and the tools. */
 const MIN_REGULAR_SINGLE_ROW_WIDTH = 780;
+const MIN_WIDTH_FOR_FRAME_RATE = 344;
 /** Below this width, which occurs beside a sheet on a small phone, only the primary status shows. */
 const MIN_WIDTH_FOR_HEALTH = 300;
 
@@ -46,16 +47,26 @@ export function TopLine({ stage, sheets, centerLabel, onCleanView, onDisconnect 
   const hasCamera = useCameraStore((camera) => camera.mode === 'camera');
   const hasTools = hasPicture(usePictureStatus()) && hasCamera && sheets.activeSheet === null;
 
-  const { width } = stage.panel;
-  const isTooNarrow = width > 0 && width < MIN_WIDTH_FOR_HEALTH;
-  const hasHealth = !hasEnded && !isTooNarrow;
+  // Before the first layout, nothing is left out.
+  const width = stage.panel.width || Infinity;
+  const textWidth = width / fontScale;
+  const hasHealth = !hasEnded && width >= MIN_WIDTH_FOR_HEALTH;
   const hasInlineTools = hasTools && stage.hasSingleTopRow;
-  const isCompact =
-    width > 0 && width / fontScale < (hasInlineTools ? MIN_REGULAR_SINGLE_ROW_WIDTH : MIN_REGULAR_WIDTH);
+  const isCompact = textWidth < (hasInlineTools ? MIN_REGULAR_SINGLE_ROW_WIDTH : MIN_REGULAR_WIDTH);
   // In a narrow panel, a centered `centerLabel` would truncate the latency.
   const hasEqualSides = !isCompact && (stage.hasSingleTopRow || !centerLabel);
   const hasSecondRow = hasTools && !stage.hasSingleTopRow && stage.script === null;
   const openFormat = (): void => sheets.openSheet('format');
+  const details = (
+    <>
+      <AudioMeter isStacked />
+      <SecondaryStatus
+        isCompact={isCompact}
+        isNarrow={textWidth < MIN_WIDTH_FOR_FRAME_RATE}
+        onOpenFormat={openFormat}
+      />
+    </>
+  );
   const viewTools = <ViewTools onOpenTools={() => sheets.openSheet('tools')} onCleanView={onCleanView} />;
 
   return (
@@ -65,8 +76,7 @@ export function TopLine({ stage, sheets, centerLabel, onCleanView, onDisconnect 
           <IconButton icon="close" label={t('session.disconnect')} onPress={onDisconnect} />
           <View style={styles.items}>
             {hasHealth && <LinkStatus isCompact={isCompact} />}
-            {hasInlineTools && <AudioMeter isStacked />}
-            {hasInlineTools && <SecondaryStatus isCompact={isCompact} onOpenFormat={openFormat} />}
+            {hasInlineTools && details}
           </View>
         </View>
         {!hasEnded && (
@@ -83,10 +93,7 @@ export function TopLine({ stage, sheets, centerLabel, onCleanView, onDisconnect 
       </View>
       {hasSecondRow && (
         <View style={[styles.row, !isCompact && styles.spacedRow]}>
-          <View style={[styles.details, isCompact && styles.compactDetails]}>
-            <AudioMeter isStacked />
-            <SecondaryStatus isCompact={isCompact} onOpenFormat={openFormat} />
-          </View>
+          <View style={[styles.details, isCompact && styles.compactDetails]}>{details}</View>
           {viewTools}
         </View>
       )}
@@ -101,7 +108,8 @@ const styles = StyleSheet.create({
   spacedRow: { paddingHorizontal: spacing.xs },
   center: { marginHorizontal: spacing.xs },
   side: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', pointerEvents: 'box-none' },
-  endSide: { justifyContent: 'flex-end' },
+  // The camera's battery and heat are never cut; the latency is, as a last resort.
+  endSide: { flexShrink: 0, justifyContent: 'flex-end' },
   // Equal sides keep the center still while the latency changes.
   equalSide: { flexBasis: 0 },
   items: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },

@@ -42,7 +42,7 @@ function renderContent(name: SheetName, sheets: MonitorSheets): ReactElement {
         </>
       );
     case 'messages':
-      return <MessageList />;
+      return <MessageList onDone={sheets.closeSheet} />;
     case 'scriptPicker':
     case 'sections':
     case 'prompterOptions':

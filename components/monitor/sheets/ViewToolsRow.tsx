@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { usePictureStatus } from '@/hooks/monitor/usePictureStatus';
 import { useCameraStore } from '@/hooks/useStores';
 import { hasPicture } from '@/services/overlays/pictureStatus';
+import { spacing } from '@/styles/designTokens';
 
 /** The view tools, whose row on the top line an open script takes. While mirroring, the capture bar has them. */
 export function ViewToolsRow(props: ComponentProps<typeof ViewTools>): ReactElement | null {
@@ -26,6 +27,7 @@ export function ViewToolsRow(props: ComponentProps<typeof ViewTools>): ReactElem
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  // The padding keeps a Pro badge inside the sheet's scroll view.
+  row: { flexDirection: 'row', alignItems: 'center', paddingTop: spacing.xs },
   label: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { EdgeGradient } from '@/components/monitor/stage/EdgeGradient';
+import { LineGradients } from '@/components/monitor/stage/LineGradients';
 import { ColumnScrim, StageScript } from '@/components/monitor/stage/StageScript';
 import { WatermarkPreview } from '@/components/monitor/stage/WatermarkPreview';
 import { Countdown } from '@/components/monitor/status/Countdown';
@@ -12,9 +12,6 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useCameraStore } from '@/hooks/useStores';
 import { BOTTOM_ROW_HEIGHT, isSideEdge, type StageEdge } from '@/services/overlays/stageLayout';
 import { liveColors, spacing } from '@/styles/designTokens';
-
-/** Layout rounds to whole pixels, so a line that only meets the picture can seem to overlap it by this much. */
-const ROUNDING_TOLERANCE = 1;
 
 interface StageFrameProps {
   stage: Stage;
@@ -43,7 +40,7 @@ function getBottomPadding(stage: Stage, watermark: WatermarkLayout | null): numb
   return Math.max(bottomInset, watermark.bottomOffset + watermark.lineHeight);
 }
 
-/** One line above the picture and one below. A line gets a gradient where it is drawn over the picture. */
+/** One line above the picture and one below. The script and the messages are between them. */
 export function StageFrame({
   stage,
   topLine,
@@ -66,16 +63,9 @@ export function StageFrame({
 
   const flexDirection = getBodyDirection(stage);
   const hasTopBand = stage.script?.edge === 'top';
-  const bottomBandHeight = stage.script?.edge === 'bottom' ? stage.script.length : 0;
-  const topOverlap = topHeight - picture.y;
-  const bottomOverlap = picture.y + picture.height + bottomSize.height + bottomBandHeight - stage.size.height;
-  const needsGradient = (edge: StageEdge, overlap: number): boolean =>
-    gradientEdges.includes(edge) && !isPanelBesidePicture && overlap > ROUNDING_TOLERANCE;
-  const hasTopGradient = !hasTopBand && needsGradient('top', topOverlap);
-  const hasBottomGradient = needsGradient('bottom', bottomOverlap);
-  // The watermark is drawn over a gradient, which would hide it, but never over the script's text.
-  const canScriptCoverWatermark = stage.script !== null && !hasTopBand;
-  const watermarkElement = watermark && <WatermarkPreview layout={watermark} />;
+  const hasBottomBand = stage.script?.edge === 'bottom';
+  const hasTopGradient = Boolean(topLine) && gradientEdges.includes('top') && !hasTopBand;
+  const hasBottomGradient = Boolean(bottomLine) && gradientEdges.includes('bottom');
   const scriptElement = stage.script && onChooseScript && (
     <StageScript area={stage.script} fillsPanel={isPanelBesidePicture}>
       <ScriptPane hasPreviousLine={isSideEdge(stage.script.edge)} onChooseScript={onChooseScript} />
@@ -84,15 +74,19 @@ export function StageFrame({
 
   return (
     <>
-      {canScriptCoverWatermark && watermarkElement}
+      <LineGradients
+        stage={stage}
+        topLineSize={hasTopGradient ? topSize : null}
+        bottomLineSize={hasBottomGradient ? bottomSize : null}
+      />
+      {watermark && <WatermarkPreview layout={watermark} />}
       <View style={[styles.panel, { start: panel.x, width: panel.width }]}>
         {stage.script && flexDirection !== 'column' && <ColumnScrim area={stage.script} />}
         <View style={[styles.passThrough, hasTopBand && styles.aboveBand]} onLayout={handleTopLayout}>
-          {topLine && hasTopGradient && <EdgeGradient edge="top" size={topSize} />}
           {topLine}
         </View>
         <View style={[styles.body, { flexDirection }]}>
-          {bottomBandHeight === 0 && scriptElement}
+          {!hasBottomBand && scriptElement}
           <View style={[styles.remainder, flexDirection !== 'column' && styles.besideColumn]}>
             {children}
             {isCountingDown && !isPanelBesidePicture && <Countdown />}
@@ -102,17 +96,15 @@ export function StageFrame({
           {messages}
         </View>
         <View style={[styles.passThrough, { paddingBottom: bottomPadding }]} onLayout={handleBottomLayout}>
-          {bottomLine && hasBottomGradient && <EdgeGradient edge="bottom" size={bottomSize} />}
           {bottomLine}
         </View>
-        {bottomBandHeight > 0 && scriptElement}
+        {hasBottomBand && scriptElement}
       </View>
       {isCountingDown && isPanelBesidePicture && (
         <View style={[styles.panel, { start: picture.x, width: picture.width }]}>
           <Countdown />
         </View>
       )}
-      {!canScriptCoverWatermark && watermarkElement}
     </>
   );
 }
@@ -121,9 +113,8 @@ const styles = StyleSheet.create({
   panel: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'box-none' },
   passThrough: { pointerEvents: 'box-none' },
   aboveBand: { backgroundColor: liveColors.scriptScrim },
-  // `zIndex` keeps these two above the fade of the bottom gradient.
-  body: { flexGrow: 1, flexShrink: 1, flexBasis: 0, zIndex: 1, pointerEvents: 'box-none' },
-  messages: { paddingHorizontal: spacing.md, zIndex: 1, pointerEvents: 'box-none' },
+  body: { flexGrow: 1, flexShrink: 1, flexBasis: 0, pointerEvents: 'box-none' },
+  messages: { paddingHorizontal: spacing.sm, pointerEvents: 'box-none' },
   remainder: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md, pointerEvents: 'box-none' },
   besideColumn: { flexBasis: 0 },
 });

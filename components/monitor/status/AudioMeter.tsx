@@ -13,6 +13,7 @@ import { useAudioStore, useCameraStore } from '@/hooks/useStores';
 import { countLitSegments, METER_SEGMENTS } from '@/services/overlays/audioMeterScale';
 import { darkColors, liveColors, spacing } from '@/styles/designTokens';
 
+export const METER_WIDTH = 80;
 const ICON_SIZE = 16;
 /** Narrower segments run together. */
 const MIN_SEGMENTS_WIDTH = 48;
@@ -28,7 +29,7 @@ function LevelSegments({ isClipping, isLarge }: { isClipping: boolean; isLarge: 
   }
 
   return (
-    <DirectionView direction="ltr" style={[styles.segments, isLarge && styles.largeSegments]}>
+    <DirectionView testID="audio-level" direction="ltr" style={[styles.segments, isLarge && styles.largeSegments]}>
       {METER_SEGMENTS.map(({ thresholdDb, isLoud }, index) => (
         <View key={thresholdDb} style={[styles.segment, { backgroundColor: getSegmentColor(index, isLoud) }]} />
       ))}
@@ -61,7 +62,7 @@ export function AudioMeter({ isStacked = false, isLarge = false }: AudioMeterPro
     <View
       accessible
       aria-label={isClipping ? joinDetails([description, t('monitor.audio.clipping')]) : description}
-      style={[styles.meter, isStacked ? styles.stacked : rowStyle]}
+      style={[styles.meter, isStacked ? styles.stacked : [rowStyle, styles.wrapped]]}
     >
       <View style={[styles.level, rowStyle]}>
         <Icon
@@ -88,9 +89,10 @@ export function AudioMeter({ isStacked = false, isLarge = false }: AudioMeterPro
 const styles = StyleSheet.create({
   // In a crowded line the meter narrows a little before any text beside it is cut.
   meter: { flexShrink: 1000, minWidth: ICON_SIZE + spacing.xs + MIN_SEGMENTS_WIDTH, maxWidth: '100%' },
-  stacked: { width: 80 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  largeRow: { gap: spacing.sm },
+  stacked: { width: METER_WIDTH },
+  wrapped: { flexWrap: 'wrap' },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.xs },
+  largeRow: { columnGap: spacing.sm },
   level: { flexShrink: 1 },
   segments: {
     flexShrink: 1,

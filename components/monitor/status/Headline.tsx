@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { getCharacterMetrics, SPACE_WIDTH_EM } from '@/services/prompter/characterMetrics';
+import { estimateTextWidth } from '@/services/prompter/characterMetrics';
 import { liveColors, spacing, typography } from '@/styles/designTokens';
 
 const ICON_SIZE = 32;
@@ -15,12 +15,9 @@ interface HeadlineProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The metrics are those of a semibold font. The tight letter spacing makes up for a headline's bold one. */
-function estimateTextWidth(text: string): number {
-  const widthEm = [...text]
-    .map((character) => (character === ' ' ? SPACE_WIDTH_EM : getCharacterMetrics(character).widthEm))
-    .reduce((sum, characterWidthEm) => sum + characterWidthEm, 0);
-  return widthEm * typography.distant.fontSize;
+/** The tight letter spacing makes a bold headline about as wide as semibold text. */
+function estimateWidth(text: string): number {
+  return estimateTextWidth(text, typography.distant.fontSize);
 }
 
 /**
@@ -29,8 +26,8 @@ function estimateTextWidth(text: string): number {
  */
 export function Headline({ icon, text, style }: HeadlineProps): ReactElement {
   const [{ width }, handleLayout] = useLayoutSize();
-  const hasIcon = estimateTextWidth(text) + ICON_SIZE + spacing.sm <= width;
-  const maxWordWidth = Math.max(...text.split(' ').map(estimateTextWidth));
+  const hasIcon = estimateWidth(text) + ICON_SIZE + spacing.sm <= width;
+  const maxWordWidth = Math.max(...text.split(' ').map(estimateWidth));
   const fontSize = typography.distant.fontSize * (width > 0 ? Math.min(1, width / maxWordWidth) : 1);
 
   return (

@@ -7,7 +7,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { useIsConnected } from '@/hooks/monitor/useIsConnected';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useConnectionStore, useVideoStore } from '@/hooks/useStores';
+import { useCameraStore, useConnectionStore, useVideoStore } from '@/hooks/useStores';
 import type { VideoState } from '@/services/video/videoStore';
 import { darkColors } from '@/styles/designTokens';
 
@@ -30,12 +30,13 @@ function formatLatency(latencyMs: number, t: TFunction): string {
   return t('format.seconds', { seconds: Math.round(latencyMs / 100) / 10 });
 }
 
-/** With `isCompact`, a word of warning takes the room of the latency's unit. */
+/** With `isCompact`, a word of warning, here or about the camera's heat, takes the room of the latency's unit. */
 export function LinkStatus({ isCompact = false }: { isCompact?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber, joinDetails } = useFormatters();
   const isConnected = useIsConnected();
   const isUsb = useConnectionStore((connection) => connection.transport === 'usb');
+  const isCameraWarm = useCameraStore((camera) => (camera.cameraStatus?.thermalLevel ?? 0) > 0);
   const latencyMs = useVideoStore((video) => video.latencyMs);
   const quality = useVideoStore((video) => (video.isLatencyHigh ? 'slow' : video.linkQuality));
   const { icon, iconColor, labelKey, alertKey } = QUALITY_INDICATORS[quality];
@@ -48,11 +49,12 @@ export function LinkStatus({ isCompact = false }: { isCompact?: boolean }): Reac
   }
 
   const latency = latencyMs === null ? undefined : formatLatency(latencyMs, t);
+  const omitsUnit = isCompact && (alertKey !== undefined || isCameraWarm);
   return (
     <StatusItem
       icon={isUsb && quality !== 'slow' ? 'usb' : icon}
       iconColor={iconColor}
-      value={isCompact && alertKey && latencyMs !== null && latencyMs < 1000 ? formatNumber(latencyMs) : latency}
+      value={omitsUnit && latencyMs !== null && latencyMs < 1000 ? formatNumber(latencyMs) : latency}
       alert={alertKey && t(alertKey)}
       accessibilityLabel={latency === undefined ? t(labelKey) : joinDetails([t(labelKey), latency])}
     />

@@ -15,10 +15,10 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { liveThemeColors, MIN_TOUCH_SIZE, radius, spacing } from '@/styles/designTokens';
 
 /** The buttons show where they leave this much to the text. */
-const MIN_TEXT_WIDTHS = { headline: 310, sentence: 120 };
+const MIN_TEXT_WIDTHS = { headline: 290, sentence: 110 };
 const MAX_ACTION_WIDTH = 124;
 const MIN_WIDTH_FOR_ICON = 230;
-const MIN_WIDTH_FOR_HEADLINE_AND_SENTENCE = 540;
+const MIN_WIDTH_FOR_HEADLINE_AND_SENTENCE = 470;
 
 interface MessageRowProps {
   message: MonitorMessage;
@@ -81,8 +81,8 @@ const styles = StyleSheet.create({
     paddingStart: spacing.md,
     borderRadius: radius.control,
   },
-  headline: { flex: 4 },
-  sentence: { flex: 3 },
+  headline: { flex: 3 },
+  sentence: { flex: 2 },
   // The glyph has margins of its own, and a long headline needs the width.
   chevron: { marginStart: -spacing.md, marginEnd: -spacing.xs },
   action: { maxWidth: MAX_ACTION_WIDTH, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },

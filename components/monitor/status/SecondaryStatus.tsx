@@ -12,12 +12,15 @@ import { useIsPro } from '@/hooks/useIsPro';
 import { useCameraStore } from '@/hooks/useStores';
 
 interface SecondaryStatusProps {
+  /** Drops the optional words. */
   isCompact: boolean;
+  /** Also drops the frame rate and an icon, which leaves the meter its width. */
+  isNarrow: boolean;
   onOpenFormat(): void;
 }
 
 /** What the center of the top line has no room for. Once space is short, it replaces the format or the take. */
-export function SecondaryStatus({ isCompact, onOpenFormat }: SecondaryStatusProps): ReactElement | null {
+export function SecondaryStatus({ isCompact, isNarrow, onOpenFormat }: SecondaryStatusProps): ReactElement | null {
   const { t } = useTranslation();
   const primaryStatus = usePrimaryStatus();
   const takeNumber = useCameraStore((camera) => camera.takeNumber);
@@ -28,7 +31,7 @@ export function SecondaryStatus({ isCompact, onOpenFormat }: SecondaryStatusProp
   const spaceLeft =
     isStorageLow && duration !== null ? (
       <StatusItem
-        icon={isCompact ? undefined : 'sd-card-alert'}
+        icon={isNarrow ? undefined : 'sd-card-alert'}
         value={duration}
         alert={t('monitor.alerts.spaceLeft')}
         accessibilityLabel={t('monitor.camera.storage', { duration })}
@@ -38,7 +41,7 @@ export function SecondaryStatus({ isCompact, onOpenFormat }: SecondaryStatusProp
   if (primaryStatus === 'format') return spaceLeft;
   if (primaryStatus === 'freeTime')
     return (
-      <FormatButton isCompact={isCompact} onPress={onOpenFormat}>
+      <FormatButton isCompact={isNarrow} onPress={onOpenFormat}>
         {spaceLeft}
       </FormatButton>
     );

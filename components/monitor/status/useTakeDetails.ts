@@ -18,7 +18,8 @@ export function useTakeDetails(): (message: SessionMessage) => SessionMessage {
     if (take?.status !== 'saved') return original;
     const faults = describeFaults(take);
     const sectionTitle = original.tone === 'success' ? take.position?.sectionTitle : null;
-    const parts = [sectionTitle, original.message, faults.length === 0 && coverageText].flatMap((part) => part || []);
+    const coverage = faults.length === 0 ? coverageText : null;
+    const parts = [sectionTitle, original.message, coverage].filter((part): part is string => Boolean(part));
     const message = parts.length > 1 ? joinDetails(parts) : original.message;
     if (faults.length === 0) return { ...original, message };
     return { ...original, icon: 'warning', tone: 'caution', message: [message, ...faults].join('\n') };
