@@ -52,6 +52,8 @@ export class Localization {
 
   private loadTranslation(languageCode: LanguageCode): void {
     if (this.i18n.hasResourceBundle(languageCode, NAMESPACE)) return;
-    this.i18n.addResourceBundle(languageCode, NAMESPACE, TRANSLATION_LOADERS[languageCode]());
+    const translation = TRANSLATION_LOADERS[languageCode]();
+    // By default i18next copies the whole file through JSON, which delays the launch.
+    this.i18n.addResourceBundle(languageCode, NAMESPACE, translation, false, false, { skipCopy: true });
   }
 }
