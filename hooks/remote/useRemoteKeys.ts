@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useContext } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useContext, useEffect } from 'react';
 
 import { HasOpenModalContext } from '@/hooks/HasOpenModalContext';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -17,14 +17,17 @@ function suppressBack({ backHandler, clock }: AppPlatform): void {
 export function useRemoteKeys(): void {
   const { remoteControl, platform } = useRuntime();
   const hasOpenModal = useContext(HasOpenModalContext);
-  useFocusEffect(useCallback(() => remoteControl.captureKeys(hasOpenModal), [remoteControl, hasOpenModal]));
-  useFocusEffect(
-    useCallback(
-      () =>
-        platform.hardwareKeys.onKeyPress((keyCode) => {
-          if (keyCode === 'Escape') suppressBack(platform);
-        }),
-      [platform],
-    ),
-  );
+  // `useFocusEffect` sets state when it mounts, which would render the whole screen a second time.
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (isFocused) return remoteControl.captureKeys(hasOpenModal);
+  }, [remoteControl, hasOpenModal, isFocused]);
+
+  useEffect(() => {
+    if (!isFocused) return;
+    return platform.hardwareKeys.onKeyPress((keyCode) => {
+      if (keyCode === 'Escape') suppressBack(platform);
+    });
+  }, [platform, isFocused]);
 }
