@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
 import type { CleanView } from '@/hooks/monitor/useCleanView';
@@ -9,6 +8,7 @@ import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useLogicalInsets } from '@/hooks/useLogicalInsets';
+import { useShallowState } from '@/hooks/useShallowState';
 import {
   useCameraStore,
   useConnectionStore,
@@ -57,7 +57,7 @@ function useIsScriptShown({ activeSheet, isAdjustingPicture }: MonitorSheets): b
 
 export function useStage(sheets: MonitorSheets, { isInGlass }: CleanView): Stage {
   const [size, handleLayout] = useLayoutSize();
-  const [lineHeights, setLineHeights] = useState({ top: 0, bottom: 0 });
+  const [lineHeights, setLineHeights] = useShallowState({ top: 0, bottom: 0 });
   const insets = useLogicalInsets();
   const isLandscape = useIsLandscape();
   const isRightToLeft = useLayoutDirection() === 'rtl';

@@ -24,3 +24,12 @@ test('video frames cause no React commit on the monitor', async () => {
   expect(decoder.drawnFrameCount).toBeGreaterThanOrEqual(60);
   expect(onCommit).not.toHaveBeenCalled();
 });
+
+test('opening the monitor renders its picture once', async () => {
+  const { monitor } = await connectPhones({ isPro: true });
+  const VideoView = jest.fn(() => null);
+
+  await renderScreen(<MonitorLiveRoute />, monitor, { VideoView });
+
+  expect(VideoView).toHaveBeenCalledTimes(1);
+});
