@@ -74,6 +74,19 @@ describe('app', () => {
     expect(screen.getByRole('button', { name: 'Record' })).toBeEnabled();
   });
 
+  test('ignores remote keys while another route is open above Monitor live', async () => {
+    const { camera, monitor } = await connectPhones();
+    const { runAction, pressControl } = await renderApp(monitor);
+
+    await runAction(() => router.push('/unknown'));
+    await runAction(() => monitor.system.pressKey('KeyR'), 1000);
+    expect(camera.fakes.camera.isRecording).toBe(false);
+
+    await pressControl('Back');
+    await runAction(() => monitor.system.pressKey('KeyR'));
+    expect(camera.fakes.camera.isRecording).toBe(true);
+  });
+
   test('locks the script editor to portrait above Monitor live', async () => {
     const { monitor } = await connectPhones();
     const { runAction } = await renderApp(monitor);
