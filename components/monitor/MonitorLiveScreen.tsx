@@ -86,6 +86,7 @@ export function MonitorLiveScreen(): ReactElement {
   function goBack(): void {
     if (sheets.hasSheetOrRuler) sheets.closeSheet();
     else if (replayedTake) monitorController.closeReplay();
+    else if (cleanView.isActive && !cleanView.isInGlass) cleanView.toggleCleanView();
     else requestDisconnect();
   }
 

@@ -151,6 +151,15 @@ describe('clean view', () => {
     expect(getButtonLabels()).toEqual(['Stop recording', 'Show controls']);
   });
 
+  test("Android's Back brings the controls back", async () => {
+    const { pressLabel, pressBack } = await renderMonitor();
+    await pressLabel('Clean view');
+
+    await pressBack();
+
+    expect(getButtonLabels()).toContain('Take photo');
+  });
+
   test('keeps the clock, the meter and a warning with its headline', async () => {
     const { camera, pressLabel, runAction } = await renderRecordingMonitor();
     await pressLabel('Clean view');
