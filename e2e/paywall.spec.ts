@@ -44,6 +44,16 @@ test('a slow purchase grants Pro after the user has cancelled and left', async (
   await expect(monitor.getButton('Pro')).toBeVisible();
 });
 
+test('closing the Paywall on one phone of the preview leaves it open on the other', async ({ camera, monitor }) => {
+  await monitor.getButton('Get Pro').click();
+  await camera.getButton('Get Pro').click();
+
+  await monitor.getButton('Close').click();
+  await monitor.openTab('Settings');
+
+  await expect(camera.getButton(TRIAL_BUTTON)).toBeVisible();
+});
+
 test('a small phone shows the price, the button and the renewal terms without scrolling', async ({ monitor }) => {
   await monitor.setConditions({ screenSize: 'small' });
 

@@ -28,11 +28,18 @@ function provideSafeAreaInsets(environment: PhoneEnvironment): void {
   applyInsets(getInsets());
 }
 
+/** The frames of a page share one browser history, so Back on one phone would undo the other's last navigation. */
+function disableBrowserHistory(): void {
+  history.pushState = history.replaceState;
+  history.go = () => {};
+}
+
 function startApp(phoneId: PhoneId): void {
   const environment = new PhoneEnvironment(window.parent.simulation, phoneId);
   const { appProcess } = environment.phone;
   appProcess.setState(appProcess.getInitialState());
   provideSafeAreaInsets(environment);
+  disableBrowserHistory();
   const runtime = createAppRuntime(createPreviewPlatform(environment));
   appProcess.setState({ runtime });
   registerRootComponent(() => <App runtime={runtime} />);
