@@ -32,8 +32,8 @@ test('does not learn the modifier that comes with a key', async () => {
   expect(getLearnedKeys()).toEqual({ F5: 'retake' });
 });
 
-test('names the action that a learned button no longer has', async () => {
-  await teachRetake('PageDown');
+test('names the action that a learned button no longer has, also after a double press', async () => {
+  await teachRetake('PageDown', 'PageDown');
 
   expect(screen.getByText('“Page Down” now does this instead of “Next line”.')).toBeOnTheScreen();
 });

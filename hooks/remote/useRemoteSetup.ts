@@ -10,7 +10,7 @@ import type { RemoteAction } from '@/services/remote/remoteActions';
 
 export interface KeyPress {
   keyCode: string;
-  /** The action that the key had when it was pressed. */
+  /** The key's action, or its former one while `selectedAction` takes the key. */
   action: RemoteAction | undefined;
 }
 
@@ -37,7 +37,7 @@ export function useRemoteSetup(): RemoteSetup {
   const saveKeys = (keys: LearnedKeys): void => void preferences.updateSection('remote', { learnedKeys: keys });
 
   useAnyKeyPress((keyCode) => {
-    setLastPress({ keyCode, action: findKeyAction(keyCode, getLearnedKeys()) });
+    setLastPress({ keyCode, action: findKeyAction(keyCode, selectedAction ? keysAtSelection : getLearnedKeys()) });
     if (selectedAction) saveKeys(addActionKey(selectedAction, keyCode, getLearnedKeys()));
   });
 
