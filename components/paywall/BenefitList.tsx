@@ -42,7 +42,7 @@ export function BenefitList(): ReactElement {
 
 const styles = StyleSheet.create({
   list: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.lg },
-  compactList: { gap: 2, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  compactList: { gap: 2, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   label: { flex: 1 },
 });

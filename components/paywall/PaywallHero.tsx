@@ -10,7 +10,7 @@ import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 
 const IMAGE_ASPECT_RATIO = 6 / 5;
 /** Fits the close button above the title. */
-const MIN_HEIGHT = 116;
+const MIN_HEIGHT = 104;
 
 interface PaywallHeroProps {
   width: number;
