@@ -87,7 +87,7 @@ test('Camera setup: modes and transports', async ({ preview, camera, captureStat
 });
 
 test('Camera setup: blocked', async ({ preview, camera, captureState }) => {
-  preview.allowConsoleMessage(/cameraOpenFails|listenerFails/);
+  preview.allowConsoleMessage(/cameraOpenFails|failsListen/);
   const states = [
     ['camera-denied', { deniedPermission: 'camera' }, 'Camera access is off'],
     ['microphone-denied', { deniedPermission: 'microphone' }, 'The microphone is off'],
