@@ -14,6 +14,7 @@ import { MonitorSession } from '@/services/monitor/MonitorSession';
 import { ReadingTracker } from '@/services/monitor/ReadingTracker';
 import { RecordingFlow } from '@/services/monitor/RecordingFlow';
 import type { RecordingFlowState, RecordingFlowStore } from '@/services/monitor/recordingFlowStore';
+import { startScriptRecovery } from '@/services/monitor/startScriptRecovery';
 import { startSettingsNotices } from '@/services/monitor/startSettingsNotices';
 import { TakeReview } from '@/services/monitor/TakeReview';
 import type { ServiceContext } from '@/services/platform/ServiceContext';
@@ -112,6 +113,7 @@ export function createMonitorRole(
 
   new ReadingTracker(context, takeLog, prompter.voiceFollower).start();
 
+  startScriptRecovery(context, prompter);
   startSettingsNotices(context, notices);
   startScriptLooks(context, lookLibrary, notices);
   const lookFlowWriter = scope.createWriter(stores.lookFlow);

@@ -1,5 +1,6 @@
 import { connectAndRecord } from '@/test/connectPhones';
 import { restartPhone } from '@/test/createTestPhone';
+import { connectWithScript } from '@/test/prompter/connectWithScript';
 import { crashAndReopenCamera } from '@/test/restartPhones';
 import { getTakes, stopTake } from '@/test/takes/recordTake';
 
@@ -87,4 +88,20 @@ test('a take that a crash damaged is logged as unsaved, with its duration', asyn
   await crashAndReopenCamera(phones);
 
   expect(getTakes(phones.monitor)).toMatchObject([{ status: 'unsaved', durationMs: 5000 }]);
+});
+
+test.each([
+  ['with a script', true],
+  ['without a script', false],
+])('after the monitor crashes in a take %s, isOpen of the teleprompter is %p', async (_description, hasScript) => {
+  const { camera, clock, prompter, monitor: crashedMonitor } = await connectWithScript();
+  if (!hasScript) prompter.closePrompter();
+  crashedMonitor.controller.startRecording();
+  await clock.advanceTime(5000);
+
+  const monitor = await restartPhone(crashedMonitor);
+  await clock.advanceUntilResolved(monitor.runtime.monitorController.connectToPair(camera.deviceId));
+  await clock.advanceTime(1000);
+
+  expect(monitor.stores.prompter.getState().isOpen).toBe(hasScript);
 });
