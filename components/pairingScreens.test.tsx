@@ -193,6 +193,19 @@ describe('Monitor scan', () => {
     expect(screen.getByTestId('qr-scanner')).toBeOnTheScreen();
   });
 
+  test('Back also cancels the script that was waiting for the session', async () => {
+    const { camera, monitor } = await createPairedPhones();
+    const { prompterController, scriptLibrary } = monitor.runtime;
+    const { pressControl, runAction } = await renderApp(monitor);
+    prompterController.filmRemainder(scriptLibrary.createScript({ title: 'Lesson', body: 'One.' }));
+    await pressControl(/^Use as monitor/);
+
+    await pressControl('Back');
+    await runAction(() => monitor.controller.connectToPair(camera.deviceId), 1000);
+
+    expect(screen.getByLabelText('Teleprompter')).not.toBeSelected();
+  });
+
   test('unmounts the scanner while another screen is focused', async () => {
     const { runAction } = await renderFirstScan();
 

@@ -19,7 +19,7 @@ import { liveColors, MAX_CONTENT_WIDTH, radius, spacing } from '@/styles/designT
 
 export function ScanScreen(): ReactElement {
   const { t } = useTranslation();
-  const { monitorController, platform } = useRuntime();
+  const { monitorController, prompterController, platform } = useRuntime();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const goBack = useGoBack();
@@ -34,8 +34,12 @@ export function ScanScreen(): ReactElement {
 
   // The user leaves through the header, Android's Back or the iOS gesture. A session that goes live emits no event.
   useEffect(
-    () => navigation.addListener('beforeRemove', () => monitorController.cancelConnecting()),
-    [navigation, monitorController],
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        monitorController.cancelConnecting();
+        prompterController.cancelPendingScript();
+      }),
+    [navigation, monitorController, prompterController],
   );
   useEffect(() => monitorController.watchReadyCameras(), [monitorController]);
 

@@ -126,6 +126,10 @@ export class PrompterController {
     this.setUnfilmedOnly(true);
   }
 
+  cancelPendingScript(): void {
+    this.pendingScriptId = null;
+  }
+
   setUnfilmedOnly(isEnabled: boolean): void {
     this.scriptLoader.setUnfilmedOnly(isEnabled);
     if (isEnabled) this.restartScript();
