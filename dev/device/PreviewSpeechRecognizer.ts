@@ -51,7 +51,9 @@ export class PreviewSpeechRecognizer implements SpeechRecognizer {
     // The reader looks at the teleprompter, and follows it when the user moves the text.
     const prompter = this.environment.phone.appProcess.getState().runtime?.stores.prompter;
     if (prompter === undefined) throw new Error('startListening was called before the runtime was created');
-    const reader = new SimulatedReader(prompter.getState().script?.text ?? '');
+    const { script } = prompter.getState();
+    const reader = new SimulatedReader(script?.text ?? '');
+    if (script !== null) reader.omitSentences(script.hiddenSentences);
     reader.seekToOffset(prompter.getState().characterOffset);
     this.session.add(
       prompter.subscribe(({ characterOffset, isOffsetSpoken }, previous) => {

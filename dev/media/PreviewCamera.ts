@@ -37,6 +37,8 @@ const THUMBNAIL_SIZE = { width: 160, height: 90 };
 const SENSOR_VALUES_INTERVAL_MS = 500;
 const TILT_INTERVAL_MS = 100;
 const AUDIO_LEVEL_INTERVAL_MS = 100;
+/** In simulated time. Without it, the take log would record skipped time as silence. */
+const MAX_AUDIO_LEVEL_GAP_MS = 2000;
 
 function encodeUprightJpeg({ canvas, rotationDegrees }: CapturedFrame, size: FrameSize): Promise<Blob> {
   const context = createDrawingContext(getRotatedSize(size, rotationDegrees));
@@ -114,9 +116,8 @@ export class PreviewCamera extends StreamEncoder implements CameraDevice {
       environment.startSensorInterval(SENSOR_VALUES_INTERVAL_MS, () =>
         this.sensorValues.emit(this.sensor.measureValues()),
       ),
-      environment.startSensorInterval(AUDIO_LEVEL_INTERVAL_MS, () =>
-        this.audioLevels.emit(getAudioLevel(environment.conditions, environment.clock.getMonotonicMs())),
-      ),
+      environment.startSensorInterval(AUDIO_LEVEL_INTERVAL_MS, () => this.emitAudioLevel()),
+      environment.clock.startInterval(MAX_AUDIO_LEVEL_GAP_MS, () => this.emitAudioLevel()),
       environment.startSensorInterval(TILT_INTERVAL_MS, () => this.tilts.emit(this.sensor.measureTiltDegrees())),
       onAudioInputChange((input) => this.audioInputs.emit(input)),
     );
@@ -202,6 +203,11 @@ export class PreviewCamera extends StreamEncoder implements CameraDevice {
   }
 
   /** iOS takes the camera from an app that leaves the foreground. Android's foreground service keeps it. */
+  private emitAudioLevel(): void {
+    const { conditions, clock } = this.environment;
+    this.audioLevels.emit(getAudioLevel(conditions, clock.getMonotonicMs()));
+  }
+
   private isInterrupted(): boolean {
     const { conditions, platform } = this.environment;
     return conditions.isCameraInterrupted || (platform === 'ios' && conditions.appState !== 'foreground');

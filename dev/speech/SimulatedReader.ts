@@ -29,7 +29,7 @@ function splitWords(text: string): Intl.SegmentData[] {
 
 /** A person who reads a script aloud, as a recognizer that gets 15% of the words wrong reports it. */
 export class SimulatedReader {
-  private readonly words: Word[];
+  private words: Word[];
   private readonly adLibWords: string[];
   private randomBytes: Uint8Array;
   private wordIndex = 0;
@@ -57,6 +57,11 @@ export class SimulatedReader {
 
   get isFinished(): boolean {
     return this.wordIndex === this.words.length;
+  }
+
+  /** Call it before reading. */
+  omitSentences(sentenceIndices: ReadonlySet<number>): void {
+    this.words = this.words.filter(({ sentenceIndex }) => !sentenceIndices.has(sentenceIndex));
   }
 
   seekToOffset(characterOffset: number): void {
