@@ -16,6 +16,7 @@ import { SheetScrollView } from '@/components/ui/SheetScrollView';
 import { SheetSurface } from '@/components/ui/SheetSurface';
 import { useFilmScript } from '@/hooks/takes/useFilmScript';
 import { useScriptTakes } from '@/hooks/takes/useScriptTakes';
+import { useColors } from '@/hooks/useColors';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { createCut } from '@/services/roughCut/createCut';
@@ -34,6 +35,7 @@ interface RoughCutSheetProps {
 /** What is filmed of a script, which takes its rough cut uses, and the export. */
 export function RoughCutSheet({ script, onStartFilming, onClose }: RoughCutSheetProps): ReactElement | null {
   const { t } = useTranslation();
+  const colors = useColors();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isShortScreen = useIsShortScreen();
@@ -87,7 +89,7 @@ export function RoughCutSheet({ script, onStartFilming, onClose }: RoughCutSheet
           <CutSectionList index={index} sections={summary.sections} />
           {!areNotesPinned && notes}
         </SheetScrollView>
-        <View style={styles.footer}>
+        <View style={[styles.footer, { borderTopColor: colors.outlineVariant }]}>
           {areNotesPinned && notes}
           <ExportButtons index={index} takes={takes} hasCut={hasCut} />
         </View>
@@ -97,7 +99,7 @@ export function RoughCutSheet({ script, onStartFilming, onClose }: RoughCutSheet
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  footer: { paddingHorizontal: spacing.lg },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  footer: { paddingHorizontal: spacing.lg, borderTopWidth: StyleSheet.hairlineWidth },
   emptyState: { padding: spacing.lg },
 });

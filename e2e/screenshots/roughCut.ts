@@ -87,6 +87,9 @@ test('the teleprompter with only what is not filmed', async ({ preview, monitor,
   await openSectionedScript(preview);
   await addTakes(monitor);
   await changeBody(monitor, LIGHTING_SCRIPT.replace('your key light', 'it'));
+  await monitor.getButton('Sections').click();
+  await captureState(monitor, 'cut-filmed-sections');
+  await monitor.pressBack();
   await editCurrentScript(monitor);
   await monitor.getButton('Done').click();
   await monitor.getButton('Takes and rough cut').click();
