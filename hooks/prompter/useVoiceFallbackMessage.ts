@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsConnected } from '@/hooks/monitor/useIsConnected';
 import { usePacingConditions } from '@/hooks/prompter/usePacingConditions';
-import { usePrompterStore } from '@/hooks/useStores';
+import { useConnectionStore, usePrompterStore } from '@/hooks/useStores';
 import { canPauseWithVoice } from '@/services/prompter/pacingRules';
+import { isLinkLive } from '@/services/session/connectionStore';
 
 const REASON_KEYS = {
   failed: 'prompter.voice.fallbackReason.failed',
@@ -23,7 +23,7 @@ interface VoiceFallbackMessage {
 export function useVoiceFallbackMessage(): VoiceFallbackMessage | null {
   const { t } = useTranslation();
   const reason = usePrompterStore((state) => state.voiceFallbackReason);
-  const isConnected = useIsConnected();
+  const isConnected = useConnectionStore(isLinkLive);
   const pausesWithVoice = canPauseWithVoice(usePacingConditions()) && isConnected;
   const messageKey = pausesWithVoice ? 'prompter.voice.fallback.pauseWithVoice' : 'prompter.voice.fallback.steady';
   const [isDismissed, setIsDismissed] = useState(false);
