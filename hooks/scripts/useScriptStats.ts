@@ -17,5 +17,5 @@ export function useScriptStats(script: Script | undefined): ScriptStats | null {
   const speedWpm = useScriptSpeed(script?.id);
   const wordCount = useWordCount(script?.body ?? '');
   if (wordCount === null) return null;
-  return { wordCount, speedWpm, readingTime: formatClock(getReadingTimeMs(wordCount, speedWpm) / 1000) };
+  return { wordCount, speedWpm, readingTime: formatClock(Math.round(getReadingTimeMs(wordCount, speedWpm) / 1000)) };
 }
