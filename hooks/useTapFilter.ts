@@ -1,4 +1,5 @@
 import { createContext, useContext, useId } from 'react';
+import { Dimensions } from 'react-native';
 
 import type { TapFilter } from '@/services/controls/TapFilter';
 import type { Point } from '@/services/overlays/pictureGeometry';
@@ -10,5 +11,6 @@ export function useTapFilter({ isRepeatable }: { isRepeatable: boolean }): (poin
   const tapFilter = useContext(TapFilterContext);
   if (tapFilter === null) throw new Error('useTapFilter was called outside a TapFilterContext provider');
   const controlId = useId();
-  return (point) => tapFilter.acceptTap({ controlId, point, isRepeatable });
+  return (point) =>
+    tapFilter.acceptTap({ controlId, point, windowWidth: Dimensions.get('window').width, isRepeatable });
 }

@@ -1,7 +1,7 @@
 import { TapFilter } from '@/services/controls/TapFilter';
 import { FakeClock } from '@/test/FakeClock';
 
-const FIRST_TAP = { controlId: 'back', point: { x: 24, y: 60 }, isRepeatable: true };
+const FIRST_TAP = { controlId: 'back', point: { x: 24, y: 60 }, windowWidth: 568, isRepeatable: true };
 
 async function acceptSecondTap(changes, delayMs) {
   const clock = new FakeClock();
@@ -13,6 +13,7 @@ async function acceptSecondTap(changes, delayMs) {
 
 test.each([
   ['on the control that replaced the first', { controlId: 'disconnect', point: { x: 30, y: 66 } }, 399],
+  ['after the window has rotated', { controlId: 'camera', point: { x: 260, y: 24 }, windowWidth: 320 }, 250],
   ['on a control that is not repeatable', { isRepeatable: false }, 150],
 ])('ignores a second tap %s', async (_description, changes, delayMs) => {
   expect(await acceptSecondTap(changes, delayMs)).toBe(false);

@@ -9,6 +9,7 @@ interface Tap {
   controlId: string;
   /** In window coordinates. */
   point: Point;
+  windowWidth: number;
   /** False when a double tap on the control must count as one tap. */
   isRepeatable: boolean;
 }
@@ -22,15 +23,16 @@ export class TapFilter {
   /** Returns false for a tap to ignore. */
   acceptTap(tap: Tap): boolean {
     const isAllowedRepeat = tap.isRepeatable && tap.controlId === this.lastTap?.controlId;
-    if (this.isSecondTap(tap.point) && !isAllowedRepeat) return false;
+    if (this.isSecondTap(tap) && !isAllowedRepeat) return false;
     this.lastTap = { ...tap, atMs: this.clock.getMonotonicMs() };
     return true;
   }
 
-  private isSecondTap({ x, y }: Point): boolean {
-    if (this.lastTap === null) return false;
-    const { point, atMs } = this.lastTap;
-    const distanceDp = Math.hypot(x - point.x, y - point.y);
-    return distanceDp <= DOUBLE_TAP_DISTANCE_DP && this.clock.getMonotonicMs() - atMs < DOUBLE_TAP_MS;
+  private isSecondTap({ point, windowWidth }: Tap): boolean {
+    const { lastTap } = this;
+    if (lastTap === null || this.clock.getMonotonicMs() - lastTap.atMs >= DOUBLE_TAP_MS) return false;
+    // A tap that leaves a sideways screen rotates the window, which changes the coordinates of the finger.
+    if (windowWidth !== lastTap.windowWidth) return true;
+    return Math.hypot(point.x - lastTap.point.x, point.y - lastTap.point.y) <= DOUBLE_TAP_DISTANCE_DP;
   }
 }
