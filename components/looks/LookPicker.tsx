@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { LookMenu } from '@/components/looks/LookMenu';
 import { LookPill } from '@/components/looks/LookPill';
@@ -8,20 +8,16 @@ import { ActionPill } from '@/components/ui/ActionPill';
 import { AppText } from '@/components/ui/AppText';
 import { useLookDifferences } from '@/hooks/looks/useLookDifferences';
 import { useSelectedLook } from '@/hooks/looks/useSelectedLook';
-import { useIsLandscape } from '@/hooks/useIsLandscape';
-import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useCameraStore, useLookFlowStore, useLooksStore } from '@/hooks/useStores';
 import type { Look } from '@/services/looks/Look';
 import { isTakeUnderway } from '@/services/session/cameraStore';
-import { spacing } from '@/styles/designTokens';
+import { MIN_TOUCH_SIZE, spacing } from '@/styles/designTokens';
 
 /** The saved looks. It is disabled during a take, whose format is fixed and whose Stop no dialog may cover. */
 export function LookPicker(): ReactElement {
   const { t } = useTranslation();
   const { monitorController } = useRuntime();
-  const isSmallPhone = useIsSmallPhone();
-  const isLandscape = useIsLandscape();
   const looks = useLooksStore((state) => state.looks);
   const hasSaveFailed = useLooksStore((state) => state.hasSaveFailed);
   const isCapturing = useLookFlowStore((flow) => flow.isCapturing);
@@ -29,11 +25,17 @@ export function LookPicker(): ReactElement {
   const selectedLook = useSelectedLook();
   const differences = useLookDifferences();
   const [menuLook, setMenuLook] = useState<Look | null>(null);
+  const [isSaveCompact, setIsSaveCompact] = useState(false);
   const selectedState = differences === null ? 'applied' : 'differing';
+
+  /** Save look drops its label once the pills need a second row. */
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    if (looks.length > 0 && nativeEvent.layout.height >= 2 * MIN_TOUCH_SIZE) setIsSaveCompact(true);
+  }
 
   return (
     <>
-      <View style={styles.pills}>
+      <View onLayout={handleLayout} style={styles.pills}>
         {looks.map((look) => (
           <LookPill
             key={look.id}
@@ -47,7 +49,7 @@ export function LookPicker(): ReactElement {
         <ActionPill
           icon="add"
           label={t('looks.save')}
-          isCompact={looks.length > 1 && (isSmallPhone || isLandscape)}
+          isCompact={looks.length > 0 && isSaveCompact}
           isDisabled={isDisabled}
           onPress={() => void monitorController.captureLookDraft()}
         />
