@@ -81,8 +81,10 @@ for (const orientation of ORIENTATIONS) {
 
     // A purchase during a take raises the tallest warning: a headline, a sentence and an action.
     await monitor.setConditions({ screenSize: 'small', ownedProduct: 'lifetime' });
-    await expect(monitor.getText('Wasserzeichen')).toHaveCSS('font-size', '36px');
+    await expect(monitor.screen.getByRole('alert')).toBeVisible();
     await preview.pauseOnLivePicture();
+    await waitForStableLayout(monitor);
+    await expect(monitor.getText('Wasserzeichen')).toHaveCSS('font-size', '36px');
     await expectClearFace(monitor, 'a warning', face);
 
     await monitor.getButton('Teleprompter').click();

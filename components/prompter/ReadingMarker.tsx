@@ -83,6 +83,6 @@ const styles = StyleSheet.create({
   marker: { width: MARKER_WIDTH_DP, alignItems: 'center', marginStart: 2 },
   // Clears the recording border. The margin is physical, because right to left mirrors the whole marker.
   voiceMarker: { marginLeft: spacing.xs },
-  leadIn: { alignSelf: 'flex-end', width: 24, borderRadius: radius.badge, backgroundColor: darkColors.primary },
+  leadIn: { width: 20, borderRadius: radius.badge, backgroundColor: darkColors.primary },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

@@ -22,10 +22,16 @@ export function ScriptViewport({ maxReadingLineTopDp, style }: ScriptViewportPro
   const script = usePrompterStore((state) => state.script);
   const lineLayout = usePrompterStore((state) => state.layout);
   const { fontPt, columnWidthDp, lineHeightDp } = lineLayout;
+  const isPlaying = usePrompterStore((state) => state.isPlaying);
   const [heightDp, setHeightDp] = useState(0);
   const [endCardSize, handleEndCardLayout] = useLayoutSize();
   const endCardHeightDp = usePrompterStore(isAtScriptEnd) ? endCardSize.height : 0;
-  const { scale, readingLineTopDp } = getViewportLayout(lineLayout, { heightDp, maxReadingLineTopDp, endCardHeightDp });
+  const { scale, readingLineTopDp } = getViewportLayout(lineLayout, {
+    heightDp,
+    maxReadingLineTopDp,
+    endCardHeightDp,
+    isPlaying,
+  });
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen that another one covers can report an empty layout.

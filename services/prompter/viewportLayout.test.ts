@@ -3,7 +3,7 @@ import { getViewportLayout } from '@/services/prompter/viewportLayout';
 
 function getLayout({ noteLines = [], ...inputs }) {
   const lineLayout = { ...EMPTY_LAYOUT, lineHeightDp: 100, noteLineHeightDp: 60, noteLines };
-  return getViewportLayout(lineLayout, { maxReadingLineTopDp: 100, endCardHeightDp: 0, ...inputs });
+  return getViewportLayout(lineLayout, { maxReadingLineTopDp: 100, endCardHeightDp: 0, isPlaying: false, ...inputs });
 }
 
 test('a tall viewport shows the previous line', () => {
@@ -16,6 +16,10 @@ test('a short viewport drops the previous line first', () => {
 
 test('a viewport with no room for the next line scales the text down', () => {
   expect(getLayout({ heightDp: 160 }).scale).toBe(0.8);
+});
+
+test('a playing script keeps its size where only the reading line fits', () => {
+  expect(getLayout({ heightDp: 110, isPlaying: true }).scale).toBe(1);
 });
 
 test('a cue keeps its room above the reading line', () => {

@@ -4,6 +4,8 @@ import type { LineLayout } from '@/services/prompter/lineLayout';
 const MIN_VISIBLE_LINES = 2;
 /** A short viewport drops the lines above the reading line before it shows fewer than these from it. */
 const PREFERRED_VISIBLE_LINES = 2.2;
+/** A playing script loses its next line rather than get smaller than this. */
+const MIN_PLAYING_SCALE = 0.75;
 /** In lines. It keeps the previous line visible across a paragraph gap. */
 const TOP_MARGIN_LINES = 0.2;
 
@@ -14,6 +16,7 @@ interface ViewportInputs {
   maxReadingLineTopDp: number;
   /** 0 unless the card that follows the last line is on the reading line. */
   endCardHeightDp: number;
+  isPlaying: boolean;
 }
 
 interface ViewportLayout {
@@ -33,10 +36,16 @@ export function getMinViewportHeightDp(layout: LineLayout): number {
   return getCueHeightDp(layout) + MIN_VISIBLE_LINES * layout.lineHeightDp;
 }
 
-export function getViewportLayout(
-  layout: LineLayout,
-  { heightDp, maxReadingLineTopDp, endCardHeightDp }: ViewportInputs,
-): ViewportLayout {
+function getScale(layout: LineLayout, { heightDp, endCardHeightDp, isPlaying }: ViewportInputs): number {
+  if (heightDp === 0) return 1;
+  const cueHeightDp = getCueHeightDp(layout);
+  const scale = heightDp / Math.max(getMinViewportHeightDp(layout), cueHeightDp + endCardHeightDp);
+  const oneLineScale = heightDp / (cueHeightDp + layout.lineHeightDp);
+  return Math.min(1, isPlaying && scale < MIN_PLAYING_SCALE ? oneLineScale : scale);
+}
+
+export function getViewportLayout(layout: LineLayout, inputs: ViewportInputs): ViewportLayout {
+  const { heightDp, maxReadingLineTopDp, endCardHeightDp } = inputs;
   const { lineHeightDp } = layout;
   const spareHeightDp =
     heightDp - Math.max(PREFERRED_VISIBLE_LINES * lineHeightDp, endCardHeightDp + TOP_MARGIN_LINES * lineHeightDp);
@@ -44,8 +53,5 @@ export function getViewportLayout(
   if (previousLineCount > 0) {
     return { scale: 1, readingLineTopDp: Math.round((previousLineCount + TOP_MARGIN_LINES) * lineHeightDp) };
   }
-
-  const cueHeightDp = getCueHeightDp(layout);
-  const requiredHeightDp = Math.max(getMinViewportHeightDp(layout), cueHeightDp + endCardHeightDp);
-  return { scale: heightDp > 0 ? Math.min(1, heightDp / requiredHeightDp) : 1, readingLineTopDp: cueHeightDp };
+  return { scale: getScale(layout, inputs), readingLineTopDp: getCueHeightDp(layout) };
 }

@@ -26,7 +26,7 @@ import { areControlsCollapsed, hasScriptText } from '@/services/prompter/prompte
 import { MIN_TOUCH_SIZE, spacing, typography } from '@/styles/designTokens';
 
 /** Of the last row without the labels of its two actions. */
-const UNLABELED_ROW_WIDTH = 278;
+const UNLABELED_ROW_WIDTH = 276;
 /** Below this stage height, the view tools would cover the face, so only the teleprompter's options have them. */
 const MIN_HEIGHT_FOR_VIEW_TOOLS = 600;
 
@@ -46,7 +46,7 @@ export function ScriptControlsLine({ stage, sheets, isAtTop, onCleanView }: Scri
   const hasMessage = useNoticesStore((notices) => notices.messages.length > 0);
   const isCrowded = hasText && !isReading && hasMessage && stage.maxMessageHeight < MESSAGE_HEIGHTS.row;
   const [isExpanded, setIsExpanded] = useState(false);
-  if (isExpanded && !isCrowded) setIsExpanded(false);
+  if (isExpanded && (isReading || !hasMessage)) setIsExpanded(false);
   const isCollapsed = isReading || (isCrowded && !isExpanded);
   const hasCamera = useCameraStore((camera) => camera.mode === 'camera');
   const isPro = useIsPro();
@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minWidth: METER_WIDTH,
     maxHeight: MIN_TOUCH_SIZE,
-    marginHorizontal: spacing.xs,
+    marginStart: spacing.xs,
     paddingTop: spacing.xs,
     pointerEvents: 'none',
   },
@@ -121,7 +121,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     flexDirection: 'row',
     gap: spacing.sm,
-    paddingHorizontal: spacing.xs,
+    paddingStart: spacing.xs,
     pointerEvents: 'box-none',
   },
 });

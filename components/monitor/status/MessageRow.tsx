@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   headline: { flex: 3 },
-  sentence: { flex: 2 },
+  sentence: { flex: 2, marginEnd: spacing.xs },
   // The glyph has margins of its own, and a long headline needs the width.
   chevron: { marginStart: -spacing.md, marginEnd: -spacing.xs },
   action: { maxWidth: MAX_ACTION_WIDTH, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
