@@ -154,6 +154,18 @@ describe('a remote under glass', () => {
     expect(screen.getAllByText(/too hot/i).map((text) => text.props.children)).toEqual(['Stopped: too hot']);
   });
 
+  test("an earlier video's damage is not reported while reading", async () => {
+    const { monitor, pressKey, runAction } = await openUnderGlass();
+    await runAction(() =>
+      monitor.stores.camera.setState(({ recovery }) => ({ recovery: { ...recovery, damagedCount: 1 } })),
+    );
+    expect(screen.getByRole('alert')).toBeOnTheScreen();
+
+    await pressKey('Space');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
   test('an ended session names the key that reconnects', async () => {
     const { camera, runAction } = await openUnderGlass();
 

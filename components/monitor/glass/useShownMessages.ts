@@ -4,10 +4,7 @@ import { useCameraStore, useConnectionStore } from '@/hooks/useStores';
 import { hasSessionEnded } from '@/services/session/connectionStore';
 import { isRecordingIntact } from '@/services/session/recordingRules';
 
-/**
- * The monitor's messages. The glass, where none can be dismissed, omits "Take saved", and a report that
- * `LastTakeResult` repeats.
- */
+/** The monitor's messages. In the glass none can be dismissed, so it omits those that would mislead or repeat. */
 export function useShownMessages(isInGlass: boolean): MonitorMessage[] {
   const messages = useMonitorMessages();
   const isReading = useIsReadingUnderGlass();
@@ -15,6 +12,10 @@ export function useShownMessages(isInGlass: boolean): MonitorMessage[] {
   const isIntact = useCameraStore(({ lastRecording }) => lastRecording !== null && isRecordingIntact(lastRecording));
   if (!isInGlass) return messages;
 
-  const isReportRepeated = isIntact && !isReading && !hasEnded;
-  return messages.filter(({ id, tone }) => id !== 'recordingEnded' || (tone !== 'success' && !isReportRepeated));
+  const isRepeatedByLastTakeResult = isIntact && !isReading && !hasEnded;
+  return messages.filter(({ id, tone }) => {
+    if (id === 'recordingEnded') return tone !== 'success' && !isRepeatedByLastTakeResult;
+    // Under the script, an earlier video's "Damaged" would read as a warning about the running take.
+    return !(id === 'damagedVideo' && isReading);
+  });
 }
