@@ -3,8 +3,9 @@ import { Asset } from 'expo-media-library';
 
 import type { CaptureModule } from '@/modules/media';
 import { createVideoSource } from '@/platform/media/createVideoSource';
+import { parseVideoReceipt } from '@/platform/media/parseVideoReceipt';
 import { mapNativeError, toUnsubscribe } from '@/platform/native/nativeCalls';
-import type { CameraDevice, SavedPhoto } from '@/services/platform/CameraDevice';
+import type { CameraDevice, SavedPhoto, SavedVideo } from '@/services/platform/CameraDevice';
 import { FRAME_RATES } from '@/services/protocol/cameraSettings';
 
 const THUMBNAIL_SIZE_PX = 160;
@@ -17,6 +18,11 @@ async function takePhoto(module: CaptureModule): Promise<SavedPhoto> {
     new File(fileUri).delete();
   }
   return { thumbnailBase64 };
+}
+
+async function findSavedVideo(module: CaptureModule, fileName: string): Promise<SavedVideo | null> {
+  const result = await module.findSavedVideo(fileName);
+  return typeof result === 'string' ? parseVideoReceipt(result) : result;
 }
 
 export function createCameraDevice(module: CaptureModule): CameraDevice {
@@ -36,7 +42,7 @@ export function createCameraDevice(module: CaptureModule): CameraDevice {
     recoverRecordings: () => mapNativeError(module.recoverRecordings(), 'ERR_GALLERY_FAILED'),
     listUnsavedFiles: () => mapNativeError(module.listUnsavedFiles(), 'ERR_GALLERY_FAILED'),
     deleteUnsavedFile: (fileUri) => mapNativeError(module.deleteUnsavedFile(fileUri), 'ERR_GALLERY_FAILED'),
-    findSavedVideo: (fileName) => mapNativeError(module.findSavedVideo(fileName), 'ERR_GALLERY_FAILED'),
+    findSavedVideo: (fileName) => mapNativeError(findSavedVideo(module, fileName), 'ERR_GALLERY_FAILED'),
     onRecordingAborted: (listener) => toUnsubscribe(module.addListener('onRecordingAborted', listener)),
     onInterruptionChange: (listener) =>
       toUnsubscribe(module.addListener('onInterruptionChange', ({ isInterrupted }) => listener(isInterrupted))),

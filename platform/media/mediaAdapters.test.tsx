@@ -8,6 +8,7 @@ import { createVideoDecoder } from '@/platform/media/createVideoDecoder';
 import { createVideoSource } from '@/platform/media/createVideoSource';
 import { NativeVideoView } from '@/platform/media/NativeVideoView';
 import { createFakeNativeModule, createRejectingFunction } from '@/test/createFakeNativeModule';
+import receipt from '@/test/takes/videoReceiptVersion1.json';
 
 const mockDeleteFile = jest.fn();
 jest.mock('expo', () => ({ requireNativeView: (moduleName) => moduleName }));
@@ -65,6 +66,20 @@ describe('createCameraDevice', () => {
 
     await expect(photo).rejects.toMatchObject({ code: 'ERR_GALLERY_FAILED' });
     expect(mockDeleteFile).toHaveBeenCalledWith('file:///cache/photo.jpg');
+  });
+
+  test('finds the video of an iOS receipt stored in version 1', async () => {
+    const module = createFakeNativeModule({ findSavedVideo: async () => JSON.stringify(receipt) });
+
+    expect(await createCameraDevice(module).findSavedVideo(receipt.fileName)).toEqual(receipt);
+  });
+
+  test('rejects an iOS receipt of an unknown version', async () => {
+    const module = createFakeNativeModule({ findSavedVideo: async () => JSON.stringify({ ...receipt, version: 99 }) });
+
+    const video = createCameraDevice(module).findSavedVideo(receipt.fileName);
+
+    await expect(video).rejects.toMatchObject({ code: 'ERR_GALLERY_FAILED' });
   });
 
   test('reports a taken microphone as a null input', () => {

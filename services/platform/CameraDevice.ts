@@ -34,6 +34,7 @@ export interface RecordingOptions {
 
 /** A file that the gallery has confirmed. */
 export interface SavedVideo {
+  /** On iOS it is empty in a result of `findSavedVideo`. */
   galleryUri: string;
   /** For `VideoFileReader`. On iOS it is a clone, which lasts until the `FileCache` is emptied. */
   readableUri: string;

@@ -41,7 +41,7 @@ const takeFaultSchema = z.object({
 export type TakeFault = z.infer<typeof takeFaultSchema>;
 
 /** As read from the saved file. The audio values are 0 without an audio track. */
-const trackFormatSchema = z.object({
+export const trackFormatSchema = z.object({
   /** The size of the stored frames, before `rotationDegrees` turns them clockwise. */
   width: z.int().nonnegative(),
   height: z.int().nonnegative(),
