@@ -1,4 +1,5 @@
 import { MAX_LOOK_NAME_LENGTH, type Look } from '@/services/looks/Look';
+import { fitToLine } from '@/services/scripts/scriptExcerpts';
 
 type LookNameError = 'empty' | 'tooLong' | 'duplicate';
 
@@ -17,8 +18,13 @@ export function createDefaultLookName(looks: Pick<Look, 'name'>[], formatName: (
   return formatName(lookNumber);
 }
 
+function appendNumber(name: string, lookNumber: number): string {
+  const suffix = ` ${lookNumber}`;
+  return fitToLine(name, MAX_LOOK_NAME_LENGTH - suffix.length) + suffix;
+}
+
 /** `name`, with a number if one of `looks` has it. */
 export function createUniqueLookName(name: string, looks: Pick<Look, 'name'>[]): string {
   if (getLookNameError(name, looks) !== 'duplicate') return name;
-  return createDefaultLookName(looks, (lookNumber) => `${name} ${lookNumber}`);
+  return createDefaultLookName(looks, (lookNumber) => appendNumber(name, lookNumber));
 }

@@ -1,4 +1,4 @@
-import { createDefaultLookName, getLookNameError } from '@/services/looks/lookNames';
+import { createDefaultLookName, createUniqueLookName, getLookNameError } from '@/services/looks/lookNames';
 import { createPhones, ROUND_TRIP_MS } from '@/test/connectPhones';
 import { FULL_CAPABILITIES } from '@/test/FakeCamera';
 import { connectWithLook, COURSE_VALUES, startLookSession } from '@/test/looks/connectWithLook';
@@ -169,5 +169,12 @@ describe('names', () => {
 
   test('the default name skips a number that is in use', () => {
     expect(createDefaultLookName([{ name: 'Look 2' }], (lookNumber) => `Look ${lookNumber}`)).toBe('Look 3');
+  });
+
+  test.each([
+    ['Course (day 1)', 'Course (day 1) 2'],
+    ['Kitchen table by the window am', 'Kitchen table by the window 2'],
+  ])('the duplicate %j becomes %j, within the length limit', (name, expectedName) => {
+    expect(createUniqueLookName(name, [{ name }])).toBe(expectedName);
   });
 });
