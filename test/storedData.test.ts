@@ -3,6 +3,7 @@ import { createTestPhone } from '@/test/createTestPhone';
 import flipsSample from '@/test/prompter/storedFlipsVersion2.json';
 import { relaunchWithRecords } from '@/test/relaunchWithRecords';
 import sample from '@/test/storedDataVersion1.json';
+import editorChoiceSample from '@/test/storedEditorChoiceVersion1.json';
 import pacingSample from '@/test/storedPacingVersion2.json';
 
 const PAIR_ID = '86ce1774-899c-4db2-bd16-c5798254895a';
@@ -81,6 +82,12 @@ describe('pacing stored in version 2', () => {
 
     expect(stores.prompter.getState().spokenLanguagesByScriptId.get(SCRIPT_ID)).toBe('de');
   });
+});
+
+test('app preferences stored with a videoEditor keep every other value', async () => {
+  const { stores } = await launchWithSample(editorChoiceSample);
+
+  expect(stores.prefs.getState().app).toEqual({ ...editorChoiceSample['prefs/app'].data, videoEditor: undefined });
 });
 
 test('beam-splitter mode returns to the flips stored in version 2', async () => {

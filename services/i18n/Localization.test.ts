@@ -73,6 +73,12 @@ describe('a value in a sentence', () => {
     );
   });
 
+  test("a look's default name, which is stored, has no isolate", async () => {
+    const { i18n } = await createLocalizedPhone('ar');
+
+    expect(i18n.t('looks.name.default', { lookNumber: 2 })).toMatch(/^المظهر [2٢]$/);
+  });
+
   test('removeIsolates restores the plain text', async () => {
     const { i18n } = await createLocalizedPhone('ar');
 

@@ -2,6 +2,7 @@ import { connectAndRecord, connectPhones, pairPhones, ROUND_TRIP_MS } from '@/te
 import { createTestPhone, restartPhone } from '@/test/createTestPhone';
 import { crashAndReopenCamera } from '@/test/restartPhones';
 import { getTakes, interruptLink, recordTake, stopTake } from '@/test/takes/recordTake';
+import stoppedJournalRecord from '@/test/takes/stoppedTakeJournalVersion1.json';
 import journalRecord from '@/test/takes/takeJournalVersion1.json';
 import { script } from '@/test/takes/takesVersion1.json';
 
@@ -151,17 +152,20 @@ describe('the log', () => {
     expect(getTakes(monitor)).toEqual([]);
   });
 
-  test('gets the take of a journal stored in version 1', async () => {
+  test.each([
+    ['after', journalRecord, 'saved'],
+    ['during', stoppedJournalRecord, 'unsaved'],
+  ])('gets the take of a journal stored in version 1 %s the save', async (_timing, record, status) => {
     const phones = await connectPhones();
-    const [entry] = journalRecord.data;
-    const storedRecord = { ...journalRecord, data: [{ ...entry, monitorId: phones.monitor.deviceId }] };
+    const [entry] = record.data;
+    const storedRecord = { ...record, data: [{ ...entry, monitorId: phones.monitor.deviceId }] };
     phones.camera.fakes.storage.items.set('takeJournal', JSON.stringify(storedRecord));
     const [camera, monitor] = [await restartPhone(phones.camera), await restartPhone(phones.monitor)];
 
     await reconnectMonitor(monitor, camera);
 
     const { label, ...report } = entry.report;
-    expect(getTakes(monitor)).toMatchObject([{ ...report, takeNumber: label.takeNumber }]);
+    expect(getTakes(monitor)).toMatchObject([{ ...report, status, takeNumber: label.takeNumber }]);
   });
 });
 
