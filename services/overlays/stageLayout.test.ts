@@ -64,6 +64,12 @@ describe('with a script', () => {
     expect(picture).toMatchObject({ x: expect.closeTo(160), width: expect.closeTo(480) });
   });
 
+  test('a sideways picture beside a column starts below the top line', () => {
+    const { picture } = getLayout(SIDEWAYS_STAGE, 16 / 9, { script: { edge: 'start', length: 320 } });
+
+    expect(picture.y).toBe(52);
+  });
+
   test('a tall band covers a third of an upright picture', () => {
     const { picture } = getLayout(UPRIGHT_STAGE, 9 / 16, {
       script: { edge: 'bottom', length: 320 },

@@ -140,7 +140,9 @@ function placePicture(inputs: StageInputs, bottomLineHeight: number): Rectangle 
   const { width, height } = fitRectangle(bounds, inputs.aspectRatio);
   const spareHeight = clearArea.height - height;
   const x = clearArea.x + (clearArea.width - width) / 2;
-  const y = clearArea.y + Math.max(0, Math.min(spareHeight / 2, spareHeight - MESSAGE_HEIGHT));
+  const offset = Math.min(spareHeight / 2, Math.max(0, spareHeight - MESSAGE_HEIGHT));
+  // A script's controls collapse while it plays, so a picture that is too tall extends toward them.
+  const y = clearArea.y + (inputs.script === null ? offset : Math.max(0, offset));
   return {
     x: clampToRange(x, { min: bounds.x, max: bounds.x + bounds.width - width }),
     y: clampToRange(y, { min: bounds.y, max: bounds.y + bounds.height - height }),

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { StatusItem } from '@/components/monitor/status/StatusItem';
 import { MICROPHONE_KEYS } from '@/components/session/sessionMessageKeys';
@@ -14,12 +14,11 @@ import { countLitSegments, METER_SEGMENTS } from '@/services/overlays/audioMeter
 import { darkColors, liveColors, spacing } from '@/styles/designTokens';
 
 export const METER_WIDTH = 80;
-const ICON_SIZE = 16;
 /** Narrower segments run together. */
 const MIN_SEGMENTS_WIDTH = 48;
 
 /** The only component that renders at the rate of the audio level. */
-function LevelSegments({ isClipping, isLarge }: { isClipping: boolean; isLarge: boolean }): ReactElement {
+function LevelSegments({ isClipping, style }: { isClipping: boolean; style: StyleProp<ViewStyle> }): ReactElement {
   const litCount = useAudioStore(({ level }) => (level === null ? 0 : countLitSegments(level.peakDb)));
 
   function getSegmentColor(index: number, isLoud: boolean): string {
@@ -29,7 +28,7 @@ function LevelSegments({ isClipping, isLarge }: { isClipping: boolean; isLarge: 
   }
 
   return (
-    <DirectionView testID="audio-level" direction="ltr" style={[styles.segments, isLarge && styles.largeSegments]}>
+    <DirectionView testID="audio-level" direction="ltr" style={[styles.segments, style]}>
       {METER_SEGMENTS.map(({ thresholdDb, isLoud }, index) => (
         <View key={thresholdDb} style={[styles.segment, { backgroundColor: getSegmentColor(index, isLoud) }]} />
       ))}
@@ -64,13 +63,16 @@ export function AudioMeter({ isStacked = false, isLarge = false }: AudioMeterPro
       aria-label={isClipping ? joinDetails([description, t('monitor.audio.clipping')]) : description}
       style={[styles.meter, isStacked ? styles.stacked : [rowStyle, styles.wrapped]]}
     >
-      <View style={[styles.level, rowStyle]}>
+      <View style={[rowStyle, isStacked && styles.stackedLevel]}>
         <Icon
           name={isClipping ? 'error' : 'mic'}
-          size={isLarge ? 24 : ICON_SIZE}
+          size={isLarge ? 24 : 16}
           color={isClipping ? liveColors.recording : undefined}
         />
-        <LevelSegments isClipping={isClipping} isLarge={isLarge} />
+        <LevelSegments
+          isClipping={isClipping}
+          style={[isLarge && styles.largeSegments, isStacked && styles.stackedSegments]}
+        />
       </View>
       {(isClipping || input.kind !== 'builtIn') && (
         <AppText
@@ -87,21 +89,15 @@ export function AudioMeter({ isStacked = false, isLarge = false }: AudioMeterPro
 }
 
 const styles = StyleSheet.create({
-  // In a crowded line the meter narrows a little before any text beside it is cut.
-  meter: { flexShrink: 1000, minWidth: ICON_SIZE + spacing.xs + MIN_SEGMENTS_WIDTH, maxWidth: '100%' },
-  stacked: { width: METER_WIDTH },
+  meter: { flexShrink: 1000, minWidth: METER_WIDTH, maxWidth: '100%' },
+  // In a crowded line the segments narrow a little, and then go under the icon, before any text beside them is cut.
+  stacked: { width: METER_WIDTH, minWidth: MIN_SEGMENTS_WIDTH },
+  stackedLevel: { flexWrap: 'wrap', justifyContent: 'center' },
+  stackedSegments: { flexGrow: 1, width: MIN_SEGMENTS_WIDTH },
   wrapped: { flexWrap: 'wrap' },
   row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.xs },
   largeRow: { columnGap: spacing.sm },
-  level: { flexShrink: 1 },
-  segments: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    width: 60,
-    minWidth: MIN_SEGMENTS_WIDTH,
-    height: 11,
-  },
+  segments: { flexDirection: 'row', justifyContent: 'space-between', width: 60, height: 11 },
   largeSegments: { width: 108, height: 20 },
   segment: { width: `${65 / METER_SEGMENTS.length}%`, borderRadius: 1 },
 });
