@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 
 import { useColors } from '@/hooks/useColors';
 import { useTapFilter } from '@/hooks/useTapFilter';
+import type { Point } from '@/services/overlays/pictureGeometry';
 import { motion } from '@/styles/designTokens';
 
 const PRESSED_LAYER_OPACITY = 0.14;
@@ -33,7 +34,7 @@ export function PressableSurface({
 }: PressableSurfaceProps): ReactElement {
   const colors = useColors();
   const acceptTap = useTapFilter({ isRepeatable });
-  const isTapIgnored = useRef(false);
+  const touchPoint = useRef<Point | null>(null);
   const layerOpacity = useSharedValue(0);
   const opacityStyle = useAnimatedStyle(() => ({ opacity: layerOpacity.get() }));
   const shapeStyle = {
@@ -47,14 +48,15 @@ export function PressableSurface({
       {...pressableProps}
       style={style}
       onPressIn={(event) => {
-        isTapIgnored.current = !acceptTap({ x: event.nativeEvent.pageX, y: event.nativeEvent.pageY });
-        if (!isTapIgnored.current) layerOpacity.set(PRESSED_LAYER_OPACITY);
+        touchPoint.current = { x: event.nativeEvent.pageX, y: event.nativeEvent.pageY };
+        layerOpacity.set(PRESSED_LAYER_OPACITY);
         onPressIn?.(event);
       }}
       onPress={(event) => {
-        if (!isTapIgnored.current) onPress?.(event);
-        // A screen reader presses without `onPressIn`.
-        isTapIgnored.current = false;
+        const point = touchPoint.current;
+        touchPoint.current = null;
+        // TalkBack presses without `onPressIn`, and a scroll calls `onPressIn` without a press.
+        if (point === null || acceptTap(point)) onPress?.(event);
       }}
       onPressOut={(event) => {
         layerOpacity.set(withTiming(0, { duration: motion.pressMs }));

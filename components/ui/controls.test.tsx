@@ -29,6 +29,40 @@ test('a busy button ignores a press', async () => {
   expect(onPress).not.toHaveBeenCalled();
 });
 
+describe('a touch that ends without a press, as when it starts a scroll,', () => {
+  async function renderButtons() {
+    const onPress = jest.fn();
+    const controls = await renderControl(
+      <>
+        <Button label="First" onPress={jest.fn()} />
+        <Button label="Second" onPress={onPress} />
+      </>,
+    );
+    return { ...controls, onPress };
+  }
+
+  test('is not the first half of a double tap', async () => {
+    const { holdControl, pressControl, onPress } = await renderButtons();
+    await holdControl('First', 100);
+
+    await holdControl('Second', 100);
+    await pressControl('Second');
+
+    expect(onPress).toHaveBeenCalledTimes(1);
+  });
+
+  test("does not block TalkBack's next press", async () => {
+    const { holdControl, pressControl, onPress } = await renderButtons();
+    await holdControl('First', 100);
+    await pressControl('First');
+    await holdControl('Second', 1000);
+
+    await pressControl('Second');
+
+    expect(onPress).toHaveBeenCalledTimes(1);
+  });
+});
+
 test('an icon button tells a screen reader about its Pro badge', async () => {
   await renderControl(<IconButton icon="timer" label="Timer" hasProBadge onPress={jest.fn()} />);
 
