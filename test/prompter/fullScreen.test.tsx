@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import isEqual from 'fast-deep-equal';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { RehearseScreen } from '@/components/prompter/RehearseScreen';
 import { createTestPhone } from '@/test/createTestPhone';
@@ -55,6 +55,27 @@ describe('beam-splitter mode', () => {
     await advanceTime(500);
 
     expect(screen.queryByTestId('beam-splitter-content')).toBeNull();
+  });
+
+  test("the next sentence's line count does not depend on its own height", async () => {
+    const { advanceTime } = await openTeleprompter({ bodies: ['One two three.'], prefs: { usesBeamSplitter: true } });
+    await advanceTime(1000);
+    fireLayout(screen.getByTestId('monitor-stage'), 390, 400);
+
+    fireLayout(screen.getByText(/One two three/), 390, 260);
+
+    expect(screen.getByText(/One two three/)).toHaveProp('numberOfLines', 2);
+  });
+
+  test('tells a screen reader that the camera may still be recording after a lost link', async () => {
+    const { monitor, pressControl, runAction } = await openTeleprompter({ prefs: { usesBeamSplitter: true } });
+    await pressControl('Record');
+
+    await runAction(() => monitor.networkPhone.setWifiEnabled(false), 5000);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringContaining('may still be recording'),
+    );
   });
 
   test('offers Reconnect when the script ends after a lost link', async () => {
@@ -152,6 +173,15 @@ describe('a remote under glass', () => {
     await runAction(() => camera.system.setStatus({ thermalLevel: 0 }), 1000);
 
     expect(screen.getAllByText(/too hot/i).map((text) => text.props.children)).toEqual(['Stopped: too hot']);
+  });
+
+  test('a take that failed has a headline', async () => {
+    const { camera, pressKey, runAction } = await openUnderGlass();
+    await pressKey('Enter');
+
+    await runAction(() => camera.fakes.camera.abortRecording('error'), 1000);
+
+    expect(screen.getByText('Stopped', { includeHiddenElements: true })).toBeTruthy();
   });
 
   test("an earlier video's damage is not reported while reading", async () => {

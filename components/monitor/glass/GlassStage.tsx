@@ -18,8 +18,8 @@ import { hasSessionEnded } from '@/services/session/connectionStore';
 const MIN_BAR_HEIGHT_FOR_THREE_LINES = 150;
 
 /** A black bar holds more of the next sentence than the picture can without covering the face. */
-function getMaxLineCount({ size, picture, isPanelBesidePicture, hasSingleBottomRow }: Stage): number {
-  const bottomBarHeight = size.height - picture.y - picture.height;
+function getMaxLineCount({ size, basePicture, isPanelBesidePicture, hasSingleBottomRow }: Stage): number {
+  const bottomBarHeight = size.height - basePicture.y - basePicture.height;
   if (isPanelBesidePicture || bottomBarHeight >= MIN_BAR_HEIGHT_FOR_THREE_LINES) return 3;
   return hasSingleBottomRow ? 1 : 2;
 }

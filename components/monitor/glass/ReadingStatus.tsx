@@ -7,8 +7,10 @@ import { FreeTime } from '@/components/monitor/status/FreeTime';
 import { LostLinkHeadline } from '@/components/monitor/status/LostLinkHeadline';
 import { StatusItem } from '@/components/monitor/status/StatusItem';
 import { RecordingTimeChip } from '@/components/session/RecordingTimeChip';
+import { useDoubtMessage } from '@/components/session/useDoubtMessage';
 import { Icon } from '@/components/ui/Icon';
 import { useIsConnected } from '@/hooks/monitor/useIsConnected';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCameraStore, useTakesStore } from '@/hooks/useStores';
 import { isRecordingRunning } from '@/services/session/cameraStore';
 import { findRunningTake } from '@/services/takes/takesStore';
@@ -31,9 +33,20 @@ function RunningTake(): ReactElement {
   );
 }
 
+function LostLink(): ReactElement {
+  const { t } = useTranslation();
+  const description = useDoubtMessage() ?? t('monitor.link.none');
+  useAnnouncement(description);
+
+  return (
+    <View accessible aria-label={description} style={styles.headline}>
+      <LostLinkHeadline />
+    </View>
+  );
+}
+
 /** The line above the script. A lost link's headline is here, where it takes no height from the script. */
 export function ReadingStatus(): ReactElement {
-  const { t } = useTranslation();
   const isConnected = useIsConnected();
   const isRecording = useCameraStore(isRecordingRunning);
 
@@ -47,9 +60,7 @@ export function ReadingStatus(): ReactElement {
           <AudioMeter />
         </>
       ) : (
-        <View accessible aria-label={t('monitor.link.none')} style={styles.headline}>
-          <LostLinkHeadline />
-        </View>
+        <LostLink />
       )}
     </View>
   );

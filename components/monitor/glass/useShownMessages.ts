@@ -9,10 +9,13 @@ export function useShownMessages(isInGlass: boolean): MonitorMessage[] {
   const messages = useMonitorMessages();
   const isReading = useIsReadingUnderGlass();
   const hasEnded = useConnectionStore(hasSessionEnded);
-  const isIntact = useCameraStore(({ lastRecording }) => lastRecording !== null && isRecordingIntact(lastRecording));
+  const isSavedAfterOverheating = useCameraStore(
+    ({ lastRecording }) => lastRecording?.endReason === 'thermal' && isRecordingIntact(lastRecording),
+  );
   if (!isInGlass) return messages;
 
-  const isRepeatedByLastTakeResult = isIntact && !isReading && !hasEnded;
+  // Its sentence would still say "too hot" after the camera has cooled down.
+  const isRepeatedByLastTakeResult = isSavedAfterOverheating && !isReading && !hasEnded;
   return messages.filter(({ id, tone }) => {
     if (id === 'recordingEnded') return tone !== 'success' && !isRepeatedByLastTakeResult;
     // Under the script, an earlier video's "Damaged" would read as a warning about the running take.
