@@ -3,6 +3,7 @@ import { Dimensions, StyleSheet } from 'react-native';
 
 import { getRenderedLines, openTeleprompter } from '@/test/prompter/openTeleprompter';
 import { createNumberedWords } from '@/test/prompter/scriptSamples';
+import { layOutView } from '@/test/renderMonitor';
 import { addTimedTakes } from '@/test/takes/addTimedTakes';
 
 const PRO_PROMPT = 'The free teleprompter stops after word 150.';
@@ -38,6 +39,14 @@ describe('on the monitor', () => {
 
     const labels = screen.getAllByLabelText(/filmed$/).map(({ props }) => props['aria-label']);
     expect(labels).toEqual(['100% filmed', '50% filmed']);
+  });
+
+  test('the Pro prompt is 48 dp high even on one line', async () => {
+    const { prompterController, runAction } = await openTeleprompter();
+
+    await runAction(() => prompterController.stepLine(1000));
+
+    expect(screen.getByLabelText('Get Pro')).toHaveStyle({ minHeight: 48 });
   });
 
   test('the Pro prompt opens the Paywall', async () => {
@@ -127,6 +136,18 @@ describe('on the monitor', () => {
     await pressControl('Pause script');
 
     expect(screen.getByLabelText('Slower')).toBeOnTheScreen();
+  });
+
+  test('Retake keeps its width when a message crowds a paused script, so Say again stays in position', async () => {
+    const { camera, pressControl, runAction } = await openTeleprompter({ isPro: true });
+    layOutView(screen.getByTestId('monitor-stage'), 400, 480);
+    await pressControl('Record');
+    await runAction(() => camera.system.setStatus({ thermalLevel: 2 }), 500);
+
+    await pressControl('Pause script');
+
+    expect(screen.getByLabelText('Script controls')).toBeOnTheScreen();
+    expect(screen.getByText('Retake')).toBeOnTheScreen();
   });
 
   test('the settings drawer hides a paused script', async () => {

@@ -57,9 +57,6 @@ export function ScriptControlsLine({ stage, sheets, isAtTop, onCleanView }: Scri
   const hasViewTools =
     hasMeter && hasCamera && !isRecording && !isReading && !isCrowded && stage.size.height >= MIN_HEIGHT_FOR_VIEW_TOOLS;
   const latestTake = <LatestTakeButton onOpenTakes={() => sheets.openSheet('takes')} />;
-  const maxLabelsWidth = stage.panel.width - UNLABELED_ROW_WIDTH - (isCrowded ? MIN_TOUCH_SIZE : 0);
-  const fitsInRow = (labels: string): boolean =>
-    estimateTextWidth(labels, typography.labelLarge.fontSize) <= maxLabelsWidth;
 
   return (
     <View style={[styles.line, isAtTop && styles.reversed]}>
@@ -82,11 +79,25 @@ export function ScriptControlsLine({ stage, sheets, isAtTop, onCleanView }: Scri
             onPress={() => setIsExpanded(!isExpanded)}
           />
         )}
-        <View style={styles.actions}>
-          <SayAgainButton isCompact={!fitsInRow(t('prompter.sayAgain'))} />
-          <RetakeButton isCompact={!fitsInRow(t('prompter.sayAgain') + t('monitor.retake'))} />
-        </View>
+        <RepeatButtons rowWidth={stage.panel.width} hasExtraButton={isCrowded} />
       </View>
+    </View>
+  );
+}
+
+/** Retake's width ignores `hasExtraButton`: if Say again changed it, a second Say again would land on Retake. */
+function RepeatButtons({ rowWidth, hasExtraButton }: { rowWidth: number; hasExtraButton: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const sayAgainWidth = estimateTextWidth(t('prompter.sayAgain'), typography.labelLarge.fontSize);
+  const retakeWidth = estimateTextWidth(t('monitor.retake'), typography.labelLarge.fontSize);
+  const maxLabelsWidth = rowWidth - UNLABELED_ROW_WIDTH;
+  const hasRetakeLabel = sayAgainWidth + retakeWidth <= maxLabelsWidth;
+  const maxSayAgainWidth = maxLabelsWidth - (hasRetakeLabel ? retakeWidth : 0) - (hasExtraButton ? MIN_TOUCH_SIZE : 0);
+
+  return (
+    <View style={styles.actions}>
+      <SayAgainButton isCompact={sayAgainWidth > maxSayAgainWidth} />
+      <RetakeButton isCompact={!hasRetakeLabel} />
     </View>
   );
 }
