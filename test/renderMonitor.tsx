@@ -9,12 +9,13 @@ import { renderScreen } from '@/test/renderScreen';
 export async function renderMonitor({
   isPro = false,
   mode,
+  cameraPlatform = 'android',
   cameraFake = {},
   cameraStatus = {},
   overlays = {},
   elapsedMs = 1000,
 } = {}) {
-  const phones = await createPhones({ isPro });
+  const phones = await createPhones({ isPro, camera: { platform: cameraPlatform } });
   Object.assign(phones.camera.fakes.camera, cameraFake);
   phones.camera.system.setStatus(cameraStatus);
   await phones.monitor.runtime.preferences.updateSection('overlays', overlays);
@@ -40,6 +41,24 @@ export async function renderRecordingMonitor(options) {
   return rendered;
 }
 
+export async function renderMonitorWithLook() {
+  const rendered = await renderMonitor({ isPro: true });
+  const { monitor, runAction } = rendered;
+  layOutStage();
+  await runAction(() => monitor.controller.captureLookDraft(), 5000);
+  await runAction(() => monitor.controller.saveLookDraft('Course'));
+  return rendered;
+}
+
+export function getButtonLabels() {
+  return screen.getAllByRole('button').map((button) => button.props.accessibilityLabel);
+}
+
+/** The top line, which comes first in the tree, can hold the same text. */
+export function getHeadline(text) {
+  return screen.getAllByText(text, { includeHiddenElements: true }).at(-1);
+}
+
 export function getUniforms() {
   return screen.getByTestId('video-view').props.uniforms;
 }
@@ -50,4 +69,8 @@ export function fireAccessibilityAction(label, actionName) {
 
 export function layOutView(view, width, height) {
   fireEvent(view, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width, height } } });
+}
+
+export function layOutStage() {
+  layOutView(screen.getByTestId('monitor-stage'), 640, 360);
 }
