@@ -14,7 +14,8 @@ export async function restartPhones(previous: PhonePair, { isPro = true } = {}):
 
 /** Restarts the camera's app, opens Camera setup, and waits until the monitor's retry has reached it. */
 export async function crashAndReopenCamera({ camera, clock }: PhonePair) {
-  const { runtime } = await restartPhone(camera);
-  await clock.advanceUntilResolved(runtime.cameraController.openSetup());
+  const relaunchedCamera = await restartPhone(camera);
+  await clock.advanceUntilResolved(relaunchedCamera.runtime.cameraController.openSetup());
   await clock.advanceTime(10_000);
+  return relaunchedCamera;
 }

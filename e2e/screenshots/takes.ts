@@ -87,7 +87,7 @@ test('takes of a script', async ({ preview, camera, monitor, captureState, captu
 });
 
 test('replay with missing parts', async ({ preview, camera, monitor, captureState, captureLiveState }) => {
-  preview.allowConsoleMessage(/sendSound|downloadSound/);
+  preview.allowConsoleMessage(/sendSound/);
   await camera.setConditions({ orientation: 'landscape', fault: 'soundExtractionHangs' });
   await preview.pairPhones();
   await preview.startRecording();

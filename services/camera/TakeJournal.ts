@@ -47,7 +47,7 @@ export class TakeJournal {
   readonly onTakeOpen = this.openedTakes.subscribe;
   readonly onEntryChange = this.changedEntries.subscribe;
 
-  constructor(platform: ServicePlatform) {
+  constructor(private readonly platform: ServicePlatform) {
     this.records = new RecordStorage(platform);
   }
 
@@ -112,9 +112,19 @@ export class TakeJournal {
     this.updateEntry(takeId, { acknowledgedStatus });
   }
 
-  /** The file of a take that was saved since launch. */
-  findVideo(takeId: string): SavedVideo | null {
-    return this.videosByTakeId.get(takeId) ?? null;
+  /** Resolves with null if the app cannot read the take's file. Must not be called during a recording. */
+  async findReadableVideo(takeId: string): Promise<SavedVideo | null> {
+    const cachedVideo = this.videosByTakeId.get(takeId);
+    if (cachedVideo !== undefined) return cachedVideo;
+    // With add-only access to Photos, iOS reads only a clone in the `FileCache`, which has been emptied since.
+    if (this.platform.deviceInfo.platform === 'ios') return null;
+    const entry = this.entries.find(({ report }) => report.id === takeId && report.status === 'saved');
+    return entry === undefined ? null : this.platform.camera.findSavedVideo(entry.report.fileName);
+  }
+
+  /** Call it when the `FileCache` is emptied, which invalidates each `readableUri` on iOS. */
+  clearCachedVideos(): void {
+    this.videosByTakeId.clear();
   }
 
   private updateEntry(takeId: string, changes: Partial<JournalEntry>): JournalEntry | undefined {

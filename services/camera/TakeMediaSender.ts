@@ -35,6 +35,7 @@ export class TakeMediaSender {
       watchSelection(context.stores.camera, isTakeUnderway, () => this.cancelTransfer()),
       () => this.cancelTransfer(),
       () => clearFileCache(context.platform),
+      () => journal.clearCachedVideos(),
     );
   }
 
@@ -55,9 +56,11 @@ export class TakeMediaSender {
   private async startTransfer(transfer: Transfer): Promise<void> {
     if (transfer !== this.transfer) return;
     try {
-      const video = this.journal.findVideo(transfer.takeId);
-      if (video === null) throw new RangeError(`no take with takeId ${transfer.takeId} was saved since launch`);
+      const video = await this.journal.findReadableVideo(transfer.takeId);
+      if (transfer !== this.transfer) return;
+      if (video === null) return this.refuseTransfer(transfer);
       void this.sendThumbnail(transfer, video);
+      if (!this.hasStorageForSound(video)) return this.refuseTransfer(transfer);
       const byteCount = await this.extractSound(video);
       transfer.nextOffset = 0;
       this.sendSize(transfer, byteCount);
@@ -66,15 +69,17 @@ export class TakeMediaSender {
     }
   }
 
-  /** Resolves with the size of the sound file. */
-  private async extractSound({ readableUri, durationMs }: SavedVideo): Promise<number> {
-    const { fileCache, videoFileReader } = this.context.platform;
-    fileCache.deleteFile(SOUND_FILE_NAME);
+  /** The sound file must leave enough storage for the next take. */
+  private hasStorageForSound({ durationMs }: SavedVideo): boolean {
     const freeMb = this.context.stores.camera.getState().cameraStatus?.storageFreeMb ?? 0;
     const soundMb = (AUDIO_BITRATE_BPS / 8_000_000) * (durationMs / 1000);
-    if (freeMb - soundMb < MIN_STORAGE_TO_START_MB) {
-      throw new RangeError(`freeMb ${freeMb} less soundMb ${soundMb} is too little for the next take`);
-    }
+    return freeMb - soundMb >= MIN_STORAGE_TO_START_MB;
+  }
+
+  /** Resolves with the size of the sound file. */
+  private async extractSound({ readableUri }: SavedVideo): Promise<number> {
+    const { fileCache, videoFileReader } = this.context.platform;
+    fileCache.deleteFile(SOUND_FILE_NAME);
     await videoFileReader.extractAudio(readableUri, fileCache.getUri(SOUND_FILE_NAME));
     return fileCache.getSizeBytes(SOUND_FILE_NAME);
   }
@@ -108,8 +113,12 @@ export class TakeMediaSender {
   /** The monitor asks again for a transfer that was cancelled. */
   private failTransfer(transfer: Transfer, error: unknown): void {
     if (transfer !== this.transfer) return;
-    this.transfer = null;
     this.context.platform.logError('camera.sendSound', error);
+    this.refuseTransfer(transfer);
+  }
+
+  private refuseTransfer(transfer: Transfer): void {
+    this.transfer = null;
     this.sendSize(transfer, null);
   }
 

@@ -72,7 +72,7 @@ export class MediaDownloader {
     if (type !== 'take.audio.size') return;
     const { transferId, byteCount } = payload;
     this.continueTransfer(transferId, (transfer) => {
-      if (byteCount === null) throw new Error(`the camera has no sound for takeId ${transfer.takeId}`);
+      if (byteCount === null) return this.cache.updateMedia(transfer.takeId, { soundStatus: 'unavailable' });
       this.cache.prepareSoundFile(transfer.takeId, byteCount);
       transfer.unpulledByteCount = byteCount;
       transfer.missingByteCount = byteCount;
