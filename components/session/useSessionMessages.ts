@@ -104,6 +104,10 @@ export function useSessionMessages(): SessionMessages {
         return createCaution({ icon: 'hourglass-bottom', messageKey: 'session.scriptTooLong' });
       case 'photoSaved':
         return { icon: 'check-circle', tone: 'success', message: t('session.photoSaved') };
+      case 'photoUnconfirmed':
+        return createCaution({ icon: 'no-photography', messageKey: 'session.photoUnconfirmed' });
+      case 'settingsUnconfirmed':
+        return createCaution({ icon: 'link-off', messageKey: 'session.settings.unconfirmed' });
       case 'commandRefused':
         return createCaution(REFUSAL_KEYS[notice.reason]);
       case 'settingsRestored':

@@ -35,6 +35,15 @@ test('monitor in a free session', async ({ preview, monitor, captureLiveState })
   await captureLiveState('monitor-confirm-disconnect');
 });
 
+test('monitor of an iPhone that withholds its free space', async ({ preview, camera, monitor, captureLiveState }) => {
+  await camera.setConditions({ platform: 'ios' });
+  await preview.pairPhones();
+
+  await monitor.getButton(/^Video format/).click();
+  await expect(monitor.getText(/^Can’t see the camera’s free space/)).toBeVisible();
+  await captureLiveState('monitor-space-withheld');
+});
+
 test('monitor with Pro', async ({ preview, camera, monitor, captureLiveState }) => {
   await preview.pairPhones({ isPro: true });
   await preview.advanceTime(2000);
@@ -157,6 +166,15 @@ test('monitor on a failing link', async ({ preview, monitor, captureState, captu
   await preview.advanceTime(31_000);
   await expect(monitor.getButton('Reconnect')).toBeVisible();
   await captureState(monitor, 'monitor-ended-link-lost');
+});
+
+test('monitor with an unconfirmed photo', async ({ preview, monitor, captureState }) => {
+  await preview.pairPhones();
+
+  await preview.setLinkConditions({ radio: 'dropped' });
+  await monitor.getButton('Take photo').click();
+  await expect(monitor.getText('The photo may not have been taken.')).toBeVisible();
+  await captureState(monitor, 'monitor-photo-unconfirmed');
 });
 
 test('monitor at the free limit', async ({ preview, monitor, captureState, captureLiveState }) => {

@@ -1,6 +1,6 @@
 import { CleanupList } from '@/services/events/CleanupList';
 import type { CameraStateReplica } from '@/services/monitor/CameraStateReplica';
-import { SettingsCoalescer } from '@/services/monitor/SettingsCoalescer';
+import { SettingsCoalescer, type SettingsRequest } from '@/services/monitor/SettingsCoalescer';
 import { TakeChannel, type TakeChannelDependencies } from '@/services/monitor/TakeChannel';
 import type { Command, ControlMessage } from '@/services/protocol/controlMessages';
 import type { MessageMismatch } from '@/services/protocol/decodeControlMessage';
@@ -34,7 +34,7 @@ interface CameraChannelListener {
   /** One phone cannot read a message that the session depends on. */
   onUpdateRequired(): void;
   /** Not called after `close`, `onSessionEnd` or `onUpdateRequired`. */
-  onLinkLost(): void;
+  onLinkLost(unansweredSettings: SettingsRequest | null): void;
 }
 
 /** The monitor's end of one connection to a camera. */
@@ -44,6 +44,7 @@ export class CameraChannel {
   /** Pending until the camera has reported its session. */
   private readonly requestTimer: RestartableTimer;
   private readonly unansweredStartSeqs = new Set<number>();
+  private readonly unansweredPhotoSeqs = new Set<number>();
   private hasShownUpdateNotice = false;
 
   constructor(
@@ -74,11 +75,7 @@ export class CameraChannel {
       () => this.settings.discardChanges(),
       connection.onMessage((message) => this.handleMessage(message)),
       connection.onMismatch((mismatch) => this.handleMismatch(mismatch)),
-      connection.onClose(() => {
-        this.cleanup.runAll();
-        this.dependencies.replica.handleLinkLost(this.hasUnansweredStart);
-        this.listener.onLinkLost();
-      }),
+      connection.onClose(() => this.handleLinkLost()),
       shareEntitlement(this.context.stores.entitlement, connection),
     );
     connection.sendMessage({ type: 'session.start', payload: { sessionId } });
@@ -89,11 +86,21 @@ export class CameraChannel {
   sendCommand(command: Command): void {
     const seq = this.connection.sendMessage(command);
     if (command.type === 'record.start' || command.type === 'record.retake') this.unansweredStartSeqs.add(seq);
+    if (command.type === 'photo.take') this.unansweredPhotoSeqs.add(seq);
   }
 
   close(): void {
     this.cleanup.runAll();
     this.connection.close();
+  }
+
+  private handleLinkLost(): void {
+    const { notices, replica } = this.dependencies;
+    const unansweredSettings = this.settings.getUnansweredRequest();
+    this.cleanup.runAll();
+    replica.handleLinkLost(this.hasUnansweredStart);
+    if (this.unansweredPhotoSeqs.size > 0) notices.addNotice({ kind: 'photoUnconfirmed' });
+    this.listener.onLinkLost(unansweredSettings);
   }
 
   private reportTransport(): void {
@@ -123,6 +130,7 @@ export class CameraChannel {
         return this.settings.confirmSettings(message.payload.settings);
       case 'command.result':
         this.unansweredStartSeqs.delete(message.payload.commandSeq);
+        this.unansweredPhotoSeqs.delete(message.payload.commandSeq);
         if (this.requestTimer.isPending && message.payload.refusalReason === 'updateRequired')
           return this.closeForUpdate();
         return this.settings.completeCommand(message.payload.commandSeq, message.payload.refusalReason === null);

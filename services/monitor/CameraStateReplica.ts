@@ -45,6 +45,7 @@ export class CameraStateReplica {
         return audioMonitor.reportInput(payload.input);
       case 'photo.saved':
         this.context.platform.haptics.playEffect('photo');
+        notices.dismissNotice('photoUnconfirmed');
         return notices.addNotice({ kind: 'photoSaved', thumbnailBase64: payload.thumbnailBase64 });
       case 'command.result':
         if (payload.refusalReason !== null)

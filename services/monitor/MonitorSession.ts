@@ -1,6 +1,7 @@
 import type { CameraConnector } from '@/services/connection/CameraConnector';
 import { CameraChannel, type CameraChannelDependencies } from '@/services/monitor/CameraChannel';
 import { ReconnectLoop } from '@/services/monitor/ReconnectLoop';
+import { SettingsRetry } from '@/services/monitor/SettingsRetry';
 import { ConnectError, type ConnectFailureReason } from '@/services/pairing/ConnectError';
 import type { Command } from '@/services/protocol/controlMessages';
 import type { SessionEndReason } from '@/services/protocol/sessionTypes';
@@ -22,6 +23,7 @@ interface MonitorSessionDependencies extends CameraChannelDependencies {
 export class MonitorSession {
   private readonly store: ConnectionStore;
   private readonly reconnectLoop: ReconnectLoop;
+  private readonly settingsRetry: SettingsRetry;
   private channel: CameraChannel | null = null;
   /** True after Disconnect, while the camera ends its take. */
   private isLeaving = false;
@@ -36,6 +38,7 @@ export class MonitorSession {
     private readonly dependencies: MonitorSessionDependencies,
   ) {
     this.store = dependencies.connectionStore;
+    this.settingsRetry = new SettingsRetry(context, dependencies.notices);
     this.reconnectLoop = new ReconnectLoop(
       context.platform.clock,
       (signal) => this.resumeSession(signal),
@@ -92,6 +95,7 @@ export class MonitorSession {
         onSessionState: (sessionId) => {
           this.store.dispatch({ type: 'sessionJoined', sessionId, peer, transport });
           this.reconnectLoop.stop();
+          if (this.liveChannel) this.settingsRetry.retryRequest(this.liveChannel.settings);
           resolve();
         },
         onSessionEnd: (reason) => {
@@ -107,7 +111,8 @@ export class MonitorSession {
           if (isSessionInProgress(this.store.getState())) this.handleRetriesFailed('version');
           reject(new ConnectError('version', 'one phone cannot read a message that the session depends on'));
         },
-        onLinkLost: () => {
+        onLinkLost: (unansweredSettings) => {
+          if (unansweredSettings) this.settingsRetry.storeRequest(unansweredSettings);
           this.handleLinkLost();
           reject(new ConnectError('refused', 'the connection closed before session.state arrived'));
         },

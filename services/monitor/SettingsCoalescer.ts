@@ -10,7 +10,7 @@ import type { PeerConnection } from '@/services/transport/PeerConnection';
 /** Twice the time that a camera may take to reopen in another format. */
 const RESULT_TIMEOUT_MS = 10_000;
 
-interface SettingsRequest {
+export interface SettingsRequest {
   changes: Partial<CameraSettings>;
   /** Receives the camera's settings once it has accepted the changes. */
   onAccepted?(settings: CameraSettings): void;
@@ -53,7 +53,13 @@ export class SettingsCoalescer {
     if (isAccepted) onAccepted?.(this.confirmedSettings);
   }
 
-  /** Commands are never queued across a lost link. */
+  /** The changes that the camera has not answered, as one request. */
+  getUnansweredRequest(): SettingsRequest | null {
+    const newestRequest = this.queuedRequest ?? this.inFlight;
+    if (newestRequest === null) return null;
+    return { changes: { ...this.inFlight?.changes, ...newestRequest.changes }, onAccepted: newestRequest.onAccepted };
+  }
+
   discardChanges(): void {
     this.resultTimer.cancel();
     this.inFlight = null;
@@ -78,7 +84,7 @@ export class SettingsCoalescer {
   }
 
   private showSettings(): void {
-    const settings = { ...this.confirmedSettings, ...this.inFlight?.changes, ...this.queuedRequest?.changes };
+    const settings = { ...this.confirmedSettings, ...this.getUnansweredRequest()?.changes };
     writeChangedFields(this.cameraWriter, this.context.stores.camera.getState(), { settings });
   }
 }

@@ -6,6 +6,8 @@ import { isRecordingIntact } from '@/services/session/recordingRules';
 const NOTICE_DURATIONS_MS: Record<SessionNotice['kind'], number | null> = {
   recordingEnded: 5_000,
   photoSaved: 4_000,
+  photoUnconfirmed: 15_000,
+  settingsUnconfirmed: 10_000,
   commandRefused: 7_000,
   newerPeer: 30_000,
   transportFallback: 15_000,
@@ -31,6 +33,8 @@ const URGENCY_RANKS: Record<SessionNotice['kind'] | SessionWarning, number> = {
   cameraTurned: 1,
   clipping: 1,
   commandRefused: 1,
+  photoUnconfirmed: 1,
+  settingsUnconfirmed: 1,
   freeTimeWarning: 1,
   inputChanged: 1,
   scriptTooLong: 1,

@@ -15,6 +15,8 @@ export type SessionNotice =
   | { kind: 'stopFailed'; isCertain: boolean }
   | { kind: 'scriptTooLong' }
   | { kind: 'photoSaved'; thumbnailBase64: string }
+  /** The link was lost before the camera answered. */
+  | { kind: 'photoUnconfirmed' | 'settingsUnconfirmed' }
   | { kind: 'commandRefused'; reason: RefusalReason }
   | { kind: SettingsNoticeKind }
   | { kind: 'lookOffered'; lookId: string; name: string }

@@ -55,6 +55,15 @@ test('behind a lasting sound warning, every other message becomes the first, by 
   expect([...firstMessages]).toEqual(['noSignal', 'commandRefused', 'hot', 'storageLow']);
 });
 
+test('an iPhone that withholds storageFreeMb shows storageLow on its own screen', async () => {
+  const { camera, clock } = await connectPhones({ camera: { platform: 'ios' } });
+
+  camera.system.setStatus({ storageFreeMb: 620 });
+  await clock.advanceTime(5_000);
+
+  expect(camera.stores.notices.getState().messages).toEqual(['storageLow']);
+});
+
 describe('a camera that is turned during a take', () => {
   async function turnCamera() {
     const phones = await connectAndRecord();
