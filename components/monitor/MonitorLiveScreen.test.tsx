@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { getUniforms, renderMonitor, renderRecordingMonitor } from '@/test/renderMonitor';
+import { getUniforms, layOutView, renderMonitor, renderRecordingMonitor } from '@/test/renderMonitor';
 
 describe('recording', () => {
   test('shows the recording time and the free time together', async () => {
@@ -164,5 +164,37 @@ describe("Android's Back", () => {
 
     expect(screen.getByText('Disconnect?')).toBeOnTheScreen();
     expect(monitor.getSession().connectionState).toBe('live');
+  });
+});
+
+test.each([
+  ['becomes a row', () => layOutView(screen.getByTestId('message-stack'), 296, 60)],
+  ['moves to clean view', ({ pressLabel }) => pressLabel('Clean view')],
+])('a message whose card %s is announced once', async (_change, changeLayout) => {
+  const rendered = await renderMonitor();
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await rendered.pressLabel('Take photo');
+
+  await changeLayout(rendered);
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Photo saved']]);
+});
+
+describe('the format picker', () => {
+  test('explains how to see the free space that an iPhone withholds', async () => {
+    const { pressLabel } = await renderMonitor({ cameraPlatform: 'ios' });
+
+    await pressLabel(/^Video format/);
+
+    expect(screen.getByText(/^Can’t see the camera’s free space.*Show it/)).toBeOnTheScreen();
+  });
+
+  test("shows the space left after the iPhone's consent", async () => {
+    const { camera, pressLabel, runAction } = await renderMonitor({ cameraPlatform: 'ios' });
+    await pressLabel(/^Video format/);
+
+    await runAction(() => camera.controller.answerStorageConsent(true));
+
+    expect(screen.getByText(/^Space for /)).toBeOnTheScreen();
   });
 });

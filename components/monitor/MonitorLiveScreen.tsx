@@ -17,6 +17,7 @@ import { Picture } from '@/components/monitor/picture/Picture';
 import { PictureGestures } from '@/components/monitor/picture/PictureGestures';
 import { ReplayStage } from '@/components/monitor/replay/ReplayStage';
 import { MonitorSheet } from '@/components/monitor/sheets/MonitorSheet';
+import { MessageAnnouncer } from '@/components/monitor/status/MessageAnnouncer';
 import { MessageStack } from '@/components/monitor/status/MessageStack';
 import { DisconnectDialog } from '@/components/session/DisconnectDialog';
 import { RecordingBorder } from '@/components/session/RecordingBorder';
@@ -152,6 +153,7 @@ export function MonitorLiveScreen(): ReactElement {
         {isReadingUnderGlass && <GlassReadingView messages={messages} />}
         <RecordingBorder />
       </View>
+      <MessageAnnouncer messages={messages} />
       <CapacityDialog style={glassStyle} />
       <LookNamePrompt />
       <DisconnectDialog

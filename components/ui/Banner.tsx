@@ -41,6 +41,8 @@ export interface BannerProps {
   isFullBleed?: boolean;
   /** Puts the action under the message, in a column that is too narrow for both. */
   isNarrow?: boolean;
+  /** False where another component announces the message. */
+  isAnnounced?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -54,6 +56,7 @@ export function Banner({
   onDismiss,
   isFullBleed,
   isNarrow = false,
+  isAnnounced = true,
   style,
 }: BannerProps): ReactElement {
   const { t } = useTranslation();
@@ -63,7 +66,7 @@ export function Banner({
   const isNarrowWindow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
   const hasWideActions = onDismiss !== undefined || (action?.label.length ?? 0) > MAX_SHORT_ACTION_LENGTH;
   const isStacked = action !== undefined && (isNarrow || isLargeText || (isNarrowWindow && hasWideActions));
-  useAnnouncement(message);
+  useAnnouncement(isAnnounced ? message : null);
 
   return (
     <View

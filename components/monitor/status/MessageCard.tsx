@@ -14,7 +14,7 @@ interface MessageCardProps extends Pick<BannerProps, 'isNarrow'> {
 /** A whole message. A warning's headline reads from three metres, and its sentence is for the user who comes closer. */
 export function MessageCard({ message, isNarrow }: MessageCardProps): ReactElement {
   const { icon, tone, headline, thumbnailBase64, action, onDismiss } = message;
-  const bannerProps = { message: message.message, action, onDismiss, isNarrow };
+  const bannerProps = { message: message.message, action, onDismiss, isNarrow, isAnnounced: false };
 
   if (headline === undefined) {
     const thumbnail = thumbnailBase64 ? <PhotoThumbnail base64={thumbnailBase64} /> : undefined;

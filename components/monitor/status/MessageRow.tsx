@@ -11,7 +11,6 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { PressableSurface } from '@/components/ui/PressableSurface';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { liveThemeColors, MIN_TOUCH_SIZE, radius, spacing } from '@/styles/designTokens';
 
 /** The buttons show where they leave this much to the text. */
@@ -36,7 +35,6 @@ export function MessageRow({ message, width, onOpen }: MessageRowProps): ReactEl
   const hasButtons = width - buttonsWidth >= MIN_TEXT_WIDTHS[headline === undefined ? 'sentence' : 'headline'];
   const textWidth = hasButtons ? width - buttonsWidth : width;
   const hasSentence = headline === undefined || textWidth >= MIN_WIDTH_FOR_HEADLINE_AND_SENTENCE;
-  useAnnouncement(sentence);
 
   function renderLeading(): ReactElement | null {
     if (headline !== undefined) return <Headline icon={icon} text={headline} style={styles.headline} />;
