@@ -73,3 +73,18 @@ test('replays a take', async ({ preview, camera, monitor }) => {
     expect(await readPitchHz()).toBeNaN();
   });
 });
+
+test('raises no error when a sound is paused before it starts', async ({ preview, monitor }) => {
+  // A browser plays sound only after a user gesture.
+  await monitor.openTab('Scripts');
+
+  await monitor.evaluateRuntime(({ platform }) => {
+    platform.fileCache.appendBytes('sound.m4a', new Uint8Array(1));
+    const playback = platform.audioPlayer.openFile('sound.m4a');
+    playback.play();
+    playback.pause();
+  });
+  await monitor.openTab('Home');
+
+  expect(preview.getProblems()).toEqual([]);
+});

@@ -18,9 +18,15 @@ function openCachedSound(fileCache: MemoryFileCache, fileName: string): AudioPla
   };
 }
 
+/** A browser rejects `play()` when `pause()` follows before the sound starts, and expo-audio drops that promise. */
+function ignoreInterruptedPlay(event: PromiseRejectionEvent): void {
+  if (String(event.reason).startsWith('AbortError: The play() request')) event.preventDefault();
+}
+
 export function createReplayStandIns(
   environment: PhoneEnvironment,
 ): Pick<ServicePlatform, 'audioPlayer' | 'fileCache' | 'videoFileReader'> {
+  window.addEventListener('unhandledrejection', ignoreInterruptedPlay);
   const fileCache = new MemoryFileCache();
   return {
     audioPlayer: { openFile: (uri) => openCachedSound(fileCache, uri) },

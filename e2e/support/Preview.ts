@@ -114,7 +114,7 @@ export class Preview {
       if (/^(http|ws)/.test(url) && new URL(url).host !== previewHost) this.problems.push(`request to ${url}`);
     };
     this.page.on('request', (request) => checkUrl(request.url()));
-    this.page.on('pageerror', (error) => this.problems.push(`uncaught ${error.stack ?? error.message}`));
+    this.page.on('pageerror', (error) => this.problems.push(`uncaught ${error.stack || error.message}`));
     this.page.on('console', (message) => {
       if (['warning', 'error'].includes(message.type())) this.problems.push(`${message.type()}: ${message.text()}`);
     });
