@@ -1,4 +1,3 @@
-import type { Cipher } from '@/services/platform/Cipher';
 import type { CaptureMode } from '@/services/protocol/sessionTypes';
 import type { Transport } from '@/services/protocol/transports';
 import { createTestPhone, type TestPhoneOptions } from '@/test/createTestPhone';
@@ -13,22 +12,19 @@ interface PhonePairOptions {
   isPro?: boolean;
   mode?: CaptureMode;
   transport?: Transport;
-  cipher?: Cipher;
   camera?: TestPhoneOptions;
   monitor?: TestPhoneOptions;
 }
 
 /** Two fresh installs on one network and one clock. */
 export async function createPhones(options: PhonePairOptions = {}) {
-  const { cipher } = options;
   const clock = new FakeClock();
   const network = new FakeNetwork(clock);
-  const camera = await createTestPhone({ name: 'Pixel 9', clock, network, cipher, ...options.camera });
+  const camera = await createTestPhone({ name: 'Pixel 9', clock, network, ...options.camera });
   const monitor = await createTestPhone({
     name: 'Galaxy S24',
     clock,
     network,
-    cipher,
     isPro: options.isPro,
     ...options.monitor,
   });

@@ -1,7 +1,6 @@
 import { MemoryFileCache } from '@/dev/device/MemoryFileCache';
 import { FakeBilling } from '@/dev/FakeBilling';
 import { createAppRuntime } from '@/services/createAppRuntime';
-import type { Cipher } from '@/services/platform/Cipher';
 import type { FileCache } from '@/services/platform/FileCache';
 import type { ServicePlatform } from '@/services/platform/ServicePlatform';
 import type { PhonePlatform } from '@/services/protocol/deviceIdentity';
@@ -13,8 +12,8 @@ import { FakeScreenCapture } from '@/test/FakeScreenCapture';
 import { FakeSystem } from '@/test/FakeSystem';
 import { getSessionSnapshot } from '@/test/getSessionSnapshot';
 import { MemoryStorage } from '@/test/MemoryStorage';
-import { checksumCipher } from '@/test/network/checksumCipher';
 import { FakeNetwork } from '@/test/network/FakeNetwork';
+import { nodeCipher } from '@/test/network/nodeCipher';
 import { nodeRandom } from '@/test/nodeRandom';
 import { ProcessClock } from '@/test/ProcessClock';
 import { FakeSpeechRecognizer } from '@/test/speech/FakeSpeechRecognizer';
@@ -31,8 +30,6 @@ export interface TestPhoneOptions<PhoneClock extends Clock = FakeClock> {
   network?: FakeNetwork;
   /** By default the stream is 2 fps with tiny packets, so that minutes of virtual time are cheap. */
   streamsAtFullRate?: boolean;
-  /** By default `checksumCipher`. The tests of the link and the datagrams use AES-GCM. */
-  cipher?: Cipher;
   fileCache?: FileCache;
   overrides?: Partial<ServicePlatform>;
 }
@@ -76,7 +73,7 @@ export async function createTestPhone<PhoneClock extends Clock = FakeClock>(
     ...system.createInterfaces(),
     ...fakes,
     ...{ link, localNetwork, discovery, directWifi, usbPort },
-    cipher: options.cipher ?? checksumCipher,
+    cipher: nodeCipher,
     clock: processClock,
     random: nodeRandom,
     deviceInfo: {

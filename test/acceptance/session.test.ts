@@ -111,7 +111,7 @@ describe('acceptance 8: clean overlays', () => {
   /** Records for 5 s, and returns the saved file with every message that the camera received since pairing. */
   async function recordWithOverlays(overlays: { grid: boolean; zebra: boolean }) {
     const cipher = { ...nodeCipher, decrypt: jest.fn(nodeCipher.decrypt) };
-    const { camera, monitor, clock } = await connectPhones({ isPro: true, cipher: nodeCipher, camera: { cipher } });
+    const { camera, monitor, clock } = await connectPhones({ isPro: true, camera: { overrides: { cipher } } });
     cipher.decrypt.mockClear();
 
     await monitor.runtime.preferences.updateSection('overlays', overlays);
